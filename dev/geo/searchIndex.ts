@@ -9,6 +9,7 @@ const KM_PER_DEGREE = 111.2;
 export interface IndexEntry extends Coordinates {
   properties: { name?: string; housenumber?: string; street?: string; city?: string };
   words: string[];
+  nameWords: string[];
   rank: number;
 }
 
@@ -38,6 +39,7 @@ export function buildSearchIndex(features: OsmFeature[]): IndexEntry[] {
       lon,
       properties,
       words: splitWords(Object.values(properties).join(' ')),
+      nameWords: splitWords(tags.name ?? ''),
       rank: settlementRank === -1 ? SETTLEMENT_TYPES.length : settlementRank,
     };
   });
@@ -45,7 +47,7 @@ export function buildSearchIndex(features: OsmFeature[]): IndexEntry[] {
 
 /**
  * Returns the entries in which every word of `query` is the prefix of a word, ordered by rank, then
- * by distance from `bias` when it is given, then by word count.
+ * by how many query words match the name, then by distance from `bias` when it is given.
  */
 export function searchEntries(
   index: IndexEntry[],
@@ -55,15 +57,15 @@ export function searchEntries(
   const prefixes = splitWords(query);
   if (prefixes.length === 0) return [];
   const getBiasDistanceKm = (entry: IndexEntry) => (bias ? estimateDistanceKm(bias, entry) : 0);
+  const countMatches = (words: string[]) =>
+    prefixes.filter((prefix) => words.some((word) => word.startsWith(prefix))).length;
   return index
-    .filter(({ words }) =>
-      prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))),
-    )
+    .filter(({ words }) => countMatches(words) === prefixes.length)
     .sort(
       (a, b) =>
         a.rank - b.rank ||
-        getBiasDistanceKm(a) - getBiasDistanceKm(b) ||
-        a.words.length - b.words.length,
+        countMatches(b.nameWords) - countMatches(a.nameWords) ||
+        getBiasDistanceKm(a) - getBiasDistanceKm(b),
     );
 }
 
