@@ -1,0 +1,32 @@
+/** The stable `code` of every API error body. The app maps each one to its own wording. */
+export const ERROR_CODES = [
+  'validation_failed',
+  'unauthorized',
+  'not_found',
+  'payload_too_large',
+  'rate_limited',
+  'too_many_attempts',
+  'internal_error',
+  'database_unavailable',
+  'name_required',
+  'limit_reached',
+  'id_conflict',
+  'unknown_invite_code',
+  'own_invite_code',
+  'already_friends',
+  'unknown_recovery_code',
+  'open_balance',
+  'participant_not_friend',
+  'former_friend_debt_increase',
+  'trip_date_out_of_range',
+  'stale_edit',
+  'trip_deleted',
+  'overpayment',
+  'newer_settlement',
+  'void_unavailable',
+  'no_route',
+  'geo_upstream_error',
+  'geo_unavailable',
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];

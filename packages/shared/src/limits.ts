@@ -1,0 +1,33 @@
+/** Limits that the forms and the API both enforce. Text lengths are in code points. */
+export const LIMITS = {
+  displayNameLength: 16,
+  nicknameLength: 24,
+  routeNameLength: 40,
+  locationLabelLength: 200,
+  searchQueryLength: 100,
+  polylineLength: 4000,
+  minParticipants: 2,
+  maxParticipants: 20,
+  extraCosts: 10,
+  friends: 200,
+  guests: 100,
+  vehicles: 50,
+  savedRoutes: 100,
+  minDistanceKm: 0.1,
+  maxDistanceKm: 5000,
+  minPrice: 0.01,
+  /** Upper bound of one extra cost or one receipt total, in minor units. */
+  maxCostCents: 1_000_000_000,
+  earliestTripYear: 2000,
+  /** How far `tripAt` may be ahead of the clock that checks it. */
+  maxTripFutureHours: 48,
+  settlementVoidDays: 30,
+  ledgerWriteIds: 50,
+  pageSize: 100,
+} as const;
+
+/** Decimal places of prices and efficiencies. */
+export const RATE_DECIMALS = 3;
+
+/** Decimal places of stored distances. */
+export const DISTANCE_DECIMALS = 6;

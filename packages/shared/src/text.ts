@@ -1,0 +1,42 @@
+import { acceptValue, rejectInput, type ParseResult } from './parseResult';
+
+/** Inclusive code point ranges that no stored text may contain. */
+const FORBIDDEN_RANGES = [
+  [0x0000, 0x001f], // C0 controls
+  [0x007f, 0x009f], // DEL and C1 controls
+  [0x2028, 0x202e], // Line separators and bidirectional overrides
+  [0x2066, 0x2069], // Bidirectional isolates
+  [0xd800, 0xdfff], // Lone surrogates
+] as const;
+
+const INVISIBLE_TEXT = /^(?:\s|\u200d|[\u00ad\u200b\u200c\u200e\u200f\u2060\u2800\u3164])*$/;
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function hasForbiddenCharacter(text: string): boolean {
+  return Array.from(text).some((character) => {
+    const codePoint = character.codePointAt(0) ?? 0;
+    return FORBIDDEN_RANGES.some(([first, last]) => codePoint >= first && codePoint <= last);
+  });
+}
+
+/** Reads text that may be empty: trimmed, and otherwise kept as typed. */
+export function parseOptionalText(text: string, maxLength: number): ParseResult<string> {
+  const trimmed = text.trim();
+  const length = countCodePoints(trimmed);
+  if (length > maxLength) {
+    return rejectInput(`Use at most ${maxLength} characters. This has ${length}.`);
+  }
+  if (hasForbiddenCharacter(trimmed)) {
+    return rejectInput('Remove the line breaks, tabs or hidden control characters.');
+  }
+  return acceptValue(trimmed);
+}
+
+/** Reads a display name, a vehicle nickname or a route name. */
+export function parseName(text: string, maxLength: number): ParseResult<string> {
+  if (INVISIBLE_TEXT.test(text)) return rejectInput('Enter a name.');
+  return parseOptionalText(text, maxLength);
+}

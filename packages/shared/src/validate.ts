@@ -1,0 +1,98 @@
+import { CURRENCIES, type CurrencyCode } from './currencies';
+import { hasAtMostDecimals } from './decimal';
+import { LIMITS, RATE_DECIMALS } from './limits';
+import type { SplitInput } from './split';
+import { EFFICIENCY_RULES, isUnitForFuelType, type EfficiencyUnit, type FuelType } from './units';
+
+// Each find…Problem function returns an API error message, or null for valid input.
+
+export interface VehicleSpecification {
+  fuelType: FuelType;
+  efficiency: number;
+  efficiencyUnit: EfficiencyUnit;
+}
+
+export function isDistanceInRange(oneWayKm: number): boolean {
+  return oneWayKm >= LIMITS.minDistanceKm && oneWayKm <= LIMITS.maxDistanceKm;
+}
+
+export function isEfficiencyInRange(efficiency: number, unit: EfficiencyUnit): boolean {
+  return efficiency >= EFFICIENCY_RULES[unit].min && efficiency <= EFFICIENCY_RULES[unit].max;
+}
+
+export function isPriceInRange(price: number, currency: CurrencyCode): boolean {
+  return price >= LIMITS.minPrice && price <= CURRENCIES[currency].maxPrice;
+}
+
+export function findPriceProblem(price: number, currency: CurrencyCode): string | null {
+  if (isPriceInRange(price, currency) && hasAtMostDecimals(price, RATE_DECIMALS)) return null;
+  const range = `${LIMITS.minPrice} to ${CURRENCIES[currency].maxPrice} ${currency}`;
+  return `price must be ${range} with at most ${RATE_DECIMALS} decimals, received ${price}`;
+}
+
+export function findVehicleProblem(vehicle: VehicleSpecification): string | null {
+  const { fuelType, efficiency, efficiencyUnit } = vehicle;
+  if (!isUnitForFuelType(efficiencyUnit, fuelType)) {
+    return `efficiencyUnit ${efficiencyUnit} does not apply to fuelType ${fuelType}`;
+  }
+  if (
+    !isEfficiencyInRange(efficiency, efficiencyUnit) ||
+    !hasAtMostDecimals(efficiency, RATE_DECIMALS)
+  ) {
+    const { min, max } = EFFICIENCY_RULES[efficiencyUnit];
+    return `efficiency must be ${min} to ${max} ${efficiencyUnit} with at most ${RATE_DECIMALS} decimals, received ${efficiency}`;
+  }
+  return null;
+}
+
+function findParticipantProblem({ participants }: SplitInput): string | null {
+  const { minParticipants, maxParticipants } = LIMITS;
+  if (participants.length < minParticipants || participants.length > maxParticipants) {
+    return `participants must have ${minParticipants} to ${maxParticipants} items, received ${participants.length}`;
+  }
+  if (new Set(participants.map(({ userId }) => userId)).size < participants.length) {
+    return 'participants must not repeat a userId';
+  }
+  if (!participants.some(({ isDriver }) => isDriver)) {
+    return 'participants must include one with isDriver=true';
+  }
+  if (participants.some(({ isDriver, isOneWay }) => isDriver && isOneWay)) {
+    return 'participants must not include one with both isDriver=true and isOneWay=true';
+  }
+  return null;
+}
+
+/** Everyone who drives or pays for something. A guest may do neither. */
+export function listDriverAndPayerIds(trip: SplitInput): string[] {
+  return [
+    ...trip.participants.filter(({ isDriver }) => isDriver).map(({ userId }) => userId),
+    ...(trip.payerIds ?? []),
+    ...(trip.extraCosts ?? []).map(({ payerId }) => payerId),
+  ];
+}
+
+function findPayerProblem(trip: SplitInput): string | null {
+  const { payerIds, participants } = trip;
+  if (payerIds && (payerIds.length === 0 || new Set(payerIds).size < payerIds.length)) {
+    return 'payerIds must have at least one userId and no repeats';
+  }
+  const unknownPayerId = listDriverAndPayerIds(trip).find(
+    (payerId) => !participants.some(({ userId }) => userId === payerId),
+  );
+  return unknownPayerId === undefined ? null : `payer ${unknownPayerId} is not in participants`;
+}
+
+/** Checks the rules between a trip's fields. A trip that passes is safe to give to `splitTrip`. */
+export function findTripProblem(
+  trip: SplitInput & { vehicleSnapshot: VehicleSpecification },
+): string | null {
+  if (!isDistanceInRange(trip.oneWayKm)) {
+    return `oneWayKm must be ${LIMITS.minDistanceKm} to ${LIMITS.maxDistanceKm}, received ${trip.oneWayKm}`;
+  }
+  return (
+    findVehicleProblem(trip.vehicleSnapshot) ??
+    findPriceProblem(trip.price, trip.currency) ??
+    findParticipantProblem(trip) ??
+    findPayerProblem(trip)
+  );
+}
