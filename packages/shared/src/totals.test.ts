@@ -1,0 +1,37 @@
+import { describe, expect, it } from 'vitest';
+import { getParticipantTotals, rankEntries } from './totals';
+
+describe('getParticipantTotals', () => {
+  const trip = {
+    oneWayKm: 50,
+    totalKm: 100,
+    vehicleSnapshot: { fuelType: 'electric' },
+    participants: [{ isDriver: true }, { isDriver: true }, { isDriver: false }],
+  };
+
+  it('credits each of several drivers the whole distance', () => {
+    expect(getParticipantTotals(trip, { isDriver: true, isOneWay: false })).toMatchObject({
+      driverKm: 100,
+      electricDriverKm: 100,
+    });
+  });
+
+  it('credits a one-way rider the one-way distance', () => {
+    expect(getParticipantTotals(trip, { isDriver: false, isOneWay: true })).toMatchObject({
+      totalKm: 50,
+      driverKm: 0,
+    });
+  });
+});
+
+describe('rankEntries', () => {
+  it('gives equal scores the same rank and skips the next', () => {
+    const ranks = rankEntries([5, 9, 9], (score) => score).map(({ score, rank }) => [score, rank]);
+
+    expect(ranks).toEqual([
+      [9, 1],
+      [9, 1],
+      [5, 3],
+    ]);
+  });
+});
