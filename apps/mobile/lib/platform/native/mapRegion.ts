@@ -1,0 +1,26 @@
+import type { Region } from 'react-native-maps';
+import type { Coordinates } from '../adapters';
+
+const MINIMUM_SPAN_DEGREES = 0.01;
+const PADDING_FACTOR = 1.4;
+
+function getExtent(values: number[]) {
+  const minimum = values.reduce((a, b) => Math.min(a, b));
+  const maximum = values.reduce((a, b) => Math.max(a, b));
+  return {
+    center: (minimum + maximum) / 2,
+    span: Math.max((maximum - minimum) * PADDING_FACTOR, MINIMUM_SPAN_DEGREES),
+  };
+}
+
+/** The padded region around `coordinates`, which must not be empty. */
+export function getBoundingRegion(coordinates: Coordinates[]): Region {
+  const latitudes = getExtent(coordinates.map(({ lat }) => lat));
+  const longitudes = getExtent(coordinates.map(({ lng }) => lng));
+  return {
+    latitude: latitudes.center,
+    longitude: longitudes.center,
+    latitudeDelta: latitudes.span,
+    longitudeDelta: longitudes.span,
+  };
+}

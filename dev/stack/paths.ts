@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const DEV_DIRECTORY = path.resolve(__dirname, '..');
+export const API_DIRECTORY = path.resolve(DEV_DIRECTORY, '../apps/api');
+export const MOBILE_DIRECTORY = path.resolve(DEV_DIRECTORY, '../apps/mobile');

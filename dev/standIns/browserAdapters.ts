@@ -1,0 +1,53 @@
+import type {
+  Connectivity,
+  LocationProvider,
+  PlatformAdapters,
+  SecureStorage,
+} from '@/lib/platform/adapters';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserSharing } from './browserSharing';
+
+const LOCATION_TIMEOUT_MS = 10_000;
+
+const secureStorage: SecureStorage = {
+  getItem: async (key) => localStorage.getItem(`secure:${key}`),
+  setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),
+  deleteItem: async (key) => localStorage.removeItem(`secure:${key}`),
+};
+
+const connectivity: Connectivity = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    const subscription = new AbortController();
+    window.addEventListener('online', reportState, { signal: subscription.signal });
+    window.addEventListener('offline', reportState, { signal: subscription.signal });
+    reportState();
+    return () => subscription.abort();
+  },
+};
+
+const location: LocationProvider = {
+  getCurrentCoordinates: () =>
+    new Promise((resolve, reject) => {
+      navigator.geolocation.getCurrentPosition(
+        ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+        (error) => {
+          if (error.code === error.PERMISSION_DENIED) resolve(null);
+          else reject(new Error(`Geolocation failed: ${error.message}`));
+        },
+        { timeout: LOCATION_TIMEOUT_MS },
+      );
+    }),
+};
+
+export const browserAdapters: PlatformAdapters = {
+  apiUrl: `${window.location.origin}/api`,
+  secureStorage,
+  connectivity,
+  createUuid: () => crypto.randomUUID(),
+  regionCode: new Intl.Locale(navigator.language).region ?? null,
+  location,
+  sharing: browserSharing,
+  RouteMap: null,
+  DateTimePicker: BrowserDateTimePicker,
+};
