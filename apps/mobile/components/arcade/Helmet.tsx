@@ -1,0 +1,24 @@
+import { useTheme } from '@/lib/theme/useTheme';
+import { getUserColor } from '@/lib/theme/userColor';
+
+import { Sprite } from './Sprite';
+
+interface HelmetProps {
+  userId: string;
+  size?: number;
+  isGuest?: boolean;
+  isDeleted?: boolean;
+}
+
+/** A user's avatar: their own colour, a neutral colour for a guest, a ghost once deleted. */
+export function Helmet({ userId, size = 36, isGuest = false, isDeleted = false }: HelmetProps) {
+  const { colors } = useTheme();
+  return (
+    <Sprite
+      name="helmet"
+      size={size}
+      color={isGuest ? colors.textMuted : getUserColor(userId)}
+      ghost={isDeleted}
+    />
+  );
+}

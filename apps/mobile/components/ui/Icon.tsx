@@ -1,0 +1,21 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ComponentProps } from 'react';
+
+import { getToneColor, type Tone } from '@/lib/theme/themes';
+import { useTheme } from '@/lib/theme/useTheme';
+
+export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** A decorative icon, hidden from screen readers. */
+export function Icon({ name, size = 22, tone = 'secondary' }: IconProps) {
+  const theme = useTheme();
+  return (
+    <MaterialCommunityIcons aria-hidden name={name} size={size} color={getToneColor(theme, tone)} />
+  );
+}

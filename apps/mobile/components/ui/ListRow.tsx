@@ -1,0 +1,132 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Tone } from '@/lib/theme/themes';
+import { spacing } from '@/lib/theme/tokens';
+
+import { BodyText } from './BodyText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const STACKED_LAYOUT_FONT_SCALE = 1.5;
+
+export interface ListRowProps {
+  title: string;
+  titleTone?: Tone;
+  subtitle?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  leading?: ReactNode;
+  tag?: ReactNode;
+  /** Non-interactive content at the end of the row. A string is rendered as muted text. */
+  trailing?: ReactNode;
+  /** A control at the end of the row, outside the row's own press target. */
+  control?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => void;
+  role?: 'button' | 'link' | 'radio' | 'checkbox' | 'switch';
+  checked?: boolean;
+  disabled?: boolean;
+  /** Overrides the row's text for screen readers. */
+  accessibilityLabel?: string;
+  testID?: string;
+}
+
+function ListRowContent({
+  title,
+  titleTone,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  tag,
+  trailing,
+  chevron,
+}: ListRowProps) {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_LAYOUT_FONT_SCALE;
+  return (
+    <>
+      {leading}
+      {icon && <Icon name={icon} size={24} tone={iconTone} />}
+      <View style={isStacked ? styles.stackedColumns : styles.columns}>
+        <View style={!isStacked && styles.text}>
+          <View style={styles.titleLine}>
+            <BodyText bold tone={titleTone} numberOfLines={2} style={styles.title}>
+              {title}
+            </BodyText>
+            {tag}
+          </View>
+          {subtitle ? (
+            <BodyText size={13} tone="muted">
+              {subtitle}
+            </BodyText>
+          ) : null}
+        </View>
+        {trailing ? (
+          <View style={isStacked ? styles.stackedTrailing : styles.trailing}>
+            {typeof trailing === 'string' ? (
+              <BodyText size={13} tone="muted" align="right">
+                {trailing}
+              </BodyText>
+            ) : (
+              trailing
+            )}
+          </View>
+        ) : null}
+      </View>
+      {chevron && <Icon name="chevron-right" size={20} tone="muted" />}
+    </>
+  );
+}
+
+export function ListRow(props: ListRowProps) {
+  const { onPress, control, role, checked, disabled, accessibilityLabel, testID } = props;
+  const content = <ListRowContent {...props} />;
+  return (
+    <View style={styles.container} testID={testID}>
+      {onPress ? (
+        <Touchable
+          role={role}
+          aria-label={accessibilityLabel}
+          aria-checked={checked}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={styles.row}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={accessibilityLabel} style={styles.row}>
+          {content}
+        </View>
+      )}
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedColumns: { flex: 1, gap: spacing.xs },
+  text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  trailing: { maxWidth: '48%', alignItems: 'flex-end' },
+  stackedTrailing: { alignItems: 'flex-end' },
+  control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+});

@@ -1,0 +1,79 @@
+import { useEffect, useEffectEvent, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { OverlayPanel, type OverlayPlacement } from './OverlayPanel';
+import { markOverlayClosing, removeOverlay, showOverlay } from './overlayStore';
+import { useHardwareBack } from './useHardwareBack';
+
+const TRANSITION_DURATION_MS = 180;
+
+export interface OverlayProps {
+  visible: boolean;
+  /** The name of the dialog for screen readers. */
+  label: string;
+  placement: OverlayPlacement;
+  /** Called for the backdrop, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+  /** Called after the exit transition. */
+  onDismissed?: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Renders `children` in the `OverlayHost`, so they see only the contexts above `ThemeRoot`. They
+ * receive new props one commit late: the state of a text input must live inside `children`.
+ */
+export function Overlay({
+  visible,
+  label,
+  placement,
+  onClose,
+  onDismissed,
+  children,
+}: OverlayProps) {
+  const id = useId();
+  const [isMounted, setIsMounted] = useState(visible);
+  if (visible && !isMounted) setIsMounted(true);
+
+  const progress = useSharedValue(0);
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  useHardwareBack(visible, onClose);
+
+  // The content is not updated while closing, so the exit transition shows its last state.
+  useLayoutEffect(() => {
+    if (!visible) return;
+    showOverlay(
+      id,
+      <Animated.View style={[StyleSheet.absoluteFill, opacityStyle]}>
+        <OverlayPanel label={label} placement={placement} progress={progress} onClose={onClose}>
+          {children}
+        </OverlayPanel>
+      </Animated.View>,
+    );
+  });
+
+  // Runs before the content mounts, so an auto-focused input keeps its keyboard.
+  useLayoutEffect(() => {
+    if (isMounted) Keyboard.dismiss();
+  }, [isMounted]);
+
+  const finishDismissal = useEffectEvent(() => {
+    removeOverlay(id);
+    setIsMounted(false);
+    onDismissed?.();
+  });
+
+  useEffect(() => {
+    if (!isMounted) return;
+    progress.set(withTiming(visible ? 1 : 0, { duration: TRANSITION_DURATION_MS }));
+    if (visible) return;
+    markOverlayClosing(id);
+    const timer = setTimeout(() => finishDismissal(), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [id, isMounted, progress, visible]);
+
+  useLayoutEffect(() => () => removeOverlay(id), [id]);
+
+  return null;
+}

@@ -1,0 +1,78 @@
+import { Children } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { applyAlpha } from '@/lib/theme/color';
+import {
+  getMaxPixelFontScale,
+  normalizePixelText,
+  PIXEL_LINE_HEIGHT_RATIO,
+} from '@/lib/theme/pixelFont';
+import { getToneColor, type Tone } from '@/lib/theme/themes';
+import { fonts, type PixelSize } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+
+export interface PixelTextProps extends TextProps {
+  size?: PixelSize;
+  tone?: Tone;
+  /** A `#rrggbb` colour that overrides `tone`, such as a user's colour. */
+  color?: string;
+  glow?: boolean;
+  align?: 'left' | 'center' | 'right';
+  preserveCase?: boolean;
+}
+
+export function getGlowRadius(size: PixelSize): number {
+  return Math.min(16, Math.round(size * 0.6));
+}
+
+// A native text view clips its shadow to its bounds. The padding enlarges the bounds, and the
+// negative margin cancels its effect on layout.
+function createGlowStyle(color: string, radius: number): TextStyle {
+  return {
+    textShadowColor: applyAlpha(color, 0.7),
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowRadius: radius,
+    padding: radius,
+    margin: -radius,
+    pointerEvents: 'none',
+  };
+}
+
+/** Wrapping text in the pixel font. Use `PixelFigure` for text that must stay on one line. */
+export function PixelText({
+  size = 12,
+  tone = 'text',
+  color,
+  glow = false,
+  align,
+  preserveCase = false,
+  style,
+  children,
+  ...textProps
+}: PixelTextProps) {
+  const theme = useTheme();
+  const textColor = color ?? getToneColor(theme, tone);
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxPixelFontScale(size)}
+      {...textProps}
+      style={[
+        {
+          color: textColor,
+          fontFamily: fonts.pixel,
+          fontSize: size,
+          lineHeight: Math.round(size * PIXEL_LINE_HEIGHT_RATIO),
+          textAlign: align,
+          textTransform: preserveCase ? 'none' : 'uppercase',
+          includeFontPadding: false,
+        },
+        glow && createGlowStyle(textColor, getGlowRadius(size)),
+        style,
+      ]}
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? normalizePixelText(child) : child,
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/lib/theme/tokens';
+
+import { IconButton } from './IconButton';
+import { Overlay, type OverlayProps } from './Overlay';
+import { PixelText } from './PixelText';
+
+interface SheetProps extends Omit<OverlayProps, 'label' | 'placement'> {
+  title: string;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ title, footer, children, ...overlayProps }: SheetProps) {
+  return (
+    <Overlay {...overlayProps} label={title} placement="bottom">
+      <View style={styles.header}>
+        <PixelText role="heading" size={14} style={styles.title}>
+          {title}
+        </PixelText>
+        <IconButton plain icon="close" tone="muted" label="Close" onPress={overlayProps.onClose} />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  title: { flex: 1 },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,0 +1,132 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { createGlowShadow } from '@/lib/theme/color';
+import { createStyles } from '@/lib/theme/createStyles';
+import { fonts, MAX_FONT_SCALE, RADIUS, spacing } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+
+import { BodyText } from './BodyText';
+import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
+import { PixelText } from './PixelText';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  hideLabel?: boolean;
+  error?: string;
+  hint?: string;
+  icon?: IconName;
+  prefix?: string;
+  /** A unit as a string, or a control such as an `IconButton`. */
+  suffix?: ReactNode;
+  font?: 'body' | 'pixel';
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel = false,
+  error,
+  hint,
+  icon,
+  prefix,
+  suffix,
+  font = 'body',
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const isPixel = font === 'pixel';
+
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <PixelText aria-hidden size={10} tone="muted">
+          {label}
+        </PixelText>
+      )}
+      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        {icon && <Icon name={icon} size={20} tone="muted" />}
+        {prefix && isPixel ? (
+          <PixelText size={16} tone="muted" preserveCase>
+            {prefix}
+          </PixelText>
+        ) : null}
+        {prefix && !isPixel ? (
+          <BodyText size={17} tone="muted">
+            {prefix}
+          </BodyText>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={isPixel ? 1.5 : MAX_FONT_SCALE}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.primary}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, styles[font]]}
+        />
+        {typeof suffix === 'string' ? (
+          <BodyText size={13} tone="muted" align="right" style={styles.suffixText}>
+            {suffix}
+          </BodyText>
+        ) : (
+          suffix && <View style={styles.suffixControl}>{suffix}</View>
+        )}
+      </View>
+      <FieldError message={error} />
+      {hint && !error ? (
+        <BodyText size={13} tone="muted">
+          {hint}
+        </BodyText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  field: { gap: spacing.sm },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary, boxShadow: createGlowShadow(colors.primary, 8) },
+  invalid: { borderColor: colors.danger },
+  // The box shows focus, so the input needs no outline of its own.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  body: { fontFamily: fonts.body, fontSize: 17 },
+  pixel: { fontFamily: fonts.pixel, fontSize: 16, includeFontPadding: false },
+  suffixText: { maxWidth: '50%' },
+  suffixControl: { marginRight: -spacing.sm },
+}));
