@@ -1,5 +1,41 @@
+import dayjs from 'dayjs';
+import { DateTimeSheet } from '@/components/platform/DateTimeSheet';
 import type { DateTimePickerProps } from '@/lib/platform/adapters';
+import { fonts, MIN_TARGET_SIZE, RADIUS, spacing } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
 
-export function BrowserDateTimePicker({ value, onConfirm }: DateTimePickerProps) {
-  return <button onClick={() => onConfirm(value)}>DONE</button>;
+const formatInputValue = (date: Date) => dayjs(date).format('YYYY-MM-DDTHH:mm');
+
+export function BrowserDateTimePicker(props: DateTimePickerProps) {
+  const { colors } = useTheme();
+
+  return (
+    <DateTimeSheet
+      {...props}
+      renderInput={(_selectedDate, selectDate) => (
+        <input
+          type="datetime-local"
+          aria-label="Date and time"
+          defaultValue={formatInputValue(props.value)}
+          min={formatInputValue(props.minimumDate)}
+          max={formatInputValue(props.maximumDate)}
+          onChange={({ target }) => {
+            // The value is empty while a part of the date is missing.
+            if (target.value !== '') selectDate(new Date(target.value));
+          }}
+          style={{
+            minHeight: MIN_TARGET_SIZE,
+            padding: `${spacing.xs}px ${spacing.lg}px`,
+            border: `1px solid ${colors.inputBorder}`,
+            borderRadius: RADIUS,
+            background: colors.background,
+            color: colors.text,
+            colorScheme: 'dark',
+            fontFamily: fonts.body,
+            fontSize: 17,
+          }}
+        />
+      )}
+    />
+  );
 }

@@ -35,6 +35,7 @@ export interface Sharing {
 }
 
 export interface RouteMapProps {
+  /** At least one point. */
   coordinates: Coordinates[];
   strokeColor: string;
   backgroundColor: string;

@@ -1,0 +1,42 @@
+import { execSync } from 'node:child_process';
+
+let infoPlist, entitlements, manifest;
+
+beforeAll(() => {
+  const output = execSync('npx expo config --type introspect --json', {
+    cwd: __dirname,
+    env: { ...process.env, ANDROID_GOOGLE_MAPS_API_KEY: 'test-map-key' },
+    encoding: 'utf8',
+  });
+  const { ios, android } = JSON.parse(output)._internal.modResults;
+  ({ infoPlist, entitlements } = ios);
+  manifest = android.manifest.manifest;
+});
+
+test('iOS asks only for location while in use', () => {
+  const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(usageKeys).toEqual(['NSLocationWhenInUseUsageDescription']);
+});
+
+test('iOS has no entitlement and no background mode', () => {
+  expect(entitlements).toEqual({});
+  expect(infoPlist).not.toHaveProperty('UIBackgroundModes');
+});
+
+test('Android asks only for network, vibration and foreground location', () => {
+  const permissions = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']);
+  expect(permissions.sort()).toEqual([
+    'android.permission.ACCESS_COARSE_LOCATION',
+    'android.permission.ACCESS_FINE_LOCATION',
+    'android.permission.INTERNET',
+    'android.permission.VIBRATE',
+  ]);
+});
+
+test('the Android manifest takes the map key from the environment', () => {
+  expect(manifest.application[0]['meta-data']).toContainEqual({
+    $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'test-map-key' },
+  });
+});

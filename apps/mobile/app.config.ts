@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BACKGROUND_COLOR = '#0a0618';
+const APPLICATION_ID = 'app.pitsplit';
+
+const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'PitSplit',
+  slug: 'pitsplit',
+  scheme: 'pitsplit',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'PitSplit uses your location to fill in where a trip starts.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+  ],
+  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+};
+
+export default config;
