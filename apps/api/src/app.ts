@@ -1,0 +1,80 @@
+import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Config } from './config';
+import { createDatabase, type Database } from './db/client';
+import { SERVER_LIMITS } from './limits';
+import { LOG_SERIALIZERS } from './logging';
+import { registerAuthentication } from './plugins/authentication';
+import { registerErrorHandler, sendError } from './plugins/error-handler';
+import { registerOpenApi } from './plugins/openapi';
+import { registerRateLimit } from './plugins/rate-limit';
+import { authRoutes } from './routes/auth';
+import { eventRoutes } from './routes/events';
+import { friendRoutes } from './routes/friends';
+import { geoRoutes } from './routes/geo';
+import { guestRoutes } from './routes/guests';
+import { healthRoutes } from './routes/health';
+import { ledgerRoutes } from './routes/ledger';
+import { meRoutes } from './routes/me';
+import { savedRouteRoutes } from './routes/saved-routes';
+import { scoreboardRoutes } from './routes/scoreboard';
+import { settlementRoutes } from './routes/settlements';
+import { tripRoutes } from './routes/trips';
+import { vehicleRoutes } from './routes/vehicles';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    config: Config;
+    db: Database;
+  }
+}
+
+const ROUTE_PLUGINS = [
+  healthRoutes,
+  authRoutes,
+  meRoutes,
+  friendRoutes,
+  guestRoutes,
+  vehicleRoutes,
+  savedRouteRoutes,
+  tripRoutes,
+  settlementRoutes,
+  ledgerRoutes,
+  scoreboardRoutes,
+  geoRoutes,
+  eventRoutes,
+];
+
+/** Logs go to standard output unless `logStream` is given. */
+export async function buildApp(
+  config: Config,
+  logStream?: { write(line: string): void },
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: config.logLevel, serializers: LOG_SERIALIZERS, stream: logStream },
+    trustProxy: config.trustProxy,
+    bodyLimit: SERVER_LIMITS.bodyBytes,
+    requestTimeout: SERVER_LIMITS.requestTimeoutMs,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  const db = createDatabase(config.databaseUrl, (err) => {
+    app.log.warn({ err }, 'Database connection failed');
+  });
+  app.decorate('config', config);
+  app.decorate('db', db);
+  app.addHook('onClose', () => db.$client.end());
+
+  registerErrorHandler(app);
+  await app.register(websocket, { options: { maxPayload: SERVER_LIMITS.socketMessageBytes } });
+  await app.register(helmet);
+  registerAuthentication(app);
+  await registerRateLimit(app);
+  await registerOpenApi(app);
+  for (const routes of ROUTE_PLUGINS) await app.register(routes);
+  return app;
+}

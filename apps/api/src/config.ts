@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+function parseTrustProxy(value: string): boolean | string {
+  return value === 'true' || value === 'false' ? value === 'true' : value;
+}
+
+const engineUrlSchema = z.url({ protocol: /^https?$/ }).optional();
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  VALHALLA_URL: engineUrlSchema,
+  PHOTON_URL: engineUrlSchema,
+  TRUST_PROXY: z
+    .string()
+    .refine((value) => !/^\d+$/.test(value), 'Expected true, false or proxy addresses')
+    .transform(parseTrustProxy)
+    .default(false),
+  RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
+  LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
+});
+
+export type Config = ReturnType<typeof loadConfig>;
+
+/** Validates the variables of `.env.example`. An empty variable counts as unset. */
+export function loadConfig(environment: Record<string, string | undefined>) {
+  const setVariables = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(setVariables));
+  if (error) throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
+  return {
+    databaseUrl: data.DATABASE_URL,
+    host: data.HOST,
+    port: data.PORT,
+    valhallaUrl: data.VALHALLA_URL,
+    photonUrl: data.PHOTON_URL,
+    trustProxy: data.TRUST_PROXY,
+    rateLimitMultiplier: data.RATE_LIMIT_MULTIPLIER,
+    logLevel: data.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,74 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  statement_timeout: 30_000,
+  idle_in_transaction_session_timeout: 30_000,
+} satisfies pg.ClientConfig;
+
+/** Runs each statement on any connection of the pool. */
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** Runs each statement on the one connection that has the transaction open. */
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+
+export type Queryable = Database | Transaction;
+
+export function createDatabase(databaseUrl: string, onError: (error: Error) => void): Database {
+  const pool = new pg.Pool({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
+  // An 'error' event without a listener ends the process. The pool listens on idle clients only.
+  pool.on('error', onError);
+  pool.on('connect', (client) => client.on('error', onError));
+  return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/** Calls `create` once for each distinct key. */
+function memoize<Key extends object, Value>(create: (key: Key) => Value): (key: Key) => Value {
+  const cache = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = cache.get(key) ?? create(key);
+    cache.set(key, value);
+    return value;
+  };
+}
+
+const bindConnection = memoize((client: pg.PoolClient): Transaction =>
+  drizzle({ client, casing: 'snake_case' }),
+);
+
+/** Binds `transaction` to the connection, so that statements prepared on it are reused. */
+export async function runInTransaction<Result>(
+  db: Database,
+  run: (transaction: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  try {
+    const transaction = bindConnection(client);
+    return await transaction.transaction(() => run(transaction), config);
+  } finally {
+    client.release();
+  }
+}
+
+/** A prepared Drizzle query, built once for the pool and once for each connection. */
+export function defineQuery<Query>(build: (db: Queryable) => Query): (db: Queryable) => Query {
+  return memoize(build);
+}
+
+/** A prepared SQL statement, for what the query builder cannot express in one round trip. */
+export function defineStatement<Values extends unknown[], Row extends object = object>(
+  name: string,
+  text: string,
+): (db: Queryable, ...values: Values) => Promise<Row[]> {
+  return async (db, ...values) => (await db.$client.query<Row>({ name, text, values })).rows;
+}
+
+/** The row of a statement that always returns exactly one. */
+export function getOnlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('Expected one row, received none');
+  return row;
+}

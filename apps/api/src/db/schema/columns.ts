@@ -1,0 +1,21 @@
+import type { CurrencyCode } from '@pitsplit/shared';
+import { DISTANCE_DECIMALS, RATE_DECIMALS } from '@pitsplit/shared';
+import { bigint, doublePrecision, numeric, text, timestamp } from 'drizzle-orm/pg-core';
+
+/** Millisecond precision, so that a JavaScript Date in a page cursor loses nothing. */
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+export const cents = () => bigint({ mode: 'number' });
+export const kilometres = () =>
+  numeric({ precision: 20, scale: DISTANCE_DECIMALS, mode: 'number' });
+export const rate = () => numeric({ precision: 9, scale: RATE_DECIMALS, mode: 'number' });
+export const currencyCode = () => text().$type<CurrencyCode>();
+
+export const pathColumns = {
+  originLabel: text().notNull(),
+  destLabel: text().notNull(),
+  originLat: doublePrecision(),
+  originLng: doublePrecision(),
+  destLat: doublePrecision(),
+  destLng: doublePrecision(),
+  polyline: text(),
+};

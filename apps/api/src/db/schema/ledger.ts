@@ -1,0 +1,79 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  check,
+  index,
+  integer,
+  pgTable,
+  pgView,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { cents, currencyCode, instant } from './columns';
+import { pairColumns, userReference } from './users';
+
+/** Every pair that has been on a trip together, with the number of their active trips. */
+export const pairTripCounts = pgTable(
+  'pair_trip_counts',
+  { ...pairColumns, tripCount: integer().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userA, table.userB] }),
+    index().on(table.userB),
+    check('pair_trip_counts_pair_order', sql`user_a < user_b`),
+  ],
+);
+
+/** `netCents` is what `userB` owes `userA`. */
+export const balances = pgTable(
+  'balances',
+  { ...pairColumns, currency: currencyCode().notNull(), netCents: cents().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userA, table.userB, table.currency] }),
+    index().on(table.userB),
+    check('balances_pair_order', sql`user_a < user_b`),
+  ],
+);
+
+/** Each balance from both sides. `netCents` is what `otherUserId` owes `userId`. */
+export const userBalances = pgView('user_balances', {
+  userId: uuid('user_id').notNull(),
+  otherUserId: uuid('other_user_id').notNull(),
+  currency: text('currency').notNull(),
+  netCents: bigint('net_cents', { mode: 'number' }).notNull(),
+}).as(
+  sql`select user_a as user_id, user_b as other_user_id, currency, net_cents from balances union all select user_b, user_a, currency, -net_cents from balances`,
+);
+
+export const settlements = pgTable(
+  'settlements',
+  {
+    id: uuid().primaryKey(),
+    /** Assigned while both users are locked, so it orders a pair's settlements exactly. */
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    fromUser: userReference().notNull(),
+    toUser: userReference().notNull(),
+    userA: uuid()
+      .notNull()
+      .generatedAlwaysAs(sql`least(from_user, to_user)`),
+    userB: uuid()
+      .notNull()
+      .generatedAlwaysAs(sql`greatest(from_user, to_user)`),
+    amountCents: cents().notNull(),
+    currency: currencyCode().notNull(),
+    createdBy: uuid().notNull(),
+    createdAt: instant().notNull(),
+    voidedBy: uuid(),
+    voidedAt: instant(),
+  },
+  (table) => [
+    index().on(table.userA, table.userB, table.currency, table.sequence),
+    index().on(table.userA, table.userB, table.createdAt, table.id),
+    index().on(table.userB),
+    check('settlements_positive_amount', sql`amount_cents > 0`),
+    check('settlements_two_users', sql`from_user <> to_user`),
+    check('settlements_created_by_party', sql`created_by in (from_user, to_user)`),
+    check('settlements_voided_by_party', sql`voided_by in (from_user, to_user)`),
+    check('settlements_void_complete', sql`(voided_at is null) = (voided_by is null)`),
+  ],
+);

@@ -1,0 +1,110 @@
+import { DISTANCE_UNITS } from '@pitsplit/shared';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  pgView,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import { USER_KINDS } from '../../schemas/common';
+import { currencyCode, instant } from './columns';
+
+export const userKind = pgEnum('user_kind', USER_KINDS);
+export const distanceUnit = pgEnum('distance_unit', DISTANCE_UNITS);
+
+export const userReference = () => uuid().references((): AnyPgColumn => users.id);
+
+/** Accounts and guests. A row is never deleted, because other users' history refers to it. */
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    kind: userKind().notNull().default('account'),
+    displayName: text(),
+    inviteCode: text(),
+    recoveryCodeHash: text(),
+    distanceUnit: distanceUnit().notNull().default('km'),
+    currency: currencyCode().notNull().default('USD'),
+    guestOwnerId: userReference(),
+    guestRemovedAt: instant(),
+    createHash: text(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [
+    // Partial, so that changing a code does not block the foreign key checks of other writes.
+    uniqueIndex()
+      .on(table.inviteCode)
+      .where(sql`invite_code is not null`),
+    uniqueIndex()
+      .on(table.recoveryCodeHash)
+      .where(sql`recovery_code_hash is not null`),
+    index()
+      .on(table.guestOwnerId)
+      .where(sql`guest_owner_id is not null`),
+    check('users_guest_has_owner', sql`(kind = 'guest') = (guest_owner_id is not null)`),
+    check('users_invite_code_format', sql`invite_code ~ '^[A-HJ-NP-Z2-9]{6}$'`),
+    check(
+      'users_only_accounts_have_codes',
+      sql`kind = 'account' or (invite_code is null and recovery_code_hash is null)`,
+    ),
+  ],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    userId: userReference().notNull(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** An unordered pair of users is stored once, with the lower id in `userA`. */
+export const pairColumns = {
+  userA: userReference().notNull(),
+  userB: userReference().notNull(),
+};
+
+export const friendships = pgTable(
+  'friendships',
+  { ...pairColumns, createdAt: instant().notNull().defaultNow() },
+  (table) => [
+    primaryKey({ columns: [table.userA, table.userB] }),
+    index().on(table.userB),
+    check('friendships_pair_order', sql`user_a < user_b`),
+  ],
+);
+
+/** Each friendship from both sides. */
+export const userFriends = pgView('user_friends', {
+  userId: uuid('user_id').notNull(),
+  friendId: uuid('friend_id').notNull(),
+}).as(
+  sql`select user_a as user_id, user_b as friend_id from friendships union all select user_b, user_a from friendships`,
+);
+
+/** `userId` has no foreign key: its check would share-lock the user's row ahead of `lockUsers`. */
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  { userId: uuid().notNull(), key: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+);
+
+export const codeAttempts = pgTable(
+  'code_attempts',
+  {
+    subjectHash: text().primaryKey(),
+    attemptCount: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);

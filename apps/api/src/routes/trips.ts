@@ -1,0 +1,87 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { idParamsSchema } from '../schemas/common';
+import {
+  tripInputSchema,
+  tripListSchema,
+  tripPageSchema,
+  tripQuerySchema,
+  tripRevisionListSchema,
+  tripSchema,
+} from '../schemas/trips';
+import { createTrip } from '../services/trips/create';
+import { deleteTrip, updateTrip } from '../services/trips/edit';
+import { listTripChanges, listTrips } from '../services/trips/history';
+import { getTrip, listTripRevisions } from '../services/trips/read';
+import {
+  assertSameId,
+  CREATE_SCHEMA,
+  DELETE_SCHEMA,
+  getWriter,
+  UPDATE_SCHEMA,
+} from './write-request';
+
+export const tripRoutes: FastifyPluginAsyncZod = async (app) => {
+  const saveSchema = { body: tripInputSchema, response: { 200: tripSchema } };
+
+  app.get(
+    '/trips',
+    {
+      schema: {
+        operationId: 'listTrips',
+        querystring: tripQuerySchema,
+        response: { 200: tripPageSchema },
+      },
+    },
+    ({ userId, query }) => listTrips(app.db, userId, query),
+  );
+
+  app.get(
+    '/trip-changes',
+    { schema: { operationId: 'listTripChanges', response: { 200: tripListSchema } } },
+    async ({ userId }) => ({ trips: await listTripChanges(app.db, userId) }),
+  );
+
+  app.post(
+    '/trips',
+    { schema: { ...CREATE_SCHEMA, ...saveSchema, operationId: 'createTrip' } },
+    (request) => createTrip(app.db, getWriter(request), request.body),
+  );
+
+  app.get(
+    '/trips/:id',
+    { schema: { operationId: 'getTrip', params: idParamsSchema, response: { 200: tripSchema } } },
+    ({ userId, params }) => getTrip(app.db, userId, params.id),
+  );
+
+  app.patch(
+    '/trips/:id',
+    { schema: { ...UPDATE_SCHEMA, ...saveSchema, operationId: 'updateTrip' } },
+    (request) => {
+      assertSameId(request.params, request.body);
+      return updateTrip(app.db, getWriter(request), request.body);
+    },
+  );
+
+  app.delete(
+    '/trips/:id',
+    { schema: { ...DELETE_SCHEMA, operationId: 'deleteTrip' } },
+    async (request, reply) => {
+      await deleteTrip(app.db, getWriter(request), request.params.id);
+      return reply.code(204).send(null);
+    },
+  );
+
+  app.get(
+    '/trips/:id/revisions',
+    {
+      schema: {
+        operationId: 'listTripRevisions',
+        params: idParamsSchema,
+        response: { 200: tripRevisionListSchema },
+      },
+    },
+    async ({ userId, params }) => ({
+      revisions: await listTripRevisions(app.db, userId, params.id),
+    }),
+  );
+};

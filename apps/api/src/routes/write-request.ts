@@ -1,0 +1,23 @@
+import { idParamsSchema, NO_CONTENT, writeHeadersSchema } from '../schemas/common';
+import { ApiError } from '../errors';
+import type { Writer } from '../services/writes';
+
+/** Schema fields of the writes that accept an Idempotency-Key header. */
+export const CREATE_SCHEMA = { headers: writeHeadersSchema };
+export const UPDATE_SCHEMA = { ...CREATE_SCHEMA, params: idParamsSchema };
+export const DELETE_SCHEMA = { ...UPDATE_SCHEMA, response: NO_CONTENT };
+
+interface WriteRequest {
+  userId: string;
+  headers: { 'idempotency-key'?: string };
+}
+
+export function getWriter({ userId, headers }: WriteRequest): Writer {
+  return { userId, idempotencyKey: headers['idempotency-key'] };
+}
+
+export function assertSameId(params: { id: string }, body: { id: string }): void {
+  if (params.id !== body.id) {
+    throw new ApiError('validation_failed', 'body/id must equal the id in the path');
+  }
+}

@@ -1,0 +1,45 @@
+import { LIMITS } from '@pitsplit/shared';
+import { z } from 'zod';
+import { createNameSchema, defineComponent, latitudeSchema, longitudeSchema } from './common';
+
+/** `z.coerce.number()` would read an empty parameter as 0. */
+const decimalSchema = z.string().trim().min(1).transform(Number);
+
+const pointParameterSchema = z
+  .string()
+  .describe('lat,lng in decimal degrees')
+  .transform((point) => point.split(','))
+  .pipe(z.tuple([decimalSchema.pipe(latitudeSchema), decimalSchema.pipe(longitudeSchema)]))
+  .transform(([lat, lng]) => ({ lat, lng }));
+
+const coordinatesQuerySchema = z.object({
+  lat: z.coerce.number().min(-90).max(90),
+  lng: z.coerce.number().min(-180).max(180),
+});
+
+const geoLocationSchema = defineComponent(
+  'GeoLocation',
+  z.object({ label: z.string(), lat: z.number(), lng: z.number() }),
+);
+
+export const searchLocationsSchema = {
+  operationId: 'searchLocations',
+  querystring: coordinatesQuerySchema
+    .partial()
+    .extend({ q: createNameSchema(LIMITS.searchQueryLength) }),
+  response: { 200: defineComponent('GeoLocationList', z.array(geoLocationSchema)) },
+};
+
+export const reverseGeocodeSchema = {
+  operationId: 'reverseGeocode',
+  querystring: coordinatesQuerySchema,
+  response: { 200: geoLocationSchema },
+};
+
+export const findRouteSchema = {
+  operationId: 'findRoute',
+  querystring: z.object({ from: pointParameterSchema, to: pointParameterSchema }),
+  response: {
+    200: defineComponent('GeoRoute', z.object({ distanceKm: z.number(), polyline: z.string() })),
+  },
+};

@@ -1,0 +1,140 @@
+import { and, eq, inArray, ne, notExists, or, sql, type Column } from 'drizzle-orm';
+import { runInTransaction, type Database, type Transaction } from '../../db/client';
+import {
+  badges,
+  balances,
+  friendships,
+  idempotencyKeys,
+  pairTripCounts,
+  savedRoutes,
+  settlements,
+  tripHistory,
+  tripParticipants,
+  tripRevisions,
+  trips,
+  users,
+  userTotals,
+  vehicles,
+} from '../../db/schema';
+import { publishToContacts } from '../events/publish';
+import type { Pair } from '../pairs';
+import { beginWrite } from '../writes';
+import { revokeSessions } from './sessions';
+
+const DELETED_USER_NAME = 'RETIRED PLAYER';
+
+const ERASED_PATH = {
+  originLabel: '',
+  destLabel: '',
+  originLat: null,
+  originLng: null,
+  destLat: null,
+  destLng: null,
+  polyline: null,
+};
+
+async function eraseUsers(tx: Transaction, userId: string): Promise<void> {
+  await tx
+    .update(users)
+    .set({
+      kind: 'deleted',
+      displayName: DELETED_USER_NAME,
+      inviteCode: null,
+      recoveryCodeHash: null,
+      distanceUnit: sql`default`,
+      currency: sql`default`,
+      guestOwnerId: null,
+      guestRemovedAt: null,
+      createHash: null,
+    })
+    .where(or(eq(users.id, userId), eq(users.guestOwnerId, userId)));
+}
+
+function selectTripIds(tx: Transaction, userId: string) {
+  return tx
+    .select({ tripId: tripHistory.tripId })
+    .from(tripHistory)
+    .where(and(eq(tripHistory.userId, userId), eq(tripHistory.otherUserId, userId)));
+}
+
+async function deleteTripsWithoutAccounts(tx: Transaction, userId: string): Promise<void> {
+  const otherAccounts = tx
+    .select({ userId: tripHistory.userId })
+    .from(tripHistory)
+    .where(and(eq(tripHistory.tripId, trips.id), ne(tripHistory.userId, userId)));
+  await tx
+    .delete(trips)
+    .where(and(inArray(trips.id, selectTripIds(tx, userId)), notExists(otherAccounts)));
+}
+
+/** Keeps the distances and amounts, which the other participants' balances rest on. */
+async function eraseCreatedTrips(tx: Transaction, userId: string): Promise<void> {
+  const isCreatedTrip = and(
+    inArray(trips.id, selectTripIds(tx, userId)),
+    eq(trips.creatorId, userId),
+  );
+  const createdTripIds = tx.select({ id: trips.id }).from(trips).where(isCreatedTrip);
+
+  await tx
+    .update(trips)
+    .set({
+      ...ERASED_PATH,
+      vehicleSnapshot: sql`vehicle_snapshot || '{"nickname": ""}'`,
+      createHash: null,
+    })
+    .where(isCreatedTrip);
+  await tx
+    .update(tripParticipants)
+    .set({
+      searchText: '',
+      removedVersion: sql`jsonb_set(removed_version, '{vehicleSnapshot,nickname}', '""')
+        || ${JSON.stringify(ERASED_PATH)}::jsonb`,
+    })
+    .where(inArray(tripParticipants.tripId, createdTripIds));
+  await tx.delete(tripRevisions).where(inArray(tripRevisions.tripId, createdTripIds));
+}
+
+/** Deletes the ledger rows between one of `erasedIds` and a user who has no account either. */
+async function deleteLedgersWithoutAccounts(tx: Transaction, erasedIds: string[]): Promise<void> {
+  const isOrphaned = ({ userA, userB }: Record<keyof Pair, Column>) =>
+    and(
+      or(inArray(userA, erasedIds), inArray(userB, erasedIds)),
+      sql`not exists (select from users where id in (${userA}, ${userB}) and kind = 'account')`,
+    );
+  for (const table of [settlements, balances, pairTripCounts]) {
+    await tx.delete(table).where(isOrphaned(table));
+  }
+}
+
+async function deleteOwnRows(tx: Transaction, userId: string): Promise<void> {
+  for (const table of [tripHistory, userTotals, badges, idempotencyKeys]) {
+    await tx.delete(table).where(eq(table.userId, userId));
+  }
+  for (const table of [vehicles, savedRoutes]) {
+    await tx.delete(table).where(eq(table.ownerId, userId));
+  }
+  await tx
+    .delete(friendships)
+    .where(or(eq(friendships.userA, userId), eq(friendships.userB, userId)));
+}
+
+export function deleteAccount(db: Database, userId: string): Promise<void> {
+  return runInTransaction(db, async (tx) => {
+    // Deletions take turns. Two at once would each keep a shared trip for the other account.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('account deletion', 0))`);
+    const guests = await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.guestOwnerId, userId));
+    const erasedIds = [userId, ...guests.map(({ id }) => id)];
+    await beginWrite(tx, { userId }, erasedIds);
+    await publishToContacts(tx, 'ledger.changed', erasedIds);
+
+    await revokeSessions(tx, userId);
+    await eraseUsers(tx, userId);
+    await deleteTripsWithoutAccounts(tx, userId);
+    await eraseCreatedTrips(tx, userId);
+    await deleteLedgersWithoutAccounts(tx, erasedIds);
+    await deleteOwnRows(tx, userId);
+  });
+}

@@ -1,0 +1,59 @@
+import { EFFICIENCY_UNITS, getPriceUnit, type EfficiencyUnit } from '@pitsplit/shared';
+import { defineStatement, type Transaction } from '../../db/client';
+import type { TripVersion } from '../../db/schema';
+import type { RouteLastTrip } from '../../schemas/saved-routes';
+
+const updateLastUsed = defineStatement<
+  [
+    tripInstant: Date,
+    vehicleId: string | null,
+    price: number,
+    currency: string,
+    unitsWithSamePriceUnit: EfficiencyUnit[],
+    routeId: string | null,
+    lastTrip: RouteLastTrip,
+  ]
+>(
+  'update_last_used',
+  `with vehicle as (
+     update vehicles set last_price = $3, last_price_currency = $4
+     where id = $2 and deleted_at is null and efficiency_unit = any($5) and not exists (
+       select from trips where vehicle_id = $2 and trip_instant > $1 and status = 'active')
+   )
+   update saved_routes set last_trip = $7
+   where id = $6 and deleted_at is null and not exists (
+     select from trips where route_id = $6 and trip_instant > $1 and status = 'active')`,
+);
+
+function toRouteLastTrip(version: TripVersion): RouteLastTrip {
+  const { vehicleId, isReturn, currency, payerIds, extraCosts, fuelCostOverrideCents } = version;
+  const participants = version.participants.map(({ shareCents, paidCents, ...roles }) => roles);
+  return {
+    vehicleId,
+    isReturn,
+    currency,
+    participants,
+    payerIds,
+    extraCosts,
+    fuelCostOverrideCents,
+  };
+}
+
+/**
+ * Stores the trip's price on its vehicle and its options on its route, unless they have a later
+ * trip. A vehicle that is now priced in another unit keeps its price.
+ */
+export async function saveLastUsed(tx: Transaction, version: TripVersion): Promise<void> {
+  if (version.vehicleId === null && version.routeId === null) return;
+  const priceUnit = getPriceUnit(version.vehicleSnapshot.efficiencyUnit);
+  await updateLastUsed(
+    tx,
+    new Date(version.tripAt),
+    version.vehicleId,
+    version.price,
+    version.currency,
+    EFFICIENCY_UNITS.filter((unit) => getPriceUnit(unit) === priceUnit),
+    version.routeId,
+    toRouteLastTrip(version),
+  );
+}

@@ -1,0 +1,115 @@
+import { sql } from 'drizzle-orm';
+import { defineQuery, runInTransaction, type Database, type Transaction } from '../db/client';
+import { idempotencyKeys, users } from '../db/schema';
+import { ApiError } from '../errors';
+import type { UserKind } from '../schemas/common';
+import { publishToUsers } from './events/publish';
+
+export interface Writer {
+  userId: string;
+  idempotencyKey?: string;
+}
+
+export interface LockedUser {
+  id: string;
+  kind: UserKind;
+  displayName: string | null;
+  guestOwnerId: string | null;
+  guestRemovedAt: Date | null;
+}
+
+export interface Write {
+  tx: Transaction;
+  userId: string;
+  /** The writer and those of the other users who exist, as they are now that they are locked. */
+  lockedUsers: Map<string, LockedUser>;
+  /** The idempotency key was recorded before, so the write must change nothing. */
+  isReplay: boolean;
+}
+
+const insertIdempotencyKey = defineQuery((db) =>
+  db
+    .insert(idempotencyKeys)
+    .values({ userId: sql.placeholder('userId'), key: sql.placeholder('key') })
+    .onConflictDoNothing()
+    .prepare('insert_idempotency_key'),
+);
+
+const lockUsers = defineQuery((db) =>
+  db
+    .select({
+      id: users.id,
+      kind: users.kind,
+      displayName: users.displayName,
+      guestOwnerId: users.guestOwnerId,
+      guestRemovedAt: users.guestRemovedAt,
+    })
+    .from(users)
+    .where(sql`${users.id} = any(${sql.placeholder('userIds')})`)
+    .orderBy(users.id)
+    .for('no key update')
+    .prepare('lock_users'),
+);
+
+async function recordIdempotencyKey(tx: Transaction, { userId, idempotencyKey }: Writer) {
+  if (idempotencyKey === undefined) return { isReplay: false };
+  const { rowCount } = await insertIdempotencyKey(tx).execute({ userId, key: idempotencyKey });
+  return { isReplay: rowCount === 0 };
+}
+
+/**
+ * Starts a write that affects the writer and `otherUserIds`, and tells them of it on commit.
+ *
+ * A row that belongs to a user, or to a pair, changes only while those users are locked. All the
+ * locks are taken here, in id order, so writes cannot deadlock on the rows that they then touch.
+ */
+export async function beginWrite(
+  tx: Transaction,
+  writer: Writer,
+  otherUserIds: string[],
+): Promise<Write> {
+  const userIds = [...new Set([writer.userId, ...otherUserIds])];
+  const { isReplay } = await recordIdempotencyKey(tx, writer);
+  // PostgreSQL holds notifications until commit, so this need not prolong the locks.
+  if (!isReplay) await publishToUsers(tx, 'ledger.changed', userIds);
+
+  const rows = await lockUsers(tx).execute({ userIds });
+  const lockedUsers = new Map(rows.map((user) => [user.id, user]));
+  if (lockedUsers.get(writer.userId)?.kind !== 'account') {
+    throw new ApiError('unauthorized', 'The account has been deleted');
+  }
+  return { tx, userId: writer.userId, lockedUsers, isReplay };
+}
+
+/** Runs `apply` in a transaction that starts with `beginWrite`. */
+export function runWrite<Result>(
+  db: Database,
+  writer: Writer,
+  otherUserIds: string[],
+  apply: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(db, async (tx) => apply(await beginWrite(tx, writer, otherUserIds)));
+}
+
+/** True when a create repeats an earlier one. Throws when its id was used for other content. */
+export function isRepeatedCreate(
+  existing: { createHash: string | null } | undefined,
+  createHash: string,
+): boolean {
+  if (existing && existing.createHash !== createHash) {
+    throw new ApiError('id_conflict', 'The id is already in use with different content');
+  }
+  return existing !== undefined;
+}
+
+export function assertBelowLimit(count: number, limit: number, resourceName: string): void {
+  if (count >= limit) {
+    throw new ApiError('limit_reached', `An account can have at most ${limit} ${resourceName}`);
+  }
+}
+
+export function assertWriterHasName({ userId, lockedUsers }: Write): void {
+  if (!lockedUsers.get(userId)?.displayName) {
+    throw new ApiError('name_required', 'Set displayName with PATCH /me first');
+  }
+}
