@@ -42,7 +42,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // A glyph leaves the last column and row of its 8 by 8 cell empty.
+  // A glyph leaves the last column of its 8 by 8 cell empty.
   character: { transform: [{ translateX: 1.5 }] },
   underline: {
     position: 'absolute',

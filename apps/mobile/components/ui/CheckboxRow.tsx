@@ -1,12 +1,16 @@
 import { Checkbox } from 'expo-checkbox';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { darkenColor } from '@/lib/theme/color';
+import { createStyles } from '@/lib/theme/createStyles';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import { CheckableRow, type CheckableRowProps } from './CheckableRow';
 
+const BOX_SIZE = 22;
+
 export function CheckboxRow({ leading, ...rowProps }: Omit<CheckableRowProps, 'role'>) {
+  const styles = useStyles();
   const { colors, isElectric } = useTheme();
   // The check mark is always white, which needs a darker fill than the electric primary colour.
   const checkedColor = isElectric ? darkenColor(colors.primary, 0.4) : colors.primary;
@@ -16,12 +20,8 @@ export function CheckboxRow({ leading, ...rowProps }: Omit<CheckableRowProps, 'r
       role="checkbox"
       leading={
         <>
-          <View aria-hidden style={styles.indicator}>
-            <Checkbox
-              value={rowProps.value}
-              color={rowProps.value ? checkedColor : colors.inputBorder}
-              style={styles.checkbox}
-            />
+          <View aria-hidden style={[styles.box, !rowProps.value && styles.unchecked]}>
+            {rowProps.value && <Checkbox value color={checkedColor} style={styles.box} />}
           </View>
           {leading}
         </>
@@ -30,7 +30,7 @@ export function CheckboxRow({ leading, ...rowProps }: Omit<CheckableRowProps, 'r
   );
 }
 
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-  checkbox: { width: 22, height: 22 },
-});
+const useStyles = createStyles(({ colors }) => ({
+  box: { width: BOX_SIZE, height: BOX_SIZE, pointerEvents: 'none' },
+  unchecked: { borderRadius: 2, borderWidth: 2, borderColor: colors.inputBorder },
+}));

@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   trailing: { maxWidth: '48%', alignItems: 'flex-end' },
   stackedTrailing: { alignItems: 'flex-end' },
-  control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
 });

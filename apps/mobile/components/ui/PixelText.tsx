@@ -65,6 +65,8 @@ export function PixelText({
           textAlign: align,
           textTransform: preserveCase ? 'none' : 'uppercase',
           includeFontPadding: false,
+          // Capitals leave the bottom eighth of the em square empty; this centres them.
+          top: Math.round(size / 14),
         },
         glow && createGlowStyle(textColor, getGlowRadius(size)),
         style,

@@ -86,7 +86,7 @@ export function Screen({
       testID={testID}
     >
       <View style={[styles.body, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
-        {title ? (
+        {title !== undefined ? (
           <ScreenHeader
             title={title}
             actions={actions}
