@@ -1,0 +1,16 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { DataSource } from '@/lib/session/account';
+import { useAccount } from '@/lib/session/AccountContext';
+import { listBadges } from './generated';
+import { getQueryKey } from './queryKeys';
+
+export function getBadgesQuery({ client }: DataSource) {
+  return queryOptions({
+    queryKey: getQueryKey('badges'),
+    queryFn: async ({ signal }) => (await listBadges({ client, signal })).data.badges,
+  });
+}
+
+export function useBadges() {
+  return useQuery(getBadgesQuery(useAccount()));
+}

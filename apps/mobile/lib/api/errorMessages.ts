@@ -1,0 +1,48 @@
+import { LIMITS, type ErrorCode } from '@pitsplit/shared';
+import { parseApiError } from './apiError';
+
+const ERROR_MESSAGES: Record<ErrorCode, string> = {
+  validation_failed: 'Something in this isn’t valid. Check it and try again.',
+  unauthorized: 'This phone has been signed out.',
+  not_found: 'This no longer exists, or you’re not part of it.',
+  payload_too_large: 'This is too large to send.',
+  rate_limited: 'Too many requests. Wait a minute and try again.',
+  too_many_attempts: 'Too many wrong codes. Wait a while and try again.',
+  internal_error: 'The server hit a problem. Try again in a moment.',
+  database_unavailable: 'The server is having trouble. Try again in a moment.',
+  name_required: 'Enter your name first.',
+  limit_reached: 'That list is full. Remove something from it, then try again.',
+  id_conflict: 'A different version of this was already saved.',
+  unknown_invite_code: 'No player has that code. Check it and try again.',
+  own_invite_code: 'That’s your own code. Enter your friend’s.',
+  already_friends: 'You’re already friends with that player.',
+  unknown_recovery_code: 'No account has that recovery code. Check it and try again.',
+  open_balance: 'There’s still a balance open. Settle up first.',
+  participant_not_friend: 'Someone in the crew is no longer your friend.',
+  former_friend_debt_increase: 'This would raise what someone owes who is no longer your friend.',
+  trip_date_out_of_range: `The date must be from ${LIMITS.earliestTripYear} on, and at most two days ahead.`,
+  stale_edit: 'This lap was changed more recently on another phone.',
+  trip_deleted: 'This lap has been deleted.',
+  overpayment: 'That’s more than is owed now.',
+  newer_settlement: 'Another payment between you was recorded first.',
+  void_unavailable: `A payment can be voided for ${LIMITS.settlementVoidDays} days, while both players have an account.`,
+  no_route: 'No road route found between these places.',
+  geo_upstream_error: 'The map service hit a problem.',
+  geo_unavailable: 'The map service isn’t available right now.',
+};
+
+export function describeErrorCode(code: ErrorCode | null): string {
+  return code ? ERROR_MESSAGES[code] : 'The server refused this. Update PitSplit and try again.';
+}
+
+/** The user's wording for the failure of an API call. */
+export function describeRequestError(error: unknown): string {
+  const apiError = parseApiError(error);
+  return apiError
+    ? describeErrorCode(apiError.code)
+    : 'This needs a connection. Check your signal and try again.';
+}
+
+/** The user's wording for a write that the phone's storage did not accept. */
+export const STORAGE_ERROR_MESSAGE =
+  'Your phone couldn’t save this. Free up some storage and try again.';

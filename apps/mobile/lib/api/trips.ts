@@ -1,0 +1,80 @@
+import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { DataSource } from '@/lib/session/account';
+import { useAccount } from '@/lib/session/AccountContext';
+import {
+  matchesFilter,
+  projectTripList,
+  type TripFilter,
+} from '@/lib/sync/projection/projectLists';
+import { usePendingWrites } from '@/lib/sync/usePendingWrites';
+import { listTripChanges, listTrips } from './generated';
+import { CURSOR_PAGINATION, getPagination, PAGE_SIZE, useTrimPagesOnUnmount } from './pagination';
+import { getQueryKey } from './queryKeys';
+
+const NO_FILTER: TripFilter = {};
+
+function isFiltered(filter: TripFilter): boolean {
+  return Object.values(filter).some(Boolean);
+}
+
+export function getTripsQuery({ client }: DataSource, filter = NO_FILTER) {
+  return infiniteQueryOptions({
+    ...CURSOR_PAGINATION,
+    queryKey: isFiltered(filter) ? getQueryKey('filteredTrips', filter) : getQueryKey('trips'),
+    gcTime: isFiltered(filter) ? 0 : Infinity,
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const query = { ...filter, q: filter.q || undefined, cursor, limit: PAGE_SIZE };
+      return (await listTrips({ client, query, signal })).data;
+    },
+  });
+}
+
+function useTripPages(filter: TripFilter) {
+  const account = useAccount();
+  const writes = usePendingWrites();
+  const query = useInfiniteQuery(getTripsQuery(account, filter));
+  const pages = query.data?.pages;
+  const trips = useMemo(() => {
+    const loadedTrips = pages?.flatMap((page) => page.trips);
+    return loadedTrips && projectTripList(loadedTrips, writes, filter, account.userId);
+  }, [pages, writes, filter, account.userId]);
+  return { trips, query };
+}
+
+/** The newest trips, pending ones included. They open offline. */
+export function useRecentTrips() {
+  const { trips, query } = useTripPages(NO_FILTER);
+  return { trips, error: query.error };
+}
+
+/**
+ * Every trip that matches `filter`, a page at a time. Pass a memoized `filter`. When the server
+ * cannot answer, `trips` holds the matches among the recent trips and `isPartial` is true.
+ */
+export function useTripHistory(filter: TripFilter) {
+  const account = useAccount();
+  const { trips, query } = useTripPages(filter);
+  const { trips: recentTrips } = useRecentTrips();
+  useTrimPagesOnUnmount(getTripsQuery(account).queryKey);
+
+  // `error` is null again during each retry, whereas `errorUpdateCount` stays.
+  const isPartial = !trips && query.errorUpdateCount > 0 && recentTrips !== undefined;
+  return {
+    trips: isPartial
+      ? recentTrips.filter((trip) => matchesFilter(trip, filter, account.userId))
+      : trips,
+    isPartial,
+    error: query.error,
+    pagination: getPagination(query),
+  };
+}
+
+/** The trips that someone else most recently edited or deleted, or removed the user from. */
+export function useTripChanges() {
+  const { client } = useAccount();
+  return useQuery({
+    queryKey: getQueryKey('tripChanges'),
+    queryFn: async ({ signal }) => (await listTripChanges({ client, signal })).data.trips,
+  });
+}

@@ -1,0 +1,124 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createApiClient } from '@/lib/api/createApiClient';
+import * as api from '@/lib/api/generated';
+import { getProfileQuery } from '@/lib/api/profile';
+import type { SecureStorage } from '@/lib/platform/adapters';
+import { getAccountKeyPrefix, listKeys } from '@/lib/sync/keyValueStorage';
+import { getCacheKey } from '@/lib/sync/queryCache';
+import { openAccount, type Account, type AccountDependencies, type Credentials } from './account';
+import { deleteCredentials, loadCredentials, saveCredentials } from './credentialStorage';
+
+export interface SessionDependencies extends AccountDependencies {
+  secureStorage: SecureStorage;
+}
+
+export interface SessionState {
+  account: Account | null;
+  /** Why `startSession` left no account open: the phone's storage, or the server. */
+  failure: { source: 'storage' | 'server'; error: unknown } | null;
+  /** Set when the server refused the previous account's token. */
+  signOutNotice: { unsentWriteCount: number } | null;
+  /** Opens the stored account without the network, or creates one. A failure goes to `failure`. */
+  startSession: () => Promise<void>;
+  /** Switches to the account of `recoveryCode`. Rejects with the request's error. */
+  recoverAccount: (recoveryCode: string) => Promise<void>;
+  /** Deletes the account on the server and on this phone, then starts a new one. */
+  deleteAccount: () => Promise<void>;
+}
+
+export function createSessionStore(dependencies: SessionDependencies): StoreApi<SessionState> {
+  const { secureStorage, ...accountDependencies } = dependencies;
+  const { apiUrl, storage } = accountDependencies;
+  const anonymousClient = createApiClient({ apiUrl });
+  // One session change at a time: the 401s that follow a deletion then find the account gone.
+  const runExclusively = pLimit(1);
+
+  return createStore<SessionState>((setState, getState) => {
+    function openWithCredentials(credentials: Credentials): Promise<Account> {
+      return openAccount(credentials, accountDependencies, () => {
+        void runExclusively(handleUnauthorized, credentials.token);
+      });
+    }
+
+    async function signIn(token: string) {
+      const client = createApiClient({ apiUrl, token });
+      const { data: profile } = await api.getProfile({ client });
+      const credentials = { userId: profile.id, token };
+      const account = await openWithCredentials(credentials);
+      account.queryClient.setQueryData(getProfileQuery(account).queryKey, profile);
+      await saveCredentials(secureStorage, credentials);
+
+      const previousAccount = getState().account;
+      setState({ account });
+      await previousAccount?.close();
+    }
+
+    async function startSession() {
+      if (getState().account) return;
+      setState({ failure: null });
+      let source: 'storage' | 'server' = 'storage';
+      try {
+        const credentials = await loadCredentials(secureStorage);
+        if (credentials) return setState({ account: await openWithCredentials(credentials) });
+        source = 'server';
+        const { data } = await api.createAnonymousAccount({ client: anonymousClient });
+        await signIn(data.token);
+      } catch (error) {
+        setState({ failure: { source, error } });
+      }
+    }
+
+    /** Closes `account`, erases the keys that `listKeysToErase` returns, and starts a new account. */
+    async function endSession(
+      account: Account,
+      listKeysToErase: () => Promise<string[]> | string[],
+    ) {
+      setState({ account: null });
+      try {
+        await account.close();
+        await storage.multiRemove(await listKeysToErase());
+        await deleteCredentials(secureStorage);
+      } catch (error) {
+        return setState({ failure: { source: 'storage', error } });
+      }
+      await startSession();
+    }
+
+    /** The queue stays under the old account's keys, and resumes if that account is recovered. */
+    async function handleUnauthorized(token: string) {
+      const { account } = getState();
+      if (account?.token !== token) return;
+      const { writes } = account.queue.store.getState();
+      const unsentWrites = writes.filter((write) => write.status !== 'acknowledged');
+      setState({ signOutNotice: { unsentWriteCount: unsentWrites.length } });
+      await endSession(account, () => [getCacheKey(account.userId)]);
+    }
+
+    async function recoverAccount(recoveryCode: string) {
+      const { data } = await api.recoverAccount({
+        client: anonymousClient,
+        body: { recoveryCode },
+      });
+      await signIn(data.token);
+      setState({ signOutNotice: null });
+    }
+
+    async function deleteAccount() {
+      const { account } = getState();
+      if (!account) throw new Error('deleteAccount was called with no open account');
+      await api.deleteAccount({ client: account.client });
+      setState({ signOutNotice: null });
+      await endSession(account, () => listKeys(storage, getAccountKeyPrefix(account.userId)));
+    }
+
+    return {
+      account: null,
+      failure: null,
+      signOutNotice: null,
+      startSession: () => runExclusively(startSession),
+      recoverAccount: (recoveryCode) => runExclusively(recoverAccount, recoveryCode),
+      deleteAccount: () => runExclusively(deleteAccount),
+    };
+  });
+}

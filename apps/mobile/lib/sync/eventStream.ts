@@ -1,0 +1,77 @@
+import { HEARTBEAT_INTERVAL_MS, UNAUTHORIZED_CLOSE_CODE } from '@pitsplit/shared';
+import { z } from 'zod';
+import { getBackoffDelayMs } from './backoff';
+
+export const POLL_INTERVAL_MS = 15_000;
+const SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS * 2 + 5000;
+
+const eventSchema = z.object({ type: z.string() });
+
+interface EventStreamOptions {
+  apiUrl: string;
+  token: string;
+  /** Called when the server's data may have changed: on an event, on connecting, and on each poll. */
+  onChange: () => void;
+}
+
+/**
+ * Keeps one WebSocket open, reconnects it with backoff, and polls while it is down.
+ * Returns the function that closes it.
+ */
+export function openEventStream({ apiUrl, token, onChange }: EventStreamOptions): () => void {
+  let socket: WebSocket;
+  let isReady = false;
+  let failureCount = 0;
+  // Holds the silence timeout while a socket exists, and the reconnect delay otherwise.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const pollTimer = setInterval(() => {
+    if (!isReady) onChange();
+  }, POLL_INTERVAL_MS);
+
+  function restartTimer(callback: () => void, delayMs: number) {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function closeSocket() {
+    isReady = false;
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+  }
+
+  function scheduleReconnect() {
+    closeSocket();
+    failureCount += 1;
+    restartTimer(connectSocket, getBackoffDelayMs(failureCount));
+  }
+
+  function handleMessage(data: unknown) {
+    restartTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
+    const { type } = eventSchema.parse(JSON.parse(String(data)));
+    if (type === 'ready') {
+      isReady = true;
+      failureCount = 0;
+    }
+    if (type !== 'heartbeat') onChange();
+  }
+
+  function connectSocket() {
+    socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
+    socket.onopen = () => socket.send(JSON.stringify({ type: 'authenticate', token }));
+    socket.onmessage = (event) => handleMessage(event.data);
+    socket.onclose = (event) => {
+      // Only an HTTP 401 ends the session, and the refetch obtains it.
+      if (event.code === UNAUTHORIZED_CLOSE_CODE) onChange();
+      scheduleReconnect();
+    };
+    restartTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
+  }
+
+  connectSocket();
+  return () => {
+    clearInterval(pollTimer);
+    clearTimeout(timer);
+    closeSocket();
+  };
+}
