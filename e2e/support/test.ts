@@ -5,10 +5,15 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { registerUser, type TestUser } from './users';
 
 interface Fixtures {
   /** Opens the app in a new browser context, which has its own storage and so its own account. */
   openPhone: (options?: BrowserContextOptions) => Promise<Page>;
+  /** Creates an account through the API, in km and USD unless `profile` says otherwise. */
+  createUser: (displayName: string, profile?: object) => Promise<TestUser>;
+  /** Opens the app on a phone that is signed in as `user`. */
+  openPhoneAs: (user: TestUser, options?: BrowserContextOptions) => Promise<Page>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -30,6 +35,19 @@ export const test = baseTest.extend<Fixtures>({
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+
+  createUser: async ({ request }, provideFixture) => {
+    await provideFixture((displayName, profile) => registerUser(request, displayName, profile));
+  },
+
+  openPhoneAs: async ({ openPhone, baseURL }, provideFixture) => {
+    await provideFixture(({ id, token }, options) => {
+      const value = JSON.stringify({ userId: id, token });
+      const localStorage = [{ name: 'secure:credentials', value }];
+      const origins = [{ origin: new URL(baseURL ?? '').origin, localStorage }];
+      return openPhone({ ...options, storageState: { cookies: [], origins } });
+    });
   },
 });
 

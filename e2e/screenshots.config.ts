@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from './playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testMatch: 'screenshots/*.shots.ts',
+  // Under reduced motion every animation shows its final frame.
+  use: { ...baseConfig.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+});
