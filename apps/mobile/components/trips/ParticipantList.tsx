@@ -1,0 +1,75 @@
+import { calculateDebts, type Debt } from '@pitsplit/shared';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowFigure } from '@/components/ui/RowFigure';
+import { Tag } from '@/components/ui/Tag';
+import type { Trip, TripParticipant } from '@/lib/api/generated';
+import { getBalanceTone } from '@/lib/ledger/balances';
+import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { useAccount } from '@/lib/session/AccountContext';
+import { isTripCounted } from '@/lib/trips/balanceEffects';
+import { getParticipantName, joinNames, sortViewerFirst } from '@/lib/trips/describeTrip';
+import { UserHelmet } from './UserHelmet';
+
+/** Each participant's role, share, payment and net effect. The caller supplies the heading. */
+export function ParticipantList({ trip }: { trip: Trip }) {
+  const { userId: viewerId } = useAccount();
+  const formatAmount = useMoneyFormatter();
+  const debts = calculateDebts(trip.participants);
+  const isCounted = isTripCounted(trip);
+
+  function describeDebts(ownDebts: Debt[]): string[] {
+    if (ownDebts.length < 2 || !isCounted) return [];
+    const parts = ownDebts.map(
+      ({ creditorId, amountCents }) =>
+        `${formatAmount(amountCents, trip.currency)} to ${getParticipantName(trip, creditorId, viewerId)}`,
+    );
+    return [joinNames(parts)];
+  }
+
+  function describeNet(isViewer: boolean, netCents: number, ownDebts: Debt[]): string {
+    if (!isCounted) return 'not counted';
+    if (netCents === 0) return 'even';
+    if (netCents > 0) return isViewer ? 'you get back' : 'gets back';
+    const verb = isViewer ? 'you owe' : 'owes';
+    const [debt] = ownDebts;
+    if (!debt || ownDebts.length > 1) return verb;
+    return `${verb} ${getParticipantName(trip, debt.creditorId, viewerId)}`;
+  }
+
+  function renderParticipant(participant: TripParticipant) {
+    const { userId, shareCents, paidCents } = participant;
+    const isViewer = userId === viewerId;
+    const netCents = paidCents - shareCents;
+    const ownDebts = debts.filter((debt) => debt.debtorId === userId);
+    const details = [
+      participant.isDriver ? 'Driver' : 'Rider',
+      participant.isOneWay && 'one\u00a0way',
+      paidCents > 0 && `paid\u00a0${formatAmount(paidCents, trip.currency)}`,
+      `share\u00a0${formatAmount(shareCents, trip.currency)}`,
+    ].filter(Boolean);
+    const ownTone = isViewer ? getBalanceTone(netCents) : 'text';
+
+    return (
+      <ListRow
+        key={userId}
+        testID="participant-row"
+        leading={<UserHelmet userId={userId} kind={participant.kind} />}
+        title={isViewer ? 'You' : participant.displayName}
+        tag={participant.kind === 'guest' ? <Tag label="GUEST" tone="muted" /> : undefined}
+        subtitle={[details.join(' · '), ...describeDebts(ownDebts)].join('\n')}
+        trailing={
+          <RowFigure
+            value={formatAmount(Math.abs(netCents), trip.currency, { showSign: netCents > 0 })}
+            caption={describeNet(isViewer, netCents, ownDebts)}
+            tone={isCounted ? ownTone : 'muted'}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <ListGroup>{sortViewerFirst(trip.participants, viewerId).map(renderParticipant)}</ListGroup>
+  );
+}

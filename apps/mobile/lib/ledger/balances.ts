@@ -1,0 +1,57 @@
+import { sumNumbers, type CurrencyCode } from '@pitsplit/shared';
+import type { LedgerEntry } from '@/lib/api/generated';
+import type { Tone } from '@/lib/theme/themes';
+
+/** A positive `netCents` is owed to the viewer. */
+export type Balance = LedgerEntry['balances'][number];
+
+export interface CurrencyTotal {
+  currency: CurrencyCode;
+  receivableCents: number;
+  payableCents: number;
+}
+
+export function getBalanceTone(netCents: number): Tone {
+  if (netCents === 0) return 'muted';
+  return netCents > 0 ? 'secondary' : 'primary';
+}
+
+export function describeBalanceDirection(netCents: number): string {
+  if (netCents === 0) return 'all square';
+  return netCents > 0 ? 'owes you' : 'you owe';
+}
+
+export function getBalanceCents(entry: LedgerEntry | undefined, currency: CurrencyCode): number {
+  return entry?.balances.find((balance) => balance.currency === currency)?.netCents ?? 0;
+}
+
+/** One total per currency with an open balance, `defaultCurrency` first, or a zero total if none. */
+export function sumBalancesByCurrency(
+  entries: readonly LedgerEntry[],
+  defaultCurrency: CurrencyCode,
+): CurrencyTotal[] {
+  const currencies = [
+    ...new Set(entries.flatMap((entry) => entry.balances.map(({ currency }) => currency))),
+  ]
+    .sort()
+    .sort((a, b) => Number(b === defaultCurrency) - Number(a === defaultCurrency));
+
+  return (currencies.length > 0 ? currencies : [defaultCurrency]).map((currency) => {
+    const amounts = entries.map((entry) => getBalanceCents(entry, currency));
+    return {
+      currency,
+      receivableCents: sumNumbers(amounts.filter((cents) => cents > 0)),
+      payableCents: Math.abs(sumNumbers(amounts.filter((cents) => cents < 0))),
+    };
+  });
+}
+
+/** Open balances first, then the most trips together, then by name. */
+export function sortLedgerEntries<Entry extends LedgerEntry>(entries: readonly Entry[]): Entry[] {
+  return [...entries].sort(
+    (a, b) =>
+      Number(b.balances.length > 0) - Number(a.balances.length > 0) ||
+      b.tripCount - a.tripCount ||
+      a.user.displayName.localeCompare(b.user.displayName),
+  );
+}

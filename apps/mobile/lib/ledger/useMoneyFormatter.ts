@@ -1,0 +1,39 @@
+import { formatMoney, hasAmbiguousSymbol, type CurrencyCode } from '@pitsplit/shared';
+import { useCallback, useMemo } from 'react';
+import { useLedger } from '@/lib/api/ledger';
+import { usePreferences } from '@/lib/api/profile';
+import { useRecentTrips } from '@/lib/api/trips';
+
+export type MoneyFormatter = (
+  cents: number,
+  currency: CurrencyCode,
+  options?: { showSign?: boolean },
+) => string;
+
+/** The profile's currency, and those of the user's balances and recent trips. */
+export function useCurrenciesInUse(): CurrencyCode[] {
+  const { currency } = usePreferences();
+  const { ledger } = useLedger();
+  const { trips } = useRecentTrips();
+  return useMemo(() => {
+    const balances = ledger?.entries.flatMap((entry) => entry.balances) ?? [];
+    const records = [...balances, ...(trips ?? [])];
+    return [...new Set([currency, ...records.map((record) => record.currency)])];
+  }, [currency, ledger, trips]);
+}
+
+/**
+ * Formats amounts with the currency's code wherever two currencies in use share a symbol.
+ * It reads the whole ledger, so a list calls it once and passes the formatter to its rows.
+ */
+export function useMoneyFormatter(): MoneyFormatter {
+  const currencies = useCurrenciesInUse();
+  return useCallback(
+    (cents, currency, options) =>
+      formatMoney(cents, currency, {
+        ...options,
+        showCode: hasAmbiguousSymbol(currency, currencies),
+      }),
+    [currencies],
+  );
+}
