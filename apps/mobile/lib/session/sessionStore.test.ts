@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createTrip } from '@/lib/sync/actions/tripActions';
+import { createFakeAdapters } from '@/test/fakeAdapters';
+import { buildErrorResponse, FakeResponse, installFakeApi } from '@/test/fakeApi';
+import { ACE, BEA, buildProfile, buildStoredTrip, buildTripDraft } from '@/test/fixtures';
+import { saveCredentials } from './credentialStorage';
+import { createSessionStore } from './sessionStore';
+
+const USER_BY_TOKEN = { old: ACE, recovered: ACE, new: BEA };
+
+let api;
+let secureStorage;
+let store;
+let refusedReply;
+
+const getToken = ({ headers }) => headers.Authorization?.replace('Bearer ', '');
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await AsyncStorage.clear();
+  refusedReply = undefined;
+  api = installFakeApi({
+    'POST /auth/anonymous': { token: 'new' },
+    'POST /auth/recover': { token: 'recovered' },
+    'DELETE /me': new FakeResponse(204),
+    'GET /me': (request) =>
+      (getToken(request) === 'old' && refusedReply) ||
+      buildProfile(USER_BY_TOKEN[getToken(request)]),
+  });
+  ({ secureStorage } = createFakeAdapters());
+  store = createSessionStore({
+    apiUrl: 'http://api.test',
+    secureStorage,
+    storage: AsyncStorage,
+    createUuid: randomUUID,
+    getNowMs: () => Date.now(),
+  });
+});
+
+afterEach(() => store.getState().account?.close());
+
+async function syncAccount() {
+  await store.getState().account.engine.requestSync();
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+describe('without stored credentials', () => {
+  it('creates an account', async () => {
+    await store.getState().startSession();
+
+    expect(store.getState().account).toMatchObject({ userId: BEA.id, token: 'new' });
+  });
+
+  it('reports an unreachable server', async () => {
+    api.isOffline = true;
+
+    await store.getState().startSession();
+
+    expect(store.getState()).toMatchObject({ account: null, failure: { source: 'server' } });
+  });
+});
+
+it('creates no account when secure storage is unreadable', async () => {
+  secureStorage.getItem.mockRejectedValueOnce(new Error('keychain locked'));
+
+  await store.getState().startSession();
+
+  expect(store.getState()).toMatchObject({ account: null, failure: { source: 'storage' } });
+});
+
+describe('with stored credentials', () => {
+  beforeEach(async () => {
+    await saveCredentials(secureStorage, { userId: ACE.id, token: 'old' });
+    await store.getState().startSession();
+  });
+
+  it('opens the account without a request', () => {
+    expect(store.getState().account.userId).toBe(ACE.id);
+    expect(api.requests).toEqual([]);
+  });
+
+  it.each([
+    ['a 401 page from a proxy', new FakeResponse(401, '<html></html>', 'text/html')],
+    ['a database failure', buildErrorResponse(503, 'database_unavailable')],
+  ])('stays signed in after %s', async (_, reply) => {
+    refusedReply = reply;
+
+    await syncAccount();
+
+    expect(store.getState().account.token).toBe('old');
+  });
+
+  it('erases the cache and the queue when the account is deleted', async () => {
+    await createTrip(store.getState().account, buildTripDraft());
+    await syncAccount();
+
+    await store.getState().deleteAccount();
+
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(ACE.id))).toEqual([]);
+  });
+
+  describe('after a 401 from the API, with a queued trip', () => {
+    beforeEach(async () => {
+      await createTrip(store.getState().account, buildTripDraft());
+      await syncAccount();
+      refusedReply = buildErrorResponse(401, 'unauthorized');
+      await syncAccount();
+      api.requests.length = 0;
+      api.replies['POST /trips'] = buildStoredTrip();
+    });
+
+    it('starts a new account and reports the unsent write', () => {
+      expect(store.getState()).toMatchObject({
+        account: { token: 'new' },
+        signOutNotice: { unsentWriteCount: 1 },
+      });
+    });
+
+    it('does not send the trip as the new account', async () => {
+      await syncAccount();
+
+      expect(api.listRequests('POST /trips')).toEqual([]);
+    });
+
+    it('sends the trip once the old account is recovered', async () => {
+      await store.getState().recoverAccount('CODE');
+      await syncAccount();
+
+      expect(api.listRequests('POST /trips').map(getToken)).toEqual(['recovered']);
+    });
+  });
+});

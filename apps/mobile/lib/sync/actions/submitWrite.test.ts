@@ -1,0 +1,155 @@
+import { buildErrorResponse, installFakeApi } from '@/test/fakeApi';
+import {
+  ACE,
+  BEA,
+  buildLedgerEntry,
+  buildParticipant,
+  buildSettlement,
+  buildStoredTrip,
+  buildTripDraft,
+  CAL,
+} from '@/test/fixtures';
+import { listWrites, openTestAccount } from '@/test/openTestAccount';
+import { trackWrites } from '../projection/trackWrites';
+import { createGuest } from './guestActions';
+import { recordSettlement } from './settlementActions';
+import { discardWrite, retryWrite } from './submitWrite';
+import { createTrip, deleteTrip, updateTrip } from './tripActions';
+
+const REFUSAL = buildErrorResponse(409, 'participant_not_friend');
+
+let api;
+let account;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  api = installFakeApi();
+  account = await openTestAccount();
+});
+
+const describeQueue = () =>
+  trackWrites(listWrites(account)).map(({ kind, state }) => `${kind} ${state}`);
+
+function settleWith(user) {
+  const entry = buildLedgerEntry(user, { netCents: 600 });
+  return recordSettlement(account, entry, { currency: 'USD', amountCents: 600 });
+}
+
+it('queues an edit of an attempted trip as a further write', async () => {
+  const trip = await createTrip(account, buildTripDraft());
+  await account.engine.requestSync();
+
+  await updateTrip(account, trip, { ...trip, price: 2 });
+
+  expect(describeQueue()).toEqual(['trip.create pending', 'trip.update pending']);
+});
+
+it('dates an edit after the version that it replaces when the clock is behind', async () => {
+  jest.setSystemTime(new Date('2027-01-05T08:00:00Z'));
+  const trip = buildStoredTrip({ updatedAt: '2027-01-05T09:00:00.000Z' });
+
+  await updateTrip(account, trip, trip);
+
+  expect(listWrites(account)[0].payload.entity.updatedAt).toBe('2027-01-05T09:00:00.001Z');
+});
+
+describe('after a refused trip', () => {
+  let trip;
+
+  beforeEach(async () => {
+    api.replies['POST /trips'] = REFUSAL;
+    trip = await createTrip(account, buildTripDraft());
+    await account.engine.requestSync();
+    api.replies['POST /trips'] = undefined;
+  });
+
+  it('holds a settlement with one of its participants', async () => {
+    await settleWith(BEA);
+
+    expect(describeQueue()).toEqual(['trip.create failed', 'settlement.create blocked']);
+  });
+
+  it('sends a settlement with someone else', async () => {
+    api.replies['POST /settlements'] = buildSettlement();
+
+    await settleWith(CAL);
+    await account.engine.requestSync();
+
+    expect(describeQueue()).toEqual(['trip.create failed']);
+  });
+
+  it('turns an edit into a new create in the same position', async () => {
+    await settleWith(BEA);
+
+    await updateTrip(account, trip, { ...trip, price: 2 });
+
+    expect(listWrites(account)).toMatchObject([
+      { kind: 'trip.create', payload: { entity: { id: trip.id, price: 2 } } },
+      { kind: 'settlement.create' },
+    ]);
+  });
+
+  it('sends a guest whom the fix adds before the fixed trip', async () => {
+    const guest = await createGuest(account, 'Gran');
+    const participants = [buildParticipant(ACE, { isDriver: true }), buildParticipant(guest)];
+    await updateTrip(account, trip, { ...trip, participants });
+    await account.engine.requestSync();
+    api.requests.length = 0;
+    Object.assign(api.replies, { 'POST /guests': guest, 'POST /trips': trip });
+
+    await account.engine.requestSync();
+
+    const routes = api.requests
+      .map(({ route }) => route)
+      .filter((route) => route.startsWith('POST'));
+    expect(routes).toEqual(['POST /guests', 'POST /trips']);
+  });
+
+  it('drops the create when the trip is deleted', async () => {
+    await deleteTrip(account, trip);
+
+    expect(describeQueue()).toEqual([]);
+  });
+
+  it('sends the write again on retry', async () => {
+    api.replies['POST /trips'] = trip;
+
+    await retryWrite(account, listWrites(account)[0].id);
+    await account.engine.requestSync();
+
+    expect(describeQueue()).toEqual([]);
+  });
+
+  it('releases a held settlement when the trip is discarded', async () => {
+    await settleWith(BEA);
+
+    await discardWrite(account, listWrites(account)[0].id);
+
+    expect(describeQueue()).toEqual(['settlement.create pending']);
+  });
+});
+
+it('bases a held edit on the stored trip when the edit before it is discarded', async () => {
+  const trip = buildStoredTrip();
+  await updateTrip(account, trip, { ...trip, price: 2 });
+  const editedTrip = listWrites(account)[0].payload.entity;
+  await updateTrip(account, editedTrip, { ...trip, price: 3 });
+  api.replies[`PATCH /trips/${trip.id}`] = REFUSAL;
+  await account.engine.requestSync();
+  api.isOffline = true;
+
+  await discardWrite(account, listWrites(account)[0].id);
+
+  expect(listWrites(account)).toMatchObject([
+    { payload: { previous: { price: 1.5 }, entity: { price: 3 } } },
+  ]);
+});
+
+it('does not discard a write that the server may have applied', async () => {
+  await createTrip(account, buildTripDraft());
+  await account.engine.requestSync();
+
+  await discardWrite(account, listWrites(account)[0].id);
+
+  expect(describeQueue()).toEqual(['trip.create pending']);
+});

@@ -1,0 +1,77 @@
+import { installFakeWebSocket } from '@/test/fakeWebSocket';
+import { openEventStream } from './eventStream';
+
+let sockets;
+let onChange;
+let closeStream;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  sockets = installFakeWebSocket();
+  onChange = jest.fn();
+  closeStream = openEventStream({ apiUrl: 'https://api.test', token: 'secret', onChange });
+});
+
+afterEach(() => closeStream());
+
+function completeHandshake() {
+  sockets[0].receiveEvent('ready');
+  onChange.mockClear();
+}
+
+it('sends the token in the first message and not in the URL', () => {
+  sockets[0].onopen();
+
+  expect(sockets[0].url).toBe('wss://api.test/events');
+  expect(sockets[0].send).toHaveBeenCalledWith('{"type":"authenticate","token":"secret"}');
+});
+
+it.each([
+  ['ready', 1],
+  ['ledger.changed', 1],
+  ['friend.added', 1],
+  ['heartbeat', 0],
+])('on %s reports %d changes', (type, expectedCount) => {
+  sockets[0].receiveEvent(type);
+
+  expect(onChange).toHaveBeenCalledTimes(expectedCount);
+});
+
+it('does not poll while the socket is ready', () => {
+  completeHandshake();
+
+  jest.advanceTimersByTime(45_000);
+
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+it('polls every 15 s while the socket is down', () => {
+  completeHandshake();
+  sockets[0].onclose({ code: 1006 });
+
+  jest.advanceTimersByTime(45_000);
+
+  expect(onChange).toHaveBeenCalledTimes(3);
+});
+
+it('reconnects after the socket closes', () => {
+  sockets[0].onclose({ code: 1006 });
+
+  jest.advanceTimersByTime(1000);
+
+  expect(sockets).toHaveLength(2);
+});
+
+it('reconnects when heartbeats stop', () => {
+  completeHandshake();
+
+  jest.advanceTimersByTime(60_000);
+
+  expect(sockets).toHaveLength(2);
+});
+
+it('leaves no timer after it is closed', () => {
+  closeStream();
+
+  expect(jest.getTimerCount()).toBe(0);
+});

@@ -1,0 +1,191 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLedgerQuery } from '@/lib/api/ledger';
+import { buildErrorResponse, FakeResponse, installFakeApi } from '@/test/fakeApi';
+import {
+  ACE,
+  BEA,
+  buildLedger,
+  buildLedgerEntry,
+  buildStoredTrip,
+  buildTripDraft,
+} from '@/test/fixtures';
+import { listWrites, openTestAccount } from '@/test/openTestAccount';
+import { createTrip, deleteTrip } from './actions/tripActions';
+import { projectLedger } from './projection/projectLedger';
+import { trackWrites } from './projection/trackWrites';
+
+const CAPTIVE_PORTAL_PAGE = new FakeResponse(200, '<html>Sign in</html>', 'text/html');
+const acceptTrip = ({ body }) => buildStoredTrip({ id: body.id });
+
+let api;
+let account;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  api = installFakeApi({ 'GET /ledger': buildLedger([buildLedgerEntry(BEA)]) });
+  account = await openTestAccount();
+  await account.engine.requestSync();
+});
+
+async function logTrip(destLabel = 'Lake') {
+  const trip = await createTrip(account, buildTripDraft({ destLabel }));
+  await account.engine.requestSync();
+  return trip;
+}
+
+const listStatuses = () => listWrites(account).map((write) => write.status);
+const listSentLabels = () => api.listRequests('POST /trips').map(({ body }) => body.destLabel);
+
+function getShownBalanceCents() {
+  const ledger = account.queryClient.getQueryData(getLedgerQuery(account).queryKey);
+  const { entries } = projectLedger(ledger, trackWrites(listWrites(account)), ACE.id);
+  return entries[0].balances[0]?.netCents ?? 0;
+}
+
+describe('the outcome of a write', () => {
+  it('removes an accepted write', async () => {
+    api.replies['POST /trips'] = acceptTrip;
+
+    await logTrip();
+
+    expect(listStatuses()).toEqual([]);
+  });
+
+  it.each([
+    ['no signal', undefined],
+    ['429', buildErrorResponse(429, 'rate_limited')],
+    ['500', buildErrorResponse(500, 'internal_error')],
+    ['503', buildErrorResponse(503, 'database_unavailable')],
+    ['401', buildErrorResponse(401, 'unauthorized')],
+    ['a captive portal page', CAPTIVE_PORTAL_PAGE],
+    ['a 403 page from a proxy', new FakeResponse(403, '<html>Blocked</html>', 'text/html')],
+    ['JSON of another shape', { status: 'ok' }],
+  ])('keeps a write pending after %s', async (_, reply) => {
+    api.replies['POST /trips'] = reply;
+
+    await logTrip();
+
+    expect(listStatuses()).toEqual(['attempted']);
+  });
+
+  it('marks a refused write as failed with its code', async () => {
+    api.replies['POST /trips'] = buildErrorResponse(409, 'participant_not_friend');
+
+    await logTrip();
+
+    expect(listWrites(account)).toMatchObject([
+      { status: 'failed', failureCode: 'participant_not_friend' },
+    ]);
+  });
+
+  it.each([
+    ['a 404', buildErrorResponse(404, 'not_found'), []],
+    ['a captive portal page', CAPTIVE_PORTAL_PAGE, ['attempted']],
+  ])('after %s for a delete, leaves the expected writes', async (_, reply, expectedStatuses) => {
+    const trip = buildStoredTrip();
+    api.replies[`DELETE /trips/${trip.id}`] = reply;
+
+    await deleteTrip(account, trip);
+    await account.engine.requestSync();
+
+    expect(listStatuses()).toEqual(expectedStatuses);
+  });
+});
+
+describe('retries', () => {
+  it('retries after a backoff delay without being asked', async () => {
+    await logTrip();
+    api.replies['POST /trips'] = acceptTrip;
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(listStatuses()).toEqual([]);
+  });
+
+  it('sends every attempt with the write id as its idempotency key', async () => {
+    await logTrip();
+    await account.engine.requestSync();
+
+    const keys = api.listRequests('POST /trips').map(({ headers }) => headers['idempotency-key']);
+    expect(new Set(keys)).toEqual(new Set([listWrites(account)[0].id]));
+  });
+
+  it('sends stored writes in order after a restart', async () => {
+    await logTrip('first');
+    await logTrip('second');
+    await account.close();
+    api = installFakeApi({ 'POST /trips': acceptTrip });
+
+    account = await openTestAccount();
+    await account.engine.requestSync();
+
+    expect(listSentLabels()).toEqual(['first', 'second']);
+  });
+
+  it.each([
+    ['a refused write', buildErrorResponse(409, 'participant_not_friend')],
+    ['a write with repeated 500s', buildErrorResponse(500, 'internal_error')],
+  ])('lets another trip pass %s', async (_, firstReply) => {
+    api.replies['POST /trips'] = (request) =>
+      request.body.destLabel === 'first' ? firstReply : acceptTrip(request);
+
+    await logTrip('first');
+    await logTrip('second');
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(listWrites(account).map((write) => write.payload.entity.destLabel)).toEqual(['first']);
+  });
+});
+
+describe('the shown balance', () => {
+  function replyWithAppliedTrip() {
+    api.replies['GET /ledger'] = ({ query }) =>
+      buildLedger([buildLedgerEntry(BEA, { netCents: 600 })], {
+        appliedWriteIds: query.writeIds?.split(',') ?? [],
+      });
+  }
+
+  it('counts a write once when the server applied it but the reply was lost', async () => {
+    api.replies['POST /trips'] = replyWithAppliedTrip;
+
+    await logTrip();
+
+    expect(getShownBalanceCents()).toBe(600);
+  });
+
+  it('holds one value from the moment a write is queued until it is removed', async () => {
+    api.replies['POST /trips'] = (request) => {
+      replyWithAppliedTrip();
+      return acceptTrip(request);
+    };
+    const shownValues = new Set();
+    const recordValue = () => shownValues.add(getShownBalanceCents());
+    account.queue.store.subscribe(recordValue);
+    const unsubscribe = account.queryClient.getQueryCache().subscribe(recordValue);
+
+    await logTrip();
+    unsubscribe();
+
+    expect([...shownValues]).toEqual([600]);
+  });
+
+  it('keeps counting an accepted write while the refresh fails, also after a restart', async () => {
+    api.replies['POST /trips'] = (request) => {
+      api.isOffline = true;
+      return acceptTrip(request);
+    };
+    await logTrip();
+    await account.close();
+
+    account = await openTestAccount();
+
+    expect(getShownBalanceCents()).toBe(600);
+  });
+});
+
+it('rejects a write that storage refuses, and does not show it', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+  await expect(createTrip(account, buildTripDraft())).rejects.toThrow('disk full');
+  expect(listWrites(account)).toEqual([]);
+});
