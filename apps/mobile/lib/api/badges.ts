@@ -1,7 +1,8 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { BadgeKey } from '@pitsplit/shared';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { DataSource } from '@/lib/session/account';
 import { useAccount } from '@/lib/session/AccountContext';
-import { listBadges } from './generated';
+import { listBadges, markBadgesCelebrated } from './generated';
 import { getQueryKey } from './queryKeys';
 
 export function getBadgesQuery({ client }: DataSource) {
@@ -13,4 +14,11 @@ export function getBadgesQuery({ client }: DataSource) {
 
 export function useBadges() {
   return useQuery(getBadgesQuery(useAccount()));
+}
+
+export function useMarkBadgesCelebrated() {
+  const { client } = useAccount();
+  return useMutation({
+    mutationFn: (badgeKeys: BadgeKey[]) => markBadgesCelebrated({ client, body: { badgeKeys } }),
+  });
 }

@@ -1,0 +1,60 @@
+import { EFFICIENCY_RULES, type EfficiencyUnit } from '@pitsplit/shared';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { RadioChips } from '@/components/ui/RadioChips';
+import { usePlatform } from '@/lib/platform/PlatformProvider';
+import { spacing } from '@/lib/theme/tokens';
+import { getEfficiencyHint } from '@/lib/vehicles/efficiencyHint';
+import { useFuelFields } from './useFuelFields';
+
+/** The hint waits for a pause in typing, so the "3" of "30" does not trigger it. */
+const HINT_DELAY_MS = 600;
+
+function EfficiencyHint() {
+  const { regionCode } = usePlatform();
+  const { efficiency, efficiencyUnit, setEfficiencyUnit } = useFuelFields();
+  const [debouncedText, setDebouncedText] = useState(efficiency);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(efficiency), HINT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [efficiency]);
+
+  const hint = getEfficiencyHint(efficiency, efficiencyUnit, regionCode);
+  if (!hint || debouncedText !== efficiency) return null;
+
+  const { message, suggestedUnit } = hint;
+  const switchAction = suggestedUnit && {
+    label: `Use ${EFFICIENCY_RULES[suggestedUnit].label}`,
+    onPress: () => setEfficiencyUnit(suggestedUnit),
+  };
+  return <Notice kind="warning" message={message} actions={switchAction ? [switchAction] : []} />;
+}
+
+/** The efficiency and its unit. Needs a `FormProvider` whose values include `FuelFields`. */
+export function EfficiencyField({ units }: { units: readonly EfficiencyUnit[] }) {
+  const { control, efficiencyUnit, setEfficiencyUnit } = useFuelFields();
+  return (
+    <View style={styles.field}>
+      <FormTextField
+        control={control}
+        name="efficiency"
+        label="Efficiency"
+        suffix={EFFICIENCY_RULES[efficiencyUnit].label}
+        font="pixel"
+        keyboardType="decimal-pad"
+      />
+      <RadioChips
+        label="Unit"
+        options={units.map((unit) => ({ value: unit, label: EFFICIENCY_RULES[unit].label }))}
+        value={efficiencyUnit}
+        onChange={setEfficiencyUnit}
+      />
+      <EfficiencyHint />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.xs } });
