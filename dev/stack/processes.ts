@@ -30,6 +30,7 @@ export function createBackendCommands({
         DATABASE_URL: databaseUrl,
         HOST: apiHost,
         PORT: apiPort,
+        LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
         VALHALLA_URL: getLoopbackUrl(geoPort),
         PHOTON_URL: getLoopbackUrl(geoPort),
         ...apiEnvironment,
