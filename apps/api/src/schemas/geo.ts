@@ -12,9 +12,14 @@ const pointParameterSchema = z
   .pipe(z.tuple([decimalSchema.pipe(latitudeSchema), decimalSchema.pipe(longitudeSchema)]))
   .transform(([lat, lng]) => ({ lat, lng }));
 
+/** An invalid parameter passes through unchanged, for the number schema to reject. */
+function parseDecimalParameter(parameter: unknown): unknown {
+  return decimalSchema.safeParse(parameter).data ?? parameter;
+}
+
 const coordinatesQuerySchema = z.object({
-  lat: z.coerce.number().min(-90).max(90),
-  lng: z.coerce.number().min(-180).max(180),
+  lat: z.preprocess(parseDecimalParameter, latitudeSchema),
+  lng: z.preprocess(parseDecimalParameter, longitudeSchema),
 });
 
 const geoLocationSchema = defineComponent(
