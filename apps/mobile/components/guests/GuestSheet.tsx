@@ -1,0 +1,58 @@
+import { LIMITS } from '@pitsplit/shared';
+import { DisplayNameSheet } from '@/components/nameEntry/DisplayNameSheet';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
+import type { UserSummary } from '@/lib/api/generated';
+import { useLedger } from '@/lib/api/ledger';
+import { useAccount } from '@/lib/session/AccountContext';
+import { createGuest, renameGuest } from '@/lib/sync/actions/guestActions';
+
+interface GuestSheetProps {
+  visible: boolean;
+  /** Also called after `onSaved`. */
+  onClose: () => void;
+  /** The guest to rename. Without it, the sheet adds one. */
+  guest?: UserSummary;
+  onSaved?: (guest: UserSummary) => void;
+}
+
+export function GuestSheet({ visible, onClose, guest, onSaved }: GuestSheetProps) {
+  const account = useAccount();
+  const guestCount = useLedger().ledger?.entries.filter((entry) => entry.isOwnGuest).length ?? 0;
+  const isLimitReached = !guest && guestCount >= LIMITS.guests;
+
+  async function saveGuest(displayName: string) {
+    if (guest) await renameGuest(account, guest.id, displayName);
+    const savedGuest = guest
+      ? { id: guest.id, displayName }
+      : await createGuest(account, displayName);
+    onSaved?.(savedGuest);
+  }
+
+  return (
+    <>
+      <DisplayNameSheet
+        visible={visible && !isLimitReached}
+        title={guest ? 'Rename guest' : 'Add a guest'}
+        message={
+          guest
+            ? undefined
+            : 'A guest rides along without the app. You keep their tab and mark it paid.'
+        }
+        fieldLabel="Guest’s name"
+        submitLabel={guest ? 'Save name' : 'Add guest'}
+        initialName={guest?.displayName}
+        saveName={saveGuest}
+        describeError={() => STORAGE_ERROR_MESSAGE}
+        onClose={onClose}
+      />
+      <Sheet visible={visible && isLimitReached} title="Guest list full" onClose={onClose}>
+        <Notice
+          kind="warning"
+          message={`You have ${LIMITS.guests} guests, the most allowed. Remove one who has settled up, then add another.`}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { LIMITS } from '@pitsplit/shared';
+import { BodyText } from '@/components/ui/BodyText';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDisplayNameForm, type DisplayNameFormOptions } from './useDisplayNameForm';
+
+interface DisplayNameSheetProps extends DisplayNameFormOptions {
+  visible: boolean;
+  title: string;
+  message?: string;
+  fieldLabel: string;
+  submitLabel: string;
+  /** Also called once the name is saved. */
+  onClose: () => void;
+}
+
+export function DisplayNameSheet(props: DisplayNameSheetProps) {
+  const { visible, title, message, fieldLabel, submitLabel, onClose } = props;
+  const form = useDisplayNameForm({
+    initialName: props.initialName,
+    describeError: props.describeError,
+    saveName: (displayName) => props.saveName(displayName).then(onClose),
+  });
+
+  return (
+    <Sheet
+      visible={visible}
+      title={title}
+      onClose={onClose}
+      onDismissed={form.restoreInitialName}
+      footer={<Button label={submitLabel} loading={form.isSubmitting} onPress={form.submit} />}
+    >
+      {message ? <BodyText tone="muted">{message}</BodyText> : null}
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={fieldLabel}
+        hint={`Up to ${LIMITS.displayNameLength} characters.`}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import dayjs from 'dayjs';
+import { exportLedger } from '@/lib/api/generated';
+import type { Client } from '@/lib/api/generated/client';
+
+const BYTE_ORDER_MARK = '\ufeff';
+/** Years of history take longer to download than the default timeout allows. */
+const EXPORT_TIMEOUT_MS = 60_000;
+
+/** Downloads the CSV of the whole ledger, or of the ledger with `userId`. */
+export async function fetchLedgerFile(client: Client, userId?: string) {
+  const { data } = await exportLedger({ client, query: { userId }, timeout: EXPORT_TIMEOUT_MS });
+  return {
+    fileName: `pitsplit-${dayjs().format('YYYY-MM-DD')}.csv`,
+    mimeType: 'text/csv',
+    // Decoding the response may strip the mark, without which Excel misreads accents.
+    content: data.startsWith(BYTE_ORDER_MARK) ? data : `${BYTE_ORDER_MARK}${data}`,
+  };
+}

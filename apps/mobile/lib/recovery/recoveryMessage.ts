@@ -1,0 +1,12 @@
+import { formatRecoveryCode } from '@pitsplit/shared';
+
+const EMBEDDED_CODE_PATTERN = /recovery code:\s*((?:[a-z0-9]{4}-){5}[a-z0-9]{4})/i;
+
+export function buildRecoveryMessage(code: string): string {
+  return `PitSplit recovery code: ${formatRecoveryCode(code)}\nKeep it private. It opens your account.`;
+}
+
+/** Upper-cases typed text, and reduces a pasted recovery message to its code. */
+export function normalizeRecoveryInput(text: string): string {
+  return (EMBEDDED_CODE_PATTERN.exec(text)?.[1] ?? text).toUpperCase();
+}
