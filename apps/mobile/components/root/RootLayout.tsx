@@ -1,22 +1,30 @@
-import { Stack } from 'expo-router';
-import { ThemeRoot } from '@/components/ui/ThemeRoot';
-import { AccountProvider } from '@/lib/session/AccountProvider';
-import { SessionProvider, useSession } from '@/lib/session/SessionProvider';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SessionProvider } from '@/lib/session/SessionProvider';
+import { createStyles } from '@/lib/theme/createStyles';
 import { useAppFonts } from '@/lib/theme/useAppFonts';
+import { SessionRoot } from './SessionRoot';
 
-function SignedInApp() {
-  const { account } = useSession();
-  if (!account) return null;
+// This must run before the first render, or the splash screen may already be hidden.
+void preventAutoHideAsync();
+
+/** `ExpoRoot` supplies the safe-area provider. */
+export function RootLayout() {
+  const styles = useStyles();
+  const areFontsLoaded = useAppFonts();
+
+  useEffect(() => {
+    if (areFontsLoaded) hide();
+  }, [areFontsLoaded]);
+
   return (
-    <AccountProvider key={account.token} account={account}>
-      <ThemeRoot>
-        <Stack screenOptions={{ headerShown: false }} />
-      </ThemeRoot>
-    </AccountProvider>
+    <GestureHandlerRootView style={styles.root}>
+      <SessionProvider>{areFontsLoaded && <SessionRoot />}</SessionProvider>
+    </GestureHandlerRootView>
   );
 }
 
-export function RootLayout() {
-  const areFontsLoaded = useAppFonts();
-  return <SessionProvider>{areFontsLoaded && <SignedInApp />}</SessionProvider>;
-}
+const useStyles = createStyles(({ colors }) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,7 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useOpenPendingInvite } from '@/components/friends/useOpenPendingInvite';
 import { TabBar } from '@/components/ui/TabBar';
 
 export function TabsLayout() {
+  useOpenPendingInvite();
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="index" />

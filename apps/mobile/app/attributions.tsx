@@ -1,0 +1,1 @@
+export { AttributionsScreen as default } from '@/components/profile/AttributionsScreen';

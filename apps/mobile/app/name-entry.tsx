@@ -1,0 +1,1 @@
+export { NameEntryScreen as default } from '@/components/nameEntry/NameEntryScreen';

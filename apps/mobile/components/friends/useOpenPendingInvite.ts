@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { setPendingInviteCode, usePendingInviteStore } from '@/lib/invite/pendingInvite';
+
+/** Opens Add Friend for an invite link that had to wait for the user's name. */
+export function useOpenPendingInvite(): void {
+  const code = usePendingInviteStore((state) => state.code);
+  useEffect(() => {
+    if (code === null) return;
+    setPendingInviteCode(null);
+    router.push({ pathname: '/add-friend', params: { code } });
+  }, [code]);
+}

@@ -1,0 +1,57 @@
+import { LIMITS } from '@pitsplit/shared';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Blink } from '@/components/arcade/Blink';
+import { Helmet } from '@/components/arcade/Helmet';
+import { SunsetScene } from '@/components/arcade/SunsetScene';
+import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { Card } from '@/components/ui/Card';
+import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelText } from '@/components/ui/PixelText';
+import { useAccount } from '@/lib/session/AccountContext';
+import { spacing } from '@/lib/theme/tokens';
+import { getUserColor } from '@/lib/theme/userColor';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** The new user's vehicle and helmet, with `name` as a high-score table would show it. */
+export function NamePreview({ name }: { name: string }) {
+  const { userId } = useAccount();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const shownName = Array.from(name.trim()).slice(0, LIMITS.displayNameLength).join('');
+
+  return (
+    <View aria-hidden>
+      <Card glow flush>
+        <SunsetScene
+          height={isShortWindow ? 96 : 200}
+          hasPalms={!isShortWindow}
+          vehicle={<VehicleSprite size={isShortWindow ? 54 : 108} color={getUserColor(userId)} />}
+        />
+        <View style={styles.plate}>
+          <Helmet userId={userId} />
+          <PixelText size={12} tone="highlight">
+            1P
+          </PixelText>
+          <View style={styles.name}>
+            {shownName ? (
+              <PixelFigure size={20} tone="secondary" glow>
+                {shownName}
+              </PixelFigure>
+            ) : (
+              <Blink>
+                <PixelText size={20} tone="secondary" glow>
+                  ___
+                </PixelText>
+              </Blink>
+            )}
+          </View>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  name: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { RecoveryCodeFlow } from '@/components/recovery/RecoveryCodeFlow';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Section } from '@/components/ui/Section';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { useDeleteOtherSessions } from '@/lib/api/accountAccess';
+import { useProfile } from '@/lib/api/profile';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { RequestDialog } from './RequestDialog';
+
+export function AccountSection() {
+  const { data: profile } = useProfile();
+  const deleteOtherSessions = useDeleteOtherSessions();
+  const [openDialog, setOpenDialog] = useState<'recovery' | 'signOut' | 'delete' | null>(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  return (
+    <Section title="Account">
+      <ListGroup>
+        <ValueRow
+          icon="key-variant"
+          label="Recovery code"
+          subtitle="For a new or lost phone"
+          value={profile && (profile.hasRecoveryCode ? 'Created' : 'Not set')}
+          disabled={!profile}
+          onPress={() => setOpenDialog('recovery')}
+        />
+        <ValueRow
+          icon="cellphone-off"
+          label="Sign other phones out"
+          onPress={() => setOpenDialog('signOut')}
+        />
+        <ValueRow
+          icon="information-outline"
+          label="Attributions"
+          onPress={() => router.push('/attributions')}
+        />
+        <ValueRow
+          icon="trash-can-outline"
+          label="Delete account"
+          danger
+          onPress={() => setOpenDialog('delete')}
+        />
+      </ListGroup>
+      <RecoveryCodeFlow visible={openDialog === 'recovery'} onClose={closeDialog} />
+      <RequestDialog
+        visible={openDialog === 'signOut'}
+        title="Sign others out?"
+        message="Only this phone stays signed in. Your recovery code still lets a phone back in, so replace it if someone else may have it."
+        confirmLabel="Sign them out"
+        successMessage="Other phones are signed out."
+        sendRequest={deleteOtherSessions.mutateAsync}
+        onClose={closeDialog}
+      />
+      <DeleteAccountDialog visible={openDialog === 'delete'} onClose={closeDialog} />
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { RowFigure } from '@/components/ui/RowFigure';
+import { Section } from '@/components/ui/Section';
+import { useLedger } from '@/lib/api/ledger';
+import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { useSession } from '@/lib/session/SessionProvider';
+import { formatChangeCount } from '@/lib/syncStatus/summarizeSync';
+import { useUnsentWrites } from '@/lib/syncStatus/useUnsentWrites';
+import { RequestDialog } from './RequestDialog';
+
+function OpenBalances() {
+  const { ledger } = useLedger();
+  const formatAmount = useMoneyFormatter();
+  if (!ledger) return <Notice kind="warning" message="Your balances haven’t loaded yet." />;
+
+  const balances = ledger.entries.flatMap(({ user, balances: userBalances }) =>
+    userBalances.map((balance) => ({ user, ...balance })),
+  );
+  if (balances.length === 0) return null;
+  return (
+    <Section title="Open balances">
+      <ListGroup>
+        {balances.map(({ user, currency, netCents }) => (
+          <ListRow
+            key={`${user.id}/${currency}`}
+            title={user.displayName}
+            trailing={
+              <RowFigure
+                value={formatAmount(Math.abs(netCents), currency)}
+                caption={netCents > 0 ? 'owes you' : 'you owe'}
+                tone={netCents > 0 ? 'secondary' : 'primary'}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function DeleteAccountDialog({
+  visible,
+  onClose,
+}: {
+  visible: boolean;
+  onClose: () => void;
+}) {
+  const { deleteAccount } = useSession();
+  const unsentWriteCount = useUnsentWrites().length;
+
+  return (
+    <RequestDialog
+      visible={visible}
+      title="Delete account?"
+      message="This erases your name, codes, garage, routes and badges for good. Friends keep the laps and balances you shared, under RETIRED PLAYER."
+      confirmLabel="Delete forever"
+      holdToConfirm
+      successMessage="Your account is deleted."
+      sendRequest={deleteAccount}
+      onClose={onClose}
+    >
+      {unsentWriteCount > 0 && (
+        <Notice
+          kind="warning"
+          message={`${formatChangeCount(unsentWriteCount)} not sent yet will be lost.`}
+        />
+      )}
+      <OpenBalances />
+    </RequestDialog>
+  );
+}

@@ -1,0 +1,56 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { BodyText } from '@/components/ui/BodyText';
+import { Button } from '@/components/ui/Button';
+import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { useAccount } from '@/lib/session/AccountContext';
+import { useIsSyncing } from '@/lib/sync/useSyncStatus';
+import { useUnsentWrites } from '@/lib/syncStatus/useUnsentWrites';
+import { spacing } from '@/lib/theme/tokens';
+import { SyncStatusCard } from './SyncStatusCard';
+import { UnsentWriteCard } from './UnsentWriteCard';
+
+export function SyncScreen() {
+  const { engine } = useAccount();
+  const writes = useUnsentWrites();
+  const formatAmount = useMoneyFormatter();
+  const isSyncing = useIsSyncing();
+  const refreshControl = useRefreshControl(engine.requestSync);
+  const isEmpty = writes.length === 0;
+
+  return (
+    <Screen
+      title="Sync"
+      scroll={false}
+      footer={<Button label="Sync now" loading={isSyncing} onPress={engine.requestSync} />}
+    >
+      <FlatList
+        data={writes}
+        keyExtractor={(write) => write.id}
+        renderItem={({ item }) => <UnsentWriteCard write={item} formatAmount={formatAmount} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SyncStatusCard hasScene={isEmpty} />
+            {!isEmpty && <Section title="On this phone only" detail={String(writes.length)} />}
+          </View>
+        }
+        ListFooterComponent={
+          <BodyText size={13} tone="muted" align="center" style={styles.explanation}>
+            Without signal, your laps and payments wait here and send themselves once you’re back
+            online.
+          </BodyText>
+        }
+        contentContainerStyle={styles.content}
+        refreshControl={refreshControl}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...SCREEN_CONTENT_STYLE, gap: spacing.sm },
+  header: { gap: spacing.lg },
+  explanation: { padding: spacing.sm },
+});

@@ -1,0 +1,48 @@
+import dayjs from 'dayjs';
+import { StyleSheet, View } from 'react-native';
+import { SunsetScene } from '@/components/arcade/SunsetScene';
+import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { BodyText } from '@/components/ui/BodyText';
+import { Card } from '@/components/ui/Card';
+import { PixelFigure } from '@/components/ui/PixelFigure';
+import { useLastSyncedAt } from '@/lib/api/ledger';
+import { formatDayAndTime } from '@/lib/dates';
+import type { SyncSummary } from '@/lib/syncStatus/summarizeSync';
+import { useSyncSummary } from '@/lib/syncStatus/useSyncSummary';
+import type { Tone } from '@/lib/theme/themes';
+import { spacing } from '@/lib/theme/tokens';
+
+const SUMMARY_TONES: Record<SyncSummary['kind'], Tone> = {
+  failed: 'danger',
+  offline: 'highlight',
+  error: 'highlight',
+  sending: 'secondary',
+  synced: 'secondary',
+};
+
+export function SyncStatusCard({ hasScene }: { hasScene: boolean }) {
+  const { kind, label, message } = useSyncSummary();
+  const lastSyncedAt = useLastSyncedAt();
+  const tone = SUMMARY_TONES[kind];
+
+  return (
+    <Card glow flush tone={tone}>
+      {hasScene && (
+        <SunsetScene height={150} vehicle={<VehicleSprite size={72} ghost={kind !== 'synced'} />} />
+      )}
+      <View accessible style={styles.body}>
+        <PixelFigure size={20} tone={tone} glow align="center">
+          {label}
+        </PixelFigure>
+        <BodyText align="center">{message}</BodyText>
+        <BodyText size={13} tone="muted" align="center">
+          {lastSyncedAt === null
+            ? 'Not synced on this phone yet'
+            : `Last synced: ${formatDayAndTime(dayjs(lastSyncedAt))}`}
+        </BodyText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ body: { gap: spacing.sm, padding: spacing.lg } });
