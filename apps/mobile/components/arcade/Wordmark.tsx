@@ -6,9 +6,10 @@ import type { PixelSize } from '@/lib/theme/tokens';
 interface WordmarkProps {
   size?: PixelSize;
   align?: 'left' | 'center';
+  allowFontScaling?: boolean;
 }
 
-export function Wordmark({ size = 16, align = 'left' }: WordmarkProps) {
+export function Wordmark({ size = 16, align = 'left', allowFontScaling }: WordmarkProps) {
   return (
     <View
       accessible
@@ -16,10 +17,16 @@ export function Wordmark({ size = 16, align = 'left' }: WordmarkProps) {
       aria-label="PitSplit"
       style={[styles.row, align === 'center' && styles.centered]}
     >
-      <PixelFigure size={size} tone="secondary" align="right" glow>
+      <PixelFigure
+        size={size}
+        tone="secondary"
+        align="right"
+        glow
+        allowFontScaling={allowFontScaling}
+      >
         Pit
       </PixelFigure>
-      <PixelFigure size={size} tone="primary" glow>
+      <PixelFigure size={size} tone="primary" glow allowFontScaling={allowFontScaling}>
         Split
       </PixelFigure>
     </View>

@@ -31,6 +31,7 @@ export function PixelFigure({
   children,
   size = 14,
   align = 'left',
+  allowFontScaling = true,
   style,
   ...textProps
 }: PixelFigureProps) {
@@ -42,7 +43,8 @@ export function PixelFigure({
     1,
     measurePixelTextEm(textProps.preserveCase ? text : text.toUpperCase()),
   );
-  const preferredFontSize = size * Math.min(fontScale, getMaxPixelFontScale(size));
+  const scale = allowFontScaling ? Math.min(fontScale, getMaxPixelFontScale(size)) : 1;
+  const preferredFontSize = size * scale;
   const naturalWidth = Math.ceil(widthEm * preferredFontSize);
   const fontSize = Math.min(preferredFontSize, (boxSize?.width ?? naturalWidth) / widthEm);
   const lineHeight = Math.round(preferredFontSize * PIXEL_LINE_HEIGHT_RATIO);

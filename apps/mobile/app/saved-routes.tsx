@@ -1,0 +1,1 @@
+export { SavedRoutesScreen as default } from '@/components/savedRoutes/SavedRoutesScreen';

@@ -1,0 +1,1 @@
+export { EditVehicleScreen as default } from '@/components/garage/EditVehicleScreen';

@@ -1,0 +1,1 @@
+export { VehicleFormScreen as default } from '@/components/garage/VehicleFormScreen';

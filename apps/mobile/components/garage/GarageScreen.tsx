@@ -1,0 +1,91 @@
+import { LIMITS } from '@pitsplit/shared';
+import { router } from 'expo-router';
+import { Fragment } from 'react';
+import { SunsetScene } from '@/components/arcade/SunsetScene';
+import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
+import { FailedWriteNotice } from '@/components/sync/FailedWriteNotice';
+import { LoadError } from '@/components/sync/LoadError';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SkeletonCard, SkeletonRows } from '@/components/ui/Skeleton';
+import type { Vehicle } from '@/lib/api/generated';
+import { useVehicles } from '@/lib/api/vehicles';
+import { useAccount } from '@/lib/session/AccountContext';
+import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
+import { VehicleLimitNotice } from './VehicleLimitNotice';
+import { VehicleRow } from './VehicleRow';
+
+const SCENE_HEIGHT = 130;
+const SCENE_VEHICLE_COUNT = 3;
+
+function VehicleList({ vehicles }: { vehicles: Vehicle[] }) {
+  return (
+    <>
+      <Card glow flush>
+        <SunsetScene
+          hasPalms
+          height={SCENE_HEIGHT}
+          vehicle={vehicles.slice(0, SCENE_VEHICLE_COUNT).map(({ id, fuelType }) => (
+            <VehicleSprite key={id} size={72} color={VEHICLE_COLORS[fuelType]} />
+          ))}
+        />
+      </Card>
+      <Section title="Your rides" detail={String(vehicles.length)}>
+        {vehicles.map((vehicle) => (
+          <Fragment key={vehicle.id}>
+            <VehicleRow vehicle={vehicle} onPress={() => router.push(`/vehicles/${vehicle.id}`)} />
+            <FailedWriteNotice entityId={vehicle.id} />
+          </Fragment>
+        ))}
+      </Section>
+    </>
+  );
+}
+
+function GarageContent() {
+  const { vehicles, error } = useVehicles();
+  if (!vehicles && error) return <LoadError error={error} />;
+  if (!vehicles) {
+    return (
+      <>
+        <SkeletonCard height={SCENE_HEIGHT} />
+        <SkeletonRows />
+      </>
+    );
+  }
+  return (
+    <>
+      <ConnectionNotice />
+      {vehicles.length > 0 ? (
+        <VehicleList vehicles={vehicles} />
+      ) : (
+        <EmptyState
+          title="EMPTY GARAGE — ADD A RIDE"
+          message="Save your car once, and every lap works out its own fuel cost."
+        />
+      )}
+    </>
+  );
+}
+
+export function GarageScreen() {
+  const { engine } = useAccount();
+  const { vehicles } = useVehicles();
+  const footer =
+    vehicles &&
+    (vehicles.length >= LIMITS.vehicles ? (
+      <VehicleLimitNotice />
+    ) : (
+      <Button label="Add a ride" icon="plus" onPress={() => router.push('/vehicles/new')} />
+    ));
+
+  return (
+    <Screen title="Garage" footer={footer} onRefresh={engine.requestSync}>
+      <GarageContent />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BadgeSection } from '@/components/badges/BadgeSection';
+import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
+import { LoadError } from '@/components/sync/LoadError';
+import { RadioChips } from '@/components/ui/RadioChips';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SkeletonCard } from '@/components/ui/Skeleton';
+import type { Metric, Period } from '@/lib/leaderboard/buildLanes';
+import { useStandings } from '@/lib/leaderboard/useStandings';
+import { useAccount } from '@/lib/session/AccountContext';
+import { spacing } from '@/lib/theme/tokens';
+import { FunFactCard } from './FunFactCard';
+import { ShareCardButton } from './ShareCardButton';
+import { StandingsCard } from './StandingsCard';
+import { StandingsNotice } from './StandingsNotice';
+
+const METRIC_OPTIONS = [
+  { value: 'distance', label: 'Distance' },
+  { value: 'trips', label: 'Trips' },
+  { value: 'spend', label: 'Spend' },
+] as const;
+
+const PERIOD_OPTIONS = [
+  { value: 'allTime', label: 'All time' },
+  { value: 'month', label: 'This month' },
+] as const;
+
+export function LeaderboardScreen() {
+  const { engine } = useAccount();
+  const [metric, setMetric] = useState<Metric>('distance');
+  const [period, setPeriod] = useState<Period>('allTime');
+  const { standings, error } = useStandings(metric, period);
+
+  return (
+    <Screen
+      title="High scores"
+      footer={standings && <ShareCardButton standings={standings} />}
+      onRefresh={engine.requestSync}
+    >
+      {standings && <ConnectionNotice />}
+      <View style={styles.board}>
+        <SegmentedControl
+          role="tab"
+          label="Ranking"
+          options={METRIC_OPTIONS}
+          value={metric}
+          onChange={setMetric}
+        />
+        <RadioChips label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+        {standings && <StandingsCard standings={standings} />}
+        {!standings && (error ? <LoadError error={error} /> : <SkeletonCard height={280} />)}
+      </View>
+      {standings && (
+        <>
+          <StandingsNotice lanes={standings.lanes} />
+          <FunFactCard totalKm={standings.viewerKm} />
+        </>
+      )}
+      <BadgeSection />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ board: { gap: spacing.xs } });

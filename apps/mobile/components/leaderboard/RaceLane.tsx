@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { BodyText } from '@/components/ui/BodyText';
+import { PixelFigure } from '@/components/ui/PixelFigure';
+import { formatRank, type Lane } from '@/lib/leaderboard/buildLanes';
+import { spacing } from '@/lib/theme/tokens';
+import { getUserColor } from '@/lib/theme/userColor';
+import { LaneTrack } from './LaneTrack';
+
+interface RaceLaneProps {
+  lane: Lane;
+  /** For the shared image: the viewer's name in place of "You", no motion and no text scaling. */
+  isOnShareCard?: boolean;
+}
+
+export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
+  const { user, isViewer, rank, scoreLabel, driverLabel } = lane;
+  const isOnScreen = !isOnShareCard;
+  const name = isViewer && isOnScreen ? 'You' : user.displayName;
+  const rankLabel = rank === null ? null : formatRank(rank);
+  const description = [rankLabel, name, scoreLabel, driverLabel].filter(Boolean).join(', ');
+
+  return (
+    <View accessible role="listitem" aria-label={description} style={styles.lane}>
+      <View style={styles.header}>
+        <PixelFigure
+          size={12}
+          tone={rank === 1 ? 'highlight' : 'muted'}
+          allowFontScaling={isOnScreen}
+          style={styles.rank}
+        >
+          {rankLabel ?? '---'}
+        </PixelFigure>
+        <BodyText
+          bold
+          tone={isViewer && isOnScreen ? 'secondary' : 'text'}
+          numberOfLines={isOnScreen ? 2 : 1}
+          allowFontScaling={isOnScreen}
+          style={styles.name}
+        >
+          {name}
+        </BodyText>
+        <PixelFigure
+          size={12}
+          tone={rank === 1 ? 'highlight' : 'text'}
+          align="right"
+          allowFontScaling={isOnScreen}
+          style={styles.score}
+        >
+          {scoreLabel}
+        </PixelFigure>
+      </View>
+      <LaneTrack fraction={lane.fraction} color={getUserColor(user.id)} isAnimated={isOnScreen} />
+      {driverLabel !== null && isOnScreen && (
+        <BodyText size={13} tone="muted" align="right">
+          {driverLabel}
+        </BodyText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: { gap: 2 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rank: { flexShrink: 0 },
+  name: { flex: 1 },
+  score: { maxWidth: '42%' },
+});

@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/toast';
+import type { Standings } from '@/lib/leaderboard/useStandings';
+import { usePlatform } from '@/lib/platform/PlatformProvider';
+import { SHARE_CARD_SIZE, ShareCard } from './ShareCard';
+
+const PIXELS_PER_POINT = 3;
+
+/** The button, and the off-screen card that it captures. A view must be laid out to be captured. */
+export function ShareCardButton({ standings }: { standings: Standings }) {
+  const { sharing } = usePlatform();
+  const cardRef = useRef<View>(null);
+  const { mutate: shareCard, isPending } = useMutation({
+    mutationFn: () =>
+      sharing.shareViewAsPng(cardRef, {
+        fileName: `pitsplit-${standings.metric}.png`,
+        widthPx: SHARE_CARD_SIZE.width * PIXELS_PER_POINT,
+        heightPx: SHARE_CARD_SIZE.height * PIXELS_PER_POINT,
+      }),
+    onError: () => showToast({ kind: 'error', message: 'Couldn’t share the card. Try again.' }),
+  });
+
+  return (
+    <>
+      <Button
+        label="Share card"
+        icon="share-variant"
+        loading={isPending}
+        onPress={() => shareCard()}
+      />
+      <View aria-hidden style={styles.offScreen} testID="share-card">
+        <ShareCard ref={cardRef} standings={standings} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  offScreen: { position: 'absolute', bottom: 0, left: -10_000, pointerEvents: 'none' },
+});

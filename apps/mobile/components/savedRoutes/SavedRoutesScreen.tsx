@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
+import { LoadError } from '@/components/sync/LoadError';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useRoutes } from '@/lib/api/routes';
+import { useAccount } from '@/lib/session/AccountContext';
+import { SavedRouteRow } from './SavedRouteRow';
+
+function SavedRoutesContent() {
+  const { routes, error } = useRoutes();
+  if (!routes) return error ? <LoadError error={error} /> : <SkeletonRows />;
+
+  return (
+    <>
+      <ConnectionNotice />
+      {routes.length > 0 ? (
+        <Section title="Last used first" detail={String(routes.length)}>
+          {routes.map((route) => (
+            <SavedRouteRow key={route.id} route={route} />
+          ))}
+        </Section>
+      ) : (
+        <EmptyState
+          title="No saved routes"
+          message="Tick “Save route” when you log a lap, and repeat it in one tap next time."
+          action={{ label: 'Log a lap', onPress: () => router.dismissTo('/log') }}
+        />
+      )}
+    </>
+  );
+}
+
+export function SavedRoutesScreen() {
+  const { engine } = useAccount();
+  return (
+    <Screen title="Saved routes" onRefresh={engine.requestSync}>
+      <SavedRoutesContent />
+    </Screen>
+  );
+}
