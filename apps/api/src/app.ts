@@ -7,6 +7,7 @@ import { createDatabase, type Database } from './db/client';
 import { SERVER_LIMITS } from './limits';
 import { LOG_SERIALIZERS } from './logging';
 import { registerAuthentication } from './plugins/authentication';
+import { registerEmptyBodySupport } from './plugins/empty-body';
 import { registerErrorHandler, sendError } from './plugins/error-handler';
 import { registerOpenApi } from './plugins/openapi';
 import { registerRateLimit } from './plugins/rate-limit';
@@ -72,6 +73,7 @@ export async function buildApp(
   registerErrorHandler(app);
   await app.register(websocket, { options: { maxPayload: SERVER_LIMITS.socketMessageBytes } });
   await app.register(helmet);
+  registerEmptyBodySupport(app);
   registerAuthentication(app);
   await registerRateLimit(app);
   await registerOpenApi(app);

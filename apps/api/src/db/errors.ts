@@ -1,8 +1,11 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-/** SQLSTATE classes: connection, transaction rollback, resources, operator intervention. */
-const TRANSIENT_SQLSTATE = /^(08|40|53|57|25P03)/;
+/**
+ * SQLSTATE classes: 08 connection, 28 authorization, 3D missing database, 40 rollback,
+ * 53 resources, 55 not accepting connections, 57 shutdown. 25P03 is the idle transaction timeout.
+ */
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D|40|53|55|57|25P03)/;
 
 /** node-postgres reports lost and timed-out connections as plain errors, with no code. */
 const CONNECTION_FAILURE_MESSAGE = /connection (terminated|error)|timeout exceeded|not queryable/i;
@@ -19,7 +22,7 @@ export function isUniqueViolation(error: unknown): boolean {
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   const cause = unwrapQueryError(error);
-  if (cause instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(cause.code ?? '');
+  if (cause instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE.test(cause.code ?? '');
   if (cause instanceof AggregateError) return cause.errors.some(isDatabaseUnavailable);
   return (
     cause instanceof Error && ('syscall' in cause || CONNECTION_FAILURE_MESSAGE.test(cause.message))

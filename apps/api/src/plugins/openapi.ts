@@ -19,12 +19,17 @@ function toJsonSchema(schema: unknown): unknown {
   return jsonSchema;
 }
 
+const ERROR_RESPONSE = {
+  description: 'A refusal or a failure',
+  content: { 'application/json': { schema: toJsonSchema(apiErrorSchema) } },
+};
+
 function mapValues(record: object, convert: (value: unknown) => unknown) {
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, convert(value)]));
 }
 
 function toOperation({ response, ...request }: FastifySchema): FastifySchema {
-  const responses = Object.assign({ default: apiErrorSchema }, response);
+  const responses = Object.assign({ default: ERROR_RESPONSE }, response);
   return { ...mapValues(request, toJsonSchema), response: mapValues(responses, toJsonSchema) };
 }
 

@@ -42,6 +42,7 @@ export class NotificationListener {
       ...CONNECTION_OPTIONS,
       connectionString: this.databaseUrl,
       query_timeout: QUERY_TIMEOUT_MS,
+      application_name: 'pitsplit-events',
     });
     client.on('error', (error) => this.discard(client, error));
     client.on('notification', ({ payload }) => {

@@ -1,4 +1,9 @@
-import { isTripAtInRange, LIMITS, listDriverAndPayerIds } from '@pitsplit/shared';
+import {
+  isTripAtInRange,
+  LIMITS,
+  listDriverAndPayerIds,
+  type CurrencyCode,
+} from '@pitsplit/shared';
 import { defineStatement, getOnlyRow } from '../../db/client';
 import type { TripVersion } from '../../db/schema';
 import { ApiError } from '../../errors';
@@ -45,9 +50,11 @@ export async function loadTripContext(
   );
 }
 
-function getOwedCents({ participants }: TripVersion, userId: string): number {
-  const participant = participants.find((candidate) => candidate.userId === userId);
-  return participant ? Math.max(0, participant.shareCents - participant.paidCents) : 0;
+/** What the trip adds to the user's debts in `currency`. Negative when it leaves them in credit. */
+function getDebtCents(version: TripVersion, userId: string, currency: CurrencyCode): number {
+  const participant = version.participants.find((candidate) => candidate.userId === userId);
+  if (!participant || version.currency !== currency) return 0;
+  return participant.shareCents - participant.paidCents;
 }
 
 /** Someone who is no longer a friend or guest may stay on a trip, but may not come to owe more. */
@@ -58,8 +65,11 @@ function assertMayStay(userId: string, version: TripVersion, previous?: TripVers
       `Participant ${userId} is neither a friend nor a guest of the creator`,
     );
   }
-  const previousCents = previous.currency === version.currency ? getOwedCents(previous, userId) : 0;
-  if (getOwedCents(version, userId) > previousCents) {
+  const isDebtRaised = [previous.currency, version.currency].some(
+    (currency) =>
+      getDebtCents(version, userId, currency) > getDebtCents(previous, userId, currency),
+  );
+  if (isDebtRaised) {
     throw new ApiError(
       'former_friend_debt_increase',
       `The edit raises the debt of participant ${userId}, who is no longer a friend`,

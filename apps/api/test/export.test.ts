@@ -1,0 +1,50 @@
+import { parse } from 'csv-parse/sync';
+import { expect, test } from 'vitest';
+import { useTestApp } from './support/app';
+import { createSettlement, createTrip } from './support/fixtures';
+import { createFriends, createGuest, createUser } from './support/users';
+
+const app = await useTestApp();
+
+const exportRows = async (user, query = '') =>
+  parse(await user.read(`/export${query}`), { bom: true, columns: true });
+
+test('the file is UTF-8 with a byte order mark, and keeps accents, commas and quotes', async () => {
+  const owner = await createUser(app);
+  await createTrip(owner, [await createGuest(owner, 'Zoë')], { originLabel: 'Café "Süd", 李明' });
+  expect((await owner.read('/export')).startsWith('\ufeff')).toBe(true);
+  expect(await exportRows(owner)).toMatchObject([{ With: 'Zoë', From: 'Café "Süd", 李明' }]);
+});
+
+test.each(['=SUM(A1)', '+1+1', '-2+3', '@SUM(A1)'])('the name %s stays text', async (name) => {
+  const owner = await createUser(app);
+  await createTrip(owner, [await createGuest(owner, name)], { destLabel: name });
+  expect(await exportRows(owner)).toMatchObject([{ With: `'${name}`, To: `'${name}` }]);
+});
+
+test("amounts are plain signed numbers in the currency's own digits", async () => {
+  const [a, b] = await createFriends(app, 2);
+  await createTrip(a, [b], { currency: 'JPY', price: 175 });
+  expect(await exportRows(b)).toMatchObject([
+    { 'Trip total': '1400', 'Owed to you': '-700', Currency: 'JPY' },
+  ]);
+});
+
+test('a voided settlement has a row for each event, and a deleted trip moves nothing', async () => {
+  const [a, b] = await createFriends(app, 2);
+  const trip = await createTrip(a, [b]);
+  await a.post(`/settlements/${(await createSettlement(b, a, 250)).id}/void`);
+  await a.delete(`/trips/${trip.id}`);
+  expect((await exportRows(a)).map((row) => [row.Type, row['Owed to you']])).toEqual([
+    ['Deleted trip', '0.00'],
+    ['They paid', '-2.50'],
+    ['Payment voided', '2.50'],
+  ]);
+});
+
+test('userId limits the rows to one counterparty', async () => {
+  const [a, b, c] = await createFriends(app, 3);
+  await createTrip(a, [b, c]);
+  await createSettlement(c, a, 400);
+  expect(await exportRows(a, `?userId=${b.id}`)).toMatchObject([{ With: b.displayName }]);
+});
