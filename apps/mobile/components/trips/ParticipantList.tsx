@@ -11,8 +11,14 @@ import { isTripCounted } from '@/lib/trips/balanceEffects';
 import { getParticipantName, joinNames, sortViewerFirst } from '@/lib/trips/describeTrip';
 import { UserHelmet } from './UserHelmet';
 
+interface ParticipantListProps {
+  trip: Trip;
+  /** Makes the rows of the other participants pressable. */
+  onSelectUser?: (userId: string) => void;
+}
+
 /** Each participant's role, share, payment and net effect. The caller supplies the heading. */
-export function ParticipantList({ trip }: { trip: Trip }) {
+export function ParticipantList({ trip, onSelectUser }: ParticipantListProps) {
   const { userId: viewerId } = useAccount();
   const formatAmount = useMoneyFormatter();
   const debts = calculateDebts(trip.participants);
@@ -58,6 +64,7 @@ export function ParticipantList({ trip }: { trip: Trip }) {
         title={isViewer ? 'You' : participant.displayName}
         tag={participant.kind === 'guest' ? <Tag label="GUEST" tone="muted" /> : undefined}
         subtitle={[details.join(' · '), ...describeDebts(ownDebts)].join('\n')}
+        onPress={onSelectUser && !isViewer ? () => onSelectUser(userId) : undefined}
         trailing={
           <RowFigure
             value={formatAmount(Math.abs(netCents), trip.currency, { showSign: netCents > 0 })}

@@ -1,5 +1,5 @@
 import { sumNumbers, type CurrencyCode } from '@pitsplit/shared';
-import type { LedgerEntry } from '@/lib/api/generated';
+import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
 import type { Tone } from '@/lib/theme/themes';
 
 /** A positive `netCents` is owed to the viewer. */
@@ -19,6 +19,11 @@ export function getBalanceTone(netCents: number): Tone {
 export function describeBalanceDirection(netCents: number): string {
   if (netCents === 0) return 'all square';
   return netCents > 0 ? 'owes you' : 'you owe';
+}
+
+export function describeBalance(netCents: number, { displayName }: UserSummary): string {
+  if (netCents === 0) return 'All square';
+  return netCents > 0 ? `${displayName} owes you` : `You owe ${displayName}`;
 }
 
 export function getBalanceCents(entry: LedgerEntry | undefined, currency: CurrencyCode): number {

@@ -1,0 +1,1 @@
+export { FriendLedgerScreen as default } from '@/components/friendLedger/FriendLedgerScreen';

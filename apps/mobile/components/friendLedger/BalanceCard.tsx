@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import { CountUp } from '@/components/arcade/CountUp';
+import { Helmet } from '@/components/arcade/Helmet';
+import { SyncTag } from '@/components/sync/SyncTag';
+import { UserHelmet } from '@/components/trips/UserHelmet';
+import { BodyText } from '@/components/ui/BodyText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { PixelText } from '@/components/ui/PixelText';
+import { usePreferences } from '@/lib/api/profile';
+import { describeBalance, getBalanceTone, type Balance } from '@/lib/ledger/balances';
+import { describeRelation } from '@/lib/ledger/counterparties';
+import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
+import type { Counterparty } from '@/lib/sync/pendingWrite';
+import type { ProjectedLedgerEntry } from '@/lib/sync/projection/projectLedger';
+import type { Tone } from '@/lib/theme/themes';
+import { spacing } from '@/lib/theme/tokens';
+
+interface BalanceCardProps {
+  counterparty: Counterparty;
+  entry: ProjectedLedgerEntry | undefined;
+  format: LedgerFormat;
+  onSettle: () => void;
+}
+
+/** Points from the debtor's helmet to the creditor's. The viewer is on the right. */
+function getDirectionIcon(balances: Balance[]): { name: IconName; tone: Tone } {
+  const isOwed = balances.some(({ netCents }) => netCents > 0);
+  const isOwing = balances.some(({ netCents }) => netCents < 0);
+  if (isOwed && isOwing) return { name: 'swap-horizontal-bold', tone: 'highlight' };
+  if (isOwed) return { name: 'chevron-triple-right', tone: 'secondary' };
+  if (isOwing) return { name: 'chevron-triple-left', tone: 'primary' };
+  return { name: 'flag-checkered', tone: 'highlight' };
+}
+
+export function BalanceCard({ counterparty, entry, format, onSettle }: BalanceCardProps) {
+  const { user, kind } = counterparty;
+  const { currency: defaultCurrency } = usePreferences();
+  const openBalances = entry?.balances ?? [];
+  const isSettled = openBalances.length === 0;
+  const balances = isSettled ? [{ currency: defaultCurrency, netCents: 0 }] : openBalances;
+  const relation = describeRelation(kind, entry?.isFriend ?? false);
+
+  return (
+    <Card glow style={styles.card}>
+      <View style={styles.row}>
+        <UserHelmet userId={user.id} kind={kind} size={48} />
+        <Icon {...getDirectionIcon(openBalances)} size={32} />
+        <Helmet userId={format.viewerId} size={48} />
+      </View>
+      {balances.map(({ currency, netCents }) => (
+        <View key={currency} accessible testID="balance-headline" style={styles.balance}>
+          <PixelText size={10} tone="muted" align="center">
+            {describeBalance(netCents, user)}
+          </PixelText>
+          <CountUp
+            value={Math.abs(netCents)}
+            format={(cents) => format.formatAmount(cents, currency)}
+            size={balances.length > 1 ? 24 : 40}
+            tone={isSettled ? 'text' : getBalanceTone(netCents)}
+            glow={!isSettled}
+            align="center"
+          />
+        </View>
+      ))}
+      {(relation || entry?.isPending) && (
+        <View style={styles.row}>
+          {relation && (
+            <BodyText size={13} tone="muted">
+              {relation}
+            </BodyText>
+          )}
+          {entry?.isPending && <SyncTag state="pending" />}
+        </View>
+      )}
+      {!isSettled && <Button label="Settle up" onPress={onSettle} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  balance: { gap: spacing.xs },
+});

@@ -1,0 +1,45 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { useLedger } from '@/lib/api/ledger';
+import { sortLedgerEntries } from '@/lib/ledger/balances';
+import { spacing } from '@/lib/theme/tokens';
+
+interface UserFilterProps {
+  /** Undefined selects everyone. */
+  userId: string | undefined;
+  onChange: (userId: string | undefined) => void;
+}
+
+export function UserFilter({ userId, onChange }: UserFilterProps) {
+  const users = sortLedgerEntries(useLedger().ledger?.entries ?? []).map(({ user }) => user);
+  if (users.length === 0 && !userId) return null;
+
+  return (
+    <FlatList
+      horizontal
+      role="radiogroup"
+      aria-label="Player"
+      data={[{ id: undefined, displayName: 'Everyone' }, ...users]}
+      extraData={userId}
+      keyExtractor={({ id }) => id ?? 'everyone'}
+      renderItem={({ item }) => (
+        <Chip
+          role="radio"
+          label={item.displayName}
+          selected={item.id === userId}
+          onPress={() => onChange(item.id)}
+        />
+      )}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row scrolls to the screen's edges, and the chips' 44-point targets supply the gap.
+  list: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { InviteCodePanel } from '@/components/friends/InviteCodePanel';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PixelText } from '@/components/ui/PixelText';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+function LabelledVehicle({ label, ghost }: { label: string; ghost?: boolean }) {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  return (
+    <View aria-hidden style={styles.vehicle}>
+      <PixelText size={10} allowFontScaling={false}>
+        {label}
+      </PixelText>
+      <VehicleSprite size={isNarrow ? 72 : 90} ghost={ghost} />
+    </View>
+  );
+}
+
+export function EmptyLedger() {
+  return (
+    <EmptyState
+      title="No player 2 yet"
+      message="Swap codes with a friend, then every trip you share splits itself."
+      vehicle={
+        <>
+          <LabelledVehicle label="1P" />
+          <LabelledVehicle label="2P" ghost />
+        </>
+      }
+    >
+      <InviteCodePanel />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ vehicle: { alignItems: 'center' } });

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { SyncTag } from '@/components/sync/SyncTag';
+import { UserHelmet } from '@/components/trips/UserHelmet';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowFigure } from '@/components/ui/RowFigure';
+import { Section } from '@/components/ui/Section';
+import { usePreferences } from '@/lib/api/profile';
+import { describeBalanceDirection, getBalanceTone, sortLedgerEntries } from '@/lib/ledger/balances';
+import { describeRelation, describeSharedTrips } from '@/lib/ledger/counterparties';
+import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import type { ProjectedLedgerEntry } from '@/lib/sync/projection/projectLedger';
+
+/** Beyond this many rows, entries with no open balance are behind "Show all". */
+const COLLAPSED_ROW_COUNT = 8;
+
+interface EntryListProps {
+  entries: ProjectedLedgerEntry[];
+  formatAmount: MoneyFormatter;
+}
+
+export function EntryList({ entries, formatAmount }: EntryListProps) {
+  const { currency: defaultCurrency } = usePreferences();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleEntries = sortLedgerEntries(entries).filter(
+    (entry, index) => isExpanded || index < COLLAPSED_ROW_COUNT || entry.balances.length > 0,
+  );
+  const expandAction = { label: `Show all ${entries.length}`, onPress: () => setIsExpanded(true) };
+
+  function renderEntry(entry: ProjectedLedgerEntry) {
+    const { user, kind, isFriend, tripCount, isPending } = entry;
+    const balances =
+      entry.balances.length > 0 ? entry.balances : [{ currency: defaultCurrency, netCents: 0 }];
+    return (
+      <ListRow
+        key={user.id}
+        testID="ledger-entry"
+        leading={<UserHelmet userId={user.id} kind={kind} />}
+        title={user.displayName}
+        tag={isPending && <SyncTag state="pending" />}
+        subtitle={[describeRelation(kind, isFriend), describeSharedTrips(tripCount)]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={balances.map(({ currency, netCents }) => (
+          <RowFigure
+            key={currency}
+            value={formatAmount(Math.abs(netCents), currency)}
+            caption={describeBalanceDirection(netCents)}
+            tone={getBalanceTone(netCents)}
+          />
+        ))}
+        onPress={() => router.push(`/users/${user.id}`)}
+      />
+    );
+  }
+
+  return (
+    <Section
+      title="Players"
+      action={visibleEntries.length < entries.length ? expandAction : undefined}
+    >
+      <ListGroup>{visibleEntries.map(renderEntry)}</ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,99 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
+import { FailedWriteNotice } from '@/components/sync/FailedWriteNotice';
+import { CostBreakdown } from '@/components/trips/CostBreakdown';
+import { MissingRecordScreen } from '@/components/trips/MissingRecordScreen';
+import { ParticipantList } from '@/components/trips/ParticipantList';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { getErrorCode } from '@/lib/api/apiError';
+import type { Trip } from '@/lib/api/generated';
+import { useTrip } from '@/lib/api/tripDetail';
+import { useAccount } from '@/lib/session/AccountContext';
+import type { Projected } from '@/lib/sync/projection/overlayWrites';
+import { describeTripPrice } from '@/lib/trips/costLines';
+import { useTripFormat } from '@/lib/trips/useTripFormat';
+import { describeVehicle } from '@/lib/vehicles/labels';
+import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
+import { DeleteTripButton } from './DeleteTripButton';
+import { RevisionList } from './RevisionList';
+import { TripStatusNotice } from './TripStatusNotice';
+import { TripSummaryCard } from './TripSummaryCard';
+
+const SCREEN_TITLE = 'Lap';
+
+function TripDetail({
+  trip,
+  isViewerRemoved,
+}: {
+  trip: Projected<Trip>;
+  isViewerRemoved: boolean;
+}) {
+  const { userId, engine } = useAccount();
+  const format = useTripFormat(trip.currency);
+  const { vehicleSnapshot } = trip;
+  const canChange = trip.creatorId === userId && trip.status === 'active';
+
+  return (
+    <Screen
+      title={SCREEN_TITLE}
+      onRefresh={engine.requestSync}
+      actions={
+        canChange && (
+          <>
+            <DeleteTripButton trip={trip} />
+            <IconButton
+              icon="pencil-outline"
+              label="Edit lap"
+              onPress={() => router.push(`/trips/${trip.id}/edit`)}
+            />
+          </>
+        )
+      }
+    >
+      <ConnectionNotice />
+      <FailedWriteNotice entityId={trip.id} />
+      <TripStatusNotice trip={trip} viewerId={userId} isViewerRemoved={isViewerRemoved} />
+      <TripSummaryCard trip={trip} format={format} />
+      <RevisionList trip={trip} format={format} />
+      <Section title="Crew">
+        <ParticipantList trip={trip} onSelectUser={(id) => router.push(`/users/${id}`)} />
+      </Section>
+      <Section title="How it adds up">
+        <Card>
+          <CostBreakdown trip={trip} />
+        </Card>
+      </Section>
+      <Section title="Ride">
+        <ListGroup>
+          <ListRow
+            leading={
+              <VehicleSprite
+                view="side"
+                size={64}
+                color={VEHICLE_COLORS[vehicleSnapshot.fuelType]}
+              />
+            }
+            title={vehicleSnapshot.nickname || 'Retired ride'}
+            subtitle={describeVehicle(vehicleSnapshot)}
+          />
+          <ValueRow label="Price" value={describeTripPrice(trip, format.showCode)} />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}
+
+export function TripDetailScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { trip, error } = useTrip(id);
+  if (!trip)
+    return <MissingRecordScreen title={SCREEN_TITLE} notFoundTitle="Lap not found" error={error} />;
+  return <TripDetail trip={trip} isViewerRemoved={getErrorCode(error) === 'not_found'} />;
+}

@@ -1,0 +1,76 @@
+import { formatDistance, formatMoney } from '@pitsplit/shared';
+import { StyleSheet, View } from 'react-native';
+import { TripTags } from '@/components/trips/TripTags';
+import { BodyText } from '@/components/ui/BodyText';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { PixelFigure } from '@/components/ui/PixelFigure';
+import type { Trip } from '@/lib/api/generated';
+import { formatDayAndTime, parseTripAt } from '@/lib/dates';
+import type { Projected } from '@/lib/sync/projection/overlayWrites';
+import type { Tone } from '@/lib/theme/themes';
+import { spacing } from '@/lib/theme/tokens';
+import { isTripCounted } from '@/lib/trips/balanceEffects';
+import type { TripFormat } from '@/lib/trips/costLines';
+import { getParticipantName } from '@/lib/trips/describeTrip';
+import { RoutePreview } from './RoutePreview';
+import { StopTimeline } from './StopTimeline';
+
+interface TripSummaryCardProps {
+  trip: Projected<Trip>;
+  format: TripFormat;
+}
+
+export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
+  const { viewerId, distanceUnit } = format;
+  const isCounted = isTripCounted(trip);
+
+  function renderFigure(value: string, caption: string, tone: Tone) {
+    return (
+      <View accessible style={styles.figure}>
+        <PixelFigure size={20} tone={isCounted ? tone : 'muted'} glow={isCounted}>
+          {value}
+        </PixelFigure>
+        <BodyText size={13} tone="muted">
+          {caption}
+        </BodyText>
+      </View>
+    );
+  }
+
+  return (
+    <Card flush glow={isCounted}>
+      <RoutePreview polyline={trip.polyline} />
+      <View style={styles.body}>
+        <View style={styles.heading}>
+          <BodyText size={13} tone="muted">
+            {formatDayAndTime(parseTripAt(trip.tripAt))} · logged by{' '}
+            {getParticipantName(trip, trip.creatorId, viewerId)}
+          </BodyText>
+          <TripTags trip={trip} />
+        </View>
+        <StopTimeline trip={trip} />
+        <Divider />
+        <View style={styles.figures}>
+          {renderFigure(
+            formatDistance(trip.totalKm, distanceUnit),
+            trip.isReturn ? `${formatDistance(trip.oneWayKm, distanceUnit)} each way` : 'One way',
+            'secondary',
+          )}
+          {renderFigure(
+            formatMoney(trip.totalCost, trip.currency, format),
+            'Total cost',
+            'highlight',
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  figures: { flexDirection: 'row', gap: spacing.lg },
+  figure: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import type { Dayjs } from 'dayjs';
+import { useMemo, type ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ListGroupItem } from '@/components/ui/ListGroupItem';
+import { Notice } from '@/components/ui/Notice';
+import { SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import type { Pagination } from '@/lib/api/pagination';
+import { groupByMonth } from '@/lib/ledger/groupByMonth';
+import { useAccount } from '@/lib/session/AccountContext';
+import { spacing } from '@/lib/theme/tokens';
+
+const INITIAL_ROW_COUNT = 14;
+/** In screen heights, the visible one included. */
+const RENDER_WINDOW_SIZE = 7;
+
+interface MonthListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  getDate: (item: Item) => Dayjs;
+  renderRow: (item: Item) => ReactNode;
+  pagination: Pagination;
+  header: ReactNode;
+  /** A loading, empty or error state, shown below any rows. */
+  status: ReactNode;
+}
+
+function NextPageStatus({ pagination }: { pagination: Pagination }) {
+  const { hasNextPage, isFetchingNextPage, isNextPageError, loadNextPage } = pagination;
+  if (!hasNextPage) return null;
+  if (isFetchingNextPage) return <SkeletonRows rowCount={2} />;
+  if (!isNextPageError) return <Button variant="text" label="Load older" onPress={loadNextPage} />;
+  return (
+    <Notice
+      kind="warning"
+      message="Older entries couldn’t be loaded. Check your signal."
+      actions={[{ label: 'Try again', onPress: loadNextPage }]}
+    />
+  );
+}
+
+/** A virtualised list, grouped by month, that loads its next page near the end. */
+export function MonthList<Item>(props: MonthListProps<Item>) {
+  const { items, getKey, getDate, renderRow, pagination, header, status } = props;
+  const refreshControl = useRefreshControl(useAccount().engine.requestSync);
+  const sections = useMemo(() => groupByMonth(items, getDate), [items, getDate]);
+
+  return (
+    <SectionList
+      testID="month-list"
+      sections={sections}
+      keyExtractor={getKey}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          <Section title={section.title} />
+        </View>
+      )}
+      renderItem={({ item, index, section }) => (
+        <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
+          {renderRow(item)}
+        </ListGroupItem>
+      )}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {status}
+          <NextPageStatus pagination={pagination} />
+        </View>
+      }
+      onEndReached={pagination.isNextPageError ? undefined : pagination.loadNextPage}
+      onEndReachedThreshold={1}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
+      stickySectionHeadersEnabled={false}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={SCREEN_CONTENT_STYLE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg },
+  sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  footer: { gap: spacing.lg, paddingTop: spacing.lg },
+});

@@ -1,0 +1,53 @@
+import { formatDistance } from '@pitsplit/shared';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Trip } from '@/lib/api/generated';
+import { formatDay, parseTripAt } from '@/lib/dates';
+import { getBalanceTone } from '@/lib/ledger/balances';
+import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
+import type { Projected } from '@/lib/sync/projection/overlayWrites';
+import { getTripNetCents, isTripCounted } from '@/lib/trips/balanceEffects';
+import { getTripTitle, listDriverNames } from '@/lib/trips/describeTrip';
+import { NetFigure } from './NetFigure';
+import { TripTags } from './TripTags';
+
+interface TripRowProps {
+  trip: Projected<Trip>;
+  format: LedgerFormat;
+  /** Limits the amount to the balance with this user. */
+  otherUserId?: string;
+}
+
+export const TripRow = memo(function TripRow({ trip, format, otherUserId }: TripRowProps) {
+  const { viewerId, distanceUnit, formatAmount } = format;
+  const isCounted = isTripCounted(trip);
+  const isDriver = trip.participants.some((item) => item.userId === viewerId && item.isDriver);
+  const roleTone = isDriver ? 'secondary' : 'primary';
+  const netCents = getTripNetCents(trip, viewerId, otherUserId);
+  const details = [
+    formatDay(parseTripAt(trip.tripAt)),
+    formatDistance(trip.totalKm, distanceUnit),
+    `${listDriverNames(trip, viewerId)}\u00a0drove`,
+  ];
+
+  return (
+    <ListRow
+      testID="trip-row"
+      icon={isDriver ? 'steering' : 'seat-passenger'}
+      iconTone={isCounted ? roleTone : 'muted'}
+      title={getTripTitle(trip)}
+      titleTone={isCounted ? 'text' : 'muted'}
+      tag={<TripTags trip={trip} />}
+      subtitle={details.join(' · ')}
+      trailing={
+        <NetFigure
+          amount={formatAmount(netCents, trip.currency, { showSign: true })}
+          tone={getBalanceTone(netCents)}
+          isCounted={isCounted}
+        />
+      }
+      onPress={() => router.push(`/trips/${trip.id}`)}
+    />
+  );
+});

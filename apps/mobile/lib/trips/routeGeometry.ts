@@ -1,0 +1,66 @@
+import polyline from '@mapbox/polyline';
+import type { Coordinates } from '@/lib/platform/adapters';
+
+const POLYLINE_PRECISION = 6;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A start-to-finish track for a trip with no route, in arbitrary units. */
+export const SCHEMATIC_TRACK: Point[] = [
+  { x: 0, y: 6 },
+  { x: 5, y: 6 },
+  { x: 8, y: 1 },
+  { x: 12, y: 1 },
+  { x: 14, y: 5 },
+  { x: 18, y: 5 },
+  { x: 21, y: 0 },
+  { x: 25, y: 0 },
+];
+
+/** The points of a road route, or null if `encodedPolyline` holds no usable one. */
+export function decodeRoute(encodedPolyline: string | null): Coordinates[] | null {
+  const points = polyline
+    .decode(encodedPolyline ?? '', POLYLINE_PRECISION)
+    .map(([lat, lng]) => ({ lat, lng }));
+  const isValid = points.every(({ lat, lng }) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180);
+  return isValid && points.length >= 2 ? points : null;
+}
+
+/** An equirectangular projection around the first point, with north at the top. */
+export function projectCoordinates(coordinates: readonly Coordinates[]): Point[] {
+  const [origin = { lat: 0, lng: 0 }] = coordinates;
+  const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
+  return coordinates.map(({ lat, lng }) => {
+    // Wrapped to ±180°, so that a route across the antimeridian stays continuous.
+    const longitudeOffset = ((lng - origin.lng + 540) % 360) - 180;
+    return { x: longitudeOffset * longitudeScale, y: origin.lat - lat };
+  });
+}
+
+function getRange(values: number[]) {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  return { center: (min + max) / 2, span: Math.max(max - min, Number.EPSILON) };
+}
+
+/** Scales and centres `points` within `size`, keeping their aspect ratio. */
+export function fitPoints(points: readonly Point[], size: Size, padding: number): Point[] {
+  const horizontal = getRange(points.map(({ x }) => x));
+  const vertical = getRange(points.map(({ y }) => y));
+  const scale = Math.min(
+    (size.width - 2 * padding) / horizontal.span,
+    (size.height - 2 * padding) / vertical.span,
+  );
+  return points.map(({ x, y }) => ({
+    x: size.width / 2 + (x - horizontal.center) * scale,
+    y: size.height / 2 + (y - vertical.center) * scale,
+  }));
+}
