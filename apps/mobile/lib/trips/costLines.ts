@@ -12,7 +12,7 @@ import type { Trip } from '@/lib/api/generated';
 import { PRICE_UNIT_LABELS } from '@/lib/vehicles/labels';
 import { EXTRA_COST_LABELS, getParticipantName, listFuelPayerNames } from './describeTrip';
 
-const ENERGY_UNIT_LABELS: Record<PriceUnit, string> = {
+export const ENERGY_UNIT_LABELS: Record<PriceUnit, string> = {
   per_L: 'L',
   per_gal: 'US\u00a0gal',
   per_kWh: 'kWh',

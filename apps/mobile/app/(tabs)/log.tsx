@@ -1,0 +1,1 @@
+export { LogTripScreen as default } from '@/components/logTrip/LogTripScreen';

@@ -1,0 +1,81 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
+import { navigateBack } from '@/components/ui/navigateBack';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/toast';
+import { describeErrorCode } from '@/lib/api/errorMessages';
+import type { Trip } from '@/lib/api/generated';
+import { useAccount } from '@/lib/session/AccountContext';
+import { updateTrip } from '@/lib/sync/actions/tripActions';
+import type { TripWrite } from '@/lib/sync/pendingWrite';
+import type { TripFormContext } from '@/lib/tripForm/context';
+import { createEditValues, hasChanges } from '@/lib/tripForm/initialValues';
+import { useTripForm } from '@/lib/tripForm/useTripForm';
+import { TripFormSteps } from './TripFormSteps';
+
+interface EditTripFormProps {
+  title: string;
+  trip: Trip;
+  context: TripFormContext;
+  /** The trip's failed or blocked write. The form starts from its content, and saving replaces it. */
+  stoppedWrite?: TripWrite;
+}
+
+export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFormProps) {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const [initialValues] = useState(() =>
+    createEditValues(stoppedWrite?.payload.entity ?? trip, context),
+  );
+  const form = useTripForm(initialValues, context);
+  const isChanged = hasChanges(form.values, initialValues);
+  const [isSaved, setIsSaved] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isChanged && !isSaved, ({ data }) => setBlockedAction(data.action));
+  // Leaves in an effect, after the render that lifts `usePreventRemove`.
+  useEffect(() => {
+    if (isSaved) navigateBack();
+  }, [isSaved]);
+
+  async function saveChanges(draft: Trip) {
+    if (isSaved) return;
+    if (isChanged || stoppedWrite) {
+      await updateTrip(account, trip, draft);
+      showToast({ message: 'Lap updated.' });
+    }
+    setIsSaved(true);
+  }
+
+  function discardChanges() {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <>
+      <TripFormSteps
+        form={form}
+        title={title}
+        notice={
+          stoppedWrite?.status === 'failed' && (
+            <Notice
+              kind="error"
+              title="Not saved"
+              message={describeErrorCode(stoppedWrite.failureCode)}
+            />
+          )
+        }
+        confirmLabel="Save changes"
+        onConfirm={saveChanges}
+      />
+      <DiscardChangesDialog
+        visible={blockedAction !== null}
+        onDiscard={discardChanges}
+        onKeep={() => setBlockedAction(null)}
+      />
+    </>
+  );
+}

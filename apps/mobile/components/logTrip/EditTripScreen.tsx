@@ -1,0 +1,42 @@
+import { useLocalSearchParams } from 'expo-router';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { navigateBack } from '@/components/ui/navigateBack';
+import { Screen } from '@/components/ui/Screen';
+import { useTrip } from '@/lib/api/tripDetail';
+import { getEntityId, isWriteOf } from '@/lib/sync/pendingWrite';
+import { usePendingWrites } from '@/lib/sync/usePendingWrites';
+import { useTripFormContext } from '@/lib/tripForm/useTripFormContext';
+import { EditTripForm } from './EditTripForm';
+import { TripFormPlaceholder } from './TripFormPlaceholder';
+
+const TITLE = 'Edit lap';
+
+export function EditTripScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { trip, error: tripError } = useTrip(id);
+  const { context, error } = useTripFormContext(trip?.isUnsaved ? null : trip);
+  const stoppedWrites = usePendingWrites()
+    .filter((write) => isWriteOf('trip', write))
+    .filter((write) => getEntityId(write) === id && write.state !== 'pending');
+
+  if (!trip || !context)
+    return <TripFormPlaceholder title={TITLE} error={trip ? error : tripError} />;
+  if (trip.status === 'deleted' || trip.creatorId !== context.userId) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          title="Can’t edit this lap"
+          message={
+            trip.status === 'deleted'
+              ? 'This lap has been deleted.'
+              : 'Only the player who logged a lap can edit it.'
+          }
+          action={{ label: 'Go back', onPress: navigateBack }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <EditTripForm title={TITLE} trip={trip} context={context} stoppedWrite={stoppedWrites.at(-1)} />
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import type { Trip } from '@/lib/api/generated';
+import { useAccount } from '@/lib/session/AccountContext';
+import { createTrip } from '@/lib/sync/actions/tripActions';
+import type { TripFormContext } from '@/lib/tripForm/context';
+import { useDuplicateTrip } from '@/lib/tripForm/duplicateTrip';
+import { createEmptyValues, isFormStarted } from '@/lib/tripForm/initialValues';
+import { useTripForm } from '@/lib/tripForm/useTripForm';
+import type { TripFormValues } from '@/lib/tripForm/values';
+import { describeDuplicate, DUPLICATE_TITLE } from './describeDuplicate';
+import { RequestedRouteDialog } from './RequestedRouteDialog';
+import { TripCompleteOverlay } from './TripCompleteOverlay';
+import { TripFormSteps } from './TripFormSteps';
+import { useDraftPersistence } from './useDraftPersistence';
+
+interface NewTripFormProps {
+  title: string;
+  context: TripFormContext;
+  draft: TripFormValues | null;
+}
+
+export function NewTripForm({ title, context, draft }: NewTripFormProps) {
+  const account = useAccount();
+  const form = useTripForm(draft ?? createEmptyValues(context), context);
+  const [loggedTrip, setLoggedTrip] = useState<Trip | null>(null);
+  const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
+  const reviewedTrip = form.step === 'review' ? form.parsed.trip : undefined;
+  const duplicate = useDuplicateTrip(reviewedTrip, form.values.tripAt);
+  useDraftPersistence(form.values);
+
+  function resetForm() {
+    form.replaceValues(createEmptyValues(context));
+    setIsResetDialogOpen(false);
+  }
+
+  async function logTrip(trip: Trip) {
+    setLoggedTrip(await createTrip(account, trip));
+    resetForm();
+  }
+
+  function returnHome() {
+    setLoggedTrip(null);
+    router.navigate('/');
+  }
+
+  const duplicateNotice = duplicate && (
+    <Notice
+      kind="warning"
+      title={DUPLICATE_TITLE}
+      message={describeDuplicate(duplicate, context.userId, context.distanceUnit)}
+      actions={[{ label: 'Open it', onPress: () => router.push(`/trips/${duplicate.id}`) }]}
+    />
+  );
+
+  return (
+    <>
+      <TripFormSteps
+        form={form}
+        title={title}
+        actions={
+          isFormStarted(form.values) && (
+            <IconButton
+              icon="restart"
+              label="Start over"
+              onPress={() => setIsResetDialogOpen(true)}
+            />
+          )
+        }
+        notice={form.step === 'route' ? <ConnectionNotice /> : duplicateNotice}
+        confirmLabel={duplicate ? 'Log anyway' : 'Confirm lap'}
+        onConfirm={logTrip}
+      />
+      <RequestedRouteDialog form={form} />
+      <ConfirmDialog
+        visible={isResetDialogOpen}
+        danger
+        title="Start over?"
+        message="This clears everything you’ve entered for this lap."
+        confirmLabel="Start over"
+        onConfirm={resetForm}
+        onCancel={() => setIsResetDialogOpen(false)}
+      />
+      <TripCompleteOverlay trip={loggedTrip} onFinish={returnHome} />
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { formatDistance } from '@pitsplit/shared';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CheckeredFlag } from '@/components/arcade/CheckeredFlag';
+import { SunsetScene } from '@/components/arcade/SunsetScene';
+import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { Button } from '@/components/ui/Button';
+import { Overlay } from '@/components/ui/Overlay';
+import { PixelFigure } from '@/components/ui/PixelFigure';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { Trip } from '@/lib/api/generated';
+import { useLedger } from '@/lib/api/ledger';
+import { usePreferences } from '@/lib/api/profile';
+import { setTripCompleteVisible } from '@/lib/celebration/tripCompleteStore';
+import { playSuccessHaptic } from '@/lib/haptics';
+import { spacing } from '@/lib/theme/tokens';
+import { useElectricTheme } from '@/lib/theme/useElectricTheme';
+import { formatTripCount } from '@/lib/trips/describeTrip';
+
+const TITLE = 'LAP COMPLETE';
+const DISPLAY_DURATION_MS = 2800;
+const DEPARTURE_DELAY_MS = 900;
+const DEPARTURE_DURATION_MS = 1700;
+
+/** Shrinks toward the horizon. Under reduced motion it stays in the foreground. */
+function DepartingVehicle() {
+  const isMotionReduced = useReducedMotion();
+  const progress = useSharedValue(0);
+  const style = useAnimatedStyle(() => ({
+    transform: [{ translateY: `${-progress.get() * 150}%` }, { scale: 1 - progress.get() * 0.8 }],
+  }));
+  useEffect(() => {
+    if (isMotionReduced) return;
+    const config = { duration: DEPARTURE_DURATION_MS, easing: Easing.inOut(Easing.quad) };
+    progress.set(withDelay(DEPARTURE_DELAY_MS, withTiming(1, config)));
+  }, [isMotionReduced, progress]);
+
+  return (
+    <Animated.View style={style}>
+      <VehicleSprite size={144} />
+    </Animated.View>
+  );
+}
+
+function TripCompleteScene({ trip, onSkip }: { trip: Trip; onSkip: () => void }) {
+  const insets = useSafeAreaInsets();
+  const { distanceUnit } = usePreferences();
+  const tripCount = useLedger().ledger?.totals.tripCount ?? 1;
+
+  return (
+    <SunsetScene isRolling horizon={0.56} vehicle={<DepartingVehicle />}>
+      <View
+        style={[
+          styles.content,
+          { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom },
+        ]}
+      >
+        <CheckeredFlag isSweeping />
+        <View style={styles.text}>
+          <View accessible role="heading" aria-label={TITLE} style={styles.title}>
+            {TITLE.split(' ').map((word) => (
+              <PixelFigure key={word} size={32} tone="highlight" glow align="center">
+                {word}
+              </PixelFigure>
+            ))}
+          </View>
+          <PixelFigure size={12} align="center">
+            {`${formatTripCount(tripCount)} · ${formatDistance(trip.totalKm, distanceUnit)}`}
+          </PixelFigure>
+        </View>
+        <Button label="Continue" onPress={onSkip} style={styles.button} />
+      </View>
+    </SunsetScene>
+  );
+}
+
+interface TripCompleteOverlayProps {
+  /** The trip that was just logged, or null while hidden. */
+  trip: Trip | null;
+  /** Called when the animation ends or the user skips it. */
+  onFinish: (trip: Trip) => void;
+}
+
+export function TripCompleteOverlay({ trip, onFinish }: TripCompleteOverlayProps) {
+  useElectricTheme(trip?.vehicleSnapshot.fuelType === 'electric');
+  useAnnouncement(trip ? TITLE : undefined);
+
+  function finish() {
+    if (trip) onFinish(trip);
+  }
+
+  const finishOnTimeout = useEffectEvent(finish);
+  useEffect(() => {
+    if (!trip) return;
+    playSuccessHaptic();
+    setTripCompleteVisible(true);
+    const timer = setTimeout(() => finishOnTimeout(), DISPLAY_DURATION_MS);
+    return () => {
+      clearTimeout(timer);
+      setTripCompleteVisible(false);
+    };
+  }, [trip]);
+
+  return (
+    <Overlay visible={trip !== null} label={TITLE} placement="fullscreen" onClose={finish}>
+      {trip && <TripCompleteScene trip={trip} onSkip={finish} />}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  text: { flex: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: '8%' },
+  title: { gap: spacing.xs },
+  button: { margin: spacing.lg },
+});

@@ -1,0 +1,134 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
+import { VehicleSheet } from '@/components/garage/VehicleSheet';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import type { Trip } from '@/lib/api/generated';
+import { playErrorHaptic } from '@/lib/haptics';
+import type { RoadRoute } from '@/lib/routing/RoutingService';
+import { useElectricTheme } from '@/lib/theme/useElectricTheme';
+import { findSnapshot } from '@/lib/tripForm/context';
+import { useRoadLookup } from '@/lib/tripForm/geoQueries';
+import type { Problem } from '@/lib/tripForm/parseTripForm';
+import { switchToManualDistance } from '@/lib/tripForm/routeChanges';
+import type { TripForm } from '@/lib/tripForm/useTripForm';
+import { STEPS } from '@/lib/tripForm/values';
+import { selectVehicle } from '@/lib/tripForm/vehicleChanges';
+import { ParticipantsStep } from './participants/ParticipantsStep';
+import { ReviewStep } from './review/ReviewStep';
+import type { EndpointName } from './route/endpointText';
+import { LocationSheet } from './route/LocationSheet';
+import { RouteStep } from './route/RouteStep';
+import { STEP_LABELS, StepBar } from './StepBar';
+import { useSubmitTrip } from './useSubmitTrip';
+import { VehicleStep } from './vehicle/VehicleStep';
+
+interface TripFormStepsProps {
+  form: TripForm;
+  title: string;
+  actions?: ReactNode;
+  /** Rendered above the step. */
+  notice?: ReactNode;
+  confirmLabel: string;
+  /** Queues the trip. A rejection is shown as a storage error. */
+  onConfirm: (trip: Trip) => Promise<void>;
+}
+
+/** The four steps with their button, which names the missing input until the step is complete. */
+export function TripFormSteps({
+  form,
+  title,
+  actions,
+  notice,
+  confirmLabel,
+  onConfirm,
+}: TripFormStepsProps) {
+  const { step, values, context, parsed } = form;
+  const [problem] = form.stepProblems;
+  const previousStep = STEPS[STEPS.indexOf(step) - 1];
+  const nextStep = STEPS[STEPS.indexOf(step) + 1];
+  const [openSheet, setOpenSheet] = useState<EndpointName | 'vehicle' | null>(null);
+  const { submitTrip, isSubmitting } = useSubmitTrip(form, onConfirm);
+  useElectricTheme(findSnapshot(values, context)?.fuelType === 'electric');
+
+  // The road is stored in the form, so that a draft keeps its distance offline.
+  const lookup = useRoadLookup(values);
+  const storeRoad = useEffectEvent((road: RoadRoute) => form.setValues({ road }));
+  useEffect(() => {
+    if (lookup.data) storeRoad(lookup.data);
+  }, [lookup.data]);
+
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
+
+  const scrollToTop = () => scrollRef.current?.scrollTo({ y: 0 });
+  const closeSheet = () => setOpenSheet(null);
+
+  function resolveProblem({ field }: Problem) {
+    if (field === 'origin' || field === 'destination') return setOpenSheet(field);
+    if (field === 'road') return form.updateValues(switchToManualDistance);
+    if (field === 'vehicleId' && context.vehicles.length === 0) return setOpenSheet('vehicle');
+    if (field === 'participants' && step === 'review') return form.openStep('participants');
+    if (field === 'participants') scrollToTop();
+    playErrorHaptic();
+    form.showErrors();
+  }
+
+  function continueForm() {
+    if (problem) resolveProblem(problem);
+    else if (nextStep) form.openStep(nextStep);
+    else void submitTrip();
+  }
+
+  const nextLabel = nextStep ? `Next: ${STEP_LABELS[nextStep]}` : confirmLabel;
+  return (
+    <Screen
+      title={title}
+      actions={actions}
+      onBack={previousStep && (() => form.openStep(previousStep))}
+      subheader={<StepBar form={form} />}
+      scrollRef={scrollRef}
+      footer={
+        <Button
+          label={problem?.prompt ?? nextLabel}
+          loading={isSubmitting || lookup.isFetching}
+          onPress={continueForm}
+        />
+      }
+    >
+      {notice}
+      {step === 'route' && (
+        <RouteStep
+          form={form}
+          lookup={lookup}
+          onSearch={setOpenSheet}
+          onRouteSelected={scrollToTop}
+        />
+      )}
+      {step === 'vehicle' && (
+        <VehicleStep form={form} onAddVehicle={() => setOpenSheet('vehicle')} />
+      )}
+      {step === 'participants' && <ParticipantsStep form={form} />}
+      {step === 'review' && parsed.trip && <ReviewStep form={form} trip={parsed.trip} />}
+      {(['origin', 'destination'] as const).map((name) => (
+        <LocationSheet
+          key={name}
+          form={form}
+          name={name}
+          visible={openSheet === name}
+          onClose={closeSheet}
+        />
+      ))}
+      <VehicleSheet
+        visible={openSheet === 'vehicle'}
+        onClose={closeSheet}
+        onSaved={(vehicle) =>
+          form.updateValues((current) => selectVehicle(current, vehicle, context))
+        }
+      />
+    </Screen>
+  );
+}

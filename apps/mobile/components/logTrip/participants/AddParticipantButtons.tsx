@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+import { AddFriendSheet } from '@/components/friends/AddFriendSheet';
+import { GuestSheet } from '@/components/guests/GuestSheet';
+import { Chip } from '@/components/ui/Chip';
+import { addParticipant } from '@/lib/tripForm/participantChanges';
+import type { TripForm } from '@/lib/tripForm/useTripForm';
+import { chipStyles } from './ParticipantChips';
+
+/** Adds a friend or a guest, and puts them on the trip as soon as the ledger lists them. */
+export function AddParticipantButtons({ form }: { form: TripForm }) {
+  const [openSheet, setOpenSheet] = useState<'friend' | 'guest' | null>(null);
+  const [addedUserId, setAddedUserId] = useState<string>();
+  const listedUserId = form.context.candidates.find(({ userId }) => userId === addedUserId)?.userId;
+
+  const includeUser = useEffectEvent((userId: string) =>
+    form.updateValues((values) => addParticipant(values, userId)),
+  );
+  useEffect(() => {
+    if (listedUserId) includeUser(listedUserId);
+  }, [listedUserId]);
+
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <View style={chipStyles.row}>
+      <Chip icon="account-plus" label="Add a friend" onPress={() => setOpenSheet('friend')} />
+      <Chip icon="account-plus-outline" label="Add a guest" onPress={() => setOpenSheet('guest')} />
+      <AddFriendSheet
+        visible={openSheet === 'friend'}
+        onClose={closeSheet}
+        onAdded={({ id }) => setAddedUserId(id)}
+      />
+      <GuestSheet
+        visible={openSheet === 'guest'}
+        onClose={closeSheet}
+        onSaved={({ id }) => setAddedUserId(id)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import { EXTRA_COST_KINDS, LIMITS, type ExtraCostKind } from '@pitsplit/shared';
+import { View } from 'react-native';
+import { BodyText } from '@/components/ui/BodyText';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { FieldError } from '@/components/ui/FieldError';
+import { IconButton } from '@/components/ui/IconButton';
+import { Section } from '@/components/ui/Section';
+import type { Candidate } from '@/lib/tripForm/context';
+import {
+  addExtraCost,
+  removeExtraCost,
+  setExtraCostPayer,
+} from '@/lib/tripForm/participantChanges';
+import type { TripForm } from '@/lib/tripForm/useTripForm';
+import { EXTRA_COST_LABELS } from '@/lib/trips/describeTrip';
+import { AmountField } from '../AmountField';
+import { chipStyles, ParticipantChips } from './ParticipantChips';
+
+export function ExtraCostList({ form, payers }: { form: TripForm; payers: Candidate[] }) {
+  const { values, context } = form;
+
+  function addCost(kind: ExtraCostKind) {
+    const cost = { kind, amountText: '', payerId: context.userId };
+    form.updateValues((current) => addExtraCost(current, cost));
+  }
+
+  return (
+    <Section title="Extra costs">
+      {values.extraCosts.map(({ kind, payerId }, index) => (
+        <Card key={index}>
+          <AmountField
+            form={form}
+            name={`extraCosts.${index}.amountText`}
+            label={EXTRA_COST_LABELS[kind]}
+            suffix={
+              <IconButton
+                plain
+                icon="trash-can-outline"
+                tone="muted"
+                label={`Remove ${EXTRA_COST_LABELS[kind].toLowerCase()}`}
+                onPress={() => form.updateValues((current) => removeExtraCost(current, index))}
+              />
+            }
+          />
+          <BodyText size={13} tone="muted">
+            Paid by
+          </BodyText>
+          <ParticipantChips
+            context={context}
+            candidates={payers}
+            selectedIds={[payerId]}
+            role="radio"
+            labelSuffix={`paid the ${EXTRA_COST_LABELS[kind].toLowerCase()}`}
+            onPress={(userId) =>
+              form.updateValues((current) => setExtraCostPayer(current, index, userId))
+            }
+          />
+          <FieldError message={form.getError(`extraCosts.${index}.payerId`)} />
+        </Card>
+      ))}
+      {values.extraCosts.length < LIMITS.extraCosts ? (
+        <View style={chipStyles.row}>
+          {EXTRA_COST_KINDS.map((kind) => (
+            <Chip
+              key={kind}
+              icon="plus"
+              label={EXTRA_COST_LABELS[kind]}
+              accessibilityLabel={`Add ${EXTRA_COST_LABELS[kind].toLowerCase()}`}
+              onPress={() => addCost(kind)}
+            />
+          ))}
+        </View>
+      ) : (
+        <BodyText size={13} tone="muted">
+          A lap can have up to {LIMITS.extraCosts} extra costs.
+        </BodyText>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import { Sheet } from '@/components/ui/Sheet';
+import { useAccount } from '@/lib/session/AccountContext';
+import { setEndpoints } from '@/lib/tripForm/routeChanges';
+import { addRecentLocation } from '@/lib/tripForm/storage';
+import type { TripForm } from '@/lib/tripForm/useTripForm';
+import type { Endpoint } from '@/lib/tripForm/values';
+import { ENDPOINT_TEXT, type EndpointName } from './endpointText';
+import { LocationSearch } from './LocationSearch';
+
+interface LocationSheetProps {
+  form: TripForm;
+  name: EndpointName;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function LocationSheet({ form, name, visible, onClose }: LocationSheetProps) {
+  const account = useAccount();
+  const { origin, destination } = form.values;
+
+  function selectEndpoint(endpoint: Endpoint) {
+    form.updateValues((values) => setEndpoints(values, { [name]: endpoint }));
+    if (endpoint.label) void addRecentLocation(account, endpoint).catch(console.error);
+    onClose();
+  }
+
+  return (
+    <Sheet visible={visible} title={ENDPOINT_TEXT[name].title} onClose={onClose}>
+      <LocationSearch
+        current={form.values[name]}
+        near={origin.coordinates ?? destination.coordinates}
+        onSelect={selectEndpoint}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { ScrollView, StyleSheet } from 'react-native';
+import { describeDuplicate, DUPLICATE_TITLE } from '@/components/logTrip/describeDuplicate';
+import { TripCompleteOverlay } from '@/components/logTrip/TripCompleteOverlay';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Section } from '@/components/ui/Section';
+import type { SavedRoute } from '@/lib/api/generated';
+import { toTripAt } from '@/lib/dates';
+import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { planRepeat } from '@/lib/repeat/planRepeat';
+import { spacing } from '@/lib/theme/tokens';
+import type { TripFormContext } from '@/lib/tripForm/context';
+import { useTripFormContext } from '@/lib/tripForm/useTripFormContext';
+import { RepeatTripCard } from './RepeatTripCard';
+import { useRepeatTrip } from './useRepeatTrip';
+
+const MAX_CARD_COUNT = 8;
+
+function RepeatTripList({ routes, context }: { routes: SavedRoute[]; context: TripFormContext }) {
+  const formatAmount = useMoneyFormatter();
+  const { repeatRoute, duplicate, dismissDuplicate, loggedTrip, finishCelebration } =
+    useRepeatTrip(context);
+
+  function openDuplicate() {
+    dismissDuplicate();
+    if (duplicate) router.push(`/trips/${duplicate.trip.id}`);
+  }
+
+  return (
+    <Section title="One-tap laps">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.cards}
+      >
+        {routes.map((route) => (
+          <RepeatTripCard
+            key={route.id}
+            route={route}
+            plan={planRepeat(route, context, toTripAt(new Date()))}
+            context={context}
+            formatAmount={formatAmount}
+            onPress={() => repeatRoute(route)}
+          />
+        ))}
+      </ScrollView>
+      <ConfirmDialog
+        visible={duplicate !== null}
+        title={DUPLICATE_TITLE}
+        message={
+          duplicate
+            ? describeDuplicate(duplicate.trip, context.userId, context.distanceUnit)
+            : undefined
+        }
+        confirmLabel="Log anyway"
+        onConfirm={() => duplicate && repeatRoute(duplicate.route, { allowDuplicate: true })}
+        onCancel={dismissDuplicate}
+      >
+        <Button variant="outline" label="Open it" onPress={openDuplicate} />
+      </ConfirmDialog>
+      <TripCompleteOverlay trip={loggedTrip} onFinish={finishCelebration} />
+    </Section>
+  );
+}
+
+/** The most recently used saved routes. Renders nothing until one has had a trip. */
+export function RepeatTripSection() {
+  const { context } = useTripFormContext();
+  const routes = context?.routes.filter(({ lastTrip }) => lastTrip).slice(0, MAX_CARD_COUNT) ?? [];
+  return context && routes.length > 0 ? <RepeatTripList routes={routes} context={context} /> : null;
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -spacing.lg },
+  cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

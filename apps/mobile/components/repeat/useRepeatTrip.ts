@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useQueuedWrite } from '@/components/logTrip/useQueuedWrite';
+import { showToast } from '@/components/ui/toast';
+import type { SavedRoute, Trip } from '@/lib/api/generated';
+import { useRecentTrips } from '@/lib/api/trips';
+import { toTripAt } from '@/lib/dates';
+import { planRepeat } from '@/lib/repeat/planRepeat';
+import { useAccount } from '@/lib/session/AccountContext';
+import { createTrip, deleteTrip } from '@/lib/sync/actions/tripActions';
+import type { TripFormContext } from '@/lib/tripForm/context';
+import { findDuplicateTrip } from '@/lib/tripForm/duplicateTrip';
+
+/** The flow of a one-tap repeat: duplicate check, write, celebration, then Undo and Edit. */
+export function useRepeatTrip(context: TripFormContext) {
+  const account = useAccount();
+  const { trips } = useRecentTrips();
+  const { runWrite } = useQueuedWrite();
+  const [loggedTrip, setLoggedTrip] = useState<Trip | null>(null);
+  const [duplicate, setDuplicate] = useState<{ route: SavedRoute; trip: Trip } | null>(null);
+
+  function repeatRoute(route: SavedRoute, { allowDuplicate = false } = {}) {
+    setDuplicate(null);
+    const plan = planRepeat(route, context, toTripAt(new Date()));
+    if ('missing' in plan)
+      return router.navigate({ pathname: '/log', params: { routeId: route.id } });
+    const trip = allowDuplicate ? undefined : findDuplicateTrip(plan.trip, trips);
+    if (trip) return setDuplicate({ route, trip });
+    void runWrite(async () => setLoggedTrip(await createTrip(account, plan.trip)));
+  }
+
+  async function undoTrip(trip: Trip) {
+    await deleteTrip(account, trip);
+    showToast({ kind: 'info', message: 'Lap undone.' });
+  }
+
+  function finishCelebration(trip: Trip) {
+    setLoggedTrip(null);
+    showToast({
+      message: 'Lap logged.',
+      actions: [
+        { label: 'Undo', onPress: () => void runWrite(() => undoTrip(trip)) },
+        { label: 'Edit', onPress: () => router.push(`/trips/${trip.id}/edit`) },
+      ],
+    });
+  }
+
+  const dismissDuplicate = () => setDuplicate(null);
+  return { repeatRoute, duplicate, dismissDuplicate, loggedTrip, finishCelebration };
+}

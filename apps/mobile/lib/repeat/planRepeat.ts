@@ -1,0 +1,20 @@
+import type { SavedRoute, Trip } from '@/lib/api/generated';
+import type { TripFormContext } from '@/lib/tripForm/context';
+import { createRouteValues } from '@/lib/tripForm/initialValues';
+import { parseTripForm } from '@/lib/tripForm/parseTripForm';
+
+/** Either the trip that one tap logs, or what the user has to check in the form first. */
+export type RepeatPlan = { trip: Trip } | { missing: 'vehicle' | 'participant' | 'price' };
+
+/** The route's last trip again, at `tripAt` and at the vehicle's last price. */
+export function planRepeat(
+  route: SavedRoute,
+  context: TripFormContext,
+  tripAt: string,
+): RepeatPlan {
+  const values = createRouteValues(route, context);
+  if (values.removals.includes('vehicle')) return { missing: 'vehicle' };
+  if (values.removals.includes('participant')) return { missing: 'participant' };
+  const { trip } = parseTripForm(values, context, tripAt);
+  return trip ? { trip } : { missing: 'price' };
+}

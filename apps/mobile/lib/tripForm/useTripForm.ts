@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { toTripAt } from '@/lib/dates';
+import type { TripFormContext } from './context';
+import { parseTripForm, type FieldName } from './parseTripForm';
+import { reconcileValues } from './reconcileValues';
+import { STEPS, tripFormSchema, type Step, type TripFormValues } from './values';
+import { selectDefaultVehicle } from './vehicleChanges';
+
+export type TripForm = ReturnType<typeof useTripForm>;
+
+const FIELD_NAMES = tripFormSchema.keyof().options;
+
+/** The state of the four steps, for a new trip and for an edit. */
+export function useTripForm(defaultValues: TripFormValues, context: TripFormContext) {
+  const { control, getValues, setValue, setFocus } = useForm({ defaultValues });
+  // Parsing copies the values, which react-hook-form mutates in place.
+  const storedValues = useWatch({ control, compute: (current) => tripFormSchema.parse(current) });
+  const [stepWithErrorsShown, setStepWithErrorsShown] = useState<Step | null>(null);
+
+  /** Applies a pure change, such as those of `routeChanges`. */
+  function updateValues(change: (current: TripFormValues) => TripFormValues) {
+    const current = getValues();
+    const next = change(current);
+    for (const name of FIELD_NAMES) {
+      if (next[name] !== current[name]) setValue(name, next[name]);
+    }
+  }
+
+  function setValues(changes: Partial<TripFormValues>) {
+    updateValues((current) => ({ ...current, ...changes }));
+  }
+
+  function replaceValues(nextValues: TripFormValues) {
+    setStepWithErrorsShown(null);
+    setValues(nextValues);
+  }
+
+  const values = reconcileValues(storedValues, context);
+  const parsed = parseTripForm(values, context, toTripAt(new Date()));
+  // A step opens only when every earlier step is complete.
+  const lastOpenIndex = STEPS.indexOf(parsed.problems[0]?.step ?? 'review');
+  const step = STEPS[Math.min(STEPS.indexOf(values.step), lastOpenIndex)] ?? 'route';
+  const stepProblems = parsed.problems.filter((problem) => problem.step === step);
+
+  const isOutdated = values !== storedValues || step !== values.step;
+  const storeReconciledValues = useEffectEvent(() =>
+    updateValues((current) => ({ ...reconcileValues(current, context), step })),
+  );
+  useEffect(() => {
+    if (isOutdated) storeReconciledValues();
+  }, [isOutdated]);
+
+  function openStep(nextStep: Step) {
+    setStepWithErrorsShown(null);
+    updateValues((current) => ({
+      ...(nextStep === 'vehicle' ? selectDefaultVehicle(current, context) : current),
+      step: nextStep,
+    }));
+  }
+
+  /** Shows the step's errors from now on, and focuses the first text field that has one. */
+  function showErrors() {
+    setStepWithErrorsShown(step);
+    if (stepProblems[0]) setFocus(stepProblems[0].field);
+  }
+
+  function getError(field: FieldName): string | undefined {
+    if (stepWithErrorsShown !== step) return undefined;
+    return stepProblems.find((problem) => problem.field === field)?.message;
+  }
+
+  return {
+    control,
+    context,
+    values,
+    parsed,
+    step,
+    stepProblems,
+    lastOpenIndex,
+    updateValues,
+    setValues,
+    replaceValues,
+    openStep,
+    showErrors,
+    getError,
+  };
+}

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import type { Trip } from '@/lib/api/generated';
+import { useLedger } from '@/lib/api/ledger';
+import { useProfile } from '@/lib/api/profile';
+import { useRoutes } from '@/lib/api/routes';
+import { useVehicles } from '@/lib/api/vehicles';
+import { listCandidates, type TripFormContext } from './context';
+
+/** `context` is undefined until all of its data has loaded, from the cache or the server. */
+export function useTripFormContext(previousTrip: Trip | null = null) {
+  const { data: profile, error: profileError } = useProfile();
+  const { ledger, error: ledgerError } = useLedger();
+  const { vehicles, error: vehiclesError } = useVehicles();
+  const { routes, error: routesError } = useRoutes();
+
+  const context = useMemo((): TripFormContext | undefined => {
+    if (!profile || !ledger || !vehicles || !routes) return undefined;
+    const self = { userId: profile.id, displayName: profile.displayName ?? '' };
+    return {
+      userId: profile.id,
+      distanceUnit: profile.distanceUnit,
+      defaultCurrency: profile.currency,
+      vehicles,
+      routes,
+      candidates: listCandidates(self, ledger.entries, previousTrip),
+      previousTrip,
+    };
+  }, [profile, ledger, vehicles, routes, previousTrip]);
+
+  return { context, error: profileError ?? ledgerError ?? vehiclesError ?? routesError };
+}
