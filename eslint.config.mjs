@@ -48,7 +48,7 @@ function restrictImports(files, patterns, ignores = TEST_FILES) {
   return { files, ignores, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
-const COLOR_PATTERN = '/(^|\\s)#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})($|[\\s,])|(rgb|hsl)a?\\(/i';
+const COLOR_PATTERN = '/^#[0-9a-f]{3,4}$|#([0-9a-f]{6}|[0-9a-f]{8})\\b|(rgb|hsl)a?\\(/i';
 const COLOR_LITERALS = {
   selector: [
     `Literal[value=${COLOR_PATTERN}]`,
