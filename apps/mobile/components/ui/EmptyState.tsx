@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
@@ -11,8 +11,7 @@ import { BodyText } from './BodyText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { PixelText } from './PixelText';
-
-const SHORT_WINDOW_HEIGHT = 700;
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyStateProps {
   title: string;
@@ -36,7 +35,7 @@ export function EmptyState({
   compact = false,
   children,
 }: EmptyStateProps) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const isSmall = compact || isShortWindow;
   return (
     <View style={styles.container}>
