@@ -1,0 +1,58 @@
+import { expect, type Page } from '@playwright/test';
+import { clickButton } from './account';
+
+export function openLogTab(page: Page) {
+  return page.getByRole('tab', { name: 'Log', exact: true }).click();
+}
+
+export async function searchLocation(page: Page, field: 'Start' | 'Destination', label: string) {
+  await page.getByRole('button', { name: `${field}:` }).click();
+  const sheet = page.getByRole('dialog', { name: field });
+  await sheet.getByLabel('Search for a place').fill(label);
+  await sheet.getByRole('button', { name: label, exact: true }).click();
+}
+
+export async function enterDistance(page: Page, distance: string, { isReturn = false } = {}) {
+  await clickButton(page, 'Type it in');
+  await page.getByRole('textbox', { name: 'Distance one way' }).fill(distance);
+  if (isReturn) await page.getByRole('switch', { name: 'Return trip' }).click();
+}
+
+/** From the Vehicle step to the Crew step, with the preselected vehicle. */
+export async function selectRiders(page: Page, names: string[]) {
+  await clickButton(page, 'Next: Crew');
+  for (const name of names) await page.getByRole('checkbox', { name, exact: true }).click();
+}
+
+/** Confirms on the Review step, and waits until LAP COMPLETE has returned to Ledger by itself. */
+export async function confirmTrip(page: Page) {
+  await clickButton(page, 'Confirm lap');
+  await expect(page.getByRole('dialog', { name: 'LAP COMPLETE' })).toBeVisible();
+  await expect(page).toHaveURL('/');
+}
+
+interface TripOptions {
+  distance: string;
+  isReturn?: boolean;
+  riders: string[];
+}
+
+/** Fills the first three steps with a manual distance, and the user's only vehicle at its last price. */
+export async function fillTrip(page: Page, { distance, isReturn, riders }: TripOptions) {
+  await openLogTab(page);
+  await enterDistance(page, distance, { isReturn });
+  await clickButton(page, 'Next: Ride');
+  await selectRiders(page, riders);
+}
+
+export async function logTrip(page: Page, options: TripOptions) {
+  await fillTrip(page, options);
+  await clickButton(page, 'Next: Review');
+  await confirmTrip(page);
+}
+
+/** Expects the Ledger row of `name` to show `amount` with `direction`, such as "owes you". */
+export function expectBalance(page: Page, name: string, amount: string, direction: string) {
+  const row = page.getByTestId('ledger-entry').filter({ hasText: name });
+  return expect(row.filter({ hasText: direction })).toContainText(amount);
+}
