@@ -1,4 +1,6 @@
+import { BADGE_KEYS } from '@pitsplit/shared';
 import type { Page } from '@playwright/test';
+import type { TestUser } from './users';
 
 export function getBadgeCelebration(page: Page) {
   return page.getByRole('dialog', { name: 'Badge unlocked' });
@@ -12,4 +14,9 @@ export async function skipBadgeCelebrations(page: Page) {
       .getByRole('button', { name: /^(Skip all|Continue)$/ })
       .evaluateAll((buttons: HTMLElement[]) => buttons.forEach((button) => button.click()));
   });
+}
+
+/** Records the badges that `user` has earned so far as celebrated. */
+export function markAllBadgesCelebrated(user: TestUser) {
+  return user.callApi('POST', '/badges/celebrations', { badgeKeys: BADGE_KEYS });
 }

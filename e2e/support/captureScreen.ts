@@ -9,11 +9,15 @@ const VIEWPORTS = [
 /** Layout that depends on measured sizes needs a few frames after a resize. */
 const LAYOUT_DELAY_MS = 400;
 
+export function getScreenshotPath(name: string): string {
+  return path.join(OUTPUT_DIRECTORY, `${name}.png`);
+}
+
 /** Saves the page as screenshots/<name>-<width>.png at each phone size. */
 export async function captureScreen(page: Page, name: string) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}.png`) });
+    await page.screenshot({ path: getScreenshotPath(`${name}-${viewport.width}`) });
   }
 }

@@ -145,3 +145,8 @@ export function buildBadges(overridesByKey = {}) {
     ...overridesByKey[badgeKey],
   }));
 }
+
+export function buildLeaderboardEntry(user, overrides = {}) {
+  const totals = { totalKm: 0, driverKm: 0, tripCount: 0, driverTripCount: 0, spendCents: 0 };
+  return { user, ...totals, ...overrides };
+}

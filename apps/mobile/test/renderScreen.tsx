@@ -1,6 +1,6 @@
 import { act, userEvent } from '@testing-library/react-native';
 import { Stack } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
+import { renderRouter } from './renderRouter';
 import { createStore } from 'zustand';
 import { ThemeRoot } from '@/components/ui/ThemeRoot';
 import { PlatformProvider } from '@/lib/platform/PlatformProvider';

@@ -2,8 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isElectricUnit, listEfficiencyUnits } from '@pitsplit/shared';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { EfficiencyField } from '@/components/garage/EfficiencyField';
 import { PriceField } from '@/components/garage/PriceField';
+import { VehiclePreview } from '@/components/garage/VehiclePreview';
 import { BodyText } from '@/components/ui/BodyText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
@@ -22,7 +24,11 @@ import { EstimateCard } from './EstimateCard';
 import { PersonCountStepper } from './PersonCountStepper';
 import { VehicleShortcuts } from './VehicleShortcuts';
 
+/** In a shorter window the scene would push the fields out of view. */
+const MIN_WINDOW_HEIGHT_FOR_SCENE = 800;
+
 export function CalculatorScreen() {
+  const hasScene = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_SCENE;
   const { regionCode } = usePlatform();
   const { currency, distanceUnit } = usePreferences();
   const [personCount, setPersonCount] = useState(2);
@@ -33,7 +39,8 @@ export function CalculatorScreen() {
       zodResolver(createCalculatorSchema(fields, distanceUnit))(fields, ...rest),
   });
   const values = useWatch({ control: form.control, compute: (fields: CalculatorValues) => fields });
-  useElectricTheme(isElectricUnit(values.efficiencyUnit));
+  const isElectric = isElectricUnit(values.efficiencyUnit);
+  useElectricTheme(isElectric);
 
   function fillFromVehicle(vehicle: Vehicle) {
     form.reset({ distance: values.distance, ...getVehicleFuelFields(vehicle, currency) });
@@ -52,6 +59,9 @@ export function CalculatorScreen() {
       footer={<EstimateCard estimate={estimate} currency={values.currency} />}
     >
       <FormProvider {...form}>
+        {hasScene && (
+          <VehiclePreview glow={false} fuelType={isElectric ? 'electric' : 'gasoline'} />
+        )}
         <VehicleShortcuts onSelect={fillFromVehicle} />
         <FormTextField
           control={form.control}

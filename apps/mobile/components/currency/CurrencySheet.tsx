@@ -27,6 +27,11 @@ function matchesQuery(currency: CurrencyCode, query: string): boolean {
   return normalizeSearchText(`${currency} ${name} ${symbol}`).includes(normalizeSearchText(query));
 }
 
+function describeCode(currency: CurrencyCode): string {
+  const { symbol } = CURRENCIES[currency];
+  return symbol === currency ? currency : `${currency} · ${symbol}`;
+}
+
 function CurrencyList({ value, onSelect }: CurrencyListProps) {
   const [query, setQuery] = useState('');
   const currencies = [value, ...CURRENCY_CODES.filter((currency) => currency !== value)].filter(
@@ -56,7 +61,7 @@ function CurrencyList({ value, onSelect }: CurrencyListProps) {
               role="radio"
               checked={currency === value}
               title={CURRENCIES[currency].name}
-              subtitle={`${currency} · ${CURRENCIES[currency].symbol}`}
+              subtitle={describeCode(currency)}
               trailing={currency === value && <Icon name="check-bold" tone="primary" />}
               onPress={() => onSelect(currency)}
             />

@@ -1,9 +1,9 @@
 import { EFFICIENCY_RULES, type EfficiencyUnit } from '@pitsplit/shared';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { RadioChips } from '@/components/ui/RadioChips';
+import { useDebouncedValue } from '@/lib/forms/useDebouncedValue';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { spacing } from '@/lib/theme/tokens';
 import { getEfficiencyHint } from '@/lib/vehicles/efficiencyHint';
@@ -15,12 +15,7 @@ const HINT_DELAY_MS = 600;
 function EfficiencyHint() {
   const { regionCode } = usePlatform();
   const { efficiency, efficiencyUnit, setEfficiencyUnit } = useFuelFields();
-  const [debouncedText, setDebouncedText] = useState(efficiency);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(efficiency), HINT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [efficiency]);
+  const debouncedText = useDebouncedValue(efficiency, HINT_DELAY_MS);
 
   const hint = getEfficiencyHint(efficiency, efficiencyUnit, regionCode);
   if (!hint || debouncedText !== efficiency) return null;

@@ -64,7 +64,7 @@ function GarageContent() {
         <VehicleList vehicles={vehicles} />
       ) : (
         <EmptyState
-          title="EMPTY GARAGE — ADD A RIDE"
+          title={'EMPTY GARAGE —\nADD A RIDE'}
           message="Save your car once, and every lap works out its own fuel cost."
         />
       )}

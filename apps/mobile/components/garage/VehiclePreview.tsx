@@ -7,12 +7,20 @@ import { PixelText } from '@/components/ui/PixelText';
 import { spacing } from '@/lib/theme/tokens';
 import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
 
-export function VehiclePreview({ fuelType }: { fuelType: FuelType }) {
+interface VehiclePreviewProps {
+  /** Without it, the road shows a ghost vehicle. */
+  fuelType?: FuelType;
+  glow?: boolean;
+}
+
+export function VehiclePreview({ fuelType, glow = true }: VehiclePreviewProps) {
   return (
-    <Card glow flush>
+    <Card glow={glow} flush>
       <SunsetScene
         height={120}
-        vehicle={<VehicleSprite size={72} color={VEHICLE_COLORS[fuelType]} />}
+        vehicle={
+          <VehicleSprite size={72} ghost={!fuelType} color={fuelType && VEHICLE_COLORS[fuelType]} />
+        }
       >
         {fuelType === 'electric' && (
           <View style={styles.label}>

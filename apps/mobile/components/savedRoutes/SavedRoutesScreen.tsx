@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
+import { SunsetScene } from '@/components/arcade/SunsetScene';
+import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
 import { LoadError } from '@/components/sync/LoadError';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -17,11 +20,16 @@ function SavedRoutesContent() {
     <>
       <ConnectionNotice />
       {routes.length > 0 ? (
-        <Section title="Last used first" detail={String(routes.length)}>
-          {routes.map((route) => (
-            <SavedRouteRow key={route.id} route={route} />
-          ))}
-        </Section>
+        <>
+          <Card glow flush>
+            <SunsetScene hasPalms height={130} vehicle={<VehicleSprite size={72} />} />
+          </Card>
+          <Section title="Last used first" detail={String(routes.length)}>
+            {routes.map((route) => (
+              <SavedRouteRow key={route.id} route={route} />
+            ))}
+          </Section>
+        </>
       ) : (
         <EmptyState
           title="No saved routes"

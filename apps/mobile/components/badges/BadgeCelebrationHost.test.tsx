@@ -1,0 +1,111 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Sheet } from '@/components/ui/Sheet';
+import { dismissToast, showToast } from '@/components/ui/toast';
+import { setTripCompleteVisible } from '@/lib/celebration/tripCompleteStore';
+import { FakeResponse } from '@/test/fakeApi';
+import { buildBadges } from '@/test/fixtures';
+import { renderScreen } from '@/test/renderScreen';
+import { BadgeCelebrationHost } from './BadgeCelebrationHost';
+
+const REPORT_ROUTE = 'POST /badges/celebrations';
+const EARNED = { earnedAt: '2027-01-05T09:41:00.000Z' };
+const ONE_BADGE = { iron_butt: EARNED };
+const TWO_BADGES = { driving_hero: EARNED, iron_butt: EARNED };
+
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const queryCelebration = () => screen.queryByText('Badge unlocked');
+
+/** The report of a celebration fails as a lost connection does, unless a test sets its reply. */
+async function renderHost(badgeOverrides, Screen = BadgeCelebrationHost) {
+  const replies = { 'GET /badges': { badges: buildBadges(badgeOverrides) } };
+  const context = await renderScreen(Screen, { replies });
+  await advanceTime(100);
+  await advanceTime(500);
+  return context;
+}
+
+afterEach(() => {
+  act(() => {
+    setTripCompleteVisible(false);
+    dismissToast();
+  });
+});
+
+test('badges appear one at a time and advance by themselves', async () => {
+  await renderHost(TWO_BADGES);
+  expect(screen.getByText('Driving Hero')).toBeOnTheScreen();
+  expect(screen.queryByText('Iron Butt')).toBeNull();
+
+  await advanceTime(4100);
+  expect(screen.getByText('Iron Butt')).toBeOnTheScreen();
+  await advanceTime(4100);
+  expect(queryCelebration()).toBeNull();
+});
+
+test('skipping reports every queued badge', async () => {
+  const { user, api } = await renderHost(TWO_BADGES);
+  await user.press(screen.getByRole('button', { name: 'Skip all' }));
+  await advanceTime(100);
+  expect(api.listRequests(REPORT_ROUTE)).toMatchObject([
+    { body: { badgeKeys: ['driving_hero', 'iron_butt'] } },
+  ]);
+});
+
+test('a badge that the server has recorded as celebrated does not appear', async () => {
+  await renderHost({ iron_butt: { ...EARNED, isCelebrated: true } });
+  expect(queryCelebration()).toBeNull();
+});
+
+test('a badge does not replay after a failed report and a restart', async () => {
+  const { user } = await renderHost(ONE_BADGE);
+  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  screen.unmount();
+
+  await renderHost(ONE_BADGE);
+  expect(queryCelebration()).toBeNull();
+});
+
+test('a failed report is sent again after the next sync', async () => {
+  const { user, api, account } = await renderHost(ONE_BADGE);
+  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await advanceTime(100);
+  api.replies[REPORT_ROUTE] = new FakeResponse(204);
+  await act(() => account.engine.requestSync());
+  await advanceTime(100);
+  expect(api.listRequests(REPORT_ROUTE)).toHaveLength(2);
+});
+
+test('a badge waits for the trip celebration', async () => {
+  setTripCompleteVisible(true);
+  await renderHost(ONE_BADGE);
+  expect(queryCelebration()).toBeNull();
+
+  act(() => setTripCompleteVisible(false));
+  await advanceTime(500);
+  expect(queryCelebration()).toBeOnTheScreen();
+});
+
+test('a badge does not interrupt an open sheet', async () => {
+  await renderHost(ONE_BADGE, () => (
+    <>
+      <Sheet visible title="Settle up" onClose={jest.fn()} />
+      <BadgeCelebrationHost />
+    </>
+  ));
+  expect(queryCelebration()).toBeNull();
+});
+
+test('a badge does not appear over a form', async () => {
+  await renderHost(ONE_BADGE);
+  await act(async () => router.push('/log'));
+  await advanceTime(1000);
+  expect(queryCelebration()).toBeNull();
+});
+
+test('an Undo toast outlasts the celebrations', async () => {
+  showToast({ message: 'Lap logged', actions: [{ label: 'Undo', onPress: jest.fn() }] });
+  await renderHost(TWO_BADGES);
+  for (const durationMs of [4100, 4100, 8000]) await advanceTime(durationMs);
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+import { electricTheme } from '@/lib/theme/themes';
+import { buildVehicle } from '@/test/fixtures';
+import { listWrites } from '@/test/openTestAccount';
+import { renderScreen } from '@/test/renderScreen';
+import { CalculatorScreen } from './CalculatorScreen';
+
+/** 100 km with a vehicle that uses 8 L/100km at 1.50, unless `overrides` says otherwise. */
+async function renderFilledCalculator(overrides = {}) {
+  const replies = { 'GET /vehicles': { vehicles: [buildVehicle(overrides)] } };
+  const context = await renderScreen(CalculatorScreen, { replies });
+  await context.user.type(screen.getByLabelText('Distance'), '100');
+  await context.user.press(await screen.findByRole('button', { name: 'Red Baron' }));
+  return context;
+}
+
+test('a vehicle fills in the efficiency and the price', async () => {
+  await renderFilledCalculator();
+  expect(screen.getByLabelText('Total: $12.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Per person: $6.00')).toBeOnTheScreen();
+});
+
+test('an uneven split says who pays the leftover cent', async () => {
+  const { user } = await renderFilledCalculator({ lastPrice: 1.25 });
+  await user.press(screen.getByRole('button', { name: 'One person more' }));
+  expect(screen.getByLabelText('Per person: $3.33')).toBeOnTheScreen();
+  expect(screen.getByText('1 person pays $3.34, so it adds up.')).toBeOnTheScreen();
+});
+
+test('invalid input removes the previous result', async () => {
+  const { user } = await renderFilledCalculator();
+  await user.type(screen.getByLabelText('Distance'), 'e3');
+  expect(screen.getByLabelText('Total: none yet')).toBeOnTheScreen();
+});
+
+test('the number of people stops at 1', async () => {
+  const { user } = await renderFilledCalculator();
+  await user.press(screen.getByRole('button', { name: 'One person fewer' }));
+  expect(screen.getByRole('button', { name: 'One person fewer' })).toBeDisabled();
+});
+
+test('a kWh unit applies the electric theme', async () => {
+  const { user } = await renderFilledCalculator();
+  await user.press(screen.getByRole('radio', { name: 'kWh/100km' }));
+  expect(screen.getByText('$6.00')).toHaveStyle({ color: electricTheme.colors.secondary });
+});
+
+test('nothing is saved', async () => {
+  const { account } = await renderFilledCalculator();
+  expect(listWrites(account)).toEqual([]);
+});

@@ -1,0 +1,125 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { electricTheme } from '@/lib/theme/themes';
+import { buildVehicle } from '@/test/fixtures';
+import { listWrites } from '@/test/openTestAccount';
+import { renderScreen } from '@/test/renderScreen';
+import { EditVehicleScreen } from './EditVehicleScreen';
+import { GarageScreen } from './GarageScreen';
+import { VehicleFormScreen } from './VehicleFormScreen';
+
+const VEHICLE = buildVehicle();
+
+/** Opens the form of the vehicle `id` over the garage. The id "new" opens an empty form. */
+async function openForm(id, adapters = {}) {
+  const context = await renderScreen(GarageScreen, {
+    adapters,
+    replies: { 'GET /vehicles': { vehicles: [VEHICLE] } },
+    otherRoutes: { 'vehicles/new': VehicleFormScreen, 'vehicles/[id]': EditVehicleScreen },
+  });
+  await act(async () => router.push(`/vehicles/${id}`));
+  return context;
+}
+
+const getButton = (name) => screen.getByRole('button', { name });
+const getRadio = (name) => screen.getByRole('radio', { name });
+
+test('saving queues the vehicle and returns to the garage', async () => {
+  const { user, account } = await openForm('new');
+  await user.type(screen.getByLabelText('Nickname'), ' Van ');
+  await user.press(getRadio('Diesel'));
+  await user.type(screen.getByLabelText('Efficiency'), '7,5');
+  await user.type(screen.getByLabelText('Price per litre'), '1,659');
+  await user.press(getButton('Save ride'));
+
+  expect(listWrites(account)).toMatchObject([
+    {
+      payload: {
+        entity: { nickname: 'Van', fuelType: 'diesel', efficiency: 7.5, lastPrice: 1.659 },
+      },
+    },
+  ]);
+  expect(screen).toHavePathname('/');
+});
+
+test('each invalid field gets its own message', async () => {
+  const { user } = await openForm('new');
+  await user.type(screen.getByLabelText('Price per litre'), '-4');
+  await user.press(getButton('Save ride'));
+
+  expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter the efficiency.')).toBeOnTheScreen();
+  expect(screen.getByText('This can’t be negative.')).toBeOnTheScreen();
+});
+
+test('the unit of the region is first and selected', async () => {
+  await openForm('new', { regionCode: 'GB' });
+  expect(screen.getAllByRole('radio', { name: /MPG|km/ })[0]).toBe(getRadio('UK MPG'));
+  expect(getRadio('UK MPG')).toBeChecked();
+});
+
+test('electric switches to the kWh units and the green preview', async () => {
+  const { user } = await openForm('new');
+  await user.press(getRadio('Electric'));
+
+  expect(getRadio('kWh/100km')).toBeChecked();
+  expect(screen.getByLabelText('Price per kWh')).toBeOnTheScreen();
+  expect(screen.getByText('EV mode')).toHaveStyle({ color: electricTheme.colors.primary });
+});
+
+test('one tap on the hint switches to the likely unit', async () => {
+  const { user } = await openForm('new');
+  await user.press(getRadio('Electric'));
+  await user.type(screen.getByLabelText('Efficiency'), '4');
+  await user.press(await screen.findByRole('button', { name: 'Use mi/kWh' }));
+
+  expect(getRadio('mi/kWh')).toBeChecked();
+  expect(screen.getByLabelText('Efficiency')).toHaveDisplayValue('4');
+});
+
+test('a saved price under another price unit gets a warning', async () => {
+  const { user } = await openForm(VEHICLE.id);
+  await user.press(getRadio('MPG'));
+  expect(screen.getByText(/This price was per litre/)).toBeOnTheScreen();
+});
+
+test('going back with typed changes asks before it discards them', async () => {
+  const { user } = await openForm('new');
+  await user.type(screen.getByLabelText('Nickname'), 'Van');
+  await user.press(getButton('Back'));
+  expect(screen).toHavePathname('/vehicles/new');
+
+  await user.press(getButton('Discard'));
+  expect(screen).toHavePathname('/');
+});
+
+test('going back without changes does not ask', async () => {
+  const { user } = await openForm(VEHICLE.id);
+  await user.press(getButton('Back'));
+  expect(screen).toHavePathname('/');
+});
+
+test('a storage failure is shown and the form can be saved again', async () => {
+  const { user, account } = await openForm(VEHICLE.id);
+  jest.spyOn(account.queue, 'applyChange').mockRejectedValueOnce(new Error('Disk full'));
+  jest.spyOn(console, 'error').mockImplementationOnce(jest.fn());
+  await user.press(getButton('Save ride'));
+  expect(screen.getByText(/Your phone couldn’t save this/)).toBeOnTheScreen();
+
+  await user.press(getButton('Save ride'));
+  expect(listWrites(account)).toHaveLength(1);
+});
+
+test('deleting needs a confirmation', async () => {
+  const { user, account } = await openForm(VEHICLE.id);
+  await user.press(getButton('Delete Red Baron'));
+  expect(listWrites(account)).toEqual([]);
+
+  await user.press(getButton('Delete'));
+  expect(await screen.findByText('EMPTY GARAGE — ADD A RIDE')).toBeOnTheScreen();
+});
+
+test('an unknown id says that the vehicle is gone', async () => {
+  await openForm('unknown');
+  expect(screen.getByText('Ride not found')).toBeOnTheScreen();
+});

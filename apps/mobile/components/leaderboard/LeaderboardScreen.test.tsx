@@ -1,0 +1,138 @@
+import { screen, within } from '@testing-library/react-native';
+import { createTrip } from '@/lib/sync/actions/tripActions';
+import { ACE, BEA, buildBadges, buildLeaderboardEntry, buildTripDraft } from '@/test/fixtures';
+import { renderScreen } from '@/test/renderScreen';
+import { LeaderboardScreen } from './LeaderboardScreen';
+
+const ENTRIES = [
+  buildLeaderboardEntry(ACE, { totalKm: 640, driverKm: 600, tripCount: 2, spendCents: 900 }),
+  buildLeaderboardEntry(BEA, { totalKm: 300, tripCount: 5, driverTripCount: 1, spendCents: 1250 }),
+];
+
+const BADGES = buildBadges({
+  road_warrior: { progress: 640 },
+  iron_butt: { progress: 210, earnedAt: '2026-03-15T12:00:00.000Z' },
+});
+
+/** The month's board holds only a distance of 12 km for BEA. */
+async function renderLeaderboard(entries = ENTRIES, options = {}) {
+  const monthEntries = [buildLeaderboardEntry(ACE), buildLeaderboardEntry(BEA, { totalKm: 12 })];
+  const context = await renderScreen(LeaderboardScreen, {
+    ...options,
+    replies: {
+      'GET /leaderboard': ({ query }) => ({
+        currency: 'EUR',
+        entries: query.month ? monthEntries : entries,
+      }),
+      'GET /badges': { badges: BADGES },
+    },
+  });
+  await screen.findByText('You');
+  return context;
+}
+
+function listLaneLabels() {
+  return screen
+    .getAllByRole('listitem')
+    .map((lane) => lane.props['aria-label'].replace(/\u00a0/g, ' '));
+}
+
+function buildLargeGroup() {
+  const friends = Array.from({ length: 49 }, (_, index) => {
+    const id = `00000000-0000-4000-8000-0000000001${index + 10}`;
+    return buildLeaderboardEntry({ id, displayName: `Friend ${index}` }, { totalKm: 1000 + index });
+  });
+  return [ENTRIES[0], ...friends];
+}
+
+describe('lanes', () => {
+  test.each([
+    ['Distance', ['1st, You, 640 km, 600 km driven', '2nd, Bea, 300 km, 0 km driven']],
+    ['Trips', ['1st, Bea, 5 laps, 1 driven', '2nd, You, 2 laps, 0 driven']],
+    ['Spend', ['1st, Bea, €12.50', '2nd, You, €9.00']],
+  ])('the %s tab ranks by its own figure', async (name, expectedLabels) => {
+    const { user } = await renderLeaderboard();
+    await user.press(screen.getByRole('tab', { name }));
+    expect(listLaneLabels()).toEqual(expectedLabels);
+  });
+
+  test('spend is labelled as shares in one currency', async () => {
+    const { user } = await renderLeaderboard();
+    await user.press(screen.getByRole('tab', { name: 'Spend' }));
+    expect(screen.getByText('Each player’s own shares, on laps in EUR.')).toBeOnTheScreen();
+  });
+
+  test('this month opens offline from the cache', async () => {
+    const { user, api } = await renderLeaderboard();
+    api.isOffline = true;
+    await user.press(screen.getByRole('radio', { name: 'This month' }));
+    expect(listLaneLabels()).toEqual(['1st, Bea, 12 km, 0 km driven', 'You, 0 km']);
+  });
+
+  test('a group of 50 shows the top five and the viewer', async () => {
+    await renderLeaderboard(buildLargeGroup());
+    expect(listLaneLabels().slice(5)).toEqual(['50th, You, 640 km, 600 km driven']);
+  });
+
+  test('every lane of a large group opens in a sheet', async () => {
+    const { user } = await renderLeaderboard(buildLargeGroup());
+    await user.press(screen.getByText('All 50 players'));
+    expect(listLaneLabels()).toHaveLength(50);
+  });
+
+  test('a user without friends is offered to add one', async () => {
+    const { user } = await renderLeaderboard([ENTRIES[0]]);
+    await user.press(screen.getByRole('button', { name: 'Add a friend' }));
+    expect(screen).toHavePathname('/add-friend');
+  });
+
+  test('a pending trip is said not to count yet', async () => {
+    const prepareAccount = (account) => createTrip(account, buildTripDraft());
+    await renderLeaderboard(ENTRIES, { prepareAccount });
+    expect(screen.getByText('Pending laps count here once they sync.')).toBeOnTheScreen();
+  });
+});
+
+describe('badges', () => {
+  test('a locked badge shows its condition and progress', async () => {
+    const { user } = await renderLeaderboard();
+    await user.press(screen.getByRole('button', { name: 'Road Warrior, locked' }));
+    expect(screen.getByText('Drive 1,000 km in total.')).toBeOnTheScreen();
+    expect(screen.getByText('640 of 1,000 km')).toBeOnTheScreen();
+  });
+
+  test('an unlocked badge shows its date', async () => {
+    const { user } = await renderLeaderboard();
+    await user.press(screen.getByRole('button', { name: 'Iron Butt, unlocked' }));
+    expect(screen.getByText(/Earned on 1[56] Mar 2026/)).toBeOnTheScreen();
+  });
+});
+
+describe('share card', () => {
+  test('one tap shares a PNG that is 1080 pixels wide', async () => {
+    const { user, adapters } = await renderLeaderboard();
+    await user.press(screen.getByRole('button', { name: 'Share card' }));
+    expect(adapters.sharing.shareViewAsPng.mock.calls[0][1]).toMatchObject({ widthPx: 1080 });
+  });
+
+  test('the card follows the tab and names the viewer', async () => {
+    const { user } = await renderLeaderboard();
+    await user.press(screen.getByRole('tab', { name: 'Trips' }));
+    const hidden = { includeHiddenElements: true };
+    const card = within(screen.getByTestId('share-card', hidden));
+    expect(card.getByText('Top trips', hidden)).toBeOnTheScreen();
+    expect(card.getByText('Ace', hidden)).toBeOnTheScreen();
+  });
+
+  test('the card is hidden from screen readers', async () => {
+    await renderLeaderboard();
+    expect(screen.queryByText('Top distance')).toBeNull();
+  });
+
+  test('a failure gets a message', async () => {
+    const { user, adapters } = await renderLeaderboard();
+    adapters.sharing.shareViewAsPng.mockRejectedValue(new Error('Capture failed'));
+    await user.press(screen.getByRole('button', { name: 'Share card' }));
+    expect(await screen.findByText('Couldn’t share the card. Try again.')).toBeOnTheScreen();
+  });
+});

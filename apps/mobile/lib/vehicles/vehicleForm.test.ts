@@ -1,0 +1,41 @@
+import { buildVehicle } from '@/test/fixtures';
+import { createVehicleSchema, getVehicleFormDefaults } from './vehicleForm';
+
+function parseForm(overrides) {
+  const values = { ...getVehicleFormDefaults(buildVehicle(), null, 'USD'), ...overrides };
+  return createVehicleSchema(values).safeParse(values);
+}
+
+test.each([
+  ['US', 'MPG'],
+  ['GB', 'MPG_UK'],
+  ['IN', 'km/L'],
+  ['DE', 'L/100km'],
+])('a new vehicle in region %s starts in %s', (regionCode, expectedUnit) => {
+  expect(getVehicleFormDefaults(undefined, regionCode, 'USD').efficiencyUnit).toBe(expectedUnit);
+});
+
+test('a saved price keeps its own currency', () => {
+  const vehicle = buildVehicle({ lastPrice: 1.659, lastPriceCurrency: 'EUR' });
+  expect(getVehicleFormDefaults(vehicle, null, 'USD')).toMatchObject({
+    price: '1.659',
+    currency: 'EUR',
+  });
+});
+
+test('a blank price gives no price and no currency', () => {
+  expect(parseForm({ price: ' ' }).data).toMatchObject({
+    lastPrice: null,
+    lastPriceCurrency: null,
+  });
+});
+
+test('the efficiency range follows the unit', () => {
+  expect(parseForm({ efficiency: '150', efficiencyUnit: 'MPG' }).success).toBe(true);
+  expect(parseForm({ efficiency: '150', efficiencyUnit: 'L/100km' }).success).toBe(false);
+});
+
+test('the price range follows the currency', () => {
+  expect(parseForm({ price: '175', currency: 'JPY' }).success).toBe(true);
+  expect(parseForm({ price: '175', currency: 'USD' }).success).toBe(false);
+});

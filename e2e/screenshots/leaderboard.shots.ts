@@ -1,0 +1,66 @@
+import { clickButton } from '../support/account';
+import { getBadgeCelebration, markAllBadgesCelebrated } from '../support/badges';
+import { captureScreen, getScreenshotPath } from '../support/captureScreen';
+import { openTab } from '../support/garage';
+import { getLane, shareCard } from '../support/leaderboard';
+import { expect, test } from '../support/test';
+import { addFriends, addTrip } from '../support/users';
+
+test.use({ skipsBadgeCelebrations: false });
+
+test('leaderboard of a small group', async ({ createUser, openPhoneAs }) => {
+  const ace = await createUser('Ace');
+  const page = await openPhoneAs(ace);
+  await openTab(page, 'Leaderboard');
+  await expect(getLane(page, 'You')).toBeVisible();
+  await captureScreen(page, 'leaderboard-empty');
+  await (await shareCard(page)).saveAs(getScreenshotPath('share-card-empty'));
+
+  const [mika, jo, dev] = [
+    await createUser('Mika'),
+    await createUser('Jo'),
+    await createUser('Dev'),
+  ];
+  await addFriends(ace, mika, jo, dev);
+  await addTrip(ace, [mika], { oneWayKm: 726 });
+  await expect(getBadgeCelebration(page)).toBeVisible();
+  await captureScreen(page, 'badge-unlocked');
+  await addTrip(ace, [jo], { oneWayKm: 257 });
+  await addTrip(ace, [mika, jo, dev], { oneWayKm: 194 });
+  await expect(getBadgeCelebration(page)).toBeHidden();
+  await captureScreen(page, 'leaderboard-full');
+  await (await shareCard(page)).saveAs(getScreenshotPath('share-card'));
+
+  await page.getByRole('button', { name: 'Regular, locked' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'badges');
+  await clickButton(page, 'True North, locked');
+  await captureScreen(page, 'badge-locked');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Iron Butt, unlocked');
+  await captureScreen(page, 'badge-earned');
+});
+
+test('leaderboard of 50 users', async ({ createUser, openPhoneAs }) => {
+  const viewer = await createUser('Maximiliana Wolf');
+  const driver = await createUser('Bartholomew Reed');
+  await addFriends(viewer, driver);
+  await addTrip(driver, [viewer], { oneWayKm: 310 });
+  for (let index = 0; index < 48; index++) {
+    const friend = await createUser(`Wilhelmina Wu ${index + 10}`);
+    await addFriends(friend, viewer, driver);
+    await addTrip(driver, [friend], { oneWayKm: 5000 - index * 100, price: 99 });
+  }
+  await markAllBadgesCelebrated(viewer);
+
+  const page = await openPhoneAs(viewer);
+  await openTab(page, 'Leaderboard');
+  await openTab(page, 'Spend');
+  await expect(getLane(page, 'You')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'leaderboard-large-offline');
+  await page.context().setOffline(false);
+  await (await shareCard(page)).saveAs(getScreenshotPath('share-card-large'));
+  await openTab(page, 'Distance');
+  await clickButton(page, 'All 50 players');
+  await captureScreen(page, 'leaderboard-all');
+});

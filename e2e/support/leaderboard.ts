@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+import { clickButton } from './account';
+
+/** `description` starts with the rank and the name, as in "1st, You, 100 km". */
+export function getLane(page: Page, description: string) {
+  return page.getByRole('listitem', { name: description });
+}
+
+/** Taps "Share card" and returns the file that the app shared. */
+export async function shareCard(page: Page) {
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Share card');
+  return download;
+}
