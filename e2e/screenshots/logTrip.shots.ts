@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { markAllBadgesCelebrated } from '../support/badges';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton } from '../support/account';
 import { enterDistance, openLogTab, searchLocation, selectRiders } from '../support/logTrip';
+import { addGuest } from '../support/ledger';
 import { expect, test } from '../support/test';
 import { addFriends, addTrip, addVehicle } from '../support/users';
 
@@ -46,7 +48,7 @@ test('log trip for a group', async ({ createUser, openPhoneAs }) => {
   const ace = await createUser('Ace');
   const [mika, jo] = await Promise.all([createUser('Mika'), createUser('Wilhelmina Marsh')]);
   await addFriends(ace, mika, jo);
-  await ace.callApi('POST', '/guests', { id: randomUUID(), displayName: 'Dev' });
+  await addGuest(ace, 'Dev');
   const vehicle = await addVehicle(ace);
   await addVehicle(ace, ELECTRIC_VEHICLE);
   for (const [name, destLabel] of [
@@ -68,6 +70,7 @@ test('log trip for a group', async ({ createUser, openPhoneAs }) => {
       price: 1.62,
     });
   }
+  await markAllBadgesCelebrated(ace);
   const page = await openPhoneAs(ace, { reducedMotion: 'reduce' });
 
   await expect(page.getByRole('button', { name: 'Repeat Office run' })).toBeVisible();

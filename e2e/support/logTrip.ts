@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { clickButton } from './account';
+import { getLedgerEntry } from './ledger';
 
 export function openLogTab(page: Page) {
   return page.getByRole('tab', { name: 'Log', exact: true }).click();
@@ -53,6 +54,6 @@ export async function logTrip(page: Page, options: TripOptions) {
 
 /** Expects the Ledger row of `name` to show `amount` with `direction`, such as "owes you". */
 export function expectBalance(page: Page, name: string, amount: string, direction: string) {
-  const row = page.getByTestId('ledger-entry').filter({ hasText: name });
+  const row = getLedgerEntry(page, name);
   return expect(row.filter({ hasText: direction })).toContainText(amount);
 }

@@ -5,7 +5,7 @@ import { getCurrency } from '@/lib/tripForm/context';
 import type { FieldName } from '@/lib/tripForm/parseTripForm';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 
-interface AmountFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'suffix' | 'autoFocus'> {
+interface AmountFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'suffix'> {
   form: TripForm;
   name: FieldName;
 }

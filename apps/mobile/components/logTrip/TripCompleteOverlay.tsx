@@ -1,6 +1,6 @@
 import { formatDistance } from '@pitsplit/shared';
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -17,6 +17,7 @@ import { Button } from '@/components/ui/Button';
 import { Overlay } from '@/components/ui/Overlay';
 import { PixelFigure } from '@/components/ui/PixelFigure';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import type { Trip } from '@/lib/api/generated';
 import { useLedger } from '@/lib/api/ledger';
 import { usePreferences } from '@/lib/api/profile';
@@ -30,13 +31,18 @@ const TITLE = 'LAP COMPLETE';
 const DISPLAY_DURATION_MS = 2800;
 const DEPARTURE_DELAY_MS = 900;
 const DEPARTURE_DURATION_MS = 1700;
+const DEPARTURE_HEIGHT_FRACTION = 0.15;
 
 /** Shrinks toward the horizon. Under reduced motion it stays in the foreground. */
 function DepartingVehicle() {
   const isMotionReduced = useReducedMotion();
+  const travelDistance = useWindowDimensions().height * DEPARTURE_HEIGHT_FRACTION;
   const progress = useSharedValue(0);
   const style = useAnimatedStyle(() => ({
-    transform: [{ translateY: `${-progress.get() * 150}%` }, { scale: 1 - progress.get() * 0.8 }],
+    transform: [
+      { translateY: -progress.get() * travelDistance },
+      { scale: 1 - progress.get() * 0.8 },
+    ],
   }));
   useEffect(() => {
     if (isMotionReduced) return;
@@ -52,12 +58,18 @@ function DepartingVehicle() {
 }
 
 function TripCompleteScene({ trip, onSkip }: { trip: Trip; onSkip: () => void }) {
+  const isShortWindow = useIsShortWindow();
   const insets = useSafeAreaInsets();
   const { distanceUnit } = usePreferences();
   const tripCount = useLedger().ledger?.totals.tripCount ?? 1;
 
   return (
-    <SunsetScene isRolling horizon={0.56} vehicle={<DepartingVehicle />}>
+    <SunsetScene
+      isRolling
+      horizon={0.58}
+      sunScale={isShortWindow ? 0.7 : 1}
+      vehicle={<DepartingVehicle />}
+    >
       <View
         style={[
           styles.content,
@@ -68,7 +80,13 @@ function TripCompleteScene({ trip, onSkip }: { trip: Trip; onSkip: () => void })
         <View style={styles.text}>
           <View accessible role="heading" aria-label={TITLE} style={styles.title}>
             {TITLE.split(' ').map((word) => (
-              <PixelFigure key={word} size={32} tone="highlight" glow align="center">
+              <PixelFigure
+                key={word}
+                size={isShortWindow ? 32 : 40}
+                tone="highlight"
+                glow
+                align="center"
+              >
                 {word}
               </PixelFigure>
             ))}
@@ -119,7 +137,7 @@ export function TripCompleteOverlay({ trip, onFinish }: TripCompleteOverlayProps
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  text: { flex: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: '8%' },
+  text: { flex: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
   title: { gap: spacing.xs },
   button: { margin: spacing.lg },
 });

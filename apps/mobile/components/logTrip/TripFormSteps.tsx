@@ -10,7 +10,6 @@ import { useElectricTheme } from '@/lib/theme/useElectricTheme';
 import { findSnapshot } from '@/lib/tripForm/context';
 import { useRoadLookup } from '@/lib/tripForm/geoQueries';
 import type { Problem } from '@/lib/tripForm/parseTripForm';
-import { switchToManualDistance } from '@/lib/tripForm/routeChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { STEPS } from '@/lib/tripForm/values';
 import { selectVehicle } from '@/lib/tripForm/vehicleChanges';
@@ -69,7 +68,7 @@ export function TripFormSteps({
 
   function resolveProblem({ field }: Problem) {
     if (field === 'origin' || field === 'destination') return setOpenSheet(field);
-    if (field === 'road') return form.updateValues(switchToManualDistance);
+    if (field === 'road') return form.startTypingDistance();
     if (field === 'vehicleId' && context.vehicles.length === 0) return setOpenSheet('vehicle');
     if (field === 'participants' && step === 'review') return form.openStep('participants');
     if (field === 'participants') scrollToTop();

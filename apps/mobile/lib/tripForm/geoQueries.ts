@@ -1,8 +1,8 @@
 import { countCodePoints, LIMITS, parseOptionalText } from '@pitsplit/shared';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { parseApiError } from '@/lib/api/apiError';
 import { describeErrorCode } from '@/lib/api/errorMessages';
+import { useDebouncedValue } from '@/lib/forms/useDebouncedValue';
 import type { Coordinates } from '@/lib/platform/adapters';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { useAccount } from '@/lib/session/AccountContext';
@@ -25,11 +25,7 @@ export function useLocationSearch(text: string, near: Coordinates | null) {
       ? parsedText.value
       : null;
 
-  const [debouncedQuery, setDebouncedQuery] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), SEARCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
 
   const { data, error, isPending, refetch } = useQuery({
     queryKey: ['locationSearch', query, near],

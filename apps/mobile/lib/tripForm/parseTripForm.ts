@@ -111,7 +111,8 @@ function readFuelCost(
 function checkParticipants(values: TripFormValues, context: TripFormContext, { report }: Reporter) {
   const participants = listParticipants(values, context);
   if (participants.length < LIMITS.minParticipants) {
-    report('participants', 'Pick who rode', 'Pick at least one more player to split with.');
+    const verb = context.candidates.length < LIMITS.minParticipants ? 'Add' : 'Pick';
+    report('participants', `${verb} who rode`, `${verb} at least one more player to split with.`);
   } else if (!participants.some(({ isDriver }) => isDriver)) {
     report('participants', 'Tag a driver', 'Tag at least one driver.');
   } else if (listFuelPayerIds(values).length === 0) {

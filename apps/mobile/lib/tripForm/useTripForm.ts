@@ -4,6 +4,7 @@ import { toTripAt } from '@/lib/dates';
 import type { TripFormContext } from './context';
 import { parseTripForm, type FieldName } from './parseTripForm';
 import { reconcileValues } from './reconcileValues';
+import { switchToManualDistance } from './routeChanges';
 import { STEPS, tripFormSchema, type Step, type TripFormValues } from './values';
 import { selectDefaultVehicle } from './vehicleChanges';
 
@@ -17,6 +18,13 @@ export function useTripForm(defaultValues: TripFormValues, context: TripFormCont
   // Parsing copies the values, which react-hook-form mutates in place.
   const storedValues = useWatch({ control, compute: (current) => tripFormSchema.parse(current) });
   const [stepWithErrorsShown, setStepWithErrorsShown] = useState<Step | null>(null);
+
+  // Focus waits for the next commit, because the same update may mount the field.
+  const [focusRequest, setFocusRequest] = useState<{ field: FieldName } | null>(null);
+  useEffect(() => {
+    if (focusRequest) setFocus(focusRequest.field);
+  }, [focusRequest, setFocus]);
+  const focusField = (field: FieldName) => setFocusRequest({ field });
 
   /** Applies a pure change, such as those of `routeChanges`. */
   function updateValues(change: (current: TripFormValues) => TripFormValues) {
@@ -62,7 +70,12 @@ export function useTripForm(defaultValues: TripFormValues, context: TripFormCont
   /** Shows the step's errors from now on, and focuses the first text field that has one. */
   function showErrors() {
     setStepWithErrorsShown(step);
-    if (stepProblems[0]) setFocus(stepProblems[0].field);
+    if (stepProblems[0]) focusField(stepProblems[0].field);
+  }
+
+  function startTypingDistance() {
+    updateValues(switchToManualDistance);
+    focusField('distanceText');
   }
 
   function getError(field: FieldName): string | undefined {
@@ -83,6 +96,8 @@ export function useTripForm(defaultValues: TripFormValues, context: TripFormCont
     replaceValues,
     openStep,
     showErrors,
+    focusField,
+    startTypingDistance,
     getError,
   };
 }

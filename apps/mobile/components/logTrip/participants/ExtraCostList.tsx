@@ -23,6 +23,7 @@ export function ExtraCostList({ form, payers }: { form: TripForm; payers: Candid
   function addCost(kind: ExtraCostKind) {
     const cost = { kind, amountText: '', payerId: context.userId };
     form.updateValues((current) => addExtraCost(current, cost));
+    form.focusField(`extraCosts.${values.extraCosts.length}.amountText`);
   }
 
   return (

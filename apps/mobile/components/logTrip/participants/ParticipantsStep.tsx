@@ -3,6 +3,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { isTripFull } from '@/lib/tripForm/participantChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { RemovalNotice } from '../RemovalNotice';
@@ -13,10 +14,11 @@ import { ParticipantScene } from './ParticipantScene';
 
 export function ParticipantsStep({ form }: { form: TripForm }) {
   const { values, context } = form;
+  const isShortWindow = useIsShortWindow();
   return (
     <>
       <RemovalNotice form={form} removal="participant" />
-      <ParticipantScene form={form} />
+      {!isShortWindow && <ParticipantScene form={form} />}
       <Section title="Who rode?">
         <FieldError message={form.getError('participants')} />
         <ListGroup>

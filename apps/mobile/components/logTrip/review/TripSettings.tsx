@@ -19,6 +19,7 @@ export function TripSettings({ form, trip }: { form: TripForm; trip: Trip }) {
       .slice(0, LIMITS.routeNameLength)
       .join('');
     form.setValues({ shouldSaveRoute, routeName: values.routeName || defaultName });
+    if (shouldSaveRoute) form.focusField('routeName');
   }
 
   return (
@@ -47,7 +48,6 @@ export function TripSettings({ form, trip }: { form: TripForm; trip: Trip }) {
           name="routeName"
           label="Route name"
           placeholder="Office run"
-          autoFocus={values.routeName === ''}
           returnKeyType="done"
           error={form.getError('routeName')}
         />

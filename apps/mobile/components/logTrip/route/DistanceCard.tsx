@@ -9,11 +9,7 @@ import { PixelFigure } from '@/components/ui/PixelFigure';
 import { PixelText } from '@/components/ui/PixelText';
 import { Toggle } from '@/components/ui/Toggle';
 import { spacing } from '@/lib/theme/tokens';
-import {
-  hasCoordinates,
-  markDistanceTyped,
-  switchToManualDistance,
-} from '@/lib/tripForm/routeChanges';
+import { hasCoordinates, markDistanceTyped } from '@/lib/tripForm/routeChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { MAP_CREDIT } from './endpointText';
 
@@ -59,7 +55,7 @@ export function DistanceCard({ form, isLookingUp }: DistanceCardProps) {
           <Button
             variant="text"
             label="Type it in"
-            onPress={() => form.updateValues(switchToManualDistance)}
+            onPress={form.startTypingDistance}
             style={styles.link}
           />
         )}

@@ -74,7 +74,7 @@ export function LocationSearch({ current, near, onSelect }: LocationSearchProps)
         hint={
           text.trim().length < MIN_SEARCH_LENGTH
             ? `Type ${MIN_SEARCH_LENGTH} or more letters to search.`
-            : undefined
+            : MAP_CREDIT
         }
       />
       {renderLocations('Recent', 'history', recentLocations)}
@@ -110,9 +110,6 @@ export function LocationSearch({ current, near, onSelect }: LocationSearchProps)
           />
         </ListGroup>
       )}
-      <BodyText size={13} tone="muted">
-        {MAP_CREDIT}
-      </BodyText>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { formatDistance } from '@pitsplit/shared';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -9,11 +10,20 @@ import { getTripTitle } from '@/lib/trips/describeTrip';
 
 export function SavedRouteList({ form, onSelected }: { form: TripForm; onSelected: () => void }) {
   const { context, values } = form;
-  if (context.routes.length === 0) return null;
+  if (context.routes.length === 0) {
+    return context.previousTrip ? null : (
+      <EmptyState
+        compact
+        title="No saved routes"
+        message="Tick “Save route” on Review, and the next lap takes one tap."
+      />
+    );
+  }
 
   function selectRoute(route: SavedRoute) {
     // An edit takes the path only: the trip keeps its own vehicle, price and participants.
-    const source = context.previousTrip ? { ...route, lastTrip: null } : route;
+    const source =
+      (context.previousTrip ?? values.keptSnapshot) ? { ...route, lastTrip: null } : route;
     form.updateValues((current) => applySavedRoute(current, source, context));
     onSelected();
   }

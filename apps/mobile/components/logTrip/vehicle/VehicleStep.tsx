@@ -1,17 +1,16 @@
 import { getPriceUnit, LIMITS } from '@pitsplit/shared';
 import dayjs from 'dayjs';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { VehiclePreview } from '@/components/garage/VehiclePreview';
 import { VehicleRow } from '@/components/garage/VehicleRow';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { PixelText } from '@/components/ui/PixelText';
 import { Section } from '@/components/ui/Section';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { formatDay } from '@/lib/dates';
-import { spacing } from '@/lib/theme/tokens';
 import { findSnapshot, findVehicle, getCurrency } from '@/lib/tripForm/context';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { getLastPriceText, selectVehicle } from '@/lib/tripForm/vehicleChanges';
@@ -21,8 +20,6 @@ import { AmountField } from '../AmountField';
 import { RemovalNotice } from '../RemovalNotice';
 import { FuelCostRow } from './FuelCostRow';
 import { VehicleOptions } from './VehicleOptions';
-
-const MIN_WINDOW_HEIGHT_FOR_SCENE = 700;
 
 function describePriceSource({ values, context }: TripForm): string | undefined {
   const vehicle = findVehicle(values, context);
@@ -34,7 +31,7 @@ function describePriceSource({ values, context }: TripForm): string | undefined 
 
 export function VehicleStep({ form, onAddVehicle }: { form: TripForm; onAddVehicle: () => void }) {
   const { values, context } = form;
-  const hasScene = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_SCENE;
+  const isShortWindow = useIsShortWindow();
   const snapshot = findSnapshot(values, context);
   const canAddVehicle = context.vehicles.length < LIMITS.vehicles;
 
@@ -53,31 +50,20 @@ export function VehicleStep({ form, onAddVehicle }: { form: TripForm; onAddVehic
   return (
     <>
       <RemovalNotice form={form} removal="vehicle" />
-      {hasScene && (
-        <Card glow flush>
-          <SunsetScene height={120} vehicle={<VehicleSprite size={72} ghost={!snapshot} />}>
-            {snapshot?.fuelType === 'electric' && (
-              <View style={styles.sceneLabel}>
-                <PixelText size={10} tone="primary" glow>
-                  EV mode
-                </PixelText>
-              </View>
-            )}
-          </SunsetScene>
-        </Card>
-      )}
+      {!isShortWindow && <VehiclePreview fuelType={snapshot?.fuelType} />}
       {values.keptSnapshot && (
         <Card flush tone="primary">
           <ListRow
             leading={
               <VehicleSprite
                 view="side"
-                size={64}
+                size={isShortWindow ? 64 : 96}
                 color={VEHICLE_COLORS[values.keptSnapshot.fuelType]}
               />
             }
             title={values.keptSnapshot.nickname}
             subtitle={`${describeVehicle(values.keptSnapshot)}\nAs logged on this lap`}
+            trailing={<Icon name="checkbox-marked" tone="primary" />}
           />
         </Card>
       )}
@@ -111,5 +97,3 @@ export function VehicleStep({ form, onAddVehicle }: { form: TripForm; onAddVehic
     </>
   );
 }
-
-const styles = StyleSheet.create({ sceneLabel: { padding: spacing.md } });

@@ -1,0 +1,106 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createTrip, updateTrip } from '@/lib/sync/actions/tripActions';
+import { buildErrorResponse } from '@/test/fakeApi';
+import { BEA, buildLedger, buildLedgerEntry, buildStoredTrip, CAL } from '@/test/fixtures';
+import { listWrites } from '@/test/openTestAccount';
+import { advanceTime, getButton, renderWithGarage } from '@/test/renderTripForm';
+import { EditTripScreen } from './EditTripScreen';
+
+const TRIP = buildStoredTrip({ oneWayKm: 48.280321, tripAt: '2027-01-05T09:41:07+09:00' });
+
+async function openEditor({ trip = TRIP, replies, prepareAccount } = {}) {
+  const result = await renderWithGarage(EditTripScreen, {
+    route: 'trips/[id]/edit',
+    replies: { [`GET /trips/${trip.id}`]: trip, ...replies },
+    prepareAccount,
+  });
+  const tripId = listWrites(result.account)[0]?.payload.entity.id ?? trip.id;
+  act(() => router.push(`/trips/${tripId}/edit`));
+  await advanceTime(10);
+  return result;
+}
+
+async function changePrice(user, priceText) {
+  await user.press(getButton('Next: Ride'));
+  await user.paste(screen.getByLabelText('Price per litre'), priceText);
+  await user.press(getButton('Step 4 of 4: Review'));
+}
+
+it('changes only what the user changed', async () => {
+  const { user, account } = await openEditor();
+
+  await changePrice(user, '2');
+  await user.press(getButton('Save changes'));
+
+  const { oneWayKm, tripAt, vehicleSnapshot } = TRIP;
+  expect(listWrites(account)).toMatchObject([
+    { kind: 'trip.update', payload: { entity: { price: 2, oneWayKm, tripAt, vehicleSnapshot } } },
+  ]);
+  expect(screen).toHavePathname('/');
+});
+
+it('writes nothing when nothing changed', async () => {
+  const { user, account } = await openEditor();
+
+  await user.press(getButton('Step 4 of 4: Review'));
+  await user.press(getButton('Save changes'));
+
+  expect(listWrites(account)).toEqual([]);
+});
+
+it('asks before dropping changes', async () => {
+  const { user } = await openEditor();
+  await user.paste(screen.getByLabelText('Distance one way'), '60');
+
+  await user.press(getButton('Back'));
+  expect(screen).toHavePathname(`/trips/${TRIP.id}/edit`);
+  await user.press(getButton('Discard'));
+
+  expect(screen).toHavePathname('/');
+});
+
+it('refuses to raise what a former friend owes', async () => {
+  const { user } = await openEditor({ replies: { 'GET /ledger': buildLedger() } });
+
+  await changePrice(user, '2');
+
+  expect(screen.getByText(/Bea is no longer your friend/)).toBeOnTheScreen();
+  expect(getButton('Check the crew')).toBeOnTheScreen();
+});
+
+it('starts from the content of a failed edit', async () => {
+  await openEditor({
+    replies: { [`PATCH /trips/${TRIP.id}`]: buildErrorResponse(409, 'stale_edit') },
+    prepareAccount: (account) => updateTrip(account, TRIP, { ...TRIP, oneWayKm: 77 }),
+  });
+
+  expect(screen.getByLabelText('Distance one way')).toHaveDisplayValue('77');
+});
+
+it('replaces a failed create with the fixed trip', async () => {
+  const { user, account, api } = await openEditor({
+    replies: {
+      'POST /trips': buildErrorResponse(409, 'participant_not_friend'),
+      'GET /ledger': buildLedger([buildLedgerEntry(CAL)]),
+    },
+    prepareAccount: (account) => createTrip(account, TRIP),
+  });
+  api.isOffline = true;
+
+  await user.press(getButton('Step 3 of 4: Crew'));
+  await user.press(screen.getByRole('checkbox', { name: 'Cal' }));
+  await user.press(getButton('Next: Review'));
+  await user.press(getButton('Save changes'));
+
+  const participants = [{ displayName: 'Ace' }, { displayName: 'Cal' }];
+  expect(listWrites(account)).toMatchObject([
+    { kind: 'trip.create', failureCode: null, payload: { entity: { participants } } },
+  ]);
+});
+
+it('does not open someone else’s trip', async () => {
+  await openEditor({ trip: buildStoredTrip({ creatorId: BEA.id }) });
+
+  expect(screen.getByText(/Only the player who logged/)).toBeOnTheScreen();
+});

@@ -1,0 +1,224 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { toTripAt } from '@/lib/dates';
+import { loadDraft } from '@/lib/tripForm/storage';
+import { ACE, BEA, buildSavedRoute, buildStoredTrip } from '@/test/fixtures';
+import { listWrites } from '@/test/openTestAccount';
+import { advanceTime, getButton, renderLogTrip } from '@/test/renderTripForm';
+
+const getLoggedTrip = (account) => listWrites(account).at(-1).payload.entity;
+
+describe('Vehicle step', () => {
+  it('shows the cost as the price is typed', async () => {
+    const { user } = await renderLogTrip({ draft: { step: 'vehicle', priceText: '' } });
+
+    await user.type(screen.getByLabelText('Price per litre'), '1,659');
+
+    expect(screen.getByTestId('fuel-cost')).toHaveTextContent(/\$13\.27/);
+  });
+
+  it('names the cause of a bad price and keeps the text', async () => {
+    const { user } = await renderLogTrip({ draft: { step: 'vehicle', priceText: '149.9' } });
+
+    await user.press(getButton('Check the price'));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/not cents, such as 1\.499/);
+    expect(screen.getByDisplayValue('149.9')).toBeOnTheScreen();
+  });
+
+  it('returns a restored draft to this step when its vehicle has gone', async () => {
+    await renderLogTrip({
+      draft: { step: 'review' },
+      replies: { 'GET /vehicles': { vehicles: [] } },
+    });
+
+    expect(screen.getByText(/no longer in your garage/)).toBeOnTheScreen();
+    expect(getButton('Add a ride')).toBeOnTheScreen();
+  });
+});
+
+describe('Crew step', () => {
+  it('puts a new guest on the trip, with no way to make them a driver', async () => {
+    const { user } = await renderLogTrip({ draft: { step: 'participants' } });
+
+    await user.press(getButton('Add a guest'));
+    await user.type(screen.getByLabelText('Guest’s name'), 'Dev');
+    await user.press(getButton('Add guest'));
+    await advanceTime(500);
+
+    expect(screen.getByRole('checkbox', { name: 'Dev' })).toBeChecked();
+    expect(screen.queryByRole('checkbox', { name: 'Dev drove' })).toBeNull();
+  });
+
+  it('asks for a driver when none is tagged', async () => {
+    const { user } = await renderLogTrip({ draft: { step: 'participants' } });
+
+    await user.press(screen.getByRole('checkbox', { name: 'You drove' }));
+
+    expect(getButton('Tag a driver')).toBeOnTheScreen();
+  });
+
+  it('keeps the other amount when an extra cost is removed', async () => {
+    const { user, account } = await renderLogTrip({ draft: { step: 'participants' } });
+    await user.press(getButton('More options'));
+    await user.press(getButton('Add toll'));
+    await user.type(screen.getByLabelText('Toll'), '3');
+    await user.press(getButton('Add parking'));
+    await user.type(screen.getByLabelText('Parking'), '8');
+
+    await user.press(getButton('Remove toll'));
+
+    expect(screen.getByLabelText('Parking')).toHaveDisplayValue('8');
+    await user.press(getButton('Next: Review'));
+    await user.press(getButton('Confirm lap'));
+    expect(getLoggedTrip(account).extraCosts).toEqual([
+      { kind: 'parking', amountCents: 800, payerId: ACE.id },
+    ]);
+  });
+});
+
+describe('Review step', () => {
+  const draft = { step: 'review' };
+
+  it('logs the trip at the time of confirming', async () => {
+    const { user, account } = await renderLogTrip({ draft });
+    const confirmedAtMs = Date.now() + 3_600_000;
+    jest.setSystemTime(confirmedAtMs);
+
+    await user.press(getButton('Confirm lap'));
+
+    expect(Math.abs(Date.parse(getLoggedTrip(account).tripAt) - confirmedAtMs)).toBeLessThan(2000);
+  });
+
+  it('logs one trip for a double tap', async () => {
+    const { account } = await renderLogTrip({ draft });
+    const button = getButton('Confirm lap');
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(listWrites(account)).toHaveLength(1);
+  });
+
+  it('returns Home by itself after the celebration', async () => {
+    const { user } = await renderLogTrip({ draft });
+
+    await user.press(getButton('Confirm lap'));
+    expect(screen.getByRole('heading', { name: 'LAP COMPLETE' })).toBeOnTheScreen();
+    await advanceTime(3000);
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('keeps the form when storage refuses the trip', async () => {
+    const { user } = await renderLogTrip({ draft });
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+    await user.press(getButton('Confirm lap'));
+
+    expect(screen.getByText(/couldn’t save this/)).toBeOnTheScreen();
+    expect(getButton('Confirm lap')).toBeOnTheScreen();
+  });
+
+  it('saves a manual distance as a route that the trip refers to', async () => {
+    const { user, account } = await renderLogTrip({ draft });
+
+    await user.press(screen.getByRole('checkbox', { name: 'Save route' }));
+    await user.type(screen.getByLabelText('Route name'), 'Gym');
+    await user.press(getButton('Confirm lap'));
+
+    const [route, trip] = listWrites(account).map(({ payload }) => payload.entity);
+    expect(route).toMatchObject({
+      id: trip.routeId,
+      name: 'Gym',
+      distanceKm: 100,
+      originLat: null,
+    });
+  });
+
+  it('notices a recent trip that a friend logged', async () => {
+    const trip = buildStoredTrip({ creatorId: BEA.id, tripAt: toTripAt(new Date()) });
+    await renderLogTrip({ draft, replies: { 'GET /trips': { trips: [trip], nextCursor: null } } });
+
+    expect(screen.getByText(/logged by Bea/)).toBeOnTheScreen();
+    expect(getButton('Log anyway')).toBeOnTheScreen();
+  });
+
+  it('asks the server for duplicates of a backdated trip', async () => {
+    const date = new Date(2025, 5, 1, 9, 0);
+    const trip = buildStoredTrip({ tripAt: toTripAt(date) });
+    const { user } = await renderLogTrip({
+      draft,
+      replies: {
+        'GET /trips': ({ query }) => ({ trips: query.from ? [trip] : [], nextCursor: null }),
+      },
+    });
+
+    await user.press(getButton(/When/));
+    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date);
+    await advanceTime(10);
+    await user.press(getButton('Open it'));
+
+    expect(screen).toHavePathname(`/trips/${trip.id}`);
+  });
+});
+
+describe('draft', () => {
+  const route = buildSavedRoute({ distanceKm: 23 });
+  const replies = { 'GET /routes': { routes: [route] } };
+  const url = `/log?routeId=${route.id}`;
+
+  it('is stored as it is typed', async () => {
+    const { user, account } = await renderLogTrip();
+
+    await user.press(getButton('Type it in'));
+    await user.type(screen.getByLabelText('Distance one way'), '48,2');
+
+    expect(await loadDraft(account)).toMatchObject({ distanceText: '48,2' });
+  });
+
+  it('is cleared once the trip is logged', async () => {
+    const { user, account } = await renderLogTrip({ draft: { step: 'review' } });
+
+    await user.press(getButton('Confirm lap'));
+
+    expect(await loadDraft(account)).toMatchObject({
+      step: 'route',
+      distanceText: '',
+      vehicleId: null,
+    });
+  });
+
+  it('is cleared by starting over', async () => {
+    const { user } = await renderLogTrip({ draft: { step: 'review' } });
+
+    await user.press(getButton('Start over'));
+    await user.press(getButton('Start over'));
+    await advanceTime(500);
+
+    expect(getButton('Choose a start')).toBeOnTheScreen();
+  });
+
+  it('is filled from routeId when it is empty', async () => {
+    await renderLogTrip({ replies, url });
+
+    expect(screen.getByLabelText('Distance one way')).toHaveDisplayValue('23');
+    expect(screen.queryByText('Replace your lap?')).toBeNull();
+  });
+
+  it.each([
+    ['Keep my lap', '100'],
+    ['Replace it', '23'],
+  ])('asks before routeId replaces it: "%s" leaves distance %s', async (choice, expectedText) => {
+    const { user } = await renderLogTrip({ replies, draft: {} });
+    act(() => router.setParams({ routeId: route.id }));
+
+    await user.press(getButton(choice));
+    await advanceTime(500);
+
+    expect(screen.getByLabelText('Distance one way')).toHaveDisplayValue(expectedText);
+  });
+});

@@ -1,0 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addRecentLocation, loadDraft, loadRecentLocations, saveDraft } from './storage';
+
+const account = { userId: 'user-1', storage: AsyncStorage };
+const DRAFT_KEY = 'account/user-1/tripDraft';
+
+// Format version 1. A change that breaks these tests needs a new DRAFT_FORMAT_VERSION.
+const LOCATION = { label: 'Home', coordinates: { lat: 45, lng: -30 } };
+const DRAFT = {
+  step: 'review',
+  removals: ['amounts'],
+  routeId: null,
+  origin: LOCATION,
+  destination: { label: 'Lake', coordinates: null },
+  road: { distanceKm: 50, polyline: 'abc' },
+  isManualDistance: true,
+  distanceText: '48,2',
+  distanceUnit: 'km',
+  exactDistanceKm: null,
+  isReturn: true,
+  vehicleId: 'vehicle-1',
+  keptSnapshot: null,
+  currency: 'EUR',
+  priceText: '1,659',
+  priceUnit: 'per_L',
+  receiptText: '',
+  participants: [{ userId: 'user-1', isDriver: true, isOneWay: false }],
+  payerIds: ['user-1'],
+  extraCosts: [{ kind: 'toll', amountText: '3', payerId: null }],
+  tripAt: '2027-01-05T09:41:00+01:00',
+  shouldSaveRoute: true,
+  routeName: 'Lake',
+};
+
+afterEach(() => AsyncStorage.clear());
+
+it('writes a draft in format version 1', async () => {
+  await saveDraft(account, DRAFT);
+
+  expect(JSON.parse(await AsyncStorage.getItem(DRAFT_KEY))).toEqual({ version: 1, data: DRAFT });
+});
+
+it.each([
+  [1, DRAFT],
+  [2, null],
+])('reads a draft stored with version %d', async (version, expectedDraft) => {
+  await AsyncStorage.setItem(DRAFT_KEY, JSON.stringify({ version, data: DRAFT }));
+
+  expect(await loadDraft(account)).toEqual(expectedDraft);
+});
+
+it('does not read another account’s draft', async () => {
+  await saveDraft(account, DRAFT);
+
+  expect(await loadDraft({ ...account, userId: 'user-2' })).toBeNull();
+});
+
+it('writes recent locations in format version 1', async () => {
+  await addRecentLocation(account, LOCATION);
+
+  const json = await AsyncStorage.getItem('account/user-1/recentLocations');
+  expect(JSON.parse(json)).toEqual({ version: 1, data: [LOCATION] });
+});
+
+it('keeps the eight most recent locations, each once', async () => {
+  for (const label of 'ABCDEFGHIC') await addRecentLocation(account, { label, coordinates: null });
+
+  const labels = (await loadRecentLocations(account)).map(({ label }) => label);
+  expect(labels.join('')).toBe('CIHGFEDB');
+});
