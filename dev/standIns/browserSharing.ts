@@ -22,6 +22,8 @@ export const browserSharing: Sharing = {
       canvasWidth: widthPx,
       canvasHeight: heightPx,
       pixelRatio: 1,
+      // Metro's font URLs differ only in their query, which the default cache key drops.
+      includeQueryParams: true,
     });
     if (png === null) throw new Error(`Rendering ${fileName} produced no image`);
     downloadFile(fileName, png);

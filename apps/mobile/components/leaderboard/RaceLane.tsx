@@ -20,7 +20,7 @@ export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
   const description = [rankLabel, name, scoreLabel, driverLabel].filter(Boolean).join(', ');
 
   return (
-    <View accessible role="listitem" aria-label={description} style={styles.lane}>
+    <View accessible role="listitem" aria-label={description}>
       <View style={styles.header}>
         <PixelFigure
           size={12}
@@ -49,18 +49,17 @@ export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
           {scoreLabel}
         </PixelFigure>
       </View>
-      <LaneTrack fraction={lane.fraction} color={getUserColor(user.id)} isAnimated={isOnScreen} />
       {driverLabel !== null && isOnScreen && (
         <BodyText size={13} tone="muted" align="right">
           {driverLabel}
         </BodyText>
       )}
+      <LaneTrack fraction={lane.fraction} color={getUserColor(user.id)} isAnimated={isOnScreen} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  lane: { gap: 2 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rank: { flexShrink: 0 },
   name: { flex: 1 },

@@ -24,7 +24,7 @@ function ViewerSummary({ name, totalKm }: { name: string; totalKm: number }) {
   const { distanceUnit } = usePreferences();
   const { data: badges = [] } = useBadges();
   const earnedBadges = badges.filter(({ earnedAt }) => earnedAt !== null);
-  const { passedRoute } = describeFunFact(totalKm, distanceUnit);
+  const { comparison } = describeFunFact(totalKm, distanceUnit);
 
   return (
     <>
@@ -39,9 +39,9 @@ function ViewerSummary({ name, totalKm }: { name: string; totalKm: number }) {
           ))}
         </View>
       )}
-      {passedRoute !== null && (
+      {comparison !== null && (
         <BodyText size={13} tone="muted" align="center" allowFontScaling={false}>
-          {name} has covered the road from {passedRoute}
+          {name} has gone {comparison}
         </BodyText>
       )}
     </>

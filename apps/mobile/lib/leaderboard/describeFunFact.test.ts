@@ -2,7 +2,7 @@ import { describeFunFact } from './describeFunFact';
 
 test('a total below the shortest distance only has a next goal', () => {
   expect(describeFunFact(5, 'km')).toMatchObject({
-    passedRoute: null,
+    comparison: null,
     nextGoal: 'About 15\u00a0km more to match Paris to Versailles.',
   });
 });

@@ -7,8 +7,8 @@ import { formatTotalDistance } from './buildLanes';
 const MIN_REMAINING_KM = 1;
 
 interface FunFactText {
-  /** "New York to Miami", or null below the shortest distance. */
-  passedRoute: string | null;
+  /** "further than New York to Miami", or null below the shortest distance. */
+  comparison: string | null;
   title: string;
   detail: string;
   /** Null from the longest distance on. */
@@ -25,14 +25,15 @@ export function describeFunFact(totalKm: number, unit: DistanceUnit): FunFactTex
   const remaining = formatDistance(Math.max(remainingKm, MIN_REMAINING_KM), unit, 0);
   const nextGoal = next && `About ${remaining} more to match ${formatRoute(next)}.`;
   if (!passed) {
-    return { passedRoute: null, title: 'Warming up', detail: `${total} so far.`, nextGoal };
+    return { comparison: null, title: 'Warming up', detail: `${total} so far.`, nextGoal };
   }
 
-  const passedRoute = formatRoute(passed);
+  const relation = totalKm > passed.approximateKm ? 'further than' : 'as far as';
+  const comparison = `${relation} ${formatRoute(passed)}`;
   const passedDistance = formatDistance(passed.approximateKm, unit, 0);
   return {
-    passedRoute,
-    title: `${totalKm > passed.approximateKm ? 'Further than' : 'As far as'} ${passedRoute}`,
+    comparison,
+    title: comparison.charAt(0).toUpperCase() + comparison.slice(1),
     detail: `That’s about ${passedDistance} by road. You’ve covered ${total}.`,
     nextGoal,
   };
