@@ -1,6 +1,7 @@
 import { CURRENCIES } from '@pitsplit/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -85,7 +86,7 @@ export function SettleUpSheet({ entry, formatAmount, onDismissed }: SettleUpShee
       <ConfirmDialog
         visible={isOpen && amountToConfirm !== null}
         title="Mark as paid?"
-        message={`${remainder ?? 'That clears this balance.'} PitSplit moves no money: it only records the payment.`}
+
         confirmLabel="Yes, it’s paid"
         loading={recording.isPending || recording.isSuccess}
         error={recording.isError ? STORAGE_ERROR_MESSAGE : undefined}
@@ -97,6 +98,10 @@ export function SettleUpSheet({ entry, formatAmount, onDismissed }: SettleUpShee
           amount={formatAmount(amountToConfirm ?? 0, currency)}
           tone="highlight"
         />
+        <BodyText tone="muted" align="center">
+          {remainder ?? 'That clears this balance.'} PitSplit only records the payment, it moves no
+          money.
+        </BodyText>
       </ConfirmDialog>
     </>
   );

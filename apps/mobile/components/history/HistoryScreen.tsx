@@ -113,7 +113,7 @@ export function HistoryScreen() {
                 message="Only the recent laps saved on this phone were searched. Older ones need a connection."
               />
             ) : (
-              <ConnectionNotice />
+              trips && <ConnectionNotice />
             )}
           </>
         }

@@ -62,7 +62,7 @@ export function LedgerHero({ ledger, formatAmount }: LedgerHeroProps) {
                 key={total.currency}
                 value={total[field]}
                 format={(cents) => formatAmount(cents, total.currency)}
-                size={totals.length > 1 ? 14 : 20}
+                size={totals.length > 1 ? 12 : 20}
                 tone={total[field] > 0 ? tone : 'muted'}
                 glow={total[field] > 0}
               />
@@ -78,10 +78,15 @@ const useStyles = createStyles(({ colors }) => ({
   scoreboard: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    padding: spacing.md,
-    paddingTop: spacing.sm,
+    padding: spacing.sm,
   },
-  score: { maxWidth: '36%' },
+  // Opaque, so that a star behind the digits cannot read as a decimal point.
+  score: {
+    maxWidth: '36%',
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.background,
+  },
   syncTag: {
     position: 'absolute',
     left: spacing.md,

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Wordmark } from '@/components/arcade/Wordmark';
 import { GuestSheet } from '@/components/guests/GuestSheet';
 import { RecoveryReminder } from '@/components/recovery/RecoveryReminder';
@@ -14,6 +15,7 @@ import { useLedger } from '@/lib/api/ledger';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useAccount } from '@/lib/session/AccountContext';
 import type { ProjectedLedger } from '@/lib/sync/projection/projectLedger';
+import { spacing } from '@/lib/theme/tokens';
 import { EmptyLedger } from './EmptyLedger';
 import { EntryList } from './EntryList';
 import { LedgerHero } from './LedgerHero';
@@ -68,14 +70,14 @@ export function LedgerScreen() {
       }
       footer={
         ledger?.entries.length === 0 && (
-          <>
+          <View style={styles.emptyActions}>
             <Button label="Add a friend" onPress={openAddFriend} />
             <Button
               variant="text"
               label="No app? Add them as a guest"
               onPress={() => setIsAddingGuest(true)}
             />
-          </>
+          </View>
         )
       }
     >
@@ -95,3 +97,6 @@ export function LedgerScreen() {
     </Screen>
   );
 }
+
+// The text button's 44-point target extends into the footer's padding.
+const styles = StyleSheet.create({ emptyActions: { marginBottom: -spacing.sm } });

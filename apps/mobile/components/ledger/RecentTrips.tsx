@@ -35,7 +35,7 @@ export function RecentTrips({ format, canLogTrip }: RecentTripsProps) {
             icon="flag-checkered"
             iconTone="highlight"
             title="Log your first lap"
-            subtitle="Pick a route and a crew. The cost splits itself."
+            subtitle="The cost splits itself."
             onPress={() => router.navigate('/log')}
           />
         )}

@@ -26,7 +26,7 @@ import { RevisionList } from './RevisionList';
 import { TripStatusNotice } from './TripStatusNotice';
 import { TripSummaryCard } from './TripSummaryCard';
 
-const SCREEN_TITLE = 'Lap';
+const SCREEN_TITLE = 'Lap detail';
 
 function TripDetail({
   trip,

@@ -25,13 +25,13 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
   const { viewerId, distanceUnit } = format;
   const isCounted = isTripCounted(trip);
 
-  function renderFigure(value: string, caption: string, tone: Tone) {
+  function renderFigure(value: string, caption: string, tone: Tone, align: 'left' | 'right') {
     return (
       <View accessible style={styles.figure}>
-        <PixelFigure size={20} tone={isCounted ? tone : 'muted'} glow={isCounted}>
+        <PixelFigure size={20} tone={isCounted ? tone : 'muted'} glow={isCounted} align={align}>
           {value}
         </PixelFigure>
-        <BodyText size={13} tone="muted">
+        <BodyText size={13} tone="muted" align={align}>
           {caption}
         </BodyText>
       </View>
@@ -56,11 +56,13 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
             formatDistance(trip.totalKm, distanceUnit),
             trip.isReturn ? `${formatDistance(trip.oneWayKm, distanceUnit)} each way` : 'One way',
             'secondary',
+            'left',
           )}
           {renderFigure(
             formatMoney(trip.totalCost, trip.currency, format),
             'Total cost',
             'highlight',
+            'right',
           )}
         </View>
       </View>
@@ -71,6 +73,6 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
 const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  figures: { flexDirection: 'row', gap: spacing.lg },
+  figures: { flexDirection: 'row', gap: spacing.xl },
   figure: { flex: 1 },
 });

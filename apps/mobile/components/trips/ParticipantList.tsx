@@ -24,6 +24,13 @@ export function ParticipantList({ trip, onSelectUser }: ParticipantListProps) {
   const debts = calculateDebts(trip.participants);
   const isCounted = isTripCounted(trip);
 
+  function describeRole({ isDriver, isOneWay, paidCents, shareCents }: TripParticipant): string {
+    const role = `${isDriver ? 'Driver' : 'Rider'}${isOneWay ? ', one\u00a0way' : ''}`;
+    const share = formatAmount(shareCents, trip.currency);
+    if (paidCents === 0) return `${role} · share\u00a0${share}`;
+    return `${role} · paid\u00a0${formatAmount(paidCents, trip.currency)}\nShare\u00a0${share}`;
+  }
+
   function describeDebts(ownDebts: Debt[]): string[] {
     if (ownDebts.length < 2 || !isCounted) return [];
     const parts = ownDebts.map(
@@ -48,12 +55,6 @@ export function ParticipantList({ trip, onSelectUser }: ParticipantListProps) {
     const isViewer = userId === viewerId;
     const netCents = paidCents - shareCents;
     const ownDebts = debts.filter((debt) => debt.debtorId === userId);
-    const details = [
-      participant.isDriver ? 'Driver' : 'Rider',
-      participant.isOneWay && 'one\u00a0way',
-      paidCents > 0 && `paid\u00a0${formatAmount(paidCents, trip.currency)}`,
-      `share\u00a0${formatAmount(shareCents, trip.currency)}`,
-    ].filter(Boolean);
     const ownTone = isViewer ? getBalanceTone(netCents) : 'text';
 
     return (
@@ -63,7 +64,7 @@ export function ParticipantList({ trip, onSelectUser }: ParticipantListProps) {
         leading={<UserHelmet userId={userId} kind={participant.kind} />}
         title={isViewer ? 'You' : participant.displayName}
         tag={participant.kind === 'guest' ? <Tag label="GUEST" tone="muted" /> : undefined}
-        subtitle={[details.join(' · '), ...describeDebts(ownDebts)].join('\n')}
+        subtitle={[describeRole(participant), ...describeDebts(ownDebts)].join('\n')}
         onPress={onSelectUser && !isViewer ? () => onSelectUser(userId) : undefined}
         trailing={
           <RowFigure

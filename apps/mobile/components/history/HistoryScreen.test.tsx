@@ -1,0 +1,73 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BEA, buildLedger, buildLedgerEntry, buildStoredTrip } from '@/test/fixtures';
+import { renderScreen } from '@/test/renderScreen';
+import { HistoryScreen } from './HistoryScreen';
+
+const TRIPS = [buildStoredTrip({ destLabel: 'Lake' }), buildStoredTrip({ destLabel: 'Airport' })];
+
+async function renderHistory(tripsReply: object = { trips: TRIPS, nextCursor: null }) {
+  const replies = { 'GET /trips': tripsReply, 'GET /ledger': buildLedger([buildLedgerEntry(BEA)]) };
+  const result = await renderScreen(HistoryScreen, { replies });
+  await screen.findAllByTestId('trip-row');
+  return result;
+}
+
+it('mounts only the first screen of 2,000 trips', async () => {
+  await renderHistory({
+    trips: Array.from({ length: 2000 }, () => buildStoredTrip()),
+    nextCursor: null,
+  });
+  const list = screen.getByTestId('month-list');
+  expect(list.props.data[0].data).toHaveLength(2000);
+
+  fireEvent(list, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getAllByTestId('trip-row').length).toBeLessThanOrEqual(20);
+});
+
+it('loads the next page at the end of the list', async () => {
+  await renderHistory(({ query }) =>
+    query.cursor
+      ? { trips: [TRIPS[1]], nextCursor: null }
+      : { trips: [TRIPS[0]], nextCursor: 'next' },
+  );
+  fireEvent(screen.getByTestId('month-list'), 'endReached');
+  expect(await screen.findByText('Home → Airport')).toBeOnTheScreen();
+});
+
+it('searches once, after typing pauses', async () => {
+  const { user, api } = await renderHistory();
+  await user.type(screen.getByLabelText('Search by place'), ' lake ');
+  await act(() => jest.advanceTimersByTimeAsync(300));
+  const listSearches = () => api.listRequests('GET /trips').flatMap(({ query }) => query.q ?? []);
+  await waitFor(() => expect(listSearches()).toEqual(['lake']));
+});
+
+it('combines the role and friend filters', async () => {
+  const { user, api } = await renderHistory();
+  await user.press(screen.getByRole('radio', { name: 'Rider' }));
+  await user.press(screen.getByRole('radio', { name: 'Bea' }));
+  expect(api.listRequests('GET /trips').at(-1).query).toMatchObject({
+    role: 'rider',
+    userId: BEA.id,
+  });
+});
+
+it('searches the saved trips while offline, and says that the result is partial', async () => {
+  const { user, api } = await renderHistory();
+  api.isOffline = true;
+  await user.type(screen.getByLabelText('Search by place'), 'air');
+  expect(await screen.findByText(/Only the recent laps saved on this phone/)).toBeOnTheScreen();
+  expect(screen.getByTestId('trip-row')).toHaveTextContent(/Airport/);
+});
+
+it('clears a filter that matches nothing', async () => {
+  const { user } = await renderHistory(({ query }) => ({
+    trips: query.role ? [] : TRIPS,
+    nextCursor: null,
+  }));
+  await user.press(screen.getByRole('radio', { name: 'Rider' }));
+  await user.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  expect(await screen.findAllByTestId('trip-row')).toHaveLength(2);
+});

@@ -1,0 +1,134 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { createTrip } from '@/lib/sync/actions/tripActions';
+import { buildErrorResponse } from '@/test/fakeApi';
+import {
+  BEA,
+  buildLedger,
+  buildLedgerEntry,
+  buildParticipant,
+  buildStoredTrip,
+  buildTripDraft,
+  ACE,
+  CAL,
+} from '@/test/fixtures';
+import { renderScreen } from '@/test/renderScreen';
+import { LedgerScreen } from './LedgerScreen';
+
+function renderLedger(entries, { replies = {}, ...options } = {}) {
+  return renderScreen(LedgerScreen, {
+    replies: { 'GET /ledger': buildLedger(entries), ...replies },
+    ...options,
+  });
+}
+
+function buildChangedTrip(overrides) {
+  const participants = [buildParticipant(ACE), buildParticipant(BEA, { isDriver: true })];
+  return buildStoredTrip({
+    creatorId: BEA.id,
+    changedAt: '2027-01-06T10:00:00.000Z',
+    participants,
+    ...overrides,
+  });
+}
+
+function renderTripChange(trip, options = {}) {
+  return renderLedger([buildLedgerEntry(BEA)], {
+    replies: { 'GET /trip-changes': { trips: [trip] } },
+    ...options,
+  });
+}
+
+describe('with no entries', () => {
+  it('shows the invite code', async () => {
+    await renderLedger([]);
+    expect(await screen.findByText('No player 2 yet')).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /^Invite code/ })).toBeOnTheScreen();
+  });
+
+  it('opens the trip form after adding a guest', async () => {
+    const { user } = await renderLedger([]);
+    await user.press(await screen.findByRole('button', { name: /as a guest/ }));
+    await user.type(screen.getByLabelText('Guest’s name'), 'Gus');
+    await user.press(screen.getByRole('button', { name: 'Add guest' }));
+    expect(screen).toHavePathname('/log');
+  });
+});
+
+it('shows the trip count and the total distance', async () => {
+  const ledger = buildLedger([buildLedgerEntry(BEA)], {
+    totals: { tripCount: 48, totalKm: 2316.2 },
+  });
+  await renderScreen(LedgerScreen, { replies: { 'GET /ledger': ledger } });
+  expect(await screen.findByText('LAP 048')).toBeOnTheScreen();
+  expect(screen.getByText('2,316 km')).toBeOnTheScreen();
+});
+
+it('totals two dollar currencies separately, by their codes', async () => {
+  await renderLedger([
+    buildLedgerEntry(BEA, { netCents: 1000 }),
+    buildLedgerEntry(CAL, { balances: [{ currency: 'CAD', netCents: 500 }] }),
+  ]);
+  const total = within(await screen.findByTestId('total-owed'));
+  expect(total.getByLabelText('USD 10.00')).toBeOnTheScreen();
+  expect(total.getByLabelText('CAD 5.00')).toBeOnTheScreen();
+});
+
+it('counts a queued trip and labels the entry as pending', async () => {
+  await renderLedger([buildLedgerEntry(BEA)], {
+    prepareAccount: (account) => createTrip(account, buildTripDraft()),
+  });
+  expect(await screen.findByTestId('ledger-entry')).toHaveTextContent(
+    /BeaPENDING.*\$6\.00owes you/,
+  );
+});
+
+it('opens a friend ledger from its entry', async () => {
+  const { user } = await renderLedger([buildLedgerEntry(BEA)]);
+  await user.press(await screen.findByRole('button', { name: /Bea/ }));
+  expect(screen).toHavePathname(`/users/${BEA.id}`);
+});
+
+it('offers a retry when the ledger cannot be loaded', async () => {
+  await renderScreen(LedgerScreen, {
+    replies: { 'GET /ledger': buildErrorResponse(500, 'internal_error') },
+  });
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+describe('a trip that someone else changed', () => {
+  it.each([
+    ['active', /Bea edited a lap/, /You now owe \$6\.00 for it/],
+    ['deleted', /Bea deleted a lap/, /The \$6\.00 you owed no longer counts/],
+    ['removed', /Bea removed you from a lap/, /The \$6\.00 you owed no longer counts/],
+  ])('is explained when its status is %s', async (status, title, outcome) => {
+    await renderTripChange(buildChangedTrip({ status }));
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    expect(screen.getByText(outcome)).toBeOnTheScreen();
+  });
+
+  it('stays dismissed after a restart', async () => {
+    const trip = buildChangedTrip({});
+    const { user } = await renderTripChange(trip);
+    await user.press(await screen.findByRole('button', { name: 'Dismiss' }));
+    screen.unmount();
+
+    await renderTripChange(trip);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.getByTestId('ledger-entry')).toBeOnTheScreen();
+    expect(screen.queryByText('Bea edited a lap')).toBeNull();
+  });
+
+  it('is announced again after a further edit', async () => {
+    const trip = buildChangedTrip({});
+    const { user, api, account } = await renderTripChange(trip);
+    await user.press(await screen.findByRole('button', { name: 'Dismiss' }));
+
+    api.replies['GET /trip-changes'] = {
+      trips: [{ ...trip, changedAt: '2027-01-07T10:00:00.000Z' }],
+    };
+    await act(() => account.engine.requestSync());
+
+    expect(await screen.findByText('Bea edited a lap')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { clickButton } from './support/account';
+import { addGuest, getTripRows } from './support/ledger';
+import { expect, test } from './support/test';
+import { addTrip } from './support/users';
+
+test('history pages to the oldest trip and finds it by location', async ({
+  createUser,
+  openPhoneAs,
+}) => {
+  const ace = await createUser('Ace');
+  const guest = await addGuest(ace, 'Gus');
+  await addTrip(ace, [guest], { destLabel: 'Café Lumière', tripAt: '2025-03-01T09:00:00+01:00' });
+  for (let index = 0; index < 35; index += 1) await addTrip(ace, [guest]);
+  const phone = await openPhoneAs(ace);
+  await clickButton(phone, 'See all');
+
+  await expect(async () => {
+    await getTripRows(phone).last().scrollIntoViewIfNeeded();
+    expect(await getTripRows(phone).last().textContent()).toContain('Café Lumière');
+  }).toPass();
+
+  await phone.getByRole('textbox', { name: 'Search by place' }).fill('café');
+  await expect(getTripRows(phone)).toHaveText([/Café Lumière/]);
+});
+
+test('scrolling through 2,000 trips unmounts the rows left behind', async ({
+  createUser,
+  openPhoneAs,
+}) => {
+  const ace = await createUser('Ace');
+  const trip = await addTrip(ace, [await addGuest(ace, 'Gus')]);
+  const trips = Array.from({ length: 2000 }, (_, index) => ({
+    ...trip,
+    id: randomUUID(),
+    destLabel: `Stop ${index}`,
+  }));
+  const phone = await openPhoneAs(ace);
+  await clickButton(phone, 'See all');
+  await phone.route('**/api/trips?*role=driver*', (route) =>
+    route.fulfill({ json: { trips, nextCursor: null } }),
+  );
+  await phone.getByRole('radio', { name: 'Driver' }).click();
+  await expect(getTripRows(phone).first()).toContainText('Stop 0');
+
+  await expect(async () => {
+    await phone.getByTestId('month-list').evaluate((list) => list.scrollTo(0, list.scrollHeight));
+    const lastRowText = await getTripRows(phone).last().textContent();
+    expect(Number(/Stop (\d+)/.exec(lastRowText ?? '')?.[1])).toBeGreaterThan(200);
+  }).toPass({ intervals: [100] });
+
+  await expect.poll(() => getTripRows(phone).count()).toBeLessThan(120);
+});
+
+test('an empty history leads to the trip form', async ({ createUser, openPhoneAs }) => {
+  const phone = await openPhoneAs(await createUser('Ace'));
+  await phone.goto('/history');
+  await clickButton(phone, 'Log a lap');
+  await expect(phone.getByRole('tab', { name: 'Log', exact: true, selected: true })).toBeVisible();
+});
