@@ -1,15 +1,16 @@
 import type { ParticipantSplit } from '@pitsplit/shared';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { defineQuery, type Database, type Queryable } from '../../db/client';
-import { tripParticipants, tripRevisions, trips, type TripVersion } from '../../db/schema';
+import { tripRevisions, trips, type TripVersion } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { UserKind } from '../../schemas/common';
 import type { Trip, TripRevision } from '../../schemas/trips';
 import { fromTripRow, listParticipantIds, presentTrip, type UserDirectory } from './version';
 
-interface ParticipantRow {
-  split: ParticipantSplit;
+interface ParticipantRow extends ParticipantSplit {
   isRemoved: boolean;
+  /** Loaded for the viewer's own row only. */
+  removedVersion: TripVersion | null;
   displayName: string | null;
   kind: UserKind;
 }
@@ -20,33 +21,38 @@ export interface VisibleTrip {
   users: UserDirectory;
 }
 
+// The viewer is not in the WHERE clause, where the planner could scan all of their trips.
 const selectTrips = defineQuery((db) => {
   const { createHash, tripInstant, ...columns } = getTableColumns(trips);
   return db
     .select({
-      trip: columns,
-      removedVersion: tripParticipants.removedVersion,
-      participants: sql<ParticipantRow[]>`(
-        select json_agg(json_build_object(
-          'split', json_build_object(
-            'userId', p.user_id, 'isDriver', p.is_driver, 'isOneWay', p.is_one_way,
-            'shareCents', p.share_cents, 'paidCents', p.paid_cents),
-          'isRemoved', p.removed_version is not null,
-          'displayName', u.display_name, 'kind', u.kind) order by p.user_id)
-        from trip_participants p join users u on u.id = p.user_id
-        where p.trip_id = trips.id)`,
+      ...columns,
+      participantRows: sql<ParticipantRow[]>`(
+        select json_agg(participant) from (
+          select p.user_id as "userId", p.is_driver as "isDriver", p.is_one_way as "isOneWay",
+            p.share_cents as "shareCents", p.paid_cents as "paidCents",
+            p.removed_version is not null as "isRemoved",
+            case when p.user_id = ${sql.placeholder('viewerId')} then p.removed_version end
+              as "removedVersion",
+            u.display_name as "displayName", u.kind
+          from trip_participants p join users u on u.id = p.user_id
+          where p.trip_id = trips.id order by p.user_id
+        ) participant)`,
     })
     .from(trips)
-    .innerJoin(
-      tripParticipants,
-      and(
-        eq(tripParticipants.tripId, trips.id),
-        eq(tripParticipants.userId, sql.placeholder('viewerId')),
-      ),
-    )
-    .where(sql`${tripParticipants.tripId} = any(${sql.placeholder('tripIds')})`)
+    .where(sql`${trips.id} = any(${sql.placeholder('tripIds')})`)
     .prepare('select_trips');
 });
+
+function toSplit({
+  userId,
+  isDriver,
+  isOneWay,
+  shareCents,
+  paidCents,
+}: ParticipantRow): ParticipantSplit {
+  return { userId, isDriver, isOneWay, shareCents, paidCents };
+}
 
 /** The only way to read trips, so that it alone decides who sees which version. */
 async function loadVisibleTrips(
@@ -55,12 +61,12 @@ async function loadVisibleTrips(
   tripIds: string[],
 ): Promise<VisibleTrip[]> {
   const rows = await selectTrips(db).execute({ viewerId, tripIds });
-  return rows.map(({ trip, removedVersion, participants }) => {
-    const current = participants.filter(({ isRemoved }) => !isRemoved).map(({ split }) => split);
-    return {
-      version: removedVersion ?? fromTripRow(trip, current),
-      users: new Map(participants.map((row) => [row.split.userId, row])),
-    };
+  return rows.flatMap(({ participantRows, ...trip }) => {
+    const users = new Map(participantRows.map((row) => [row.userId, row]));
+    const viewer = users.get(viewerId);
+    if (!viewer) return [];
+    const participants = participantRows.filter(({ isRemoved }) => !isRemoved).map(toSplit);
+    return { version: viewer.removedVersion ?? fromTripRow(trip, participants), users };
   });
 }
 
