@@ -22,7 +22,7 @@ test.each(['=SUM(A1)', '+1+1', '-2+3', '@SUM(A1)'])('the name %s stays text', as
   expect(await exportRows(owner)).toMatchObject([{ With: `'${name}`, To: `'${name}` }]);
 });
 
-test("amounts are plain signed numbers in the currency's own digits", async () => {
+test("amounts are plain signed numbers in the currency's major unit", async () => {
   const [a, b] = await createFriends(app, 2);
   await createTrip(a, [b], { currency: 'JPY', price: 175 });
   expect(await exportRows(b)).toMatchObject([
@@ -36,9 +36,9 @@ test('a voided settlement has a row for each event, and a deleted trip moves not
   await a.post(`/settlements/${(await createSettlement(b, a, 250)).id}/void`);
   await a.delete(`/trips/${trip.id}`);
   expect((await exportRows(a)).map((row) => [row.Type, row['Owed to you']])).toEqual([
-    ['Deleted trip', '0.00'],
-    ['They paid', '-2.50'],
-    ['Payment voided', '2.50'],
+    ['Deleted trip', '0'],
+    ['They paid', '-2.5'],
+    ['Payment voided', '2.5'],
   ]);
 });
 
@@ -47,4 +47,9 @@ test('userId limits the rows to one counterparty', async () => {
   await createTrip(a, [b, c]);
   await createSettlement(c, a, 400);
   expect(await exportRows(a, `?userId=${b.id}`)).toMatchObject([{ With: b.displayName }]);
+});
+
+test('an account with no history exports only the header', async () => {
+  const csv = await (await createUser(app)).read('/export');
+  expect(parse(csv, { bom: true })).toEqual([expect.arrayContaining(['Date', 'Owed to you'])]);
 });

@@ -53,10 +53,10 @@ export const eventRoutes: FastifyPluginAsyncZod = async (app) => {
       SERVER_LIMITS.socketAuthenticationTimeoutMs,
     );
     socket.once('close', () => clearTimeout(authenticationTimer));
-    socket.once('message', (data) => {
+    socket.once('message', (data: Buffer) => {
       clearTimeout(authenticationTimer);
       socket.once('message', () => socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Unexpected message'));
-      authenticateSocket(socket, String(data)).catch((err: unknown) => {
+      authenticateSocket(socket, data.toString()).catch((err: unknown) => {
         app.log.error({ err }, 'Socket authentication failed');
         socket.close(TRY_AGAIN_CLOSE_CODE, UNAVAILABLE_REASON);
       });

@@ -1,9 +1,9 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { RATE_LIMITS, scaleRateLimit } from '../limits';
 import { userIdParamsSchema } from '../schemas/common';
 import {
   activityPageSchema,
+  csvStreamSchema,
   exportQuerySchema,
   ledgerQuerySchema,
   ledgerSchema,
@@ -46,7 +46,7 @@ export const ledgerRoutes: FastifyPluginAsyncZod = async (app) => {
         operationId: 'exportLedger',
         querystring: exportQuerySchema,
         produces: ['text/csv'],
-        response: { 200: z.string().describe('UTF-8 with a byte order mark') },
+        response: { 200: csvStreamSchema },
       },
       config: { rateLimit: scaleRateLimit(RATE_LIMITS.export, app.config.rateLimitMultiplier) },
     },

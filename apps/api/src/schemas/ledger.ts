@@ -62,6 +62,11 @@ export const activityPageSchema = defineComponent(
 
 export const exportQuerySchema = z.object({ userId: idSchema.optional() });
 
+/** Fastify sends a stream as it is, so this schema only documents the reply. */
+export const csvStreamSchema = z
+  .unknown()
+  .meta({ type: 'string', description: 'UTF-8 with a byte order mark' });
+
 export type Ledger = z.output<typeof ledgerSchema>;
 export type ActivityItem = z.output<typeof activityItemSchema>;
 export type ActivityPage = z.output<typeof activityPageSchema>;

@@ -1,26 +1,27 @@
+import { Readable } from 'node:stream';
 import {
   calculateDebts,
   convertPaymentToDebt,
   formatPlainAmount,
   getNetCents,
+  type CurrencyCode,
 } from '@pitsplit/shared';
-import { stringify } from 'csv-stringify/sync';
+import { stringify } from 'csv-stringify';
 import type { Settlement } from '../../schemas/settlements';
 import type { Trip } from '../../schemas/trips';
 
-const AMOUNT_COLUMN = 'Owed to you';
-const COLUMNS = [
-  'Date',
-  'Type',
-  'With',
-  'From',
-  'To',
-  'Distance (km)',
-  'Trip total',
-  'Your share',
-  AMOUNT_COLUMN,
-  'Currency',
-] as const;
+const HEADERS_BY_FIELD = {
+  date: 'Date',
+  type: 'Type',
+  otherUserName: 'With',
+  originLabel: 'From',
+  destLabel: 'To',
+  totalKm: 'Distance (km)',
+  totalCost: 'Trip total',
+  share: 'Your share',
+  netAmount: 'Owed to you',
+  currency: 'Currency',
+};
 
 const TRIP_TYPES: Record<Trip['status'], string> = {
   active: 'Trip',
@@ -28,71 +29,65 @@ const TRIP_TYPES: Record<Trip['status'], string> = {
   removed: 'Trip you were removed from',
 };
 
-export interface CsvLine {
+export interface CsvRow extends Partial<Record<keyof typeof HEADERS_BY_FIELD, string | number>> {
+  date: string;
   otherUserId: string;
-  epochMs: number;
-  text: string;
 }
 
-/** The byte order mark makes spreadsheets read the file as UTF-8. */
-export const CSV_HEADER = stringify([[...COLUMNS]], { bom: true, record_delimiter: 'windows' });
-
-function formatLine(
-  otherUserId: string,
-  row: Partial<Record<(typeof COLUMNS)[number], string>> & { Date: string },
-): CsvLine {
-  const text = stringify([row], {
-    columns: COLUMNS,
-    record_delimiter: 'windows',
-    cast: {
-      // Text is quoted as well, because some spreadsheets also split unquoted text at semicolons.
-      string: (value, { column }) =>
-        column === AMOUNT_COLUMN ? value : { value, escape_formulas: true, quoted: true },
-    },
-  });
-  return { otherUserId, epochMs: Date.parse(row.Date), text };
+/** A number, because formula escaping would turn a negative amount in a string into text. */
+function toAmount(cents: number, currency: CurrencyCode): number {
+  return Number(formatPlainAmount(cents, currency));
 }
 
-/** One line for each other participant. A trip that no longer counts moves no balance. */
-export function formatTripLines(trip: Trip, userId: string): CsvLine[] {
-  const debts = trip.status === 'active' ? calculateDebts(trip.participants) : [];
-  const shareCents = trip.participants.find((own) => own.userId === userId)?.shareCents ?? 0;
-  return trip.participants
+/** One row for each other participant. A trip that no longer counts moves no balance. */
+export function buildTripRows(trip: Trip, userId: string): CsvRow[] {
+  const { participants, currency } = trip;
+  const debts = trip.status === 'active' ? calculateDebts(participants) : [];
+  const shareCents = participants.find((own) => own.userId === userId)?.shareCents ?? 0;
+  return participants
     .filter((other) => other.userId !== userId)
-    .map((other) =>
-      formatLine(other.userId, {
-        Date: trip.tripAt,
-        Type: TRIP_TYPES[trip.status],
-        With: other.displayName,
-        From: trip.originLabel,
-        To: trip.destLabel,
-        'Distance (km)': String(trip.totalKm),
-        'Trip total': formatPlainAmount(trip.totalCost, trip.currency),
-        'Your share': formatPlainAmount(shareCents, trip.currency),
-        [AMOUNT_COLUMN]: formatPlainAmount(getNetCents(debts, userId, other.userId), trip.currency),
-        Currency: trip.currency,
-      }),
-    );
+    .map((other) => ({
+      date: trip.tripAt,
+      type: TRIP_TYPES[trip.status],
+      otherUserId: other.userId,
+      otherUserName: other.displayName,
+      originLabel: trip.originLabel,
+      destLabel: trip.destLabel,
+      totalKm: trip.totalKm,
+      totalCost: toAmount(trip.totalCost, currency),
+      share: toAmount(shareCents, currency),
+      netAmount: toAmount(getNetCents(debts, userId, other.userId), currency),
+      currency,
+    }));
 }
 
-/** A voided settlement has a second line that reverses the first. */
-export function formatSettlementLines(
+/** A voided settlement has a second row that reverses the first. */
+export function buildSettlementRows(
   settlement: Settlement,
   userId: string,
   otherUserName: string,
-): CsvLine[] {
+): CsvRow[] {
   const { fromUser, toUser, currency, createdAt, voidedAt } = settlement;
   const otherUserId = fromUser === userId ? toUser : fromUser;
   const netCents = getNetCents([convertPaymentToDebt(settlement)], userId, otherUserId);
-  const formatEvent = (date: string, type: string, cents: number) =>
-    formatLine(otherUserId, {
-      Date: date,
-      Type: type,
-      With: otherUserName,
-      [AMOUNT_COLUMN]: formatPlainAmount(cents, currency),
-      Currency: currency,
-    });
+  const netAmount = toAmount(netCents, currency);
+  const type = fromUser === userId ? 'You paid' : 'They paid';
+  const payment = { date: createdAt, type, otherUserId, otherUserName, netAmount, currency };
+  if (voidedAt === null) return [payment];
+  return [payment, { ...payment, date: voidedAt, type: 'Payment voided', netAmount: -netAmount }];
+}
 
-  const payment = formatEvent(createdAt, fromUser === userId ? 'You paid' : 'They paid', netCents);
-  return voidedAt ? [payment, formatEvent(voidedAt, 'Payment voided', -netCents)] : [payment];
+export function streamCsv(rows: CsvRow[]): Readable {
+  return Readable.from(rows).pipe(
+    stringify({
+      header: true,
+      columns: HEADERS_BY_FIELD,
+      record_delimiter: 'windows',
+      // Without a byte order mark, Excel does not read the file as UTF-8.
+      bom: true,
+      escape_formulas: true,
+      // Some spreadsheets split unquoted text at semicolons, which could start a formula.
+      quoted_string: true,
+    }),
+  );
 }

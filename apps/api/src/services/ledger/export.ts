@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { and, ne, sql } from 'drizzle-orm';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import { settlements, users } from '../../db/schema';
@@ -5,17 +6,17 @@ import type { Cursor } from '../../schemas/pagination';
 import { listTripKeys } from '../trips/history';
 import { getTrips } from '../trips/read';
 import { getCounterparty } from './activity';
-import { CSV_HEADER, formatSettlementLines, formatTripLines, type CsvLine } from './csv';
+import { streamCsv, buildSettlementRows, buildTripRows, type CsvRow } from './csv';
 import { matchParty, toSettlement } from './settlements';
 
 const TRIP_BATCH_SIZE = 200;
 
-async function listTripLines(
+async function listTripRows(
   tx: Transaction,
   userId: string,
   otherUserId?: string,
-): Promise<CsvLine[]> {
-  const lines: CsvLine[] = [];
+): Promise<CsvRow[]> {
+  const rows: CsvRow[] = [];
   let cursor: Cursor | undefined;
   do {
     const keys = await listTripKeys(tx, userId, {
@@ -25,20 +26,20 @@ async function listTripLines(
     });
     const tripIds = keys.map(({ id }) => id);
     for (const trip of await getTrips(tx, userId, tripIds))
-      lines.push(...formatTripLines(trip, userId));
+      rows.push(...buildTripRows(trip, userId));
     cursor = keys.at(-1);
   } while (cursor);
-  return lines;
+  return rows;
 }
 
-async function listSettlementLines(tx: Transaction, userId: string): Promise<CsvLine[]> {
-  const rows = await tx
+async function listSettlementRows(tx: Transaction, userId: string): Promise<CsvRow[]> {
+  const joined = await tx
     .select({ settlement: settlements, otherUserName: users.displayName })
     .from(settlements)
     .innerJoin(users, and(sql`${users.id} in (user_a, user_b)`, ne(users.id, userId)))
     .where(matchParty(userId));
-  return rows.flatMap(({ settlement, otherUserName }) =>
-    formatSettlementLines(toSettlement(settlement), userId, otherUserName ?? ''),
+  return joined.flatMap(({ settlement, otherUserName }) =>
+    buildSettlementRows(toSettlement(settlement), userId, otherUserName ?? ''),
   );
 }
 
@@ -47,20 +48,20 @@ export async function exportLedger(
   db: Database,
   userId: string,
   otherUserId?: string,
-): Promise<string> {
+): Promise<Readable> {
   if (otherUserId) await getCounterparty(db, userId, otherUserId);
-  // One snapshot, so that the lines add up to a balance that existed.
-  const lines = await runInTransaction(
+  // One snapshot, so that the rows add up to a balance that existed.
+  const rows = await runInTransaction(
     db,
     async (tx) => [
-      ...(await listTripLines(tx, userId, otherUserId)),
-      ...(await listSettlementLines(tx, userId)),
+      ...(await listTripRows(tx, userId, otherUserId)),
+      ...(await listSettlementRows(tx, userId)),
     ],
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
-  const texts = lines
-    .filter((line) => !otherUserId || line.otherUserId === otherUserId)
-    .sort((a, b) => a.epochMs - b.epochMs)
-    .map(({ text }) => text);
-  return CSV_HEADER + texts.join('');
+  return streamCsv(
+    rows
+      .filter((row) => !otherUserId || row.otherUserId === otherUserId)
+      .sort((a, b) => Date.parse(a.date) - Date.parse(b.date)),
+  );
 }
