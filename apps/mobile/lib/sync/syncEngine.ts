@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getBackoffDelayMs } from './backoff';
 import { coalesceCalls } from './coalesceCalls';
+import { findNextWrite } from './writeOrder';
 import type { WriteQueue } from './writeQueue';
 import type { WriteSender } from './writeSender';
 
@@ -47,7 +48,7 @@ export function createSyncEngine({ queue, sender, refreshCache }: SyncEngineOpti
     retryTimer = setTimeout(() => void requestSync(), getBackoffDelayMs(failureCount));
   }
 
-  const requestSync = coalesceCalls(async () => {
+  const requestSync: SyncEngine['requestSync'] = coalesceCalls(async () => {
     clearTimeout(retryTimer);
     if (signal.aborted) return;
     status.setState({ isSyncing: true });
@@ -55,6 +56,8 @@ export function createSyncEngine({ queue, sender, refreshCache }: SyncEngineOpti
       await sender.sendWrites(signal).finally(refreshAndPruneQueue);
       failureCount = 0;
       status.setState({ isSyncing: false, error: null });
+      // The refresh can reveal that a failed write was applied, which makes it sendable again.
+      if (findNextWrite(queue.store.getState().writes, new Set())) void requestSync();
     } catch (error) {
       status.setState({ isSyncing: false, error });
       scheduleRetry();

@@ -83,9 +83,15 @@ export function createWriteSender(client: Client, queue: WriteQueue): WriteSende
 
   async function fetchLedger(signal: AbortSignal): Promise<Ledger> {
     const acknowledgedIds = listWriteIds('acknowledged');
-    const attemptedIds = listWriteIds('attempted').slice(-LIMITS.ledgerWriteIds);
-    const query = attemptedIds.length > 0 ? { writeIds: attemptedIds.join(',') } : {};
+    const failedIds = listWriteIds('failed');
+    const sentIds = [...failedIds, ...listWriteIds('attempted')].slice(-LIMITS.ledgerWriteIds);
+    const query = sentIds.length > 0 ? { writeIds: sentIds.join(',') } : {};
     const { data } = await getLedger({ client, query, signal });
+
+    // An attempt that timed out can still reach the server, and succeed, after a retry was refused.
+    for (const writeId of failedIds.filter((id) => data.appliedWriteIds.includes(id))) {
+      await updateProgress(writeId, { status: 'attempted', failureCode: null });
+    }
     return { ...data, appliedWriteIds: [...acknowledgedIds, ...data.appliedWriteIds] };
   }
 

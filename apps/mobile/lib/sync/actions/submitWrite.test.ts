@@ -1,7 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildErrorResponse, installFakeApi } from '@/test/fakeApi';
 import {
   ACE,
   BEA,
+  buildLedger,
   buildLedgerEntry,
   buildParticipant,
   buildSettlement,
@@ -120,6 +122,17 @@ describe('after a refused trip', () => {
     expect(describeQueue()).toEqual([]);
   });
 
+  it('clears the failure when a delayed attempt turns out to have been applied', async () => {
+    api.replies['POST /trips'] = trip;
+    api.replies['GET /ledger'] = ({ query }) =>
+      buildLedger([], { appliedWriteIds: query.writeIds?.split(',') ?? [] });
+
+    await account.engine.requestSync();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(describeQueue()).toEqual([]);
+  });
+
   it('releases a held settlement when the trip is discarded', async () => {
     await settleWith(BEA);
 
@@ -129,20 +142,62 @@ describe('after a refused trip', () => {
   });
 });
 
-it('bases a held edit on the stored trip when the edit before it is discarded', async () => {
-  const trip = buildStoredTrip();
-  await updateTrip(account, trip, { ...trip, price: 2 });
-  const editedTrip = listWrites(account)[0].payload.entity;
-  await updateTrip(account, editedTrip, { ...trip, price: 3 });
-  api.replies[`PATCH /trips/${trip.id}`] = REFUSAL;
-  await account.engine.requestSync();
-  api.isOffline = true;
+describe('after a refused edit with a held edit behind it', () => {
+  let trip;
 
-  await discardWrite(account, listWrites(account)[0].id);
+  const listPrices = () =>
+    listWrites(account).map(({ payload }) => ({
+      from: payload.previous.price,
+      to: payload.entity.price,
+    }));
 
-  expect(listWrites(account)).toMatchObject([
-    { payload: { previous: { price: 1.5 }, entity: { price: 3 } } },
-  ]);
+  beforeEach(async () => {
+    trip = buildStoredTrip();
+    await updateTrip(account, trip, { ...trip, price: 2 });
+    await updateTrip(account, listWrites(account)[0].payload.entity, { ...trip, price: 3 });
+    api.replies[`PATCH /trips/${trip.id}`] = REFUSAL;
+    await account.engine.requestSync();
+    api.isOffline = true;
+  });
+
+  it('bases the held edit on the stored trip when the refused one is discarded', async () => {
+    await discardWrite(account, listWrites(account)[0].id);
+
+    expect(listPrices()).toEqual([{ from: 1.5, to: 3 }]);
+  });
+
+  it('bases a fix on the version that another phone has saved since', async () => {
+    const newerTrip = buildStoredTrip({ id: trip.id, price: 9, changedAt: trip.updatedAt });
+
+    await updateTrip(account, newerTrip, { ...trip, price: 4 });
+
+    expect(listPrices()).toEqual([{ from: 9, to: 4 }]);
+  });
+
+  it('bases a fix on the stored trip when the screen still showed the held edit', async () => {
+    await updateTrip(account, listWrites(account)[1].payload.entity, { ...trip, price: 4 });
+
+    expect(listPrices()).toEqual([{ from: 1.5, to: 4 }]);
+  });
+
+  it('never shows a fix together with the edits that it replaces', async () => {
+    const queueLengths = new Set();
+    account.queue.store.subscribe(({ writes }) => queueLengths.add(writes.length));
+
+    await updateTrip(account, trip, { ...trip, price: 4 });
+
+    expect([...queueLengths]).toEqual([1]);
+  });
+
+  it('keeps only the fix when the app is killed before it erases the replaced edits', async () => {
+    AsyncStorage.multiRemove.mockReturnValueOnce(new Promise(() => {}));
+    void updateTrip(account, trip, { ...trip, price: 4 });
+    await jest.advanceTimersByTimeAsync(0);
+
+    account = await openTestAccount();
+
+    expect(listPrices()).toEqual([{ from: 1.5, to: 4 }]);
+  });
 });
 
 it('does not discard a write that the server may have applied', async () => {

@@ -31,19 +31,21 @@ function listStoppedWrites(writes: PendingWrite[], entityId: string): PendingWri
   );
 }
 
-/** Rewrites `operation` to start from the state that the server had before `stoppedWrite`. */
+/** Rewrites a change that follows `stoppedWrite` to start from the version before that write. */
 function rebaseOperation(operation: WriteOperation, stoppedWrite: PendingWrite): WriteOperation {
-  if (operation.kind === 'trip.update' || operation.kind === 'trip.delete') {
-    const { entity } = operation.payload;
-    if (stoppedWrite.kind === 'trip.create') {
-      return { kind: 'trip.create', payload: { entity: { ...entity, changedAt: null } } };
-    }
-    if (isWriteOf('trip', stoppedWrite)) {
-      const { previous } = stoppedWrite.payload;
-      const base =
-        operation.kind === 'trip.delete' ? { ...previous, status: entity.status } : entity;
-      return { kind: operation.kind, payload: { entity: base, previous } };
-    }
+  if (operation.kind !== 'trip.update' && operation.kind !== 'trip.delete') return operation;
+  if (!isWriteOf('trip', stoppedWrite) || stoppedWrite.kind === 'trip.create') return operation;
+  const { entity } = operation.payload;
+  const { previous } = stoppedWrite.payload;
+  const base = operation.kind === 'trip.delete' ? { ...previous, status: entity.status } : entity;
+  return { kind: operation.kind, payload: { entity: base, previous } };
+}
+
+/** A change to a record whose create was refused becomes the create. */
+function convertToFix(operation: WriteOperation, stoppedWrite: PendingWrite): WriteOperation {
+  if (operation.kind === 'trip.update' && stoppedWrite.kind === 'trip.create') {
+    const entity = { ...operation.payload.entity, changedAt: null };
+    return { kind: stoppedWrite.kind, payload: { entity } };
   }
   if (operation.kind === 'vehicle.update' && stoppedWrite.kind === 'vehicle.create') {
     return { kind: stoppedWrite.kind, payload: operation.payload };
@@ -55,6 +57,15 @@ function rebaseOperation(operation: WriteOperation, stoppedWrite: PendingWrite):
     return { kind: stoppedWrite.kind, payload: operation.payload };
   }
   return operation;
+}
+
+/** True when the screen still showed `write` as pending when the user started `operation`. */
+function isBasedOn(operation: WriteOperation, write: PendingWrite): boolean {
+  return (
+    (operation.kind === 'trip.update' || operation.kind === 'trip.delete') &&
+    write.kind === 'trip.update' &&
+    operation.payload.previous.changedAt === write.payload.entity.changedAt
+  );
 }
 
 function isRemoval({ kind }: WriteOperation): boolean {
@@ -74,21 +85,20 @@ export function submitWrite(account: Account, operation: WriteOperation): Promis
     if (isRemoval(operation) && stoppedWrite.kind.endsWith('.create')) {
       return { remove: [stoppedWrite, ...laterWrites] };
     }
-    const fix = buildWrite(
-      account,
-      rebaseOperation(operation, stoppedWrite),
-      stoppedWrite.sequence,
-    );
+    // Without a rebase, `previous` is the server's version, which another phone may have changed.
+    const needsRebase = [stoppedWrite, ...laterWrites].some((write) => isBasedOn(operation, write));
+    const rebased = needsRebase ? rebaseOperation(operation, stoppedWrite) : operation;
+    const fix = buildWrite(account, convertToFix(rebased, stoppedWrite), stoppedWrite.sequence);
     return { put: [fix], remove: laterWrites };
   });
 }
 
-/** Sends a failed write again, unchanged. */
+/** Sends a failed write again, unchanged. Its id has been sent before, so it is `attempted`. */
 export function retryWrite(account: Account, writeId: string): Promise<void> {
   return changeQueue(account, (writes) => ({
     put: writes
       .filter((write) => write.id === writeId && write.status === 'failed')
-      .map((write) => ({ ...write, status: 'queued', failureCode: null })),
+      .map((write) => ({ ...write, status: 'attempted', failureCode: null })),
   }));
 }
 
