@@ -1,0 +1,60 @@
+// Vehicles, saved routes and guests: the records that carry no debts.
+import { createGuest, renameGuest } from '@/lib/sync/actions/guestActions';
+import { createRoute, deleteRoute, renameRoute } from '@/lib/sync/actions/routeActions';
+import { deleteVehicle, saveVehicle } from '@/lib/sync/actions/vehicleActions';
+import { listShownEntries, listShownRoutes, listShownVehicles } from '../phoneViews';
+import type { Operation, OperationContext } from './context';
+import { drawVehicleDraft, EMPTY_PATH } from './drafts';
+
+const MAX_RECORD_COUNT = 4;
+
+interface RecordActions<Entity> {
+  create: () => Promise<unknown>;
+  update: (entity: Entity) => Promise<unknown>;
+  remove?: (entity: Entity) => Promise<unknown>;
+}
+
+function changeRecord<Entity extends { id: string }>(
+  { phone, random, label }: OperationContext,
+  entities: Entity[],
+  { create, update, remove }: RecordActions<Entity>,
+): Promise<void> {
+  const intent = { version: { label, debts: [] }, previousDebts: [] };
+  const entity = entities[random.drawInteger(0, MAX_RECORD_COUNT - 1)];
+  if (!entity) return phone.performAction({ intent }, create);
+  const entityId = entity.id;
+  if (remove && random.drawBoolean(0.4)) {
+    const removal = { ...intent, version: null };
+    return phone.performAction({ entityId, intent: removal }, () => remove(entity));
+  }
+  return phone.performAction({ entityId, intent }, () => update(entity));
+}
+
+export const changeVehicle: Operation = (context) => {
+  const { account } = context;
+  const draft = drawVehicleDraft(context);
+  return changeRecord(context, listShownVehicles(account), {
+    create: () => saveVehicle(account, draft),
+    update: (vehicle) => saveVehicle(account, draft, vehicle),
+    remove: (vehicle) => deleteVehicle(account, vehicle),
+  });
+};
+
+export const changeRoute: Operation = (context) => {
+  const { account, random, label } = context;
+  const draft = { ...EMPTY_PATH, name: label, distanceKm: random.drawInteger(1, 300) };
+  return changeRecord(context, listShownRoutes(account), {
+    create: () => createRoute(account, draft),
+    update: (route) => renameRoute(account, route, label),
+    remove: (route) => deleteRoute(account, route),
+  });
+};
+
+export const changeGuest: Operation = (context) => {
+  const { account, label } = context;
+  const guests = listShownEntries(account).flatMap((entry) => (entry.isOwnGuest ? entry.user : []));
+  return changeRecord(context, guests, {
+    create: () => createGuest(account, label),
+    update: (guest) => renameGuest(account, guest.id, label),
+  });
+};
