@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { useAccount } from '@/lib/session/AccountContext';
 import { projectTrips } from '@/lib/sync/projection/overlayWrites';
 import { usePendingWrites } from '@/lib/sync/usePendingWrites';
-import { getErrorCode } from './apiError';
 import {
   getTrip,
   listTripRevisions,
@@ -13,7 +12,10 @@ import {
 } from './generated';
 import { getQueryKey } from './queryKeys';
 
-/** The copy of a trip in the most recently fetched list that has it. */
+/**
+ * The copy of a trip in the most recently fetched list that has it. A removed activity row is
+ * skipped, because the viewer may still be on the trip that the other user left.
+ */
 function findListedTrip(queryClient: QueryClient, tripId: string): Trip | undefined {
   type Pages = InfiniteData<ListTripsResponse | ListActivityResponse>;
   return (['trips', 'filteredTrips', 'activity'] as const)
@@ -23,7 +25,9 @@ function findListedTrip(queryClient: QueryClient, tripId: string): Trip | undefi
     .flatMap((page) =>
       'trips' in page
         ? page.trips
-        : page.items.flatMap((item) => (item.type === 'trip' ? [item.trip] : [])),
+        : page.items.flatMap((item) =>
+            item.type === 'trip' && item.trip.status !== 'removed' ? [item.trip] : [],
+          ),
     )
     .find((trip) => trip.id === tripId);
 }
@@ -38,9 +42,7 @@ export function useTrip(tripId: string) {
     gcTime: 0,
   });
 
-  // The server answers 404 to a user whom an edit removed. Their list row says what happened.
-  const fetchedTrip = getErrorCode(error) === 'not_found' ? undefined : data;
-  const storedTrip = fetchedTrip ?? findListedTrip(queryClient, tripId);
+  const storedTrip = data ?? findListedTrip(queryClient, tripId);
   const trip = useMemo(
     () => projectTrips(storedTrip ? [storedTrip] : [], writes).find(({ id }) => id === tripId),
     [storedTrip, writes, tripId],
