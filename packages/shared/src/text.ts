@@ -40,3 +40,12 @@ export function parseName(text: string, maxLength: number): ParseResult<string> 
   if (INVISIBLE_TEXT.test(text)) return rejectInput('Enter a name.');
   return parseOptionalText(text, maxLength);
 }
+
+/** Folds case and accents, so that a search matches the same text in every locale. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replaceAll('ς', 'σ');
+}

@@ -1,0 +1,80 @@
+import { getLocalHour } from './tripAt';
+import { sortByUserId, splitTrip, type ParticipantSplit, type SplitInput } from './split';
+
+// A version is a trip as a server stores it: the request, its split and the server's own fields.
+
+export interface ServerTripFields {
+  creatorId: string;
+  vehicleId: string | null;
+  routeId: string | null;
+  changedAt: string | null;
+}
+
+interface TripRequest extends SplitInput {
+  tripAt: string;
+  updatedAt: string;
+}
+
+type Version = ServerTripFields & { participants: ParticipantSplit[] };
+
+export function listParticipantIds(trip: {
+  participants: readonly { userId: string }[];
+}): string[] {
+  return trip.participants.map(({ userId }) => userId);
+}
+
+/** What a repeated create must equal. Neither the participants' order nor `updatedAt` is content. */
+export function getTripContent({ updatedAt, ...content }: TripRequest): object {
+  return { ...content, participants: sortByUserId(content.participants) };
+}
+
+/** `updatedAt` is capped at `now`, so that a fast clock cannot block later edits. */
+export function buildVersion<Input extends TripRequest>(
+  { participants, ...input }: Input,
+  fields: ServerTripFields,
+  now: Date,
+) {
+  return {
+    ...input,
+    ...fields,
+    ...splitTrip({ ...input, participants }),
+    tripAtLocalHour: getLocalHour(input.tripAt),
+    status: 'active' as const,
+    updatedAt: new Date(Math.min(Date.parse(input.updatedAt), now.getTime())).toISOString(),
+  };
+}
+
+/** The reply for `viewerId`: names are added, and only the creator sees the vehicle and route ids. */
+export function presentTrip<TripVersion extends Version, Kind>(
+  { participants, vehicleId, routeId, ...version }: TripVersion,
+  viewerId: string,
+  users: ReadonlyMap<string, { displayName: string | null; kind: Kind }>,
+) {
+  const isCreator = version.creatorId === viewerId;
+  return {
+    ...version,
+    vehicleId: isCreator ? vehicleId : null,
+    routeId: isCreator ? routeId : null,
+    participants: participants.map((participant) => {
+      const user = users.get(participant.userId);
+      if (!user) throw new Error(`Participant ${participant.userId} was not loaded`);
+      return { ...participant, displayName: user.displayName ?? '', kind: user.kind };
+    }),
+  };
+}
+
+/** The options that a saved route remembers of its latest trip. */
+export function toRouteLastTrip<TripVersion extends Version & Required<SplitInput>>(
+  version: TripVersion,
+) {
+  const participants: ParticipantSplit[] = version.participants;
+  const { vehicleId, isReturn, currency, payerIds, extraCosts, fuelCostOverrideCents } = version;
+  const options: Pick<
+    TripVersion,
+    'vehicleId' | 'isReturn' | 'currency' | 'payerIds' | 'extraCosts' | 'fuelCostOverrideCents'
+  > = { vehicleId, isReturn, currency, payerIds, extraCosts, fuelCostOverrideCents };
+  return {
+    ...options,
+    participants: participants.map(({ shareCents, paidCents, ...roles }) => roles),
+  };
+}
