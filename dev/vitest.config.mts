@@ -1,7 +1,35 @@
 import path from 'node:path';
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const CONTRACT_TESTS = 'contract/*.test.ts';
+const SEED_TESTS = 'seed/*.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': path.resolve(import.meta.dirname, '../apps/mobile') } },
-  test: { testTimeout: 60_000, hookTimeout: 120_000 },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'tools', exclude: [...defaultExclude, CONTRACT_TESTS, SEED_TESTS] },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'memory',
+          include: [CONTRACT_TESTS],
+          globalSetup: 'contract/startMemoryServer.ts',
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'api',
+          include: [CONTRACT_TESTS, SEED_TESTS],
+          globalSetup: 'contract/startRealApi.ts',
+        },
+      },
+    ],
+  },
 });

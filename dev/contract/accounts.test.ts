@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import {
+  apiUrl,
+  bindApi,
+  createFriends,
+  createNamelessApi,
+  editTrip,
+  expectRefusal,
+  findEntry,
+  logTrip,
+  payDebt,
+} from './test/fixtures';
+
+test('health needs no token', async () => {
+  expect(await bindApi().getHealth()).toEqual({ status: 'ok' });
+});
+
+test.each([undefined, 'unknown'])('the token %s is unauthorized', async (token) => {
+  await expectRefusal(bindApi(token).getProfile(), 401, 'unauthorized');
+});
+
+test('a new account has default settings and no name', async () => {
+  expect(await (await createNamelessApi()).getProfile()).toMatchObject({
+    displayName: null,
+    inviteCode: null,
+    distanceUnit: 'km',
+    currency: 'USD',
+    hasRecoveryCode: false,
+  });
+});
+
+test('the first name assigns an invite code, which a rename keeps', async () => {
+  const api = await createNamelessApi();
+  const { inviteCode } = await api.updateProfile({ body: { displayName: 'Ace' } });
+  const body = { displayName: 'Zoë', distanceUnit: 'mi', currency: 'GBP' };
+  expect(inviteCode).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
+  expect(await api.updateProfile({ body })).toMatchObject({ ...body, inviteCode });
+});
+
+test('a name is trimmed and measured in code points', async () => {
+  const api = await createNamelessApi();
+  const profile = await api.updateProfile({ body: { displayName: ` ${'🏁'.repeat(16)} ` } });
+  expect(profile.displayName).toBe('🏁'.repeat(16));
+});
+
+test.each([' ', 'a'.repeat(17), 'A\u0000', 7])('the name %j is invalid', async (displayName) => {
+  const api = await createNamelessApi();
+  await expectRefusal(api.updateProfile({ body: { displayName } }), 400, 'validation_failed');
+});
+
+test('an oversized body is refused', async () => {
+  const api = await createNamelessApi();
+  const body = { displayName: 'a'.repeat(70_000) };
+  await expectRefusal(api.updateProfile({ body }), 413, 'payload_too_large');
+});
+
+test('an unknown path answers with the error body', async () => {
+  const response = await fetch(`${apiUrl}/unknown`);
+  expect([response.status, (await response.json()).code]).toEqual([404, 'not_found']);
+});
+
+test('a replaced invite code no longer works', async () => {
+  const [ace] = await createFriends('Ace');
+  const [bea] = await createFriends('Bea');
+  await ace.api.replaceInviteCode();
+  await expectRefusal(
+    bea.api.addFriend({ body: { code: ace.inviteCode } }),
+    404,
+    'unknown_invite_code',
+  );
+});
+
+test('replacing the invite code needs a name', async () => {
+  await expectRefusal((await createNamelessApi()).replaceInviteCode(), 409, 'name_required');
+});
+
+test('deleting other sessions keeps the current one', async () => {
+  const [ace] = await createFriends('Ace');
+  await ace.api.deleteOtherSessions();
+  expect((await ace.api.getProfile()).id).toBe(ace.userId);
+});
+
+test('a typed invite code makes both users friends', async () => {
+  const [ace] = await createFriends('Ace');
+  const [bea] = await createFriends('Bea');
+  const code = `${bea.inviteCode.slice(0, 3)}-${bea.inviteCode.slice(3)}`.toLowerCase();
+  expect(await ace.api.addFriend({ body: { code } })).toEqual({
+    user: { id: bea.userId, displayName: 'Bea' },
+  });
+  expect(await findEntry(bea, ace)).toEqual({
+    user: { id: ace.userId, displayName: 'Ace' },
+    kind: 'account',
+    isFriend: true,
+    isOwnGuest: false,
+    tripCount: 0,
+    balances: [],
+    lastSettlements: [],
+  });
+});
+
+test.each([
+  [409, 'own_invite_code', ({ ace }) => ace.inviteCode],
+  [409, 'already_friends', ({ bea }) => bea.inviteCode],
+  [400, 'validation_failed', () => 'OOOOOO'],
+])('adding a friend can fail with %i %s', async (status, code, getInviteCode) => {
+  const [ace, bea] = await createFriends('Ace', 'Bea');
+  await expectRefusal(
+    ace.api.addFriend({ body: { code: getInviteCode({ ace, bea }) } }),
+    status,
+    code,
+  );
+});
+
+test('adding a friend needs a name', async () => {
+  const [bea] = await createFriends('Bea');
+  const api = await createNamelessApi();
+  await expectRefusal(api.addFriend({ body: { code: bea.inviteCode } }), 409, 'name_required');
+});
+
+test('the eleventh attempt after ten wrong codes is refused', async () => {
+  const [ace] = await createFriends('Ace');
+  const submitCode = () => ace.api.addFriend({ body: { code: 'ZZZZZZ' } });
+  for (let count = 0; count < 10; count++)
+    await expectRefusal(submitCode(), 404, 'unknown_invite_code');
+  await expectRefusal(submitCode(), 429, 'too_many_attempts');
+});
+
+test('a friend can be removed only once the balance is settled', async () => {
+  const [ace, bea] = await createFriends('Ace', 'Bea');
+  const path = { userId: bea.userId };
+  await logTrip(ace, [bea]);
+  await expectRefusal(ace.api.removeFriend({ path }), 409, 'open_balance');
+  await payDebt(bea, ace, 600);
+  await ace.api.removeFriend({ path });
+  expect(await findEntry(bea, ace)).toBeUndefined();
+});
+
+test('removing someone who is not a friend is not found', async () => {
+  const [ace] = await createFriends('Ace');
+  await expectRefusal(ace.api.removeFriend({ path: { userId: randomUUID() } }), 404, 'not_found');
+});
+
+test('a deleted account loses its session', async () => {
+  const [ace] = await createFriends('Ace');
+  await ace.api.deleteAccount();
+  await expectRefusal(ace.api.getProfile(), 401, 'unauthorized');
+});
+
+test('a deleted account keeps its balances under another name', async () => {
+  const [ace, bea] = await createFriends('Ace', 'Bea');
+  await logTrip(ace, [bea]);
+  await ace.api.deleteAccount();
+  expect(await findEntry(bea, ace)).toMatchObject({
+    user: { displayName: 'RETIRED PLAYER' },
+    kind: 'deleted',
+    isFriend: false,
+    balances: [{ currency: 'USD', netCents: -600 }],
+  });
+});
+
+test('the trips of a deleted account lose their addresses and revisions', async () => {
+  const [ace, bea] = await createFriends('Ace', 'Bea');
+  const trip = await logTrip(ace, [bea], { destLat: 45 });
+  await editTrip(ace, trip, { price: 2 });
+  await ace.api.deleteAccount();
+  const path = { id: trip.id };
+  expect(await bea.api.getTrip({ path })).toMatchObject({
+    destLabel: '',
+    destLat: null,
+    vehicleSnapshot: { nickname: '' },
+    totalCost: 1600,
+  });
+  expect(await bea.api.listTripRevisions({ path })).toEqual({ revisions: [] });
+});

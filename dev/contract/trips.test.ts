@@ -1,0 +1,202 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, test } from 'vitest';
+import {
+  buildTrip,
+  buildVehicle,
+  createFriends,
+  createKeyHeaders,
+  editTrip,
+  expectRefusal,
+  findEntry,
+  getNetCents,
+  listParticipants,
+  logTrip,
+  payDebt,
+} from './test/fixtures';
+
+let ace, bea, cal;
+
+beforeEach(async () => {
+  [ace, bea, cal] = await createFriends('Ace', 'Bea', 'Cal');
+});
+
+describe('creating', () => {
+  test('returns the split and keeps the local time', async () => {
+    const trip = await ace.api.createTrip({ body: buildTrip(ace, [bea]) });
+    expect(trip).toMatchObject({
+      creatorId: ace.userId,
+      totalKm: 100,
+      totalCost: 1200,
+      tripAt: '2024-05-10T09:41:00+02:00',
+      tripAtLocalHour: 9,
+      status: 'active',
+      changedAt: null,
+    });
+    expect(trip.participants).toContainEqual({
+      userId: bea.userId,
+      displayName: 'Bea',
+      kind: 'account',
+      isDriver: false,
+      isOneWay: false,
+      shareCents: 600,
+      paidCents: 0,
+    });
+  });
+
+  test('applies the receipt total, payers, extra costs and one-way riders', async () => {
+    await logTrip(ace, [], {
+      participants: [
+        ...listParticipants(ace, [bea]),
+        { userId: cal.userId, isDriver: false, isOneWay: true },
+      ],
+      fuelCostOverrideCents: 1500,
+      payerIds: [bea.userId],
+      extraCosts: [{ kind: 'toll', amountCents: 500, payerId: bea.userId }],
+    });
+    expect([await getNetCents(bea, ace), await getNetCents(bea, cal)]).toEqual([800, 400]);
+  });
+
+  test('stores no updatedAt in the future', async () => {
+    const body = buildTrip(ace, [bea], { updatedAt: '2999-01-01T00:00:00Z' });
+    expect(Date.parse((await ace.api.createTrip({ body })).updatedAt)).toBeLessThanOrEqual(
+      Date.now(),
+    );
+  });
+
+  test.each([
+    [{ oneWayKm: 0 }, 'validation_failed'],
+    [{ price: 100 }, 'validation_failed'],
+    [{ destLabel: 'a\u0000' }, 'validation_failed'],
+    [{ payerIds: [randomUUID()] }, 'validation_failed'],
+    [{ tripAt: '1999-12-31T12:00:00Z' }, 'trip_date_out_of_range'],
+    [{ tripAt: '2999-01-01T12:00:00Z' }, 'trip_date_out_of_range'],
+  ])('refuses invalid field %#', async (overrides, code) => {
+    await expectRefusal(logTrip(ace, [bea], overrides), 400, code);
+    expect((await ace.api.listTrips()).trips).toEqual([]);
+  });
+
+  test('refuses a participant who is not a friend', async () => {
+    await expectRefusal(logTrip(bea, [cal]), 400, 'participant_not_friend');
+  });
+
+  test('refuses a trip without its creator', async () => {
+    await expectRefusal(
+      ace.api.createTrip({ body: buildTrip(bea, [cal]) }),
+      400,
+      'validation_failed',
+    );
+  });
+
+  test('counts a repeat once, whatever the order of participants', async () => {
+    const trip = await logTrip(ace, [bea]);
+    await ace.api.createTrip({ body: { ...trip, participants: trip.participants.toReversed() } });
+    expect(await getNetCents(ace, bea)).toBe(600);
+  });
+
+  test('does not revive a deleted trip', async () => {
+    const body = await logTrip(ace, [bea]);
+    await ace.api.deleteTrip({ path: { id: body.id } });
+    expect((await ace.api.createTrip({ body })).status).toBe('deleted');
+  });
+
+  test('refuses a repeated id with other content', async () => {
+    const { id } = await logTrip(ace, [bea]);
+    await expectRefusal(logTrip(ace, [bea], { id, price: 2 }), 409, 'id_conflict');
+  });
+});
+
+describe('an existing trip', () => {
+  let trip, path;
+
+  beforeEach(async () => {
+    trip = await logTrip(ace, [bea]);
+    path = { id: trip.id };
+  });
+
+  test('is hidden from users who are not on it', async () => {
+    await expectRefusal(cal.api.getTrip({ path }), 404, 'not_found');
+    await expectRefusal(cal.api.listTripRevisions({ path }), 404, 'not_found');
+  });
+
+  test('shows its vehicle id to the creator only', async () => {
+    const { id: vehicleId } = await ace.api.createVehicle({ body: buildVehicle() });
+    expect((await editTrip(ace, trip, { vehicleId })).vehicleId).toBe(vehicleId);
+    expect((await bea.api.getTrip({ path })).vehicleId).toBeNull();
+  });
+
+  test('is changed by its creator only', async () => {
+    await expectRefusal(editTrip(bea, trip, { price: 2 }), 404, 'not_found');
+    await expectRefusal(bea.api.deleteTrip({ path }), 404, 'not_found');
+  });
+
+  test('refuses an edit with another id in its body', async () => {
+    await expectRefusal(editTrip(ace, trip, { id: randomUUID() }), 400, 'validation_failed');
+  });
+
+  test('moves the balance when edited', async () => {
+    await editTrip(ace, trip, { price: 2 });
+    expect(await getNetCents(ace, bea)).toBe(800);
+  });
+
+  test('counts for nothing once deleted', async () => {
+    await ace.api.deleteTrip({ path });
+    expect(await findEntry(ace, bea)).toMatchObject({ balances: [], tripCount: 0 });
+  });
+
+  test('lists its revisions newest first, without edits that changed nothing', async () => {
+    await editTrip(ace, trip, {});
+    await editTrip(ace, trip, { price: 2 });
+    await ace.api.deleteTrip({ path });
+    await ace.api.deleteTrip({ path });
+    expect((await bea.api.listTripRevisions({ path })).revisions).toMatchObject([
+      { kind: 'deleted', before: { status: 'active' }, after: { status: 'deleted' } },
+      { kind: 'edited', before: { totalCost: 1200 }, after: { totalCost: 1600 } },
+    ]);
+  });
+
+  test('refuses an older edit', async () => {
+    await expectRefusal(
+      editTrip(ace, trip, { updatedAt: '2024-05-10T07:59:59Z' }),
+      409,
+      'stale_edit',
+    );
+  });
+
+  test('refuses an edit once deleted', async () => {
+    await ace.api.deleteTrip({ path });
+    await expectRefusal(editTrip(ace, trip, { price: 2 }), 409, 'trip_deleted');
+  });
+
+  test('keeps a newer edit when an older one is replayed', async () => {
+    const headers = createKeyHeaders();
+    await editTrip(ace, trip, { price: 2 }, headers);
+    await editTrip(ace, trip, { price: 3 });
+    expect((await editTrip(ace, trip, { price: 2 }, headers)).price).toBe(3);
+  });
+
+  test('shows a removed user the last version that they were on', async () => {
+    await editTrip(ace, trip, { price: 2, participants: listParticipants(ace, [cal]) });
+    expect(await bea.api.getTrip({ path })).toMatchObject({ status: 'removed', totalCost: 1200 });
+    expect(await getNetCents(ace, bea)).toBe(0);
+  });
+
+  test('shows an added user no earlier revision', async () => {
+    await editTrip(ace, trip, { participants: listParticipants(ace, [bea, cal]) });
+    expect(await cal.api.listTripRevisions({ path })).toEqual({ revisions: [] });
+  });
+
+  test("may lower a former friend's debt but not raise it", async () => {
+    await payDebt(bea, ace, 600);
+    await ace.api.removeFriend({ path: { userId: bea.userId } });
+    await expectRefusal(editTrip(ace, trip, { price: 2 }), 409, 'former_friend_debt_increase');
+    await editTrip(ace, trip, { price: 1 });
+    expect(await getNetCents(ace, bea)).toBe(-200);
+  });
+
+  test('is listed as changed for everyone but its creator', async () => {
+    await logTrip(ace, [bea]);
+    await editTrip(ace, trip, { price: 2 });
+    expect((await bea.api.listTripChanges()).trips).toMatchObject([{ id: trip.id, price: 2 }]);
+    expect((await ace.api.listTripChanges()).trips).toEqual([]);
+  });
+});

@@ -1,0 +1,62 @@
+import { requireFound, type Cursor } from '@pitsplit/shared';
+import type { ActivityItem, ActivityPage, Ledger, LedgerEntry } from '@/lib/api/generated';
+import { listBalances, listPairSettlements, SORTED_CURRENCY_CODES } from '../balances';
+import type { Context } from '../context';
+import { listActiveTrips, selectPage } from '../history';
+import { ledgerQuerySchema, pageQuerySchema } from '../schemas';
+import { calculateTotals } from '../stats';
+import { toUserSummary, type User } from '../store';
+import { listTripKeys } from './tripReads';
+
+function buildEntry({ store, user }: Context, otherUser: User): LedgerEntry {
+  const settlements = listPairSettlements(store, user.id, otherUser.id);
+  return {
+    user: toUserSummary(otherUser),
+    kind: otherUser.kind,
+    isFriend: user.friendIds.has(otherUser.id),
+    isOwnGuest: false,
+    tripCount: listActiveTrips(store, user.id, otherUser.id).length,
+    balances: listBalances(store, user.id, otherUser.id),
+    lastSettlements: SORTED_CURRENCY_CODES.flatMap((currency) => {
+      const newest = settlements.findLast((settlement) => settlement.currency === currency);
+      return newest ? [{ currency, settlementId: newest.id }] : [];
+    }),
+  };
+}
+
+export function getLedger(context: Context): Ledger {
+  const { store, user } = context;
+  const { writeIds } = ledgerQuerySchema.parse(context.query);
+  const { tripCount, totalKm } = calculateTotals(store, user.id);
+  return {
+    entries: [...store.users.values()]
+      .filter((otherUser) => otherUser !== user)
+      .map((otherUser) => buildEntry(context, otherUser))
+      .filter(({ isFriend, balances }) => isFriend || balances.length > 0)
+      .sort((a, b) => a.user.displayName.localeCompare(b.user.displayName)),
+    totals: { tripCount, totalKm },
+    appliedWriteIds: writeIds.filter((id) => user.writeIds.has(id)),
+  };
+}
+
+export function listActivity(context: Context): ActivityPage {
+  const { store, user, pathId } = context;
+  const pageQuery = pageQuerySchema.parse(context.query);
+  const tripKeys = listTripKeys(context, pathId);
+  const isRelated = pathId !== user.id && (user.friendIds.has(pathId) || tripKeys.length > 0);
+  const otherUser = requireFound(isRelated ? store.users.get(pathId) : undefined, 'user');
+
+  const { keys, nextCursor } = selectPage<Cursor & { item: ActivityItem }>(
+    [
+      ...tripKeys.map(({ trip, ...key }) => ({ ...key, item: { type: 'trip' as const, trip } })),
+      ...listPairSettlements(store, user.id, pathId).map((settlement) => ({
+        instant: new Date(settlement.createdAt),
+        id: settlement.id,
+        item: { type: 'settlement' as const, settlement },
+      })),
+    ],
+    pageQuery,
+  );
+  const items = keys.map(({ item }) => item);
+  return { user: toUserSummary(otherUser), kind: otherUser.kind, items, nextCursor };
+}

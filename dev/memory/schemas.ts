@@ -1,0 +1,113 @@
+import {
+  convertToKm,
+  CURSOR_SEPARATOR,
+  DEFAULT_PAGE_SIZE,
+  LIMITS,
+  parseInviteCode,
+  parseName,
+  parseOptionalText,
+} from '@pitsplit/shared';
+import { z } from 'zod';
+import * as generated from '@/lib/api/generated/zod.gen';
+import { createParsedField } from '@/lib/forms/createParsedField';
+
+// The generated request schemas, with the shared parsers for what OpenAPI cannot express.
+
+function createNameSchema(maxLength: number) {
+  return createParsedField((text) => parseName(text, maxLength));
+}
+
+function createTextSchema(maxLength: number) {
+  return createParsedField((text) => parseOptionalText(text, maxLength));
+}
+
+const labelSchema = createTextSchema(LIMITS.locationLabelLength);
+const labelShape = { originLabel: labelSchema, destLabel: labelSchema };
+const nicknameShape = { nickname: createNameSchema(LIMITS.nicknameLength) };
+const distanceKmSchema = generated.zTripInput.shape.oneWayKm.overwrite((distanceKm) =>
+  convertToKm(distanceKm, 'km'),
+);
+const instantSchema = z.iso.datetime({ offset: true }).transform((instant) => new Date(instant));
+
+export const idSchema = z.guid().toLowerCase();
+
+export const profileInputSchema = generated.zProfileInput.extend({
+  displayName: createNameSchema(LIMITS.displayNameLength).optional(),
+});
+
+export const friendInputSchema = generated.zFriendInput.extend({
+  code: createParsedField(parseInviteCode),
+});
+
+export const vehicleInputSchema = generated.zVehicleInput.extend(nicknameShape);
+
+export const routeNameInputSchema = generated.zRouteNameInput.extend({
+  name: createNameSchema(LIMITS.routeNameLength),
+});
+
+export const routeInputSchema = generated.zSavedRouteInput.extend({
+  ...routeNameInputSchema.shape,
+  ...labelShape,
+  distanceKm: distanceKmSchema,
+});
+
+export const tripInputSchema = generated.zTripInput.extend({
+  ...labelShape,
+  oneWayKm: distanceKmSchema,
+  vehicleSnapshot: generated.zVehicleSnapshot.extend(nicknameShape),
+});
+
+export const settlementInputSchema = generated.zSettlementInput.refine(
+  ({ fromUser, toUser }) => fromUser !== toUser,
+  'fromUser and toUser must differ',
+);
+
+export const pageQuerySchema = z.object({
+  cursor: z
+    .string()
+    .transform((cursor) => cursor.split(CURSOR_SEPARATOR))
+    .pipe(z.tuple([instantSchema, idSchema]))
+    .transform(([instant, id]) => ({ instant, id }))
+    .optional(),
+  limit: z.coerce.number().int().min(1).max(LIMITS.pageSize).default(DEFAULT_PAGE_SIZE),
+});
+
+export const tripQuerySchema = pageQuerySchema.extend({
+  userId: idSchema.optional(),
+  role: z.enum(['driver', 'rider']).optional(),
+  q: createTextSchema(LIMITS.searchQueryLength).default(''),
+  from: instantSchema.optional(),
+  to: instantSchema.optional(),
+});
+
+export const ledgerQuerySchema = z.object({
+  writeIds: z
+    .string()
+    .transform((writeIds) => (writeIds === '' ? [] : writeIds.split(',')))
+    .pipe(z.array(idSchema).max(LIMITS.ledgerWriteIds))
+    .default([]),
+});
+
+export const leaderboardQuerySchema = z.object({
+  month: z
+    .string()
+    .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
+    .optional(),
+});
+
+const decimalSchema = z.string().trim().min(1).transform(Number);
+
+export const coordinatesSchema = z.object({
+  lat: decimalSchema.pipe(z.number().min(-90).max(90)),
+  lng: decimalSchema.pipe(z.number().min(-180).max(180)),
+});
+
+const pointSchema = z
+  .string()
+  .transform((point) => point.split(','))
+  .pipe(z.tuple([coordinatesSchema.shape.lat, coordinatesSchema.shape.lng]))
+  .transform(([lat, lng]) => ({ lat, lng }));
+
+export const geoRouteQuerySchema = z.object({ from: pointSchema, to: pointSchema });
+
+export const geoSearchQuerySchema = z.object({ q: createNameSchema(LIMITS.searchQueryLength) });

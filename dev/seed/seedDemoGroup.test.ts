@@ -1,0 +1,56 @@
+import { FUEL_TYPES } from '@pitsplit/shared';
+import { beforeAll, expect, inject, test } from 'vitest';
+import { createApiClient } from '@/lib/api/createApiClient';
+import * as api from '@/lib/api/generated';
+import { findFreePort } from '../resilience/findFreePort';
+import { getLoopbackUrl } from '../stack/settings';
+import { describeSeedFailure } from './describeSeedFailure';
+import { seedDemoGroup } from './seedDemoGroup';
+
+const apiUrl = inject('apiUrl');
+let group;
+
+function createClient({ token }) {
+  return createApiClient({ apiUrl, token });
+}
+
+beforeAll(async () => {
+  group = await seedDemoGroup(apiUrl);
+});
+
+test('a recovery code opens a ledger with a guest and two currencies', async () => {
+  const body = { recoveryCode: group.logins.ace.recoveryCode };
+  const { data: session } = await api.recoverAccount({ client: createClient({}), body });
+  const { entries } = (await api.getLedger({ client: createClient(session) })).data;
+
+  const currencies = entries.flatMap(({ balances }) => balances.map(({ currency }) => currency));
+  expect(new Set(currencies)).toEqual(new Set(['CAD', 'USD']));
+  expect(entries.filter(({ isOwnGuest }) => isOwnGuest)).toHaveLength(1);
+});
+
+test('the group has a vehicle of each fuel type', async () => {
+  const replies = await Promise.all(
+    Object.values(group.logins).map((login) => api.listVehicles({ client: createClient(login) })),
+  );
+  const fuelTypes = replies.flatMap(({ data }) => data.vehicles.map(({ fuelType }) => fuelType));
+  expect(new Set(fuelTypes)).toEqual(new Set(FUEL_TYPES));
+});
+
+test('every route has a polyline from the geo server', () => {
+  expect(group.hasPolylines).toBe(true);
+});
+
+test('a second run leaves the first group unchanged', async () => {
+  const client = createClient(group.logins.ace);
+  const { data: ledgerBefore } = await api.getLedger({ client });
+  await seedDemoGroup(apiUrl);
+  expect((await api.getLedger({ client })).data).toEqual(ledgerBefore);
+});
+
+test('an API that is not running is reported in one line with the fix', async () => {
+  const closedUrl = getLoopbackUrl(await findFreePort());
+  const message = await seedDemoGroup(closedUrl).catch((error) =>
+    describeSeedFailure(closedUrl, error),
+  );
+  expect(message).toMatch(/^The API does not answer at .*npm run dev.*$/);
+});
