@@ -14,7 +14,6 @@ const ROUTE_POLYLINE = polyline.encode(
   ],
   6,
 );
-const NOT_FOUND = buildErrorResponse(404, 'not_found');
 
 function renderTrip(trip, { replies = {}, ...options } = {}) {
   return renderScreen(TripDetailScreen, {
@@ -103,16 +102,14 @@ it('shows what an edit changed and when', async () => {
 
 it('tells a removed participant what happened', async () => {
   const trip = buildStoredTrip({ creatorId: BEA.id, status: 'removed', changedAt: CHANGED_AT });
-  const replies = {
-    [`GET /trips/${trip.id}`]: NOT_FOUND,
-    'GET /trips': { trips: [trip], nextCursor: null },
-  };
-  await renderTrip(trip, { replies });
+  await renderTrip(trip);
   expect(await screen.findByText('Bea removed you from this lap')).toBeOnTheScreen();
 });
 
 it('says so when the trip does not exist', async () => {
   const trip = buildStoredTrip();
-  await renderTrip(trip, { replies: { [`GET /trips/${trip.id}`]: NOT_FOUND } });
+  await renderTrip(trip, {
+    replies: { [`GET /trips/${trip.id}`]: buildErrorResponse(404, 'not_found') },
+  });
   expect(await screen.findByText('Lap not found')).toBeOnTheScreen();
 });

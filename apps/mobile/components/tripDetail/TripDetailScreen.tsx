@@ -12,7 +12,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { getErrorCode } from '@/lib/api/apiError';
 import type { Trip } from '@/lib/api/generated';
 import { useTrip } from '@/lib/api/tripDetail';
 import { useAccount } from '@/lib/session/AccountContext';
@@ -28,13 +27,7 @@ import { TripSummaryCard } from './TripSummaryCard';
 
 const SCREEN_TITLE = 'Lap detail';
 
-function TripDetail({
-  trip,
-  isViewerRemoved,
-}: {
-  trip: Projected<Trip>;
-  isViewerRemoved: boolean;
-}) {
+function TripDetail({ trip }: { trip: Projected<Trip> }) {
   const { userId, engine } = useAccount();
   const format = useTripFormat(trip.currency);
   const { vehicleSnapshot } = trip;
@@ -59,7 +52,7 @@ function TripDetail({
     >
       <ConnectionNotice />
       <FailedWriteNotice entityId={trip.id} />
-      <TripStatusNotice trip={trip} viewerId={userId} isViewerRemoved={isViewerRemoved} />
+      <TripStatusNotice trip={trip} viewerId={userId} />
       <TripSummaryCard trip={trip} format={format} />
       <RevisionList trip={trip} format={format} />
       <Section title="Crew">
@@ -95,5 +88,5 @@ export function TripDetailScreen() {
   const { trip, error } = useTrip(id);
   if (!trip)
     return <MissingRecordScreen title={SCREEN_TITLE} notFoundTitle="Lap not found" error={error} />;
-  return <TripDetail trip={trip} isViewerRemoved={getErrorCode(error) === 'not_found'} />;
+  return <TripDetail trip={trip} />;
 }

@@ -7,24 +7,23 @@ import { getParticipantName } from '@/lib/trips/describeTrip';
 interface TripStatusNoticeProps {
   trip: Trip;
   viewerId: string;
-  /** A friend ledger also marks a trip as removed when it was the friend who left it. */
-  isViewerRemoved: boolean;
 }
 
 /** Says why a deleted or removed trip counts for nothing. Renders nothing for an active one. */
-export function TripStatusNotice({ trip, viewerId, isViewerRemoved }: TripStatusNoticeProps) {
+export function TripStatusNotice({ trip, viewerId }: TripStatusNoticeProps) {
   if (trip.status === 'active') return null;
   const creatorName = getParticipantName(trip, trip.creatorId, viewerId);
   const time = trip.changedAt ? `${formatDayAndTime(dayjs(trip.changedAt))}. ` : '';
-  const removalTitle = isViewerRemoved
-    ? `${creatorName} removed you from this lap`
-    : `Crew changed by ${creatorName}`;
 
   return (
     <Notice
       kind="warning"
       icon="flag-remove-outline"
-      title={trip.status === 'deleted' ? `This lap was deleted by ${creatorName}` : removalTitle}
+      title={
+        trip.status === 'deleted'
+          ? `This lap was deleted by ${creatorName}`
+          : `${creatorName} removed you from this lap`
+      }
       message={`${time}These are the figures from before. They no longer count in your balances.`}
     />
   );

@@ -27,8 +27,8 @@ export function ParticipantList({ trip, onSelectUser }: ParticipantListProps) {
   function describeRole({ isDriver, isOneWay, paidCents, shareCents }: TripParticipant): string {
     const role = `${isDriver ? 'Driver' : 'Rider'}${isOneWay ? ', one\u00a0way' : ''}`;
     const share = formatAmount(shareCents, trip.currency);
-    if (paidCents === 0) return `${role} · share\u00a0${share}`;
-    return `${role} · paid\u00a0${formatAmount(paidCents, trip.currency)}\nShare\u00a0${share}`;
+    if (paidCents === 0) return `${role} · share ${share}`;
+    return `${role} · paid ${formatAmount(paidCents, trip.currency)}\nShare ${share}`;
   }
 
   function describeDebts(ownDebts: Debt[]): string[] {
