@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildRoute,
+  buildSettlement,
+  buildTrip,
+  buildVehicle,
+  createRoute,
+  createSettlement,
+  createTrip,
+  createVehicle,
+  getLedgerEntry,
+} from './fixtures';
+import { addFriend, createFriends, createGuest, createUser, expectSuccess } from './users';
+
+// A valid request for each operation, as `{path, query, header, body}`, with its optional fields set.
+
+const PATH_FIELDS = {
+  originLat: 47.1,
+  originLng: 9.5,
+  destLat: 47.2,
+  destLng: 9.6,
+  polyline: '_p~iF',
+};
+const PAGE_QUERY = { cursor: `2026-01-01T00:00:00.000Z_${randomUUID()}`, limit: 5 };
+
+/** Two friends with one trip, for which `friend` owes `user` more than any test settles. */
+export async function createScenario(app) {
+  const [user, friend] = await createFriends(app, 2);
+  const [vehicle, route] = [await createVehicle(user), await createRoute(user)];
+  const trip = await createTrip(user, [friend], { fuelCostOverrideCents: 10_000_000 });
+  return { app, user, friend, vehicle, route, trip };
+}
+
+function buildFullTrip({ user, friend, vehicle, route }) {
+  return buildTrip(user, [friend], {
+    ...PATH_FIELDS,
+    vehicleId: vehicle.id,
+    routeId: route.id,
+    payerIds: [user.id],
+    extraCosts: [{ kind: 'toll', amountCents: 250, payerId: friend.id }],
+  });
+}
+
+async function getSettlementPrecondition({ user, friend }) {
+  const { lastSettlements } = await getLedgerEntry(user, friend);
+  return { lastSettlementId: lastSettlements[0]?.settlementId ?? null };
+}
+
+const buildPricedVehicle = (overrides?) =>
+  buildVehicle({ lastPrice: 1.5, lastPriceCurrency: 'USD', ...overrides });
+const selectRow = ({ id }) => ({ path: { id } });
+const authorizeAs = ({ token }) => ({ header: { authorization: `Bearer ${token}` } });
+
+/** An operation that needs no parameter or body has no entry. */
+const REQUEST_BUILDERS = {
+  recoverAccount: async ({ user }) => ({
+    body: expectSuccess(await user.post('/me/recovery-code')),
+  }),
+  updateProfile: () => ({ body: { displayName: 'Zoë', distanceUnit: 'mi', currency: 'EUR' } }),
+  deleteAccount: async ({ app }) => authorizeAs(await createUser(app)),
+  addFriend: async ({ app }) => ({ body: { code: (await createUser(app)).inviteCode } }),
+  async removeFriend({ app, user }) {
+    const other = await createUser(app);
+    await addFriend(user, other);
+    return { path: { userId: other.id } };
+  },
+
+  createGuest: () => ({ body: { id: randomUUID(), displayName: 'Gran' } }),
+  renameGuest: async ({ user }) => ({
+    ...selectRow(await createGuest(user)),
+    body: { displayName: 'Nan' },
+  }),
+  deleteGuest: async ({ user }) => selectRow(await createGuest(user)),
+
+  createVehicle: async ({ app }) => ({
+    ...authorizeAs(await createUser(app)),
+    body: buildPricedVehicle(),
+  }),
+  updateVehicle: ({ vehicle }) => ({
+    ...selectRow(vehicle),
+    body: buildPricedVehicle({ id: vehicle.id }),
+  }),
+  deleteVehicle: async ({ user }) => selectRow(await createVehicle(user)),
+
+  createRoute: async ({ app }) => ({
+    ...authorizeAs(await createUser(app)),
+    body: buildRoute(PATH_FIELDS),
+  }),
+  renameRoute: ({ route }) => ({ ...selectRow(route), body: { name: 'School run' } }),
+  deleteRoute: async ({ user }) => selectRow(await createRoute(user)),
+
+  listTrips: ({ friend }) => ({
+    query: {
+      ...PAGE_QUERY,
+      userId: friend.id,
+      role: 'driver',
+      q: 'vaduz',
+      from: '2025-01-01T00:00:00Z',
+      to: '2026-01-01T00:00:00Z',
+    },
+  }),
+  createTrip: (scenario) => ({ body: buildFullTrip(scenario) }),
+  getTrip: ({ trip }) => selectRow(trip),
+  listTripRevisions: ({ trip }) => selectRow(trip),
+  async updateTrip(scenario) {
+    const trip = await createTrip(scenario.user, [scenario.friend]);
+    return { ...selectRow(trip), body: { ...buildFullTrip(scenario), id: trip.id } };
+  },
+  deleteTrip: async ({ user, friend }) => selectRow(await createTrip(user, [friend])),
+
+  createSettlement: async (scenario) => ({
+    body: buildSettlement(
+      scenario.friend,
+      scenario.user,
+      1,
+      await getSettlementPrecondition(scenario),
+    ),
+  }),
+  voidSettlement: async (scenario) =>
+    selectRow(
+      await createSettlement(
+        scenario.friend,
+        scenario.user,
+        1,
+        await getSettlementPrecondition(scenario),
+      ),
+    ),
+
+  getLedger: () => ({ query: { writeIds: randomUUID() } }),
+  listActivity: ({ friend }) => ({ path: { userId: friend.id }, query: PAGE_QUERY }),
+  exportLedger: ({ friend }) => ({ query: { userId: friend.id } }),
+  getLeaderboard: () => ({ query: { month: '2025-06' } }),
+  markBadgesCelebrated: () => ({ body: { badgeKeys: ['driving_hero'] } }),
+
+  searchLocations: () => ({ query: { q: 'Vaduz', lat: 47.1, lng: 9.5 } }),
+  reverseGeocode: () => ({ query: { lat: 47.1, lng: 9.5 } }),
+  findRoute: () => ({ query: { from: '47.1,9.5', to: '47.2,9.6' } }),
+};
+
+export async function buildValidRequest(operationId: string, scenario) {
+  const request = await REQUEST_BUILDERS[operationId]?.(scenario);
+  const header = {
+    ...authorizeAs(scenario.user).header,
+    'content-type': 'application/json',
+    'idempotency-key': randomUUID(),
+    ...request?.header,
+  };
+  return { path: {}, query: {}, ...request, header };
+}
+
+/** Percent-encodes `value`. A lone surrogate becomes the three bytes that UTF-8 forbids. */
+function encodeParameter(value) {
+  return Array.from(String(value), (character) =>
+    character.isWellFormed() ? encodeURIComponent(character) : '%ED%A0%80',
+  ).join('');
+}
+
+/** A header as Node's parser delivers it: bytes read as Latin-1, and no control characters. */
+function encodeHeader(value) {
+  return Buffer.from(String(value).replace(/\p{Cc}/gu, '')).toString('latin1');
+}
+
+const listDefinedEntries = (record) =>
+  Object.entries(record).filter(([, value]) => value !== undefined);
+
+export function sendRequest(app, { method, urlTemplate }, { path, query, header, body }) {
+  const pathname = urlTemplate.replace(/\{(\w+)\}/g, (_match, name) => encodeParameter(path[name]));
+  const search = listDefinedEntries(query).map(
+    ([name, value]) => `${name}=${encodeParameter(value)}`,
+  );
+  return app.inject({
+    method,
+    url: `${pathname}?${search.join('&')}`,
+    headers: Object.fromEntries(
+      listDefinedEntries(header).map(([name, value]) => [name, encodeHeader(value)]),
+    ),
+    payload: JSON.stringify(body),
+  });
+}
