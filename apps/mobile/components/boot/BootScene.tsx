@@ -5,9 +5,8 @@ import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { Wordmark } from '@/components/arcade/Wordmark';
 import { PixelFigure } from '@/components/ui/PixelFigure';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { spacing } from '@/lib/theme/tokens';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface BootSceneProps {
   isSunRising: boolean;
@@ -20,7 +19,7 @@ interface BootSceneProps {
 export function BootScene({ isSunRising, isDriving, children }: BootSceneProps) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const vehicleSize = height < SHORT_WINDOW_HEIGHT ? 108 : 180;
+  const vehicleSize = useIsShortWindow() ? 108 : 180;
 
   return (
     <SunsetScene hasPalms isRolling={isDriving} isSunRising={isSunRising}>

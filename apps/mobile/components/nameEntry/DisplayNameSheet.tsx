@@ -1,8 +1,8 @@
 import { LIMITS } from '@pitsplit/shared';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Sheet } from '@/components/ui/Sheet';
 import { useDisplayNameForm, type DisplayNameFormOptions } from './useDisplayNameForm';
 
 interface DisplayNameSheetProps extends DisplayNameFormOptions {
@@ -24,7 +24,8 @@ export function DisplayNameSheet(props: DisplayNameSheetProps) {
   });
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={form.isDirty}
       visible={visible}
       title={title}
       onClose={onClose}
@@ -43,6 +44,6 @@ export function DisplayNameSheet(props: DisplayNameSheetProps) {
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

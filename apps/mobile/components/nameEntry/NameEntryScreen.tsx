@@ -9,15 +9,15 @@ import { Screen } from '@/components/ui/Screen';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import { useUpdateProfile } from '@/lib/api/profile';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
-import { useSession } from '@/lib/session/SessionProvider';
 import { NamePreview } from './NamePreview';
 import { SignOutNotice } from './SignOutNotice';
 import { useDisplayNameForm } from './useDisplayNameForm';
+import { useScrollToEndOnKeyboard } from './useScrollToEndOnKeyboard';
 
 /** Saving the name lifts the root navigator's guard, which replaces this screen with Home. */
 export function NameEntryScreen() {
   const { regionCode } = usePlatform();
-  const { signOutNotice } = useSession();
+  const scrollRef = useScrollToEndOnKeyboard();
   const updateProfile = useUpdateProfile();
   const { control, submit, isSubmitting } = useDisplayNameForm({
     saveName: (displayName) =>
@@ -30,6 +30,7 @@ export function NameEntryScreen() {
     <Screen
       title={<Wordmark />}
       showBack={false}
+      scrollRef={scrollRef}
       footer={
         <>
           <Button label="Start" loading={isSubmitting} onPress={submit} />
@@ -42,7 +43,8 @@ export function NameEntryScreen() {
         </>
       }
     >
-      {signOutNotice ? <SignOutNotice /> : <NamePreview name={typedName} />}
+      <SignOutNotice />
+      <NamePreview name={typedName} />
       <PixelText role="heading" size={16} tone="highlight" align="center" glow>
         Enter your name
       </PixelText>

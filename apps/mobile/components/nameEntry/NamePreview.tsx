@@ -1,5 +1,5 @@
 import { LIMITS } from '@pitsplit/shared';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Blink } from '@/components/arcade/Blink';
 import { Helmet } from '@/components/arcade/Helmet';
 import { SunsetScene } from '@/components/arcade/SunsetScene';
@@ -7,16 +7,15 @@ import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { Card } from '@/components/ui/Card';
 import { PixelFigure } from '@/components/ui/PixelFigure';
 import { PixelText } from '@/components/ui/PixelText';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useAccount } from '@/lib/session/AccountContext';
 import { spacing } from '@/lib/theme/tokens';
 import { getUserColor } from '@/lib/theme/userColor';
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 /** The new user's vehicle and helmet, with `name` as a high-score table would show it. */
 export function NamePreview({ name }: { name: string }) {
   const { userId } = useAccount();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const shownName = Array.from(name.trim()).slice(0, LIMITS.displayNameLength).join('');
 
   return (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { Notice } from '@/components/ui/Notice';
 import { useSession } from '@/lib/session/SessionProvider';
 import { formatChangeCount } from '@/lib/syncStatus/summarizeSync';
@@ -13,5 +14,12 @@ export function SignOutNotice() {
     unsentWriteCount > 0
       ? `This phone keeps ${formatChangeCount(unsentWriteCount)} not sent yet, to send once you restore the account with its recovery code.`
       : 'Restore it with its recovery code, or start again with a new name.';
-  return <Notice kind="warning" title="This phone was signed out" message={`${cause} ${remedy}`} />;
+  return (
+    <Notice
+      kind="warning"
+      title="This phone was signed out"
+      message={`${cause} ${remedy}`}
+      actions={[{ label: 'Restore my account', onPress: () => router.push('/recovery') }]}
+    />
+  );
 }

@@ -30,9 +30,10 @@ export function useDisplayNameForm({
     }
   }, playErrorHaptic);
 
-  const { isSubmitting } = formState;
+  const { isDirty, isSubmitting } = formState;
   return {
     control,
+    isDirty,
     isSubmitting,
     submit: () => {
       if (!isSubmitting) void submit();

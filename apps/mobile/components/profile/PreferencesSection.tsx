@@ -1,22 +1,28 @@
-import { CURRENCIES, type DistanceUnit } from '@pitsplit/shared';
+import { CURRENCIES, type CurrencyCode, type DistanceUnit } from '@pitsplit/shared';
 import { useState } from 'react';
 import { CurrencySheet } from '@/components/currency/CurrencySheet';
+import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { Icon } from '@/components/ui/Icon';
 import { showToast } from '@/components/ui/toast';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import type { UpdateProfileData } from '@/lib/api/generated';
-import { usePreferences, useUpdateProfile } from '@/lib/api/profile';
+import { usePreferences, useProfile, useUpdateProfile } from '@/lib/api/profile';
 import { setScanLinesEnabled, useScanLinesEnabled } from '@/lib/theme/scanLines';
 
 const DISTANCE_UNIT_NAMES: Record<DistanceUnit, string> = { km: 'Kilometres', mi: 'Miles' };
 
+function formatCurrencyLabel(currency: CurrencyCode): string {
+  const { symbol } = CURRENCIES[currency];
+  return symbol === currency ? currency : `${currency} (${symbol})`;
+}
+
 export function PreferencesSection() {
+  const isProfileLoaded = useProfile().data !== undefined;
   const preferences = usePreferences();
   const updateProfile = useUpdateProfile();
   const areScanLinesEnabled = useScanLinesEnabled();
@@ -40,14 +46,16 @@ export function PreferencesSection() {
         <ValueRow
           icon="map-marker-distance"
           label="Distance"
-          value={DISTANCE_UNIT_NAMES[distanceUnit]}
+          value={isProfileLoaded ? DISTANCE_UNIT_NAMES[distanceUnit] : undefined}
+          disabled={!isProfileLoaded}
           onPress={() => setOpenSheet('distanceUnit')}
         />
         <ValueRow
           icon="cash-multiple"
           label="Currency"
           subtitle="For new laps"
-          value={`${currency} (${CURRENCIES[currency].symbol})`}
+          value={isProfileLoaded ? formatCurrencyLabel(currency) : undefined}
+          disabled={!isProfileLoaded}
           onPress={() => setOpenSheet('currency')}
         />
         <ToggleRow

@@ -1,12 +1,11 @@
-import { formatRecoveryCode } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { PixelText } from '@/components/ui/PixelText';
 import { spacing } from '@/lib/theme/tokens';
 
-/** The code in groups of four. Screen readers spell it out. */
+/** Shows the dash-separated groups of `code` in a grid. Screen readers spell it out. */
 export function RecoveryCodeDisplay({ code }: { code: string }) {
-  const groups = formatRecoveryCode(code).split('-');
+  const groups = code.split('-');
   return (
     <Card glow tone="secondary">
       <View

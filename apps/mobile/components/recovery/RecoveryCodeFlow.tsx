@@ -1,4 +1,3 @@
-import { formatRecoveryCode } from '@pitsplit/shared';
 import { CopyShareButtons } from '@/components/sharing/CopyShareButtons';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
@@ -58,7 +57,7 @@ export function RecoveryCodeFlow({ visible, onClose }: { visible: boolean; onClo
             <RecoveryCodeDisplay code={code} />
             <CopyShareButtons
               subject="recovery code"
-              textToCopy={formatRecoveryCode(code)}
+              textToCopy={code}
               textToShare={buildRecoveryMessage(code)}
             />
           </>

@@ -3,6 +3,7 @@ import { parseRecoveryCode, RECOVERY_CODE_LENGTH } from '@pitsplit/shared';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { useScrollToEndOnKeyboard } from '@/components/nameEntry/useScrollToEndOnKeyboard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -18,6 +19,7 @@ const recoverySchema = z.object({ code: createParsedField(parseRecoveryCode) });
 
 export function RecoveryScreen() {
   const { recoverAccount } = useSession();
+  const scrollRef = useScrollToEndOnKeyboard();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(recoverySchema),
     defaultValues: { code: '' },
@@ -37,6 +39,7 @@ export function RecoveryScreen() {
   return (
     <Screen
       title="Continue"
+      scrollRef={scrollRef}
       footer={
         <Button
           label="Restore account"
@@ -60,6 +63,8 @@ export function RecoveryScreen() {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="go"
         transformText={normalizeRecoveryInput}
         onSubmitEditing={formState.isSubmitting ? undefined : () => void submit()}

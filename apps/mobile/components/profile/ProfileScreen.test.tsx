@@ -1,0 +1,99 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTrip } from '@/lib/sync/actions/tripActions';
+import { FakeResponse } from '@/test/fakeApi';
+import { BEA, buildLedger, buildLedgerEntry, buildProfile, buildTripDraft } from '@/test/fixtures';
+import { renderScreen } from '@/test/renderScreen';
+import { ProfileScreen } from './ProfileScreen';
+
+const EXPORT_REPLIES = { 'GET /export': new FakeResponse(200, 'Date,Player\r\n', 'text/csv') };
+
+const queueTrip = (account) => createTrip(account, buildTripDraft());
+
+async function renderProfile(options) {
+  const view = await renderScreen(ProfileScreen, options);
+  await screen.findByRole('button', { name: 'Change name' });
+  const press = async (name, role = 'button') =>
+    view.user.press(await screen.findByRole(role, { name }));
+  return { ...view, press };
+}
+
+test('saves a new name', async () => {
+  const { user, api, press } = await renderProfile({ replies: { 'PATCH /me': buildProfile() } });
+  await press('Change name');
+  await user.type(screen.getByLabelText('Player name'), ' 2');
+  await press('Save name');
+  expect(api.listRequests('PATCH /me')[0].body).toEqual({ displayName: 'Ace 2' });
+});
+
+test('shows the chosen distance unit', async () => {
+  const { api, press } = await renderProfile();
+  api.replies['GET /me'] = api.replies['PATCH /me'] = buildProfile({ distanceUnit: 'mi' });
+  await press(/Distance/);
+  await press(/Miles/, 'radio');
+  expect(await screen.findByRole('button', { name: /Miles/ })).toBeOnTheScreen();
+});
+
+test('reverts a setting that could not be saved, and says why', async () => {
+  const { press } = await renderProfile();
+  await press(/Distance/);
+  await press(/Miles/, 'radio');
+  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Kilometres/ })).toBeOnTheScreen();
+});
+
+test('replaces the invite code only after confirmation', async () => {
+  const { api, press } = await renderProfile();
+  await press('Replace invite code');
+  expect(api.listRequests('POST /me/invite-code')).toEqual([]);
+
+  api.replies['GET /me'] = api.replies['POST /me/invite-code'] = buildProfile({
+    inviteCode: 'NEW234',
+  });
+  await press('Replace code');
+  await waitFor(() => expect(screen.getByTestId('invite-code')).toHaveTextContent('NEW234'));
+});
+
+test('warns that a new recovery code replaces the old one', async () => {
+  const replies = { 'GET /me': buildProfile({ hasRecoveryCode: true }) };
+  const { press } = await renderProfile({ replies });
+  await press(/Recovery code/);
+  expect(screen.getByText(/current recovery code stops working/)).toBeOnTheScreen();
+});
+
+test('exports a file that starts with a byte order mark', async () => {
+  const { adapters, press } = await renderProfile({ replies: EXPORT_REPLIES });
+  await press(/Export CSV/);
+  await waitFor(() => expect(adapters.sharing.shareTextFile).toHaveBeenCalled());
+  expect(adapters.sharing.shareTextFile.mock.calls[0][0].content).toBe('\ufeffDate,Player\r\n');
+});
+
+test('says when an export leaves out unsent writes', async () => {
+  const { press } = await renderProfile({ replies: EXPORT_REPLIES, prepareAccount: queueTrip });
+  await press(/Export CSV/);
+  expect(await screen.findByText(/leaves out 1\schange not sent yet/)).toBeOnTheScreen();
+});
+
+test('lists open balances before deleting the account', async () => {
+  const replies = { 'GET /ledger': buildLedger([buildLedgerEntry(BEA, { netCents: -725 })]) };
+  const { press } = await renderProfile({ replies });
+  await press(/Delete account/);
+  expect(await screen.findByText('$7.25')).toBeOnTheScreen();
+  expect(screen.getByText('you owe')).toBeOnTheScreen();
+});
+
+test('warns about unsent writes before deleting the account', async () => {
+  const { press } = await renderProfile({ prepareAccount: queueTrip });
+  await press(/Delete account/);
+  expect(screen.getByText(/1\schange not sent yet will be lost/)).toBeOnTheScreen();
+});
+
+test('deletes the account on a long press and not on a tap', async () => {
+  const { session, press } = await renderProfile();
+  await press(/Delete account/);
+  await press('Delete forever');
+  expect(session.deleteAccount).not.toHaveBeenCalled();
+
+  fireEvent(screen.getByRole('button', { name: 'Delete forever' }), 'longPress');
+  await screen.findByText('Your account is deleted.');
+  expect(session.deleteAccount).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,29 @@
+import { act, screen } from '@testing-library/react-native';
+import { createTrip } from '@/lib/sync/actions/tripActions';
+import { buildErrorResponse } from '@/test/fakeApi';
+import { buildTripDraft } from '@/test/fixtures';
+import { renderScreen } from '@/test/renderScreen';
+import { useFailedWriteToast } from './useFailedWriteToast';
+
+function AnyScreen() {
+  useFailedWriteToast();
+  return null;
+}
+
+async function submitRefusedTrip() {
+  const replies = { 'POST /trips': buildErrorResponse(409, 'participant_not_friend') };
+  const view = await renderScreen(AnyScreen, { replies });
+  await act(() => createTrip(view.account, buildTripDraft()));
+  return view;
+}
+
+test('names the cause when a write is refused', async () => {
+  await submitRefusedTrip();
+  expect(await screen.findByText(/wasn’t saved.*no longer your friend/)).toBeOnTheScreen();
+});
+
+test('links to the sync screen', async () => {
+  const { user } = await submitRefusedTrip();
+  await user.press(await screen.findByRole('button', { name: 'Review' }));
+  expect(screen).toHavePathname('/sync');
+});
