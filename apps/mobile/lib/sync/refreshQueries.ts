@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { getActivityQuery } from '@/lib/api/activity';
 import { getBadgesQuery } from '@/lib/api/badges';
-import type { Ledger } from '@/lib/api/generated';
+import type { LedgerEntry } from '@/lib/api/generated';
 import { getLeaderboardQuery } from '@/lib/api/leaderboard';
 import { getLedgerQuery } from '@/lib/api/ledger';
 import { getProfileQuery } from '@/lib/api/profile';
@@ -13,11 +13,24 @@ import type { DataSource } from '@/lib/session/account';
 
 const MAX_ACTIVITY_PREFETCHES = 8;
 
-function listChangedUserIds(previous: Ledger | undefined, current: Ledger): string[] {
-  const previousEntries = new Set(previous?.entries.map((entry) => JSON.stringify(entry)));
-  return current.entries
-    .filter((entry) => entry.tripCount > 0 && !previousEntries.has(JSON.stringify(entry)))
-    .map((entry) => entry.user.id);
+/** Holds the ledger entry with which a user's cached activity was last fetched. Not persisted. */
+function getFetchedEntryKey({ user }: LedgerEntry) {
+  return ['activityLedgerEntry', user.id];
+}
+
+function isActivityOutdated(source: DataSource, entry: LedgerEntry): boolean {
+  const fetchedEntry = source.queryClient.getQueryData(getFetchedEntryKey(entry));
+  return fetchedEntry === undefined ? entry.tripCount > 0 : fetchedEntry !== JSON.stringify(entry);
+}
+
+/** After a failure the activity stays outdated, so the next sync fetches it again. */
+async function prefetchActivity(source: DataSource, entry: LedgerEntry): Promise<void> {
+  const { queryClient } = source;
+  const query = getActivityQuery(source, entry.user.id);
+  await queryClient.prefetchInfiniteQuery(query);
+  if (queryClient.getQueryState(query.queryKey)?.status === 'success') {
+    queryClient.setQueryData(getFetchedEntryKey(entry), JSON.stringify(entry));
+  }
 }
 
 /**
@@ -26,15 +39,13 @@ function listChangedUserIds(previous: Ledger | undefined, current: Ledger): stri
  */
 export async function refreshQueries(source: DataSource): Promise<void> {
   const { queryClient } = source;
-  const ledgerQuery = getLedgerQuery(source);
-  const previousLedger = queryClient.getQueryData(ledgerQuery.queryKey);
 
   // A request in flight may predate the latest write, so its reply must not be reused.
   await queryClient.cancelQueries({ queryKey: [ACCOUNT_KEY] });
   const activeRefetch = queryClient.invalidateQueries({ queryKey: [ACCOUNT_KEY] });
 
   const [ledger] = await Promise.all([
-    queryClient.fetchQuery(ledgerQuery),
+    queryClient.fetchQuery(getLedgerQuery(source)),
     queryClient.fetchQuery(getProfileQuery(source)),
     queryClient.fetchQuery(getVehiclesQuery(source)),
     queryClient.fetchQuery(getRoutesQuery(source)),
@@ -46,8 +57,9 @@ export async function refreshQueries(source: DataSource): Promise<void> {
   ]);
 
   await Promise.all(
-    listChangedUserIds(previousLedger, ledger)
+    ledger.entries
+      .filter((entry) => isActivityOutdated(source, entry))
       .slice(0, MAX_ACTIVITY_PREFETCHES)
-      .map((userId) => queryClient.prefetchInfiniteQuery(getActivityQuery(source, userId))),
+      .map((entry) => prefetchActivity(source, entry)),
   );
 }
