@@ -27,6 +27,8 @@ export async function createApiProcess(databaseUrl: string) {
     child = spawn(process.execPath, ['--import', 'tsx', 'src/server.ts'], {
       cwd: API_DIRECTORY,
       env: {
+        ...process.env,
+        HOST: '127.0.0.1',
         DATABASE_URL: databaseUrl,
         PORT: String(port),
         RATE_LIMIT_MULTIPLIER: '1000',

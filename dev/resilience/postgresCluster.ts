@@ -33,7 +33,7 @@ export async function createPostgresCluster() {
     runFile(path.join(binaryDirectory, name), ['--pgdata=data', ...args], {
       ...owner,
       cwd: directory,
-      env: { PATH: process.env.PATH, LC_ALL: 'C' },
+      env: { ...process.env, LC_ALL: 'C' },
     });
 
   async function start() {

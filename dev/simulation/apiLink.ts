@@ -78,7 +78,10 @@ export function createApiLink(model: Model, report: Report): ApiLink {
 
   return async (request) => {
     report.incrementCount('server.request');
-    const reply = await routeRequest(request);
+    const reply = await routeRequest(request).catch((error: unknown) => {
+      report.addViolation(`${request.method} ${request.url}: ${String(error)}`);
+      throw error;
+    });
     if (reply.status >= 300 && !EXPECTED_REFUSAL_CODES.includes(parseErrorCode(reply))) {
       report.addViolation(`${request.method} ${request.url}: ${reply.status} ${reply.body}`);
     }

@@ -15,6 +15,7 @@ import { Report } from './report';
 
 const HOUR_MS = 3_600_000;
 const MAX_ONLINE_BACKLOG = 20;
+const MAX_BACKLOG_SYNC_COUNT = 30;
 const FINAL_SYNC_ROUND_COUNT = 3;
 
 export interface SimulationOptions {
@@ -61,8 +62,9 @@ async function injectPhoneFaults(phone: Phone, random: Random, report: Report) {
   if (random.drawBoolean(0.06)) phone.scheduleKill(random.drawInteger(1, random.pickItem([4, 16])));
 }
 
-function countPendingWrites(phone: Phone): number {
-  return listShownWrites(phone.getAccount()).filter(({ state }) => state === 'pending').length;
+function hasBacklog({ network, getAccount }: Phone): boolean {
+  const pendingWrites = listShownWrites(getAccount()).filter(({ state }) => state === 'pending');
+  return !network.isOffline && pendingWrites.length > MAX_ONLINE_BACKLOG;
 }
 
 /** Ends a phone's series of operations. Some syncs stay in flight and overlap with the next one. */
@@ -71,7 +73,7 @@ async function advanceSyncs(phone: Phone, phones: Phone[], random: Random) {
   // Stands for a server event or a return to the foreground.
   if (random.drawBoolean(0.3)) void random.pickItem(phones).getAccount().engine.requestSync();
   if (random.drawBoolean(0.8)) await phone.syncAccount();
-  while (!phone.network.isOffline && countPendingWrites(phone) > MAX_ONLINE_BACKLOG) {
+  for (let syncCount = 0; syncCount < MAX_BACKLOG_SYNC_COUNT && hasBacklog(phone); syncCount++) {
     await phone.syncAccount();
   }
 }
@@ -120,14 +122,17 @@ async function simulateUsers(apiUrl: string, databaseUrl: string, options: Simul
 }
 
 /** Runs on a new database beside DATABASE_URL, and stops at the first operation with a violation. */
-export async function runSimulation(options: SimulationOptions): Promise<Report> {
+export async function runSimulation(
+  options: SimulationOptions,
+): Promise<Pick<Report, 'counts' | 'violations'>> {
   const databaseName = `pitsplit_simulation_${randomUUID().slice(0, 8)}`;
   const databaseUrl = replaceDatabaseName(readDevSettings().databaseUrl, databaseName);
   await prepareDatabase(databaseUrl);
   const api = await createApiProcess(databaseUrl);
   try {
     await api.start();
-    return await simulateUsers(api.url, databaseUrl, options);
+    // A copy, since requests still in flight add violations to the original once the API is killed.
+    return structuredClone(await simulateUsers(api.url, databaseUrl, options));
   } finally {
     await api.kill();
     await dropDatabase(databaseUrl);
