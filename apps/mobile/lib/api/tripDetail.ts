@@ -12,10 +12,7 @@ import {
 } from './generated';
 import { getQueryKey } from './queryKeys';
 
-/**
- * The copy of a trip in the most recently fetched list that has it. A removed activity row is
- * skipped, because the viewer may still be on the trip that the other user left.
- */
+/** The copy of a trip in the most recently fetched list that has it. */
 function findListedTrip(queryClient: QueryClient, tripId: string): Trip | undefined {
   type Pages = InfiniteData<ListTripsResponse | ListActivityResponse>;
   return (['trips', 'filteredTrips', 'activity'] as const)
@@ -25,9 +22,7 @@ function findListedTrip(queryClient: QueryClient, tripId: string): Trip | undefi
     .flatMap((page) =>
       'trips' in page
         ? page.trips
-        : page.items.flatMap((item) =>
-            item.type === 'trip' && item.trip.status !== 'removed' ? [item.trip] : [],
-          ),
+        : page.items.flatMap((item) => (item.type === 'trip' ? [item.trip] : [])),
     )
     .find((trip) => trip.id === tripId);
 }
