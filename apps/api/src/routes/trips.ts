@@ -1,3 +1,4 @@
+import { assertSameId } from '@pitsplit/shared';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParamsSchema } from '../schemas/common';
 import {
@@ -12,13 +13,7 @@ import { createTrip } from '../services/trips/create';
 import { deleteTrip, updateTrip } from '../services/trips/edit';
 import { listTripChanges, listTrips } from '../services/trips/history';
 import { getTrip, listTripRevisions } from '../services/trips/read';
-import {
-  assertSameId,
-  CREATE_SCHEMA,
-  DELETE_SCHEMA,
-  getWriter,
-  UPDATE_SCHEMA,
-} from './write-request';
+import { CREATE_SCHEMA, DELETE_SCHEMA, getWriter, UPDATE_SCHEMA } from './write-request';
 
 export const tripRoutes: FastifyPluginAsyncZod = async (app) => {
   const saveSchema = { body: tripInputSchema, response: { 200: tripSchema } };

@@ -1,13 +1,8 @@
+import { assertSameId } from '@pitsplit/shared';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { vehicleInputSchema, vehicleListSchema, vehicleSchema } from '../schemas/vehicles';
 import { createVehicle, deleteVehicle, listVehicles, updateVehicle } from '../services/vehicles';
-import {
-  assertSameId,
-  CREATE_SCHEMA,
-  DELETE_SCHEMA,
-  getWriter,
-  UPDATE_SCHEMA,
-} from './write-request';
+import { CREATE_SCHEMA, DELETE_SCHEMA, getWriter, UPDATE_SCHEMA } from './write-request';
 
 export const vehicleRoutes: FastifyPluginAsyncZod = async (app) => {
   const saveSchema = { body: vehicleInputSchema, response: { 200: vehicleSchema } };

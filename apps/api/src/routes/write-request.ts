@@ -1,5 +1,4 @@
 import { idParamsSchema, NO_CONTENT, writeHeadersSchema } from '../schemas/common';
-import { ApiError } from '../errors';
 import type { Writer } from '../services/writes';
 
 /** Schema fields of the writes that accept an Idempotency-Key header. */
@@ -14,10 +13,4 @@ interface WriteRequest {
 
 export function getWriter({ userId, headers }: WriteRequest): Writer {
   return { userId, idempotencyKey: headers['idempotency-key'] };
-}
-
-export function assertSameId(params: { id: string }, body: { id: string }): void {
-  if (params.id !== body.id) {
-    throw new ApiError('validation_failed', 'body/id must equal the id in the path');
-  }
 }

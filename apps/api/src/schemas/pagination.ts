@@ -1,19 +1,6 @@
-import { LIMITS } from '@pitsplit/shared';
+import { CURSOR_SEPARATOR, DEFAULT_PAGE_SIZE, LIMITS, type Cursor } from '@pitsplit/shared';
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common';
-
-const DEFAULT_PAGE_SIZE = 20;
-const CURSOR_SEPARATOR = '_';
-
-/** The sort key of the last item of a page. */
-export interface Cursor {
-  instant: Date;
-  id: string;
-}
-
-export function encodeCursor({ instant, id }: Cursor): string {
-  return [instant.toISOString(), id].join(CURSOR_SEPARATOR);
-}
 
 const cursorSchema = z
   .string()

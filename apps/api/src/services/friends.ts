@@ -1,4 +1,4 @@
-import { LIMITS } from '@pitsplit/shared';
+import { assertBelowLimit, LIMITS } from '@pitsplit/shared';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/client';
 import { friendships, userFriends, users } from '../db/schema';
@@ -9,7 +9,7 @@ import { publishToUsers } from './events/publish';
 import { assertSettled } from './ledger/balances';
 import { matchPair, orderPair } from './pairs';
 import { toUserSummary } from './users';
-import { assertBelowLimit, assertWriterHasName, runWrite } from './writes';
+import { assertWriterHasName, runWrite } from './writes';
 
 const createUnknownCodeError = () =>
   new ApiError('unknown_invite_code', 'No account has this code');

@@ -1,4 +1,4 @@
-import { LIMITS } from '@pitsplit/shared';
+import { assertBelowLimit, isRepeatedCreate, LIMITS } from '@pitsplit/shared';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../db/client';
 import { users } from '../db/schema';
@@ -9,14 +9,7 @@ import { publishToContacts } from './events/publish';
 import { hashContent } from './hash';
 import { assertSettled } from './ledger/balances';
 import { toUserSummary } from './users';
-import {
-  assertBelowLimit,
-  isRepeatedCreate,
-  runWrite,
-  type LockedUser,
-  type Write,
-  type Writer,
-} from './writes';
+import { runWrite, type LockedUser, type Write, type Writer } from './writes';
 
 export function isActiveGuestOf(user: LockedUser, ownerId: string): boolean {
   return user.guestOwnerId === ownerId && user.guestRemovedAt === null;

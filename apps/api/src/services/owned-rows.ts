@@ -1,8 +1,9 @@
+import { assertBelowLimit, isRepeatedCreate } from '@pitsplit/shared';
 import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../db/client';
 import type { savedRoutes, vehicles } from '../db/schema';
 import { requireFound } from '../errors';
-import { assertBelowLimit, isRepeatedCreate, runWrite, type Write, type Writer } from './writes';
+import { runWrite, type Write, type Writer } from './writes';
 
 // What vehicles and saved routes have in common: one owner, a count limit and soft deletion.
 

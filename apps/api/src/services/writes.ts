@@ -91,23 +91,6 @@ export function runWrite<Result>(
   return runInTransaction(db, async (tx) => apply(await beginWrite(tx, writer, otherUserIds)));
 }
 
-/** True when a create repeats an earlier one. Throws when its id was used for other content. */
-export function isRepeatedCreate(
-  existing: { createHash: string | null } | undefined,
-  createHash: string,
-): boolean {
-  if (existing && existing.createHash !== createHash) {
-    throw new ApiError('id_conflict', 'The id is already in use with different content');
-  }
-  return existing !== undefined;
-}
-
-export function assertBelowLimit(count: number, limit: number, resourceName: string): void {
-  if (count >= limit) {
-    throw new ApiError('limit_reached', `An account can have at most ${limit} ${resourceName}`);
-  }
-}
-
 export function assertWriterHasName({ userId, lockedUsers }: Write): void {
   if (!lockedUsers.get(userId)?.displayName) {
     throw new ApiError('name_required', 'Set displayName with PATCH /me first');

@@ -1,3 +1,4 @@
+import { DELETED_USER_NAME, ERASED_PATH } from '@pitsplit/shared';
 import { and, eq, inArray, ne, notExists, or, sql, type Column } from 'drizzle-orm';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import {
@@ -20,18 +21,6 @@ import { publishToContacts } from '../events/publish';
 import type { Pair } from '../pairs';
 import { beginWrite } from '../writes';
 import { revokeSessions } from './sessions';
-
-const DELETED_USER_NAME = 'RETIRED PLAYER';
-
-const ERASED_PATH = {
-  originLabel: '',
-  destLabel: '',
-  originLat: null,
-  originLng: null,
-  destLat: null,
-  destLng: null,
-  polyline: null,
-};
 
 async function eraseUsers(tx: Transaction, userId: string): Promise<void> {
   await tx

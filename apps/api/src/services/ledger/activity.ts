@@ -1,11 +1,12 @@
+import { compareNewestFirst, takePage, type Cursor } from '@pitsplit/shared';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { defineQuery, defineStatement, type Database, type Queryable } from '../../db/client';
 import { settlements } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { ActivityItem, ActivityPage } from '../../schemas/ledger';
-import type { Cursor, PageQuery } from '../../schemas/pagination';
+import type { PageQuery } from '../../schemas/pagination';
 import type { Settlement } from '../../schemas/settlements';
-import { compareNewestFirst, createCursorAfter, takePage } from '../pagination';
+import { createCursorAfter } from '../pagination';
 import { orderPair } from '../pairs';
 import { listTripKeys } from '../trips/history';
 import { getTrips } from '../trips/read';

@@ -1,8 +1,8 @@
 import type { Readable } from 'node:stream';
+import type { Cursor } from '@pitsplit/shared';
 import { and, ne, sql } from 'drizzle-orm';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import { settlements, users } from '../../db/schema';
-import type { Cursor } from '../../schemas/pagination';
 import { listTripKeys } from '../trips/history';
 import { getTrips } from '../trips/read';
 import { getCounterparty } from './activity';

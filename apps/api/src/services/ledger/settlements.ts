@@ -1,4 +1,4 @@
-import { convertPaymentToDebt, isWithinVoidPeriod, LIMITS } from '@pitsplit/shared';
+import { convertPaymentToDebt, isSamePayment, isWithinVoidPeriod, LIMITS } from '@pitsplit/shared';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { getOnlyRow, type Database, type Queryable, type Transaction } from '../../db/client';
 import { settlements } from '../../db/schema';
@@ -28,12 +28,6 @@ async function getOwnSettlement(db: Queryable, userId: string, id: string): Prom
     .from(settlements)
     .where(and(eq(settlements.id, id), matchParty(userId)));
   return toSettlement(requireFound(row, 'settlement'));
-}
-
-/** `lastSettlementId` is a precondition and not content, so a retry may carry a different one. */
-function isSamePayment(row: SettlementRow, input: SettlementInput): boolean {
-  const fields = ['fromUser', 'toUser', 'amountCents', 'currency'] as const;
-  return fields.every((field) => row[field] === input[field]);
 }
 
 /** Stops one payment from counting twice when both users record it. */

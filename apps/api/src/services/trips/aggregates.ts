@@ -4,11 +4,11 @@ import {
   getNetCents,
   getParticipantTotals,
   isGhostRiderHour,
+  listParticipantIds,
 } from '@pitsplit/shared';
 import { defineStatement } from '../../db/client';
 import { ALL_TIME_PERIOD, type TripVersion } from '../../db/schema';
 import type { Write } from '../writes';
-import { listParticipantIds } from './version';
 
 type Sign = 1 | -1;
 

@@ -1,8 +1,8 @@
 import {
-  isTripAtInRange,
-  LIMITS,
+  assertParticipantsAllowed,
+  assertTripAtInRange,
   listDriverAndPayerIds,
-  type CurrencyCode,
+  listParticipantIds,
 } from '@pitsplit/shared';
 import { defineStatement, getOnlyRow } from '../../db/client';
 import type { TripVersion } from '../../db/schema';
@@ -10,7 +10,6 @@ import { ApiError } from '../../errors';
 import type { TripInput } from '../../schemas/trips';
 import { isActiveGuestOf } from '../guests';
 import type { Write } from '../writes';
-import { listParticipantIds } from './version';
 
 export interface TripContext {
   existing: { createHash: string | null } | null;
@@ -50,33 +49,6 @@ export async function loadTripContext(
   );
 }
 
-/** What the trip adds to the user's debts in `currency`. Negative when it leaves them in credit. */
-function getDebtCents(version: TripVersion, userId: string, currency: CurrencyCode): number {
-  const participant = version.participants.find((candidate) => candidate.userId === userId);
-  if (!participant || version.currency !== currency) return 0;
-  return participant.shareCents - participant.paidCents;
-}
-
-/** Someone who is no longer a friend or guest may stay on a trip, but may not come to owe more. */
-function assertMayStay(userId: string, version: TripVersion, previous?: TripVersion): void {
-  if (!previous || !listParticipantIds(previous).includes(userId)) {
-    throw new ApiError(
-      'participant_not_friend',
-      `Participant ${userId} is neither a friend nor a guest of the creator`,
-    );
-  }
-  const isDebtRaised = [previous.currency, version.currency].some(
-    (currency) =>
-      getDebtCents(version, userId, currency) > getDebtCents(previous, userId, currency),
-  );
-  if (isDebtRaised) {
-    throw new ApiError(
-      'former_friend_debt_increase',
-      `The edit raises the debt of participant ${userId}, who is no longer a friend`,
-    );
-  }
-}
-
 /** The rules that depend on the clock or on stored data. `previous` is the version being edited. */
 export function assertTripAllowed(
   { userId: creatorId, lockedUsers }: Write,
@@ -84,23 +56,11 @@ export function assertTripAllowed(
   version: TripVersion,
   previous?: TripVersion,
 ): void {
-  if (!isTripAtInRange(version.tripAt, Date.now())) {
-    const { earliestTripYear, maxTripFutureHours } = LIMITS;
-    throw new ApiError(
-      'trip_date_out_of_range',
-      `tripAt must be from ${earliestTripYear} to ${maxTripFutureHours} hours ahead`,
-    );
-  }
-  const participantIds = listParticipantIds(version);
-  if (!participantIds.includes(creatorId)) {
-    throw new ApiError('validation_failed', 'participants must include the creator');
-  }
-  for (const userId of participantIds) {
-    const user = lockedUsers.get(userId);
-    const isOwnGuest = user !== undefined && isActiveGuestOf(user, creatorId);
-    const isTaggable = userId === creatorId || friendIds.includes(userId) || isOwnGuest;
-    if (!isTaggable) assertMayStay(userId, version, previous);
-  }
+  assertTripAtInRange(version.tripAt, Date.now());
+  const ownGuestIds = [...lockedUsers.values()]
+    .filter((user) => isActiveGuestOf(user, creatorId))
+    .map(({ id }) => id);
+  assertParticipantsAllowed([...friendIds, ...ownGuestIds], version, previous);
   const guestId = listDriverAndPayerIds(version).find(
     (id) => lockedUsers.get(id)?.kind === 'guest',
   );

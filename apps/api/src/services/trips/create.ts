@@ -1,27 +1,28 @@
-import { sortByUserId } from '@pitsplit/shared';
+import {
+  buildVersion,
+  getTripContent,
+  isRepeatedCreate,
+  listParticipantIds,
+  presentTrip,
+} from '@pitsplit/shared';
 import { runInTransaction, type Database } from '../../db/client';
 import { trips } from '../../db/schema';
 import type { Trip, TripInput } from '../../schemas/trips';
 import { publishToFriends } from '../events/publish';
 import { hashContent } from '../hash';
 import { awardBadges } from '../scoreboard/badges';
-import { beginWrite, isRepeatedCreate, type Writer } from '../writes';
+import { beginWrite, type Writer } from '../writes';
 import { addToAggregates } from './aggregates';
 import { assertTripAllowed, loadTripContext } from './checks';
 import { saveLastUsed } from './last-used';
 import { saveParticipants } from './participants';
 import { getTrip } from './read';
-import { buildVersion, listParticipantIds, presentTrip, toTripRow } from './version';
-
-/** Neither the order of the participants nor `updatedAt` is content. */
-function hashTrip(creatorId: string, { updatedAt, ...content }: TripInput): string {
-  return hashContent(creatorId, { ...content, participants: sortByUserId(content.participants) });
-}
+import { toTripRow } from './version';
 
 export function createTrip(db: Database, writer: Writer, input: TripInput): Promise<Trip> {
   const creatorId = writer.userId;
   const participantIds = listParticipantIds(input);
-  const createHash = hashTrip(creatorId, input);
+  const createHash = hashContent(creatorId, getTripContent(input));
 
   return runInTransaction(db, async (tx) => {
     await publishToFriends(tx, 'leaderboard.changed', participantIds);

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { assertEditable, buildVersion, listParticipantIds, presentTrip } from '@pitsplit/shared';
 import { eq, sql } from 'drizzle-orm';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import { tripRevisions, trips, type TripVersion } from '../../db/schema';
-import { ApiError, requireFound } from '../../errors';
+import { requireFound } from '../../errors';
 import type { Trip, TripInput } from '../../schemas/trips';
 import { publishToFriends } from '../events/publish';
 import { awardBadges } from '../scoreboard/badges';
@@ -12,7 +13,7 @@ import { assertTripAllowed, loadTripContext } from './checks';
 import { saveLastUsed } from './last-used';
 import { replaceParticipants } from './participants';
 import { getVisibleTrip } from './read';
-import { buildVersion, listParticipantIds, presentTrip, toTripRow } from './version';
+import { toTripRow } from './version';
 
 /**
  * Locks the trip, then its current participants and `addedUserIds`. The trip's lock is advisory:
@@ -51,13 +52,6 @@ async function replaceVersion(
   }
   await awardBadges(write);
   await publishToFriends(tx, 'leaderboard.changed', [...write.lockedUsers.keys()]);
-}
-
-function assertEditable(before: TripVersion, input: TripInput): void {
-  if (before.status === 'deleted') throw new ApiError('trip_deleted', 'The trip has been deleted');
-  if (Date.parse(input.updatedAt) < Date.parse(before.updatedAt)) {
-    throw new ApiError('stale_edit', `updatedAt is older than the stored ${before.updatedAt}`);
-  }
 }
 
 export function updateTrip(db: Database, writer: Writer, input: TripInput): Promise<Trip> {

@@ -1,13 +1,10 @@
+import { normalizeSearchText, takePage, TRIP_CHANGE_COUNT, type Cursor } from '@pitsplit/shared';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { defineQuery, defineStatement, type Database, type Queryable } from '../../db/client';
 import { tripParticipants } from '../../db/schema';
-import type { Cursor } from '../../schemas/pagination';
 import type { Trip, TripPage, TripQuery } from '../../schemas/trips';
-import { createCursorAfter, takePage } from '../pagination';
+import { createCursorAfter } from '../pagination';
 import { getTrips } from './read';
-import { normalizeSearchText } from './version';
-
-const TRIP_CHANGE_COUNT = 10;
 
 // The index is ordered within one role, so each role is scanned by itself and the scans are merged.
 const selectTripKeys = defineStatement<

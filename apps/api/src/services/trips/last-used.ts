@@ -1,4 +1,9 @@
-import { EFFICIENCY_UNITS, getPriceUnit, type EfficiencyUnit } from '@pitsplit/shared';
+import {
+  EFFICIENCY_UNITS,
+  getPriceUnit,
+  toRouteLastTrip,
+  type EfficiencyUnit,
+} from '@pitsplit/shared';
 import { defineStatement, type Transaction } from '../../db/client';
 import type { TripVersion } from '../../db/schema';
 import type { RouteLastTrip } from '../../schemas/saved-routes';
@@ -24,20 +29,6 @@ const updateLastUsed = defineStatement<
    where id = $6 and deleted_at is null and not exists (
      select from trips where route_id = $6 and trip_instant > $1 and status = 'active')`,
 );
-
-function toRouteLastTrip(version: TripVersion): RouteLastTrip {
-  const { vehicleId, isReturn, currency, payerIds, extraCosts, fuelCostOverrideCents } = version;
-  const participants = version.participants.map(({ shareCents, paidCents, ...roles }) => roles);
-  return {
-    vehicleId,
-    isReturn,
-    currency,
-    participants,
-    payerIds,
-    extraCosts,
-    fuelCostOverrideCents,
-  };
-}
 
 /**
  * Stores the trip's price on its vehicle and its options on its route, unless they have a later

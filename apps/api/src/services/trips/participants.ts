@@ -1,8 +1,8 @@
+import { listParticipantIds, normalizeSearchText } from '@pitsplit/shared';
 import { and, eq, inArray } from 'drizzle-orm';
 import { defineStatement } from '../../db/client';
 import { tripParticipants, type TripVersion } from '../../db/schema';
 import type { Write } from '../writes';
-import { listParticipantIds, normalizeSearchText } from './version';
 
 const upsertParticipants = defineStatement<[tripId: string, tripInstant: Date, rowsJson: string]>(
   'upsert_participants',

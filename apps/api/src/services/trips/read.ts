@@ -1,11 +1,11 @@
-import type { ParticipantSplit } from '@pitsplit/shared';
+import { listParticipantIds, presentTrip, type ParticipantSplit } from '@pitsplit/shared';
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { defineQuery, type Database, type Queryable } from '../../db/client';
 import { tripRevisions, trips, type TripVersion } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { UserKind } from '../../schemas/common';
 import type { Trip, TripRevision } from '../../schemas/trips';
-import { fromTripRow, listParticipantIds, presentTrip, type UserDirectory } from './version';
+import { fromTripRow, type UserDirectory } from './version';
 
 interface ParticipantRow extends ParticipantSplit {
   isRemoved: boolean;
