@@ -39,7 +39,7 @@ export class AppProcess {
   createAdapter(network: FaultyNetwork, userId: string): AxiosAdapter {
     return async (config) => {
       await this.haltIfKilled();
-      const headers = config.headers.toJSON(true) as Record<string, string>;
+      const headers = config.headers.toJSON(true);
       const body = config.data as string | undefined;
       // Like the browser's and React Native's adapters, declare no type for an absent body.
       if (body === undefined) delete headers['Content-Type'];

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getLedgerQuery } from '@/lib/api/ledger';
 import { openAccount, type Account, type Credentials } from '@/lib/session/account';
 import { AppProcess } from './appProcess';
 import type { FaultyNetwork } from './faultyNetwork';
@@ -50,10 +51,14 @@ export async function startPhone({
     const auditAccount = () => {
       if (!appProcess.isKilled) auditor.auditAccount(account);
     };
-    account.queue.store.subscribe(auditAccount);
-    account.queryClient.getQueryCache().subscribe((event) => {
+    const { queryClient, queue } = account;
+    const ledgerQuery = queryClient
+      .getQueryCache()
+      .find({ queryKey: getLedgerQuery(account).queryKey });
+    queue.store.subscribe(auditAccount);
+    queryClient.getQueryCache().subscribe((event) => {
       const isNewData = event.type === 'updated' && event.action.type === 'success';
-      if (isNewData && event.query.queryKey[1] === 'ledger') auditAccount();
+      if (isNewData && event.query === ledgerQuery) auditAccount();
     });
     auditAccount();
   }
