@@ -6,8 +6,10 @@ import {
   BEA,
   buildLedger,
   buildLedgerEntry,
+  buildParticipant,
   buildSettlement,
   buildStoredTrip,
+  CAL,
 } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
 import { renderScreen } from '@/test/renderScreen';
@@ -136,6 +138,15 @@ it('marks a deleted trip as not counted', async () => {
     { items: [{ type: 'trip', trip: buildStoredTrip({ status: 'deleted' }) }] },
   );
   expect(await screen.findByTestId('trip-row')).toHaveTextContent(/DELETED.*\+\$6\.00not counted/);
+});
+
+it('marks a trip from which the friend was removed as not counted', async () => {
+  const participants = [buildParticipant(ACE, { isDriver: true }), buildParticipant(CAL)];
+  await renderFriendLedger(
+    {},
+    { items: [{ type: 'trip', trip: buildStoredTrip({ participants }) }] },
+  );
+  expect(await screen.findByTestId('trip-row')).toHaveTextContent(/took them off.*not counted/);
 });
 
 it('opens for a guest who is only in the queue', async () => {

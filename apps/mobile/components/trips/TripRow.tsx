@@ -21,14 +21,18 @@ interface TripRowProps {
 
 export const TripRow = memo(function TripRow({ trip, format, otherUserId }: TripRowProps) {
   const { viewerId, distanceUnit, formatAmount } = format;
-  const isCounted = isTripCounted(trip);
+  const isOtherUserRemoved =
+    otherUserId !== undefined && !trip.participants.some(({ userId }) => userId === otherUserId);
+  const isCounted = isTripCounted(trip) && !isOtherUserRemoved;
   const isDriver = trip.participants.some((item) => item.userId === viewerId && item.isDriver);
   const roleTone = isDriver ? 'secondary' : 'primary';
   const netCents = getTripNetCents(trip, viewerId, otherUserId);
   const details = [
     formatDay(parseTripAt(trip.tripAt)),
     formatDistance(trip.totalKm, distanceUnit),
-    `${listDriverNames(trip, viewerId)}\u00a0drove`,
+    isOtherUserRemoved
+      ? 'an edit took them off this lap'
+      : `${listDriverNames(trip, viewerId)}\u00a0drove`,
   ];
 
   return (
