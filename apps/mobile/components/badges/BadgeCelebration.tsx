@@ -1,6 +1,6 @@
 import type { BadgeKey } from '@pitsplit/shared';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -70,18 +70,21 @@ export function BadgeCelebration({
   return (
     <SunsetScene hasPalms isRolling horizon={0.72}>
       <View style={[styles.content, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <View style={styles.stage}>
+        <ScrollView contentContainerStyle={styles.stage}>
           <DroppingBadge key={badgeKey} badgeKey={badgeKey} />
+        </ScrollView>
+        <View style={styles.actions}>
+          {hasNext && <Button variant="text" label="Skip all" onPress={onSkipAll} />}
+          <Button label={hasNext ? 'Next badge' : 'Continue'} onPress={onAdvance} />
         </View>
-        {hasNext && <Button variant="text" label="Skip all" onPress={onSkipAll} />}
-        <Button label={hasNext ? 'Next badge' : 'Continue'} onPress={onAdvance} />
       </View>
     </SunsetScene>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: spacing.xs, padding: spacing.lg },
-  stage: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.sm, paddingBottom: '30%' },
+  content: { flex: 1 },
+  actions: { gap: spacing.xs, padding: spacing.lg, paddingTop: 0 },
+  stage: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl, paddingBottom: '30%' },
   card: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
 });

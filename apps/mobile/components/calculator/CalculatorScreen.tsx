@@ -3,6 +3,7 @@ import { isElectricUnit, listEfficiencyUnits } from '@pitsplit/shared';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EfficiencyField } from '@/components/garage/EfficiencyField';
 import { PriceField } from '@/components/garage/PriceField';
 import { VehiclePreview } from '@/components/garage/VehiclePreview';
@@ -24,11 +25,12 @@ import { EstimateCard } from './EstimateCard';
 import { PersonCountStepper } from './PersonCountStepper';
 import { VehicleShortcuts } from './VehicleShortcuts';
 
-/** In a shorter window the scene would push the fields out of view. */
-const MIN_WINDOW_HEIGHT_FOR_SCENE = 800;
+/** In a shorter safe area the scene would push the fields out of view. */
+const MIN_HEIGHT_FOR_SCENE = 820;
 
 export function CalculatorScreen() {
-  const hasScene = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_SCENE;
+  const { top, bottom } = useSafeAreaInsets();
+  const hasScene = useWindowDimensions().height - top - bottom >= MIN_HEIGHT_FOR_SCENE;
   const { regionCode } = usePlatform();
   const { currency, distanceUnit } = usePreferences();
   const [personCount, setPersonCount] = useState(2);
