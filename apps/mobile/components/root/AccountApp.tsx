@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { BadgeCelebrationHost } from '@/components/badges/BadgeCelebrationHost';
 import { useHasElapsed } from '@/components/boot/useHasElapsed';
-import { useFailedWriteToast } from '@/components/sync/useFailedWriteToast';
+import { FailedWriteToast } from '@/components/sync/FailedWriteToast';
 import { ThemeRoot } from '@/components/ui/ThemeRoot';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/createApiClient';
 import { useProfile } from '@/lib/api/profile';
@@ -23,7 +23,6 @@ export function AccountApp({ isBootVisible, onReady }: AccountAppProps) {
   // A sync restarts the profile request, so the request's own timeout does not bound the wait.
   const hasTimedOut = useHasElapsed(REQUEST_TIMEOUT_MS);
   const isReady = profile !== undefined || isFetched || hasTimedOut;
-  useFailedWriteToast();
 
   useLayoutEffect(() => {
     if (isReady) onReady(account);
@@ -33,6 +32,7 @@ export function AccountApp({ isBootVisible, onReady }: AccountAppProps) {
     <CrashBoundary>
       <ThemeRoot>
         {isReady && <RootStack />}
+        <FailedWriteToast />
         {!isBootVisible && profile?.displayName ? <BadgeCelebrationHost /> : null}
       </ThemeRoot>
     </CrashBoundary>

@@ -3,16 +3,11 @@ import { createTrip } from '@/lib/sync/actions/tripActions';
 import { buildErrorResponse } from '@/test/fakeApi';
 import { buildTripDraft } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
-import { useFailedWriteToast } from './useFailedWriteToast';
-
-function AnyScreen() {
-  useFailedWriteToast();
-  return null;
-}
+import { FailedWriteToast } from './FailedWriteToast';
 
 async function submitRefusedTrip() {
   const replies = { 'POST /trips': buildErrorResponse(409, 'participant_not_friend') };
-  const view = await renderScreen(AnyScreen, { replies });
+  const view = await renderScreen(FailedWriteToast, { replies });
   await act(() => createTrip(view.account, buildTripDraft()));
   return view;
 }
