@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { clickButton } from './support/account';
+import { clickButton, submitFriendCode } from './support/account';
 import {
   confirmTrip,
   enterDistance,
@@ -228,7 +229,7 @@ test('a saved route repeats with one tap, and Undo takes it back', async ({
   await clickButton(acePhone, 'Next: Review');
   await acePhone.getByRole('button', { name: 'When' }).click();
   await acePhone.getByLabel('Date and time', { exact: true }).fill('2026-03-02T08:30');
-  await clickButton(acePhone, 'Done');
+  await clickButton(acePhone, /^done$/i);
   await acePhone.getByRole('checkbox', { name: 'Save route' }).click();
   await acePhone.getByRole('textbox', { name: 'Route name' }).fill('Office run');
   await confirmTrip(acePhone);
@@ -239,4 +240,49 @@ test('a saved route repeats with one tap, and Undo takes it back', async ({
 
   await expectBalance(acePhone, 'Bea', '$6.00', 'owes you');
   await expectBalance(beaPhone, 'Ace', '$6.00', 'you owe');
+});
+
+test('a repeat whose vehicle has gone opens the pre-filled form', async ({
+  ace,
+  bea,
+  openPhoneAs,
+}) => {
+  const [vehicle] = await Promise.all([
+    addVehicle(ace),
+    addVehicle(ace, { nickname: 'Van', lastPrice: 2 }),
+  ]);
+  const path = { originLabel: 'Home', destLabel: 'Office' };
+  const route = await ace.callApi('POST', '/routes', {
+    id: randomUUID(),
+    name: 'Office run',
+    distanceKm: 50,
+    ...path,
+  });
+  await addTrip(ace, [bea], { routeId: route.id, vehicleId: vehicle.id });
+  await ace.callApi('DELETE', `/vehicles/${vehicle.id}`);
+  const phone = await openPhoneAs(ace);
+
+  await phone.getByRole('button', { name: 'Repeat Office run' }).click();
+  await phone.getByRole('radio', { name: 'Van' }).click();
+  await clickButton(phone, 'Step 4 of 4: Review');
+
+  await expect(phone.getByTestId('trip-total')).toContainText(/\$16\.00.*Home → Office/);
+  await expect(phone).toHaveURL('/log');
+});
+
+test('a friend added from the Crew step joins the draft', async ({
+  bea,
+  createUser,
+  openPhoneAs,
+}) => {
+  const cal = await createUser('Cal');
+  await addVehicle(cal);
+  const phone = await openPhoneAs(cal);
+  await fillTrip(phone, { distance: '100', riders: [] });
+
+  await clickButton(phone, 'Add a friend');
+  await submitFriendCode(phone, bea.inviteCode);
+  await clickButton(phone, 'Next: Review');
+
+  await expect(phone.getByTestId('trip-total')).toContainText('$6.00 EACH');
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Page, Route } from '@playwright/test';
 import { markAllBadgesCelebrated } from '../support/badges';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton } from '../support/account';
@@ -14,6 +15,17 @@ const ELECTRIC_VEHICLE = {
   efficiencyUnit: 'kWh/100km',
   lastPrice: 0.32,
 };
+
+/** Keeps LAP COMPLETE open for both captures. Layout needs the short timers, so the clock is not paused. */
+function disableLongTimers(page: Page) {
+  return page.evaluate(() => {
+    const startTimer = window.setTimeout.bind(window);
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs = 0) =>
+        delayMs < 2000 ? startTimer(handler, delayMs) : 0,
+    });
+  });
+}
 
 test('log trip for a new user', async ({ createUser, openPhoneAs }) => {
   const page = await openPhoneAs(await createUser('Ace'));
@@ -109,6 +121,7 @@ test('log trip for a group', async ({ createUser, openPhoneAs }) => {
   await clickButton(page, 'Next: Review');
   await captureScreen(page, 'log-review-large');
 
+  await disableLongTimers(page);
   await clickButton(page, 'Confirm lap');
   await captureScreen(page, 'log-complete');
 });
@@ -133,4 +146,23 @@ test('edit and duplicate notice', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'edit-vehicle');
   await clickButton(page, 'Step 4 of 4: Review');
   await captureScreen(page, 'edit-review');
+});
+
+test('log trip before its data has loaded', async ({ createUser, openPhoneAs }) => {
+  const page = await openPhoneAs(await createUser('Ace'));
+  const heldRequests: Route[] = [];
+  await page.route('**/api/vehicles', (route) => void heldRequests.push(route));
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('account/'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+  await page.goto('/log');
+  await expect(page.getByRole('heading', { name: 'New lap' })).toBeVisible();
+  await captureScreen(page, 'log-loading');
+
+  await page.route('**/api/vehicles', (route) => route.abort());
+  await Promise.allSettled(heldRequests.map((route) => route.abort()));
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'log-error');
 });

@@ -2,7 +2,7 @@ import { CURRENCIES } from '@pitsplit/shared';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import { getCurrency } from '@/lib/tripForm/context';
-import type { FieldName } from '@/lib/tripForm/parseTripForm';
+import type { FieldName } from '@/lib/tripForm/problems';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 
 interface AmountFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'suffix'> {

@@ -9,6 +9,12 @@ import { advanceTime, getButton, renderLogTrip } from '@/test/renderTripForm';
 
 const getLoggedTrip = (account) => listWrites(account).at(-1).payload.entity;
 
+it('offers a retry when the garage has never loaded', async () => {
+  await renderLogTrip({ replies: { 'GET /vehicles': undefined } });
+
+  expect(getButton('Try again')).toBeOnTheScreen();
+});
+
 describe('Vehicle step', () => {
   it('shows the cost as the price is typed', async () => {
     const { user } = await renderLogTrip({ draft: { step: 'vehicle', priceText: '' } });

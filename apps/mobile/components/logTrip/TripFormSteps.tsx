@@ -9,7 +9,7 @@ import type { RoadRoute } from '@/lib/routing/RoutingService';
 import { useElectricTheme } from '@/lib/theme/useElectricTheme';
 import { findSnapshot } from '@/lib/tripForm/context';
 import { useRoadLookup } from '@/lib/tripForm/geoQueries';
-import type { Problem } from '@/lib/tripForm/parseTripForm';
+import type { Problem } from '@/lib/tripForm/problems';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { STEPS } from '@/lib/tripForm/values';
 import { selectVehicle } from '@/lib/tripForm/vehicleChanges';

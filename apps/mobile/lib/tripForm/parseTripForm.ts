@@ -1,6 +1,7 @@
 import {
   acceptValue,
   formatDistance,
+  isDebtRaised,
   isDistanceInRange,
   LIMITS,
   parseAmountCents,
@@ -10,25 +11,14 @@ import {
   type ExtraCost,
   type ParseResult,
 } from '@pitsplit/shared';
-import type { FieldPath } from 'react-hook-form';
 import type { Trip } from '@/lib/api/generated';
 import type { RoutePath } from '@/lib/sync/requestBodies';
 import { buildTrip } from '@/lib/trips/buildTrip';
 import { findSnapshot, getCurrency, listParticipants, type TripFormContext } from './context';
 import { listFuelPayerIds } from './participantChanges';
+import { createReporter, getPrompt, type Problem, type Reporter } from './problems';
 import { hasCoordinates, parseManualDistanceKm } from './routeChanges';
-import type { Step, TripFormValues } from './values';
-
-export type FieldName = FieldPath<TripFormValues>;
-
-export interface Problem {
-  step: Step;
-  field: FieldName;
-  /** Shown beside the field. */
-  message: string;
-  /** Shown on the step's button. */
-  prompt: string;
-}
+import type { TripFormValues } from './values';
 
 export interface ParsedTripForm {
   /** In step order. The form can be confirmed when there are none. */
@@ -39,23 +29,6 @@ export interface ParsedTripForm {
   routeName?: string;
   /** The trip with its split, when the first three steps have no problem. */
   trip?: Trip;
-}
-
-/** Collects the problems of one step. */
-function createReporter(problems: Problem[], step: Step) {
-  function report(field: FieldName, prompt: string, message: string): undefined {
-    problems.push({ step, field, prompt, message });
-  }
-  function read<Value>(field: FieldName, prompt: string, result: ParseResult<Value>) {
-    return result.ok ? result.value : report(field, prompt, result.message);
-  }
-  return { report, read };
-}
-
-type Reporter = ReturnType<typeof createReporter>;
-
-function getPrompt(text: string, noun: string): string {
-  return `${text.trim() === '' ? 'Enter' : 'Check'} ${noun}`;
 }
 
 function parseRoadKm({ road, distanceUnit }: TripFormValues): ParseResult<number> {
@@ -137,18 +110,15 @@ function readExtraCosts(
   });
 }
 
-function getOwedCents(trip: Trip, userId: string): number {
-  const participant = trip.participants.find((item) => item.userId === userId);
-  return participant ? Math.max(0, participant.shareCents - participant.paidCents) : 0;
-}
-
 function checkFormerFriends(trip: Trip, context: TripFormContext, { report }: Reporter) {
   const { previousTrip, candidates } = context;
-  for (const { userId, displayName, isFormer } of candidates) {
-    const limitCents =
-      previousTrip?.currency === trip.currency ? getOwedCents(previousTrip, userId) : 0;
-    if (isFormer && getOwedCents(trip, userId) > limitCents) {
-      const message = `${displayName} is no longer your friend, so an edit can’t raise what they owe. Lower the cost, or take them off the crew.`;
+  if (!previousTrip) return;
+  for (const { userId, displayName } of trip.participants) {
+    const isFormer = candidates.some(
+      (candidate) => candidate.userId === userId && candidate.isFormer,
+    );
+    if (isFormer && isDebtRaised(userId, trip, previousTrip)) {
+      const message = `${displayName} is no longer your friend, so an edit can’t raise what they owe. Undo that change, or take them off the crew.`;
       report('participants', 'Check the crew', message);
     }
   }

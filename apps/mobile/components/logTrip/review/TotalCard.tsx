@@ -19,7 +19,7 @@ function summarizeCost(trip: Trip, format: TripFormat): string {
     ...(trip.fuelCostOverrideCents === null
       ? [formatEfficiency(efficiency, efficiencyUnit), describeTripPrice(trip, format.showCode)]
       : ['receipt total']),
-    ...(extrasCents > 0 ? [`${formatMoney(extrasCents, trip.currency, format)} extras`] : []),
+    ...(extrasCents > 0 ? [`${formatMoney(extrasCents, trip.currency, format)}\u00a0extras`] : []),
   ].join(' · ');
 }
 

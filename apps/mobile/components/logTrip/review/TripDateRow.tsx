@@ -1,7 +1,7 @@
 import { LIMITS } from '@pitsplit/shared';
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { ValueRow } from '@/components/ui/ValueRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { formatDayAndTime, parseTripAt, toTripAt } from '@/lib/dates';
 import type { DateTimePickerProps } from '@/lib/platform/adapters';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
@@ -13,6 +13,7 @@ export function TripDateRow({ form }: { form: TripForm }) {
   const { DateTimePicker } = usePlatform();
   const [pickerDates, setPickerDates] = useState<PickerDates | null>(null);
   const { tripAt } = form.values;
+  const dateText = tripAt ? formatDayAndTime(parseTripAt(tripAt)) : 'Right now';
 
   function openPicker() {
     setPickerDates({
@@ -31,10 +32,10 @@ export function TripDateRow({ form }: { form: TripForm }) {
 
   return (
     <>
-      <ValueRow
+      <ListRow
         icon="calendar-clock"
-        label="When"
-        value={tripAt ? formatDayAndTime(parseTripAt(tripAt)) : 'Now'}
+        title={dateText}
+        accessibilityLabel={`When: ${dateText}`}
         onPress={openPicker}
       />
       {pickerDates && (

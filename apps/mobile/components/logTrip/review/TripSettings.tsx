@@ -1,9 +1,11 @@
 import { LIMITS } from '@pitsplit/shared';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ValueRow } from '@/components/ui/ValueRow';
+import { ListRow } from '@/components/ui/ListRow';
 import type { Trip } from '@/lib/api/generated';
+import { spacing } from '@/lib/theme/tokens';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { shortenLocationLabel } from '@/lib/trips/describeTrip';
 import { TripDateRow } from './TripDateRow';
@@ -24,24 +26,29 @@ export function TripSettings({ form, trip }: { form: TripForm; trip: Trip }) {
 
   return (
     <>
-      <ListGroup>
-        <TripDateRow form={form} />
-        {savedRoute ? (
-          <ValueRow icon="map-marker-path" label="Saved route" value={savedRoute.name} />
-        ) : (
-          <CheckboxRow
-            label="Save route"
-            subtitle={
-              isListFull
-                ? `You have ${LIMITS.savedRoutes} saved routes, the most allowed.`
-                : 'Repeat it with one tap next time'
-            }
-            value={values.shouldSaveRoute}
-            disabled={isListFull}
-            onValueChange={setShouldSaveRoute}
-          />
-        )}
-      </ListGroup>
+      <View style={styles.row}>
+        <Card flush style={styles.card}>
+          <TripDateRow form={form} />
+        </Card>
+        <Card flush style={styles.card}>
+          {savedRoute ? (
+            <ListRow
+              icon="map-marker-path"
+              iconTone="highlight"
+              title={savedRoute.name}
+              accessibilityLabel={`Saved route: ${savedRoute.name}`}
+            />
+          ) : (
+            <CheckboxRow
+              label="Save route"
+              subtitle={isListFull ? `Limit of ${LIMITS.savedRoutes} reached` : undefined}
+              value={values.shouldSaveRoute}
+              disabled={isListFull}
+              onValueChange={setShouldSaveRoute}
+            />
+          )}
+        </Card>
+      </View>
       {values.shouldSaveRoute && (
         <FormTextField
           control={form.control}
@@ -55,3 +62,8 @@ export function TripSettings({ form, trip }: { form: TripForm; trip: Trip }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexGrow: 1, flexBasis: 160 },
+});
