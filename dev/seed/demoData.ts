@@ -65,7 +65,7 @@ export const ROUTES = {
     name: 'Ridge hike',
     origin: 'Cedar Hollow',
     destination: 'Amber Ridge',
-    manualDistanceKm: 60,
+    manualDistanceKm: 76.5,
   },
   airport: {
     name: 'Airport',

@@ -24,7 +24,7 @@ test('a recovery code opens a ledger with a guest and two currencies', async () 
   const { entries } = (await api.getLedger({ client: createClient(session) })).data;
 
   const currencies = entries.flatMap(({ balances }) => balances.map(({ currency }) => currency));
-  expect(new Set(currencies)).toEqual(new Set(['CAD', 'USD']));
+  expect(new Set(currencies)).toEqual(new Set(['EUR', 'USD']));
   expect(entries.filter(({ isOwnGuest }) => isOwnGuest)).toHaveLength(1);
 });
 

@@ -91,7 +91,7 @@ export async function logSpecialTrips({ users, guest, carpools }: Group) {
       daysAgo: 40,
       hour: 11,
       riders: [ace, cal],
-      currency: 'CAD',
+      currency: 'EUR',
       price: 1.729,
       extraCosts: [{ kind: 'ferry', amountCents: 3800, payerId: bea.userId }],
     }),
