@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { blockApi, clickButton, eraseCache } from '../support/account';
 import { markAllBadgesCelebrated } from '../support/badges';
 import { captureScreen } from '../support/captureScreen';
@@ -13,7 +14,7 @@ import {
 } from '../support/ledger';
 import { restartOffline } from '../support/restartOffline';
 import { expect, test as baseTest } from '../support/test';
-import { addFriends, addTrip, type TestUser } from '../support/users';
+import { addFriends, addTrip, addVehicle, type TestUser } from '../support/users';
 
 const LONG_NAME = 'Maximiliana Wolf';
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
@@ -46,7 +47,20 @@ const test = baseTest.extend<{ group: Record<'ace' | 'mika' | 'dev', TestUser> }
     ];
     await addFriends(ace, mika, dev, await createUser('Jo'));
     await addTrip(ace, [mika], { destLabel: 'Airport', oneWayKm: 61.4, tripAt: getPastTripAt(35) });
-    await addTrip(ace, [mika], { destLabel: 'Office', tripAt: getPastTripAt(6), oneWayKm: 190 });
+    const officeTrip = { originLabel: 'Home', destLabel: 'Office', oneWayKm: 190 };
+    const route = {
+      id: randomUUID(),
+      name: 'Office run',
+      ...officeTrip,
+      distanceKm: officeTrip.oneWayKm,
+    };
+    await ace.callApi('POST', '/routes', route);
+    await addTrip(ace, [mika], {
+      ...officeTrip,
+      routeId: route.id,
+      vehicleId: (await addVehicle(ace)).id,
+      tripAt: getPastTripAt(6),
+    });
     await addTrip(mika, [ace], { destLabel: 'The Crux', oneWayKm: 9, tripAt: getPastTripAt(2) });
     await addTrip(dev, [ace], { destLabel: 'Comet Stadium', tripAt: getPastTripAt(1) });
     await ace.callApi('POST', `/settlements/${(await addSettlement(mika, ace, 500)).id}/void`);
