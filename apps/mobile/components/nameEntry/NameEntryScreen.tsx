@@ -6,9 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PixelText } from '@/components/ui/PixelText';
 import { Screen } from '@/components/ui/Screen';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import { useUpdateProfile } from '@/lib/api/profile';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
+import { useSession } from '@/lib/session/SessionProvider';
 import { NamePreview } from './NamePreview';
 import { SignOutNotice } from './SignOutNotice';
 import { useDisplayNameForm } from './useDisplayNameForm';
@@ -18,6 +20,8 @@ import { useScrollToEndOnKeyboard } from './useScrollToEndOnKeyboard';
 export function NameEntryScreen() {
   const { regionCode } = usePlatform();
   const scrollRef = useScrollToEndOnKeyboard();
+  const { signOutNotice } = useSession();
+  const hasRoomForPreview = !useIsShortWindow() || signOutNotice === null;
   const updateProfile = useUpdateProfile();
   const { control, submit, isSubmitting } = useDisplayNameForm({
     saveName: (displayName) =>
@@ -44,7 +48,7 @@ export function NameEntryScreen() {
       }
     >
       <SignOutNotice />
-      <NamePreview name={typedName} />
+      {hasRoomForPreview && <NamePreview name={typedName} />}
       <PixelText role="heading" size={16} tone="highlight" align="center" glow>
         Enter your name
       </PixelText>

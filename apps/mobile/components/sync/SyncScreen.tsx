@@ -33,7 +33,7 @@ export function SyncScreen() {
         ListHeaderComponent={
           <View style={styles.header}>
             <SyncStatusCard hasScene={isEmpty} />
-            {!isEmpty && <Section title="On this phone only" detail={String(writes.length)} />}
+            {!isEmpty && <Section title="Your changes" detail={String(writes.length)} />}
           </View>
         }
         ListFooterComponent={

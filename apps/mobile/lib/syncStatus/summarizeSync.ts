@@ -28,7 +28,7 @@ export function summarizeSync(
   const consequence = hasUnsentWrites ? `${changeCount} waiting to send.` : 'Showing saved data.';
   switch (connectionState) {
     case 'offline':
-      return { kind: 'offline', label: 'Offline', message: `Offline. ${consequence}` };
+      return { kind: 'offline', label: 'No signal', message: `Offline. ${consequence}` };
     case 'error': {
       const message = `The server is having trouble. ${consequence}`;
       return { kind: 'error', label: 'Retrying', message };
