@@ -1,16 +1,16 @@
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from './config';
 import { createDatabase, type Database } from './db/client';
 import { SERVER_LIMITS } from './limits';
-import { LOG_SERIALIZERS } from './logging';
+import { LOG_SERIALIZERS, RequestLogController } from './logging';
 import { registerAuthentication } from './plugins/authentication';
 import { registerEmptyBodySupport } from './plugins/empty-body';
 import { registerErrorHandler, sendError } from './plugins/error-handler';
 import { registerOpenApi } from './plugins/openapi';
 import { registerRateLimit } from './plugins/rate-limit';
+import { registerSchemaCompilers } from './plugins/schemas';
+import { registerSecurityHeaders } from './plugins/security-headers';
 import { authRoutes } from './routes/auth';
 import { eventRoutes } from './routes/events';
 import { friendRoutes } from './routes/friends';
@@ -55,13 +55,15 @@ export async function buildApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: config.logLevel, serializers: LOG_SERIALIZERS, stream: logStream },
+    logController: new RequestLogController(),
     trustProxy: config.trustProxy,
     bodyLimit: SERVER_LIMITS.bodyBytes,
     requestTimeout: SERVER_LIMITS.requestTimeoutMs,
+    // Node allows a request the longer of the two timeouts.
+    http: { headersTimeout: SERVER_LIMITS.requestTimeoutMs },
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  registerSchemaCompilers(app);
 
   const db = createDatabase(config.databaseUrl, (err) => {
     app.log.warn({ err }, 'Database connection failed');
@@ -72,7 +74,7 @@ export async function buildApp(
 
   registerErrorHandler(app);
   await app.register(websocket, { options: { maxPayload: SERVER_LIMITS.socketMessageBytes } });
-  await app.register(helmet);
+  registerSecurityHeaders(app);
   registerEmptyBodySupport(app);
   registerAuthentication(app);
   await registerRateLimit(app);

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import pg from 'pg';
 import { unwrapQueryError } from './db/errors';
 
@@ -30,3 +30,20 @@ function serializeRequest(request: FastifyRequest) {
 }
 
 export const LOG_SERIALIZERS = { err: serializeError, req: serializeRequest };
+
+/** Logs one line for each request, when it ends. Its arrival is logged at the debug level. */
+export class RequestLogController extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, 'Request received');
+  }
+
+  override requestCompleted(
+    err: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (err) request.log.error({ ...fields, err }, 'Request failed');
+    else request.log.info(fields, 'Request completed');
+  }
+}

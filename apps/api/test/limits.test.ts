@@ -89,6 +89,25 @@ describe('request rates', () => {
     expectSuccess(await b.get('/me'));
   });
 
+  test('unknown tokens are limited by address, and do not block its accounts', async () => {
+    const strictApp = await buildStrictApp(RATE_LIMITS.default);
+    const { token } = await createUser(app);
+    const statuses = await sendRepeatedly(3, (index) =>
+      createClient(strictApp, `unknown${index}`).get('/me'),
+    );
+    expect(statuses).toEqual([401, 401, 429]);
+    expectSuccess(await createClient(strictApp, token).get('/me'));
+  });
+
+  test('exports have a rate of their own', async () => {
+    const client = createClient(
+      await buildStrictApp(RATE_LIMITS.export),
+      (await createUser(app)).token,
+    );
+    expect(await sendRepeatedly(3, () => client.get('/export'))).toEqual([200, 200, 429]);
+    expectSuccess(await client.get('/me'));
+  });
+
   test.each([
     ['127.0.0.1', [200, 200, 200]],
     ['false', [200, 200, 429]],

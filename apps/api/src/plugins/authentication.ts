@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../errors';
 import { findSession } from '../services/accounts/sessions';
 
@@ -13,16 +13,27 @@ declare module 'fastify' {
 /** Spread into a route's schema to serve it without a token, and to say so in the OpenAPI file. */
 export const PUBLIC_ROUTE = { security: [] };
 
+function isPublicRoute(request: FastifyRequest): boolean {
+  return request.is404 || request.routeOptions.schema?.security?.length === 0;
+}
+
 export function registerAuthentication(app: FastifyInstance): void {
   app.decorateRequest('userId', '');
   app.decorateRequest('sessionId', '');
 
   app.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.schema?.security?.length === 0) return;
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const session = token === undefined ? undefined : await findSession(app.db, token);
-    if (!session) throw new ApiError('unauthorized', 'The bearer token is missing or unknown');
+    if (token === undefined || isPublicRoute(request)) return;
+    const session = await findSession(app.db, token);
+    if (!session) return;
     request.userId = session.userId;
     request.sessionId = session.id;
+  });
+
+  // The rate limit runs between the two hooks, so it counts refused requests too, by address.
+  app.addHook('preParsing', async (request) => {
+    if (request.userId === '' && !isPublicRoute(request)) {
+      throw new ApiError('unauthorized', 'The bearer token is missing or unknown');
+    }
   });
 }

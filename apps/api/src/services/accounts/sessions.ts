@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import {
-  defineQuery,
+  defineStatement,
   getOnlyRow,
   runInTransaction,
   type Database,
@@ -19,16 +19,13 @@ export interface Session {
   userId: string;
 }
 
-const selectSession = defineQuery((db) =>
-  db
-    .select({ id: sessions.id, userId: sessions.userId })
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session'),
+const selectSession = defineStatement<[tokenHash: string], Session>(
+  'select_session',
+  'select id, user_id as "userId" from sessions where token_hash = $1',
 );
 
 export async function findSession(db: Database, token: string): Promise<Session | undefined> {
-  const [session] = await selectSession(db).execute({ tokenHash: hashText(token) });
+  const [session] = await selectSession(db, hashText(token));
   return session;
 }
 

@@ -1,0 +1,10 @@
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+
+/** The middleware is built once. `@fastify/helmet` rebuilds it for every request. */
+export function registerSecurityHeaders(app: FastifyInstance): void {
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined));
+  });
+}
