@@ -53,3 +53,25 @@ test('an account with no history exports only the header', async () => {
   const csv = await (await createUser(app)).read('/export');
   expect(parse(csv, { bom: true })).toEqual([expect.arrayContaining(['Date', 'Owed to you'])]);
 });
+
+test('a history of several batches has each row once, oldest first', async () => {
+  const [a, b] = await createFriends(app, 2);
+  const createTrips = (count, firstMs) =>
+    Promise.all(
+      Array.from({ length: count }, (_, index) =>
+        createTrip(a, [b], { tripAt: new Date(firstMs + index * 1000).toISOString() }),
+      ),
+    );
+  await createTrips(5, Date.parse('2025-01-01'));
+  await createSettlement(b, a, 250);
+  await createTrips(205, Date.now() + 60_000);
+
+  const rows = await exportRows(a);
+  const dates = rows.map((row) => row.Date);
+  expect(rows.map((row) => row.Type)).toEqual([
+    ...Array(5).fill('Trip'),
+    'They paid',
+    ...Array(205).fill('Trip'),
+  ]);
+  expect(dates).toEqual([...new Set(dates)].sort());
+});

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { useTestApp } from './support/app';
 import {
   buildParticipants,
@@ -74,4 +74,31 @@ test("activity pages merge a pair's trips and settlements, newest first", async 
   expect(listIds(items.map((item) => item[item.type]))).toEqual(
     listIds([upcoming, settlement, past]),
   );
+});
+
+describe('a search among more trips than it scans', async () => {
+  const [driver, rider, other] = await createFriends(app, 3);
+  const createOldTrip = (day, riders, destLabel) =>
+    createTrip(driver, riders, { destLabel, tripAt: `2024-01-0${day}T10:00:00Z` });
+  const oldest = await createOldTrip(1, [rider], 'Zürich 100%');
+  const older = await createOldTrip(2, [other], 'Zurich\\Nord');
+  for (let index = 0; index < 12; index++) await createTrip(driver, [rider]);
+
+  test.each([
+    ['q=zurich', [older, oldest]],
+    ['q=zu', [older, oldest]],
+    [`q=zurich&userId=${rider.id}`, [oldest]],
+    ['q=zurich&role=rider', []],
+    ['q=zurich&from=2024-01-02T00:00:00Z', [older]],
+    ['q=%25', [oldest]],
+    ['q=%5C', [older]],
+    ['q=z_rich', []],
+  ])('%s', async (query, expectedTrips) => {
+    const trips = await readAllPages(driver, `/trips?limit=1&${query}`, 'trips');
+    expect(trips.map(({ id }) => id)).toEqual(expectedTrips.map(({ id }) => id));
+  });
+
+  test("finds none of another user's trips", async () => {
+    expect((await rider.read('/trips?q=nord')).trips).toEqual([]);
+  });
 });

@@ -46,19 +46,21 @@ export function buildVersion<Input extends TripRequest>(
 
 /** The reply for `viewerId`: names are added, and only the creator sees the vehicle and route ids. */
 export function presentTrip<TripVersion extends Version, Kind>(
-  { participants, vehicleId, routeId, ...version }: TripVersion,
+  version: TripVersion,
   viewerId: string,
   users: ReadonlyMap<string, { displayName: string | null; kind: Kind }>,
 ) {
   const isCreator = version.creatorId === viewerId;
+  // Each spread is followed by no new key: adding one makes V8 copy over ten times slower.
+  const unchangedFields: Omit<TripVersion, 'vehicleId' | 'routeId' | 'participants'> = version;
   return {
-    ...version,
-    vehicleId: isCreator ? vehicleId : null,
-    routeId: isCreator ? routeId : null,
-    participants: participants.map((participant) => {
+    ...unchangedFields,
+    vehicleId: isCreator ? version.vehicleId : null,
+    routeId: isCreator ? version.routeId : null,
+    participants: version.participants.map((participant) => {
       const user = users.get(participant.userId);
       if (!user) throw new Error(`Participant ${participant.userId} was not loaded`);
-      return { ...participant, displayName: user.displayName ?? '', kind: user.kind };
+      return { displayName: user.displayName ?? '', kind: user.kind, ...participant };
     }),
   };
 }

@@ -1,5 +1,4 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 export const CONNECTION_OPTIONS = {
@@ -20,7 +19,11 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Queryable = Database | Transaction;
 
 export function createDatabase(databaseUrl: string, onError: (error: Error) => void): Database {
-  const pool = new pg.Pool({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    ...CONNECTION_OPTIONS,
+    pipeline: true,
+  });
   // An 'error' event without a listener ends the process. The pool listens on idle clients only.
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
@@ -45,12 +48,17 @@ const bindConnection = memoize((client: pg.PoolClient): Transaction =>
 export async function runInTransaction<Result>(
   db: Database,
   run: (transaction: Transaction) => Promise<Result>,
-  config?: PgTransactionConfig,
+  mode: 'read write' | 'isolation level repeatable read, read only' = 'read write',
 ): Promise<Result> {
   const client = await db.$client.connect();
   try {
-    const transaction = bindConnection(client);
-    return await transaction.transaction(() => run(transaction), config);
+    await client.query(`begin ${mode}`);
+    const result = await run(bindConnection(client));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
   } finally {
     client.release();
   }
@@ -61,12 +69,21 @@ export function defineQuery<Query>(build: (db: Queryable) => Query): (db: Querya
   return memoize(build);
 }
 
-/** A prepared SQL statement, for what the query builder cannot express in one round trip. */
+/** A prepared SQL statement, for frequent requests and what the query builder cannot express. */
 export function defineStatement<Values extends unknown[], Row extends object = object>(
   name: string,
   text: string,
 ): (db: Queryable, ...values: Values) => Promise<Row[]> {
   return async (db, ...values) => (await db.$client.query<Row>({ name, text, values })).rows;
+}
+
+/**
+ * A `defineStatement` call is sent at once, so a transaction's `calls` share a round trip and run
+ * in the order written. A failure also fails the later calls, so the earliest error is thrown.
+ */
+export async function waitForPipeline<Calls extends Promise<unknown>[] | []>(calls: Calls) {
+  await Promise.allSettled(calls);
+  return Promise.all(calls);
 }
 
 /** The row of a statement that always returns exactly one. */

@@ -1,6 +1,10 @@
-import { sql } from 'drizzle-orm';
-import { defineQuery, runInTransaction, type Database, type Transaction } from '../db/client';
-import { idempotencyKeys, users } from '../db/schema';
+import {
+  defineStatement,
+  runInTransaction,
+  waitForPipeline,
+  type Database,
+  type Transaction,
+} from '../db/client';
 import { ApiError } from '../errors';
 import type { UserKind } from '../schemas/common';
 import { publishToUsers } from './events/publish';
@@ -27,34 +31,22 @@ export interface Write {
   isReplay: boolean;
 }
 
-const insertIdempotencyKey = defineQuery((db) =>
-  db
-    .insert(idempotencyKeys)
-    .values({ userId: sql.placeholder('userId'), key: sql.placeholder('key') })
-    .onConflictDoNothing()
-    .prepare('insert_idempotency_key'),
+const insertIdempotencyKey = defineStatement<[userId: string, key: string]>(
+  'insert_idempotency_key',
+  'insert into idempotency_keys (user_id, key) values ($1, $2) on conflict do nothing returning key',
 );
 
-const lockUsers = defineQuery((db) =>
-  db
-    .select({
-      id: users.id,
-      kind: users.kind,
-      displayName: users.displayName,
-      guestOwnerId: users.guestOwnerId,
-      guestRemovedAt: users.guestRemovedAt,
-    })
-    .from(users)
-    .where(sql`${users.id} = any(${sql.placeholder('userIds')})`)
-    .orderBy(users.id)
-    .for('no key update')
-    .prepare('lock_users'),
+const lockUsers = defineStatement<[userIds: string[]], LockedUser>(
+  'lock_users',
+  `select id, kind, display_name as "displayName", guest_owner_id as "guestOwnerId",
+     guest_removed_at as "guestRemovedAt"
+   from users where id = any($1) order by id for no key update`,
 );
 
 async function recordIdempotencyKey(tx: Transaction, { userId, idempotencyKey }: Writer) {
   if (idempotencyKey === undefined) return { isReplay: false };
-  const { rowCount } = await insertIdempotencyKey(tx).execute({ userId, key: idempotencyKey });
-  return { isReplay: rowCount === 0 };
+  const insertedRows = await insertIdempotencyKey(tx, userId, idempotencyKey);
+  return { isReplay: insertedRows.length === 0 };
 }
 
 /**
@@ -69,11 +61,12 @@ export async function beginWrite(
   otherUserIds: string[],
 ): Promise<Write> {
   const userIds = [...new Set([writer.userId, ...otherUserIds])];
-  const { isReplay } = await recordIdempotencyKey(tx, writer);
-  // PostgreSQL holds notifications until commit, so this need not prolong the locks.
-  if (!isReplay) await publishToUsers(tx, 'ledger.changed', userIds);
-
-  const rows = await lockUsers(tx).execute({ userIds });
+  const [{ isReplay }, , rows] = await waitForPipeline([
+    recordIdempotencyKey(tx, writer),
+    // PostgreSQL holds notifications until commit, so this need not prolong the locks.
+    publishToUsers(tx, 'ledger.changed', userIds),
+    lockUsers(tx, userIds),
+  ]);
   const lockedUsers = new Map(rows.map((user) => [user.id, user]));
   if (lockedUsers.get(writer.userId)?.kind !== 'account') {
     throw new ApiError('unauthorized', 'The account has been deleted');

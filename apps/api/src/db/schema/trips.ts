@@ -95,6 +95,10 @@ export const tripParticipants = pgTable(
       .where(sql`changed_at is not null`),
     index().on(table.userId, table.countedTotalKm),
     index().on(table.userId, table.countedParticipantCount),
+    // GIN indexes a uuid only inside an array. Each search reads the pending list, so it is small.
+    index('trip_participants_search_index')
+      .using('gin', sql`(array[user_id])`, table.searchText.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 64 }),
     check('trip_participants_amounts', sql`share_cents >= 0 and paid_cents >= 0`),
     check('trip_participants_driver_both_ways', sql`not (is_driver and is_one_way)`),
   ],

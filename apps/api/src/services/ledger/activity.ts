@@ -8,7 +8,7 @@ import type { PageQuery } from '../../schemas/pagination';
 import type { Settlement } from '../../schemas/settlements';
 import { createCursorAfter } from '../pagination';
 import { orderPair } from '../pairs';
-import { listTripKeys } from '../trips/history';
+import { listTripKeys } from '../trips/keys';
 import { getTrips } from '../trips/read';
 import { toSettlement } from './settlements';
 

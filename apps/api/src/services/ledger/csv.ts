@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import {
   calculateDebts,
   convertPaymentToDebt,
@@ -6,7 +5,7 @@ import {
   getNetCents,
   type CurrencyCode,
 } from '@pitsplit/shared';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import type { Settlement } from '../../schemas/settlements';
 import type { Trip } from '../../schemas/trips';
 
@@ -77,17 +76,17 @@ export function buildSettlementRows(
   return [payment, { ...payment, date: voidedAt, type: 'Payment voided', netAmount: -netAmount }];
 }
 
-export function streamCsv(rows: CsvRow[]): Readable {
-  return Readable.from(rows).pipe(
-    stringify({
-      header: true,
-      columns: HEADERS_BY_FIELD,
-      record_delimiter: 'windows',
-      // Without a byte order mark, Excel does not read the file as UTF-8.
-      bom: true,
-      escape_formulas: true,
-      // Some spreadsheets split unquoted text at semicolons, which could start a formula.
-      quoted_string: true,
-    }),
-  );
+const CSV_OPTIONS = {
+  columns: HEADERS_BY_FIELD,
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  // Some spreadsheets split unquoted text at semicolons, which could start a formula.
+  quoted_string: true,
+};
+
+/** Without a byte order mark, Excel does not read the file as UTF-8. */
+export const CSV_HEADER = Buffer.from(stringify([], { ...CSV_OPTIONS, header: true, bom: true }));
+
+export function encodeRows(rows: CsvRow[]): Buffer {
+  return Buffer.from(stringify(rows, CSV_OPTIONS));
 }

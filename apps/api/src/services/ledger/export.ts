@@ -1,36 +1,21 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import type { Cursor } from '@pitsplit/shared';
 import { and, ne, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import { settlements, users } from '../../db/schema';
-import { listTripKeys } from '../trips/history';
+import { listTripKeys } from '../trips/keys';
 import { getTrips } from '../trips/read';
 import { getCounterparty } from './activity';
-import { streamCsv, buildSettlementRows, buildTripRows, type CsvRow } from './csv';
+import { buildSettlementRows, buildTripRows, CSV_HEADER, encodeRows, type CsvRow } from './csv';
 import { matchParty, toSettlement } from './settlements';
 
 const TRIP_BATCH_SIZE = 200;
 
-async function listTripRows(
-  tx: Transaction,
-  userId: string,
-  otherUserId?: string,
-): Promise<CsvRow[]> {
-  const rows: CsvRow[] = [];
-  let cursor: Cursor | undefined;
-  do {
-    const keys = await listTripKeys(tx, userId, {
-      userId: otherUserId,
-      cursor,
-      limit: TRIP_BATCH_SIZE,
-    });
-    const tripIds = keys.map(({ id }) => id);
-    for (const trip of await getTrips(tx, userId, tripIds))
-      rows.push(...buildTripRows(trip, userId));
-    cursor = keys.at(-1);
-  } while (cursor);
-  return rows;
-}
+/** An export holds a connection for seconds, so further ones wait and leave the pool to others. */
+const limitConcurrency = pLimit(2);
+
+const compareDates = (a: CsvRow, b: CsvRow) => Date.parse(a.date) - Date.parse(b.date);
 
 async function listSettlementRows(tx: Transaction, userId: string): Promise<CsvRow[]> {
   const joined = await tx
@@ -43,6 +28,44 @@ async function listSettlementRows(tx: Transaction, userId: string): Promise<CsvR
   );
 }
 
+/** Reads newest first, and encodes each batch at once, so that only the file's bytes are kept. */
+async function listChunks(
+  tx: Transaction,
+  userId: string,
+  otherUserId?: string,
+): Promise<Buffer[]> {
+  const chunks: Buffer[] = [];
+  const settlementRows = (await listSettlementRows(tx, userId)).sort(compareDates);
+  let cursor: Cursor | undefined;
+  do {
+    const keys = await listTripKeys(tx, userId, {
+      userId: otherUserId,
+      cursor,
+      limit: TRIP_BATCH_SIZE,
+    });
+    const trips = await getTrips(
+      tx,
+      userId,
+      keys.map(({ id }) => id),
+    );
+    cursor = keys.at(-1);
+
+    const batchStartMs = cursor?.instant.getTime() ?? -Infinity;
+    const olderCount =
+      settlementRows.findLastIndex(({ date }) => Date.parse(date) < batchStartMs) + 1;
+    const rows = [
+      ...trips.flatMap((trip) => buildTripRows(trip, userId)),
+      ...settlementRows.splice(olderCount),
+    ];
+    chunks.unshift(
+      encodeRows(
+        rows.filter((row) => !otherUserId || row.otherUserId === otherUserId).sort(compareDates),
+      ),
+    );
+  } while (cursor);
+  return chunks;
+}
+
 /** The user's trips and settlements with `otherUserId`, or with everyone, oldest first. */
 export async function exportLedger(
   db: Database,
@@ -50,18 +73,13 @@ export async function exportLedger(
   otherUserId?: string,
 ): Promise<Readable> {
   if (otherUserId) await getCounterparty(db, userId, otherUserId);
-  // One snapshot, so that the rows add up to a balance that existed.
-  const rows = await runInTransaction(
-    db,
-    async (tx) => [
-      ...(await listTripRows(tx, userId, otherUserId)),
-      ...(await listSettlementRows(tx, userId)),
-    ],
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  // One snapshot, so that the rows add up to a balance that existed. It ends before the download.
+  const chunks = await limitConcurrency(() =>
+    runInTransaction(
+      db,
+      (tx) => listChunks(tx, userId, otherUserId),
+      'isolation level repeatable read, read only',
+    ),
   );
-  return streamCsv(
-    rows
-      .filter((row) => !otherUserId || row.otherUserId === otherUserId)
-      .sort((a, b) => Date.parse(a.date) - Date.parse(b.date)),
-  );
+  return Readable.from([CSV_HEADER, ...chunks]);
 }

@@ -42,8 +42,11 @@ const selectLedger = defineStatement<[userId: string, writeIds: string[]], Ledge
        'tripCount', coalesce(sum(trip_count), 0), 'totalKm', coalesce(sum(total_km), 0))
      from user_totals where user_id = $1 and period = '${ALL_TIME_PERIOD}'
    ) as totals,
-   array(select key from idempotency_keys where user_id = $1 and key = any($2))
-     as "appliedWriteIds"`,
+   -- A scalar subquery, because with a join the planner can scan all of the user's keys.
+   array(
+     select distinct write_id from unnest($2::uuid[]) as write_id
+     where (select true from idempotency_keys where user_id = $1 and key = write_id)
+   ) as "appliedWriteIds"`,
 );
 
 export async function getLedger(db: Database, userId: string, writeIds: string[]): Promise<Ledger> {

@@ -4,7 +4,7 @@ import {
   listDriverAndPayerIds,
   listParticipantIds,
 } from '@pitsplit/shared';
-import { defineStatement, getOnlyRow } from '../../db/client';
+import { defineStatement, getOnlyRow, type Transaction } from '../../db/client';
 import type { TripVersion } from '../../db/schema';
 import { ApiError } from '../../errors';
 import type { TripInput } from '../../schemas/trips';
@@ -40,7 +40,8 @@ const selectTripContext = defineStatement<
 );
 
 export async function loadTripContext(
-  { tx, userId }: Write,
+  tx: Transaction,
+  userId: string,
   input: TripInput,
 ): Promise<TripContext> {
   const { id, vehicleId, routeId } = input;

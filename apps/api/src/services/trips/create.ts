@@ -5,8 +5,15 @@ import {
   listParticipantIds,
   presentTrip,
 } from '@pitsplit/shared';
-import { runInTransaction, type Database } from '../../db/client';
-import { trips } from '../../db/schema';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import {
+  defineStatement,
+  runInTransaction,
+  waitForPipeline,
+  type Database,
+  type Transaction,
+} from '../../db/client';
+import type { TripVersion } from '../../db/schema';
 import type { Trip, TripInput } from '../../schemas/trips';
 import { publishToFriends } from '../events/publish';
 import { hashContent } from '../hash';
@@ -19,15 +26,34 @@ import { saveParticipants } from './participants';
 import { getTrip } from './read';
 import { toTripRow } from './version';
 
+const insertTripRow = defineStatement<[rowJson: string]>(
+  'insert_trip',
+  'insert into trips select * from json_populate_record(null::trips, $1)',
+);
+
+async function insertTrip(
+  tx: Transaction,
+  version: TripVersion,
+  createHash: string,
+): Promise<void> {
+  const columns = Object.entries({ ...toTripRow(version), createHash }).map(([field, value]) => [
+    toSnakeCase(field),
+    value,
+  ]);
+  await insertTripRow(tx, JSON.stringify(Object.fromEntries(columns)));
+}
+
 export function createTrip(db: Database, writer: Writer, input: TripInput): Promise<Trip> {
   const creatorId = writer.userId;
   const participantIds = listParticipantIds(input);
   const createHash = hashContent(creatorId, getTripContent(input));
 
   return runInTransaction(db, async (tx) => {
-    await publishToFriends(tx, 'leaderboard.changed', participantIds);
-    const write = await beginWrite(tx, writer, participantIds);
-    const context = await loadTripContext(write, input);
+    const [, write, context] = await waitForPipeline([
+      publishToFriends(tx, 'leaderboard.changed', participantIds),
+      beginWrite(tx, writer, participantIds),
+      loadTripContext(tx, creatorId, input),
+    ]);
     if (write.isReplay || isRepeatedCreate(context.existing ?? undefined, createHash)) {
       return getTrip(tx, creatorId, input.id);
     }
@@ -40,11 +66,13 @@ export function createTrip(db: Database, writer: Writer, input: TripInput): Prom
     );
     assertTripAllowed(write, context, version);
 
-    await tx.insert(trips).values({ ...toTripRow(version), createHash });
-    await saveParticipants(write, version);
-    await addToAggregates(write, version);
-    await saveLastUsed(tx, version);
-    await awardBadges(write);
+    await waitForPipeline([
+      insertTrip(tx, version, createHash),
+      saveParticipants(write, version),
+      addToAggregates(write, version),
+      saveLastUsed(tx, version),
+      awardBadges(write),
+    ]);
     return presentTrip(version, creatorId, write.lockedUsers);
   });
 }

@@ -66,7 +66,7 @@ export function updateTrip(db: Database, writer: Writer, input: TripInput): Prom
     if (write.isReplay) return presentTrip(before, creatorId, write.lockedUsers);
     assertEditable(before, input);
 
-    const context = await loadTripContext(write, input);
+    const context = await loadTripContext(tx, creatorId, input);
     const { vehicleId, routeId } = context;
     const now = new Date();
     const edited = buildVersion(

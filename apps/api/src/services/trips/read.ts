@@ -1,74 +1,10 @@
-import { listParticipantIds, presentTrip, type ParticipantSplit } from '@pitsplit/shared';
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
-import { defineQuery, type Database, type Queryable } from '../../db/client';
-import { tripRevisions, trips, type TripVersion } from '../../db/schema';
+import { listParticipantIds, presentTrip } from '@pitsplit/shared';
+import { desc, eq } from 'drizzle-orm';
+import type { Database, Queryable } from '../../db/client';
+import { tripRevisions, type TripVersion } from '../../db/schema';
 import { requireFound } from '../../errors';
-import type { UserKind } from '../../schemas/common';
 import type { Trip, TripRevision } from '../../schemas/trips';
-import { fromTripRow, type UserDirectory } from './version';
-
-interface ParticipantRow extends ParticipantSplit {
-  isRemoved: boolean;
-  /** Loaded for the viewer's own row only. */
-  removedVersion: TripVersion | null;
-  displayName: string | null;
-  kind: UserKind;
-}
-
-export interface VisibleTrip {
-  /** The current version, or the last one that the viewer was on. */
-  version: TripVersion;
-  users: UserDirectory;
-}
-
-// The viewer is not in the WHERE clause, where the planner could scan all of their trips.
-const selectTrips = defineQuery((db) => {
-  const { createHash, tripInstant, ...columns } = getTableColumns(trips);
-  return db
-    .select({
-      ...columns,
-      participantRows: sql<ParticipantRow[]>`(
-        select json_agg(participant) from (
-          select p.user_id as "userId", p.is_driver as "isDriver", p.is_one_way as "isOneWay",
-            p.share_cents as "shareCents", p.paid_cents as "paidCents",
-            p.removed_version is not null as "isRemoved",
-            case when p.user_id = ${sql.placeholder('viewerId')} then p.removed_version end
-              as "removedVersion",
-            u.display_name as "displayName", u.kind
-          from trip_participants p join users u on u.id = p.user_id
-          where p.trip_id = trips.id order by p.user_id
-        ) participant)`,
-    })
-    .from(trips)
-    .where(sql`${trips.id} = any(${sql.placeholder('tripIds')})`)
-    .prepare('select_trips');
-});
-
-function toSplit({
-  userId,
-  isDriver,
-  isOneWay,
-  shareCents,
-  paidCents,
-}: ParticipantRow): ParticipantSplit {
-  return { userId, isDriver, isOneWay, shareCents, paidCents };
-}
-
-/** The only way to read trips, so that it alone decides who sees which version. */
-async function loadVisibleTrips(
-  db: Queryable,
-  viewerId: string,
-  tripIds: string[],
-): Promise<VisibleTrip[]> {
-  const rows = await selectTrips(db).execute({ viewerId, tripIds });
-  return rows.flatMap(({ participantRows, ...trip }) => {
-    const users = new Map(participantRows.map((row) => [row.userId, row]));
-    const viewer = users.get(viewerId);
-    if (!viewer) return [];
-    const participants = participantRows.filter(({ isRemoved }) => !isRemoved).map(toSplit);
-    return { version: viewer.removedVersion ?? fromTripRow(trip, participants), users };
-  });
-}
+import { loadVisibleTrips, type VisibleTrip } from './select';
 
 export async function getVisibleTrip(
   db: Queryable,

@@ -1,0 +1,2 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+CREATE INDEX "trip_participants_search_index" ON "trip_participants" USING gin ((array[user_id]),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=64);
