@@ -84,6 +84,8 @@ describe('parseAmountCents', () => {
     ['19.99', 'USD', 1999],
     ['1,200', 'JPY', 1200],
     ['1,20,000.50', 'INR', 12000050],
+    ['12,50 €', 'EUR', 1250],
+    ['R$ 12,50', 'BRL', 1250],
   ])('reads "%s" in %s as %d', (text, currency, value) => {
     expect(parseAmountCents(text, currency)).toEqual({ ok: true, value });
   });
@@ -92,6 +94,7 @@ describe('parseAmountCents', () => {
     ['12.345', 'USD', 'Type 12345 with no separator'],
     ['10.5', 'JPY', 'whole number'],
     ['0', 'USD', 'at least $0.01'],
+    ['10 €', 'CHF', 'Enter the amount in CHF'],
   ])('rejects "%s" in %s', (text, currency, message) => {
     expect(parseAmountCents(text, currency).message).toContain(message);
   });
@@ -102,6 +105,10 @@ describe('parseAmountCents', () => {
 
   it('names maxCents when the amount exceeds it', () => {
     expect(parseAmountCents('6.01', 'USD', { maxCents: 600 }).message).toContain('$6.00');
+  });
+
+  it.each(['1,000', '1.000'])('does not read "%s" as 1.00 when 1000 exceeds maxCents', (text) => {
+    expect(parseAmountCents(text, 'USD', { maxCents: 99_950 }).message).toContain('$999.50');
   });
 
   it('accepts zero when minCents is zero', () => {

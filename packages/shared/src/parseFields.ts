@@ -3,7 +3,7 @@ import { roundToDecimals } from './decimal';
 import { formatMoney } from './format';
 import { DISTANCE_DECIMALS, LIMITS, RATE_DECIMALS } from './limits';
 import { parseNumber } from './parseNumber';
-import { acceptValue, type ParseResult } from './parseResult';
+import { acceptValue, rejectInput, type ParseResult } from './parseResult';
 import { convertToKm, EFFICIENCY_RULES, type DistanceUnit, type EfficiencyUnit } from './units';
 import { isDistanceInRange, isEfficiencyInRange, isPriceInRange } from './validate';
 
@@ -83,7 +83,10 @@ export function parseAmountCents(
   currency: CurrencyCode,
   { minCents = 1, maxCents = LIMITS.maxCostCents }: AmountRange = {},
 ): ParseResult<number> {
-  const { minorDigits } = CURRENCIES[currency];
+  const { minorDigits, symbol } = CURRENCIES[currency];
+  if (CURRENCY_SIGNS.some((sign) => !symbol.includes(sign) && text.includes(sign))) {
+    return rejectInput(`Enter the amount in ${currency}. Other currencies aren’t converted.`);
+  }
   const centsPerUnit = 10 ** minorDigits;
   const result = parseNumber(stripCurrency(text, currency), {
     decimals: minorDigits,

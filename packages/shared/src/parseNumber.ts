@@ -11,6 +11,7 @@ export interface NumberRule {
 /** The code points of zero in the Arabic-Indic, Persian and Devanagari digits of phone keypads. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966];
 
+const DIGIT_GROUP_LENGTH = 3;
 const DECIMAL_NUMBER = /^(\d*)[.,]?(\d*)$/;
 /** Digits in groups of three (or the Indian two), then an optional fraction after the other mark. */
 const GROUPED_NUMBER = /^([1-9]\d{0,2}(?=([., ']))(?:\2\d{2,3})*\2\d{3})(?:(?!\2)[.,](\d*))?$/;
@@ -75,6 +76,15 @@ export function parseNumber(rawText: string, rule: NumberRule): ParseResult<numb
   }
   if (!hasAtMostDecimals(value, rule.decimals)) {
     return rejectInput(describeDecimalsError(rule.decimals));
+  }
+  // Money has fewer than three decimal places, so "1,000" above the maximum is not read as 1.00.
+  const groupedReading = readings[1];
+  if (
+    rule.decimals < DIGIT_GROUP_LENGTH &&
+    groupedReading !== undefined &&
+    groupedReading !== value
+  ) {
+    return rejectInput(rule.getRangeMessage(groupedReading));
   }
   return acceptValue(value);
 }
