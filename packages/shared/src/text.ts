@@ -9,7 +9,8 @@ const FORBIDDEN_RANGES = [
   [0xd800, 0xdfff], // Lone surrogates
 ] as const;
 
-const INVISIBLE_TEXT = /^(?:\s|\u200d|[\u00ad\u200b\u200c\u200e\u200f\u2060\u2800\u3164])*$/;
+const INVISIBLE_TEXT =
+  /^(?:\s|\u034f|\u200d|[\ufe00-\ufe0f]|[\u00ad\u115f\u1160\u200b\u200c\u200e\u200f\u2060\u2800\u3164\uffa0])*$/;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -41,11 +42,27 @@ export function parseName(text: string, maxLength: number): ParseResult<string> 
   return parseOptionalText(text, maxLength);
 }
 
-/** Folds case and accents, so that a search matches the same text in every locale. */
+/** Lower-case letters that NFKD does not decompose, and the apostrophes of phone keyboards. */
+const SEARCH_REPLACEMENTS: Partial<Record<string, string>> = {
+  ς: 'σ',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  '‘': "'",
+  '’': "'",
+};
+
+/** Folds case, accents and apostrophes, so that a search matches the same text in every locale. */
 export function normalizeSearchText(text: string): string {
-  return text
+  const foldedText = text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replaceAll('ς', 'σ');
+    .toLowerCase();
+  return Array.from(foldedText, (character) => SEARCH_REPLACEMENTS[character] ?? character).join(
+    '',
+  );
 }
