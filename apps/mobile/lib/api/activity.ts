@@ -6,7 +6,12 @@ import type { Counterparty } from '@/lib/sync/pendingWrite';
 import { projectActivity } from '@/lib/sync/projection/projectLists';
 import { usePendingWrites } from '@/lib/sync/usePendingWrites';
 import { listActivity } from './generated';
-import { CURSOR_PAGINATION, getPagination, PAGE_SIZE, useTrimPagesOnUnmount } from './pagination';
+import {
+  CURSOR_PAGINATION,
+  getPageParameters,
+  usePagination,
+  useTrimPagesOnUnmount,
+} from './pagination';
 import { getQueryKey } from './queryKeys';
 
 export function getActivityQuery({ client }: DataSource, userId: string) {
@@ -14,7 +19,7 @@ export function getActivityQuery({ client }: DataSource, userId: string) {
     ...CURSOR_PAGINATION,
     queryKey: getQueryKey('activity', userId),
     queryFn: async ({ pageParam: cursor, signal }) => {
-      const query = { cursor, limit: PAGE_SIZE };
+      const query = getPageParameters(cursor);
       return (await listActivity({ client, path: { userId }, query, signal })).data;
     },
   });
@@ -29,6 +34,7 @@ export function useActivity(userId: string) {
   const writes = usePendingWrites();
   const options = getActivityQuery(account, userId);
   const query = useInfiniteQuery(options);
+  const pagination = usePagination(query);
   useTrimPagesOnUnmount(options.queryKey);
 
   const pages = query.data?.pages;
@@ -43,6 +49,6 @@ export function useActivity(userId: string) {
     counterparty,
     isLoaded: pages !== undefined,
     error: query.error,
-    pagination: getPagination(query),
+    pagination,
   };
 }

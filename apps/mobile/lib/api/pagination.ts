@@ -1,35 +1,57 @@
+import { LIMITS } from '@pitsplit/shared';
 import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useAccount } from '@/lib/session/AccountContext';
 import { keepFirstPage } from '@/lib/sync/queryCache';
 
-export const PAGE_SIZE = 30;
+const FIRST_PAGE_SIZE = 30;
 
 export const CURSOR_PAGINATION = {
   initialPageParam: undefined as string | undefined,
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
 };
 
+/**
+ * The first page is small, because it is persisted. Later pages have the maximum size, because a
+ * sync refetches the loaded pages one after another.
+ */
+export function getPageParameters(cursor: string | undefined) {
+  return { cursor, limit: cursor === undefined ? FIRST_PAGE_SIZE : LIMITS.pageSize };
+}
+
 export interface Pagination {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isNextPageError: boolean;
-  /** Does nothing during a fetch or after the last page, so it suits `onEndReached`. */
+  /** Requests one more page. Repeated calls request the same page, so it suits `onEndReached`. */
   loadNextPage: () => void;
 }
 
-export function getPagination(query: UseInfiniteQueryResult): Pagination {
+/** A sync cancels or pre-empts the fetch of the next page, so a request stays open until it is met. */
+export function usePagination(query: UseInfiniteQueryResult<InfiniteData<unknown>>): Pagination {
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const pageCount = query.data?.pages.length ?? 0;
+  const [pageCountAtRequest, setPageCountAtRequest] = useState<number | null>(null);
+  const isRequested = hasNextPage && pageCountAtRequest === pageCount;
+  if (pageCountAtRequest !== null && !isRequested) setPageCountAtRequest(null);
+
+  useEffect(() => {
+    if (isRequested && !isFetching && !isError) void fetchNextPage({ cancelRefetch: false });
+  }, [isRequested, isFetching, isError, fetchNextPage]);
+
   return {
-    hasNextPage: query.hasNextPage,
-    isFetchingNextPage: query.isFetchingNextPage,
-    isNextPageError: query.isFetchNextPageError,
+    hasNextPage,
+    isFetchingNextPage: query.isFetchingNextPage || (isRequested && !isError),
+    isNextPageError: isRequested && isError,
     loadNextPage: () => {
-      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+      if (!hasNextPage) return;
+      setPageCountAtRequest(pageCount);
+      void fetchNextPage({ cancelRefetch: false });
     },
   };
 }
 
-/** A refresh refetches every loaded page, so a list that closes keeps only its first. */
+/** A sync refetches every loaded page, so a list that closes keeps only its first. */
 export function useTrimPagesOnUnmount(queryKey: QueryKey): void {
   const { queryClient } = useAccount();
   const serializedKey = JSON.stringify(queryKey);
@@ -39,7 +61,12 @@ export function useTrimPagesOnUnmount(queryKey: QueryKey): void {
         .getQueryCache()
         .find<InfiniteData<unknown>>({ queryKey: JSON.parse(serializedKey) as QueryKey });
       // setState, unlike setQueryData, leaves a stale query stale.
-      if (query?.state.data) query.setState({ data: keepFirstPage(query.state.data) });
+      const trimPages = () => {
+        if (query?.state.data) query.setState({ data: keepFirstPage(query.state.data) });
+      };
+      // A fetch in progress restores every page when it ends. Its error is in the query's state.
+      if (query?.state.fetchStatus === 'fetching') query.promise?.then(trimPages, trimPages);
+      else trimPages();
     },
     [queryClient, serializedKey],
   );

@@ -7,9 +7,15 @@ import {
   projectTripList,
   type TripFilter,
 } from '@/lib/sync/projection/projectLists';
+import { keepFirstPage } from '@/lib/sync/queryCache';
 import { usePendingWrites } from '@/lib/sync/usePendingWrites';
-import { listTripChanges, listTrips } from './generated';
-import { CURSOR_PAGINATION, getPagination, PAGE_SIZE, useTrimPagesOnUnmount } from './pagination';
+import { listTripChanges, listTrips, type ListTripsResponse } from './generated';
+import {
+  CURSOR_PAGINATION,
+  getPageParameters,
+  usePagination,
+  useTrimPagesOnUnmount,
+} from './pagination';
 import { getQueryKey } from './queryKeys';
 
 const NO_FILTER: TripFilter = {};
@@ -24,28 +30,29 @@ export function getTripsQuery({ client }: DataSource, filter = NO_FILTER) {
     queryKey: isFiltered(filter) ? getQueryKey('filteredTrips', filter) : getQueryKey('trips'),
     gcTime: isFiltered(filter) ? 0 : Infinity,
     queryFn: async ({ pageParam: cursor, signal }) => {
-      const query = { ...filter, q: filter.q || undefined, cursor, limit: PAGE_SIZE };
+      const query = { ...filter, q: filter.q || undefined, ...getPageParameters(cursor) };
       return (await listTrips({ client, query, signal })).data;
     },
   });
 }
 
-function useTripPages(filter: TripFilter) {
-  const account = useAccount();
+function useProjectedTrips(pages: ListTripsResponse[] | undefined, filter: TripFilter) {
+  const { userId } = useAccount();
   const writes = usePendingWrites();
-  const query = useInfiniteQuery(getTripsQuery(account, filter));
-  const pages = query.data?.pages;
-  const trips = useMemo(() => {
+  return useMemo(() => {
     const loadedTrips = pages?.flatMap((page) => page.trips);
-    return loadedTrips && projectTripList(loadedTrips, writes, filter, account.userId);
-  }, [pages, writes, filter, account.userId]);
-  return { trips, query };
+    return loadedTrips && projectTripList(loadedTrips, writes, filter, userId);
+  }, [pages, writes, filter, userId]);
 }
 
 /** The newest trips, pending ones included. They open offline. */
 export function useRecentTrips() {
-  const { trips, query } = useTripPages(NO_FILTER);
-  return { trips, error: query.error };
+  // History shares this query. Selecting the first page keeps its later pages from causing renders.
+  const { data, error } = useInfiniteQuery({
+    ...getTripsQuery(useAccount()),
+    select: keepFirstPage,
+  });
+  return { trips: useProjectedTrips(data?.pages, NO_FILTER), error };
 }
 
 /**
@@ -54,7 +61,9 @@ export function useRecentTrips() {
  */
 export function useTripHistory(filter: TripFilter) {
   const account = useAccount();
-  const { trips, query } = useTripPages(filter);
+  const query = useInfiniteQuery(getTripsQuery(account, filter));
+  const trips = useProjectedTrips(query.data?.pages, filter);
+  const pagination = usePagination(query);
   const { trips: recentTrips } = useRecentTrips();
   useTrimPagesOnUnmount(getTripsQuery(account).queryKey);
 
@@ -66,7 +75,7 @@ export function useTripHistory(filter: TripFilter) {
       : trips,
     isPartial,
     error: query.error,
-    pagination: getPagination(query),
+    pagination,
   };
 }
 
