@@ -1,4 +1,9 @@
-import { CURRENCIES, CURRENCY_CODES, type CurrencyCode } from '@pitsplit/shared';
+import {
+  CURRENCIES,
+  CURRENCY_CODES,
+  normalizeSearchText,
+  type CurrencyCode,
+} from '@pitsplit/shared';
 import { useState } from 'react';
 import { BodyText } from '@/components/ui/BodyText';
 import { Icon } from '@/components/ui/Icon';
@@ -13,18 +18,11 @@ interface CurrencyListProps {
   onSelect: (currency: CurrencyCode) => void;
 }
 
-/** Lower case without accents, so that "krona" finds "króna". */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-}
-
 function matchesQuery(currency: CurrencyCode, query: string): boolean {
   const { name, symbol } = CURRENCIES[currency];
-  return normalizeSearchText(`${currency} ${name} ${symbol}`).includes(normalizeSearchText(query));
+  return normalizeSearchText(`${currency} ${name} ${symbol}`).includes(
+    normalizeSearchText(query.trim()),
+  );
 }
 
 function describeCode(currency: CurrencyCode): string {

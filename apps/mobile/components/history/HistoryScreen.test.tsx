@@ -62,6 +62,15 @@ it('searches the saved trips while offline, and says that the result is partial'
   expect(screen.getByTestId('trip-row')).toHaveTextContent(/Airport/);
 });
 
+it('ignores accents in an offline search', async () => {
+  const trips = [...TRIPS, buildStoredTrip({ destLabel: 'Café Lumière' })];
+  const { user, api } = await renderHistory({ trips, nextCursor: null });
+  api.isOffline = true;
+  await user.type(screen.getByLabelText('Search by place'), 'cafe');
+  await screen.findByText(/Only the recent laps saved on this phone/);
+  expect(screen.getByTestId('trip-row')).toHaveTextContent(/Café Lumière/);
+});
+
 it('clears a filter that matches nothing', async () => {
   const { user } = await renderHistory(({ query }) => ({
     trips: query.role ? [] : TRIPS,

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@pitsplit/shared';
 import type { ActivityItem, Settlement, Trip } from '@/lib/api/generated';
 import { projectSettlements, projectTrips, type Projected } from './overlayWrites';
 import type { TrackedWrite } from './trackWrites';
@@ -5,7 +6,7 @@ import type { TrackedWrite } from './trackWrites';
 export interface TripFilter {
   userId?: string;
   role?: 'driver' | 'rider';
-  /** Matches either location label, ignoring case. */
+  /** Matches either location label, ignoring case and accents. */
   q?: string;
   /** Inclusive bounds of `tripAt`, in ISO 8601. */
   from?: string;
@@ -23,7 +24,7 @@ export function matchesFilter(trip: Trip, filter: TripFilter, viewerId: string):
   return (
     (!userId || trip.participants.some((participant) => participant.userId === userId)) &&
     (!role || isDriver === (role === 'driver')) &&
-    (!q || labels.some((label) => label.toLowerCase().includes(q.toLowerCase()))) &&
+    (!q || labels.some((label) => normalizeSearchText(label).includes(normalizeSearchText(q)))) &&
     (!from || Date.parse(trip.tripAt) >= Date.parse(from)) &&
     (!to || Date.parse(trip.tripAt) <= Date.parse(to))
   );
