@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useVehicles } from '@/lib/api/vehicles';
+import { useStoppedWrite } from '@/lib/sync/useStoppedWrite';
 import { VehicleFormScreen } from './VehicleFormScreen';
 
 function MissingVehicleState() {
@@ -22,11 +23,12 @@ function MissingVehicleState() {
 export function EditVehicleScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const listedVehicle = useVehicles().vehicles?.find((vehicle) => vehicle.id === id);
+  const stoppedWrite = useStoppedWrite('vehicle', id);
   // A deleted vehicle leaves the list before this screen has closed.
   const [openedVehicle, setOpenedVehicle] = useState(listedVehicle);
   if (listedVehicle && !openedVehicle) setOpenedVehicle(listedVehicle);
 
-  const vehicle = listedVehicle ?? openedVehicle;
+  const vehicle = stoppedWrite?.payload.entity ?? listedVehicle ?? openedVehicle;
   if (vehicle) return <VehicleFormScreen key={id} vehicle={vehicle} />;
   return (
     <Screen title="Edit ride">

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { saveVehicle } from '@/lib/sync/actions/vehicleActions';
 import { electricTheme } from '@/lib/theme/themes';
+import { buildErrorResponse } from '@/test/fakeApi';
 import { buildVehicle } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
 import { renderScreen } from '@/test/renderScreen';
@@ -11,9 +13,10 @@ import { VehicleFormScreen } from './VehicleFormScreen';
 const VEHICLE = buildVehicle();
 
 /** Opens the form of the vehicle `id` over the garage. The id "new" opens an empty form. */
-async function openForm(id, adapters = {}) {
+async function openForm(id, adapters = {}, prepareAccount = undefined) {
   const context = await renderScreen(GarageScreen, {
     adapters,
+    prepareAccount,
     replies: { 'GET /vehicles': { vehicles: [VEHICLE] } },
     otherRoutes: { 'vehicles/new': VehicleFormScreen, 'vehicles/[id]': EditVehicleScreen },
   });
@@ -108,6 +111,25 @@ test('a storage failure is shown and the form can be saved again', async () => {
 
   await user.press(getButton('Save ride'));
   expect(listWrites(account)).toHaveLength(1);
+});
+
+describe('a vehicle whose update was refused', () => {
+  function queueRefusedUpdate(account, api) {
+    api.replies[`PATCH /vehicles/${VEHICLE.id}`] = buildErrorResponse(400, 'validation_failed');
+    return saveVehicle(account, { ...VEHICLE, nickname: 'Blue Baron' }, VEHICLE);
+  }
+
+  test('opens with the refused values', async () => {
+    await openForm(VEHICLE.id, {}, queueRefusedUpdate);
+    expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Blue Baron');
+  });
+
+  test('returns to the saved values once the update is discarded', async () => {
+    const { user } = await openForm(VEHICLE.id, {}, queueRefusedUpdate);
+    await user.press(getButton('Discard'));
+    await user.press(getButton('Discard'));
+    expect(await screen.findByDisplayValue('Red Baron')).toBeOnTheScreen();
+  });
 });
 
 test('deleting needs a confirmation', async () => {

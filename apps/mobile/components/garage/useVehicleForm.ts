@@ -25,7 +25,9 @@ export function useVehicleForm(vehicle: Vehicle | undefined, onSaved: (saved: Ve
   const { currency } = usePreferences();
   const { vehicles = [] } = useVehicles();
   const methods = useForm<VehicleFormValues, unknown, VehicleDraft>({
-    defaultValues: getVehicleFormDefaults(vehicle, regionCode, currency),
+    // Untouched fields follow `vehicle`, which changes when a refused update is discarded.
+    values: getVehicleFormDefaults(vehicle, regionCode, currency),
+    resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
     resolver: (values, ...rest) => zodResolver(createVehicleSchema(values))(values, ...rest),
   });
   const fuelType = useWatch({ control: methods.control, name: 'fuelType' });
