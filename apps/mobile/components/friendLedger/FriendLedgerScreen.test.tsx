@@ -191,6 +191,27 @@ describe('the menu', () => {
     expect(await screen.findByText(/balance open with another player/)).toBeOnTheScreen();
   });
 
+  it('exports only the ledger with this user', async () => {
+    const replies = {
+      'GET /export': ({ query }) => new FakeResponse(200, query.userId, 'text/csv'),
+    };
+    const { adapters, pressButtons } = await renderFriendLedger({}, { replies });
+    await pressButtons('More actions', /Export CSV/);
+    await waitFor(() =>
+      expect(adapters.sharing.shareTextFile).toHaveBeenCalledWith(
+        expect.objectContaining({ content: `\ufeff${BEA.id}` }),
+      ),
+    );
+  });
+
+  it('renames a guest', async () => {
+    const { user, pressButtons } = await renderFriendLedger(GUEST);
+    await pressButtons('More actions', /Rename guest/);
+    await user.type(await screen.findByLabelText('Guest’s name'), 'trix');
+    await pressButtons('Save name');
+    expect(await screen.findByRole('heading', { name: 'Beatrix' })).toBeOnTheScreen();
+  });
+
   it('shares a reminder with the exact amount that a guest owes', async () => {
     const { adapters, pressButtons } = await renderFriendLedger({ ...GUEST, netCents: 1234 });
     await pressButtons('More actions', /Share a reminder/);
