@@ -119,7 +119,7 @@ export default defineConfig(
   restrictImports(['{apps,packages}/**/*.{ts,tsx}'], [DEV_IMPORTS], []),
   restrictImports(
     ['packages/shared/src/**/*.ts'],
-    [{ regex: '^(?!\\./)', message: 'packages/shared has no dependencies.' }],
+    [{ regex: '^(?!\\.\\.?/)', message: 'packages/shared has no dependencies.' }],
   ),
 
   restrictImports(['apps/mobile/**/*.{ts,tsx}'], MOBILE_IMPORTS),

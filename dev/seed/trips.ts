@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { formatTripAt, RATE_DECIMALS, roundToDecimals } from '@pitsplit/shared';
+import { RATE_DECIMALS, roundToDecimals } from '@pitsplit/shared';
+import dayjs from 'dayjs';
 import * as api from '@/lib/api/generated';
 import { pickRoutePath, toTripInput } from '@/lib/sync/requestBodies';
 import { createRandom } from '../simulation/random';
@@ -16,10 +17,7 @@ interface TripPlan extends Partial<api.TripInput> {
 }
 
 function formatPastTripAt(daysAgo: number, hour: number): string {
-  const date = new Date();
-  date.setDate(date.getDate() - daysAgo);
-  date.setHours(hour, 15, 0);
-  return formatTripAt(date.getTime(), -date.getTimezoneOffset());
+  return dayjs().subtract(daysAgo, 'day').hour(hour).minute(15).second(0).format();
 }
 
 async function logTrip(

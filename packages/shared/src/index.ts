@@ -1,5 +1,4 @@
 export * from './allocate';
-export * from './apiError';
 export * from './badges';
 export * from './codes';
 export * from './cost';
@@ -7,12 +6,10 @@ export * from './currencies';
 export * from './debts';
 export * from './decimal';
 export * from './duplicates';
-export * from './erasure';
 export * from './errors';
 export * from './events';
 export * from './format';
 export * from './limits';
-export * from './pagination';
 export * from './parseFields';
 export * from './parseResult';
 export * from './plausibility';
@@ -22,7 +19,13 @@ export * from './split';
 export * from './text';
 export * from './totals';
 export * from './tripAt';
-export * from './tripRules';
-export * from './tripVersion';
 export * from './units';
 export * from './validate';
+
+// What the API and the in-memory development server have in common. The app needs none of it.
+export * from './server/apiError';
+export * from './server/erasure';
+export * from './server/pagination';
+export * from './server/requestChecks';
+export * from './server/tripRules';
+export * from './server/tripVersion';

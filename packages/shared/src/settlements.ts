@@ -17,12 +17,3 @@ export function convertPaymentToDebt({ fromUser, toUser, amountCents }: Payment)
 export function isWithinVoidPeriod(createdAtMs: number, nowMs: number): boolean {
   return nowMs - createdAtMs <= VOID_PERIOD_MS;
 }
-
-/** `lastSettlementId` is a precondition and not content, so a retry may carry a different one. */
-export function isSamePayment(
-  stored: Payment & { currency: string },
-  input: Payment & { currency: string },
-): boolean {
-  const fields = ['fromUser', 'toUser', 'amountCents', 'currency'] as const;
-  return fields.every((field) => stored[field] === input[field]);
-}

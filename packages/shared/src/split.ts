@@ -50,6 +50,12 @@ export interface TripSplit {
   participants: ParticipantSplit[];
 }
 
+export function listParticipantIds(trip: {
+  participants: readonly { userId: string }[];
+}): string[] {
+  return trip.participants.map(({ userId }) => userId);
+}
+
 export function sortByUserId<Item extends { userId: string }>(items: readonly Item[]): Item[] {
   return [...items].sort((a, b) => (a.userId < b.userId ? -1 : 1));
 }

@@ -1,5 +1,5 @@
-import { getLocalHour } from './tripAt';
-import { sortByUserId, splitTrip, type ParticipantSplit, type SplitInput } from './split';
+import { getLocalHour } from '../tripAt';
+import { sortByUserId, splitTrip, type ParticipantSplit, type SplitInput } from '../split';
 
 // A version is a trip as a server stores it: the request, its split and the server's own fields.
 
@@ -16,12 +16,6 @@ interface TripRequest extends SplitInput {
 }
 
 type Version = ServerTripFields & { participants: ParticipantSplit[] };
-
-export function listParticipantIds(trip: {
-  participants: readonly { userId: string }[];
-}): string[] {
-  return trip.participants.map(({ userId }) => userId);
-}
 
 /** What a repeated create must equal. Neither the participants' order nor `updatedAt` is content. */
 export function getTripContent({ updatedAt, ...content }: TripRequest): object {

@@ -1,30 +1,13 @@
+import { isDebtRaised, type TripAmounts } from '../debts';
+import { LIMITS } from '../limits';
+import { listParticipantIds } from '../split';
+import { isTripAtInRange } from '../tripAt';
 import { ApiError } from './apiError';
-import type { CurrencyCode } from './currencies';
-import type { ParticipantAmounts } from './debts';
-import { LIMITS } from './limits';
-import { isTripAtInRange } from './tripAt';
-import { listParticipantIds } from './tripVersion';
 
 // The rules of a trip that depend on the clock or on stored data.
 
-interface CheckedTrip {
+interface CheckedTrip extends TripAmounts {
   creatorId: string;
-  currency: CurrencyCode;
-  participants: readonly ParticipantAmounts[];
-}
-
-/** What the trip adds to the user's debts in `currency`. Negative when it leaves them in credit. */
-function getDebtCents(version: CheckedTrip, userId: string, currency: CurrencyCode): number {
-  const participant = version.participants.find((candidate) => candidate.userId === userId);
-  if (!participant || version.currency !== currency) return 0;
-  return participant.shareCents - participant.paidCents;
-}
-
-export function isDebtRaised(userId: string, version: CheckedTrip, previous: CheckedTrip): boolean {
-  return [previous.currency, version.currency].some(
-    (currency) =>
-      getDebtCents(version, userId, currency) > getDebtCents(previous, userId, currency),
-  );
 }
 
 /** Someone who is no longer a friend or guest may stay on a trip, but may not come to owe more. */
