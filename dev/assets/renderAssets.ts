@@ -2,9 +2,8 @@ import { chromium } from '@playwright/test';
 import path from 'node:path';
 
 import { findChromium } from '../../e2e/support/findChromium';
+import { ASSET_DIRECTORY } from '../stack/paths';
 import { createEmblemSvg, createIconSvg, IMAGE_SIZE } from './artwork';
-
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../apps/mobile/assets');
 
 // Android masks the adaptive icon and the splash image with a circle; the scales fit inside it.
 const IMAGES = [
@@ -20,7 +19,7 @@ async function renderAssets(): Promise<void> {
     for (const { fileName, svg, isTransparent } of IMAGES) {
       await page.setContent(`<body style="margin: 0; overflow: hidden">${svg}</body>`);
       await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, fileName),
+        path: path.join(ASSET_DIRECTORY, fileName),
         omitBackground: isTransparent,
       });
     }

@@ -1,10 +1,10 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps } from 'react';
 
+import { IconSet } from '@/lib/theme/IconSet';
 import { getToneColor, type Tone } from '@/lib/theme/themes';
 import { useTheme } from '@/lib/theme/useTheme';
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+export type IconName = ComponentProps<typeof IconSet>['name'];
 
 interface IconProps {
   name: IconName;
@@ -15,7 +15,5 @@ interface IconProps {
 /** A decorative icon, hidden from screen readers. */
 export function Icon({ name, size = 22, tone = 'secondary' }: IconProps) {
   const theme = useTheme();
-  return (
-    <MaterialCommunityIcons aria-hidden name={name} size={size} color={getToneColor(theme, tone)} />
-  );
+  return <IconSet aria-hidden name={name} size={size} color={getToneColor(theme, tone)} />;
 }
