@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { IosDateTimePicker } from '@/components/platform/IosDateTimePicker';
 import type { PlatformAdapters } from '@/lib/platform/adapters';
 import { AndroidDateTimePicker } from '@/lib/platform/native/AndroidDateTimePicker';
@@ -25,6 +25,7 @@ export function createNativeAdapters(apiUrl: string | undefined): PlatformAdapte
     regionCode: getLocales()[0].regionCode,
     location,
     sharing,
+    setAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     RouteMap: isMapAvailable ? NativeRouteMap : null,
     DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
   };

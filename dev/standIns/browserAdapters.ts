@@ -48,6 +48,8 @@ export const browserAdapters: PlatformAdapters = {
   regionCode: new Intl.Locale(navigator.language).region ?? null,
   location,
   sharing: browserSharing,
+  // A browser has no screen reader focus apart from the keyboard focus, which an input may hold.
+  setAccessibilityFocus: () => undefined,
   RouteMap: null,
   DateTimePicker: BrowserDateTimePicker,
 };

@@ -35,6 +35,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}) {
       shareViewAsPng: jest.fn().mockResolvedValue(undefined),
       shareTextFile: jest.fn().mockResolvedValue(undefined),
     },
+    setAccessibilityFocus: jest.fn(),
     RouteMap: null,
     DateTimePicker: FakeDateTimePicker,
     ...overrides,

@@ -1,5 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { PlatformProvider } from '@/lib/platform/PlatformProvider';
+import { createFakeAdapters } from '@/test/fakeAdapters';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
@@ -13,10 +15,10 @@ function renderPicker() {
     onCancel: jest.fn(),
   };
   render(
-    <>
+    <PlatformProvider adapters={createFakeAdapters()}>
       <IosDateTimePicker {...props} />
       <OverlayHost />
-    </>,
+    </PlatformProvider>,
   );
   return props;
 }

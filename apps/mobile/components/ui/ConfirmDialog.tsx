@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { HoldToConfirmButton } from './HoldToConfirmButton';
 import { Notice } from './Notice';
 import { Overlay, type OverlayProps } from './Overlay';
-import { PixelText } from './PixelText';
+import { OverlayTitle } from './OverlayTitle';
 
 interface ConfirmDialogProps extends Pick<OverlayProps, 'visible' | 'onDismissed'> {
   title: string;
@@ -50,9 +50,9 @@ export function ConfirmDialog({
         style={styles.scroll}
         contentContainerStyle={styles.content}
       >
-        <PixelText role="heading" size={14} align="center" tone="highlight">
+        <OverlayTitle align="center" tone="highlight">
           {title}
-        </PixelText>
+        </OverlayTitle>
         {message ? (
           <BodyText align="center" tone="muted">
             {message}

@@ -88,6 +88,7 @@ export function ListRow(props: ListRowProps) {
         <Touchable
           role={role}
           aria-label={accessibilityLabel}
+          accessibilityHint={accessibilityLabel ? props.subtitle : undefined}
           aria-checked={checked}
           disabled={disabled}
           onPress={() => onPress()}

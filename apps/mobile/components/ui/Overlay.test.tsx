@@ -1,8 +1,18 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import {
+  BackHandler,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Platform,
+  View,
+} from 'react-native';
+
+import { PlatformProvider } from '@/lib/platform/PlatformProvider';
+import { createFakeAdapters } from '@/test/fakeAdapters';
 
 import { BodyText } from './BodyText';
 import { ConfirmDialog } from './ConfirmDialog';
+import { OverlayHost } from './OverlayHost';
 import { Sheet } from './Sheet';
 import { ThemeRoot } from './ThemeRoot';
 
@@ -11,22 +21,29 @@ afterEach(() => jest.restoreAllMocks());
 
 const HIDDEN = { includeHiddenElements: true };
 
+let adapters;
+beforeEach(() => {
+  adapters = createFakeAdapters();
+});
+
 function Fixture({ sheet = {}, dialog = {}, text = 'Sheet body' }) {
   return (
-    <ThemeRoot>
-      <BodyText>Screen body</BodyText>
-      <Sheet visible title="Settle up" onClose={jest.fn()} {...sheet}>
-        <BodyText>{text}</BodyText>
-        <ConfirmDialog
-          visible={false}
-          title="Mark paid?"
-          confirmLabel="Yes"
-          onConfirm={jest.fn()}
-          onCancel={jest.fn()}
-          {...dialog}
-        />
-      </Sheet>
-    </ThemeRoot>
+    <PlatformProvider adapters={adapters}>
+      <ThemeRoot>
+        <BodyText>Screen body</BodyText>
+        <Sheet visible title="Settle up" onClose={jest.fn()} {...sheet}>
+          <BodyText>{text}</BodyText>
+          <ConfirmDialog
+            visible={false}
+            title="Mark paid?"
+            confirmLabel="Yes"
+            onConfirm={jest.fn()}
+            onCancel={jest.fn()}
+            {...dialog}
+          />
+        </Sheet>
+      </ThemeRoot>
+    </PlatformProvider>
   );
 }
 
@@ -38,6 +55,32 @@ test('an open sheet hides the screen from screen readers', () => {
   render(<Fixture />);
   expect(screen.getByText('Sheet body')).toBeOnTheScreen();
   expect(screen.queryByText('Screen body')).toBeNull();
+});
+
+test("an open sheet moves the screen reader's focus to its title", () => {
+  render(<Fixture />);
+  finishTransition();
+  const focusedTexts = adapters.setAccessibilityFocus.mock.calls.map(
+    ([view]) => view.props.children,
+  );
+  expect(focusedTexts).toEqual([['Settle up']]);
+});
+
+test('a sheet avoids a keyboard that was open before it', async () => {
+  const getContainer = () =>
+    screen.UNSAFE_getByType(OverlayHost).findByType(KeyboardAvoidingView).findByType(View)
+      .children[0];
+  render(<Fixture sheet={{ visible: false }} />);
+  await act(async () => {
+    const layout = { x: 0, y: 0, width: 390, height: 800 };
+    fireEvent(getContainer(), 'layout', { persist: jest.fn(), nativeEvent: { layout } });
+    const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 500, height: 300 } });
+  });
+
+  screen.rerender(<Fixture />);
+  expect(getContainer()).toHaveStyle({ paddingBottom: 300 });
+  expect(getContainer()).toContainElement(screen.getByText('Sheet body'));
 });
 
 test('an open sheet renders updated children', () => {

@@ -6,7 +6,7 @@ import { OverlayPanel, type OverlayPlacement } from './OverlayPanel';
 import { markOverlayClosing, removeOverlay, showOverlay } from './overlayStore';
 import { useHardwareBack } from './useHardwareBack';
 
-const TRANSITION_DURATION_MS = 180;
+export const TRANSITION_DURATION_MS = 180;
 
 export interface OverlayProps {
   visible: boolean;

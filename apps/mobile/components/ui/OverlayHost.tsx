@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from './overlayStore';
 
@@ -7,18 +8,34 @@ import { useOverlayStore } from './overlayStore';
  * because presenting one over another freezes iOS. Only the top overlay is accessible.
  */
 export function OverlayHost() {
+  const insets = useSafeAreaInsets();
   const entries = useOverlayStore((state) => state.entries);
   const topEntry = entries.filter((entry) => !entry.isClosing).at(-1);
 
-  return entries.map((entry) => (
-    <View
-      key={entry.id}
-      aria-hidden={entry !== topEntry}
-      style={[StyleSheet.absoluteFill, entry !== topEntry && styles.inactive]}
+  // `KeyboardAvoidingView` stays mounted, because it ignores a keyboard that opened before it.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[StyleSheet.absoluteFill, styles.layer]}
     >
-      {entry.content}
-    </View>
-  ));
+      <View style={styles.layer}>
+        {entries.map((entry) => (
+          <View
+            key={entry.id}
+            aria-hidden={entry !== topEntry}
+            collapsable={false}
+            style={[StyleSheet.absoluteFill, entry !== topEntry && styles.inactive]}
+          >
+            {entry.content}
+          </View>
+        ))}
+      </View>
+    </KeyboardAvoidingView>
+  );
 }
 
-const styles = StyleSheet.create({ inactive: { pointerEvents: 'box-only' } });
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  inactive: { pointerEvents: 'box-only' },
+});

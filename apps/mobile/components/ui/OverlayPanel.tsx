@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,25 +46,19 @@ export function OverlayPanel({ label, placement, progress, onClose, children }: 
         style={[StyleSheet.absoluteFill, styles.backdrop]}
         testID="overlay-backdrop"
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.layer}
+      <View
+        style={[styles.layer, placement === 'bottom' ? styles.alignBottom : styles.alignCenter]}
       >
-        <View
-          style={[styles.layer, placement === 'bottom' ? styles.alignBottom : styles.alignCenter]}
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={onClose}
+          style={[styles[placement], insetStyle, slideStyle]}
         >
-          <Animated.View
-            role="dialog"
-            aria-modal
-            aria-label={label}
-            onAccessibilityEscape={onClose}
-            style={[styles[placement], insetStyle, slideStyle]}
-          >
-            {children}
-          </Animated.View>
-        </View>
-      </KeyboardAvoidingView>
+          {children}
+        </Animated.View>
+      </View>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, type Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { applyAlpha } from '@/lib/theme/color';
@@ -19,6 +19,7 @@ export interface PixelTextProps extends TextProps {
   glow?: boolean;
   align?: 'left' | 'center' | 'right';
   preserveCase?: boolean;
+  ref?: Ref<Text>;
 }
 
 export function getGlowRadius(size: PixelSize): number {

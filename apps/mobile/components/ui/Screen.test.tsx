@@ -1,6 +1,8 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { renderRouter } from '@/test/renderRouter';
 
 import { Screen } from './Screen';
 import { TabBar } from './TabBar';

@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useCallback, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/lib/theme/createStyles';
 import { spacing } from '@/lib/theme/tokens';
 
+import { FormScrollView } from './FormScrollView';
 import { navigateBack } from './navigateBack';
 import { ScreenHeader } from './ScreenHeader';
 import { setToastBottomOffset } from './toast';
@@ -95,14 +96,13 @@ export function Screen({
         ) : null}
         {subheader ? <View style={styles.subheader}>{subheader}</View> : null}
         {scroll ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}

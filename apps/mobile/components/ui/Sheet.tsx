@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/lib/theme/tokens';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
-import { PixelText } from './PixelText';
+import { OverlayTitle } from './OverlayTitle';
 
 interface SheetProps extends Omit<OverlayProps, 'label' | 'placement'> {
   title: string;
@@ -17,18 +18,12 @@ export function Sheet({ title, footer, children, ...overlayProps }: SheetProps) 
   return (
     <Overlay {...overlayProps} label={title} placement="bottom">
       <View style={styles.header}>
-        <PixelText role="heading" size={14} style={styles.title}>
-          {title}
-        </PixelText>
+        <OverlayTitle style={styles.title}>{title}</OverlayTitle>
         <IconButton plain icon="close" tone="muted" label="Close" onPress={overlayProps.onClose} />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroll}
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView style={styles.scroll} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Overlay>
   );

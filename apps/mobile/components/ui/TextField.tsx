@@ -1,13 +1,21 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
-import { createGlowShadow } from '@/lib/theme/color';
+import { applyAlpha, createGlowShadow } from '@/lib/theme/color';
 import { createStyles } from '@/lib/theme/createStyles';
 import { fonts, MAX_FONT_SCALE, RADIUS, spacing } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import { BodyText } from './BodyText';
 import { FieldError } from './FieldError';
+import { useRevealOnFocus } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
 import { PixelText } from './PixelText';
 
@@ -24,6 +32,13 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   font?: 'body' | 'pixel';
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
+}
+
+/** Android fills the selection with `selectionColor` as given, so an opaque colour hides the text. */
+function getSelectionColors(color: string): TextInputProps {
+  return Platform.OS === 'android'
+    ? { selectionColor: applyAlpha(color, 0.35), cursorColor: color, selectionHandleColor: color }
+    : { selectionColor: color };
 }
 
 export function TextField({
@@ -43,10 +58,13 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRevealOnFocus(isFocused, error);
   const isPixel = font === 'pixel';
+  // A decimal pad on iOS has no return key. With this type it gets a toolbar that closes it.
+  const returnKeyType = inputProps.keyboardType === 'decimal-pad' ? 'done' : undefined;
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       {!hideLabel && (
         <PixelText aria-hidden size={10} tone="muted">
           {label}
@@ -70,7 +88,8 @@ export function TextField({
           keyboardAppearance="dark"
           maxFontSizeMultiplier={isPixel ? 1.5 : MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
+          returnKeyType={returnKeyType}
+          {...getSelectionColors(colors.primary)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -18,6 +19,8 @@ export function Touchable({ style, disabled, role = 'button', ...pressableProps 
     <Pressable
       {...pressableProps}
       role={role}
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      aria-valuetext={role === 'tab' && Platform.OS === 'ios' ? 'tab' : undefined}
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,

@@ -1,5 +1,5 @@
 import type { ComponentType, RefObject } from 'react';
-import type { View } from 'react-native';
+import type { HostInstance, View } from 'react-native';
 
 export interface Coordinates {
   lat: number;
@@ -61,6 +61,8 @@ export interface PlatformAdapters {
   regionCode: string | null;
   location: LocationProvider;
   sharing: Sharing;
+  /** Moves the screen reader's focus to `view`, which must be `accessible`. */
+  setAccessibilityFocus: (view: HostInstance) => void;
   /** Fills its parent. `null` where no map provider is available. */
   RouteMap: ComponentType<RouteMapProps> | null;
   /** Open while mounted. */
