@@ -127,9 +127,9 @@ export async function runSimulation(
 ): Promise<Pick<Report, 'counts' | 'violations'>> {
   const databaseName = `pitsplit_simulation_${randomUUID().slice(0, 8)}`;
   const databaseUrl = replaceDatabaseName(readDevSettings().databaseUrl, databaseName);
-  await prepareDatabase(databaseUrl);
   const api = await createApiProcess(databaseUrl);
   try {
+    await prepareDatabase(databaseUrl);
     await api.start();
     // A copy, since requests still in flight add violations to the original once the API is killed.
     return structuredClone(await simulateUsers(api.url, databaseUrl, options));
