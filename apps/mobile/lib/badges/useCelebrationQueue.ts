@@ -1,15 +1,13 @@
 import type { BadgeKey } from '@pitsplit/shared';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useBadges, useMarkBadgesCelebrated } from '@/lib/api/badges';
-import { useAccount } from '@/lib/session/AccountContext';
-import { addCelebratedKeys, getCelebratedKeysQuery } from './celebratedBadges';
+import { useStoredKeys } from '@/lib/session/useStoredKeys';
 
 /** The earned badges that neither this phone nor the server has recorded as celebrated. */
 export function useCelebrationQueue() {
-  const account = useAccount();
   const { data: badges = [], dataUpdatedAt } = useBadges();
-  const { data: celebratedKeys = [], isPending } = useQuery(getCelebratedKeysQuery(account));
+  // The phone keeps its own record, because the server may not receive the report at once.
+  const { keys: celebratedKeys, isPending, addKeys } = useStoredKeys('celebratedBadges');
   const { mutate: markBadgesCelebrated } = useMarkBadgesCelebrated();
 
   const unreportedKeys = badges
@@ -25,7 +23,7 @@ export function useCelebrationQueue() {
   useEffect(() => reportCelebrations(), [celebratedKeys.length, dataUpdatedAt]);
 
   function finishCelebrations(badgeKeys: BadgeKey[]) {
-    addCelebratedKeys(account, badgeKeys).catch(console.error);
+    addKeys(badgeKeys).catch(console.error);
   }
 
   return { queuedKeys, finishCelebrations };
