@@ -1,17 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { SyncTag } from '@/components/sync/SyncTag';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import type { Vehicle } from '@/lib/api/generated';
 import { usePreferences } from '@/lib/api/profile';
 import type { SyncState } from '@/lib/sync/projection/overlayWrites';
 import { spacing } from '@/lib/theme/tokens';
 import { describeLastPrice, describeVehicle } from '@/lib/vehicles/labels';
 import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface VehicleRowProps {
   vehicle: Vehicle & { syncState?: SyncState };
@@ -23,7 +22,7 @@ interface VehicleRowProps {
 /** A vehicle in a card of its own. */
 export function VehicleRow({ vehicle, onPress, isSelected }: VehicleRowProps) {
   const { currency } = usePreferences();
-  const spriteSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 64 : 96;
+  const spriteSize = useIsNarrowWindow() ? 64 : 96;
   const isRadio = isSelected !== undefined;
   const price = isRadio ? null : describeLastPrice(vehicle, currency);
 

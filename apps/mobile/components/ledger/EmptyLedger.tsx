@@ -1,13 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { InviteCodePanel } from '@/components/friends/InviteCodePanel';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PixelText } from '@/components/ui/PixelText';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 
 function LabelledVehicle({ label, ghost }: { label: string; ghost?: boolean }) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View aria-hidden style={styles.vehicle}>
       <PixelText size={10} allowFontScaling={false}>
