@@ -55,6 +55,6 @@ export function EstimateCard({ estimate, currency }: EstimateCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, gap: spacing.xs },
-  columns: { flexDirection: 'row', gap: spacing.lg },
+  columns: { flexDirection: 'row', gap: spacing.xl },
   column: { flex: 1, gap: spacing.xs },
 });

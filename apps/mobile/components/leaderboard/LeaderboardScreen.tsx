@@ -6,7 +6,7 @@ import { LoadError } from '@/components/sync/LoadError';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SkeletonCard } from '@/components/ui/Skeleton';
+import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { Metric, Period } from '@/lib/leaderboard/buildLanes';
 import { useStandings } from '@/lib/leaderboard/useStandings';
 import { useAccount } from '@/lib/session/AccountContext';
@@ -50,7 +50,7 @@ export function LeaderboardScreen() {
         />
         <RadioChips label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
         {standings && <StandingsCard standings={standings} />}
-        {!standings && (error ? <LoadError error={error} /> : <SkeletonCard height={280} />)}
+        {!standings && (error ? <LoadError error={error} /> : <SkeletonRows rowCount={4} />)}
       </View>
       {standings && (
         <>

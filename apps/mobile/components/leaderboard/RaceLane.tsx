@@ -50,7 +50,7 @@ export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
         </PixelFigure>
       </View>
       {driverLabel !== null && isOnScreen && (
-        <BodyText size={13} tone="muted" align="right">
+        <BodyText size={13} tone="muted" align="right" style={styles.driverLabel}>
           {driverLabel}
         </BodyText>
       )}
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rank: { flexShrink: 0 },
   name: { flex: 1 },
+  driverLabel: { marginBottom: spacing.xs },
   score: { maxWidth: '42%' },
 });

@@ -46,4 +46,4 @@ export function StandingsCard({ standings }: { standings: Standings }) {
   );
 }
 
-const styles = StyleSheet.create({ lanes: { gap: spacing.md } });
+const styles = StyleSheet.create({ lanes: { gap: spacing.lg } });

@@ -7,14 +7,24 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonCard, SkeletonRows } from '@/components/ui/Skeleton';
 import { useRoutes } from '@/lib/api/routes';
 import { useAccount } from '@/lib/session/AccountContext';
 import { SavedRouteRow } from './SavedRouteRow';
 
+const SCENE_HEIGHT = 130;
+
 function SavedRoutesContent() {
   const { routes, error } = useRoutes();
-  if (!routes) return error ? <LoadError error={error} /> : <SkeletonRows />;
+  if (!routes && error) return <LoadError error={error} />;
+  if (!routes) {
+    return (
+      <>
+        <SkeletonCard height={SCENE_HEIGHT} />
+        <SkeletonRows />
+      </>
+    );
+  }
 
   return (
     <>
@@ -22,7 +32,7 @@ function SavedRoutesContent() {
       {routes.length > 0 ? (
         <>
           <Card glow flush>
-            <SunsetScene hasPalms height={130} vehicle={<VehicleSprite size={72} />} />
+            <SunsetScene hasPalms height={SCENE_HEIGHT} vehicle={<VehicleSprite size={72} />} />
           </Card>
           <Section title="Last used first" detail={String(routes.length)}>
             {routes.map((route) => (
