@@ -1,7 +1,7 @@
 import { acceptValue, rejectInput, type ParseResult } from './parseResult';
 
 /** 32 characters, so each carries 5 bits. I, O, 0 and 1 are left out because they look alike. */
-export const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const INVITE_CODE_LENGTH = 6;
 /** 120 bits. */
 export const RECOVERY_CODE_LENGTH = 24;
