@@ -59,20 +59,25 @@ const updateAggregates = defineStatement<
      spend_cents = t.spend_cents + excluded.spend_cents`,
 );
 
-function listPairAmounts(version: TripVersion) {
+function isAccount({ lockedUsers }: Write, userId: string): boolean {
+  return lockedUsers.get(userId)?.kind === 'account';
+}
+
+/** A pair without an account has no ledger: no one could read or settle it. */
+function listPairAmounts(write: Write, version: TripVersion) {
   const debts = calculateDebts(version.participants);
   const userIds = listParticipantIds(version);
   return userIds.flatMap((userA) =>
     userIds
-      .filter((userB) => userA < userB)
+      .filter((userB) => userA < userB && (isAccount(write, userA) || isAccount(write, userB)))
       .map((userB) => ({ userA, userB, netCents: getNetCents(debts, userA, userB) })),
   );
 }
 
 /** Guests and deleted accounts are not ranked, so they have no totals. */
-function listAccountTotals({ lockedUsers }: Write, version: TripVersion) {
+function listAccountTotals(write: Write, version: TripVersion) {
   return version.participants
-    .filter(({ userId }) => lockedUsers.get(userId)?.kind === 'account')
+    .filter(({ userId }) => isAccount(write, userId))
     .map((participant) => ({
       ...getParticipantTotals(version, participant),
       userId: participant.userId,
@@ -86,7 +91,7 @@ async function applyVersion(write: Write, version: TripVersion, sign: Sign): Pro
     write.tx,
     sign,
     version.currency,
-    JSON.stringify(listPairAmounts(version)),
+    JSON.stringify(listPairAmounts(write, version)),
     JSON.stringify(listAccountTotals(write, version)),
     [ALL_TIME_PERIOD, getLocalMonth(version.tripAt)],
     version.routeId,
