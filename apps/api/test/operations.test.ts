@@ -36,6 +36,10 @@ test('replies have security headers', async () => {
   expect((await app.inject('/health')).headers['x-content-type-options']).toBe('nosniff');
 });
 
+test.each(['/health', '/ledger', '/unknown'])('the reply to %s may not be cached', async (url) => {
+  expect((await app.inject(url)).headers['cache-control']).toBe('no-store');
+});
+
 test('logs hold no token, search text, client address or SQL parameter', async () => {
   const [a, b] = await createFriends(app, 2);
   await queryRows(app, "alter table trips add constraint failing check (origin_label !~ 'Street')");
