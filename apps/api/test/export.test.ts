@@ -56,12 +56,11 @@ test('an account with no history exports only the header', async () => {
 
 test('a history of several batches has each row once, oldest first', async () => {
   const [a, b] = await createFriends(app, 2);
-  const createTrips = (count, firstMs) =>
-    Promise.all(
-      Array.from({ length: count }, (_, index) =>
-        createTrip(a, [b], { tripAt: new Date(firstMs + index * 1000).toISOString() }),
-      ),
-    );
+  async function createTrips(count, firstMs) {
+    for (let index = 0; index < count; index++) {
+      await createTrip(a, [b], { tripAt: new Date(firstMs + index * 1000).toISOString() });
+    }
+  }
   await createTrips(5, Date.parse('2025-01-01'));
   await createSettlement(b, a, 250);
   await createTrips(205, Date.now() + 60_000);

@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { and, eq, ne } from 'drizzle-orm';
 import {
+  defineQuery,
   defineStatement,
   getOnlyRow,
   runInTransaction,
@@ -19,14 +21,26 @@ export interface Session {
   userId: string;
 }
 
-const selectSession = defineStatement<[tokenHash: string], Session>(
-  'select_session',
-  'select id, user_id as "userId" from sessions where token_hash = $1',
+const selectSessions = defineStatement<[tokenHashes: string[]], Session & { tokenHash: string }>(
+  'select_sessions',
+  'select id, user_id as "userId", token_hash as "tokenHash" from sessions where token_hash = any($1)',
 );
 
-export async function findSession(db: Database, token: string): Promise<Session | undefined> {
-  const [session] = await selectSession(db, hashText(token));
-  return session;
+/** Requests that arrive in one turn of the event loop share a query. Nothing is cached. */
+const getSessionLoader = defineQuery(
+  (db) =>
+    new DataLoader<string, Session | undefined>(
+      async (tokenHashes) => {
+        const rows = await selectSessions(db, [...tokenHashes]);
+        const sessionsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+        return tokenHashes.map((hash) => sessionsByHash.get(hash));
+      },
+      { cache: false, batchScheduleFn: setImmediate },
+    ),
+);
+
+export function findSession(db: Database, token: string): Promise<Session | undefined> {
+  return getSessionLoader(db).load(hashText(token));
 }
 
 /** Returns the new session's token. Only its hash is stored. */

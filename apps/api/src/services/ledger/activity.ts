@@ -5,17 +5,15 @@ import { settlements } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { ActivityItem, ActivityPage } from '../../schemas/ledger';
 import type { PageQuery } from '../../schemas/pagination';
-import type { Settlement } from '../../schemas/settlements';
 import { createCursorAfter } from '../pagination';
 import { orderPair } from '../pairs';
-import { listTripKeys } from '../trips/keys';
-import { getTrips } from '../trips/read';
+import { loadTripPage } from '../trips/pages';
+import { toTrip } from '../trips/select';
 import { toSettlement } from './settlements';
 
 type Counterparty = Pick<ActivityPage, 'user' | 'kind'>;
 
-/** A settlement's key carries the settlement. A trip is loaded once it is known to be on the page. */
-type ActivityKey = Cursor & { settlement?: Settlement };
+type SortableItem = Cursor & { item: ActivityItem };
 
 const selectCounterparty = defineStatement<[userId: string, otherUserId: string], Counterparty>(
   'select_counterparty',
@@ -53,18 +51,22 @@ const selectSettlementPage = defineQuery((db) =>
     .prepare('select_settlement_page'),
 );
 
-async function listSettlementKeys(
+async function listSettlementItems(
   db: Database,
   userId: string,
   otherUserId: string,
   { cursor, limit }: PageQuery,
-): Promise<ActivityKey[]> {
+): Promise<SortableItem[]> {
   const rows = await selectSettlementPage(db).execute({
     ...orderPair(userId, otherUserId),
     ...(cursor ?? createCursorAfter()),
     limit: limit + 1,
   });
-  return rows.map((row) => ({ instant: row.createdAt, id: row.id, settlement: toSettlement(row) }));
+  return rows.map((row) => ({
+    instant: row.createdAt,
+    id: row.id,
+    item: { type: 'settlement', settlement: toSettlement(row) },
+  }));
 }
 
 export async function listActivity(
@@ -74,17 +76,15 @@ export async function listActivity(
   query: PageQuery,
 ): Promise<ActivityPage> {
   const counterparty = await getCounterparty(db, userId, otherUserId);
-  const candidates: ActivityKey[] = [
-    ...(await listTripKeys(db, userId, { ...query, userId: otherUserId })),
-    ...(await listSettlementKeys(db, userId, otherUserId, query)),
+  const trips = await loadTripPage(db, userId, { ...query, userId: otherUserId });
+  const candidates = [
+    ...trips.map((trip): SortableItem => ({
+      instant: trip.instant,
+      id: trip.id,
+      item: { type: 'trip', trip: toTrip(trip) },
+    })),
+    ...(await listSettlementItems(db, userId, otherUserId, query)),
   ];
   const { keys, nextCursor } = takePage(candidates.sort(compareNewestFirst), query.limit);
-
-  const tripIds = keys.filter(({ settlement }) => !settlement).map(({ id }) => id);
-  const trips = await getTrips(db, userId, tripIds);
-  const items = keys.flatMap(({ id, settlement }): ActivityItem[] => {
-    if (settlement) return [{ type: 'settlement', settlement }];
-    return trips.filter((trip) => trip.id === id).map((trip) => ({ type: 'trip', trip }));
-  });
-  return { ...counterparty, items, nextCursor };
+  return { ...counterparty, items: keys.map(({ item }) => item), nextCursor };
 }

@@ -4,8 +4,8 @@ import { and, ne, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import { settlements, users } from '../../db/schema';
-import { listTripKeys } from '../trips/keys';
-import { getTrips } from '../trips/read';
+import { loadTripPage } from '../trips/pages';
+import { toTrip } from '../trips/select';
 import { getCounterparty } from './activity';
 import { buildSettlementRows, buildTripRows, CSV_HEADER, encodeRows, type CsvRow } from './csv';
 import { matchParty, toSettlement } from './settlements';
@@ -38,23 +38,18 @@ async function listChunks(
   const settlementRows = (await listSettlementRows(tx, userId)).sort(compareDates);
   let cursor: Cursor | undefined;
   do {
-    const keys = await listTripKeys(tx, userId, {
+    const trips = await loadTripPage(tx, userId, {
       userId: otherUserId,
       cursor,
       limit: TRIP_BATCH_SIZE,
     });
-    const trips = await getTrips(
-      tx,
-      userId,
-      keys.map(({ id }) => id),
-    );
-    cursor = keys.at(-1);
+    cursor = trips.at(-1);
 
     const batchStartMs = cursor?.instant.getTime() ?? -Infinity;
     const olderCount =
       settlementRows.findLastIndex(({ date }) => Date.parse(date) < batchStartMs) + 1;
     const rows = [
-      ...trips.flatMap((trip) => buildTripRows(trip, userId)),
+      ...trips.flatMap((trip) => buildTripRows(toTrip(trip), userId)),
       ...settlementRows.splice(olderCount),
     ];
     chunks.unshift(

@@ -1,34 +1,21 @@
 import { takePage, TRIP_CHANGE_COUNT } from '@pitsplit/shared';
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { defineQuery, type Database } from '../../db/client';
-import { tripParticipants } from '../../db/schema';
+import type { Database } from '../../db/client';
 import type { Trip, TripPage, TripQuery } from '../../schemas/trips';
-import { listTripKeys } from './keys';
-import { getTrips } from './read';
+import { loadTripPage } from './pages';
+import { defineTripQuery, toTrip } from './select';
 
 export async function listTrips(db: Database, userId: string, query: TripQuery): Promise<TripPage> {
-  const { keys, nextCursor } = takePage(await listTripKeys(db, userId, query), query.limit);
-  const tripIds = keys.map(({ id }) => id);
-  return { trips: await getTrips(db, userId, tripIds), nextCursor };
+  const { keys, nextCursor } = takePage(await loadTripPage(db, userId, query), query.limit);
+  return { trips: keys.map(toTrip), nextCursor };
 }
 
-const selectChangedTripIds = defineQuery((db) =>
-  db
-    .select({ id: tripParticipants.tripId })
-    .from(tripParticipants)
-    .where(
-      and(
-        eq(tripParticipants.userId, sql.placeholder('userId')),
-        isNotNull(tripParticipants.changedAt),
-      ),
-    )
-    .orderBy(desc(tripParticipants.changedAt))
-    .limit(TRIP_CHANGE_COUNT)
-    .prepare('select_changed_trip_ids'),
+const selectChangedTrips = defineTripQuery<[userId: string]>(
+  'select_changed_trips',
+  `select trip_id as id, changed_at as instant from trip_participants
+   where user_id = $1 and changed_at is not null
+   order by changed_at desc limit ${TRIP_CHANGE_COUNT}`,
 );
 
 export async function listTripChanges(db: Database, userId: string): Promise<Trip[]> {
-  const rows = await selectChangedTripIds(db).execute({ userId });
-  const tripIds = rows.map(({ id }) => id);
-  return getTrips(db, userId, tripIds);
+  return (await selectChangedTrips(db, userId, [userId])).map(toTrip);
 }

@@ -4,34 +4,24 @@ import type { Database, Queryable } from '../../db/client';
 import { tripRevisions, type TripVersion } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { Trip, TripRevision } from '../../schemas/trips';
-import { loadVisibleTrips, type VisibleTrip } from './select';
+import { defineTripQuery, toTrip, type VisibleTrip } from './select';
+
+const selectTrip = defineTripQuery<[tripId: string]>(
+  'select_trip',
+  'select id, trip_instant as instant from trips where id = $1',
+);
 
 export async function getVisibleTrip(
   db: Queryable,
   viewerId: string,
   tripId: string,
 ): Promise<VisibleTrip> {
-  const [trip] = await loadVisibleTrips(db, viewerId, [tripId]);
+  const [trip] = await selectTrip(db, viewerId, [tripId]);
   return requireFound(trip, 'trip');
 }
 
 export async function getTrip(db: Queryable, viewerId: string, tripId: string): Promise<Trip> {
-  const { version, users } = await getVisibleTrip(db, viewerId, tripId);
-  return presentTrip(version, viewerId, users);
-}
-
-/** Those of `tripIds` that the viewer may read, in the given order. */
-export async function getTrips(
-  db: Queryable,
-  viewerId: string,
-  tripIds: string[],
-): Promise<Trip[]> {
-  if (tripIds.length === 0) return [];
-  const visibleTrips = await loadVisibleTrips(db, viewerId, tripIds);
-  const tripsById = new Map(
-    visibleTrips.map(({ version, users }) => [version.id, presentTrip(version, viewerId, users)]),
-  );
-  return tripIds.flatMap((id) => tripsById.get(id) ?? []);
+  return toTrip(await getVisibleTrip(db, viewerId, tripId));
 }
 
 /** A revision shows two versions, so the viewer must have been on both. */

@@ -1,7 +1,8 @@
-import { normalizeSearchText, type Cursor } from '@pitsplit/shared';
-import { defineStatement, type Queryable } from '../../db/client';
+import { normalizeSearchText } from '@pitsplit/shared';
+import type { Queryable } from '../../db/client';
 import type { TripQuery } from '../../schemas/trips';
 import { createCursorAfter } from '../pagination';
+import { defineTripQuery, type VisibleTrip } from './select';
 
 /** A search reads this many pages of the newest trips before it turns to the trigram index. */
 const SEARCH_SCAN_PAGE_COUNT = 10;
@@ -31,12 +32,9 @@ function buildPageQuery(limit: string): string {
     order by instant desc, id desc limit ${limit}`;
 }
 
-const selectTripKeys = defineStatement<PageValues, Cursor>(
-  'select_trip_keys',
-  buildPageQuery('$7'),
-);
+const selectTripPage = defineTripQuery<PageValues>('select_trip_page', buildPageQuery('$7'));
 
-const searchNewestTrips = defineStatement<SearchValues, Cursor>(
+const searchNewestTrips = defineTripQuery<SearchValues>(
   'search_newest_trips',
   `select * from (${buildPageQuery(`$7::integer * ${SEARCH_SCAN_PAGE_COUNT}`)}) newest
    where (
@@ -45,7 +43,7 @@ const searchNewestTrips = defineStatement<SearchValues, Cursor>(
 );
 
 // OFFSET 0 keeps the user out of the inner scan, where the planner could read all of their trips.
-const searchAllTrips = defineStatement<SearchValues, Cursor>(
+const searchAllTrips = defineTripQuery<SearchValues>(
   'search_all_trips',
   `select h.trip_instant as instant, h.trip_id as id from trip_participants p
    cross join lateral (select * from trip_history where trip_id = p.trip_id offset 0) h
@@ -59,12 +57,12 @@ function toLikePattern(searchText: string): string {
   return `%${searchText.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** The sort keys of up to `limit + 1` trips, newest first. The extra one signals another page. */
-export async function listTripKeys(
+/** Up to `limit + 1` trips, newest first. The extra one signals another page. */
+export async function loadTripPage(
   db: Queryable,
   userId: string,
   query: TripQuery,
-): Promise<Cursor[]> {
+): Promise<VisibleTrip[]> {
   const before = query.cursor ?? createCursorAfter(query.to);
   const pageValues: PageValues = [
     userId,
@@ -76,12 +74,12 @@ export async function listTripKeys(
     query.limit + 1,
   ];
   const searchText = normalizeSearchText(query.q ?? '');
-  if (searchText === '') return selectTripKeys(db, ...pageValues);
+  if (searchText === '') return selectTripPage(db, userId, pageValues);
 
   // Frequent text fills a page from the newest trips. The index costs a lookup for every match.
-  const likePattern = toLikePattern(searchText);
-  const newestKeys = await searchNewestTrips(db, ...pageValues, likePattern);
-  return newestKeys.length > query.limit
-    ? newestKeys
-    : searchAllTrips(db, ...pageValues, likePattern);
+  const searchValues: SearchValues = [...pageValues, toLikePattern(searchText)];
+  const newestMatches = await searchNewestTrips(db, userId, searchValues);
+  return newestMatches.length > query.limit
+    ? newestMatches
+    : searchAllTrips(db, userId, searchValues);
 }
