@@ -67,6 +67,23 @@ test('a signed-out phone is told, and sends its queued trip after recovery', asy
   await expectBalance(newPhone, 'Bea', '$6.00', 'owes you');
 });
 
+test('a named account is replaced by another from Profile', async ({ createUser, openPhoneAs }) => {
+  const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
+  await addFriends(ace, bea);
+  await addTrip(ace, [bea]);
+  const { recoveryCode } = await ace.callApi<{ recoveryCode: string }>('POST', '/me/recovery-code');
+  const phone = await openPhoneAs(await createUser('Ace again'));
+
+  await openProfile(phone);
+  await clickButton(phone, 'Restore another account');
+  await phone.getByRole('textbox', { name: 'Recovery code' }).fill(recoveryCode);
+  await clickButton(phone, 'Restore account');
+
+  await expect(phone.getByText('Welcome back')).toBeVisible();
+  await openTab(phone, 'Ledger');
+  await expectBalance(phone, 'Bea', '$6.00', 'owes you');
+});
+
 test('a deleted account leaves its friend a whole balance and no name', async ({
   createUser,
   openPhoneAs,

@@ -14,12 +14,10 @@ import { useSession } from '@/lib/session/SessionProvider';
 import { NamePreview } from './NamePreview';
 import { SignOutNotice } from './SignOutNotice';
 import { useDisplayNameForm } from './useDisplayNameForm';
-import { useScrollToEndOnKeyboard } from './useScrollToEndOnKeyboard';
 
 /** Saving the name lifts the root navigator's guard, which replaces this screen with Home. */
 export function NameEntryScreen() {
   const { regionCode } = usePlatform();
-  const scrollRef = useScrollToEndOnKeyboard();
   const { signOutNotice } = useSession();
   const hasRoomForPreview = !useIsShortWindow() || signOutNotice === null;
   const updateProfile = useUpdateProfile();
@@ -34,7 +32,6 @@ export function NameEntryScreen() {
     <Screen
       title={<Wordmark />}
       showBack={false}
-      scrollRef={scrollRef}
       footer={
         <>
           <Button label="Start" loading={isSubmitting} onPress={submit} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { RecoveryCodeFlow } from '@/components/recovery/RecoveryCodeFlow';
+import { RestoreAccountSheet } from '@/components/recovery/RestoreAccountSheet';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
@@ -9,10 +10,12 @@ import { useProfile } from '@/lib/api/profile';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { RequestDialog } from './RequestDialog';
 
+type DialogName = 'recovery' | 'restore' | 'signOut' | 'delete';
+
 export function AccountSection() {
   const { data: profile } = useProfile();
   const deleteOtherSessions = useDeleteOtherSessions();
-  const [openDialog, setOpenDialog] = useState<'recovery' | 'signOut' | 'delete' | null>(null);
+  const [openDialog, setOpenDialog] = useState<DialogName | null>(null);
   const closeDialog = () => setOpenDialog(null);
 
   return (
@@ -25,6 +28,11 @@ export function AccountSection() {
           value={profile && (profile.hasRecoveryCode ? 'Created' : 'Not set')}
           disabled={!profile}
           onPress={() => setOpenDialog('recovery')}
+        />
+        <ValueRow
+          icon="history"
+          label="Restore another account"
+          onPress={() => setOpenDialog('restore')}
         />
         <ValueRow
           icon="cellphone-off"
@@ -44,6 +52,7 @@ export function AccountSection() {
         />
       </ListGroup>
       <RecoveryCodeFlow visible={openDialog === 'recovery'} onClose={closeDialog} />
+      <RestoreAccountSheet visible={openDialog === 'restore'} onClose={closeDialog} />
       <RequestDialog
         visible={openDialog === 'signOut'}
         title="Sign others out?"

@@ -60,6 +60,22 @@ test('warns that a new recovery code replaces the old one', async () => {
   expect(screen.getByText(/current recovery code stops working/)).toBeOnTheScreen();
 });
 
+test('restores another account from its recovery code', async () => {
+  const { user, session, press } = await renderProfile();
+  await press(/Restore another account/);
+  await user.paste(screen.getByLabelText('Recovery code'), 'ABCD-EFGH-JKLM-NPQR-STUV-WXYZ');
+  await press('Restore account');
+  expect(session.recoverAccount).toHaveBeenCalledWith('ABCDEFGHJKLMNPQRSTUVWXYZ');
+});
+
+test('warns before leaving an account that has no recovery code', async () => {
+  const { press } = await renderProfile({
+    replies: { 'GET /me': buildProfile({ hasRecoveryCode: false }) },
+  });
+  await press(/Restore another account/);
+  expect(screen.getByText(/can’t come back to it/)).toBeOnTheScreen();
+});
+
 test('exports a file that starts with a byte order mark', async () => {
   const { adapters, press } = await renderProfile({ replies: EXPORT_REPLIES });
   await press(/Export CSV/);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { CredentialStorageError } from '@/lib/session/credentialStorage';
 import { renderScreen } from '@/test/renderScreen';
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -19,8 +20,11 @@ test('names the length of an incomplete code', async () => {
   expect(await screen.findByText('A code has 24 characters. This has 8.')).toBeOnTheScreen();
 });
 
-test('shows the cause of a failed request', async () => {
-  const recoverAccount = jest.fn().mockRejectedValue(new Error('Network Error'));
+test.each([
+  [new Error('Network Error'), /needs a connection/],
+  [new CredentialStorageError('Keychain is locked'), /couldn’t store your sign-in/],
+])('names the cause of %s', async (error, expectedMessage) => {
+  const recoverAccount = jest.fn().mockRejectedValue(error);
   await submitCode('ABCDEFGHJKLMNPQRSTUVWXYZ', { session: { recoverAccount } });
-  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

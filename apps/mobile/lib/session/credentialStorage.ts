@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { SecureStorage } from '@/lib/platform/adapters';
 import type { Credentials } from './account';
 
-export const CREDENTIALS_KEY = 'credentials';
+const CREDENTIALS_KEY = 'credentials';
 
 const credentialsSchema = z.object({ userId: z.string(), token: z.string() });
 
@@ -12,8 +12,19 @@ export async function loadCredentials(storage: SecureStorage): Promise<Credentia
   return json === null ? null : credentialsSchema.parse(JSON.parse(json));
 }
 
-export function saveCredentials(storage: SecureStorage, credentials: Credentials): Promise<void> {
-  return storage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+/** Distinguishes a failure of secure storage from a failure of the request that preceded it. */
+export class CredentialStorageError extends Error {}
+
+/** Rejects with a `CredentialStorageError`. */
+export async function saveCredentials(
+  storage: SecureStorage,
+  credentials: Credentials,
+): Promise<void> {
+  try {
+    await storage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+  } catch (cause) {
+    throw new CredentialStorageError('Secure storage did not accept the credentials', { cause });
+  }
 }
 
 export function deleteCredentials(storage: SecureStorage): Promise<void> {

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createTrip } from '@/lib/sync/actions/tripActions';
+import { getAccountKeyPrefix, listKeys } from '@/lib/sync/keyValueStorage';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { buildErrorResponse, FakeResponse, installFakeApi } from '@/test/fakeApi';
 import { ACE, BEA, buildProfile, buildStoredTrip, buildTripDraft } from '@/test/fixtures';
-import { saveCredentials } from './credentialStorage';
+import { CredentialStorageError, saveCredentials } from './credentialStorage';
 import { createSessionStore } from './sessionStore';
 
 const USER_BY_TOKEN = { old: ACE, recovered: ACE, new: BEA };
@@ -52,6 +53,14 @@ describe('without stored credentials', () => {
     expect(store.getState().account).toMatchObject({ userId: BEA.id, token: 'new' });
   });
 
+  it('reports secure storage that refuses the new credentials', async () => {
+    secureStorage.setItem.mockRejectedValueOnce(new Error('keychain locked'));
+
+    await store.getState().startSession();
+
+    expect(store.getState()).toMatchObject({ account: null, failure: { source: 'storage' } });
+  });
+
   it('reports an unreachable server', async () => {
     api.isOffline = true;
 
@@ -89,6 +98,39 @@ describe('with stored credentials', () => {
     await syncAccount();
 
     expect(store.getState().account.token).toBe('old');
+  });
+
+  it('keeps the account when secure storage refuses the recovered credentials', async () => {
+    secureStorage.setItem.mockRejectedValueOnce(new Error('keychain locked'));
+
+    await expect(store.getState().recoverAccount('CODE')).rejects.toThrow(CredentialStorageError);
+
+    expect(store.getState().account.token).toBe('old');
+  });
+
+  it('erases the cache and keeps the queue when another account is recovered', async () => {
+    await createTrip(store.getState().account, buildTripDraft());
+    await syncAccount();
+    api.replies['POST /auth/recover'] = { token: 'new' };
+
+    await store.getState().recoverAccount('CODE');
+
+    expect(await listKeys(AsyncStorage, getAccountKeyPrefix(ACE.id))).toEqual([
+      expect.stringContaining('/queue/'),
+    ]);
+  });
+
+  it('sends a queued trip once when the open account is recovered', async () => {
+    await createTrip(store.getState().account, buildTripDraft());
+    await syncAccount();
+    await store.getState().recoverAccount('CODE');
+    api.requests.length = 0;
+    api.replies['POST /trips'] = buildStoredTrip();
+
+    await syncAccount();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(api.listRequests('POST /trips').map(getToken)).toEqual(['recovered']);
   });
 
   it('erases the cache and the queue when the account is deleted', async () => {

@@ -7,7 +7,12 @@ import type { SecureStorage } from '@/lib/platform/adapters';
 import { getAccountKeyPrefix, listKeys } from '@/lib/sync/keyValueStorage';
 import { getCacheKey } from '@/lib/sync/queryCache';
 import { openAccount, type Account, type AccountDependencies, type Credentials } from './account';
-import { deleteCredentials, loadCredentials, saveCredentials } from './credentialStorage';
+import {
+  CredentialStorageError,
+  deleteCredentials,
+  loadCredentials,
+  saveCredentials,
+} from './credentialStorage';
 
 export interface SessionDependencies extends AccountDependencies {
   secureStorage: SecureStorage;
@@ -15,13 +20,13 @@ export interface SessionDependencies extends AccountDependencies {
 
 export interface SessionState {
   account: Account | null;
-  /** Why `startSession` left no account open: the phone's storage, or the server. */
+  /** Why no account is open: the phone's storage, or the server. */
   failure: { source: 'storage' | 'server'; error: unknown } | null;
   /** Set when the server refused the previous account's token. */
   signOutNotice: { unsentWriteCount: number } | null;
   /** Opens the stored account without the network, or creates one. A failure goes to `failure`. */
   startSession: () => Promise<void>;
-  /** Switches to the account of `recoveryCode`. Rejects with the request's error. */
+  /** Switches to the account of `recoveryCode`. Rejects with the request's error or a `CredentialStorageError`. */
   recoverAccount: (recoveryCode: string) => Promise<void>;
   /** Deletes the account on the server and on this phone, then starts a new one. */
   deleteAccount: () => Promise<void>;
@@ -41,48 +46,65 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
       });
     }
 
+    /** Closes the open account, if there is one, and erases its cache. Its queue stays. */
+    async function closeAccount() {
+      const { account } = getState();
+      if (!account) return;
+      setState({ account: null });
+      await account.close();
+      await storage.multiRemove([getCacheKey(account.userId)]);
+    }
+
+    /** Runs `task`, and reports its rejection in `failure`. */
+    function reportStorageFailure(task: () => Promise<void>): Promise<void> {
+      return task().catch((error: unknown) => setState({ failure: { source: 'storage', error } }));
+    }
+
+    /** Rejects, with the open account unchanged, unless the credentials of `token` are stored. */
     async function signIn(token: string) {
-      const client = createApiClient({ apiUrl, token });
-      const { data: profile } = await api.getProfile({ client });
+      const { data: profile } = await api.getProfile({
+        client: createApiClient({ apiUrl, token }),
+      });
       const credentials = { userId: profile.id, token };
-      const account = await openWithCredentials(credentials);
-      account.queryClient.setQueryData(getProfileQuery(account).queryKey, profile);
       await saveCredentials(secureStorage, credentials);
 
-      const previousAccount = getState().account;
-      setState({ account });
-      await previousAccount?.close();
+      await reportStorageFailure(async () => {
+        // Closes first, because `token` may belong to the open account, and so share its queue.
+        await closeAccount();
+        const account = await openWithCredentials(credentials);
+        account.queryClient.setQueryData(getProfileQuery(account).queryKey, profile);
+        setState({ account });
+      });
+    }
+
+    async function createAccount() {
+      try {
+        const { data } = await api.createAnonymousAccount({ client: anonymousClient });
+        await signIn(data.token);
+      } catch (error) {
+        const source = error instanceof CredentialStorageError ? 'storage' : 'server';
+        setState({ failure: { source, error } });
+      }
     }
 
     async function startSession() {
       if (getState().account) return;
       setState({ failure: null });
-      let source: 'storage' | 'server' = 'storage';
-      try {
+      await reportStorageFailure(async () => {
         const credentials = await loadCredentials(secureStorage);
-        if (credentials) return setState({ account: await openWithCredentials(credentials) });
-        source = 'server';
-        const { data } = await api.createAnonymousAccount({ client: anonymousClient });
-        await signIn(data.token);
-      } catch (error) {
-        setState({ failure: { source, error } });
-      }
+        if (credentials) setState({ account: await openWithCredentials(credentials) });
+        else await createAccount();
+      });
     }
 
-    /** Closes `account`, erases the keys that `listKeysToErase` returns, and starts a new account. */
-    async function endSession(
-      account: Account,
-      listKeysToErase: () => Promise<string[]> | string[],
-    ) {
-      setState({ account: null });
-      try {
-        await account.close();
-        await storage.multiRemove(await listKeysToErase());
+    /** Closes the open account, erases every key under `prefixToErase`, and starts a new account. */
+    async function endSession(prefixToErase?: string) {
+      await reportStorageFailure(async () => {
+        await closeAccount();
+        if (prefixToErase) await storage.multiRemove(await listKeys(storage, prefixToErase));
         await deleteCredentials(secureStorage);
-      } catch (error) {
-        return setState({ failure: { source: 'storage', error } });
-      }
-      await startSession();
+        await createAccount();
+      });
     }
 
     /** The queue stays under the old account's keys, and resumes if that account is recovered. */
@@ -92,7 +114,7 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
       const { writes } = account.queue.store.getState();
       const unsentWrites = writes.filter((write) => write.status !== 'acknowledged');
       setState({ signOutNotice: { unsentWriteCount: unsentWrites.length } });
-      await endSession(account, () => [getCacheKey(account.userId)]);
+      await endSession();
     }
 
     async function recoverAccount(recoveryCode: string) {
@@ -109,7 +131,7 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
       if (!account) throw new Error('deleteAccount was called with no open account');
       await api.deleteAccount({ client: account.client });
       setState({ signOutNotice: null });
-      await endSession(account, () => listKeys(storage, getAccountKeyPrefix(account.userId)));
+      await endSession(getAccountKeyPrefix(account.userId));
     }
 
     return {
