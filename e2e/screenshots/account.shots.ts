@@ -70,6 +70,9 @@ test('profile', async ({ createUser, openPhoneAs }) => {
   await clickButton(page, /^Distance/);
   await captureScreen(page, 'profile-distance-unit');
   await clickButton(page, 'Close');
+  await clickButton(page, 'Restore another account');
+  await captureScreen(page, 'profile-restore');
+  await clickButton(page, 'Close');
   await createRecoveryCode(page);
   await captureScreen(page, 'profile-recovery-code');
   await clickButton(page, 'I’ve saved it');
@@ -79,6 +82,9 @@ test('profile', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'profile-account');
   await clickButton(page, /^Attributions/);
   await captureScreen(page, 'attributions');
+  await clickButton(page, /^Press Start 2P/);
+  await captureScreen(page, 'attributions-license');
+  await clickButton(page, 'Close');
   await clickButton(page, 'Back');
   await clickButton(page, /^Sync/);
   await captureScreen(page, 'sync-empty');
@@ -88,7 +94,15 @@ test('profile', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'name-entry-signed-out');
 });
 
-test('profile without a connection or a cache', async ({ createUser, openPhoneAs }) => {
+test('profile without a connection', async ({ createUser, openPhoneAs }) => {
+  const page = await openPhoneAs(await createUser('Ace'));
+  await openProfile(page);
+  await page.context().setOffline(true);
+  await expect(page.getByText('Showing saved data')).toBeVisible();
+  await captureScreen(page, 'profile-offline');
+});
+
+test('profile without a cache', async ({ createUser, openPhoneAs }) => {
   const page = await openPhoneAs(await createUser('Ace'));
   await blockApi(page);
   await eraseCache(page);

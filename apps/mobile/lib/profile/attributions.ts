@@ -1,42 +1,58 @@
-export const ATTRIBUTION_GROUPS = [
+import APACHE_LICENSE from '@/assets/licenses/apache-2.0.json';
+import OPEN_FONT_LICENSE from '@/assets/licenses/ofl-1.1.json';
+
+interface Attribution {
+  name: string;
+  credit: string;
+  url: string;
+}
+
+/** A font that the app bundles. Its licence requires the notice and the full text in each copy. */
+export interface BundledFont {
+  name: string;
+  licenseName: string;
+  notice: string;
+  licenseParagraphs: string[];
+}
+
+export const MAP_ATTRIBUTIONS: Attribution[] = [
   {
-    title: 'Roads and places',
-    attributions: [
-      {
-        name: 'OpenStreetMap',
-        credit: 'Map data © OpenStreetMap contributors. Open Database License.',
-        url: 'https://www.openstreetmap.org/copyright',
-      },
-      {
-        name: 'Valhalla',
-        credit: 'Road routes and distances. MIT License.',
-        url: 'https://github.com/valhalla/valhalla',
-      },
-      {
-        name: 'Photon',
-        credit: 'Place search, by komoot. Apache License 2.0.',
-        url: 'https://github.com/komoot/photon',
-      },
-    ],
+    name: 'OpenStreetMap',
+    credit: 'Map data © OpenStreetMap contributors. Open Database License.',
+    url: 'https://www.openstreetmap.org/copyright',
   },
   {
-    title: 'Fonts and icons',
-    attributions: [
-      {
-        name: 'Press Start 2P',
-        credit: 'By CodeMan38. SIL Open Font License 1.1.',
-        url: 'https://fonts.google.com/specimen/Press+Start+2P',
-      },
-      {
-        name: 'Plus Jakarta Sans',
-        credit: 'By Tokotype. SIL Open Font License 1.1.',
-        url: 'https://fonts.google.com/specimen/Plus+Jakarta+Sans',
-      },
-      {
-        name: 'Material Design Icons',
-        credit: 'By Pictogrammers. Apache License 2.0.',
-        url: 'https://pictogrammers.com/library/mdi/',
-      },
-    ],
+    name: 'Valhalla',
+    credit: 'Road routes and distances. MIT License.',
+    url: 'https://github.com/valhalla/valhalla',
+  },
+  {
+    name: 'Photon',
+    credit: 'Place search, by komoot. Apache License 2.0.',
+    url: 'https://github.com/komoot/photon',
+  },
+];
+
+export const BUNDLED_FONTS: BundledFont[] = [
+  {
+    name: 'Press Start 2P',
+    licenseName: 'SIL Open Font License 1.1',
+    notice:
+      'Copyright 2012 The Press Start 2P Project Authors (cody@zone38.net), with Reserved Font Name "Press Start 2P".',
+    licenseParagraphs: OPEN_FONT_LICENSE,
+  },
+  {
+    name: 'Plus Jakarta Sans',
+    licenseName: 'SIL Open Font License 1.1',
+    notice:
+      'Copyright 2020 The Plus Jakarta Sans Project Authors (https://github.com/tokotype/PlusJakartaSans)',
+    licenseParagraphs: OPEN_FONT_LICENSE,
+  },
+  {
+    name: 'Material Design Icons',
+    licenseName: 'Apache License 2.0',
+    notice:
+      'By Pictogrammers (https://pictogrammers.com). PitSplit includes only the icons that it shows.',
+    licenseParagraphs: APACHE_LICENSE,
   },
 ];
