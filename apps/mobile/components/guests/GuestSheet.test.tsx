@@ -31,6 +31,19 @@ test('renames a guest, starting from the current name', async () => {
   ]);
 });
 
+test('refuses the name of an existing guest', async () => {
+  const entries = [buildLedgerEntry(BEA, { kind: 'guest', isOwnGuest: true })];
+  const { user, account } = await renderSheet(
+    {},
+    { replies: { 'GET /ledger': buildLedger(entries) } },
+  );
+  await user.type(screen.getByLabelText('Guest’s name'), 'bea');
+  await user.press(screen.getByRole('button', { name: 'Add guest' }));
+
+  expect(await screen.findByText(/Bea is already your guest/)).toBeOnTheScreen();
+  expect(listWrites(account)).toEqual([]);
+});
+
 test('explains the limit in place of the form', async () => {
   const entries = Array.from({ length: LIMITS.guests }, () =>
     buildLedgerEntry(

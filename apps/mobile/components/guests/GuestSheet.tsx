@@ -19,8 +19,20 @@ interface GuestSheetProps {
 
 export function GuestSheet({ visible, onClose, guest, onSaved }: GuestSheetProps) {
   const account = useAccount();
-  const guestCount = useLedger().ledger?.entries.filter((entry) => entry.isOwnGuest).length ?? 0;
-  const isLimitReached = !guest && guestCount >= LIMITS.guests;
+  const guestEntries = useLedger().ledger?.entries.filter((entry) => entry.isOwnGuest) ?? [];
+  const isLimitReached = !guest && guestEntries.length >= LIMITS.guests;
+
+  // Two guests with one name could not be told apart, and would split one person's balance.
+  function findNameProblem(displayName: string) {
+    const duplicate = guestEntries.find(
+      ({ user }) =>
+        user.id !== guest?.id && user.displayName.toLowerCase() === displayName.toLowerCase(),
+    );
+    return (
+      duplicate &&
+      `${duplicate.user.displayName} is already your guest. For someone else, add an initial.`
+    );
+  }
 
   async function saveGuest(displayName: string) {
     if (guest) await renameGuest(account, guest.id, displayName);
@@ -43,6 +55,7 @@ export function GuestSheet({ visible, onClose, guest, onSaved }: GuestSheetProps
         fieldLabel="Guest’s name"
         submitLabel={guest ? 'Save name' : 'Add guest'}
         initialName={guest?.displayName}
+        findNameProblem={findNameProblem}
         saveName={saveGuest}
         describeError={() => STORAGE_ERROR_MESSAGE}
         onClose={onClose}

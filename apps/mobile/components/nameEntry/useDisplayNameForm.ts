@@ -5,6 +5,8 @@ import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 
 export interface DisplayNameFormOptions {
   initialName?: string;
+  /** The field's error for a well-formed name that cannot be used. */
+  findNameProblem?: (displayName: string) => string | undefined;
   saveName: (displayName: string) => Promise<unknown>;
   /** Words a rejection of `saveName` as the field's error. */
   describeError: (error: unknown) => string;
@@ -12,6 +14,7 @@ export interface DisplayNameFormOptions {
 
 export function useDisplayNameForm({
   initialName = '',
+  findNameProblem,
   saveName,
   describeError,
 }: DisplayNameFormOptions) {
@@ -20,13 +23,19 @@ export function useDisplayNameForm({
     values: { displayName: initialName },
   });
 
+  function showError(message: string) {
+    playErrorHaptic();
+    setError('displayName', { message });
+  }
+
   const submit = handleSubmit(async ({ displayName }) => {
+    const problem = findNameProblem?.(displayName);
+    if (problem) return showError(problem);
     try {
       await saveName(displayName);
       playSuccessHaptic();
     } catch (error) {
-      playErrorHaptic();
-      setError('displayName', { message: describeError(error) });
+      showError(describeError(error));
     }
   }, playErrorHaptic);
 
