@@ -1,20 +1,13 @@
-import { formatDistance, getTotalKm } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import type { SavedRoute } from '@/lib/api/generated';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { describeRepeat } from '@/lib/repeat/describeRepeat';
 import type { RepeatPlan } from '@/lib/repeat/planRepeat';
 import { spacing } from '@/lib/theme/tokens';
 import type { TripFormContext } from '@/lib/tripForm/context';
-import { listParticipantNames } from '@/lib/trips/describeTrip';
-
-const MISSING_MESSAGES = {
-  vehicle: 'Pick a ride first',
-  participant: 'Check the crew first',
-  price: 'Enter the price first',
-};
 
 interface RepeatTripCardProps {
   route: SavedRoute;
@@ -24,22 +17,14 @@ interface RepeatTripCardProps {
   onPress: () => void;
 }
 
-function listDetails({ route, plan, context, formatAmount }: RepeatTripCardProps): string[] {
-  const { userId, distanceUnit } = context;
-  if ('missing' in plan) {
-    const totalKm = getTotalKm(route.distanceKm, route.lastTrip?.isReturn ?? false);
-    return [formatDistance(totalKm, distanceUnit), MISSING_MESSAGES[plan.missing]];
-  }
-  const { trip } = plan;
-  return [
-    `${formatDistance(trip.totalKm, distanceUnit)} · ${formatAmount(trip.totalCost, trip.currency)}`,
-    `With ${listParticipantNames(trip, userId, (participant) => participant.userId !== userId)}`,
-  ];
-}
-
-export function RepeatTripCard(props: RepeatTripCardProps) {
-  const { route, plan, onPress } = props;
-  const details = listDetails(props);
+export function RepeatTripCard({
+  route,
+  plan,
+  context,
+  formatAmount,
+  onPress,
+}: RepeatTripCardProps) {
+  const details = describeRepeat(route, plan, context, formatAmount);
   return (
     <Card
       accessibilityLabel={`Repeat ${route.name}: ${details.join(', ')}`}

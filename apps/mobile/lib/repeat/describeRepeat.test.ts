@@ -1,0 +1,28 @@
+import { formatMoney } from '@pitsplit/shared';
+import { BEA } from '@/test/fixtures';
+import { buildContext, buildUsedRoute } from '@/test/tripFormFixtures';
+import { describeRepeat } from './describeRepeat';
+import { planRepeat } from './planRepeat';
+
+function describeWith(lastTripOverrides) {
+  const route = buildUsedRoute(lastTripOverrides);
+  const context = buildContext({ routes: [route] });
+  const plan = planRepeat(route, context, '2027-01-10T08:00:00+01:00');
+  return describeRepeat(route, plan, context, formatMoney).map((line) => line.replace(/\s/g, ' '));
+}
+
+it('shows the distance, cost and participants of a trip without options', () => {
+  expect(describeWith({})).toEqual(['100 km · $12.00', 'With Bea']);
+});
+
+it('names each amount that is copied from the last trip', () => {
+  const extraCosts = [{ kind: 'parking', amountCents: 800, payerId: BEA.id }];
+
+  expect(describeWith({ fuelCostOverrideCents: 0, extraCosts })).toContain(
+    'As last time: $0.00 receipt and $8.00 parking',
+  );
+});
+
+it('names a payer other than the user', () => {
+  expect(describeWith({ payerIds: [BEA.id] })).toContain('Paid by Bea');
+});
