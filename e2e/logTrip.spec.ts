@@ -8,7 +8,7 @@ import {
   fillTrip,
   logTrip,
   openLogTab,
-  searchLocation,
+  searchRoute,
   selectRiders,
 } from './support/logTrip';
 import { restartOffline } from './support/restartOffline';
@@ -56,8 +56,7 @@ test('a trip takes its distance from location search and the routing engine', as
   const phone = await openPhoneAs(ace);
 
   await openLogTab(phone);
-  await searchLocation(phone, 'Start', 'Maple Harbor');
-  await searchLocation(phone, 'Destination', 'Silver Lake');
+  await searchRoute(phone, 'Maple Harbor', 'Silver Lake');
   await expect(phone.getByTestId('total-distance')).toContainText('81.7');
   await clickButton(phone, 'Next: Ride');
   await selectRiders(phone, ['Bea']);
@@ -170,8 +169,7 @@ test('a half-filled form survives a restart while offline', async ({ ace, openPh
   await addVehicle(ace);
   const phone = await openPhoneAs(ace);
   await openLogTab(phone);
-  await searchLocation(phone, 'Start', 'Maple Harbor');
-  await searchLocation(phone, 'Destination', 'Silver Lake');
+  await searchRoute(phone, 'Maple Harbor', 'Silver Lake');
   await clickButton(phone, 'Next: Ride');
   await selectRiders(phone, ['Bea']);
   await waitForSavedCache(phone, 'Red Baron');
@@ -271,7 +269,7 @@ test('a repeat whose vehicle has gone opens the pre-filled form', async ({
   await expect(phone).toHaveURL('/log');
 });
 
-test('a friend added from the Crew step joins the draft', async ({
+test('a friend added from the Participants step joins the draft', async ({
   bea,
   createUser,
   openPhoneAs,

@@ -2,8 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Page, Route } from '@playwright/test';
 import { markAllBadgesCelebrated } from '../support/badges';
 import { captureScreen } from '../support/captureScreen';
-import { clickButton } from '../support/account';
-import { enterDistance, openLogTab, searchLocation, selectRiders } from '../support/logTrip';
+import { clickButton, eraseCache } from '../support/account';
+import {
+  enterDistance,
+  openLogTab,
+  searchLocation,
+  searchRoute,
+  selectRiders,
+} from '../support/logTrip';
 import { addGuest } from '../support/ledger';
 import { expect, test } from '../support/test';
 import { addFriends, addTrip, addVehicle } from '../support/users';
@@ -33,8 +39,7 @@ test('log trip for a new user', async ({ createUser, openPhoneAs }) => {
   await expect(page.getByText('Where from?')).toBeVisible();
   await captureScreen(page, 'log-route-empty');
 
-  await searchLocation(page, 'Start', 'Maple Harbor');
-  await searchLocation(page, 'Destination', 'Gull Island');
+  await searchRoute(page, 'Maple Harbor', 'Gull Island');
   await expect(page.getByText('No road route found')).toBeVisible();
   await captureScreen(page, 'log-route-error');
 
@@ -45,15 +50,21 @@ test('log trip for a new user', async ({ createUser, openPhoneAs }) => {
 
   await page.getByRole('textbox', { name: 'Distance one way' }).fill('42');
   await clickButton(page, 'Next: Ride');
+  await captureScreen(page, 'log-vehicle-new');
+  await clickButton(page, 'Close');
   await captureScreen(page, 'log-vehicle-empty');
 
   await clickButton(page, 'Add a ride');
   await page.getByRole('textbox', { name: 'Nickname' }).fill('Red Baron');
   await page.getByRole('textbox', { name: 'Efficiency' }).fill('8');
-  await page.getByRole('textbox', { name: 'Price' }).fill('1.5');
   await clickButton(page, 'Save ride');
+  await clickButton(page, 'More options');
+  await page.getByRole('textbox', { name: 'Receipt total' }).fill('20');
+  await clickButton(page, 'Enter the price');
+  await captureScreen(page, 'log-vehicle-receipt');
+  await page.getByRole('textbox', { name: 'Price' }).fill('1.5');
   await clickButton(page, 'Next: Crew');
-  await captureScreen(page, 'log-crew-empty');
+  await captureScreen(page, 'log-participants-empty');
 });
 
 test('log trip for a group', async ({ createUser, openPhoneAs }) => {
@@ -63,9 +74,13 @@ test('log trip for a group', async ({ createUser, openPhoneAs }) => {
   await addGuest(ace, 'Dev');
   const vehicle = await addVehicle(ace);
   await addVehicle(ace, ELECTRIC_VEHICLE);
-  for (const [name, destLabel] of [
-    ['Office run', 'Main St 40'],
-    ['Climbing gym', 'The Crux'],
+  for (const { name, destLabel, extraCosts } of [
+    { name: 'Office run', destLabel: 'Main St 40', extraCosts: [] },
+    {
+      name: 'Climbing gym',
+      destLabel: 'The Crux',
+      extraCosts: [{ kind: 'parking', amountCents: 800, payerId: mika.id }],
+    },
   ]) {
     const path = { originLabel: 'Home', destLabel };
     const route = await ace.callApi('POST', '/routes', {
@@ -80,6 +95,7 @@ test('log trip for a group', async ({ createUser, openPhoneAs }) => {
       routeId: route.id,
       vehicleId: vehicle.id,
       price: 1.62,
+      extraCosts,
     });
   }
   await markAllBadgesCelebrated(ace);
@@ -107,7 +123,7 @@ test('log trip for a group', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'log-vehicle-electric');
   await page.getByRole('radio', { name: 'Red Baron' }).click();
   await selectRiders(page, ['Mika', 'Wilhelmina Marsh', 'Dev']);
-  await captureScreen(page, 'log-crew');
+  await captureScreen(page, 'log-participants');
   await clickButton(page, 'Next: Review');
   await captureScreen(page, 'log-review');
 
@@ -117,7 +133,7 @@ test('log trip for a group', async ({ createUser, openPhoneAs }) => {
   await clickButton(page, 'Add ferry');
   await page.getByRole('textbox', { name: 'Ferry' }).fill('48200');
   await page.getByRole('radio', { name: 'Mika paid the ferry' }).click();
-  await captureScreen(page, 'log-crew-options');
+  await captureScreen(page, 'log-participants-options');
   await clickButton(page, 'Next: Review');
   await captureScreen(page, 'log-review-large');
 
@@ -152,11 +168,7 @@ test('log trip before its data has loaded', async ({ createUser, openPhoneAs }) 
   const page = await openPhoneAs(await createUser('Ace'));
   const heldRequests: Route[] = [];
   await page.route('**/api/vehicles', (route) => void heldRequests.push(route));
-  await page.evaluate(() =>
-    Object.keys(localStorage)
-      .filter((key) => key.startsWith('account/'))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
+  await eraseCache(page);
   await page.goto('/log');
   await expect(page.getByRole('heading', { name: 'New lap' })).toBeVisible();
   await captureScreen(page, 'log-loading');

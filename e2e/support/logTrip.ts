@@ -6,11 +6,17 @@ export function openLogTab(page: Page) {
   return page.getByRole('tab', { name: 'Log', exact: true }).click();
 }
 
+/** The search sheet of `field` must be open. Choosing a start opens that of the destination. */
 export async function searchLocation(page: Page, field: 'Start' | 'Destination', label: string) {
-  await page.getByRole('button', { name: `${field}:` }).click();
   const sheet = page.getByRole('dialog', { name: field });
   await sheet.getByLabel('Search for a place').fill(label);
   await sheet.getByRole('button', { name: label, exact: true }).click();
+}
+
+export async function searchRoute(page: Page, originLabel: string, destLabel: string) {
+  await clickButton(page, 'Choose a start');
+  await searchLocation(page, 'Start', originLabel);
+  await searchLocation(page, 'Destination', destLabel);
 }
 
 export async function enterDistance(page: Page, distance: string, { isReturn = false } = {}) {
@@ -19,7 +25,7 @@ export async function enterDistance(page: Page, distance: string, { isReturn = f
   if (isReturn) await page.getByRole('switch', { name: 'Return trip' }).click();
 }
 
-/** From the Vehicle step to the Crew step, with the preselected vehicle. */
+/** From the Vehicle step to the Participants step, with the preselected vehicle. */
 export async function selectRiders(page: Page, names: string[]) {
   await clickButton(page, 'Next: Crew');
   for (const name of names) await page.getByRole('checkbox', { name, exact: true }).click();

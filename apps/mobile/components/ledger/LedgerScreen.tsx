@@ -92,7 +92,7 @@ export function LedgerScreen() {
       <GuestSheet
         visible={isAddingGuest}
         onClose={() => setIsAddingGuest(false)}
-        onSaved={() => router.navigate('/log')}
+        onSaved={({ id }) => router.navigate({ pathname: '/log', params: { participantId: id } })}
       />
     </Screen>
   );

@@ -3,8 +3,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { useTrip } from '@/lib/api/tripDetail';
-import { getEntityId, isWriteOf } from '@/lib/sync/pendingWrite';
-import { usePendingWrites } from '@/lib/sync/usePendingWrites';
+import { useStoppedWrite } from '@/lib/sync/useStoppedWrite';
 import { useTripFormContext } from '@/lib/tripForm/useTripFormContext';
 import { EditTripForm } from './EditTripForm';
 import { TripFormPlaceholder } from './TripFormPlaceholder';
@@ -15,9 +14,7 @@ export function EditTripScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { trip, error: tripError } = useTrip(id);
   const { context, error } = useTripFormContext(trip?.isUnsaved ? null : trip);
-  const stoppedWrites = usePendingWrites()
-    .filter((write) => isWriteOf('trip', write))
-    .filter((write) => getEntityId(write) === id && write.state !== 'pending');
+  const stoppedWrite = useStoppedWrite('trip', id);
 
   if (!trip || !context)
     return <TripFormPlaceholder title={TITLE} error={trip ? error : tripError} />;
@@ -36,7 +33,5 @@ export function EditTripScreen() {
       </Screen>
     );
   }
-  return (
-    <EditTripForm title={TITLE} trip={trip} context={context} stoppedWrite={stoppedWrites.at(-1)} />
-  );
+  return <EditTripForm title={TITLE} trip={trip} context={context} stoppedWrite={stoppedWrite} />;
 }

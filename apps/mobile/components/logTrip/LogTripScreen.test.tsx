@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { toTripAt } from '@/lib/dates';
 import { loadDraft } from '@/lib/tripForm/storage';
-import { ACE, BEA, buildSavedRoute, buildStoredTrip } from '@/test/fixtures';
+import { ACE, BEA, buildSavedRoute, buildStoredTrip, CAL } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
 import { advanceTime, getButton, renderLogTrip } from '@/test/renderTripForm';
 
@@ -33,6 +33,31 @@ describe('Vehicle step', () => {
     expect(screen.getByDisplayValue('149.9')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['0', '', 'Check the price', /receipt total of 0 under More options/],
+    ['', '20', 'Enter the price', /receipt sets this lap’s cost/],
+  ])(
+    'explains why price "%s" with receipt "%s" is not enough',
+    async (priceText, receiptText, prompt, expectedMessage) => {
+      const { user } = await renderLogTrip({ draft: { step: 'vehicle', priceText, receiptText } });
+
+      await user.press(getButton(prompt));
+
+      expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    },
+  );
+
+  it('opens with the new vehicle sheet when the garage is empty', async () => {
+    const { user } = await renderLogTrip({
+      draft: { vehicleId: null },
+      replies: { 'GET /vehicles': { vehicles: [] } },
+    });
+
+    await user.press(getButton('Next: Ride'));
+
+    expect(screen.getByRole('heading', { name: 'New ride' })).toBeOnTheScreen();
+  });
+
   it('returns a restored draft to this step when its vehicle has gone', async () => {
     await renderLogTrip({
       draft: { step: 'review' },
@@ -44,7 +69,7 @@ describe('Vehicle step', () => {
   });
 });
 
-describe('Crew step', () => {
+describe('Participants step', () => {
   it('puts a new guest on the trip, with no way to make them a driver', async () => {
     const { user } = await renderLogTrip({ draft: { step: 'participants' } });
 
@@ -55,6 +80,13 @@ describe('Crew step', () => {
 
     expect(screen.getByRole('checkbox', { name: 'Dev' })).toBeChecked();
     expect(screen.queryByRole('checkbox', { name: 'Dev drove' })).toBeNull();
+  });
+
+  it('puts the user of participantId on the trip', async () => {
+    await renderLogTrip({ draft: { step: 'participants' }, url: `/log?participantId=${CAL.id}` });
+    await advanceTime(10);
+
+    expect(screen.getByRole('checkbox', { name: 'Cal' })).toBeChecked();
   });
 
   it('asks for a driver when none is tagged', async () => {

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -10,6 +10,7 @@ import { createTrip } from '@/lib/sync/actions/tripActions';
 import type { TripFormContext } from '@/lib/tripForm/context';
 import { useDuplicateTrip } from '@/lib/tripForm/duplicateTrip';
 import { createEmptyValues, isFormStarted } from '@/lib/tripForm/initialValues';
+import { useParticipantRequest } from '@/lib/tripForm/useParticipantRequest';
 import { useTripForm } from '@/lib/tripForm/useTripForm';
 import type { TripFormValues } from '@/lib/tripForm/values';
 import { describeDuplicate, DUPLICATE_TITLE } from './describeDuplicate';
@@ -31,6 +32,8 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
   const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
   const reviewedTrip = form.step === 'review' ? form.parsed.trip : undefined;
   const duplicate = useDuplicateTrip(reviewedTrip, form.values.tripAt);
+  const { participantId } = useLocalSearchParams<{ participantId?: string }>();
+  useParticipantRequest(form, participantId, () => router.setParams({ participantId: undefined }));
   useDraftPersistence(form.values);
 
   function resetForm() {

@@ -7,7 +7,7 @@ import type { Trip } from '@/lib/api/generated';
 import { playErrorHaptic } from '@/lib/haptics';
 import type { RoadRoute } from '@/lib/routing/RoutingService';
 import { useElectricTheme } from '@/lib/theme/useElectricTheme';
-import { findSnapshot } from '@/lib/tripForm/context';
+import { findSnapshot, isGarageEmpty } from '@/lib/tripForm/context';
 import { useRoadLookup } from '@/lib/tripForm/geoQueries';
 import type { Problem } from '@/lib/tripForm/problems';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
@@ -69,7 +69,7 @@ export function TripFormSteps({
   function resolveProblem({ field }: Problem) {
     if (field === 'origin' || field === 'destination') return setOpenSheet(field);
     if (field === 'road') return form.startTypingDistance();
-    if (field === 'vehicleId' && context.vehicles.length === 0) return setOpenSheet('vehicle');
+    if (field === 'vehicleId' && isGarageEmpty(values, context)) return setOpenSheet('vehicle');
     if (field === 'participants' && step === 'review') return form.openStep('participants');
     if (field === 'participants') scrollToTop();
     playErrorHaptic();
@@ -77,9 +77,10 @@ export function TripFormSteps({
   }
 
   function continueForm() {
-    if (problem) resolveProblem(problem);
-    else if (nextStep) form.openStep(nextStep);
-    else void submitTrip();
+    if (problem) return resolveProblem(problem);
+    if (!nextStep) return void submitTrip();
+    form.openStep(nextStep);
+    if (nextStep === 'vehicle' && isGarageEmpty(values, context)) setOpenSheet('vehicle');
   }
 
   const nextLabel = nextStep ? `Next: ${STEP_LABELS[nextStep]}` : confirmLabel;
@@ -119,6 +120,7 @@ export function TripFormSteps({
           name={name}
           visible={openSheet === name}
           onClose={closeSheet}
+          onSearchDestination={() => setOpenSheet('destination')}
         />
       ))}
       <VehicleSheet

@@ -71,6 +71,11 @@ export function findSnapshot(
   return values.keptSnapshot ?? findVehicle(values, context);
 }
 
+/** True when the form has no vehicle, and none to pick. */
+export function isGarageEmpty(values: TripFormValues, context: TripFormContext): boolean {
+  return values.keptSnapshot === null && context.vehicles.length === 0;
+}
+
 export function getCurrency(values: TripFormValues, context: TripFormContext): CurrencyCode {
   return values.currency ?? context.defaultCurrency;
 }

@@ -8,17 +8,27 @@ import {
   parseName,
   parsePrice,
   rejectInput,
+  type CurrencyCode,
   type ExtraCost,
   type ParseResult,
 } from '@pitsplit/shared';
 import type { Trip } from '@/lib/api/generated';
 import type { RoutePath } from '@/lib/sync/requestBodies';
 import { buildTrip } from '@/lib/trips/buildTrip';
-import { findSnapshot, getCurrency, listParticipants, type TripFormContext } from './context';
+import {
+  findSnapshot,
+  getCurrency,
+  isGarageEmpty,
+  listParticipants,
+  type TripFormContext,
+} from './context';
 import { listFuelPayerIds } from './participantChanges';
 import { createReporter, getPrompt, type Problem, type Reporter } from './problems';
 import { hasCoordinates, parseManualDistanceKm } from './routeChanges';
 import type { TripFormValues } from './values';
+
+export const UNUSED_PRICE_HINT =
+  'The receipt sets this lap’s cost. The price is kept for your next lap.';
 
 export interface ParsedTripForm {
   /** In step order. The form can be confirmed when there are none. */
@@ -52,6 +62,21 @@ function readOneWayKm(values: TripFormValues, { read, report }: Reporter) {
     : report('origin', 'Choose a start', 'Choose where the lap starts.');
 }
 
+/** A trip always stores a price, so a missing one is explained to a user who expects to need none. */
+function parseTripPrice(
+  { priceText, receiptText }: TripFormValues,
+  currency: CurrencyCode,
+): ParseResult<number> {
+  const result = parsePrice(priceText, currency);
+  if (result.ok || /[1-9]/.test(priceText)) return result;
+  if (receiptText.trim() !== '')
+    return rejectInput(`Enter what you usually pay. ${UNUSED_PRICE_HINT}`);
+  if (!priceText.includes('0')) return result;
+  return rejectInput(
+    'Was it free? Enter what you usually pay, then a receipt total of 0 under More options.',
+  );
+}
+
 function readFuelCost(
   values: TripFormValues,
   context: TripFormContext,
@@ -61,14 +86,14 @@ function readFuelCost(
   const currency = getCurrency(values, context);
   const vehicleSnapshot = findSnapshot(values, context);
   if (!vehicleSnapshot) {
-    const prompt = context.vehicles.length === 0 ? 'Add a ride' : 'Pick a ride';
+    const prompt = isGarageEmpty(values, context) ? 'Add a ride' : 'Pick a ride';
     report('vehicleId', prompt, 'Pick the ride you took.');
     return {};
   }
   const price = read(
     'priceText',
     getPrompt(priceText, 'the price'),
-    parsePrice(priceText, currency),
+    parseTripPrice(values, currency),
   );
   const fuelCostOverrideCents =
     receiptText.trim() === ''

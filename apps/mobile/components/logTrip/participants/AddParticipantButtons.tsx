@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { AddFriendSheet } from '@/components/friends/AddFriendSheet';
 import { GuestSheet } from '@/components/guests/GuestSheet';
 import { Chip } from '@/components/ui/Chip';
-import { addParticipant } from '@/lib/tripForm/participantChanges';
+import { useParticipantRequest } from '@/lib/tripForm/useParticipantRequest';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { chipStyles } from './ParticipantChips';
 
@@ -11,14 +11,7 @@ import { chipStyles } from './ParticipantChips';
 export function AddParticipantButtons({ form }: { form: TripForm }) {
   const [openSheet, setOpenSheet] = useState<'friend' | 'guest' | null>(null);
   const [addedUserId, setAddedUserId] = useState<string>();
-  const listedUserId = form.context.candidates.find(({ userId }) => userId === addedUserId)?.userId;
-
-  const includeUser = useEffectEvent((userId: string) =>
-    form.updateValues((values) => addParticipant(values, userId)),
-  );
-  useEffect(() => {
-    if (listedUserId) includeUser(listedUserId);
-  }, [listedUserId]);
+  useParticipantRequest(form, addedUserId);
 
   const closeSheet = () => setOpenSheet(null);
   return (

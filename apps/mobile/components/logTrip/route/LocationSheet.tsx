@@ -12,16 +12,26 @@ interface LocationSheetProps {
   name: EndpointName;
   visible: boolean;
   onClose: () => void;
+  /** Opens the destination's sheet in place of this one. */
+  onSearchDestination: () => void;
 }
 
-export function LocationSheet({ form, name, visible, onClose }: LocationSheetProps) {
+export function LocationSheet({
+  form,
+  name,
+  visible,
+  onClose,
+  onSearchDestination,
+}: LocationSheetProps) {
   const account = useAccount();
   const { origin, destination } = form.values;
 
   function selectEndpoint(endpoint: Endpoint) {
     form.updateValues((values) => setEndpoints(values, { [name]: endpoint }));
     if (endpoint.label) void addRecentLocation(account, endpoint).catch(console.error);
-    onClose();
+    const needsDestination = name === 'origin' && endpoint.coordinates && !destination.label;
+    if (needsDestination) onSearchDestination();
+    else onClose();
   }
 
   return (

@@ -13,16 +13,16 @@ async function typeQuery(text, delayMs = 300) {
   await advanceTime(1);
 }
 
-async function selectLocation(user, field, label) {
-  await user.press(getButton(new RegExp(`^${field}:`)));
+async function selectLocation(user, label) {
   await typeQuery(label);
   await user.press(getButton(new RegExp(`^\\W*${label}$`)));
   await advanceTime(500);
 }
 
 async function selectBothLocations(user) {
-  await selectLocation(user, 'Start', HARBOR.label);
-  await selectLocation(user, 'Destination', LAKE.label);
+  await user.press(getButton(/^Start:/));
+  await selectLocation(user, HARBOR.label);
+  await selectLocation(user, LAKE.label);
 }
 
 function buildApiError(status, code) {
@@ -101,11 +101,20 @@ it.each([
   },
 );
 
+it('opens the destination search once a start is chosen', async () => {
+  const { user } = await renderLogTrip();
+  await user.press(getButton('Choose a start'));
+
+  await selectLocation(user, HARBOR.label);
+
+  expect(screen.getByRole('heading', { name: 'Destination' })).toBeOnTheScreen();
+});
+
 it('offers recent locations without a search', async () => {
   const { user } = await renderLogTrip();
-  await selectLocation(user, 'Start', HARBOR.label);
+  await selectBothLocations(user);
 
-  await user.press(getButton('Choose destination'));
+  await user.press(getButton(/^Destination:/));
   await advanceTime(10);
 
   expect(getButton(/^\W*Maple Harbor$/)).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { FieldError } from '@/components/ui/FieldError';
 import { Notice } from '@/components/ui/Notice';
+import { getErrorCode } from '@/lib/api/apiError';
 import { describeLookupError } from '@/lib/tripForm/geoQueries';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { CurrentLocationButton } from './CurrentLocationButton';
@@ -18,6 +19,7 @@ interface RouteStepProps {
 
 export function RouteStep({ form, lookup, onSearch, onRouteSelected }: RouteStepProps) {
   const roadProblem = form.values.road && form.stepProblems.find(({ field }) => field === 'road');
+  const retryAction = { label: 'Try again', onPress: () => void lookup.refetch() };
   return (
     <>
       <EndpointCard form={form} onSearch={onSearch} />
@@ -28,7 +30,7 @@ export function RouteStep({ form, lookup, onSearch, onRouteSelected }: RouteStep
         <Notice
           kind="warning"
           message={`${describeLookupError(lookup.error)} You can type the distance instead.`}
-          actions={[{ label: 'Try again', onPress: () => void lookup.refetch() }]}
+          actions={getErrorCode(lookup.error) === 'no_route' ? undefined : [retryAction]}
         />
       )}
       <DistanceCard form={form} isLookingUp={lookup.isFetching} />

@@ -11,7 +11,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { formatDay } from '@/lib/dates';
-import { findSnapshot, findVehicle, getCurrency } from '@/lib/tripForm/context';
+import { findSnapshot, findVehicle, getCurrency, isGarageEmpty } from '@/lib/tripForm/context';
+import { UNUSED_PRICE_HINT } from '@/lib/tripForm/parseTripForm';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { getLastPriceText, selectVehicle } from '@/lib/tripForm/vehicleChanges';
 import { describeVehicle, PRICE_UNIT_LABELS } from '@/lib/vehicles/labels';
@@ -35,7 +36,7 @@ export function VehicleStep({ form, onAddVehicle }: { form: TripForm; onAddVehic
   const snapshot = findSnapshot(values, context);
   const canAddVehicle = context.vehicles.length < LIMITS.vehicles;
 
-  if (!snapshot && context.vehicles.length === 0) {
+  if (isGarageEmpty(values, context)) {
     return (
       <>
         <RemovalNotice form={form} removal="vehicle" />
@@ -88,6 +89,7 @@ export function VehicleStep({ form, onAddVehicle }: { form: TripForm; onAddVehic
             name="priceText"
             label={`Price ${PRICE_UNIT_LABELS[getPriceUnit(snapshot.efficiencyUnit)]}`}
             suffix={describePriceSource(form)}
+            hint={form.parsed.fuelCostOverrideCents === null ? undefined : UNUSED_PRICE_HINT}
           />
           <FuelCostRow form={form} snapshot={snapshot} />
           <RemovalNotice form={form} removal="amounts" />
