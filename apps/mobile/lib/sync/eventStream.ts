@@ -2,7 +2,7 @@ import { HEARTBEAT_INTERVAL_MS, UNAUTHORIZED_CLOSE_CODE } from '@pitsplit/shared
 import { z } from 'zod';
 import { getBackoffDelayMs } from './backoff';
 
-export const POLL_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 15_000;
 const SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS * 2 + 5000;
 
 const eventSchema = z.object({ type: z.string() });
