@@ -27,6 +27,17 @@ export function getSettlementRows(page: Page) {
   return getVisibleByTestId(page, 'settlement-row');
 }
 
+/** Scrolls History or a friend ledger down until the trip to `destination` is mounted. */
+export async function scrollToTrip(page: Page, destination: string) {
+  const row = getTripRows(page).filter({ has: page.getByText(new RegExp(`→ ${destination}$`)) });
+  await expect(async () => {
+    await getVisibleByTestId(page, 'month-list').evaluate((list) => {
+      list.scrollTop += list.clientHeight;
+    });
+    expect(await row.count()).toBe(1);
+  }).toPass({ intervals: [50] });
+}
+
 export async function openFriendLedger(page: Page, displayName: string) {
   await getLedgerEntry(page, displayName).click();
   await expect(getBalanceHeadline(page).first()).toBeVisible();
