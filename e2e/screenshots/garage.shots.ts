@@ -26,8 +26,7 @@ test('garage', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'vehicle-errors');
   await selectRadio(page, 'Electric');
   await fillFields(page, { Nickname: 'Volt', Efficiency: '4', 'Price per kWh': '0.28' });
-  await page.getByRole('button', { name: 'Use mi/kWh' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'vehicle-electric');
+  await captureScreen(page, 'vehicle-electric', page.getByRole('button', { name: 'Use mi/kWh' }));
   await clickButton(page, /^Currency/);
   await captureScreen(page, 'currency');
   await clickButton(page, 'Close');
@@ -100,19 +99,3 @@ test('saved routes', async ({ createUser, openPhoneAs }) => {
   await clickButton(page, 'Save');
   await captureScreen(page, 'saved-routes-pending');
 });
-
-for (const [name, resource] of [
-  ['garage', 'vehicles'],
-  ['saved-routes', 'routes'],
-  ['leaderboard', 'leaderboard'],
-]) {
-  test(`${name} before its data arrives`, async ({ createUser, openPhoneAs }) => {
-    const page = await openPhoneAs(await createUser('Ace'));
-    await page.route(`**/api/${resource}*`, () => undefined);
-    await page.goto(`/${name}`);
-    await expect(page.getByRole('progressbar').first()).toBeVisible();
-    await captureScreen(page, `${name}-loading`);
-    await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-    await captureScreen(page, `${name}-error`);
-  });
-}

@@ -3,8 +3,10 @@ import { getBadgeCelebration, markAllBadgesCelebrated } from '../support/badges'
 import { captureScreen, getScreenshotPath } from '../support/captureScreen';
 import { openTab } from '../support/garage';
 import { getLane, shareCard } from '../support/leaderboard';
+import { getTripRows } from '../support/ledger';
+import { logTrip } from '../support/logTrip';
 import { expect, test } from '../support/test';
-import { addFriends, addTrip } from '../support/users';
+import { addFriends, addTrip, addVehicle } from '../support/users';
 
 test.use({ skipsBadgeCelebrations: false });
 
@@ -31,13 +33,29 @@ test('leaderboard of a small group', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'leaderboard-full');
   await (await shareCard(page)).saveAs(getScreenshotPath('share-card'));
 
-  await page.getByRole('button', { name: 'Regular, locked' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'badges');
+  await captureScreen(page, 'badges', page.getByRole('button', { name: 'Regular, locked' }));
   await clickButton(page, 'True North, locked');
   await captureScreen(page, 'badge-locked');
   await clickButton(page, 'Close');
   await clickButton(page, 'Iron Butt, unlocked');
   await captureScreen(page, 'badge-earned');
+});
+
+test('screens with a pending trip', async ({ createUser, openPhoneAs }) => {
+  const [ace, mika] = [await createUser('Ace'), await createUser('Mika')];
+  await addFriends(ace, mika);
+  await addVehicle(ace);
+  await addTrip(mika, [ace]);
+  const page = await openPhoneAs(ace);
+  await page.route('**/api/trips', (route) => route.abort());
+  await logTrip(page, { distance: '20', riders: ['Mika'] });
+  await openTab(page, 'Leaderboard');
+  await captureScreen(page, 'leaderboard-pending');
+  await openTab(page, 'Ledger');
+  await clickButton(page, 'See all');
+  await captureScreen(page, 'history-pending');
+  await getTripRows(page).first().click();
+  await captureScreen(page, 'trip-detail-pending');
 });
 
 test('leaderboard of 50 users', async ({ createUser, openPhoneAs }) => {
