@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
@@ -7,8 +7,7 @@ import { spacing } from '@/lib/theme/tokens';
 import { BodyText } from './BodyText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-
-const STACKED_LAYOUT_FONT_SCALE = 1.5;
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps {
   title: string;
@@ -43,15 +42,20 @@ function ListRowContent({
   trailing,
   chevron,
 }: ListRowProps) {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_LAYOUT_FONT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <>
       {leading}
       {icon && <Icon name={icon} size={24} tone={iconTone} />}
       <View style={isStacked ? styles.stackedColumns : styles.columns}>
-        <View style={!isStacked && styles.text}>
+        <View style={!isStacked && styles.fill}>
           <View style={styles.titleLine}>
-            <BodyText bold tone={titleTone} numberOfLines={2} style={styles.title}>
+            <BodyText
+              bold
+              tone={titleTone}
+              numberOfLines={isStacked ? undefined : 2}
+              style={styles.title}
+            >
               {title}
             </BodyText>
             {tag}
@@ -81,9 +85,11 @@ function ListRowContent({
 
 export function ListRow(props: ListRowProps) {
   const { onPress, control, role, checked, disabled, accessibilityLabel, testID } = props;
+  const isStacked = useIsLargeText();
+  const rowStyle = [styles.row, !isStacked && styles.fill];
   const content = <ListRowContent {...props} />;
   return (
-    <View style={styles.container} testID={testID}>
+    <View style={!isStacked && styles.container} testID={testID}>
       {onPress ? (
         <Touchable
           role={role}
@@ -92,16 +98,18 @@ export function ListRow(props: ListRowProps) {
           aria-checked={checked}
           disabled={disabled}
           onPress={() => onPress()}
-          style={styles.row}
+          style={rowStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible aria-label={accessibilityLabel} style={styles.row}>
+        <View accessible aria-label={accessibilityLabel} style={rowStyle}>
           {content}
         </View>
       )}
-      {control ? <View style={styles.control}>{control}</View> : null}
+      {control ? (
+        <View style={[styles.control, isStacked && styles.stackedControl]}>{control}</View>
+      ) : null}
     </View>
   );
 }
@@ -109,7 +117,6 @@ export function ListRow(props: ListRowProps) {
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center' },
   row: {
-    flex: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -119,7 +126,7 @@ const styles = StyleSheet.create({
   },
   columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedColumns: { flex: 1, gap: spacing.xs },
-  text: { flex: 1 },
+  fill: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -130,4 +137,5 @@ const styles = StyleSheet.create({
   trailing: { maxWidth: '48%', alignItems: 'flex-end' },
   stackedTrailing: { alignItems: 'flex-end' },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  stackedControl: { justifyContent: 'flex-end', paddingBottom: spacing.sm },
 });

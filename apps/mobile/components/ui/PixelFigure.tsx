@@ -32,6 +32,7 @@ export function PixelFigure({
   size = 14,
   align = 'left',
   allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: PixelFigureProps) {
@@ -43,7 +44,8 @@ export function PixelFigure({
     1,
     measurePixelTextEm(textProps.preserveCase ? text : text.toUpperCase()),
   );
-  const scale = allowFontScaling ? Math.min(fontScale, getMaxPixelFontScale(size)) : 1;
+  const maxScale = maxFontSizeMultiplier ?? getMaxPixelFontScale(size);
+  const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
   const preferredFontSize = size * scale;
   const naturalWidth = Math.ceil(widthEm * preferredFontSize);
   const fontSize = Math.min(preferredFontSize, (boxSize?.width ?? naturalWidth) / widthEm);

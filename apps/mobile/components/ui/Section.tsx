@@ -7,6 +7,7 @@ import type { Action } from './action';
 import { BodyText } from './BodyText';
 import { PixelText } from './PixelText';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SectionProps {
   title: string;
@@ -18,9 +19,10 @@ interface SectionProps {
 
 /** A titled block. Without `children` it is a header for a virtualised list. */
 export function Section({ title, action, detail, children }: SectionProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.section}>
-      <View style={[styles.header, action && styles.headerWithAction]}>
+      <View style={[styles.header, action && !isLargeText && styles.headerWithAction]}>
         <PixelText role="heading" size={10} tone="muted" style={styles.title}>
           {title}
         </PixelText>
