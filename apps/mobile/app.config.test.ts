@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 
-let infoPlist, entitlements, manifest;
+let infoPlist, entitlements, manifest, androidStrings;
 
 beforeAll(() => {
   const output = execSync('npx expo config --type introspect --json', {
@@ -11,6 +11,7 @@ beforeAll(() => {
   const { ios, android } = JSON.parse(output)._internal.modResults;
   ({ infoPlist, entitlements } = ios);
   manifest = android.manifest.manifest;
+  androidStrings = android.strings.resources.string;
 });
 
 test('iOS asks only for location while in use', () => {
@@ -33,6 +34,23 @@ test('Android asks only for network, vibration and foreground location', () => {
     'android.permission.INTERNET',
     'android.permission.VIBRATE',
   ]);
+});
+
+test('neither platform allows plain HTTP to the internet', () => {
+  expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  expect(manifest.application[0].$).not.toHaveProperty('android:usesCleartextTraffic');
+});
+
+test('Android backups exclude the secure store', () => {
+  expect(manifest.application[0].$).toMatchObject({
+    'android:fullBackupContent': '@xml/secure_store_backup_rules',
+    'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+  });
+});
+
+test('a right-to-left system language does not mirror the layout', () => {
+  expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(androidStrings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
 });
 
 test('the Android manifest takes the map key from the environment', () => {
