@@ -13,7 +13,7 @@ import {
 } from './support/logTrip';
 import { restartOffline } from './support/restartOffline';
 import { expect, test as baseTest } from './support/test';
-import { addFriends, addTrip, addVehicle, type TestUser } from './support/users';
+import { addFriends, addTrip, addVehicle, ELECTRIC_VEHICLE, type TestUser } from './support/users';
 
 const ELECTRIC_PRIMARY_COLOR = 'rgb(61, 255, 143)';
 
@@ -81,12 +81,7 @@ test('check 4: 48.28 km at 30 MPG and 3.00 a gallon costs 3.00', async ({ ace, o
 
 test('check 5: an electric vehicle turns the interface green', async ({ ace, openPhoneAs }) => {
   await addVehicle(ace);
-  await addVehicle(ace, {
-    nickname: 'Sparky',
-    fuelType: 'electric',
-    efficiency: 16.5,
-    efficiencyUnit: 'kWh/100km',
-  });
+  await addVehicle(ace, ELECTRIC_VEHICLE);
   const phone = await openPhoneAs(ace);
   const tabLabel = phone.getByRole('tab', { name: 'Log', exact: true }).getByText('Log');
 

@@ -98,7 +98,7 @@ test('profile without a connection', async ({ createUser, openPhoneAs }) => {
   const page = await openPhoneAs(await createUser('Ace'));
   await openProfile(page);
   await page.context().setOffline(true);
-  await expect(page.getByText('Showing saved data')).toBeVisible();
+  await expect(page.getByText('Showing saved data').last()).toBeVisible();
   await captureScreen(page, 'profile-offline');
 });
 

@@ -3,15 +3,7 @@ import { clickButton } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { fillFields, openTab, selectRadio } from '../support/garage';
 import { expect, test } from '../support/test';
-import { addVehicle } from '../support/users';
-
-const ELECTRIC_VEHICLE = {
-  nickname: 'Sparky',
-  fuelType: 'electric',
-  efficiency: 16.5,
-  efficiencyUnit: 'kWh/100km',
-  lastPrice: 0.32,
-};
+import { addVehicle, ELECTRIC_VEHICLE } from '../support/users';
 
 test('garage', async ({ createUser, openPhoneAs }) => {
   const ace = await createUser('Ace');

@@ -12,15 +12,7 @@ import {
 } from '../support/logTrip';
 import { addGuest } from '../support/ledger';
 import { expect, test } from '../support/test';
-import { addFriends, addTrip, addVehicle } from '../support/users';
-
-const ELECTRIC_VEHICLE = {
-  nickname: 'Sparky',
-  fuelType: 'electric',
-  efficiency: 16.5,
-  efficiencyUnit: 'kWh/100km',
-  lastPrice: 0.32,
-};
+import { addFriends, addTrip, addVehicle, ELECTRIC_VEHICLE } from '../support/users';
 
 /** Keeps LAP COMPLETE open for both captures. Layout needs the short timers, so the clock is not paused. */
 function disableLongTimers(page: Page) {

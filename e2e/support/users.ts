@@ -49,6 +49,14 @@ const VEHICLE = {
   efficiencyUnit: 'L/100km',
 };
 
+export const ELECTRIC_VEHICLE = {
+  nickname: 'Sparky',
+  fuelType: 'electric',
+  efficiency: 16.5,
+  efficiencyUnit: 'kWh/100km',
+  lastPrice: 0.32,
+};
+
 /** By default 8 L/100km at 1.50. */
 export function addVehicle(user: TestUser, overrides: object = {}) {
   const vehicle = { id: randomUUID(), ...VEHICLE, lastPrice: 1.5, ...overrides };
