@@ -23,6 +23,21 @@ async function countActivityRequestsInSync() {
   return api.listRequests(ACTIVITY_ROUTE).length;
 }
 
+it('makes only four other requests before the ledger has arrived', async () => {
+  api.replies['GET /ledger'] = () => new Promise(() => undefined);
+  api.requests.length = 0;
+  void account.engine.requestSync();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(api.requests.map(({ route }) => route).sort()).toEqual([
+    'GET /ledger',
+    'GET /me',
+    'GET /routes',
+    'GET /trips',
+    'GET /vehicles',
+  ]);
+});
+
 it('does not refetch the activity of a user whose ledger entry is unchanged', async () => {
   expect(await countActivityRequestsInSync()).toBe(0);
 });

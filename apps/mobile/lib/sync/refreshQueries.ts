@@ -1,7 +1,8 @@
+import type { Query } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { getActivityQuery } from '@/lib/api/activity';
 import { getBadgesQuery } from '@/lib/api/badges';
-import type { LedgerEntry } from '@/lib/api/generated';
+import type { Ledger, LedgerEntry } from '@/lib/api/generated';
 import { getLeaderboardQuery } from '@/lib/api/leaderboard';
 import { getLedgerQuery } from '@/lib/api/ledger';
 import { getProfileQuery } from '@/lib/api/profile';
@@ -12,6 +13,8 @@ import { getVehiclesQuery } from '@/lib/api/vehicles';
 import type { DataSource } from '@/lib/session/account';
 
 const MAX_ACTIVITY_PREFETCHES = 8;
+/** These wait for the other queries, so that the ledger does not queue behind them for a connection. */
+const DEFERRED_RESOURCES = ['badges', 'leaderboard', 'tripChanges'];
 
 /** Holds the ledger entry with which a user's cached activity was last fetched. Not persisted. */
 function getFetchedEntryKey({ user }: LedgerEntry) {
@@ -33,33 +36,51 @@ async function prefetchActivity(source: DataSource, entry: LedgerEntry): Promise
   }
 }
 
-/**
- * Refetches what is on screen and everything that must open offline. Rejects unless the data that
- * pending writes overlay has arrived. Any other query reports its own error to its screen.
- */
-export async function refreshQueries(source: DataSource): Promise<void> {
-  const { queryClient } = source;
+function isDeferred({ queryKey: [, resource] }: Query): boolean {
+  return DEFERRED_RESOURCES.some((deferredResource) => deferredResource === resource);
+}
 
+/** Marks the matching queries stale and starts to refetch the active ones. */
+async function restartQueries({ queryClient }: DataSource, predicate: (query: Query) => boolean) {
+  const filters = { queryKey: [ACCOUNT_KEY], predicate };
   // A request in flight may predate the latest write, so its reply must not be reused.
-  await queryClient.cancelQueries({ queryKey: [ACCOUNT_KEY] });
-  const activeRefetch = queryClient.invalidateQueries({ queryKey: [ACCOUNT_KEY] });
+  await queryClient.cancelQueries(filters);
+  return { activeRefetch: queryClient.invalidateQueries(filters) };
+}
 
+async function refreshEssentialQueries(source: DataSource): Promise<Ledger> {
+  const { queryClient } = source;
+  const { activeRefetch } = await restartQueries(source, (query) => !isDeferred(query));
   const [ledger] = await Promise.all([
     queryClient.fetchQuery(getLedgerQuery(source)),
     queryClient.fetchQuery(getProfileQuery(source)),
     queryClient.fetchQuery(getVehiclesQuery(source)),
     queryClient.fetchQuery(getRoutesQuery(source)),
     queryClient.fetchInfiniteQuery(getTripsQuery(source)),
+    activeRefetch,
+  ]);
+  return ledger;
+}
+
+async function refreshDeferredQueries(source: DataSource, ledger: Ledger): Promise<void> {
+  const { queryClient } = source;
+  const { activeRefetch } = await restartQueries(source, isDeferred);
+  await Promise.all([
     queryClient.prefetchQuery(getBadgesQuery(source)),
     queryClient.prefetchQuery(getLeaderboardQuery(source)),
     queryClient.prefetchQuery(getLeaderboardQuery(source, dayjs().format('YYYY-MM'))),
     activeRefetch,
-  ]);
-
-  await Promise.all(
-    ledger.entries
+    ...ledger.entries
       .filter((entry) => isActivityOutdated(source, entry))
       .slice(0, MAX_ACTIVITY_PREFETCHES)
       .map((entry) => prefetchActivity(source, entry)),
-  );
+  ]);
+}
+
+/**
+ * Refetches what is on screen and everything that must open offline. Rejects unless the data that
+ * pending writes overlay has arrived. Any other query reports its own error to its screen.
+ */
+export async function refreshQueries(source: DataSource): Promise<void> {
+  await refreshDeferredQueries(source, await refreshEssentialQueries(source));
 }
