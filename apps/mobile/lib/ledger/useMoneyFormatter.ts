@@ -1,4 +1,9 @@
-import { formatMoney, hasAmbiguousSymbol, type CurrencyCode } from '@pitsplit/shared';
+import {
+  CURRENCY_CODES,
+  formatMoney,
+  hasAmbiguousSymbol,
+  type CurrencyCode,
+} from '@pitsplit/shared';
 import { useCallback, useMemo } from 'react';
 import { useLedger } from '@/lib/api/ledger';
 import { usePreferences } from '@/lib/api/profile';
@@ -15,11 +20,11 @@ export function useCurrenciesInUse(): CurrencyCode[] {
   const { currency } = usePreferences();
   const { ledger } = useLedger();
   const { trips } = useRecentTrips();
-  return useMemo(() => {
-    const balances = ledger?.entries.flatMap((entry) => entry.balances) ?? [];
-    const records = [...balances, ...(trips ?? [])];
-    return [...new Set([currency, ...records.map((record) => record.currency)])];
-  }, [currency, ledger, trips]);
+  const balances = ledger?.entries.flatMap((entry) => entry.balances) ?? [];
+  const records = [{ currency }, ...balances, ...(trips ?? [])];
+  // Memoized by value, so that a refetch with the same currencies re-renders no memoized row.
+  const joinedCodes = [...new Set(records.map((record) => record.currency))].sort().join();
+  return useMemo(() => CURRENCY_CODES.filter((code) => joinedCodes.includes(code)), [joinedCodes]);
 }
 
 /**
