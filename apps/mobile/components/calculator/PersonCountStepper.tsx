@@ -1,5 +1,5 @@
 import { LIMITS } from '@pitsplit/shared';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -10,10 +10,15 @@ interface PersonCountStepperProps {
   onChange: (value: number) => void;
 }
 
+function formatPersonCount(count: number): string {
+  return count === 1 ? '1 person' : `${count} people`;
+}
+
 export function PersonCountStepper({ value, onChange }: PersonCountStepperProps) {
   function addToValue(delta: number) {
     playSelectionHaptic();
     onChange(value + delta);
+    AccessibilityInfo.announceForAccessibility(formatPersonCount(value + delta));
   }
 
   return (
@@ -30,8 +35,7 @@ export function PersonCountStepper({ value, onChange }: PersonCountStepperProps)
       <PixelText
         size={20}
         align="center"
-        aria-live="polite"
-        aria-label={value === 1 ? '1 person' : `${value} people`}
+        aria-label={formatPersonCount(value)}
         style={styles.value}
       >
         {value}

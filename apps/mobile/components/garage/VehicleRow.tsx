@@ -4,6 +4,7 @@ import { SyncTag } from '@/components/sync/SyncTag';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import type { Vehicle } from '@/lib/api/generated';
 import { usePreferences } from '@/lib/api/profile';
@@ -22,7 +23,8 @@ interface VehicleRowProps {
 /** A vehicle in a card of its own. */
 export function VehicleRow({ vehicle, onPress, isSelected }: VehicleRowProps) {
   const { currency } = usePreferences();
-  const spriteSize = useIsNarrowWindow() ? 64 : 96;
+  const isLargeText = useIsLargeText();
+  const spriteSize = useIsNarrowWindow() || isLargeText ? 64 : 96;
   const isRadio = isSelected !== undefined;
   const price = isRadio ? null : describeLastPrice(vehicle, currency);
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { PixelFigure } from '@/components/ui/PixelFigure';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { formatRank, type Lane } from '@/lib/leaderboard/buildLanes';
 import { spacing } from '@/lib/theme/tokens';
 import { getUserColor } from '@/lib/theme/userColor';
@@ -15,13 +16,14 @@ interface RaceLaneProps {
 export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
   const { user, isViewer, rank, scoreLabel, driverLabel } = lane;
   const isOnScreen = !isOnShareCard;
+  const isScoreWrapped = useIsLargeText() && isOnScreen;
   const name = isViewer && isOnScreen ? 'You' : user.displayName;
   const rankLabel = rank === null ? null : formatRank(rank);
   const description = [rankLabel, name, scoreLabel, driverLabel].filter(Boolean).join(', ');
 
   return (
     <View accessible role="listitem" aria-label={description}>
-      <View style={styles.header}>
+      <View style={[styles.header, isScoreWrapped && styles.wrappedHeader]}>
         <PixelFigure
           size={12}
           tone={rank === 1 ? 'highlight' : 'muted'}
@@ -44,7 +46,7 @@ export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
           tone={rank === 1 ? 'highlight' : 'text'}
           align="right"
           allowFontScaling={isOnScreen}
-          style={styles.score}
+          style={isScoreWrapped ? styles.wrappedScore : styles.score}
         >
           {scoreLabel}
         </PixelFigure>
@@ -61,8 +63,10 @@ export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrappedHeader: { flexWrap: 'wrap' },
   rank: { flexShrink: 0 },
   name: { flex: 1 },
   driverLabel: { marginBottom: spacing.xs },
   score: { maxWidth: '42%' },
+  wrappedScore: { flexBasis: '100%' },
 });
