@@ -23,4 +23,4 @@ USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
 # Node runs without npm, so that it receives SIGTERM itself.
-CMD ["node", "--enable-source-maps", "dist/server.js"]
+CMD ["node", "--max-old-space-size=512", "dist/server.js"]

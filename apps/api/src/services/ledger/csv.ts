@@ -29,7 +29,8 @@ const TRIP_TYPES: Record<Trip['status'], string> = {
 };
 
 export interface CsvRow extends Partial<Record<keyof typeof HEADERS_BY_FIELD, string | number>> {
-  date: string;
+  /** Orders the rows. */
+  epochMs: number;
   otherUserId: string;
 }
 
@@ -41,11 +42,13 @@ function toAmount(cents: number, currency: CurrencyCode): number {
 /** One row for each other participant. A trip that no longer counts moves no balance. */
 export function buildTripRows(trip: Trip, userId: string): CsvRow[] {
   const { participants, currency } = trip;
+  const epochMs = Date.parse(trip.tripAt);
   const debts = trip.status === 'active' ? calculateDebts(participants) : [];
   const shareCents = participants.find((own) => own.userId === userId)?.shareCents ?? 0;
   return participants
     .filter((other) => other.userId !== userId)
     .map((other) => ({
+      epochMs,
       date: trip.tripAt,
       type: TRIP_TYPES[trip.status],
       otherUserId: other.userId,
@@ -71,9 +74,16 @@ export function buildSettlementRows(
   const netCents = getNetCents([convertPaymentToDebt(settlement)], userId, otherUserId);
   const netAmount = toAmount(netCents, currency);
   const type = fromUser === userId ? 'You paid' : 'They paid';
-  const payment = { date: createdAt, type, otherUserId, otherUserName, netAmount, currency };
+  const buildRow = (date: string) => ({
+    epochMs: Date.parse(date),
+    date,
+    otherUserId,
+    otherUserName,
+    currency,
+  });
+  const payment = { ...buildRow(createdAt), type, netAmount };
   if (voidedAt === null) return [payment];
-  return [payment, { ...payment, date: voidedAt, type: 'Payment voided', netAmount: -netAmount }];
+  return [payment, { ...buildRow(voidedAt), type: 'Payment voided', netAmount: -netAmount }];
 }
 
 const CSV_OPTIONS = {

@@ -10,12 +10,12 @@ import { getCounterparty } from './activity';
 import { buildSettlementRows, buildTripRows, CSV_HEADER, encodeRows, type CsvRow } from './csv';
 import { matchParty, toSettlement } from './settlements';
 
-const TRIP_BATCH_SIZE = 200;
+const TRIP_BATCH_SIZE = 50;
 
 /** An export holds a connection for seconds, so further ones wait and leave the pool to others. */
 const limitConcurrency = pLimit(2);
 
-const compareDates = (a: CsvRow, b: CsvRow) => Date.parse(a.date) - Date.parse(b.date);
+const compareDates = (a: CsvRow, b: CsvRow) => a.epochMs - b.epochMs;
 
 async function listSettlementRows(tx: Transaction, userId: string): Promise<CsvRow[]> {
   const joined = await tx
@@ -46,8 +46,7 @@ async function listChunks(
     cursor = trips.at(-1);
 
     const batchStartMs = cursor?.instant.getTime() ?? -Infinity;
-    const olderCount =
-      settlementRows.findLastIndex(({ date }) => Date.parse(date) < batchStartMs) + 1;
+    const olderCount = settlementRows.findLastIndex(({ epochMs }) => epochMs < batchStartMs) + 1;
     const rows = [
       ...trips.flatMap((trip) => buildTripRows(toTrip(trip), userId)),
       ...settlementRows.splice(olderCount),
