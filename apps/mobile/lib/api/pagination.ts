@@ -16,7 +16,7 @@ export const CURSOR_PAGINATION = {
  * sync refetches the loaded pages one after another.
  */
 export function getPageParameters(cursor: string | undefined) {
-  return { cursor, limit: cursor === undefined ? FIRST_PAGE_SIZE : LIMITS.pageSize };
+  return { cursor, limit: cursor ? LIMITS.pageSize : FIRST_PAGE_SIZE };
 }
 
 export interface Pagination {

@@ -38,6 +38,14 @@ it('makes only four other requests before the ledger has arrived', async () => {
   ]);
 });
 
+it('keeps the size of the first page of trips after a restart', async () => {
+  const [{ query }] = api.listRequests('GET /trips');
+  await account.close();
+  await (await openTestAccount()).engine.requestSync();
+
+  expect(api.listRequests('GET /trips').map((request) => request.query)).toEqual([query, query]);
+});
+
 it('does not refetch the activity of a user whose ledger entry is unchanged', async () => {
   expect(await countActivityRequestsInSync()).toBe(0);
 });
