@@ -14,6 +14,9 @@ export const STEP_LABELS: Record<Step, string> = {
   review: 'Review',
 };
 
+/** Four labels share one row, so larger text would join them. */
+const MAX_LABEL_SCALE = 1.2;
+
 /** Shows the progress, and opens any step whose earlier steps are complete. */
 export function StepBar({ form }: { form: TripForm }) {
   const styles = useStyles();
@@ -29,7 +32,11 @@ export function StepBar({ form }: { form: TripForm }) {
           style={styles.step}
         >
           <View style={[styles.segment, index <= currentIndex && styles.reachedSegment]} />
-          <PixelFigure size={10} tone={index === currentIndex ? 'primary' : 'muted'}>
+          <PixelFigure
+            size={10}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            tone={index === currentIndex ? 'primary' : 'muted'}
+          >
             {STEP_LABELS[step]}
           </PixelFigure>
         </Touchable>

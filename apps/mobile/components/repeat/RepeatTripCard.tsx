@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { SavedRoute } from '@/lib/api/generated';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { describeRepeat } from '@/lib/repeat/describeRepeat';
@@ -24,6 +25,7 @@ export function RepeatTripCard({
   formatAmount,
   onPress,
 }: RepeatTripCardProps) {
+  const isLargeText = useIsLargeText();
   const details = describeRepeat(route, plan, context, formatAmount);
   return (
     <Card
@@ -37,7 +39,7 @@ export function RepeatTripCard({
           {route.name}
         </BodyText>
         {details.map((detail) => (
-          <BodyText key={detail} size={13} tone="muted" numberOfLines={2}>
+          <BodyText key={detail} size={13} tone="muted" numberOfLines={isLargeText ? undefined : 2}>
             {detail}
           </BodyText>
         ))}

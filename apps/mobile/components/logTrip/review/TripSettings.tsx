@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { Trip } from '@/lib/api/generated';
 import { spacing } from '@/lib/theme/tokens';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
@@ -13,6 +14,7 @@ import { TripDateRow } from './TripDateRow';
 /** The trip's time, and whether its route is saved. */
 export function TripSettings({ form, trip }: { form: TripForm; trip: Trip }) {
   const { values, context } = form;
+  const cardStyle = useIsLargeText() ? styles.fullWidthCard : styles.card;
   const savedRoute = context.routes.find(({ id }) => id === values.routeId);
   const isListFull = context.routes.length >= LIMITS.savedRoutes && !values.shouldSaveRoute;
 
@@ -27,10 +29,10 @@ export function TripSettings({ form, trip }: { form: TripForm; trip: Trip }) {
   return (
     <>
       <View style={styles.row}>
-        <Card flush style={styles.card}>
+        <Card flush style={cardStyle}>
           <TripDateRow form={form} />
         </Card>
-        <Card flush style={styles.card}>
+        <Card flush style={cardStyle}>
           {savedRoute ? (
             <ListRow
               icon="map-marker-path"
@@ -66,4 +68,5 @@ export function TripSettings({ form, trip }: { form: TripForm; trip: Trip }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: { flexGrow: 1, flexBasis: 160 },
+  fullWidthCard: { flexBasis: '100%' },
 });

@@ -1,4 +1,4 @@
-import { LIMITS, parseOptionalText } from '@pitsplit/shared';
+import { LIMITS, normalizeSearchText, parseOptionalText } from '@pitsplit/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
@@ -31,7 +31,7 @@ export function LocationSearch({ current, near, onSelect }: LocationSearchProps)
   const { locations, error, isSearching, refetch } = useLocationSearch(text, near);
   const typedLabel = parseOptionalText(text, LIMITS.searchQueryLength);
   const recentLocations = (useRecentLocations().data ?? []).filter(({ label }) =>
-    label.toLowerCase().includes(text.trim().toLowerCase()),
+    normalizeSearchText(label).includes(normalizeSearchText(text.trim())),
   );
   const results = (locations ?? [])
     .map(({ label, lat, lng }) => ({ label, coordinates: { lat, lng } }))
