@@ -5,7 +5,7 @@ export const FAKE_LOCATIONS = [
   { label: 'Silver Lake', lat: 45.423, lng: -29.6943 },
 ];
 
-export const FAKE_ROUTE = { distanceKm: 106, polyline: '_sqytA~n`fx@_ibE_ibEovuRgfmK' };
+const FAKE_ROUTE = { distanceKm: 106, polyline: '_sqytA~n`fx@_ibE_ibEovuRgfmK' };
 
 /** Fixed results, as Jest mocks that a test can make fail. */
 export function createFakeRoutingService(): RoutingService {
