@@ -142,6 +142,31 @@ describe('with stored credentials', () => {
     expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(ACE.id))).toEqual([]);
   });
 
+  describe('when the reply to a deletion is lost and a 401 follows', () => {
+    const listAccountKeys = () => listKeys(AsyncStorage, getAccountKeyPrefix(ACE.id));
+
+    beforeEach(async () => {
+      await createTrip(store.getState().account, buildTripDraft());
+      api.replies['DELETE /me'] = undefined;
+      await expect(store.getState().deleteAccount()).rejects.toThrow('Network Error');
+      await jest.advanceTimersByTimeAsync(1);
+      refusedReply = buildErrorResponse(401, 'unauthorized');
+    });
+
+    it('erases the queue', async () => {
+      await syncAccount();
+
+      expect(await listAccountKeys()).toEqual([]);
+    });
+
+    it('keeps the queue if the user has added to it since', async () => {
+      await createTrip(store.getState().account, buildTripDraft());
+      await syncAccount();
+
+      expect(await listAccountKeys()).toHaveLength(2);
+    });
+  });
+
   describe('after a 401 from the API, with a queued trip', () => {
     beforeEach(async () => {
       await createTrip(store.getState().account, buildTripDraft());

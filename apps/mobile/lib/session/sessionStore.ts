@@ -38,6 +38,8 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
   const anonymousClient = createApiClient({ apiUrl });
   // One session change at a time: the 401s that follow a deletion then find the account gone.
   const runExclusively = pLimit(1);
+  /** The latest deletion that was requested. If its reply is lost, the next 401 confirms it. */
+  let deletionRequest: { token: string; requestedAtMs: number } | null = null;
 
   return createStore<SessionState>((setState, getState) => {
     function openWithCredentials(credentials: Credentials): Promise<Account> {
@@ -107,10 +109,24 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
       });
     }
 
+    function finishDeletion({ userId }: Account): Promise<void> {
+      setState({ signOutNotice: null });
+      return endSession(getAccountKeyPrefix(userId));
+    }
+
+    /** A write made after the request means that the user went on using the account. */
+    function isAwaitingDeletion({ token, queue }: Account): boolean {
+      if (deletionRequest?.token !== token) return false;
+      const { requestedAtMs } = deletionRequest;
+      const { writes } = queue.store.getState();
+      return writes.every((write) => Date.parse(write.createdAt) <= requestedAtMs);
+    }
+
     /** The queue stays under the old account's keys, and resumes if that account is recovered. */
     async function handleUnauthorized(token: string) {
       const { account } = getState();
       if (account?.token !== token) return;
+      if (isAwaitingDeletion(account)) return finishDeletion(account);
       const { writes } = account.queue.store.getState();
       const unsentWrites = writes.filter((write) => write.status !== 'acknowledged');
       setState({ signOutNotice: { unsentWriteCount: unsentWrites.length } });
@@ -129,9 +145,9 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
     async function deleteAccount() {
       const { account } = getState();
       if (!account) throw new Error('deleteAccount was called with no open account');
+      deletionRequest = { token: account.token, requestedAtMs: account.getNowMs() };
       await api.deleteAccount({ client: account.client });
-      setState({ signOutNotice: null });
-      await endSession(getAccountKeyPrefix(account.userId));
+      await finishDeletion(account);
     }
 
     return {
