@@ -191,6 +191,18 @@ test('two users who are not friends settle a debt', async ({
   await expect(getBalanceHeadline(phone)).toHaveText('All square$0.00');
 });
 
+test('a debt to a deleted account can be settled', async ({ ace, bea, openPhoneAs }) => {
+  await addTrip(ace, [bea]);
+  await ace.callApi('DELETE', '/me');
+  const phone = await openPhoneAs(bea);
+  await openFriendLedger(phone, 'RETIRED PLAYER');
+
+  await settleUp(phone);
+
+  await expect(getSettlementRows(phone)).toHaveText(/You paid RETIRED PLAYER(?!PENDING|FAILED)/);
+  await expect(getBalanceHeadline(phone)).toHaveText('All square$0.00');
+});
+
 test('the rows of a friend ledger add up to its headline', async ({ ace, bea, openPhoneAs }) => {
   const guest = await addGuest(ace, 'Gus');
   const parking = { kind: 'parking', amountCents: 300, payerId: bea.id };
