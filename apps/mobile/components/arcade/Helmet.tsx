@@ -1,5 +1,5 @@
 import { useTheme } from '@/lib/theme/useTheme';
-import { getUserColor } from '@/lib/theme/userColor';
+import { getUserColor, getUserStripeColor } from '@/lib/theme/userColor';
 
 import { Sprite } from './Sprite';
 
@@ -18,6 +18,7 @@ export function Helmet({ userId, size = 36, isGuest = false, isDeleted = false }
       name="helmet"
       size={size}
       color={isGuest ? colors.textMuted : getUserColor(userId)}
+      stripeColor={getUserStripeColor(userId)}
       ghost={isDeleted}
     />
   );

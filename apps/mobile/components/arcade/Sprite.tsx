@@ -13,14 +13,22 @@ export interface SpriteProps {
   size: number;
   /** The body colour. Defaults to the theme's primary colour. */
   color?: string;
+  /** Replaces the sprite's white cells. */
+  stripeColor?: string;
   ghost?: boolean;
 }
 
 /** A decorative pixel image. Each cell covers whole device pixels, which keeps the edges sharp. */
-export const Sprite = memo(function Sprite({ name, size, color, ghost = false }: SpriteProps) {
+export const Sprite = memo(function Sprite({
+  name,
+  size,
+  color,
+  stripeColor,
+  ghost = false,
+}: SpriteProps) {
   const theme = useTheme();
   const { columnCount, rowCount, layers } = getSpriteShape(name);
-  const palette = createSpritePalette(color ?? theme.colors.primary);
+  const palette = createSpritePalette(color ?? theme.colors.primary, stripeColor);
 
   const pixelRatio = PixelRatio.get();
   const cellSize = Math.max(1, Math.floor((size / columnCount) * pixelRatio)) / pixelRatio;

@@ -17,9 +17,13 @@ const FIXED_COLORS = {
 };
 
 /** Maps the characters of a sprite grid to colours; `b`, `l` and `d` are shades of `bodyColor`. */
-export function createSpritePalette(bodyColor: string): Record<string, string> {
+export function createSpritePalette(
+  bodyColor: string,
+  stripeColor = FIXED_COLORS.w,
+): Record<string, string> {
   return {
     ...FIXED_COLORS,
+    w: stripeColor,
     b: bodyColor,
     l: lightenColor(bodyColor, BODY_SHADE_RATIO),
     d: darkenColor(bodyColor, BODY_SHADE_RATIO),

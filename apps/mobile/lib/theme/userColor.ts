@@ -12,11 +12,22 @@ const USER_COLORS = [
   '#1fc7b0',
 ] as const;
 
-/** Returns the same colour for `userId` on every device and in both themes. */
-export function getUserColor(userId: string): string {
+const STRIPE_COLORS = ['#f6f2ff', '#14204a', '#e0162b', '#2447f5', '#00843d'] as const;
+
+function hashUserId(userId: string): number {
   let hash = 0;
   for (const character of userId) {
     hash = (Math.imul(hash, 31) + character.charCodeAt(0)) >>> 0;
   }
-  return USER_COLORS[hash % USER_COLORS.length] ?? USER_COLORS[0];
+  return hash;
+}
+
+/** Returns the same colour for `userId` on every device and in both themes. */
+export function getUserColor(userId: string): string {
+  return USER_COLORS[hashUserId(userId) % USER_COLORS.length] ?? USER_COLORS[0];
+}
+
+/** Tells apart users with the same colour. The two list lengths are coprime, so every pair occurs. */
+export function getUserStripeColor(userId: string): string {
+  return STRIPE_COLORS[hashUserId(userId) % STRIPE_COLORS.length] ?? STRIPE_COLORS[0];
 }
