@@ -48,18 +48,25 @@ async function restartQueries({ queryClient }: DataSource, predicate: (query: Qu
   return { activeRefetch: queryClient.invalidateQueries(filters) };
 }
 
-async function refreshEssentialQueries(source: DataSource): Promise<Ledger> {
+/** The queries that pending writes overlay, and the profile. */
+async function fetchEssentialQueries(source: DataSource): Promise<Ledger> {
   const { queryClient } = source;
-  const { activeRefetch } = await restartQueries(source, (query) => !isDeferred(query));
   const [ledger] = await Promise.all([
     queryClient.fetchQuery(getLedgerQuery(source)),
     queryClient.fetchQuery(getProfileQuery(source)),
     queryClient.fetchQuery(getVehiclesQuery(source)),
     queryClient.fetchQuery(getRoutesQuery(source)),
     queryClient.fetchInfiniteQuery(getTripsQuery(source)),
-    activeRefetch,
   ]);
   return ledger;
+}
+
+async function refreshEssentialQueries(source: DataSource): Promise<Ledger> {
+  const { activeRefetch } = await restartQueries(source, (query) => !isDeferred(query));
+  await Promise.all([fetchEssentialQueries(source), activeRefetch]);
+  // A screen that closes cancels its fetch, which then resolves with the old data. That query is
+  // still stale, so this call fetches it again. It makes no request for the others.
+  return fetchEssentialQueries(source);
 }
 
 async function refreshDeferredQueries(source: DataSource, ledger: Ledger): Promise<void> {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryObserver } from '@tanstack/react-query';
 import { getLedgerQuery } from '@/lib/api/ledger';
 import { buildErrorResponse, FakeResponse, installFakeApi } from '@/test/fakeApi';
 import {
@@ -165,6 +166,22 @@ describe('the shown balance', () => {
 
     await logTrip();
     unsubscribe();
+
+    expect([...shownValues]).toEqual([600]);
+  });
+
+  it('includes an accepted write when a screen closes during the refresh', async () => {
+    const observer = new QueryObserver(account.queryClient, getLedgerQuery(account));
+    const closeScreen = observer.subscribe(jest.fn());
+    api.replies['POST /trips'] = acceptTrip;
+    api.replies['GET /ledger'] = () => {
+      closeScreen();
+      return buildLedger([buildLedgerEntry(BEA, { netCents: 600 })]);
+    };
+    const shownValues = new Set();
+    account.queue.store.subscribe(() => shownValues.add(getShownBalanceCents()));
+
+    await logTrip();
 
     expect([...shownValues]).toEqual([600]);
   });

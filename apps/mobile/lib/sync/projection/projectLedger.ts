@@ -22,6 +22,8 @@ export interface ProjectedLedger {
 interface LedgerDraft {
   userId: string;
   entriesByUserId: Map<string, ProjectedLedgerEntry>;
+  /** Each trip's version after the writes that have been projected so far. */
+  pendingTripsById: Map<string, Trip>;
   totals: Ledger['totals'];
 }
 
@@ -91,11 +93,16 @@ function applyWrite(draft: LedgerDraft, write: PendingWrite, isInLedger: boolean
   const subtract = isInLedger ? 0 : -1;
   switch (write.kind) {
     case 'trip.create':
-      return applyTrip(draft, write.payload.entity, add);
     case 'trip.update':
-    case 'trip.delete':
-      applyTrip(draft, write.payload.previous, subtract);
-      return applyTrip(draft, write.payload.entity, add);
+    case 'trip.delete': {
+      const { entity } = write.payload;
+      if (write.kind !== 'trip.create') {
+        // An earlier write can resume after this one was made, and is then what this one replaces.
+        applyTrip(draft, draft.pendingTripsById.get(entity.id) ?? write.payload.previous, subtract);
+      }
+      draft.pendingTripsById.set(entity.id, entity);
+      return applyTrip(draft, entity, add);
+    }
     case 'settlement.create':
       return applySettlement(draft, write.payload, add);
     case 'settlement.void':
@@ -120,6 +127,7 @@ export function projectLedger(
     entriesByUserId: new Map(
       ledger.entries.map((entry) => [entry.user.id, { ...entry, isPending: false }]),
     ),
+    pendingTripsById: new Map(),
     totals: { ...ledger.totals },
   };
   const appliedWriteIds = new Set(ledger.appliedWriteIds);

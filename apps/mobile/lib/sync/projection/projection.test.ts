@@ -38,6 +38,14 @@ describe('projectLedger', () => {
     });
   });
 
+  it('counts only the last of two edits that were made from the same version', () => {
+    const edit = buildWrite('trip.update', { entity: editedTrip, previous: trip });
+
+    const { entries } = projectLedger(ledger, [edit, edit], ACE.id);
+
+    expect(entries[0].balances).toEqual([{ currency: 'USD', netCents: 1600 }]);
+  });
+
   it.each(['failed', 'blocked'])('does not count a %s write', (state) => {
     const entry = projectEntry(buildWrite('trip.create', { entity: trip }, state));
 
