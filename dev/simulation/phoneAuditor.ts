@@ -11,7 +11,7 @@ import {
   type ModelWrite,
 } from './model';
 import { getCachedLedger, listShownEntries, listShownWrites, toBalances } from './phoneViews';
-import type { ReferenceDebt } from './referenceSplit';
+import { calculateReferenceDebts, type ReferenceDebt } from './referenceSplit';
 import type { Report } from './report';
 
 const taggedLedgerSchema = z.object({ snapshotIndex: z.number() });
@@ -93,13 +93,20 @@ export class PhoneAuditor {
 
     const balances = { ...snapshot.balances };
     const pendingDebts = new Map<string, ReferenceDebt[]>();
-    for (const { id, state } of this.queuedWrites) {
-      const write = this.model.getWrite(id);
-      if (state !== 'pending' || isAppliedBefore(write, appliedCount)) continue;
+    for (const queuedWrite of this.queuedWrites) {
+      const write = this.model.getWrite(queuedWrite.id);
+      if (queuedWrite.state !== 'pending' || isAppliedBefore(write, appliedCount)) continue;
       const { entityId, version, previousDebts } = write;
       const replacedDebts =
         pendingDebts.get(entityId) ?? this.model.getVersion(entityId, appliedCount)?.debts ?? [];
-      const isOutOfDate = !isDeepStrictEqual(replacedDebts, previousDebts);
+      // A discard bases the next edit on an older version than the one that the user saw.
+      const baseDebts =
+        'previous' in queuedWrite.payload
+          ? calculateReferenceDebts(queuedWrite.payload.previous)
+          : previousDebts;
+      const isOutOfDate = [previousDebts, baseDebts].some(
+        (debts) => !isDeepStrictEqual(replacedDebts, debts),
+      );
       if (isOutOfDate && this.isChangedElsewhere(write)) return null;
       addDebts(balances, userId, replacedDebts, -1);
       addDebts(balances, userId, version?.debts ?? [], 1);
