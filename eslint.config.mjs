@@ -41,7 +41,11 @@ const ADAPTED_MODULE_IMPORTS = {
   ],
   message: 'Use the adapter from usePlatform().',
 };
-const MOBILE_IMPORTS = [DEV_IMPORTS, TEST_IMPORTS, BROWSER_IMPORTS, ROUTE_IMPORTS];
+const SERVER_IMPORTS = {
+  group: ['@pitsplit/shared/server'],
+  message: 'Only the servers import these rules.',
+};
+const MOBILE_IMPORTS = [DEV_IMPORTS, TEST_IMPORTS, BROWSER_IMPORTS, ROUTE_IMPORTS, SERVER_IMPORTS];
 
 /** For a file that several calls match, the last call's `patterns` replace the earlier ones. */
 function restrictImports(files, patterns, ignores = TEST_FILES) {

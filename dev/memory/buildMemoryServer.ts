@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket';
-import { ApiError } from '@pitsplit/shared';
+import { ApiError } from '@pitsplit/shared/server';
 import Fastify, { type FastifyError, type FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import openApiDocument from '../../apps/api/openapi.json';

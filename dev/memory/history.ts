@@ -1,10 +1,5 @@
-import {
-  compareNewestFirst,
-  ERASED_PATH,
-  listParticipantIds,
-  takePage,
-  type Cursor,
-} from '@pitsplit/shared';
+import { listParticipantIds } from '@pitsplit/shared';
+import { compareNewestFirst, ERASED_PATH, takePage, type Cursor } from '@pitsplit/shared/server';
 import type { Store, StoredTrip, TripVersion } from './store';
 
 // Which trips, and which version of each, a user can read.

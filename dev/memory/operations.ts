@@ -1,4 +1,4 @@
-import { ApiError } from '@pitsplit/shared';
+import { ApiError } from '@pitsplit/shared/server';
 import type * as sdk from '@/lib/api/generated/sdk.gen';
 import type { Context } from './context';
 import * as accounts from './handlers/accounts';
@@ -6,7 +6,7 @@ import * as friends from './handlers/friends';
 import * as geo from './handlers/geo';
 import * as ledger from './handlers/ledger';
 import * as savedRoutes from './handlers/savedRoutes';
-import * as scoreboard from './handlers/scoreboard';
+import * as statistics from './handlers/statistics';
 import * as settlements from './handlers/settlements';
 import * as tripReads from './handlers/tripReads';
 import * as tripWrites from './handlers/tripWrites';
@@ -39,7 +39,7 @@ export const AUTHENTICATED_HANDLERS: Record<
   ...geo,
   ...ledger,
   ...savedRoutes,
-  ...scoreboard,
+  ...statistics,
   ...settlements,
   ...tripWrites,
   ...vehicles,

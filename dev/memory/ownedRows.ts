@@ -1,4 +1,4 @@
-import { assertBelowLimit, isRepeatedCreate, requireFound } from '@pitsplit/shared';
+import { assertBelowLimit, isRepeatedCreate, requireFound } from '@pitsplit/shared/server';
 import { applyOnce, getCreateHash, type Context } from './context';
 import type { OwnedRow } from './store';
 

@@ -1,12 +1,11 @@
 import {
   convertToKm,
-  CURSOR_SEPARATOR,
-  DEFAULT_PAGE_SIZE,
   LIMITS,
   parseInviteCode,
   parseName,
   parseOptionalText,
 } from '@pitsplit/shared';
+import { CURSOR_SEPARATOR, DEFAULT_PAGE_SIZE } from '@pitsplit/shared/server';
 import { z } from 'zod';
 import * as generated from '@/lib/api/generated/zod.gen';
 import { createParsedField } from '@/lib/forms/createParsedField';

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ApiError, ERROR_CODES } from '@pitsplit/shared';
+import { ERROR_CODES } from '@pitsplit/shared';
+import { ApiError } from '@pitsplit/shared/server';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 

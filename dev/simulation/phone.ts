@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getLedgerQuery } from '@/lib/api/ledger';
+import { getLedgerQuery } from '@/lib/queries/ledger';
 import { openAccount, type Account, type Credentials } from '@/lib/session/account';
 import { AppProcess } from './appProcess';
 import type { FaultyNetwork } from './faultyNetwork';

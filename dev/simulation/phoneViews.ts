@@ -1,10 +1,10 @@
 // What the app's hooks give its screens, computed from the same cache and projections.
-import { getActivityQuery } from '@/lib/api/activity';
+import { getActivityQuery } from '@/lib/queries/activity';
 import type { Ledger } from '@/lib/api/generated';
-import { getLedgerQuery } from '@/lib/api/ledger';
-import { getRoutesQuery } from '@/lib/api/routes';
-import { getTripsQuery } from '@/lib/api/trips';
-import { getVehiclesQuery } from '@/lib/api/vehicles';
+import { getLedgerQuery } from '@/lib/queries/ledger';
+import { getRoutesQuery } from '@/lib/queries/routes';
+import { getTripsQuery } from '@/lib/queries/trips';
+import { getVehiclesQuery } from '@/lib/queries/vehicles';
 import type { Account } from '@/lib/session/account';
 import { projectLedger } from '@/lib/sync/projection/projectLedger';
 import { projectActivity, projectTripList } from '@/lib/sync/projection/projectLists';

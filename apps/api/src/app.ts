@@ -20,7 +20,7 @@ import { healthRoutes } from './routes/health';
 import { ledgerRoutes } from './routes/ledger';
 import { meRoutes } from './routes/me';
 import { savedRouteRoutes } from './routes/saved-routes';
-import { scoreboardRoutes } from './routes/scoreboard';
+import { statisticsRoutes } from './routes/statistics';
 import { settlementRoutes } from './routes/settlements';
 import { tripRoutes } from './routes/trips';
 import { vehicleRoutes } from './routes/vehicles';
@@ -43,7 +43,7 @@ const ROUTE_PLUGINS = [
   tripRoutes,
   settlementRoutes,
   ledgerRoutes,
-  scoreboardRoutes,
+  statisticsRoutes,
   geoRoutes,
   eventRoutes,
 ];

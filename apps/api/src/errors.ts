@@ -1,1 +1,1 @@
-export { ApiError, requireFound } from '@pitsplit/shared';
+export { ApiError, requireFound } from '@pitsplit/shared/server';

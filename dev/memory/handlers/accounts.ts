@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { ApiError, DELETED_USER_NAME, generateCode, INVITE_CODE_LENGTH } from '@pitsplit/shared';
+import { generateCode, INVITE_CODE_LENGTH } from '@pitsplit/shared';
+import { ApiError, DELETED_USER_NAME } from '@pitsplit/shared/server';
 import type { Profile, Session } from '@/lib/api/generated';
 import { zProfile } from '@/lib/api/generated/zod.gen';
 import type { Context } from '../context';

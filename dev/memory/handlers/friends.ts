@@ -1,4 +1,5 @@
-import { ApiError, assertBelowLimit, LIMITS, requireFound } from '@pitsplit/shared';
+import { LIMITS } from '@pitsplit/shared';
+import { ApiError, assertBelowLimit, requireFound } from '@pitsplit/shared/server';
 import type { AddedFriend } from '@/lib/api/generated';
 import { WRONG_CODE_LIMITS } from '../../../apps/api/src/limits';
 import { listBalances } from '../balances';

@@ -1,5 +1,6 @@
 import polyline from '@mapbox/polyline';
-import { ApiError, normalizeSearchText, roundToDecimals } from '@pitsplit/shared';
+import { normalizeSearchText, roundToDecimals } from '@pitsplit/shared';
+import { ApiError } from '@pitsplit/shared/server';
 import type { GeoLocation, GeoRoute } from '@/lib/api/generated';
 import type { Context } from '../context';
 import { coordinatesSchema, geoRouteQuerySchema, geoSearchQuerySchema } from '../schemas';

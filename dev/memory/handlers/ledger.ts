@@ -1,4 +1,4 @@
-import { requireFound, type Cursor } from '@pitsplit/shared';
+import { requireFound, type Cursor } from '@pitsplit/shared/server';
 import type { ActivityItem, ActivityPage, Ledger, LedgerEntry } from '@/lib/api/generated';
 import { listBalances, listPairSettlements, SORTED_CURRENCY_CODES } from '../balances';
 import type { Context } from '../context';

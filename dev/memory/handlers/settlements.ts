@@ -1,10 +1,5 @@
-import {
-  ApiError,
-  isSamePayment,
-  isWithinVoidPeriod,
-  requireFound,
-  type Payment,
-} from '@pitsplit/shared';
+import { isWithinVoidPeriod, type Payment } from '@pitsplit/shared';
+import { ApiError, isSamePayment, requireFound } from '@pitsplit/shared/server';
 import type { Settlement, SettlementInput } from '@/lib/api/generated';
 import { listBalances, listPairSettlements } from '../balances';
 import { applyOnce, type Context } from '../context';

@@ -1,9 +1,5 @@
-import {
-  normalizeSearchText,
-  presentTrip,
-  requireFound,
-  TRIP_CHANGE_COUNT,
-} from '@pitsplit/shared';
+import { normalizeSearchText } from '@pitsplit/shared';
+import { presentTrip, requireFound, TRIP_CHANGE_COUNT } from '@pitsplit/shared/server';
 import type { Trip, TripList, TripPage, TripRevisionList } from '@/lib/api/generated';
 import type { Context } from '../context';
 import {

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { validateTrip, getPriceUnit, listParticipantIds } from '@pitsplit/shared';
 import {
   ApiError,
   assertEditable,
@@ -6,14 +7,11 @@ import {
   assertSameId,
   assertTripAtInRange,
   buildVersion,
-  findTripProblem,
-  getPriceUnit,
   getTripContent,
   isRepeatedCreate,
-  listParticipantIds,
   requireFound,
   toRouteLastTrip,
-} from '@pitsplit/shared';
+} from '@pitsplit/shared/server';
 import type { Trip } from '@/lib/api/generated';
 import { applyOnce, getCreateHash, type Context } from '../context';
 import { findLastUsedAt } from '../history';
@@ -25,7 +23,7 @@ import { getTrip } from './tripReads';
 
 function parseTripInput({ body }: Context) {
   const input = tripInputSchema.parse(body);
-  const problem = findTripProblem(input);
+  const problem = validateTrip(input);
   if (problem) throw new ApiError('validation_failed', problem);
   return input;
 }

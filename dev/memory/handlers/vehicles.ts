@@ -1,11 +1,5 @@
-import {
-  ApiError,
-  assertSameId,
-  findPriceProblem,
-  findVehicleProblem,
-  getPriceUnit,
-  LIMITS,
-} from '@pitsplit/shared';
+import { validatePrice, validateVehicle, getPriceUnit, LIMITS } from '@pitsplit/shared';
+import { ApiError, assertSameId } from '@pitsplit/shared/server';
 import type { Vehicle, VehicleList } from '@/lib/api/generated';
 import type { Context } from '../context';
 import { findLastUsedAt } from '../history';
@@ -24,8 +18,7 @@ function parseVehicle({ body, user }: Context) {
   const { lastPrice } = input;
   const currency = input.lastPriceCurrency ?? user.currency;
   const problem =
-    findVehicleProblem(input) ??
-    (lastPrice === null ? null : findPriceProblem(lastPrice, currency));
+    validateVehicle(input) ?? (lastPrice === null ? null : validatePrice(lastPrice, currency));
   if (problem) throw new ApiError('validation_failed', problem);
   return { input, value: { ...input, lastPriceCurrency: lastPrice === null ? null : currency } };
 }

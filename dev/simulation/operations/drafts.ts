@@ -1,5 +1,5 @@
 import type { CurrencyCode } from '@pitsplit/shared';
-import type { VehicleDraft } from '@/lib/sync/actions/vehicleActions';
+import type { VehicleDraft } from '@/lib/sync/resources/vehicles';
 import type { DraftParticipant, TripDraft } from '@/lib/trips/buildTrip';
 import { listShownEntries, listShownRoutes, listShownVehicles } from '../phoneViews';
 import type { OperationContext } from './context';

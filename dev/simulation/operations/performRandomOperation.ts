@@ -1,6 +1,6 @@
 import type { Operation, OperationContext } from './context';
 import { changeGuest, changeRoute, changeVehicle } from './recordOperations';
-import { discardStoppedWrite, fixFailedWrite, retryFailedWrite } from './remedyOperations';
+import { discardStoppedWrite, fixFailedWrite, retryFailedWrite } from './resolutionOperations';
 import { settleBalance, settleOnBothSides, voidRecentSettlement } from './settlementOperations';
 import { deleteRecentTrip, editRecentTrip, logTrip, logTripAndUndo } from './tripOperations';
 

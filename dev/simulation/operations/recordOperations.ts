@@ -1,7 +1,7 @@
 // Vehicles, saved routes and guests: the records that carry no debts.
-import { createGuest, renameGuest } from '@/lib/sync/actions/guestActions';
-import { createRoute, deleteRoute, renameRoute } from '@/lib/sync/actions/routeActions';
-import { deleteVehicle, saveVehicle } from '@/lib/sync/actions/vehicleActions';
+import { createGuest, renameGuest } from '@/lib/sync/resources/guests';
+import { createRoute, deleteRoute, renameRoute } from '@/lib/sync/resources/routes';
+import { deleteVehicle, saveVehicle } from '@/lib/sync/resources/vehicles';
 import { listShownEntries, listShownRoutes, listShownVehicles } from '../phoneViews';
 import type { Operation, OperationContext } from './context';
 import { drawVehicleDraft, EMPTY_PATH } from './drafts';

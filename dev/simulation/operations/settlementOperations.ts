@@ -1,5 +1,5 @@
 import type { Settlement } from '@/lib/api/generated';
-import { recordSettlement, voidSettlement } from '@/lib/sync/actions/settlementActions';
+import { recordSettlement, voidSettlement } from '@/lib/sync/resources/settlements';
 import type { Intent } from '../model';
 import type { Phone } from '../phone';
 import { listShownEntries, listShownSettlements } from '../phoneViews';

@@ -1,5 +1,5 @@
 import type { Trip } from '@/lib/api/generated';
-import { createTrip, deleteTrip, updateTrip } from '@/lib/sync/actions/tripActions';
+import { createTrip, deleteTrip, updateTrip } from '@/lib/sync/resources/trips';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import type { TripDraft } from '@/lib/trips/buildTrip';
 import { listShownTrips } from '../phoneViews';

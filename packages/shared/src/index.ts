@@ -21,11 +21,3 @@ export * from './totals';
 export * from './tripAt';
 export * from './units';
 export * from './validate';
-
-// What the API and the in-memory development server have in common. The app needs none of it.
-export * from './server/apiError';
-export * from './server/erasure';
-export * from './server/pagination';
-export * from './server/requestChecks';
-export * from './server/tripRules';
-export * from './server/tripVersion';

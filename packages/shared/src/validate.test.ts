@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findTripProblem } from './validate';
+import { validateTrip } from './validate';
 
 const driver = { userId: 'A', isDriver: true };
 const rider = { userId: 'B', isDriver: false };
@@ -13,9 +13,9 @@ const trip = {
   participants: [driver, rider],
 };
 
-describe('findTripProblem', () => {
+describe('validateTrip', () => {
   it('applies the distance limit to one way only', () => {
-    expect(findTripProblem(trip)).toBeNull();
+    expect(validateTrip(trip)).toBeNull();
   });
 
   it.each([
@@ -32,6 +32,6 @@ describe('findTripProblem', () => {
     ['payer C is not', { payerIds: ['C'] }],
     ['payer C is not', { extraCosts: [{ kind: 'toll', amountCents: 1, payerId: 'C' }] }],
   ])('reports "%s" for %j', (message, overrides) => {
-    expect(findTripProblem({ ...trip, ...overrides })).toContain(message);
+    expect(validateTrip({ ...trip, ...overrides })).toContain(message);
   });
 });

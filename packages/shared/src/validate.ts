@@ -24,13 +24,13 @@ export function isPriceInRange(price: number, currency: CurrencyCode): boolean {
   return price >= LIMITS.minPrice && price <= CURRENCIES[currency].maxPrice;
 }
 
-export function findPriceProblem(price: number, currency: CurrencyCode): string | null {
+export function validatePrice(price: number, currency: CurrencyCode): string | null {
   if (isPriceInRange(price, currency) && hasAtMostDecimals(price, RATE_DECIMALS)) return null;
   const range = `${LIMITS.minPrice} to ${CURRENCIES[currency].maxPrice} ${currency}`;
   return `price must be ${range} with at most ${RATE_DECIMALS} decimals, received ${price}`;
 }
 
-export function findVehicleProblem(vehicle: VehicleSpecification): string | null {
+export function validateVehicle(vehicle: VehicleSpecification): string | null {
   const { fuelType, efficiency, efficiencyUnit } = vehicle;
   if (!isUnitForFuelType(efficiencyUnit, fuelType)) {
     return `efficiencyUnit ${efficiencyUnit} does not apply to fuelType ${fuelType}`;
@@ -45,7 +45,7 @@ export function findVehicleProblem(vehicle: VehicleSpecification): string | null
   return null;
 }
 
-function findParticipantProblem({ participants }: SplitInput): string | null {
+function validateParticipant({ participants }: SplitInput): string | null {
   const { minParticipants, maxParticipants } = LIMITS;
   if (participants.length < minParticipants || participants.length > maxParticipants) {
     return `participants must have ${minParticipants} to ${maxParticipants} items, received ${participants.length}`;
@@ -71,7 +71,7 @@ export function listDriverAndPayerIds(trip: SplitInput): string[] {
   ];
 }
 
-function findPayerProblem(trip: SplitInput): string | null {
+function validatePayer(trip: SplitInput): string | null {
   const { payerIds, participants } = trip;
   if (payerIds && (payerIds.length === 0 || new Set(payerIds).size < payerIds.length)) {
     return 'payerIds must have at least one userId and no repeats';
@@ -83,16 +83,16 @@ function findPayerProblem(trip: SplitInput): string | null {
 }
 
 /** Checks the rules between a trip's fields. A trip that passes is safe to give to `splitTrip`. */
-export function findTripProblem(
+export function validateTrip(
   trip: SplitInput & { vehicleSnapshot: VehicleSpecification },
 ): string | null {
   if (!isDistanceInRange(trip.oneWayKm)) {
     return `oneWayKm must be ${LIMITS.minDistanceKm} to ${LIMITS.maxDistanceKm}, received ${trip.oneWayKm}`;
   }
   return (
-    findVehicleProblem(trip.vehicleSnapshot) ??
-    findPriceProblem(trip.price, trip.currency) ??
-    findParticipantProblem(trip) ??
-    findPayerProblem(trip)
+    validateVehicle(trip.vehicleSnapshot) ??
+    validatePrice(trip.price, trip.currency) ??
+    validateParticipant(trip) ??
+    validatePayer(trip)
   );
 }

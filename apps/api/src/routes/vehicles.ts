@@ -1,4 +1,4 @@
-import { assertSameId } from '@pitsplit/shared';
+import { assertSameId } from '@pitsplit/shared/server';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { vehicleInputSchema, vehicleListSchema, vehicleSchema } from '../schemas/vehicles';
 import { createVehicle, deleteVehicle, listVehicles, updateVehicle } from '../services/vehicles';

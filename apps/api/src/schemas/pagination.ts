@@ -1,4 +1,5 @@
-import { CURSOR_SEPARATOR, DEFAULT_PAGE_SIZE, LIMITS, type Cursor } from '@pitsplit/shared';
+import { LIMITS } from '@pitsplit/shared';
+import { CURSOR_SEPARATOR, DEFAULT_PAGE_SIZE, type Cursor } from '@pitsplit/shared/server';
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common';
 

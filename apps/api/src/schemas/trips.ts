@@ -1,4 +1,4 @@
-import { EXTRA_COST_KINDS, findTripProblem, LIMITS } from '@pitsplit/shared';
+import { EXTRA_COST_KINDS, validateTrip, LIMITS } from '@pitsplit/shared';
 import { z } from 'zod';
 import {
   checkRule,
@@ -57,7 +57,7 @@ export const tripInputSchema = defineComponent(
       extraCosts: z.array(extraCostInputSchema).max(LIMITS.extraCosts).default([]),
       fuelCostOverrideCents: z.int().min(0).max(LIMITS.maxCostCents).nullable().default(null),
     })
-    .superRefine(checkRule(findTripProblem)),
+    .superRefine(checkRule(validateTrip)),
 );
 
 const tripParticipantSchema = defineComponent(

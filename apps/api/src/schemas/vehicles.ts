@@ -1,4 +1,4 @@
-import { findVehicleProblem, LIMITS, PRICE_UNITS } from '@pitsplit/shared';
+import { validateVehicle, LIMITS, PRICE_UNITS } from '@pitsplit/shared';
 import { z } from 'zod';
 import {
   checkRule,
@@ -33,7 +33,7 @@ export const vehicleInputSchema = defineComponent(
       lastPrice: z.number().nullable().default(null),
       lastPriceCurrency: currencySchema.nullable().default(null),
     })
-    .superRefine(checkRule(findVehicleProblem)),
+    .superRefine(checkRule(validateVehicle)),
 );
 
 export const vehicleSchema = defineComponent(

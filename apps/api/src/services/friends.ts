@@ -1,4 +1,5 @@
-import { assertBelowLimit, LIMITS } from '@pitsplit/shared';
+import { LIMITS } from '@pitsplit/shared';
+import { assertBelowLimit } from '@pitsplit/shared/server';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/client';
 import { friendships, userFriends, users } from '../db/schema';

@@ -1,4 +1,5 @@
-import { assertBelowLimit, isRepeatedCreate, LIMITS } from '@pitsplit/shared';
+import { LIMITS } from '@pitsplit/shared';
+import { assertBelowLimit, isRepeatedCreate } from '@pitsplit/shared/server';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../db/client';
 import { users } from '../db/schema';

@@ -1,4 +1,4 @@
-import { assertBelowLimit, isRepeatedCreate } from '@pitsplit/shared';
+import { assertBelowLimit, isRepeatedCreate } from '@pitsplit/shared/server';
 import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../db/client';
 import type { savedRoutes, vehicles } from '../db/schema';

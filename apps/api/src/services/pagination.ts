@@ -1,4 +1,4 @@
-import type { Cursor } from '@pitsplit/shared';
+import type { Cursor } from '@pitsplit/shared/server';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const END_OF_TIME = '9999-01-01T00:00:00Z';

@@ -1,4 +1,4 @@
-import { findPriceProblem, getPriceUnit, LIMITS } from '@pitsplit/shared';
+import { validatePrice, getPriceUnit, LIMITS } from '@pitsplit/shared';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database, Queryable } from '../db/client';
 import { vehicles } from '../db/schema';
@@ -46,7 +46,7 @@ async function getOwnVehicle({ tx, userId }: Write, id: string): Promise<Vehicle
 async function resolvePrice({ tx, userId }: Write, input: VehicleInput): Promise<VehicleInput> {
   if (input.lastPrice === null) return { ...input, lastPriceCurrency: null };
   const lastPriceCurrency = input.lastPriceCurrency ?? (await getProfile(tx, userId)).currency;
-  const problem = findPriceProblem(input.lastPrice, lastPriceCurrency);
+  const problem = validatePrice(input.lastPrice, lastPriceCurrency);
   if (problem) throw new ApiError('validation_failed', `body/lastPrice: ${problem}`);
   return { ...input, lastPriceCurrency };
 }

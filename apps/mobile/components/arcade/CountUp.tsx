@@ -8,11 +8,11 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { PixelFigure, type PixelFigureProps } from '@/components/ui/PixelFigure';
+import { PixelNumber, type PixelNumberProps } from '@/components/ui/PixelNumber';
 
 const COUNT_TIMING = { duration: 500, easing: Easing.out(Easing.cubic) };
 
-interface CountUpProps extends Omit<PixelFigureProps, 'children'> {
+interface CountUpProps extends Omit<PixelNumberProps, 'children'> {
   value: number;
   /** Receives integers while counting, and `value` at the end. */
   format: (value: number) => string;
@@ -36,8 +36,8 @@ export function CountUp({ value, format, ...figureProps }: CountUpProps) {
   }, [animatedValue, value]);
 
   return (
-    <PixelFigure aria-label={format(value)} {...figureProps}>
+    <PixelNumber aria-label={format(value)} {...figureProps}>
       {format(isMotionReduced ? value : displayedValue)}
-    </PixelFigure>
+    </PixelNumber>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import type { PixelSize } from '@/lib/theme/tokens';
 
 interface WordmarkProps {
@@ -17,7 +17,7 @@ export function Wordmark({ size = 16, align = 'left', allowFontScaling }: Wordma
       aria-label="PitSplit"
       style={[styles.row, align === 'center' && styles.centered]}
     >
-      <PixelFigure
+      <PixelNumber
         size={size}
         tone="secondary"
         align="right"
@@ -25,10 +25,10 @@ export function Wordmark({ size = 16, align = 'left', allowFontScaling }: Wordma
         allowFontScaling={allowFontScaling}
       >
         Pit
-      </PixelFigure>
-      <PixelFigure size={size} tone="primary" glow allowFontScaling={allowFontScaling}>
+      </PixelNumber>
+      <PixelNumber size={size} tone="primary" glow allowFontScaling={allowFontScaling}>
         Split
-      </PixelFigure>
+      </PixelNumber>
     </View>
   );
 }

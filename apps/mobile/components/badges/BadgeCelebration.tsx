@@ -13,9 +13,9 @@ import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { usePreferences } from '@/lib/api/profile';
+import { usePreferences } from '@/lib/queries/profile';
 import { BADGE_NAMES, describeBadgeCondition } from '@/lib/badges/describeBadge';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { spacing } from '@/lib/theme/tokens';
@@ -38,13 +38,13 @@ function DroppingBadge({ badgeKey }: { badgeKey: BadgeKey }) {
   return (
     <Animated.View style={dropStyle} testID="dropping-badge">
       <Card glow tone="highlight" style={styles.card}>
-        <PixelFigure size={14} tone="highlight" glow align="center">
+        <PixelNumber size={14} tone="highlight" glow align="center">
           Badge unlocked
-        </PixelFigure>
+        </PixelNumber>
         <BadgeSprite badgeKey={badgeKey} size={120} />
-        <PixelFigure role="heading" size={20} align="center">
+        <PixelNumber role="heading" size={20} align="center">
           {BADGE_NAMES[badgeKey]}
-        </PixelFigure>
+        </PixelNumber>
         <BodyText tone="muted" align="center">
           {condition}
         </BodyText>

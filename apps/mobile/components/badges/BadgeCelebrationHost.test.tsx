@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Sheet } from '@/components/ui/Sheet';
 import { dismissToast, showToast } from '@/components/ui/toast';
-import { setTripCompleteVisible } from '@/lib/celebration/tripCompleteStore';
+import { setTripCompleteVisible } from '@/lib/trips/tripCompleteStore';
 import { FakeResponse } from '@/test/fakeApi';
 import { buildBadges } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';

@@ -5,7 +5,7 @@ import { Overlay } from '@/components/ui/Overlay';
 import { useHasOpenOverlay } from '@/components/ui/overlayStore';
 import { showToast, useToastStore } from '@/components/ui/toast';
 import { useCelebrationQueue } from '@/lib/badges/useCelebrationQueue';
-import { useIsTripCompleteVisible } from '@/lib/celebration/tripCompleteStore';
+import { useIsTripCompleteVisible } from '@/lib/trips/tripCompleteStore';
 import { BadgeCelebration } from './BadgeCelebration';
 
 /** Ledger and Leaderboard, which have no form to interrupt. */

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonCard } from '@/components/ui/Skeleton';
-import { useBadges } from '@/lib/api/badges';
+import { useBadges } from '@/lib/queries/badges';
 import type { Badge } from '@/lib/api/generated';
 import { BADGE_NAMES } from '@/lib/badges/describeBadge';
 import { MAX_FONT_SCALE, spacing } from '@/lib/theme/tokens';

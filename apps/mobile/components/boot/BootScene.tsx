@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { Wordmark } from '@/components/arcade/Wordmark';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -26,9 +26,9 @@ export function BootScene({ isSunRising, isDriving, children }: BootSceneProps) 
       <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
         <View style={[styles.title, { paddingTop: height * 0.18 }]}>
           <Wordmark size={40} align="center" />
-          <PixelFigure size={10} align="center">
+          <PixelNumber size={10} align="center">
             Share the ride. Split the fuel.
-          </PixelFigure>
+          </PixelNumber>
         </View>
         <View style={styles.bottom}>
           {isDriving && <VehicleSprite size={vehicleSize} />}

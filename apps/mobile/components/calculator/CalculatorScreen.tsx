@@ -11,13 +11,13 @@ import { BodyText } from '@/components/ui/BodyText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import type { Vehicle } from '@/lib/api/generated';
-import { usePreferences } from '@/lib/api/profile';
+import { usePreferences } from '@/lib/queries/profile';
 import {
   calculateEstimate,
   createCalculatorSchema,
   type CalculatorValues,
   type ParsedCalculatorValues,
-} from '@/lib/calculator/calculatorForm';
+} from '@/lib/forms/calculatorForm';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { useElectricTheme } from '@/lib/theme/useElectricTheme';
 import { getEmptyFuelFields, getVehicleFuelFields } from '@/lib/vehicles/fuelFields';

@@ -2,8 +2,8 @@ import { formatMoney, type CurrencyCode, type ParseResult } from '@pitsplit/shar
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
-import { PixelFigure } from '@/components/ui/PixelFigure';
-import { describeUnevenShares, type Estimate } from '@/lib/calculator/calculatorForm';
+import { PixelNumber } from '@/components/ui/PixelNumber';
+import { describeUnevenShares, type Estimate } from '@/lib/forms/calculatorForm';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -18,12 +18,12 @@ interface AmountProps {
 function Amount({ label, amount, tone, align }: AmountProps) {
   return (
     <View accessible aria-label={`${label}: ${amount ?? 'none yet'}`} style={styles.column}>
-      <PixelFigure size={10} tone="muted" align={align}>
+      <PixelNumber size={10} tone="muted" align={align}>
         {label}
-      </PixelFigure>
-      <PixelFigure size={24} tone={amount ? tone : 'muted'} glow={amount !== null} align={align}>
+      </PixelNumber>
+      <PixelNumber size={24} tone={amount ? tone : 'muted'} glow={amount !== null} align={align}>
         {amount ?? '--'}
-      </PixelFigure>
+      </PixelNumber>
     </View>
   );
 }

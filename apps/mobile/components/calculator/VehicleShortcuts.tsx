@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import type { Vehicle } from '@/lib/api/generated';
-import { useVehicles } from '@/lib/api/vehicles';
+import { useVehicles } from '@/lib/queries/vehicles';
 import { spacing } from '@/lib/theme/tokens';
 
 /** One chip for each vehicle in the garage. Renders nothing while the garage is empty. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { PixelText } from '@/components/ui/PixelText';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
@@ -16,9 +16,9 @@ export function AmountHeadline({ label, amount, tone }: AmountHeadlineProps) {
       <PixelText size={10} tone="muted" align="center">
         {label}
       </PixelText>
-      <PixelFigure size={32} tone={tone} glow={tone !== 'muted'} align="center">
+      <PixelNumber size={32} tone={tone} glow={tone !== 'muted'} align="center">
         {amount}
-      </PixelFigure>
+      </PixelNumber>
     </View>
   );
 }

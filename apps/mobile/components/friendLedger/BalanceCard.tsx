@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { CountUp } from '@/components/arcade/CountUp';
-import { Helmet } from '@/components/arcade/Helmet';
+import { AvatarSprite } from '@/components/arcade/AvatarSprite';
 import { SyncTag } from '@/components/sync/SyncTag';
-import { UserHelmet } from '@/components/trips/UserHelmet';
+import { UserAvatar } from '@/components/trips/UserAvatar';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { PixelText } from '@/components/ui/PixelText';
-import { usePreferences } from '@/lib/api/profile';
+import { usePreferences } from '@/lib/queries/profile';
 import { describeBalance, getBalanceTone, type Balance } from '@/lib/ledger/balances';
 import { describeRelation } from '@/lib/ledger/counterparties';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
@@ -45,9 +45,9 @@ export function BalanceCard({ counterparty, entry, format, onSettle }: BalanceCa
   return (
     <Card glow style={styles.card}>
       <View style={styles.row}>
-        <UserHelmet userId={user.id} kind={kind} size={48} />
+        <UserAvatar userId={user.id} kind={kind} size={48} />
         <Icon {...getDirectionIcon(openBalances)} size={32} />
-        <Helmet userId={format.viewerId} size={48} />
+        <AvatarSprite userId={format.viewerId} size={48} />
       </View>
       {balances.map(({ currency, netCents }) => (
         <View key={currency} accessible testID="balance-headline" style={styles.balance}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useLedgerExport } from '@/components/export/useLedgerExport';
-import { GuestSheet } from '@/components/guests/GuestSheet';
+import { useLedgerExport } from '@/components/sharing/useLedgerExport';
+import { GuestSheet } from '@/components/friends/GuestSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
@@ -10,7 +10,7 @@ import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
 import { buildReminderText, findRemovalRestriction } from '@/lib/ledger/counterparties';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
-import { usePendingWrites } from '@/lib/sync/usePendingWrites';
+import { usePendingWrites } from '@/lib/queries/usePendingWrites';
 import { RemoveCounterpartyDialog } from './RemoveCounterpartyDialog';
 
 interface CounterpartyMenuProps {

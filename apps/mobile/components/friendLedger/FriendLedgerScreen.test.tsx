@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createGuest } from '@/lib/sync/actions/guestActions';
+import { createGuest } from '@/lib/sync/resources/guests';
 import { buildErrorResponse, FakeResponse } from '@/test/fakeApi';
 import {
   ACE,

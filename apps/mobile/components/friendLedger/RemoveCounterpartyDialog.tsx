@@ -2,7 +2,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { showToast } from '@/components/ui/toast';
 import { getErrorCode } from '@/lib/api/apiError';
-import { useRemoveCounterparty } from '@/lib/api/counterparties';
+import { useRemoveCounterparty } from '@/lib/queries/counterparties';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import type { LedgerEntry } from '@/lib/api/generated';
 

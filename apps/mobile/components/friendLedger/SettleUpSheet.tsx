@@ -16,7 +16,7 @@ import { describePayment } from '@/lib/ledger/settlements';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useSettlementForm } from '@/lib/ledger/useSettlementForm';
 import { useAccount } from '@/lib/session/AccountContext';
-import { recordSettlement } from '@/lib/sync/actions/settlementActions';
+import { recordSettlement } from '@/lib/sync/resources/settlements';
 import { AmountHeadline } from './AmountHeadline';
 
 interface SettleUpSheetProps {

@@ -1,5 +1,5 @@
 import { SyncTag } from '@/components/sync/SyncTag';
-import { NetFigure } from '@/components/trips/NetFigure';
+import { NetAmount } from '@/components/trips/NetAmount';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import type { Settlement, UserSummary } from '@/lib/api/generated';
@@ -40,7 +40,7 @@ export function SettlementRow({ settlement, otherUser, format, onPress }: Settle
       }
       subtitle={listSettlementEvents(settlement, otherUser, formatDay).join('\n')}
       trailing={
-        <NetFigure
+        <NetAmount
           amount={formatAmount(netCents, settlement.currency, { showSign: true })}
           tone="highlight"
           isCounted={isCounted}

@@ -17,7 +17,7 @@ import {
 } from '@/lib/ledger/settlements';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useAccount } from '@/lib/session/AccountContext';
-import { voidSettlement } from '@/lib/sync/actions/settlementActions';
+import { voidSettlement } from '@/lib/sync/resources/settlements';
 import type { Counterparty } from '@/lib/sync/pendingWrite';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { AmountHeadline } from './AmountHeadline';

@@ -1,7 +1,7 @@
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { normalizeInviteInput } from '@/lib/invite/inviteLink';
-import { useConnectionState } from '@/lib/sync/useSyncStatus';
+import { useConnectionState } from '@/lib/queries/useSyncStatus';
 import type { AddFriendForm } from './useAddFriendForm';
 
 export function FriendCodeField({ form }: { form: AddFriendForm }) {

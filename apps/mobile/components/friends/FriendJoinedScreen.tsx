@@ -1,5 +1,5 @@
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
-import { Helmet } from '@/components/arcade/Helmet';
+import { AvatarSprite } from '@/components/arcade/AvatarSprite';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -40,7 +40,7 @@ export function FriendJoinedScreen({ friend, onAddAnother }: FriendJoinedScreenP
       >
         <ListGroup>
           <ListRow
-            leading={<Helmet userId={friend.id} />}
+            leading={<AvatarSprite userId={friend.id} />}
             title={friend.displayName}
             trailing={<Tag label="2P" tone="secondary" />}
           />

@@ -4,7 +4,7 @@ import type { Action } from '@/components/ui/action';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SkeletonCard } from '@/components/ui/Skeleton';
-import { useProfile } from '@/lib/api/profile';
+import { useProfile } from '@/lib/queries/profile';
 import { buildInviteMessage } from '@/lib/invite/inviteLink';
 
 function InviteCodeContent() {

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { QrCode } from '@/components/ui/QrCode';
-import { useProfile } from '@/lib/api/profile';
+import { useProfile } from '@/lib/queries/profile';
 import { buildInviteLink } from '@/lib/invite/inviteLink';
 import { spacing } from '@/lib/theme/tokens';
 

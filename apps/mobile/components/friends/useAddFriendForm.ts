@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getErrorCode } from '@/lib/api/apiError';
 import { describeRequestError } from '@/lib/api/errorMessages';
-import { useAddFriend } from '@/lib/api/friendInvites';
+import { useAddFriend } from '@/lib/queries/friendInvites';
 import type { UserSummary } from '@/lib/api/generated';
 import { createParsedField } from '@/lib/forms/createParsedField';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';

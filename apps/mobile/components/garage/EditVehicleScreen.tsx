@@ -4,8 +4,8 @@ import { LoadError } from '@/components/sync/LoadError';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useVehicles } from '@/lib/api/vehicles';
-import { useStoppedWrite } from '@/lib/sync/useStoppedWrite';
+import { useVehicles } from '@/lib/queries/vehicles';
+import { useStoppedWrite } from '@/lib/queries/useStoppedWrite';
 import { VehicleFormScreen } from './VehicleFormScreen';
 
 function MissingVehicleState() {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@pitsplit/shared';
 import { screen } from '@testing-library/react-native';
-import { saveVehicle } from '@/lib/sync/actions/vehicleActions';
+import { saveVehicle } from '@/lib/sync/resources/vehicles';
 import { buildErrorResponse } from '@/test/fakeApi';
 import { buildVehicle } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';

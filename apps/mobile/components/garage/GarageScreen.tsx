@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonCard, SkeletonRows } from '@/components/ui/Skeleton';
 import type { Vehicle } from '@/lib/api/generated';
-import { useVehicles } from '@/lib/api/vehicles';
+import { useVehicles } from '@/lib/queries/vehicles';
 import { useAccount } from '@/lib/session/AccountContext';
 import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
 import { VehicleLimitNotice } from './VehicleLimitNotice';

@@ -1,7 +1,7 @@
 import { CURRENCIES, getPriceUnit } from '@pitsplit/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CurrencySheet } from '@/components/currency/CurrencySheet';
+import { CurrencySheet } from '@/components/profile/CurrencySheet';
 import { BodyText } from '@/components/ui/BodyText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { saveVehicle } from '@/lib/sync/actions/vehicleActions';
+import { saveVehicle } from '@/lib/sync/resources/vehicles';
 import { electricTheme } from '@/lib/theme/themes';
 import { buildErrorResponse } from '@/test/fakeApi';
 import { buildVehicle } from '@/test/fixtures';

@@ -7,7 +7,7 @@ import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import type { Vehicle } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
-import { deleteVehicle } from '@/lib/sync/actions/vehicleActions';
+import { deleteVehicle } from '@/lib/sync/resources/vehicles';
 import { SaveVehicleButton } from './SaveVehicleButton';
 import { useVehicleForm } from './useVehicleForm';
 import { VehicleFields } from './VehicleFields';

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import type { Vehicle } from '@/lib/api/generated';
-import { usePreferences } from '@/lib/api/profile';
+import { usePreferences } from '@/lib/queries/profile';
 import type { SyncState } from '@/lib/sync/projection/overlayWrites';
 import { spacing } from '@/lib/theme/tokens';
 import { describeLastPrice, describeVehicle } from '@/lib/vehicles/labels';

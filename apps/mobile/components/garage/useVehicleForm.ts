@@ -3,12 +3,12 @@ import { LIMITS } from '@pitsplit/shared';
 import { useForm, useWatch } from 'react-hook-form';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
 import type { Vehicle } from '@/lib/api/generated';
-import { usePreferences } from '@/lib/api/profile';
-import { useVehicles } from '@/lib/api/vehicles';
+import { usePreferences } from '@/lib/queries/profile';
+import { useVehicles } from '@/lib/queries/vehicles';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { useAccount } from '@/lib/session/AccountContext';
-import { saveVehicle, type VehicleDraft } from '@/lib/sync/actions/vehicleActions';
+import { saveVehicle, type VehicleDraft } from '@/lib/sync/resources/vehicles';
 import { useElectricTheme } from '@/lib/theme/useElectricTheme';
 import {
   createVehicleSchema,

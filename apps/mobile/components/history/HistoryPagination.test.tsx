@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { useRecentTrips } from '@/lib/api/trips';
+import { useRecentTrips } from '@/lib/queries/trips';
 import { buildStoredTrip } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
 import { HistoryScreen } from './HistoryScreen';

@@ -11,7 +11,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import type { Trip } from '@/lib/api/generated';
-import { useTripHistory } from '@/lib/api/trips';
+import { useTripHistory } from '@/lib/queries/trips';
 import { parseTripAt } from '@/lib/dates';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useHistoryFilter, type RoleChoice } from '@/lib/trips/useHistoryFilter';

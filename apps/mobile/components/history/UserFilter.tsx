@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { useLedger } from '@/lib/api/ledger';
+import { useLedger } from '@/lib/queries/ledger';
 import { sortLedgerEntries } from '@/lib/ledger/balances';
 import { spacing } from '@/lib/theme/tokens';
 

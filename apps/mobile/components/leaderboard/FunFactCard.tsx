@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { usePreferences } from '@/lib/api/profile';
+import { usePreferences } from '@/lib/queries/profile';
 import { describeFunFact } from '@/lib/leaderboard/describeFunFact';
 import { spacing } from '@/lib/theme/tokens';
 

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { createTrip } from '@/lib/sync/actions/tripActions';
+import { createTrip } from '@/lib/sync/resources/trips';
 import { ACE, BEA, buildBadges, buildLeaderboardEntry, buildTripDraft } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
 import { LeaderboardScreen } from './LeaderboardScreen';

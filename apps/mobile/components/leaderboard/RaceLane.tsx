@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { formatRank, type Lane } from '@/lib/leaderboard/buildLanes';
 import { spacing } from '@/lib/theme/tokens';
@@ -24,14 +24,14 @@ export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
   return (
     <View accessible role="listitem" aria-label={description}>
       <View style={[styles.header, isScoreWrapped && styles.wrappedHeader]}>
-        <PixelFigure
+        <PixelNumber
           size={12}
           tone={rank === 1 ? 'highlight' : 'muted'}
           allowFontScaling={isOnScreen}
           style={styles.rank}
         >
           {rankLabel ?? '---'}
-        </PixelFigure>
+        </PixelNumber>
         <BodyText
           bold
           tone={isViewer && isOnScreen ? 'secondary' : 'text'}
@@ -41,7 +41,7 @@ export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
         >
           {name}
         </BodyText>
-        <PixelFigure
+        <PixelNumber
           size={12}
           tone={rank === 1 ? 'highlight' : 'text'}
           align="right"
@@ -49,7 +49,7 @@ export function RaceLane({ lane, isOnShareCard = false }: RaceLaneProps) {
           style={isScoreWrapped ? styles.wrappedScore : styles.score}
         >
           {scoreLabel}
-        </PixelFigure>
+        </PixelNumber>
       </View>
       {driverLabel !== null && isOnScreen && (
         <BodyText size={13} tone="muted" align="right" style={styles.driverLabel}>

@@ -5,9 +5,9 @@ import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { Wordmark } from '@/components/arcade/Wordmark';
 import { BodyText } from '@/components/ui/BodyText';
-import { PixelFigure } from '@/components/ui/PixelFigure';
-import { useBadges } from '@/lib/api/badges';
-import { usePreferences } from '@/lib/api/profile';
+import { PixelNumber } from '@/components/ui/PixelNumber';
+import { useBadges } from '@/lib/queries/badges';
+import { usePreferences } from '@/lib/queries/profile';
 import { selectTopLanes } from '@/lib/leaderboard/buildLanes';
 import { describeFunFact } from '@/lib/leaderboard/describeFunFact';
 import type { Standings } from '@/lib/leaderboard/useStandings';
@@ -69,9 +69,9 @@ export function ShareCard({ standings, ref }: { standings: Standings; ref: Ref<V
         </SunsetScene>
         <View style={styles.body}>
           <View>
-            <PixelFigure size={16} tone="highlight" glow align="center" allowFontScaling={false}>
+            <PixelNumber size={16} tone="highlight" glow align="center" allowFontScaling={false}>
               {`Top ${metric}`}
-            </PixelFigure>
+            </PixelNumber>
             <BodyText size={13} tone="muted" align="center" allowFontScaling={false}>
               {metric === 'spend' ? `${periodLabel} · own shares in ${currency}` : periodLabel}
             </BodyText>

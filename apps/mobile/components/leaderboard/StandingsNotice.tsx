@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Notice } from '@/components/ui/Notice';
 import type { Lane } from '@/lib/leaderboard/buildLanes';
 import { isWriteOf } from '@/lib/sync/pendingWrite';
-import { usePendingWrites } from '@/lib/sync/usePendingWrites';
+import { usePendingWrites } from '@/lib/queries/usePendingWrites';
 
 /** Explains a board that lags behind the queue, or that has one lane or no score. */
 export function StandingsNotice({ lanes }: { lanes: Lane[] }) {

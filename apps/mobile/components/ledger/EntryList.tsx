@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { SyncTag } from '@/components/sync/SyncTag';
-import { UserHelmet } from '@/components/trips/UserHelmet';
+import { UserAvatar } from '@/components/trips/UserAvatar';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowFigure } from '@/components/ui/RowFigure';
+import { RowAmount } from '@/components/ui/RowAmount';
 import { Section } from '@/components/ui/Section';
-import { usePreferences } from '@/lib/api/profile';
+import { usePreferences } from '@/lib/queries/profile';
 import { describeBalanceDirection, getBalanceTone, sortLedgerEntries } from '@/lib/ledger/balances';
 import { describeRelation, describeSharedTrips } from '@/lib/ledger/counterparties';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
@@ -36,14 +36,14 @@ export function EntryList({ entries, formatAmount }: EntryListProps) {
       <ListRow
         key={user.id}
         testID="ledger-entry"
-        leading={<UserHelmet userId={user.id} kind={kind} />}
+        leading={<UserAvatar userId={user.id} kind={kind} />}
         title={user.displayName}
         tag={isPending && <SyncTag state="pending" />}
         subtitle={[describeRelation(kind, isFriend), describeSharedTrips(tripCount)]
           .filter(Boolean)
           .join(' · ')}
         trailing={balances.map(({ currency, netCents }) => (
-          <RowFigure
+          <RowAmount
             key={currency}
             value={formatAmount(Math.abs(netCents), currency)}
             caption={describeBalanceDirection(netCents)}

@@ -5,8 +5,8 @@ import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { SyncTag } from '@/components/sync/SyncTag';
 import { Card } from '@/components/ui/Card';
-import { PixelFigure } from '@/components/ui/PixelFigure';
-import { usePreferences } from '@/lib/api/profile';
+import { PixelNumber } from '@/components/ui/PixelNumber';
+import { usePreferences } from '@/lib/queries/profile';
 import { sumBalancesByCurrency } from '@/lib/ledger/balances';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import type { ProjectedLedger } from '@/lib/sync/projection/projectLedger';
@@ -32,13 +32,13 @@ export function LedgerHero({ ledger, formatAmount }: LedgerHeroProps) {
   return (
     <Card glow flush>
       <SunsetScene height={108} horizon={0.64} vehicle={<VehicleSprite size={72} />}>
-        <View style={styles.scoreboard}>
-          <PixelFigure size={10} style={styles.score}>
+        <View style={styles.summary}>
+          <PixelNumber size={10} style={styles.score}>
             {formatTripCount(ledger.totals.tripCount)}
-          </PixelFigure>
-          <PixelFigure size={10} align="right" style={styles.score}>
+          </PixelNumber>
+          <PixelNumber size={10} align="right" style={styles.score}>
             {formatDistance(ledger.totals.totalKm, distanceUnit, 0)}
-          </PixelFigure>
+          </PixelNumber>
         </View>
         {ledger.entries.some(({ isPending }) => isPending) && (
           <View style={styles.syncTag}>
@@ -54,9 +54,9 @@ export function LedgerHero({ ledger, formatAmount }: LedgerHeroProps) {
             testID={testID}
             style={[styles.column, index > 0 && styles.divided]}
           >
-            <PixelFigure size={10} tone="muted">
+            <PixelNumber size={10} tone="muted">
               {label}
-            </PixelFigure>
+            </PixelNumber>
             {totals.map((total) => (
               <CountUp
                 key={total.currency}
@@ -75,7 +75,7 @@ export function LedgerHero({ ledger, formatAmount }: LedgerHeroProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  scoreboard: {
+  summary: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     padding: spacing.sm,

@@ -1,5 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { createTrip } from '@/lib/sync/actions/tripActions';
+import { createTrip } from '@/lib/sync/resources/trips';
 import { buildErrorResponse } from '@/test/fakeApi';
 import {
   BEA,

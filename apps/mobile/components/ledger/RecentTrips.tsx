@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useRecentTrips } from '@/lib/api/trips';
+import { useRecentTrips } from '@/lib/queries/trips';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 
 const RECENT_TRIP_COUNT = 5;

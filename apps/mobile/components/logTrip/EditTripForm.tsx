@@ -8,7 +8,7 @@ import { showToast } from '@/components/ui/toast';
 import { describeErrorCode } from '@/lib/api/errorMessages';
 import type { Trip } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
-import { updateTrip } from '@/lib/sync/actions/tripActions';
+import { updateTrip } from '@/lib/sync/resources/trips';
 import type { TripWrite } from '@/lib/sync/pendingWrite';
 import type { TripFormContext } from '@/lib/tripForm/context';
 import { createEditValues, hasChanges } from '@/lib/tripForm/initialValues';

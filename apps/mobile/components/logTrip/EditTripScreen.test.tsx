@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createTrip, updateTrip } from '@/lib/sync/actions/tripActions';
+import { createTrip, updateTrip } from '@/lib/sync/resources/trips';
 import { buildErrorResponse } from '@/test/fakeApi';
 import { BEA, buildLedger, buildLedgerEntry, buildStoredTrip, CAL } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';

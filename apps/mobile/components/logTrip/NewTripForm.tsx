@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import type { Trip } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
-import { createTrip } from '@/lib/sync/actions/tripActions';
+import { createTrip } from '@/lib/sync/resources/trips';
 import type { TripFormContext } from '@/lib/tripForm/context';
 import { useDuplicateTrip } from '@/lib/tripForm/duplicateTrip';
 import { createEmptyValues, isFormStarted } from '@/lib/tripForm/initialValues';

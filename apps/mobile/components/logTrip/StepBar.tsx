@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { Touchable } from '@/components/ui/Touchable';
 import { createGlowShadow } from '@/lib/theme/color';
 import { createStyles } from '@/lib/theme/createStyles';
@@ -32,13 +32,13 @@ export function StepBar({ form }: { form: TripForm }) {
           style={styles.step}
         >
           <View style={[styles.segment, index <= currentIndex && styles.reachedSegment]} />
-          <PixelFigure
+          <PixelNumber
             size={10}
             maxFontSizeMultiplier={MAX_LABEL_SCALE}
             tone={index === currentIndex ? 'primary' : 'muted'}
           >
             {STEP_LABELS[step]}
-          </PixelFigure>
+          </PixelNumber>
         </Touchable>
       ))}
     </View>

@@ -15,13 +15,13 @@ import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { Button } from '@/components/ui/Button';
 import { Overlay } from '@/components/ui/Overlay';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import type { Trip } from '@/lib/api/generated';
-import { useLedger } from '@/lib/api/ledger';
-import { usePreferences } from '@/lib/api/profile';
-import { setTripCompleteVisible } from '@/lib/celebration/tripCompleteStore';
+import { useLedger } from '@/lib/queries/ledger';
+import { usePreferences } from '@/lib/queries/profile';
+import { setTripCompleteVisible } from '@/lib/trips/tripCompleteStore';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { spacing } from '@/lib/theme/tokens';
 import { useElectricTheme } from '@/lib/theme/useElectricTheme';
@@ -80,7 +80,7 @@ function TripCompleteScene({ trip, onSkip }: { trip: Trip; onSkip: () => void })
         <View style={styles.text}>
           <View accessible role="heading" aria-label={TITLE} style={styles.title}>
             {TITLE.split(' ').map((word) => (
-              <PixelFigure
+              <PixelNumber
                 key={word}
                 size={isShortWindow ? 32 : 40}
                 tone="highlight"
@@ -88,12 +88,12 @@ function TripCompleteScene({ trip, onSkip }: { trip: Trip; onSkip: () => void })
                 align="center"
               >
                 {word}
-              </PixelFigure>
+              </PixelNumber>
             ))}
           </View>
-          <PixelFigure size={12} align="center">
+          <PixelNumber size={12} align="center">
             {`${formatTripCount(tripCount)} · ${formatDistance(trip.totalKm, distanceUnit)}`}
-          </PixelFigure>
+          </PixelNumber>
         </View>
         <Button label="Continue" onPress={onSkip} style={styles.button} />
       </View>

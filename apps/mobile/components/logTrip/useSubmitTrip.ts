@@ -1,7 +1,7 @@
 import type { Trip } from '@/lib/api/generated';
 import { toTripAt } from '@/lib/dates';
 import { useAccount } from '@/lib/session/AccountContext';
-import { createRoute } from '@/lib/sync/actions/routeActions';
+import { createRoute } from '@/lib/sync/resources/routes';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { useQueuedWrite } from './useQueuedWrite';
 

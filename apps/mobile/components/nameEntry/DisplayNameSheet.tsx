@@ -19,7 +19,7 @@ export function DisplayNameSheet(props: DisplayNameSheetProps) {
   const { visible, title, message, fieldLabel, submitLabel, onClose } = props;
   const form = useDisplayNameForm({
     initialName: props.initialName,
-    findNameProblem: props.findNameProblem,
+    validateName: props.validateName,
     describeError: props.describeError,
     saveName: (displayName) => props.saveName(displayName).then(onClose),
   });

@@ -8,7 +8,7 @@ import { PixelText } from '@/components/ui/PixelText';
 import { Screen } from '@/components/ui/Screen';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { describeRequestError } from '@/lib/api/errorMessages';
-import { useUpdateProfile } from '@/lib/api/profile';
+import { useUpdateProfile } from '@/lib/queries/profile';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { useSession } from '@/lib/session/SessionProvider';
 import { NamePreview } from './NamePreview';
@@ -19,7 +19,7 @@ import { useDisplayNameForm } from './useDisplayNameForm';
 export function NameEntryScreen() {
   const { regionCode } = usePlatform();
   const { signOutNotice } = useSession();
-  const hasRoomForPreview = !useIsShortWindow() || signOutNotice === null;
+  const isPreviewVisible = !useIsShortWindow() || signOutNotice === null;
   const updateProfile = useUpdateProfile();
   const { control, submit, isSubmitting } = useDisplayNameForm({
     saveName: (displayName) =>
@@ -45,7 +45,7 @@ export function NameEntryScreen() {
       }
     >
       <SignOutNotice />
-      {hasRoomForPreview && <NamePreview name={typedName} />}
+      {isPreviewVisible && <NamePreview name={typedName} />}
       <PixelText role="heading" size={16} tone="highlight" align="center" glow>
         Enter your name
       </PixelText>

@@ -1,11 +1,11 @@
 import { LIMITS } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { Blink } from '@/components/arcade/Blink';
-import { Helmet } from '@/components/arcade/Helmet';
+import { AvatarSprite } from '@/components/arcade/AvatarSprite';
 import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { Card } from '@/components/ui/Card';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { PixelText } from '@/components/ui/PixelText';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useAccount } from '@/lib/session/AccountContext';
@@ -27,15 +27,15 @@ export function NamePreview({ name }: { name: string }) {
           vehicle={<VehicleSprite size={isShortWindow ? 54 : 108} color={getUserColor(userId)} />}
         />
         <View style={styles.plate}>
-          <Helmet userId={userId} />
+          <AvatarSprite userId={userId} />
           <PixelText size={12} tone="highlight">
             1P
           </PixelText>
           <View style={styles.name}>
             {shownName ? (
-              <PixelFigure size={20} tone="secondary" glow>
+              <PixelNumber size={20} tone="secondary" glow>
                 {shownName}
-              </PixelFigure>
+              </PixelNumber>
             ) : (
               <Blink>
                 <PixelText size={20} tone="secondary" glow>

@@ -6,7 +6,7 @@ import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 export interface DisplayNameFormOptions {
   initialName?: string;
   /** The field's error for a well-formed name that cannot be used. */
-  findNameProblem?: (displayName: string) => string | undefined;
+  validateName?: (displayName: string) => string | undefined;
   saveName: (displayName: string) => Promise<unknown>;
   /** Words a rejection of `saveName` as the field's error. */
   describeError: (error: unknown) => string;
@@ -14,7 +14,7 @@ export interface DisplayNameFormOptions {
 
 export function useDisplayNameForm({
   initialName = '',
-  findNameProblem,
+  validateName,
   saveName,
   describeError,
 }: DisplayNameFormOptions) {
@@ -29,7 +29,7 @@ export function useDisplayNameForm({
   }
 
   const submit = handleSubmit(async ({ displayName }) => {
-    const problem = findNameProblem?.(displayName);
+    const problem = validateName?.(displayName);
     if (problem) return showError(problem);
     try {
       await saveName(displayName);

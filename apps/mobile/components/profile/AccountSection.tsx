@@ -5,8 +5,8 @@ import { RestoreAccountSheet } from '@/components/recovery/RestoreAccountSheet';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useDeleteOtherSessions } from '@/lib/api/accountAccess';
-import { useProfile } from '@/lib/api/profile';
+import { useDeleteOtherSessions } from '@/lib/queries/accountAccess';
+import { useProfile } from '@/lib/queries/profile';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { RequestDialog } from './RequestDialog';
 

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useLedgerExport } from '@/components/export/useLedgerExport';
+import { useLedgerExport } from '@/components/sharing/useLedgerExport';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useRoutes } from '@/lib/api/routes';
-import { useSyncSummary } from '@/lib/syncStatus/useSyncSummary';
+import { useRoutes } from '@/lib/queries/routes';
+import { useSyncSummary } from '@/lib/queries/useSyncSummary';
 
 export function DataSection() {
   const { routes } = useRoutes();

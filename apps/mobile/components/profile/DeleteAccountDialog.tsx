@@ -1,13 +1,13 @@
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { RowFigure } from '@/components/ui/RowFigure';
+import { RowAmount } from '@/components/ui/RowAmount';
 import { Section } from '@/components/ui/Section';
-import { useLedger } from '@/lib/api/ledger';
+import { useLedger } from '@/lib/queries/ledger';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useSession } from '@/lib/session/SessionProvider';
-import { formatChangeCount } from '@/lib/syncStatus/summarizeSync';
-import { useUnsentWrites } from '@/lib/syncStatus/useUnsentWrites';
+import { formatChangeCount } from '@/lib/sync/summarizeSync';
+import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
 import { RequestDialog } from './RequestDialog';
 
 function OpenBalances() {
@@ -27,7 +27,7 @@ function OpenBalances() {
             key={`${user.id}/${currency}`}
             title={user.displayName}
             trailing={
-              <RowFigure
+              <RowAmount
                 value={formatAmount(Math.abs(netCents), currency)}
                 caption={netCents > 0 ? 'owes you' : 'you owe'}
                 tone={netCents > 0 ? 'secondary' : 'primary'}

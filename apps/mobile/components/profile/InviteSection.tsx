@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { InviteCodePanel } from '@/components/friends/InviteCodePanel';
-import { useReplaceInviteCode } from '@/lib/api/profile';
+import { useReplaceInviteCode } from '@/lib/queries/profile';
 import { RequestDialog } from './RequestDialog';
 
 export function InviteSection() {

@@ -1,6 +1,6 @@
 import { CURRENCIES, type CurrencyCode, type DistanceUnit } from '@pitsplit/shared';
 import { useState } from 'react';
-import { CurrencySheet } from '@/components/currency/CurrencySheet';
+import { CurrencySheet } from './CurrencySheet';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,7 +11,7 @@ import { ToggleRow } from '@/components/ui/ToggleRow';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import type { UpdateProfileData } from '@/lib/api/generated';
-import { usePreferences, useProfile, useUpdateProfile } from '@/lib/api/profile';
+import { usePreferences, useProfile, useUpdateProfile } from '@/lib/queries/profile';
 import { setScanLinesEnabled, useScanLinesEnabled } from '@/lib/theme/scanLines';
 
 const DISTANCE_UNIT_NAMES: Record<DistanceUnit, string> = { km: 'Kilometres', mi: 'Miles' };

@@ -1,15 +1,15 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Helmet } from '@/components/arcade/Helmet';
+import { AvatarSprite } from '@/components/arcade/AvatarSprite';
 import { DisplayNameSheet } from '@/components/nameEntry/DisplayNameSheet';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import type { Profile } from '@/lib/api/generated';
-import { useUpdateProfile } from '@/lib/api/profile';
+import { useUpdateProfile } from '@/lib/queries/profile';
 import { spacing } from '@/lib/theme/tokens';
 
 export function ProfileCard({ profile }: { profile: Profile }) {
@@ -19,11 +19,11 @@ export function ProfileCard({ profile }: { profile: Profile }) {
 
   return (
     <Card glow style={styles.card}>
-      <Helmet userId={profile.id} size={48} />
+      <AvatarSprite userId={profile.id} size={48} />
       <View style={styles.text}>
-        <PixelFigure size={20} glow>
+        <PixelNumber size={20} glow>
           {name}
-        </PixelFigure>
+        </PixelNumber>
         <BodyText size={13} tone="muted">
           Playing since {dayjs(profile.createdAt).format('MMM\u00a0YYYY')}
         </BodyText>

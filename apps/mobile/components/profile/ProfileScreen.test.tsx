@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createTrip } from '@/lib/sync/actions/tripActions';
+import { createTrip } from '@/lib/sync/resources/trips';
 import { FakeResponse } from '@/test/fakeApi';
 import { BEA, buildLedger, buildLedgerEntry, buildProfile, buildTripDraft } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';

@@ -2,7 +2,7 @@ import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
 import { LoadError } from '@/components/sync/LoadError';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCard } from '@/components/ui/Skeleton';
-import { useProfile } from '@/lib/api/profile';
+import { useProfile } from '@/lib/queries/profile';
 import { useAccount } from '@/lib/session/AccountContext';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';

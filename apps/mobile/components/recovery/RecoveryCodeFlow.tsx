@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCreateRecoveryCode } from '@/lib/api/accountAccess';
+import { useCreateRecoveryCode } from '@/lib/queries/accountAccess';
 import { describeRequestError } from '@/lib/api/errorMessages';
-import { useProfile } from '@/lib/api/profile';
+import { useProfile } from '@/lib/queries/profile';
 import { buildRecoveryMessage } from '@/lib/recovery/recoveryMessage';
 import { RecoveryCodeDisplay } from './RecoveryCodeDisplay';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/toast';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
-import { useProfile } from '@/lib/api/profile';
+import { useProfile } from '@/lib/queries/profile';
 import { useReminderDismissal } from '@/lib/recovery/useReminderDismissal';
 import { RecoveryCodeFlow } from './RecoveryCodeFlow';
 

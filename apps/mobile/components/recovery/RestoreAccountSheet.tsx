@@ -2,9 +2,9 @@ import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useProfile } from '@/lib/api/profile';
-import { formatChangeCount } from '@/lib/syncStatus/summarizeSync';
-import { useUnsentWrites } from '@/lib/syncStatus/useUnsentWrites';
+import { useProfile } from '@/lib/queries/profile';
+import { formatChangeCount } from '@/lib/sync/summarizeSync';
+import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
 import { RecoveryCodeField } from './RecoveryCodeField';
 import { useRecoveryForm } from './useRecoveryForm';
 

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useQueuedWrite } from '@/components/logTrip/useQueuedWrite';
 import { showToast } from '@/components/ui/toast';
 import type { SavedRoute, Trip } from '@/lib/api/generated';
-import { useRecentTrips } from '@/lib/api/trips';
+import { useRecentTrips } from '@/lib/queries/trips';
 import { toTripAt } from '@/lib/dates';
 import { planRepeat } from '@/lib/repeat/planRepeat';
 import { useAccount } from '@/lib/session/AccountContext';
-import { createTrip, deleteTrip } from '@/lib/sync/actions/tripActions';
+import { createTrip, deleteTrip } from '@/lib/sync/resources/trips';
 import type { TripFormContext } from '@/lib/tripForm/context';
 import { findDuplicateTrip } from '@/lib/tripForm/duplicateTrip';
 

@@ -4,7 +4,7 @@ import { useHasElapsed } from '@/components/boot/useHasElapsed';
 import { FailedWriteToast } from '@/components/sync/FailedWriteToast';
 import { ThemeRoot } from '@/components/ui/ThemeRoot';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/createApiClient';
-import { useProfile } from '@/lib/api/profile';
+import { useProfile } from '@/lib/queries/profile';
 import type { Account } from '@/lib/session/account';
 import { useAccount } from '@/lib/session/AccountContext';
 import { CrashBoundary } from './CrashBoundary';

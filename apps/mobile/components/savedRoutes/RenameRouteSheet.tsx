@@ -10,7 +10,7 @@ import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
 import type { SavedRoute } from '@/lib/api/generated';
 import { createParsedField } from '@/lib/forms/createParsedField';
 import { useAccount } from '@/lib/session/AccountContext';
-import { renameRoute } from '@/lib/sync/actions/routeActions';
+import { renameRoute } from '@/lib/sync/resources/routes';
 
 const schema = z.object({
   name: createParsedField((text) => parseName(text, LIMITS.routeNameLength)),

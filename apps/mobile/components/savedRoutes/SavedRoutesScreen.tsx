@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonCard, SkeletonRows } from '@/components/ui/Skeleton';
-import { useRoutes } from '@/lib/api/routes';
+import { useRoutes } from '@/lib/queries/routes';
 import { useAccount } from '@/lib/session/AccountContext';
 import { SavedRouteRow } from './SavedRouteRow';
 

@@ -1,5 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
-import { useConnectionState } from '@/lib/sync/useSyncStatus';
+import { useConnectionState } from '@/lib/queries/useSyncStatus';
 
 /** Says that a screen shows saved data. Renders nothing while the server answers. */
 export function ConnectionNotice() {

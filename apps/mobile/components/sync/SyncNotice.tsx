@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { useSyncSummary } from '@/lib/syncStatus/useSyncSummary';
+import { useSyncSummary } from '@/lib/queries/useSyncSummary';
 
 function openSyncScreen() {
   router.push('/sync');

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { recordSettlement } from '@/lib/sync/actions/settlementActions';
-import { createTrip } from '@/lib/sync/actions/tripActions';
+import { recordSettlement } from '@/lib/sync/resources/settlements';
+import { createTrip } from '@/lib/sync/resources/trips';
 import { buildErrorResponse } from '@/test/fakeApi';
 import {
   BEA,

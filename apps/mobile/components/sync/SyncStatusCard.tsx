@@ -4,11 +4,11 @@ import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
-import { PixelFigure } from '@/components/ui/PixelFigure';
-import { useLastSyncedAt } from '@/lib/api/ledger';
+import { PixelNumber } from '@/components/ui/PixelNumber';
+import { useLastSyncedAt } from '@/lib/queries/ledger';
 import { formatDayAndTime } from '@/lib/dates';
-import type { SyncSummary } from '@/lib/syncStatus/summarizeSync';
-import { useSyncSummary } from '@/lib/syncStatus/useSyncSummary';
+import type { SyncSummary } from '@/lib/sync/summarizeSync';
+import { useSyncSummary } from '@/lib/queries/useSyncSummary';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -31,9 +31,9 @@ export function SyncStatusCard({ hasScene }: { hasScene: boolean }) {
         <SunsetScene height={150} vehicle={<VehicleSprite size={72} ghost={kind !== 'synced'} />} />
       )}
       <View accessible style={styles.body}>
-        <PixelFigure size={20} tone={tone} glow align="center">
+        <PixelNumber size={20} tone={tone} glow align="center">
           {label}
-        </PixelFigure>
+        </PixelNumber>
         <BodyText align="center">{message}</BodyText>
         <BodyText size={13} tone="muted" align="center">
           {lastSyncedAt === null

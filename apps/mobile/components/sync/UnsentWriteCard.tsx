@@ -4,15 +4,15 @@ import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowFigure } from '@/components/ui/RowFigure';
+import { RowAmount } from '@/components/ui/RowAmount';
 import { formatDayAndTime } from '@/lib/dates';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { isWriteOf, type PendingWrite } from '@/lib/sync/pendingWrite';
 import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
-import { describeWrite } from '@/lib/syncStatus/describeWrite';
+import { describeWrite } from '@/lib/sync/describeWrite';
 import { spacing } from '@/lib/theme/tokens';
 import { SyncTag } from './SyncTag';
-import { WriteRemedyNotice } from './WriteRemedyNotice';
+import { WriteResolutionNotice } from './WriteResolutionNotice';
 
 function getWriteIcon(write: PendingWrite): IconName {
   if (isWriteOf('trip', write)) return 'flag-checkered';
@@ -35,11 +35,11 @@ export function UnsentWriteCard({ write, formatAmount }: UnsentWriteCardProps) {
         title={subject}
         tag={<SyncTag state={write.state} />}
         subtitle={`${action} · ${formatDayAndTime(dayjs(write.createdAt))}`}
-        trailing={amount && <RowFigure value={amount} />}
+        trailing={amount && <RowAmount value={amount} />}
       />
       {write.state === 'failed' && (
         <View style={styles.detail}>
-          <WriteRemedyNotice write={write} />
+          <WriteResolutionNotice write={write} />
         </View>
       )}
       {write.state === 'blocked' && (

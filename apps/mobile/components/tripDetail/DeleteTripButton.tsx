@@ -8,7 +8,7 @@ import { showToast } from '@/components/ui/toast';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
 import type { Trip } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
-import { deleteTrip } from '@/lib/sync/actions/tripActions';
+import { deleteTrip } from '@/lib/sync/resources/trips';
 
 export function DeleteTripButton({ trip }: { trip: Trip }) {
   const account = useAccount();

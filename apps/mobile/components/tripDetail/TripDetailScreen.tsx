@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
 import type { Trip } from '@/lib/api/generated';
-import { useTrip } from '@/lib/api/tripDetail';
+import { useTrip } from '@/lib/queries/tripDetail';
 import { useAccount } from '@/lib/session/AccountContext';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { describeTripPrice } from '@/lib/trips/costLines';

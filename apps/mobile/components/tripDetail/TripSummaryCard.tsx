@@ -4,7 +4,7 @@ import { TripTags } from '@/components/trips/TripTags';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import type { Trip } from '@/lib/api/generated';
 import { formatDayAndTime, parseTripAt } from '@/lib/dates';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
@@ -28,9 +28,9 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
   function renderFigure(value: string, caption: string, tone: Tone, align: 'left' | 'right') {
     return (
       <View accessible style={styles.figure}>
-        <PixelFigure size={20} tone={isCounted ? tone : 'muted'} glow={isCounted} align={align}>
+        <PixelNumber size={20} tone={isCounted ? tone : 'muted'} glow={isCounted} align={align}>
           {value}
-        </PixelFigure>
+        </PixelNumber>
         <BodyText size={13} tone="muted" align={align}>
           {caption}
         </BodyText>

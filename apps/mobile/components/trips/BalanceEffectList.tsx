@@ -3,12 +3,12 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import type { Trip } from '@/lib/api/generated';
-import { useLedger } from '@/lib/api/ledger';
+import { useLedger } from '@/lib/queries/ledger';
 import { describeBalanceDirection, getBalanceCents } from '@/lib/ledger/balances';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useAccount } from '@/lib/session/AccountContext';
 import { listBalanceEffects, type BalanceEffect } from '@/lib/trips/balanceEffects';
-import { UserHelmet } from './UserHelmet';
+import { UserAvatar } from './UserAvatar';
 
 interface BalanceEffectListProps {
   before: Trip;
@@ -60,7 +60,7 @@ export function BalanceEffectList({ before, after }: BalanceEffectListProps) {
       {effects.map((effect) => (
         <ListRow
           key={`${effect.user.userId}/${effect.other.userId}/${effect.currency}`}
-          leading={<UserHelmet userId={effect.other.userId} kind={effect.other.kind} />}
+          leading={<UserAvatar userId={effect.other.userId} kind={effect.other.kind} />}
           {...(ledger && effect.user.userId === userId
             ? describeViewerEffect(effect)
             : describeOtherEffect(effect))}

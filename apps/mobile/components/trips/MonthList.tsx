@@ -8,7 +8,7 @@ import { SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
-import type { Pagination } from '@/lib/api/pagination';
+import type { Pagination } from '@/lib/queries/pagination';
 import { groupByMonth } from '@/lib/ledger/groupByMonth';
 import { useAccount } from '@/lib/session/AccountContext';
 import { spacing } from '@/lib/theme/tokens';

@@ -1,7 +1,7 @@
 import { calculateDebts, type Debt } from '@pitsplit/shared';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowFigure } from '@/components/ui/RowFigure';
+import { RowAmount } from '@/components/ui/RowAmount';
 import { Tag } from '@/components/ui/Tag';
 import type { Trip, TripParticipant } from '@/lib/api/generated';
 import { getBalanceTone } from '@/lib/ledger/balances';
@@ -9,7 +9,7 @@ import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useAccount } from '@/lib/session/AccountContext';
 import { isTripCounted } from '@/lib/trips/balanceEffects';
 import { getParticipantName, joinNames, sortViewerFirst } from '@/lib/trips/describeTrip';
-import { UserHelmet } from './UserHelmet';
+import { UserAvatar } from './UserAvatar';
 
 interface ParticipantListProps {
   trip: Trip;
@@ -61,13 +61,13 @@ export function ParticipantList({ trip, onSelectUser }: ParticipantListProps) {
       <ListRow
         key={userId}
         testID="participant-row"
-        leading={<UserHelmet userId={userId} kind={participant.kind} />}
+        leading={<UserAvatar userId={userId} kind={participant.kind} />}
         title={isViewer ? 'You' : participant.displayName}
         tag={participant.kind === 'guest' ? <Tag label="GUEST" tone="muted" /> : undefined}
         subtitle={[describeRole(participant), ...describeDebts(ownDebts)].join('\n')}
         onPress={onSelectUser && !isViewer ? () => onSelectUser(userId) : undefined}
         trailing={
-          <RowFigure
+          <RowAmount
             value={formatAmount(Math.abs(netCents), trip.currency, { showSign: netCents > 0 })}
             caption={describeNet(isViewer, netCents, ownDebts)}
             tone={isCounted ? ownTone : 'muted'}

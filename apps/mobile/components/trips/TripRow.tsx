@@ -9,7 +9,7 @@ import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { getTripNetCents, isTripCounted } from '@/lib/trips/balanceEffects';
 import { getTripTitle, listDriverNames } from '@/lib/trips/describeTrip';
-import { NetFigure } from './NetFigure';
+import { NetAmount } from './NetAmount';
 import { TripTags } from './TripTags';
 
 interface TripRowProps {
@@ -45,7 +45,7 @@ export const TripRow = memo(function TripRow({ trip, format, otherUserId }: Trip
       tag={<TripTags trip={trip} />}
       subtitle={details.join(' · ')}
       trailing={
-        <NetFigure
+        <NetAmount
           amount={formatAmount(netCents, trip.currency, { showSign: true })}
           tone={getBalanceTone(netCents)}
           isCounted={isCounted}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Tone } from '@/lib/theme/themes';
 import type { PixelSize } from '@/lib/theme/tokens';
 
-import { PixelFigure } from './PixelFigure';
+import { PixelNumber } from './PixelNumber';
 import { PixelText } from './PixelText';
 
 const MAX_SINGLE_LINE_LENGTH = 22;
@@ -18,9 +18,9 @@ interface ButtonLabelProps {
 export function ButtonLabel({ label, size, tone }: ButtonLabelProps) {
   if (label.length <= MAX_SINGLE_LINE_LENGTH) {
     return (
-      <PixelFigure size={size} tone={tone} align="center">
+      <PixelNumber size={size} tone={tone} align="center">
         {label}
-      </PixelFigure>
+      </PixelNumber>
     );
   }
   return (

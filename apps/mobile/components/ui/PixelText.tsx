@@ -39,7 +39,7 @@ function createGlowStyle(color: string, radius: number): TextStyle {
   };
 }
 
-/** Wrapping text in the pixel font. Use `PixelFigure` for text that must stay on one line. */
+/** Wrapping text in the pixel font. Use `PixelNumber` for text that must stay on one line. */
 export function PixelText({
   size = 12,
   tone = 'text',

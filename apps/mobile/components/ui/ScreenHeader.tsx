@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, spacing } from '@/lib/theme/tokens';
 
 import { IconButton } from './IconButton';
-import { PixelFigure } from './PixelFigure';
+import { PixelNumber } from './PixelNumber';
 
 interface ScreenHeaderProps {
   title: ReactNode;
@@ -18,9 +18,9 @@ export function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps) {
       {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <PixelFigure role="heading" size={16}>
+          <PixelNumber role="heading" size={16}>
             {title}
-          </PixelFigure>
+          </PixelNumber>
         ) : (
           title
         )}

@@ -4,7 +4,7 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import { createStyles } from '@/lib/theme/createStyles';
 import { RADIUS, spacing } from '@/lib/theme/tokens';
 
-import { PixelFigure } from './PixelFigure';
+import { PixelNumber } from './PixelNumber';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -50,14 +50,14 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <PixelFigure
+              <PixelNumber
                 size={10}
                 align="center"
                 tone={isSelected ? 'onPrimary' : 'muted'}
                 preserveCase={preserveCase}
               >
                 {option.label}
-              </PixelFigure>
+              </PixelNumber>
             </View>
           </Touchable>
         );

@@ -1,6 +1,6 @@
 import type { BadgeKey } from '@pitsplit/shared';
 import { useEffect, useEffectEvent } from 'react';
-import { useBadges, useMarkBadgesCelebrated } from '@/lib/api/badges';
+import { useBadges, useMarkBadgesCelebrated } from '@/lib/queries/badges';
 import { useStoredKeys } from '@/lib/session/useStoredKeys';
 
 /** The earned badges that neither this phone nor the server has recorded as celebrated. */

@@ -1,7 +1,7 @@
 import type { CurrencyCode } from '@pitsplit/shared';
 import dayjs from 'dayjs';
-import { useLeaderboard } from '@/lib/api/leaderboard';
-import { usePreferences } from '@/lib/api/profile';
+import { useLeaderboard } from '@/lib/queries/leaderboard';
+import { usePreferences } from '@/lib/queries/profile';
 import { useAccount } from '@/lib/session/AccountContext';
 import { buildLanes, type Lane, type Metric, type Period } from './buildLanes';
 

@@ -1,7 +1,7 @@
-import { useActivity } from '@/lib/api/activity';
-import { useLedger } from '@/lib/api/ledger';
+import { useActivity } from '@/lib/queries/activity';
+import { useLedger } from '@/lib/queries/ledger';
 import { getEntityId, isWriteOf, type Counterparty } from '@/lib/sync/pendingWrite';
-import { usePendingWrites } from '@/lib/sync/usePendingWrites';
+import { usePendingWrites } from '@/lib/queries/usePendingWrites';
 
 /** Everything between the viewer and one user. `entry` is absent for a settled non-friend. */
 export function useCounterpartyLedger(userId: string) {

@@ -1,6 +1,6 @@
 import type { DistanceUnit } from '@pitsplit/shared';
 import { useMemo } from 'react';
-import { usePreferences } from '@/lib/api/profile';
+import { usePreferences } from '@/lib/queries/profile';
 import { useAccount } from '@/lib/session/AccountContext';
 import { useMoneyFormatter, type MoneyFormatter } from './useMoneyFormatter';
 

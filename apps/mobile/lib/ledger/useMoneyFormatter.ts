@@ -5,9 +5,9 @@ import {
   type CurrencyCode,
 } from '@pitsplit/shared';
 import { useCallback, useMemo } from 'react';
-import { useLedger } from '@/lib/api/ledger';
-import { usePreferences } from '@/lib/api/profile';
-import { useRecentTrips } from '@/lib/api/trips';
+import { useLedger } from '@/lib/queries/ledger';
+import { usePreferences } from '@/lib/queries/profile';
+import { useRecentTrips } from '@/lib/queries/trips';
 
 export type MoneyFormatter = (
   cents: number,

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { LedgerEntry } from '@/lib/api/generated';
-import { usePreferences } from '@/lib/api/profile';
+import { usePreferences } from '@/lib/queries/profile';
 import { createParsedField } from '@/lib/forms/createParsedField';
 import { getBalanceCents } from './balances';
 

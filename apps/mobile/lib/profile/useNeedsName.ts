@@ -1,4 +1,4 @@
-import { useProfile } from '@/lib/api/profile';
+import { useProfile } from '@/lib/queries/profile';
 
 /** False while the profile is unknown, so a stored token reaches Home without the server. */
 export function useNeedsName(): boolean {

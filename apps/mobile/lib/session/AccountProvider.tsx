@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useBackgroundSync } from '@/lib/sync/useBackgroundSync';
+import { useBackgroundSync } from './useBackgroundSync';
 import type { Account } from './account';
 import { AccountContext } from './AccountContext';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createTrip } from '@/lib/sync/actions/tripActions';
+import { createTrip } from '@/lib/sync/resources/trips';
 import { getAccountKeyPrefix, listKeys } from '@/lib/sync/keyValueStorage';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { buildErrorResponse, FakeResponse, installFakeApi } from '@/test/fakeApi';

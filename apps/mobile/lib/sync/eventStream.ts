@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getBackoffDelayMs } from './backoff';
 
 const POLL_INTERVAL_MS = 15_000;
-const SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS * 2 + 5000;
+const IDLE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS * 2 + 5000;
 
 const eventSchema = z.object({ type: z.string() });
 
@@ -47,7 +47,7 @@ export function openEventStream({ apiUrl, token, onChange }: EventStreamOptions)
   }
 
   function handleMessage(data: unknown) {
-    restartTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
+    restartTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
     const { type } = eventSchema.parse(JSON.parse(String(data)));
     if (type === 'ready') {
       isReady = true;
@@ -65,7 +65,7 @@ export function openEventStream({ apiUrl, token, onChange }: EventStreamOptions)
       if (event.code === UNAUTHORIZED_CLOSE_CODE) onChange();
       scheduleReconnect();
     };
-    restartTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
+    restartTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
   }
 
   connectSocket();

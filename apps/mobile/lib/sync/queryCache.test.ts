@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
-import { getQueryKey } from '@/lib/api/queryKeys';
+import { getQueryKey } from './queryKeys';
 import { getCacheKey, MAX_CACHE_LENGTH, restoreQueryCache, saveQueryCache } from './queryCache';
 
 const createQueryClient = () =>

@@ -1,5 +1,5 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
-import { ACCOUNT_KEY, PERSISTED_RESOURCES } from '@/lib/api/queryKeys';
+import { ACCOUNT_KEY, PERSISTED_RESOURCES } from './queryKeys';
 import { getAccountKeyPrefix, type KeyValueStorage } from './keyValueStorage';
 
 const CACHE_FORMAT_VERSION = 1;

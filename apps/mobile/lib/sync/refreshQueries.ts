@@ -1,15 +1,15 @@
 import type { Query } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import { getActivityQuery } from '@/lib/api/activity';
-import { getBadgesQuery } from '@/lib/api/badges';
+import { getActivityQuery } from '@/lib/queries/activity';
+import { getBadgesQuery } from '@/lib/queries/badges';
 import type { Ledger, LedgerEntry } from '@/lib/api/generated';
-import { getLeaderboardQuery } from '@/lib/api/leaderboard';
-import { getLedgerQuery } from '@/lib/api/ledger';
-import { getProfileQuery } from '@/lib/api/profile';
-import { ACCOUNT_KEY } from '@/lib/api/queryKeys';
-import { getRoutesQuery } from '@/lib/api/routes';
-import { getTripsQuery } from '@/lib/api/trips';
-import { getVehiclesQuery } from '@/lib/api/vehicles';
+import { getLeaderboardQuery } from '@/lib/queries/leaderboard';
+import { getLedgerQuery } from '@/lib/queries/ledger';
+import { getProfileQuery } from '@/lib/queries/profile';
+import { ACCOUNT_KEY } from './queryKeys';
+import { getRoutesQuery } from '@/lib/queries/routes';
+import { getTripsQuery } from '@/lib/queries/trips';
+import { getVehiclesQuery } from '@/lib/queries/vehicles';
 import type { DataSource } from '@/lib/session/account';
 
 const MAX_ACTIVITY_PREFETCHES = 8;

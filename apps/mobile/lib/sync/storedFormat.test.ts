@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLedgerQuery } from '@/lib/api/ledger';
-import { getTripsQuery } from '@/lib/api/trips';
+import { getLedgerQuery } from '@/lib/queries/ledger';
+import { getTripsQuery } from '@/lib/queries/trips';
 import { installFakeApi } from '@/test/fakeApi';
 import { ACE } from '@/test/fixtures';
 import { listWrites, openTestAccount } from '@/test/openTestAccount';

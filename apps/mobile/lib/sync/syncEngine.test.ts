@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
-import { getLedgerQuery } from '@/lib/api/ledger';
+import { getLedgerQuery } from '@/lib/queries/ledger';
 import { buildErrorResponse, FakeResponse, installFakeApi } from '@/test/fakeApi';
 import {
   ACE,
@@ -11,7 +11,7 @@ import {
   buildTripDraft,
 } from '@/test/fixtures';
 import { listWrites, openTestAccount } from '@/test/openTestAccount';
-import { createTrip, deleteTrip } from './actions/tripActions';
+import { createTrip, deleteTrip } from './resources/trips';
 import { projectLedger } from './projection/projectLedger';
 import { trackWrites } from './projection/trackWrites';
 

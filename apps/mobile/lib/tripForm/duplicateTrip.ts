@@ -1,7 +1,7 @@
 import { DUPLICATE_WINDOW_MS, isLikelyDuplicate, type ComparableTrip } from '@pitsplit/shared';
 import { useMemo } from 'react';
 import type { Trip } from '@/lib/api/generated';
-import { useRecentTrips, useTripHistory } from '@/lib/api/trips';
+import { useRecentTrips, useTripHistory } from '@/lib/queries/trips';
 
 export function findDuplicateTrip(trip: ComparableTrip, trips: readonly Trip[] = []) {
   return trips.find((other) => other.status === 'active' && isLikelyDuplicate(trip, other));

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import type { Trip } from '@/lib/api/generated';
-import { useLedger } from '@/lib/api/ledger';
-import { useProfile } from '@/lib/api/profile';
-import { useRoutes } from '@/lib/api/routes';
-import { useVehicles } from '@/lib/api/vehicles';
+import { useLedger } from '@/lib/queries/ledger';
+import { useProfile } from '@/lib/queries/profile';
+import { useRoutes } from '@/lib/queries/routes';
+import { useVehicles } from '@/lib/queries/vehicles';
 import { listCandidates, type TripFormContext } from './context';
 
 /** `context` is undefined until all of its data has loaded, from the cache or the server. */

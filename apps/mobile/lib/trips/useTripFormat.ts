@@ -1,5 +1,5 @@
 import { hasAmbiguousSymbol, type CurrencyCode } from '@pitsplit/shared';
-import { usePreferences } from '@/lib/api/profile';
+import { usePreferences } from '@/lib/queries/profile';
 import { useCurrenciesInUse } from '@/lib/ledger/useMoneyFormatter';
 import { useAccount } from '@/lib/session/AccountContext';
 import type { TripFormat } from './costLines';

@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 import type { Vehicle } from '@/lib/api/generated';
 import { createParsedField } from '@/lib/forms/createParsedField';
-import type { VehicleDraft } from '@/lib/sync/actions/vehicleActions';
+import type { VehicleDraft } from '@/lib/sync/resources/vehicles';
 import {
   createFuelFieldSchemas,
   getEmptyFuelFields,

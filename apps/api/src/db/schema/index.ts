@@ -1,5 +1,5 @@
 export * from './garage';
 export * from './ledger';
-export * from './scoreboard';
+export * from './statistics';
 export * from './trips';
 export * from './users';

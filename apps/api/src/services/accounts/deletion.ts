@@ -1,4 +1,4 @@
-import { DELETED_USER_NAME, ERASED_PATH } from '@pitsplit/shared';
+import { DELETED_USER_NAME, ERASED_PATH } from '@pitsplit/shared/server';
 import { and, eq, inArray, ne, notExists, or, sql, type Column } from 'drizzle-orm';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import {

@@ -1,4 +1,4 @@
-import { compareNewestFirst, takePage, type Cursor } from '@pitsplit/shared';
+import { compareNewestFirst, takePage, type Cursor } from '@pitsplit/shared/server';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { defineQuery, defineStatement, type Database, type Queryable } from '../../db/client';
 import { settlements } from '../../db/schema';

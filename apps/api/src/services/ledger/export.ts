@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import type { Cursor } from '@pitsplit/shared';
+import type { Cursor } from '@pitsplit/shared/server';
 import { and, ne, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';

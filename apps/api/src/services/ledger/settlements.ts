@@ -1,4 +1,5 @@
-import { convertPaymentToDebt, isSamePayment, isWithinVoidPeriod, LIMITS } from '@pitsplit/shared';
+import { convertPaymentToDebt, isWithinVoidPeriod, LIMITS } from '@pitsplit/shared';
+import { isSamePayment } from '@pitsplit/shared/server';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { getOnlyRow, type Database, type Queryable, type Transaction } from '../../db/client';
 import { settlements } from '../../db/schema';

@@ -1,9 +1,5 @@
-import {
-  assertParticipantsAllowed,
-  assertTripAtInRange,
-  listDriverAndPayerIds,
-  listParticipantIds,
-} from '@pitsplit/shared';
+import { listDriverAndPayerIds, listParticipantIds } from '@pitsplit/shared';
+import { assertParticipantsAllowed, assertTripAtInRange } from '@pitsplit/shared/server';
 import { defineStatement, getOnlyRow, type Transaction } from '../../db/client';
 import type { TripVersion } from '../../db/schema';
 import { ApiError } from '../../errors';

@@ -1,10 +1,10 @@
+import { listParticipantIds } from '@pitsplit/shared';
 import {
   buildVersion,
   getTripContent,
   isRepeatedCreate,
-  listParticipantIds,
   presentTrip,
-} from '@pitsplit/shared';
+} from '@pitsplit/shared/server';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import {
   defineStatement,
@@ -17,7 +17,7 @@ import type { TripVersion } from '../../db/schema';
 import type { Trip, TripInput } from '../../schemas/trips';
 import { publishToFriends } from '../events/publish';
 import { hashContent } from '../hash';
-import { awardBadges } from '../scoreboard/badges';
+import { awardBadges } from '../statistics/badges';
 import { beginWrite, type Writer } from '../writes';
 import { addToAggregates } from './aggregates';
 import { assertTripAllowed, loadTripContext } from './checks';

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { assertEditable, buildVersion, listParticipantIds, presentTrip } from '@pitsplit/shared';
+import { listParticipantIds } from '@pitsplit/shared';
+import { assertEditable, buildVersion, presentTrip } from '@pitsplit/shared/server';
 import { eq, sql } from 'drizzle-orm';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import { tripRevisions, trips, type TripVersion } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { Trip, TripInput } from '../../schemas/trips';
 import { publishToFriends } from '../events/publish';
-import { awardBadges } from '../scoreboard/badges';
+import { awardBadges } from '../statistics/badges';
 import { beginWrite, type Write, type Writer } from '../writes';
 import { addToAggregates, subtractFromAggregates } from './aggregates';
 import { assertTripAllowed, loadTripContext } from './checks';

@@ -1,4 +1,4 @@
-import { takePage, TRIP_CHANGE_COUNT } from '@pitsplit/shared';
+import { takePage, TRIP_CHANGE_COUNT } from '@pitsplit/shared/server';
 import type { Database } from '../../db/client';
 import type { Trip, TripPage, TripQuery } from '../../schemas/trips';
 import { loadTripPage } from './pages';

@@ -1,9 +1,5 @@
-import {
-  EFFICIENCY_UNITS,
-  getPriceUnit,
-  toRouteLastTrip,
-  type EfficiencyUnit,
-} from '@pitsplit/shared';
+import { EFFICIENCY_UNITS, getPriceUnit, type EfficiencyUnit } from '@pitsplit/shared';
+import { toRouteLastTrip } from '@pitsplit/shared/server';
 import { defineStatement, type Transaction } from '../../db/client';
 import type { TripVersion } from '../../db/schema';
 import type { RouteLastTrip } from '../../schemas/saved-routes';

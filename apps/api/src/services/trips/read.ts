@@ -1,4 +1,5 @@
-import { listParticipantIds, presentTrip } from '@pitsplit/shared';
+import { listParticipantIds } from '@pitsplit/shared';
+import { presentTrip } from '@pitsplit/shared/server';
 import { desc, eq } from 'drizzle-orm';
 import type { Database, Queryable } from '../../db/client';
 import { tripRevisions, type TripVersion } from '../../db/schema';

@@ -1,10 +1,5 @@
-import {
-  getLocalHour,
-  getTotalKm,
-  presentTrip,
-  type Cursor,
-  type ParticipantSplit,
-} from '@pitsplit/shared';
+import { getLocalHour, getTotalKm, type ParticipantSplit } from '@pitsplit/shared';
+import { presentTrip, type Cursor } from '@pitsplit/shared/server';
 import { defineStatement, type Queryable } from '../../db/client';
 import type { TripVersion } from '../../db/schema';
 import type { UserKind } from '../../schemas/common';

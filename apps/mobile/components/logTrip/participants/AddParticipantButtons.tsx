@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AddFriendSheet } from '@/components/friends/AddFriendSheet';
-import { GuestSheet } from '@/components/guests/GuestSheet';
+import { GuestSheet } from '@/components/friends/GuestSheet';
 import { Chip } from '@/components/ui/Chip';
 import { useParticipantRequest } from '@/lib/tripForm/useParticipantRequest';
 import type { TripForm } from '@/lib/tripForm/useTripForm';

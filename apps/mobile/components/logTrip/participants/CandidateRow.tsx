@@ -1,4 +1,4 @@
-import { UserHelmet } from '@/components/trips/UserHelmet';
+import { UserAvatar } from '@/components/trips/UserAvatar';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Chip } from '@/components/ui/Chip';
 import { showToast } from '@/components/ui/toast';
@@ -36,7 +36,7 @@ export function CandidateRow({ form, candidate }: { form: TripForm; candidate: C
     <CheckboxRow
       label={name}
       subtitle={describeCandidate(candidate)}
-      leading={<UserHelmet userId={userId} kind={kind} size={28} />}
+      leading={<UserAvatar userId={userId} kind={kind} size={28} />}
       value={participant !== undefined}
       disabled={!participant && isTripFull(values)}
       onValueChange={setIncluded}

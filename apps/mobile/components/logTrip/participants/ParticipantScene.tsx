@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SunsetScene } from '@/components/arcade/SunsetScene';
-import { UserHelmet } from '@/components/trips/UserHelmet';
+import { UserAvatar } from '@/components/trips/UserAvatar';
 import { Card } from '@/components/ui/Card';
 import { PixelText } from '@/components/ui/PixelText';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
@@ -17,7 +17,7 @@ export function ParticipantScene({ form }: { form: TripForm }) {
   const { trip } = form.parsed;
   const helmets = participants
     .slice(0, MAX_HELMET_COUNT)
-    .map(({ userId, kind }) => <UserHelmet key={userId} userId={userId} kind={kind} size={28} />);
+    .map(({ userId, kind }) => <UserAvatar key={userId} userId={userId} kind={kind} size={28} />);
 
   return (
     <Card glow flush>

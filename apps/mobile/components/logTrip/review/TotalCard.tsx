@@ -2,7 +2,7 @@ import { formatDistance, formatEfficiency, formatMoney } from '@pitsplit/shared'
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { PixelText } from '@/components/ui/PixelText';
 import type { Trip } from '@/lib/api/generated';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
@@ -36,14 +36,14 @@ export function TotalCard({ trip }: { trip: Trip }) {
       <PixelText size={10} tone="muted" align="center">
         Total cost
       </PixelText>
-      <PixelFigure size={40} tone="highlight" glow align="center" preserveCase>
+      <PixelNumber size={40} tone="highlight" glow align="center" preserveCase>
         {formatAmount(trip.totalCost, trip.currency)}
-      </PixelFigure>
+      </PixelNumber>
       <BodyText size={13} tone="muted" align="center">
         {`${getTripTitle(trip)}\n${summarizeCost(trip, format)}`}
       </BodyText>
       <Divider />
-      <PixelFigure size={14} align="center" preserveCase>{`${shareRange} EACH`}</PixelFigure>
+      <PixelNumber size={14} align="center" preserveCase>{`${shareRange} EACH`}</PixelNumber>
     </Card>
   );
 }

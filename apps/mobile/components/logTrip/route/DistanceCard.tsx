@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import { PixelText } from '@/components/ui/PixelText';
 import { Toggle } from '@/components/ui/Toggle';
 import { spacing } from '@/lib/theme/tokens';
@@ -37,14 +37,14 @@ export function DistanceCard({ form, isLookingUp }: DistanceCardProps) {
   return (
     <Card glow style={styles.card}>
       <View accessible testID="total-distance" style={styles.figure}>
-        <PixelFigure
+        <PixelNumber
           size={32}
           tone={totalDistance ? 'secondary' : 'muted'}
           glow={Boolean(totalDistance)}
           style={styles.number}
         >
           {(totalDistance ?? 0).toFixed(1)}
-        </PixelFigure>
+        </PixelNumber>
         <PixelText tone="muted">{distanceUnit}</PixelText>
       </View>
       <View style={styles.caption}>

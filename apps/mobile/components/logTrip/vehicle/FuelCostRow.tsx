@@ -8,7 +8,7 @@ import {
 } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
-import { PixelFigure } from '@/components/ui/PixelFigure';
+import { PixelNumber } from '@/components/ui/PixelNumber';
 import type { VehicleSnapshot } from '@/lib/api/generated';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { spacing } from '@/lib/theme/tokens';
@@ -38,9 +38,9 @@ export function FuelCostRow({ form, snapshot }: { form: TripForm; snapshot: Vehi
           : `${formatDistance(input.totalKm, context.distanceUnit)} uses ${energy}`}
       </BodyText>
       {costCents !== undefined && (
-        <PixelFigure size={20} tone="primary" glow style={styles.cost}>
+        <PixelNumber size={20} tone="primary" glow style={styles.cost}>
           {formatAmount(costCents, currency)}
-        </PixelFigure>
+        </PixelNumber>
       )}
     </View>
   );

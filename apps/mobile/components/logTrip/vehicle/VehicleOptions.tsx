@@ -1,6 +1,6 @@
 import { CURRENCIES } from '@pitsplit/shared';
 import { useState } from 'react';
-import { CurrencySheet } from '@/components/currency/CurrencySheet';
+import { CurrencySheet } from '@/components/profile/CurrencySheet';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ValueRow } from '@/components/ui/ValueRow';

@@ -1,0 +1,79 @@
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import {
+  getMaxPixelFontScale,
+  measurePixelTextEm,
+  normalizePixelText,
+  PIXEL_LINE_HEIGHT_RATIO,
+} from '@/lib/theme/pixelFont';
+
+import { getGlowRadius, PixelText, type PixelTextProps } from './PixelText';
+import { useLayoutSize } from './useLayoutSize';
+
+export interface PixelNumberProps extends Omit<PixelTextProps, 'children' | 'style'> {
+  children: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const JUSTIFY_CONTENT = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+
+/**
+ * One line of pixel text that shrinks to the available width and is never truncated. The inner
+ * box requests the text's natural width, and the width that flexbox grants sets the font size.
+ */
+export function PixelNumber({
+  children,
+  size = 14,
+  align = 'left',
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+  style,
+  ...textProps
+}: PixelNumberProps) {
+  const { fontScale } = useWindowDimensions();
+  const [boxSize, handleLayout] = useLayoutSize();
+
+  const text = normalizePixelText(children);
+  const widthEm = Math.max(
+    1,
+    measurePixelTextEm(textProps.preserveCase ? text : text.toUpperCase()),
+  );
+  const maxScale = maxFontSizeMultiplier ?? getMaxPixelFontScale(size);
+  const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
+  const preferredFontSize = size * scale;
+  const naturalWidth = Math.ceil(widthEm * preferredFontSize);
+  const fontSize = Math.min(preferredFontSize, (boxSize?.width ?? naturalWidth) / widthEm);
+  const lineHeight = Math.round(preferredFontSize * PIXEL_LINE_HEIGHT_RATIO);
+  // Android rounds font sizes up to whole pixels; half a point per glyph prevents wrapping.
+  const glowWidth = textProps.glow ? 2 * getGlowRadius(size) : 0;
+  const textWidth = widthEm * (fontSize + 0.5) + glowWidth + 1;
+  const justifyContent = JUSTIFY_CONTENT[align];
+
+  return (
+    <View style={[styles.row, styles.container, { justifyContent, minHeight: lineHeight }, style]}>
+      <View onLayout={handleLayout} style={[styles.row, { justifyContent, width: naturalWidth }]}>
+        <PixelText
+          {...textProps}
+          size={size}
+          align={align}
+          allowFontScaling={false}
+          style={[styles.text, { fontSize, lineHeight, width: textWidth }]}
+        >
+          {text}
+        </PixelText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  container: { maxWidth: '100%' },
+  text: { flexShrink: 0 },
+});

@@ -1,0 +1,7 @@
+import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
+import { usePendingWrites } from './usePendingWrites';
+
+/** The writes that the server has not confirmed, in queue order. */
+export function useUnsentWrites(): TrackedWrite[] {
+  return usePendingWrites().filter((write) => write.status !== 'acknowledged');
+}

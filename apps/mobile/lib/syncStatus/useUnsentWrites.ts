@@ -1,7 +1,0 @@
-import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
-import { usePendingWrites } from '@/lib/sync/usePendingWrites';
-
-/** The writes that the server has not confirmed, in queue order. */
-export function useUnsentWrites(): TrackedWrite[] {
-  return usePendingWrites().filter((write) => write.status !== 'acknowledged');
-}

@@ -1,0 +1,7 @@
+// The rules that the API and the in-memory development server share. The app cannot import them.
+export * from './apiError';
+export * from './erasure';
+export * from './pagination';
+export * from './requestChecks';
+export * from './tripRules';
+export * from './tripVersion';
