@@ -1,7 +1,8 @@
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Config } from './config';
-import { createDatabase, type Database } from './db/client';
+import type { Database } from './db/client';
+import { createDatabase } from './db/pool';
 import { SERVER_LIMITS } from './limits';
 import { LOG_SERIALIZERS, RequestLogController } from './logging';
 import { registerAuthentication } from './plugins/authentication';
@@ -22,6 +23,7 @@ import { meRoutes } from './routes/me';
 import { savedRouteRoutes } from './routes/saved-routes';
 import { statisticsRoutes } from './routes/statistics';
 import { settlementRoutes } from './routes/settlements';
+import { tripRevisionRoutes } from './routes/trip-revisions';
 import { tripRoutes } from './routes/trips';
 import { vehicleRoutes } from './routes/vehicles';
 
@@ -41,6 +43,7 @@ const ROUTE_PLUGINS = [
   vehicleRoutes,
   savedRouteRoutes,
   tripRoutes,
+  tripRevisionRoutes,
   settlementRoutes,
   ledgerRoutes,
   statisticsRoutes,

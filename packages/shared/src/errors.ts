@@ -15,6 +15,7 @@ export const ERROR_CODES = [
   'own_invite_code',
   'already_friends',
   'unknown_recovery_code',
+  'duplicate_guest_name',
   'open_balance',
   'participant_not_friend',
   'former_friend_debt_increase',

@@ -12,3 +12,8 @@ export const SERVER_EVENT_TYPES = [
 ] as const;
 
 export type ServerEventType = (typeof SERVER_EVENT_TYPES)[number];
+
+/** What a `ledger.changed` event concerns. `ledger` covers trips, settlements, friends and guests. */
+export const CHANGED_RESOURCES = ['ledger', 'vehicles', 'routes', 'profile'] as const;
+
+export type ChangedResource = (typeof CHANGED_RESOURCES)[number];

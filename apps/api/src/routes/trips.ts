@@ -1,18 +1,11 @@
 import { assertSameId } from '@pitsplit/shared/server';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParamsSchema } from '../schemas/common';
-import {
-  tripInputSchema,
-  tripListSchema,
-  tripPageSchema,
-  tripQuerySchema,
-  tripRevisionListSchema,
-  tripSchema,
-} from '../schemas/trips';
+import { tripInputSchema, tripPageSchema, tripQuerySchema, tripSchema } from '../schemas/trips';
 import { createTrip } from '../services/trips/create';
 import { deleteTrip, updateTrip } from '../services/trips/edit';
-import { listTripChanges, listTrips } from '../services/trips/history';
-import { getTrip, listTripRevisions } from '../services/trips/read';
+import { listTrips } from '../services/trips/history';
+import { getTrip } from '../services/trips/read';
 import { CREATE_SCHEMA, DELETE_SCHEMA, getWriter, UPDATE_SCHEMA } from './write-request';
 
 export const tripRoutes: FastifyPluginAsyncZod = async (app) => {
@@ -28,12 +21,6 @@ export const tripRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     ({ userId, query }) => listTrips(app.db, userId, query),
-  );
-
-  app.get(
-    '/trip-changes',
-    { schema: { operationId: 'listTripChanges', response: { 200: tripListSchema } } },
-    async ({ userId }) => ({ trips: await listTripChanges(app.db, userId) }),
   );
 
   app.post(
@@ -64,19 +51,5 @@ export const tripRoutes: FastifyPluginAsyncZod = async (app) => {
       await deleteTrip(app.db, getWriter(request), request.params.id);
       return reply.code(204).send(null);
     },
-  );
-
-  app.get(
-    '/trips/:id/revisions',
-    {
-      schema: {
-        operationId: 'listTripRevisions',
-        params: idParamsSchema,
-        response: { 200: tripRevisionListSchema },
-      },
-    },
-    async ({ userId, params }) => ({
-      revisions: await listTripRevisions(app.db, userId, params.id),
-    }),
   );
 };

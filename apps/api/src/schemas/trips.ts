@@ -114,25 +114,7 @@ export const tripPageSchema = defineComponent(
   z.object({ trips: z.array(tripSchema), nextCursor: z.string().nullable() }),
 );
 
-export const tripListSchema = defineComponent('TripList', z.object({ trips: z.array(tripSchema) }));
-
-const tripRevisionSchema = defineComponent(
-  'TripRevision',
-  z.object({
-    kind: z.enum(['edited', 'deleted']),
-    createdAt: z.string(),
-    before: tripSchema,
-    after: tripSchema,
-  }),
-);
-
-export const tripRevisionListSchema = defineComponent(
-  'TripRevisionList',
-  z.object({ revisions: z.array(tripRevisionSchema) }),
-);
-
 export type TripInput = z.output<typeof tripInputSchema>;
 export type Trip = z.output<typeof tripSchema>;
 export type TripQuery = z.output<typeof tripQuerySchema>;
 export type TripPage = z.output<typeof tripPageSchema>;
-export type TripRevision = z.output<typeof tripRevisionSchema>;

@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { SkeletonCard } from '@/components/ui/Skeleton';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import type { Trip, TripRevision } from '@/lib/api/generated';
-import { useTripRevisions } from '@/lib/queries/tripDetail';
+import { useTripRevisions } from '@/lib/queries/tripRevisions';
 import { formatDayAndTime } from '@/lib/dates';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import type { TripFormat } from '@/lib/trips/costLines';

@@ -17,6 +17,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   own_invite_code: 'That’s your own code. Enter your friend’s.',
   already_friends: 'You’re already friends with that player.',
   unknown_recovery_code: 'No account has that recovery code. Check it and try again.',
+  duplicate_guest_name: 'You already have a guest with this name.',
   open_balance: 'There’s still a balance open. Settle up first.',
   participant_not_friend: 'Someone in the crew is no longer your friend.',
   former_friend_debt_increase: 'This would raise what someone owes who is no longer your friend.',

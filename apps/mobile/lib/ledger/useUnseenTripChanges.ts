@@ -1,5 +1,5 @@
 import type { Trip } from '@/lib/api/generated';
-import { useTripChanges } from '@/lib/queries/trips';
+import { useTripChanges } from '@/lib/queries/tripRevisions';
 import { useStoredKeys } from '@/lib/session/useStoredKeys';
 import { getTripChangeKey } from './tripChanges';
 

@@ -5,7 +5,6 @@ import { projectTrips } from '@/lib/sync/projection/overlayWrites';
 import { usePendingWrites } from './usePendingWrites';
 import {
   getTrip,
-  listTripRevisions,
   type ListActivityResponse,
   type ListTripsResponse,
   type Trip,
@@ -43,15 +42,4 @@ export function useTrip(tripId: string) {
     [storedTrip, writes, tripId],
   );
   return { trip, error };
-}
-
-export function useTripRevisions({ id, changedAt, status }: Trip) {
-  const { client } = useAccount();
-  return useQuery({
-    queryKey: getQueryKey('tripRevisions', id),
-    queryFn: async ({ signal }) =>
-      (await listTripRevisions({ client, path: { id }, signal })).data.revisions,
-    enabled: changedAt !== null && status !== 'removed',
-    gcTime: 0,
-  });
 }

@@ -1,4 +1,4 @@
-import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { DataSource } from '@/lib/session/account';
 import { useAccount } from '@/lib/session/AccountContext';
@@ -9,7 +9,7 @@ import {
 } from '@/lib/sync/projection/projectLists';
 import { keepFirstPage } from '@/lib/sync/queryCache';
 import { usePendingWrites } from './usePendingWrites';
-import { listTripChanges, listTrips, type ListTripsResponse } from '@/lib/api/generated';
+import { listTrips, type ListTripsResponse } from '@/lib/api/generated';
 import {
   CURSOR_PAGINATION,
   getPageParameters,
@@ -77,13 +77,4 @@ export function useTripHistory(filter: TripFilter) {
     error: query.error,
     pagination,
   };
-}
-
-/** The trips that someone else most recently edited or deleted, or removed the user from. */
-export function useTripChanges() {
-  const { client } = useAccount();
-  return useQuery({
-    queryKey: getQueryKey('tripChanges'),
-    queryFn: async ({ signal }) => (await listTripChanges({ client, signal })).data.trips,
-  });
 }

@@ -13,6 +13,7 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   id_conflict: 409,
   own_invite_code: 409,
   already_friends: 409,
+  duplicate_guest_name: 409,
   open_balance: 409,
   former_friend_debt_increase: 409,
   stale_edit: 409,

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { CONNECTION_OPTIONS } from '../../db/client';
+import { CONNECTION_OPTIONS } from '../../db/pool';
 import { EVENT_CHANNEL, type Notification } from './publish';
 
 const QUERY_TIMEOUT_MS = 5000;
