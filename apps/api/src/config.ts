@@ -17,6 +17,8 @@ const environmentSchema = z.object({
     .refine((value) => !/^\d+$/.test(value), 'Expected true, false or proxy addresses')
     .transform(parseTrustProxy)
     .default(false),
+  OPERATOR_NAME: z.string().trim().min(1).optional(),
+  SUPPORT_CONTACT: z.email().optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
 });
@@ -35,6 +37,8 @@ export function loadConfig(environment: Record<string, string | undefined>) {
     valhallaUrl: data.VALHALLA_URL,
     photonUrl: data.PHOTON_URL,
     trustProxy: data.TRUST_PROXY,
+    operatorName: data.OPERATOR_NAME,
+    supportContact: data.SUPPORT_CONTACT,
     rateLimitMultiplier: data.RATE_LIMIT_MULTIPLIER,
     logLevel: data.LOG_LEVEL,
   };
