@@ -3,6 +3,7 @@ import { toRouteLastTrip } from '@pitsplit/shared/server';
 import { defineStatement, type Transaction } from '../../db/client';
 import type { TripVersion } from '../../db/schema';
 import type { RouteLastTrip } from '../../schemas/saved-routes';
+import type { Write } from '../writes';
 
 const updateLastUsed = defineStatement<
   [
@@ -43,4 +44,17 @@ export async function saveLastUsed(tx: Transaction, version: TripVersion): Promi
     version.routeId,
     toRouteLastTrip(version),
   );
+}
+
+export interface TripChange {
+  /** Undefined when the write creates the trip. */
+  before: TripVersion | undefined;
+  after: TripVersion;
+  /** When the user typed the price. Null if they did not change it, undefined from app version 1. */
+  priceTypedAt?: string | null;
+}
+
+/** Updates what the trip's vehicle and saved route remember. Call it after the trip row is stored. */
+export async function rememberTripChoices(write: Write, { after }: TripChange): Promise<void> {
+  if (after.status === 'active') await saveLastUsed(write.tx, after);
 }
