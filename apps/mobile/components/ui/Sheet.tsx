@@ -12,14 +12,27 @@ interface SheetProps extends Omit<OverlayProps, 'label' | 'placement'> {
   title: string;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** When false, only the Close button calls `onClose`; the backdrop and Back do nothing. */
+  dismissible?: boolean;
 }
 
-export function Sheet({ title, footer, children, ...overlayProps }: SheetProps) {
+export function Sheet({
+  title,
+  footer,
+  dismissible = true,
+  onClose,
+  children,
+  ...overlayProps
+}: SheetProps) {
+  function handleDismissRequest() {
+    if (dismissible) onClose();
+  }
+
   return (
-    <Overlay {...overlayProps} label={title} placement="bottom">
+    <Overlay {...overlayProps} label={title} placement="bottom" onClose={handleDismissRequest}>
       <View style={styles.header}>
         <OverlayTitle style={styles.title}>{title}</OverlayTitle>
-        <IconButton plain icon="close" tone="muted" label="Close" onPress={overlayProps.onClose} />
+        <IconButton plain icon="close" tone="muted" label="Close" onPress={onClose} />
       </View>
       <FormScrollView style={styles.scroll} contentContainerStyle={styles.content}>
         {children}
