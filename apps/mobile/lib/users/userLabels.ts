@@ -1,0 +1,66 @@
+import { normalizeSearchText } from '@pitsplit/shared';
+import type { Trip, UserSummary } from '@/lib/api/generated';
+
+/** The last 12 hexadecimal digits of a UUID are random, and make at most 15 decimal digits. */
+const ID_HEX_DIGIT_COUNT = 12;
+const MAX_SUFFIX_LENGTH = 15;
+const MIN_SUFFIX_LENGTH = 2;
+
+/** Returns the name to display for `user`. The result is for display only and is never stored. */
+export type UserLabeler = (user: UserSummary) => string;
+
+function getIdSuffix(userId: string, length: number): string {
+  const idNumber = parseInt(userId.slice(-ID_HEX_DIGIT_COUNT), 16);
+  return String(idNumber).padStart(length, '0').slice(-length);
+}
+
+/** The shortest suffix of `userId` that none of `otherUserIds` has. */
+function getUniqueSuffix(userId: string, otherUserIds: readonly string[]): string {
+  for (let length = MIN_SUFFIX_LENGTH; length < MAX_SUFFIX_LENGTH; length += 1) {
+    const suffix = getIdSuffix(userId, length);
+    if (otherUserIds.every((otherId) => getIdSuffix(otherId, length) !== suffix)) return suffix;
+  }
+  return getIdSuffix(userId, MAX_SUFFIX_LENGTH);
+}
+
+/**
+ * A user whose name equals that of another of `users` is labelled "Sam #42". The number derives
+ * from the id, so every screen and every phone shows the same one.
+ */
+export function createUserLabeler(users: readonly UserSummary[]): UserLabeler {
+  const idsByName = new Map<string, string[]>();
+  for (const { id, displayName } of users) {
+    const name = normalizeSearchText(displayName);
+    idsByName.set(name, [...(idsByName.get(name) ?? []), id]);
+  }
+
+  return ({ id, displayName }) => {
+    const sameNameIds = idsByName.get(normalizeSearchText(displayName)) ?? [];
+    const otherUserIds = sameNameIds.filter((otherId) => otherId !== id);
+    if (otherUserIds.length === 0) return displayName;
+    return `${displayName} #${getUniqueSuffix(id, otherUserIds)}`;
+  };
+}
+
+/**
+ * A copy of `trip` for display, with labels as the participants' names. It also distinguishes
+ * participants whom `getUserLabel` does not know, such as two deleted accounts with no balance.
+ */
+export function labelParticipants<LabeledTrip extends Pick<Trip, 'participants'>>(
+  trip: LabeledTrip,
+  viewerId: string,
+  getUserLabel: UserLabeler,
+): LabeledTrip {
+  const toLabeledUser = ({ userId: id, displayName }: Trip['participants'][number]) => ({
+    id,
+    displayName: getUserLabel({ id, displayName }),
+  });
+  const otherParticipants = trip.participants.filter(({ userId }) => userId !== viewerId);
+  const getParticipantLabel = createUserLabeler(otherParticipants.map(toLabeledUser));
+  const participants = trip.participants.map((participant) =>
+    participant.userId === viewerId
+      ? participant
+      : { ...participant, displayName: getParticipantLabel(toLabeledUser(participant)) },
+  );
+  return { ...trip, participants };
+}
