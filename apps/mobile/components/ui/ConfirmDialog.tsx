@@ -21,6 +21,7 @@ interface ConfirmDialogProps extends Pick<OverlayProps, 'visible' | 'onDismissed
   holdToConfirm?: boolean;
   /** Disables both buttons and ignores close requests. */
   loading?: boolean;
+  /** Stays above the buttons, outside the scrolling content. */
   error?: string;
   children?: ReactNode;
 }
@@ -59,8 +60,12 @@ export function ConfirmDialog({
           </BodyText>
         ) : null}
         {children}
-        {error ? <Notice kind="error" message={error} /> : null}
       </ScrollView>
+      {error ? (
+        <View style={styles.error}>
+          <Notice kind="error" message={error} />
+        </View>
+      ) : null}
       <View style={styles.actions}>
         {holdToConfirm ? (
           <HoldToConfirmButton label={confirmLabel} loading={loading} onConfirm={onConfirm} />
@@ -76,5 +81,6 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xl },
+  error: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   actions: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
