@@ -1,4 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 
 /** Runs each statement on any connection of the pool. */
@@ -23,21 +24,19 @@ const bindConnection = memoize((client: pg.PoolClient): Transaction =>
   drizzle({ client, casing: 'snake_case' }),
 );
 
-/** Binds `transaction` to the connection, so that statements prepared on it are reused. */
+/**
+ * Drizzle's `transaction`, on a connection that is checked out here. Called on the pool, it would
+ * rebuild each prepared query for every transaction, and leak the connection when BEGIN fails.
+ */
 export async function runInTransaction<Result>(
   db: Database,
-  run: (transaction: Transaction) => Promise<Result>,
-  mode: 'read write' | 'isolation level repeatable read, read only' = 'read write',
+  run: (tx: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
 ): Promise<Result> {
   const client = await db.$client.connect();
+  const connection = bindConnection(client);
   try {
-    await client.query(`begin ${mode}`);
-    const result = await run(bindConnection(client));
-    await client.query('commit');
-    return result;
-  } catch (error) {
-    await client.query('rollback');
-    throw error;
+    return await connection.transaction(() => run(connection), config);
   } finally {
     client.release();
   }

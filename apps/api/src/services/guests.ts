@@ -1,12 +1,12 @@
 import { LIMITS } from '@pitsplit/shared';
 import { assertBelowLimit, isRepeatedCreate } from '@pitsplit/shared/server';
 import { and, eq, isNull } from 'drizzle-orm';
-import type { Database } from '../db/client';
+import type { Database, Queryable } from '../db/client';
 import { users } from '../db/schema';
 import { requireFound } from '../errors';
 import type { GuestInput } from '../schemas/accounts';
 import type { UserSummary } from '../schemas/common';
-import { publishToContacts } from './events/publish';
+import { listWithContacts, resetHistories } from './contacts';
 import { hashContent } from './hash';
 import { assertSettled } from './ledger/balances';
 import { toUserSummary } from './users';
@@ -23,6 +23,12 @@ function requireOwnGuest({ userId, lockedUsers, isReplay }: Write, guestId: stri
     user && (isReplay ? user.guestOwnerId === userId : isActiveGuestOf(user, userId));
   const guest = requireFound(isVisible ? user : undefined, 'guest');
   return toUserSummary(guest);
+}
+
+/** Another account's guest has no contacts here, so a refused write cannot lock them. */
+async function listGuestWithContacts(db: Queryable, ownerId: string, guestId: string) {
+  const isOwnGuest = and(eq(users.id, guestId), eq(users.guestOwnerId, ownerId));
+  return (await db.$count(users, isOwnGuest)) > 0 ? listWithContacts(db, [guestId]) : [];
 }
 
 export function createGuest(db: Database, writer: Writer, input: GuestInput): Promise<UserSummary> {
@@ -51,21 +57,26 @@ export function renameGuest(
   guestId: string,
   displayName: string,
 ): Promise<UserSummary> {
-  return runWrite(db, writer, [guestId], async (write) => {
+  const listAffectedIds = (source: Queryable) =>
+    listGuestWithContacts(source, writer.userId, guestId);
+  return runWrite(db, writer, listAffectedIds, async (write) => {
     const guest = requireOwnGuest(write, guestId);
     if (write.isReplay) return guest;
     await write.tx.update(users).set({ displayName }).where(eq(users.id, guestId));
-    await publishToContacts(write.tx, 'ledger.changed', [guestId]);
+    await resetHistories(write);
     return { id: guestId, displayName };
   });
 }
 
 /** The name stays on past trips. The guest can no longer be added to one. */
 export function deleteGuest(db: Database, writer: Writer, guestId: string): Promise<void> {
-  return runWrite(db, writer, [guestId], async (write) => {
+  const listAffectedIds = (source: Queryable) =>
+    listGuestWithContacts(source, writer.userId, guestId);
+  return runWrite(db, writer, listAffectedIds, async (write) => {
     if (write.isReplay) return;
     requireOwnGuest(write, guestId);
     await assertSettled(write.tx, guestId);
     await write.tx.update(users).set({ guestRemovedAt: new Date() }).where(eq(users.id, guestId));
+    await resetHistories(write);
   });
 }

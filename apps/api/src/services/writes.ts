@@ -1,17 +1,22 @@
+import type { ChangedResource } from '@pitsplit/shared';
+import { eq, sql } from 'drizzle-orm';
 import {
-  defineStatement,
+  defineQuery,
+  getOnlyRow,
   runInTransaction,
-  waitForPipeline,
   type Database,
+  type Queryable,
   type Transaction,
 } from '../db/client';
+import { changeSequence, users } from '../db/schema';
 import { ApiError } from '../errors';
 import type { UserKind } from '../schemas/common';
 import { publishToUsers } from './events/publish';
+import { isRefusal, recordOutcome, type KeyedRequest } from './idempotency';
 
-export interface Writer {
-  userId: string;
-  idempotencyKey?: string;
+export interface Writer extends KeyedRequest {
+  /** The `resource` of the event that the writer's own sockets get. Defaults to `ledger`. */
+  resource?: ChangedResource;
 }
 
 export interface LockedUser {
@@ -25,63 +30,124 @@ export interface LockedUser {
 export interface Write {
   tx: Transaction;
   userId: string;
-  /** The writer and those of the other users who exist, as they are now that they are locked. */
+  /** The writer and those of the other users who exist, as read under their locks. */
   lockedUsers: Map<string, LockedUser>;
-  /** The idempotency key was recorded before, so the write must change nothing. */
+  /** The idempotency key was applied before, so the write must change nothing. */
   isReplay: boolean;
+  /** The same value on every call. For each locked user, these values are in commit order. */
+  getChangeSequence: () => Promise<number>;
+  /** Suppresses the event of a write that changes nothing, such as a create repeated by id. */
+  markUnchanged: () => void;
 }
 
-const insertIdempotencyKey = defineStatement<[userId: string, key: string]>(
-  'insert_idempotency_key',
-  'insert into idempotency_keys (user_id, key) values ($1, $2) on conflict do nothing returning key',
+/** A function is a read without side effects. It runs before the locks, and again under them. */
+type OtherUserIds = string[] | ((db: Queryable) => Promise<string[]>);
+
+type ApplyWrite<Result> = (write: Write) => Promise<Result>;
+
+const selectUsersForUpdate = defineQuery((db) =>
+  db
+    .select({
+      id: users.id,
+      kind: users.kind,
+      displayName: users.displayName,
+      guestOwnerId: users.guestOwnerId,
+      guestRemovedAt: users.guestRemovedAt,
+    })
+    .from(users)
+    .where(eq(users.id, sql`any(${sql.placeholder('userIds')})`))
+    .orderBy(users.id)
+    .for('no key update')
+    .prepare('select_users_for_update'),
 );
 
-const lockUsers = defineStatement<[userIds: string[]], LockedUser>(
-  'lock_users',
-  `select id, kind, display_name as "displayName", guest_owner_id as "guestOwnerId",
-     guest_removed_at as "guestRemovedAt"
-   from users where id = any($1) order by id for no key update`,
+const selectNextChangeSequence = defineQuery((db) =>
+  db
+    .select({ value: sql`value`.mapWith(Number) })
+    .from(sql`nextval(${changeSequence.seqName}) as value`)
+    .prepare('select_next_change_sequence'),
 );
 
-async function recordIdempotencyKey(tx: Transaction, { userId, idempotencyKey }: Writer) {
-  if (idempotencyKey === undefined) return { isReplay: false };
-  const insertedRows = await insertIdempotencyKey(tx, userId, idempotencyKey);
-  return { isReplay: insertedRows.length === 0 };
+async function lockUsers(tx: Transaction, writerId: string, userIds: string[]) {
+  const rows = await selectUsersForUpdate(tx).execute({ userIds });
+  const lockedUsers = new Map(rows.map((user) => [user.id, user]));
+  if (lockedUsers.get(writerId)?.kind !== 'account') {
+    throw new ApiError('unauthorized', 'The account has been deleted');
+  }
+  return lockedUsers;
+}
+
+async function applyAndPublish<Result>(
+  tx: Transaction,
+  writer: Writer,
+  lockedUsers: Map<string, LockedUser>,
+  apply: ApplyWrite<Result>,
+): Promise<Result> {
+  const { isReplay } = await recordOutcome(tx, writer);
+  let hasChanges = !isReplay;
+  let sequence: number | undefined;
+  const result = await apply({
+    tx,
+    userId: writer.userId,
+    lockedUsers,
+    isReplay,
+    getChangeSequence: async () =>
+      (sequence ??= getOnlyRow(await selectNextChangeSequence(tx).execute()).value),
+    markUnchanged: () => (hasChanges = false),
+  });
+  if (hasChanges) await publishToUsers(tx, 'ledger.changed', [...lockedUsers.keys()], writer);
+  return result;
+}
+
+async function commitWrite<Result>(
+  db: Database,
+  writer: Writer,
+  otherUserIds: OtherUserIds,
+  apply: ApplyWrite<Result>,
+): Promise<Result> {
+  const listUserIds = async (source: Queryable) => [
+    writer.userId,
+    ...(Array.isArray(otherUserIds) ? otherUserIds : await otherUserIds(source)),
+  ];
+  for (;;) {
+    const userIds = await listUserIds(db);
+    const outcome = await runInTransaction(db, async (tx) => {
+      const lockedUsers = await lockUsers(tx, writer.userId, userIds);
+      // A concurrent write added a user. Locking them now would break the order, so start again.
+      if ((await listUserIds(tx)).some((id) => !userIds.includes(id))) return undefined;
+      return { result: await applyAndPublish(tx, writer, lockedUsers, apply) };
+    });
+    if (outcome) return outcome.result;
+  }
 }
 
 /**
- * Starts a write that affects the writer and `otherUserIds`, and tells them of it on commit.
+ * Runs `apply` in a transaction that affects the writer and `otherUserIds`, and publishes
+ * `ledger.changed` to them on commit.
  *
  * A row that belongs to a user, or to a pair, changes only while those users are locked. All the
  * locks are taken here, in id order, so writes cannot deadlock on the rows that they then touch.
  */
-export async function beginWrite(
-  tx: Transaction,
-  writer: Writer,
-  otherUserIds: string[],
-): Promise<Write> {
-  const userIds = [...new Set([writer.userId, ...otherUserIds])];
-  const [{ isReplay }, , rows] = await waitForPipeline([
-    recordIdempotencyKey(tx, writer),
-    // PostgreSQL holds notifications until commit, so this need not prolong the locks.
-    publishToUsers(tx, 'ledger.changed', userIds),
-    lockUsers(tx, userIds),
-  ]);
-  const lockedUsers = new Map(rows.map((user) => [user.id, user]));
-  if (lockedUsers.get(writer.userId)?.kind !== 'account') {
-    throw new ApiError('unauthorized', 'The account has been deleted');
-  }
-  return { tx, userId: writer.userId, lockedUsers, isReplay };
-}
-
-/** Runs `apply` in a transaction that starts with `beginWrite`. */
-export function runWrite<Result>(
+export async function runWrite<Result>(
   db: Database,
   writer: Writer,
-  otherUserIds: string[],
-  apply: (write: Write) => Promise<Result>,
+  otherUserIds: OtherUserIds,
+  apply: ApplyWrite<Result>,
 ): Promise<Result> {
-  return runInTransaction(db, async (tx) => apply(await beginWrite(tx, writer, otherUserIds)));
+  try {
+    return await commitWrite(db, writer, otherUserIds, apply);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    // The refusal is stored before it is sent. If a copy was applied first, this is its replay.
+    const { isReplay } = await recordOutcome(db, writer, error);
+    if (isReplay) return commitWrite(db, writer, otherUserIds, apply);
+    throw error;
+  }
+}
+
+export async function beginWrite(tx: Transaction, writer: Writer, otherUserIds: string[]) {
+  const lockedUsers = await lockUsers(tx, writer.userId, [writer.userId, ...otherUserIds]);
+  return applyAndPublish(tx, writer, lockedUsers, async (write) => write);
 }
 
 export function assertWriterHasName({ userId, lockedUsers }: Write): void {

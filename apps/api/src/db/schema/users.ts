@@ -1,10 +1,13 @@
-import { DISTANCE_UNITS } from '@pitsplit/shared';
+import { DISTANCE_UNITS, type ErrorCode } from '@pitsplit/shared';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   check,
   index,
   integer,
+  jsonb,
   pgEnum,
+  pgSequence,
   pgTable,
   pgView,
   primaryKey,
@@ -18,6 +21,9 @@ import { currencyCode, instant } from './columns';
 
 export const userKind = pgEnum('user_kind', USER_KINDS);
 export const distanceUnit = pgEnum('distance_unit', DISTANCE_UNITS);
+
+/** Numbers the writes. A value is taken under the users' locks, so it follows their commit order. */
+export const changeSequence = pgSequence('change_sequence');
 
 export const userReference = () => uuid().references((): AnyPgColumn => users.id);
 
@@ -35,6 +41,8 @@ export const users = pgTable(
     guestOwnerId: userReference(),
     guestRemovedAt: instant(),
     createHash: text(),
+    /** The last write that changed a name or erased a location in this user's history. */
+    historyResetSequence: bigint({ mode: 'number' }).notNull().default(0),
     createdAt: instant().notNull().defaultNow(),
   },
   (table) => [
@@ -92,10 +100,17 @@ export const userFriends = pgView('user_friends', {
   sql`select user_a as user_id, user_b as friend_id from friendships union all select user_b, user_a from friendships`,
 );
 
-/** `userId` has no foreign key: its check would share-lock the user's row ahead of `lockUsers`. */
+/** The outcome of each write that carried an Idempotency-Key. */
 export const idempotencyKeys = pgTable(
   'idempotency_keys',
-  { userId: uuid().notNull(), key: uuid().notNull() },
+  {
+    userId: uuid().notNull(),
+    key: uuid().notNull(),
+    /** Null for a key that version 1.0 stored, which matches any request. */
+    requestHash: text(),
+    /** Null when the write was applied. */
+    refusal: jsonb().$type<{ code: ErrorCode; message: string }>(),
+  },
   (table) => [primaryKey({ columns: [table.userId, table.key] })],
 );
 

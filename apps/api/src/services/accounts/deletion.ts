@@ -1,6 +1,6 @@
 import { DELETED_USER_NAME, ERASED_PATH } from '@pitsplit/shared/server';
 import { and, eq, inArray, ne, notExists, or, sql, type Column } from 'drizzle-orm';
-import { runInTransaction, type Database, type Transaction } from '../../db/client';
+import type { Database, Queryable, Transaction } from '../../db/client';
 import {
   badges,
   balances,
@@ -17,9 +17,9 @@ import {
   userTotals,
   vehicles,
 } from '../../db/schema';
-import { publishToContacts } from '../events/publish';
+import { listWithContacts, resetHistories } from '../contacts';
 import type { Pair } from '../pairs';
-import { beginWrite } from '../writes';
+import { runWrite } from '../writes';
 import { revokeSessions } from './sessions';
 
 async function eraseUsers(tx: Transaction, userId: string): Promise<void> {
@@ -107,18 +107,24 @@ async function deleteOwnRows(tx: Transaction, userId: string): Promise<void> {
     .where(or(eq(friendships.userA, userId), eq(friendships.userB, userId)));
 }
 
-export function deleteAccount(db: Database, userId: string): Promise<void> {
-  return runInTransaction(db, async (tx) => {
-    // Deletions take turns. Two at once would each keep a shared trip for the other account.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('account deletion', 0))`);
-    const guests = await tx
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.guestOwnerId, userId));
-    const erasedIds = [userId, ...guests.map(({ id }) => id)];
-    await beginWrite(tx, { userId }, erasedIds);
-    await publishToContacts(tx, 'ledger.changed', erasedIds);
+/** The account and its guests. */
+async function listErasedIds(db: Queryable, userId: string): Promise<string[]> {
+  const guests = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.guestOwnerId, userId));
+  return [userId, ...guests.map(({ id }) => id)];
+}
 
+/** Locking the contacts serialises two deletions that would each keep a trip for the other. */
+export function deleteAccount(db: Database, userId: string): Promise<void> {
+  const listAffectedIds = async (source: Queryable) =>
+    listWithContacts(source, await listErasedIds(source, userId));
+
+  return runWrite(db, { userId }, listAffectedIds, async (write) => {
+    const { tx } = write;
+    const erasedIds = await listErasedIds(tx, userId);
+    await resetHistories(write);
     await revokeSessions(tx, userId);
     await eraseUsers(tx, userId);
     await deleteTripsWithoutAccounts(tx, userId);

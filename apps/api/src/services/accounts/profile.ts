@@ -10,7 +10,8 @@ import {
 } from '../../db/client';
 import { users } from '../../db/schema';
 import type { Profile, ProfileInput } from '../../schemas/accounts';
-import { publishToContacts } from '../events/publish';
+import { listWithContacts, resetHistories } from '../contacts';
+import { publishToUsers } from '../events/publish';
 import { assertWriterHasName, runWrite } from '../writes';
 
 const selectUser = defineQuery((db) =>
@@ -43,20 +44,29 @@ async function assignInviteCode(tx: Transaction, userId: string): Promise<void> 
 }
 
 export function updateProfile(db: Database, userId: string, input: ProfileInput): Promise<Profile> {
-  return runWrite(db, { userId }, [], async ({ tx, lockedUsers }) => {
-    if (Object.keys(input).length > 0)
+  const { displayName } = input;
+  // A name also appears in the contacts' ledgers and histories.
+  const hasName = displayName !== undefined;
+  const writer = { userId, resource: 'profile' } as const;
+  const otherUserIds = hasName ? (source: Queryable) => listWithContacts(source, [userId]) : [];
+
+  return runWrite(db, writer, otherUserIds, async (write) => {
+    const { tx, lockedUsers } = write;
+    const previousName = lockedUsers.get(userId)?.displayName;
+    if (Object.keys(input).length > 0) {
       await tx.update(users).set(input).where(eq(users.id, userId));
-    if (input.displayName !== undefined) {
-      const isFirstName = lockedUsers.get(userId)?.displayName === null;
-      if (isFirstName) await assignInviteCode(tx, userId);
-      await publishToContacts(tx, 'ledger.changed', [userId]);
+    }
+    if (hasName && previousName === null) await assignInviteCode(tx, userId);
+    else if (hasName && previousName !== displayName) {
+      await resetHistories(write);
+      await publishToUsers(tx, 'ledger.changed', [userId]);
     }
     return getProfile(tx, userId);
   });
 }
 
 export function replaceInviteCode(db: Database, userId: string): Promise<Profile> {
-  return runWrite(db, { userId }, [], async (write) => {
+  return runWrite(db, { userId, resource: 'profile' }, [], async (write) => {
     assertWriterHasName(write);
     await assignInviteCode(write.tx, userId);
     return getProfile(write.tx, userId);

@@ -1,4 +1,8 @@
-import { UNAUTHORIZED_CLOSE_CODE, type ServerEventType } from '@pitsplit/shared';
+import {
+  UNAUTHORIZED_CLOSE_CODE,
+  type ChangedResource,
+  type ServerEventType,
+} from '@pitsplit/shared';
 import type { WebSocket } from '@fastify/websocket';
 import { SERVER_LIMITS } from '../../limits';
 import type { Session } from '../accounts/sessions';
@@ -14,8 +18,20 @@ interface Subscriber {
   isAwaitingPong: boolean;
 }
 
-function sendEvent({ socket }: Subscriber, type: ServerEventType): void {
-  socket.send(JSON.stringify({ type }));
+interface ServerEvent {
+  type: ServerEventType;
+  resource?: ChangedResource;
+  writeId?: string;
+}
+
+/** `ownWrite` is given when the recipient is the writer. For anyone else, the ledger changed. */
+function buildEvent(type: ServerEventType, ownWrite: Notification['writer']): ServerEvent {
+  if (type !== 'ledger.changed') return { type };
+  return { type, resource: ownWrite?.resource ?? 'ledger', writeId: ownWrite?.idempotencyKey };
+}
+
+function sendEvent({ socket }: Subscriber, event: ServerEvent): void {
+  socket.send(JSON.stringify(event));
 }
 
 /** The authenticated sockets of this instance. */
@@ -25,7 +41,7 @@ export class SocketHub {
   subscribe(socket: WebSocket, { id: sessionId, userId }: Session): void {
     const subscriber = { socket, sessionId, isAwaitingPong: false };
     const subscribers = [subscriber, ...(this.subscribersByUser.get(userId) ?? [])];
-    // The oldest socket gives way, since it is usually one that a phone has lost.
+    // Evict the oldest socket, which is usually a half-open connection.
     for (const excess of subscribers.splice(SERVER_LIMITS.socketsPerUser)) {
       excess.socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Too many sockets for this account');
     }
@@ -33,10 +49,10 @@ export class SocketHub {
 
     socket.on('pong', () => (subscriber.isAwaitingPong = false));
     socket.on('close', () => this.unsubscribe(userId, subscriber));
-    sendEvent(subscriber, 'ready');
+    sendEvent(subscriber, { type: 'ready' });
   }
 
-  dispatch({ type, ids }: Notification): void {
+  dispatch({ type, ids, writer }: Notification): void {
     if (type === 'sessions.revoked') {
       for (const { socket, sessionId } of this.listSubscribers()) {
         if (ids.includes(sessionId)) socket.close(UNAUTHORIZED_CLOSE_CODE, 'Session revoked');
@@ -44,7 +60,8 @@ export class SocketHub {
       return;
     }
     for (const userId of ids) {
-      this.subscribersByUser.get(userId)?.forEach((subscriber) => sendEvent(subscriber, type));
+      const event = buildEvent(type, userId === writer?.userId ? writer : undefined);
+      this.subscribersByUser.get(userId)?.forEach((subscriber) => sendEvent(subscriber, event));
     }
   }
 
@@ -57,7 +74,7 @@ export class SocketHub {
       }
       subscriber.isAwaitingPong = true;
       subscriber.socket.ping();
-      sendEvent(subscriber, 'heartbeat');
+      sendEvent(subscriber, { type: 'heartbeat' });
     }
   }
 

@@ -1,10 +1,12 @@
-import type { ServerEventType } from '@pitsplit/shared';
-import { defineStatement, type Transaction } from '../../db/client';
+import type { ChangedResource, ServerEventType } from '@pitsplit/shared';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { defineQuery, type Transaction } from '../../db/client';
+import { userFriends } from '../../db/schema';
 
 export const EVENT_CHANNEL = 'pitsplit_events';
 
 /** A NOTIFY payload must stay under 8000 bytes, and each id takes 40. */
-const USERS_PER_NOTIFICATION = 150;
+const IDS_PER_NOTIFICATION = 150;
 
 /** `sessions.revoked` stays on the server, where it closes the sockets of those sessions. */
 type NotificationType = Exclude<ServerEventType, 'ready' | 'heartbeat'> | 'sessions.revoked';
@@ -13,34 +15,56 @@ export interface Notification {
   type: NotificationType;
   /** User ids, or session ids for `sessions.revoked`. */
   ids: string[];
+  /** For `ledger.changed`: the cause. Its details reach only the writer's own sockets. */
+  writer?: { userId: string; idempotencyKey?: string; resource?: ChangedResource };
 }
 
-/** `recipientsQuery` selects the recipients' ids, given the array `$2`. */
-function definePublisher(name: string, recipientsQuery: string) {
-  const notify = defineStatement<[type: NotificationType, ids: string[]]>(
-    name,
-    `select pg_notify(
-       '${EVENT_CHANNEL}', json_build_object('type', $1::text, 'ids', json_agg(id))::text)
-     from (select id, row_number() over () as position from (${recipientsQuery}) r (id)) numbered
-     group by position / ${USERS_PER_NOTIFICATION}`,
+const notify = defineQuery((db) =>
+  db
+    .select({ result: sql`pg_notify(${EVENT_CHANNEL}, payload)` })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`)
+    .prepare('notify'),
+);
+
+const selectOtherFriendIds = defineQuery((db) => {
+  const userIds = sql.placeholder('userIds');
+  return db
+    .selectDistinct({ id: userFriends.friendId })
+    .from(userFriends)
+    .where(
+      and(
+        eq(userFriends.userId, sql`any(${userIds})`),
+        ne(userFriends.friendId, sql`all(${userIds})`),
+      ),
+    )
+    .prepare('select_other_friend_ids');
+});
+
+/** PostgreSQL delivers the notifications when `tx` commits, and drops them on rollback. */
+export async function publishToUsers(
+  tx: Transaction,
+  type: NotificationType,
+  ids: string[],
+  writer?: Notification['writer'],
+): Promise<void> {
+  const payloads: string[] = [];
+  for (let start = 0; start < ids.length; start += IDS_PER_NOTIFICATION) {
+    const batchIds = ids.slice(start, start + IDS_PER_NOTIFICATION);
+    payloads.push(JSON.stringify({ type, ids: batchIds, writer } satisfies Notification));
+  }
+  if (payloads.length > 0) await notify(tx).execute({ payloads });
+}
+
+/** Publishes to the friends of `userIds`, except those users themselves. */
+export async function publishToFriends(
+  tx: Transaction,
+  type: NotificationType,
+  userIds: string[],
+): Promise<void> {
+  const friends = await selectOtherFriendIds(tx).execute({ userIds });
+  await publishToUsers(
+    tx,
+    type,
+    friends.map(({ id }) => id),
   );
-  return async (tx: Transaction, type: NotificationType, ids: string[]): Promise<void> => {
-    await notify(tx, type, ids);
-  };
 }
-
-export const publishToUsers = definePublisher('publish_to_users', 'select unnest($2::uuid[])');
-
-/** To the friends of the given users, except those users themselves. */
-export const publishToFriends = definePublisher(
-  'publish_to_friends',
-  'select distinct friend_id from user_friends where user_id = any($2) and friend_id <> all($2)',
-);
-
-/** To everyone who can see the names of the given users. */
-export const publishToContacts = definePublisher(
-  'publish_to_contacts',
-  `select friend_id from user_friends where user_id = any($2)
-   union select user_a from pair_trip_counts where user_b = any($2)
-   union select user_b from pair_trip_counts where user_a = any($2)`,
-);
