@@ -18,6 +18,14 @@ const DEV_IMPORTS = {
 const TEST_IMPORTS = forbidDirectories(['test'], 'Only tests import test helpers.');
 const ROUTE_IMPORTS = forbidDirectories(['app'], 'Routes import screens, never the reverse.');
 const COMPONENT_IMPORTS = forbidDirectories(['components'], 'lib/ never imports components.');
+const ABOVE_API_IMPORTS = forbidDirectories(
+  ['(lib/)?(sync|session|queries)'],
+  'lib/api is the lowest layer: api <- sync <- session <- queries.',
+);
+const ABOVE_SYNC_IMPORTS = forbidDirectories(
+  ['(lib/)?(session|queries)'],
+  'lib/sync imports no higher layer: api <- sync <- session <- queries.',
+);
 const SCREEN_IMPORTS = {
   regex: 'Screen$',
   caseSensitive: true,
@@ -46,6 +54,7 @@ const SERVER_IMPORTS = {
   message: 'Only the servers import these rules.',
 };
 const MOBILE_IMPORTS = [DEV_IMPORTS, TEST_IMPORTS, BROWSER_IMPORTS, ROUTE_IMPORTS, SERVER_IMPORTS];
+const LIB_IMPORTS = [...MOBILE_IMPORTS, ADAPTED_MODULE_IMPORTS, COMPONENT_IMPORTS];
 
 /** For a file that several calls match, the last call's `patterns` replace the earlier ones. */
 function restrictImports(files, patterns, ignores = TEST_FILES) {
@@ -71,6 +80,13 @@ const EMPTY_CATCHES = {
     'CallExpression[callee.property.name="catch"] > :function > BlockStatement[body.length=0]',
   ].join(', '),
   message: 'Handle or report the error.',
+};
+const SQL_STRINGS = {
+  selector: [
+    'MemberExpression[object.name="sql"][property.name="raw"]',
+    'CallExpression[callee.property.name="query"]:not([arguments.0.quasis.0.value.raw=/^listen /i])',
+  ].join(', '),
+  message: 'Use the query builder. Only LISTEN bypasses Drizzle.',
 };
 
 export default defineConfig(
@@ -119,6 +135,10 @@ export default defineConfig(
     ignores: ['apps/mobile/lib/theme/**', 'apps/mobile/app.config.ts'],
     rules: { 'no-restricted-syntax': ['error', EMPTY_CATCHES, COLOR_LITERALS, WEB_CHECKS] },
   },
+  {
+    files: ['apps/api/src/**/*.ts'],
+    rules: { 'no-restricted-syntax': ['error', EMPTY_CATCHES, SQL_STRINGS] },
+  },
 
   restrictImports(['{apps,packages}/**/*.{ts,tsx}'], [DEV_IMPORTS], []),
   restrictImports(
@@ -136,10 +156,9 @@ export default defineConfig(
     [...MOBILE_IMPORTS, ADAPTED_MODULE_IMPORTS, SCREEN_IMPORTS],
   ),
   restrictImports(['apps/mobile/components/platform/**/*.{ts,tsx}'], MOBILE_IMPORTS),
-  restrictImports(
-    ['apps/mobile/lib/**/*.{ts,tsx}'],
-    [...MOBILE_IMPORTS, ADAPTED_MODULE_IMPORTS, COMPONENT_IMPORTS],
-  ),
+  restrictImports(['apps/mobile/lib/**/*.{ts,tsx}'], LIB_IMPORTS),
+  restrictImports(['apps/mobile/lib/api/**/*.{ts,tsx}'], [...LIB_IMPORTS, ABOVE_API_IMPORTS]),
+  restrictImports(['apps/mobile/lib/sync/**/*.{ts,tsx}'], [...LIB_IMPORTS, ABOVE_SYNC_IMPORTS]),
   restrictImports(
     ['apps/mobile/lib/platform/native/**/*.{ts,tsx}'],
     [...MOBILE_IMPORTS, COMPONENT_IMPORTS],
