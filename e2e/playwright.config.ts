@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLoopbackUrl, readTestSettings } from '../dev/stack/settings';
 import { findChromium } from './support/findChromium';
@@ -9,7 +10,9 @@ export default defineConfig({
   outputDir: `../test-results/${gatewayPort}`,
   globalSetup: './support/waitForGeoServer.ts',
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
+  // Each test creates its own accounts and browser contexts, so tests share only the servers.
+  fullyParallel: true,
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
