@@ -3,6 +3,7 @@ export const ERROR_CODES = [
   'validation_failed',
   'unauthorized',
   'not_found',
+  'unsupported_route',
   'payload_too_large',
   'rate_limited',
   'too_many_attempts',

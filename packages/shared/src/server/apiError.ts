@@ -4,6 +4,7 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   validation_failed: 400,
   participant_not_friend: 400,
   trip_date_out_of_range: 400,
+  unsupported_route: 400,
   unauthorized: 401,
   not_found: 404,
   unknown_invite_code: 404,
