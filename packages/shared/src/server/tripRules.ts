@@ -1,4 +1,5 @@
 import { isDebtRaised, type TripAmounts } from '../debts';
+import { findFormerFriendViolation, type ComparedTrip } from '../formerFriends';
 import { LIMITS } from '../limits';
 import { listParticipantIds } from '../split';
 import { isTripAtInRange } from '../tripAt';
@@ -10,8 +11,12 @@ interface CheckedTrip extends TripAmounts {
   creatorId: string;
 }
 
-/** Someone who is no longer a friend or guest may stay on a trip, but may not come to owe more. */
-function assertMayStay(userId: string, version: CheckedTrip, previous?: CheckedTrip): void {
+/** A user who cannot be tagged may remain on an edited trip, unless their net debt increases. */
+function assertRetainedParticipantAllowed(
+  userId: string,
+  version: CheckedTrip,
+  previous?: CheckedTrip,
+): void {
   if (!previous || !listParticipantIds(previous).includes(userId)) {
     throw new ApiError(
       'participant_not_friend',
@@ -47,7 +52,27 @@ export function assertParticipantsAllowed(
   }
   for (const userId of participantIds) {
     const isTaggable = userId === version.creatorId || taggableIds.includes(userId);
-    if (!isTaggable) assertMayStay(userId, version, previous);
+    if (!isTaggable) assertRetainedParticipantAllowed(userId, version, previous);
+  }
+}
+
+/**
+ * Checks an edit or a deletion. `formerFriendIds` are the live accounts on `before` that are no
+ * longer the creator's friends. Guests and deleted accounts are not among them.
+ */
+export function assertFormerFriendsProtected(
+  formerFriendIds: readonly string[],
+  before: ComparedTrip,
+  after: ComparedTrip,
+): void {
+  for (const userId of formerFriendIds) {
+    const violation = findFormerFriendViolation(userId, before, after);
+    if (violation === null) continue;
+    const effect = violation === 'balance' ? 'lowers a balance' : 'raises the distance';
+    throw new ApiError(
+      'former_friend_debt_increase',
+      `The change ${effect} of participant ${userId}, who is no longer a friend`,
+    );
   }
 }
 
