@@ -11,7 +11,9 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Queryable = Database | Transaction;
 
 /** Calls `create` once for each distinct key. */
-function memoize<Key extends object, Value>(create: (key: Key) => Value): (key: Key) => Value {
+export function memoize<Key extends object, Value>(
+  create: (key: Key) => Value,
+): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
   return (key) => {
     const value = cache.get(key) ?? create(key);

@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import {
   defineQuery,
   getOnlyRow,
+  memoize,
   runInTransaction,
   type Database,
   type Queryable,
@@ -13,6 +14,7 @@ import { ApiError } from '../errors';
 import type { UserKind } from '../schemas/common';
 import { publishToUsers } from './events/publish';
 import { isRefusal, recordOutcome, type KeyedRequest } from './idempotency';
+import { UserQueue } from './user-queue';
 
 export interface Writer extends KeyedRequest {
   /** The `resource` of the event that the writer's own sockets get. Defaults to `ledger`. */
@@ -44,6 +46,8 @@ export interface Write {
 type OtherUserIds = string[] | ((db: Queryable) => Promise<string[]>);
 
 type ApplyWrite<Result> = (write: Write) => Promise<Result>;
+
+const getUserQueue = memoize<Database, UserQueue>(() => new UserQueue());
 
 const selectUsersForUpdate = defineQuery((db) =>
   db
@@ -111,12 +115,15 @@ async function commitWrite<Result>(
   ];
   for (;;) {
     const userIds = await listUserIds(db);
-    const outcome = await runInTransaction(db, async (tx) => {
+    const attemptWrite = async (tx: Transaction) => {
       const lockedUsers = await lockUsers(tx, writer.userId, userIds);
-      // A concurrent write added a user. Locking them now would break the order, so start again.
+      // A concurrent write added a user. Locking them now would break the id order, so retry.
       if ((await listUserIds(tx)).some((id) => !userIds.includes(id))) return undefined;
       return { result: await applyAndPublish(tx, writer, lockedUsers, apply) };
-    });
+    };
+    const outcome = await getUserQueue(db).runExclusively(userIds, () =>
+      runInTransaction(db, attemptWrite),
+    );
     if (outcome) return outcome.result;
   }
 }
