@@ -1,32 +1,62 @@
-import { defineStatement, getOnlyRow, type Database } from '../../db/client';
-import { ALL_TIME_PERIOD } from '../../db/schema';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { defineQuery, getOnlyRow, type Database } from '../../db/client';
+import { ALL_TIME_PERIOD, userFriends, users, userTotals } from '../../db/schema';
 import type { Leaderboard } from '../../schemas/statistics';
+import { toUserSummary } from '../users';
+import { sumOrZero } from './totals';
 
-const selectLeaderboard = defineStatement<[userId: string, period: string], Leaderboard>(
-  'select_leaderboard',
-  `select viewer.currency, (
-     select json_agg(json_build_object(
-       'user', json_build_object('id', u.id, 'displayName', coalesce(u.display_name, '')),
-       'totalKm', t.total_km, 'driverKm', t.driver_km, 'tripCount', t.trip_count,
-       'driverTripCount', t.driver_trip_count, 'spendCents', t.spend_cents
-     ) order by t.total_km desc, u.id)
-     from users u
-     cross join lateral (
-       select coalesce(sum(total_km), 0) as total_km, coalesce(sum(driver_km), 0) as driver_km,
-         coalesce(sum(trip_count), 0) as trip_count,
-         coalesce(sum(driver_trip_count), 0) as driver_trip_count,
-         coalesce(sum(spend_cents) filter (where currency = viewer.currency), 0) as spend_cents
-       from user_totals where user_id = u.id and period = $2
-     ) t
-     where u.id = any(array(select friend_id from user_friends where user_id = $1) || viewer.id)
-   ) as entries
-   from users viewer where viewer.id = $1`,
-);
+const selectRankedUsers = defineQuery((db) => {
+  const viewer = alias(users, 'viewer');
+  const friendIds = db
+    .select({ id: userFriends.friendId })
+    .from(userFriends)
+    .where(eq(userFriends.userId, viewer.id));
+  const isViewerCurrency = eq(userTotals.currency, viewer.currency);
+  const totals = db
+    .select({
+      totalKm: sumOrZero(userTotals.totalKm).as('total_km'),
+      driverKm: sumOrZero(userTotals.driverKm).as('driver_km'),
+      tripCount: sumOrZero(userTotals.tripCount).as('trip_count'),
+      driverTripCount: sumOrZero(userTotals.driverTripCount).as('driver_trip_count'),
+      spendCents: sumOrZero(
+        sql`case when ${isViewerCurrency} then ${userTotals.spendCents} end`,
+      ).as('spend_cents'),
+    })
+    .from(userTotals)
+    .where(and(eq(userTotals.userId, users.id), eq(userTotals.period, sql.placeholder('period'))))
+    .as('totals');
+
+  return db
+    .select({
+      id: users.id,
+      displayName: users.displayName,
+      viewerCurrency: viewer.currency,
+      totalKm: totals.totalKm,
+      driverKm: totals.driverKm,
+      tripCount: totals.tripCount,
+      driverTripCount: totals.driverTripCount,
+      spendCents: totals.spendCents,
+    })
+    .from(viewer)
+    .innerJoin(users, eq(users.id, sql`any(array${friendIds} || ${viewer.id})`))
+    .crossJoinLateral(totals)
+    .where(eq(viewer.id, sql.placeholder('userId')))
+    .orderBy(desc(totals.totalKm), users.id)
+    .prepare('select_ranked_users');
+});
 
 export async function getLeaderboard(
   db: Database,
   userId: string,
   period = ALL_TIME_PERIOD,
 ): Promise<Leaderboard> {
-  return getOnlyRow(await selectLeaderboard(db, userId, period));
+  const rows = await selectRankedUsers(db).execute({ userId, period });
+  return {
+    currency: getOnlyRow(rows.filter(({ id }) => id === userId)).viewerCurrency,
+    entries: rows.map(({ id, displayName, viewerCurrency, ...totals }) => ({
+      user: toUserSummary({ id, displayName }),
+      ...totals,
+    })),
+  };
 }
