@@ -58,7 +58,11 @@ export const addedFriendSchema = defineComponent(
 
 export const guestInputSchema = defineComponent(
   'GuestInput',
-  z.object({ id: idSchema, displayName: displayNameSchema }),
+  z.object({
+    id: idSchema,
+    displayName: displayNameSchema,
+    requireUniqueName: z.boolean().default(false),
+  }),
 );
 
 export const guestNameInputSchema = defineComponent(

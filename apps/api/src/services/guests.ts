@@ -1,9 +1,9 @@
-import { LIMITS } from '@pitsplit/shared';
+import { LIMITS, normalizeSearchText } from '@pitsplit/shared';
 import { assertBelowLimit, isRepeatedCreate } from '@pitsplit/shared/server';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database, Queryable } from '../db/client';
 import { users } from '../db/schema';
-import { requireFound } from '../errors';
+import { ApiError, requireFound } from '../errors';
 import type { GuestInput } from '../schemas/accounts';
 import type { UserSummary } from '../schemas/common';
 import { listWithContacts, resetHistories } from './contacts';
@@ -25,29 +25,42 @@ function requireOwnGuest({ userId, lockedUsers, isReplay }: Write, guestId: stri
   return toUserSummary(guest);
 }
 
-/** Another account's guest has no contacts here, so a refused write cannot lock them. */
+/** Empty unless the guest is the owner's, so that a request cannot lock another account's contacts. */
 async function listGuestWithContacts(db: Queryable, ownerId: string, guestId: string) {
   const isOwnGuest = and(eq(users.id, guestId), eq(users.guestOwnerId, ownerId));
   return (await db.$count(users, isOwnGuest)) > 0 ? listWithContacts(db, [guestId]) : [];
 }
 
+function assertNameUnused(guests: UserSummary[], displayName: string): void {
+  const name = normalizeSearchText(displayName);
+  const duplicate = guests.find((guest) => normalizeSearchText(guest.displayName) === name);
+  if (duplicate) {
+    throw new ApiError('duplicate_guest_name', `Guest ${duplicate.id} has the same displayName`);
+  }
+}
+
 export function createGuest(db: Database, writer: Writer, input: GuestInput): Promise<UserSummary> {
-  return runWrite(db, writer, [input.id], async (write) => {
+  // `requireUniqueName` is a precondition and not content, so a repeat may carry another value.
+  const { requireUniqueName, ...guest } = input;
+  const createHash = hashContent(writer.userId, guest);
+
+  return runWrite(db, writer, [guest.id], async (write) => {
     const { tx, userId } = write;
-    const createHash = hashContent(userId, input);
-    const [existing] = await tx.select().from(users).where(eq(users.id, input.id));
+    const [existing] = await tx.select().from(users).where(eq(users.id, guest.id));
     if (write.isReplay || isRepeatedCreate(existing, createHash)) {
-      const guest = requireFound(existing?.guestOwnerId === userId ? existing : undefined, 'guest');
-      return toUserSummary(guest);
+      write.markUnchanged();
+      const ownGuest = existing?.guestOwnerId === userId ? existing : undefined;
+      return toUserSummary(requireFound(ownGuest, 'guest'));
     }
 
-    const guestCount = await tx.$count(
-      users,
-      and(eq(users.guestOwnerId, userId), isNull(users.guestRemovedAt)),
-    );
-    assertBelowLimit(guestCount, LIMITS.guests, 'guests');
-    await tx.insert(users).values({ ...input, kind: 'guest', guestOwnerId: userId, createHash });
-    return input;
+    const activeGuests = await tx
+      .select({ id: users.id, displayName: users.displayName })
+      .from(users)
+      .where(and(eq(users.guestOwnerId, userId), isNull(users.guestRemovedAt)));
+    if (requireUniqueName) assertNameUnused(activeGuests.map(toUserSummary), guest.displayName);
+    assertBelowLimit(activeGuests.length, LIMITS.guests, 'guests');
+    await tx.insert(users).values({ ...guest, kind: 'guest', guestOwnerId: userId, createHash });
+    return guest;
   });
 }
 
@@ -61,7 +74,7 @@ export function renameGuest(
     listGuestWithContacts(source, writer.userId, guestId);
   return runWrite(db, writer, listAffectedIds, async (write) => {
     const guest = requireOwnGuest(write, guestId);
-    if (write.isReplay) return guest;
+    if (write.isReplay || guest.displayName === displayName) return guest;
     await write.tx.update(users).set({ displayName }).where(eq(users.id, guestId));
     await resetHistories(write);
     return { id: guestId, displayName };
