@@ -13,7 +13,7 @@ declare module 'fastify' {
 /** Spread into a route's schema to serve it without a token, and to say so in the OpenAPI file. */
 export const PUBLIC_ROUTE = { security: [] };
 
-function isPublicRoute(request: FastifyRequest): boolean {
+export function isPublicRoute(request: FastifyRequest): boolean {
   return request.is404 || request.routeOptions.schema?.security?.length === 0;
 }
 

@@ -1,5 +1,5 @@
 import { eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
-import { getOnlyRow, type Database } from '../../db/client';
+import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import { codeAttempts, users } from '../../db/schema';
 import { ApiError } from '../../errors';
 import { WRONG_CODE_LIMITS } from '../../limits';
@@ -11,8 +11,13 @@ interface Attempt {
   userId?: string;
 }
 
-/** The account comes first, so that one blocked phone does not use up its network's attempts. */
-function listCounters({ codeKind, clientAddress, userId }: Attempt) {
+interface Counter {
+  subjectHash: string;
+  limit: number;
+}
+
+/** In lock order: the account, then the address. */
+function listCounters({ codeKind, clientAddress, userId }: Attempt): Counter[] {
   const counters = [
     ...(userId ? [{ subject: userId, limit: WRONG_CODE_LIMITS.perAccount }] : []),
     { subject: clientAddress, limit: WRONG_CODE_LIMITS.perAddress },
@@ -32,22 +37,41 @@ async function deleteExpiredCounters(db: Database): Promise<void> {
   await db.delete(codeAttempts).where(inArray(codeAttempts.subjectHash, expired));
 }
 
-async function incrementCounter(db: Database, subjectHash: string): Promise<number> {
+/** An advisory lock, because a counter has no row until its first wrong code. */
+async function lockCounter(tx: Transaction, { subjectHash }: Counter): Promise<void> {
+  await tx
+    .select({ isLocked: sql`true` })
+    .from(sql`pg_advisory_xact_lock(hashtextextended(${subjectHash}, 0))`);
+}
+
+async function assertBelowLimit(tx: Transaction, { subjectHash, limit }: Counter): Promise<void> {
+  const [row] = await tx
+    .select()
+    .from(codeAttempts)
+    .where(eq(codeAttempts.subjectHash, subjectHash));
+  if (row && row.attemptCount >= limit) {
+    throw new ApiError(
+      'too_many_attempts',
+      `Reached the limit of ${limit} wrong codes in ${WRONG_CODE_LIMITS.windowMinutes} minutes`,
+    );
+  }
+}
+
+async function incrementCounters(tx: Transaction, counters: Counter[]): Promise<void> {
   const expiresAt = sql`now() + make_interval(mins => ${WRONG_CODE_LIMITS.windowMinutes})`;
-  const rows = await db
+  await tx
     .insert(codeAttempts)
-    .values({ subjectHash, attemptCount: 1, expiresAt })
+    .values(counters.map(({ subjectHash }) => ({ subjectHash, attemptCount: 1, expiresAt })))
     .onConflictDoUpdate({
       target: codeAttempts.subjectHash,
       set: { attemptCount: sql`${codeAttempts.attemptCount} + 1` },
-    })
-    .returning();
-  return getOnlyRow(rows).attemptCount;
+    });
 }
 
 /**
- * Finds the user who `hasCode`, unless the caller has entered too many wrong codes. The attempt is
- * counted first and refunded if the code is right, so simultaneous guesses cannot exceed the limit.
+ * Finds the user who `hasCode`, unless the caller has entered too many wrong codes. Attempts that
+ * share a counter are serialised, so simultaneous wrong codes cannot exceed its limit and
+ * simultaneous correct codes never count toward it.
  */
 export async function findUserIdByCode(
   db: Database,
@@ -56,23 +80,13 @@ export async function findUserIdByCode(
 ): Promise<string | undefined> {
   const counters = listCounters(attempt);
   await deleteExpiredCounters(db);
-  for (const { subjectHash, limit } of counters) {
-    if ((await incrementCounter(db, subjectHash)) > limit) {
-      const { windowMinutes } = WRONG_CODE_LIMITS;
-      throw new ApiError(
-        'too_many_attempts',
-        `More than ${limit} wrong codes in ${windowMinutes} minutes`,
-      );
+  return runInTransaction(db, async (tx) => {
+    for (const counter of counters) {
+      await lockCounter(tx, counter);
+      await assertBelowLimit(tx, counter);
     }
-  }
-
-  const [user] = await db.select({ id: users.id }).from(users).where(hasCode);
-  if (!user) return undefined;
-  for (const { subjectHash } of counters) {
-    await db
-      .update(codeAttempts)
-      .set({ attemptCount: sql`${codeAttempts.attemptCount} - 1` })
-      .where(eq(codeAttempts.subjectHash, subjectHash));
-  }
-  return user.id;
+    const [user] = await tx.select({ id: users.id }).from(users).where(hasCode);
+    if (!user) await incrementCounters(tx, counters);
+    return user?.id;
+  });
 }
