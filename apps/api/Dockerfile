@@ -1,6 +1,6 @@
 # The build context is the repository root, because the server bundles packages/shared:
 #   docker build --file apps/api/Dockerfile --tag pitsplit-api .
-ARG NODE_VERSION=20
+ARG NODE_VERSION=24
 
 FROM node:${NODE_VERSION}-slim AS build
 WORKDIR /source/apps/api
@@ -22,5 +22,6 @@ COPY --from=build /source/apps/api/dist dist
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-# Node runs without npm, so that it receives SIGTERM itself.
-CMD ["node", "--max-old-space-size=512", "dist/server.js"]
+# TRUST_PROXY is required, because a proxy does not reach a container from loopback, the default.
+# `exec` makes Node the main process, so that it receives SIGTERM itself.
+CMD ["sh", "-c", ": ${TRUST_PROXY:?must name the addresses of the reverse proxy, or be false}; exec node --max-old-space-size=512 dist/server.js"]

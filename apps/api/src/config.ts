@@ -16,7 +16,7 @@ const environmentSchema = z.object({
     .string()
     .refine((value) => !/^\d+$/.test(value), 'Expected true, false or proxy addresses')
     .transform(parseTrustProxy)
-    .default(false),
+    .default('loopback'),
   OPERATOR_NAME: z.string().trim().min(1).optional(),
   SUPPORT_CONTACT: z.email().optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
