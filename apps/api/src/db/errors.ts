@@ -15,9 +15,17 @@ export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-export function isUniqueViolation(error: unknown): boolean {
+function hasSqlState(error: unknown, sqlState: string): boolean {
   const cause = unwrapQueryError(error);
-  return cause instanceof pg.DatabaseError && cause.code === '23505';
+  return cause instanceof pg.DatabaseError && cause.code === sqlState;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return hasSqlState(error, '23505');
+}
+
+export function isUndefinedTable(error: unknown): boolean {
+  return hasSqlState(error, '42P01');
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {
