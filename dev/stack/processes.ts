@@ -33,6 +33,8 @@ export function createBackendCommands({
         LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
         VALHALLA_URL: getLoopbackUrl(geoPort),
         PHOTON_URL: getLoopbackUrl(geoPort),
+        OPERATOR_NAME: 'PitSplit Dev',
+        SUPPORT_CONTACT: 'support@pitsplit.example',
         ...apiEnvironment,
       },
     },

@@ -12,7 +12,9 @@ import { registerOpenApi } from './plugins/openapi';
 import { registerRateLimit } from './plugins/rate-limit';
 import { registerSchemaCompilers } from './plugins/schemas';
 import { registerSecurityHeaders } from './plugins/security-headers';
+import { registerConnectionDraining } from './plugins/shutdown';
 import { authRoutes } from './routes/auth';
+import { contactRoutes } from './routes/contacts';
 import { eventRoutes } from './routes/events';
 import { friendRoutes } from './routes/friends';
 import { geoRoutes } from './routes/geo';
@@ -23,6 +25,7 @@ import { meRoutes } from './routes/me';
 import { savedRouteRoutes } from './routes/saved-routes';
 import { statisticsRoutes } from './routes/statistics';
 import { settlementRoutes } from './routes/settlements';
+import { supportRoutes } from './routes/support';
 import { tripRevisionRoutes } from './routes/trip-revisions';
 import { tripRoutes } from './routes/trips';
 import { vehicleRoutes } from './routes/vehicles';
@@ -40,6 +43,7 @@ const ROUTE_PLUGINS = [
   meRoutes,
   friendRoutes,
   guestRoutes,
+  contactRoutes,
   vehicleRoutes,
   savedRouteRoutes,
   tripRoutes,
@@ -49,7 +53,13 @@ const ROUTE_PLUGINS = [
   statisticsRoutes,
   geoRoutes,
   eventRoutes,
+  supportRoutes,
 ];
+
+const WEBSOCKET_OPTIONS = {
+  maxPayload: SERVER_LIMITS.socketMessageBytes,
+  closeTimeout: SERVER_LIMITS.socketCloseTimeoutMs,
+};
 
 /** Logs go to standard output unless `logStream` is given. */
 export async function buildApp(
@@ -76,7 +86,8 @@ export async function buildApp(
   app.addHook('onClose', () => db.$client.end());
 
   registerErrorHandler(app);
-  await app.register(websocket, { options: { maxPayload: SERVER_LIMITS.socketMessageBytes } });
+  await app.register(websocket, { options: WEBSOCKET_OPTIONS });
+  registerConnectionDraining(app);
   registerSecurityHeaders(app);
   registerEmptyBodySupport(app);
   registerAuthentication(app);

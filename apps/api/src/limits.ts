@@ -4,8 +4,22 @@ export const SERVER_LIMITS = {
   requestTimeoutMs: 30_000,
   socketMessageBytes: 1024,
   socketAuthenticationTimeoutMs: 10_000,
+  socketCloseTimeoutMs: 1000,
   socketsPerUser: 10,
   socketsPerInstance: 10_000,
+  /** After SIGTERM, the time that requests have to finish. */
+  drainTimeoutMs: 5000,
+} as const;
+
+export const DATABASE_LIMITS = {
+  poolSize: 10,
+  /** To open a connection, or to wait for one of the pool's. */
+  connectionTimeoutMs: 5000,
+  /** A connection without traffic for this long is dead. The times below must be shorter. */
+  socketTimeoutMs: 7000,
+  statementTimeoutMs: 6000,
+  idleTimeoutMs: 5000,
+  listenIntervalMs: 2000,
 } as const;
 
 const MINUTE_MS = 60_000;
@@ -18,7 +32,7 @@ export interface RateLimit {
 
 /**
  * Request rates, before RATE_LIMIT_MULTIPLIER. Authenticated requests count per account, so phones
- * on one network do not share a counter; the others count per client address.
+ * on one network do not share a counter; the others count per client address and public route.
  */
 export const RATE_LIMITS = {
   default: { max: 1200, timeWindow: MINUTE_MS },

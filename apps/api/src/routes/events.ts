@@ -25,10 +25,7 @@ export const eventRoutes: FastifyPluginAsyncZod = async (app) => {
     },
   });
 
-  const heartbeatTimer = setInterval(() => {
-    listener.checkConnection();
-    hub.sendHeartbeats();
-  }, HEARTBEAT_INTERVAL_MS).unref();
+  const heartbeatTimer = setInterval(() => hub.sendHeartbeats(), HEARTBEAT_INTERVAL_MS).unref();
 
   app.addHook('onClose', async () => {
     clearInterval(heartbeatTimer);
@@ -41,7 +38,12 @@ export const eventRoutes: FastifyPluginAsyncZod = async (app) => {
     const session = await findSession(app.db, message.token);
     if (!session) return socket.close(UNAUTHORIZED_CLOSE_CODE, 'Unknown token');
     await listener.ensureListening();
-    if (socket.readyState === socket.OPEN) hub.subscribe(socket, session);
+    if (socket.readyState !== socket.OPEN) return;
+    hub.subscribe(socket, session);
+    // The hub misses a revocation that was committed between the lookup and the subscription.
+    if (!(await findSession(app.db, message.token))) {
+      socket.close(UNAUTHORIZED_CLOSE_CODE, 'Session revoked');
+    }
   }
 
   app.get('/events', { websocket: true, schema: { ...PUBLIC_ROUTE, hide: true } }, (socket) => {

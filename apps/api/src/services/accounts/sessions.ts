@@ -1,9 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import DataLoader from 'dataloader';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import {
   defineQuery,
-  defineStatement,
   getOnlyRow,
   runInTransaction,
   type Database,
@@ -21,26 +19,17 @@ export interface Session {
   userId: string;
 }
 
-const selectSessions = defineStatement<[tokenHashes: string[]], Session & { tokenHash: string }>(
-  'select_sessions',
-  'select id, user_id as "userId", token_hash as "tokenHash" from sessions where token_hash = any($1)',
+const prepareSessionQuery = defineQuery((db) =>
+  db
+    .select({ id: sessions.id, userId: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session'),
 );
 
-/** Requests that arrive in one turn of the event loop share a query. Nothing is cached. */
-const getSessionLoader = defineQuery(
-  (db) =>
-    new DataLoader<string, Session | undefined>(
-      async (tokenHashes) => {
-        const rows = await selectSessions(db, [...tokenHashes]);
-        const sessionsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
-        return tokenHashes.map((hash) => sessionsByHash.get(hash));
-      },
-      { cache: false, batchScheduleFn: setImmediate },
-    ),
-);
-
-export function findSession(db: Database, token: string): Promise<Session | undefined> {
-  return getSessionLoader(db).load(hashText(token));
+export async function findSession(db: Database, token: string): Promise<Session | undefined> {
+  const [session] = await prepareSessionQuery(db).execute({ tokenHash: hashText(token) });
+  return session;
 }
 
 /** Returns the new session's token. Only its hash is stored. */

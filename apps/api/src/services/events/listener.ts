@@ -1,8 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
-import { CONNECTION_OPTIONS } from '../../db/pool';
+import { CONNECTION_OPTIONS } from '../../db/connection';
+import { DATABASE_LIMITS } from '../../limits';
 import { EVENT_CHANNEL, type Notification } from './publish';
-
-const QUERY_TIMEOUT_MS = 5000;
 
 interface ListenerHandlers {
   onNotification(notification: Notification): void;
@@ -12,23 +12,16 @@ interface ListenerHandlers {
 
 /** The instance's LISTEN connection. It opens on demand, and again after it has failed. */
 export class NotificationListener {
-  private connection?: { client: pg.Client; ready: Promise<void> };
+  private connection?: { client: pg.Client; ready: Promise<unknown> };
 
   constructor(
     private readonly databaseUrl: string,
     private readonly handlers: ListenerHandlers,
   ) {}
 
-  ensureListening(): Promise<void> {
+  async ensureListening(): Promise<void> {
     this.connection ??= this.connect();
-    return this.connection.ready;
-  }
-
-  /** Detects a connection that died without closing, as after a failover. */
-  checkConnection(): void {
-    if (!this.connection) return;
-    const { client, ready } = this.connection;
-    ready.then(() => client.query('select 1')).catch((error) => this.discard(client, error));
+    await this.connection.ready;
   }
 
   async close(): Promise<void> {
@@ -41,24 +34,33 @@ export class NotificationListener {
     const client = new pg.Client({
       ...CONNECTION_OPTIONS,
       connectionString: this.databaseUrl,
-      query_timeout: QUERY_TIMEOUT_MS,
       application_name: 'pitsplit-events',
     });
-    client.on('error', (error) => this.discard(client, error));
+    client.on('error', (error) => this.discardClient(client, error));
     client.on('notification', ({ payload }) => {
       if (payload) this.handlers.onNotification(JSON.parse(payload) as Notification);
     });
-    const ready = this.listen(client);
-    ready.catch((error) => this.discard(client, error));
+    const ready = client.connect().then(() => this.sendListen(client));
+    ready.then(() => this.keepAlive(client)).catch((error) => this.discardClient(client, error));
     return { client, ready };
   }
 
-  private async listen(client: pg.Client): Promise<void> {
-    await client.connect();
-    await client.query(`listen ${EVENT_CHANNEL}`);
+  private sendListen(client: pg.Client): Promise<unknown> {
+    return client.query(`listen ${EVENT_CHANNEL}`);
   }
 
-  private discard(client: pg.Client, error: unknown): void {
+  /**
+   * Repeats LISTEN, which has no further effect, so that only a dead connection reaches the socket
+   * timeout. Rejects once the connection has failed or was closed.
+   */
+  private async keepAlive(client: pg.Client): Promise<never> {
+    for (;;) {
+      await setTimeout(DATABASE_LIMITS.listenIntervalMs, undefined, { ref: false });
+      await this.sendListen(client);
+    }
+  }
+
+  private discardClient(client: pg.Client, error: unknown): void {
     if (this.connection?.client !== client) return;
     void this.close();
     this.handlers.onDisconnect(error);

@@ -69,11 +69,10 @@ export async function exportLedger(
   if (otherUserId) await getCounterparty(db, userId, otherUserId);
   // One snapshot, so that the rows add up to a balance that existed. It ends before the download.
   const chunks = await limitConcurrency(() =>
-    runInTransaction(
-      db,
-      (tx) => listChunks(tx, userId, otherUserId),
-      'isolation level repeatable read, read only',
-    ),
+    runInTransaction(db, (tx) => listChunks(tx, userId, otherUserId), {
+      isolationLevel: 'repeatable read',
+      accessMode: 'read only',
+    }),
   );
   return Readable.from([CSV_HEADER, ...chunks]);
 }
