@@ -66,3 +66,9 @@ export function normalizeSearchText(text: string): string {
     '',
   );
 }
+
+/** The distinct words of a search, normalised. A text matches when it contains every one. */
+export function splitSearchWords(query: string): string[] {
+  const words = normalizeSearchText(query).split(/[\s,]+/);
+  return [...new Set(words)].filter((word) => word !== '');
+}
