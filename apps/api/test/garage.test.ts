@@ -1,11 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { useTestApp } from './support/app';
 import {
+  buildParticipants,
   buildRoute,
   buildVehicle,
   createRoute,
   createTrip,
   createVehicle,
+  editTrip,
 } from './support/fixtures';
 import {
   createFriends,
@@ -116,25 +118,82 @@ describe('vehicles', () => {
 });
 
 describe('saved routes', () => {
-  test('a route remembers the options of its latest trip', async () => {
-    const [a, b, c] = await createFriends(app, 3);
-    const [vehicleId, routeId] = [(await createVehicle(a)).id, (await createRoute(a)).id];
-    const extraCosts = [{ kind: 'toll', amountCents: 250, payerId: b.id }];
-    await createTrip(a, [b], { vehicleId, routeId, extraCosts });
-    await createTrip(a, [c], { routeId, tripAt: '2025-01-01T10:00:00Z' });
+  const getOnlyRoute = async (user) => (await user.read('/routes')).routes[0];
 
-    expect((await a.read('/routes')).routes[0].lastTrip).toEqual({
-      vehicleId,
+  function buildUsualTrip(driver, rider, overrides = {}) {
+    return {
+      vehicleId: null,
       isReturn: true,
       currency: 'USD',
       participants: [
-        { userId: a.id, isDriver: true, isOneWay: false },
-        { userId: b.id, isDriver: false, isOneWay: false },
+        { userId: driver.id, isDriver: true, isOneWay: false },
+        { userId: rider.id, isDriver: false, isOneWay: false },
       ],
       payerIds: null,
-      extraCosts,
-      fuelCostOverrideCents: null,
-    });
+      extraCosts: [],
+      ...overrides,
+    };
+  }
+
+  const setUsualTrip = (user, route, usualTrip, headers?) =>
+    user.send('PUT', `/routes/${route.id}/usual-trip`, usualTrip, headers);
+
+  test('a route saved without a usual trip takes that of its first trip', async () => {
+    const [a, b] = await createFriends(app, 2);
+    const [vehicleId, routeId] = [(await createVehicle(a)).id, (await createRoute(a)).id];
+    const extraCosts = [{ kind: 'toll', amountCents: 250, payerId: b.id }];
+    await createTrip(a, [b], { vehicleId, routeId, extraCosts });
+    const { usualTrip } = await getOnlyRoute(a);
+    expect(usualTrip).toEqual(buildUsualTrip(a, b, { vehicleId, extraCosts }));
+  });
+
+  test('lastTrip is the usual trip without a receipt total', async () => {
+    const [a, b] = await createFriends(app, 2);
+    await createTrip(a, [b], { routeId: (await createRoute(a)).id, fuelCostOverrideCents: 4001 });
+    const { lastTrip } = await getOnlyRoute(a);
+    expect(lastTrip).toEqual(buildUsualTrip(a, b, { fuelCostOverrideCents: null }));
+  });
+
+  test('a later trip does not change the usual trip', async () => {
+    const [a, b, c] = await createFriends(app, 3);
+    const usualTrip = buildUsualTrip(a, b);
+    await createTrip(a, [c], { routeId: (await createRoute(a, { usualTrip })).id });
+    expect(await getOnlyRoute(a)).toMatchObject({ usualTrip });
+  });
+
+  test('an edit of the first trip does not change the usual trip', async () => {
+    const [a, b, c] = await createFriends(app, 3);
+    const trip = await createTrip(a, [b], { routeId: (await createRoute(a)).id });
+    expectSuccess(await editTrip(a, trip, { participants: buildParticipants([c], [a]) }));
+    expect(await getOnlyRoute(a)).toMatchObject({ usualTrip: buildUsualTrip(a, b) });
+  });
+
+  test('PUT usual-trip replaces the usual trip', async () => {
+    const [a, b, c] = await createFriends(app, 3);
+    const route = await createRoute(a, { usualTrip: buildUsualTrip(a, b) });
+    expectSuccess(await setUsualTrip(a, route, buildUsualTrip(a, c)));
+    expect(await getOnlyRoute(a)).toMatchObject({ usualTrip: buildUsualTrip(a, c) });
+  });
+
+  test('a replayed PUT usual-trip does not overwrite a newer one', async () => {
+    const [a, b, c] = await createFriends(app, 3);
+    const [route, headers] = [await createRoute(a), createIdempotencyHeader()];
+    await setUsualTrip(a, route, buildUsualTrip(a, b), headers);
+    await setUsualTrip(a, route, buildUsualTrip(a, c));
+    const reply = expectSuccess(await setUsualTrip(a, route, buildUsualTrip(a, b), headers));
+    expect(reply.usualTrip).toEqual(buildUsualTrip(a, c));
+  });
+
+  test("PUT usual-trip is refused for someone else's route", async () => {
+    const [a, b] = await createFriends(app, 2);
+    const response = await setUsualTrip(b, await createRoute(a), buildUsualTrip(a, b));
+    expectRefusal(response, 404, 'not_found');
+  });
+
+  test('a usual trip whose payer is not a participant is refused', async () => {
+    const [a, b, c] = await createFriends(app, 3);
+    const usualTrip = buildUsualTrip(a, b, { payerIds: [c.id] });
+    expectRefusal(await setUsualTrip(a, await createRoute(a), usualTrip), 400, 'validation_failed');
   });
 
   test('the most recently used route is listed first', async () => {

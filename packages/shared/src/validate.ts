@@ -4,13 +4,15 @@ import { LIMITS, RATE_DECIMALS } from './limits';
 import type { SplitInput } from './split';
 import { EFFICIENCY_RULES, isUnitForFuelType, type EfficiencyUnit, type FuelType } from './units';
 
-// Each find…Problem function returns an API error message, or null for valid input.
+// Each validate… function returns an API error message, or null for valid input.
 
 export interface VehicleSpecification {
   fuelType: FuelType;
   efficiency: number;
   efficiencyUnit: EfficiencyUnit;
 }
+
+type TripRoles = Pick<SplitInput, 'participants' | 'payerIds' | 'extraCosts'>;
 
 export function isDistanceInRange(oneWayKm: number): boolean {
   return oneWayKm >= LIMITS.minDistanceKm && oneWayKm <= LIMITS.maxDistanceKm;
@@ -45,7 +47,7 @@ export function validateVehicle(vehicle: VehicleSpecification): string | null {
   return null;
 }
 
-function validateParticipant({ participants }: SplitInput): string | null {
+function validateParticipants({ participants }: TripRoles): string | null {
   const { minParticipants, maxParticipants } = LIMITS;
   if (participants.length < minParticipants || participants.length > maxParticipants) {
     return `participants must have ${minParticipants} to ${maxParticipants} items, received ${participants.length}`;
@@ -63,7 +65,7 @@ function validateParticipant({ participants }: SplitInput): string | null {
 }
 
 /** Everyone who drives or pays for something. A guest may do neither. */
-export function listDriverAndPayerIds(trip: SplitInput): string[] {
+export function listDriverAndPayerIds(trip: TripRoles): string[] {
   return [
     ...trip.participants.filter(({ isDriver }) => isDriver).map(({ userId }) => userId),
     ...(trip.payerIds ?? []),
@@ -71,7 +73,7 @@ export function listDriverAndPayerIds(trip: SplitInput): string[] {
   ];
 }
 
-function validatePayer(trip: SplitInput): string | null {
+function validatePayers(trip: TripRoles): string | null {
   const { payerIds, participants } = trip;
   if (payerIds && (payerIds.length === 0 || new Set(payerIds).size < payerIds.length)) {
     return 'payerIds must have at least one userId and no repeats';
@@ -80,6 +82,11 @@ function validatePayer(trip: SplitInput): string | null {
     (payerId) => !participants.some(({ userId }) => userId === payerId),
   );
   return unknownPayerId === undefined ? null : `payer ${unknownPayerId} is not in participants`;
+}
+
+/** Checks who is on a trip, who drives and who pays. */
+export function validateRoles(trip: TripRoles): string | null {
+  return validateParticipants(trip) ?? validatePayers(trip);
 }
 
 /** Checks the rules between a trip's fields. A trip that passes is safe to give to `splitTrip`. */
@@ -92,7 +99,6 @@ export function validateTrip(
   return (
     validateVehicle(trip.vehicleSnapshot) ??
     validatePrice(trip.price, trip.currency) ??
-    validateParticipant(trip) ??
-    validatePayer(trip)
+    validateRoles(trip)
   );
 }

@@ -4,8 +4,9 @@ import {
   savedRouteInputSchema,
   savedRouteListSchema,
   savedRouteSchema,
+  usualTripInputSchema,
 } from '../schemas/saved-routes';
-import { createRoute, deleteRoute, listRoutes, renameRoute } from '../services/saved-routes';
+import { createRoute, deleteRoute, listRoutes, updateRoute } from '../services/saved-routes';
 import { CREATE_SCHEMA, DELETE_SCHEMA, getWriter, UPDATE_SCHEMA } from './write-request';
 
 export const savedRouteRoutes: FastifyPluginAsyncZod = async (app) => {
@@ -27,7 +28,7 @@ export const savedRouteRoutes: FastifyPluginAsyncZod = async (app) => {
         response,
       },
     },
-    (request) => createRoute(app.db, getWriter(request), request.body),
+    (request) => createRoute(app.db, getWriter(request, 'routes'), request.body),
   );
 
   app.patch(
@@ -40,14 +41,30 @@ export const savedRouteRoutes: FastifyPluginAsyncZod = async (app) => {
         response,
       },
     },
-    (request) => renameRoute(app.db, getWriter(request), request.params.id, request.body.name),
+    (request) => updateRoute(app.db, getWriter(request, 'routes'), request.params.id, request.body),
+  );
+
+  app.put(
+    '/routes/:id/usual-trip',
+    {
+      schema: {
+        ...UPDATE_SCHEMA,
+        operationId: 'setUsualTrip',
+        body: usualTripInputSchema,
+        response,
+      },
+    },
+    (request) =>
+      updateRoute(app.db, getWriter(request, 'routes'), request.params.id, {
+        usualTrip: request.body,
+      }),
   );
 
   app.delete(
     '/routes/:id',
     { schema: { ...DELETE_SCHEMA, operationId: 'deleteRoute' } },
     async (request, reply) => {
-      await deleteRoute(app.db, getWriter(request), request.params.id);
+      await deleteRoute(app.db, getWriter(request, 'routes'), request.params.id);
       return reply.code(204).send(null);
     },
   );

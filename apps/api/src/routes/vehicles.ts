@@ -16,7 +16,7 @@ export const vehicleRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/vehicles',
     { schema: { ...CREATE_SCHEMA, ...saveSchema, operationId: 'createVehicle' } },
-    (request) => createVehicle(app.db, getWriter(request), request.body),
+    (request) => createVehicle(app.db, getWriter(request, 'vehicles'), request.body),
   );
 
   app.patch(
@@ -24,7 +24,7 @@ export const vehicleRoutes: FastifyPluginAsyncZod = async (app) => {
     { schema: { ...UPDATE_SCHEMA, ...saveSchema, operationId: 'updateVehicle' } },
     (request) => {
       assertSameId(request.params, request.body);
-      return updateVehicle(app.db, getWriter(request), request.body);
+      return updateVehicle(app.db, getWriter(request, 'vehicles'), request.body);
     },
   );
 
@@ -32,7 +32,7 @@ export const vehicleRoutes: FastifyPluginAsyncZod = async (app) => {
     '/vehicles/:id',
     { schema: { ...DELETE_SCHEMA, operationId: 'deleteVehicle' } },
     async (request, reply) => {
-      await deleteVehicle(app.db, getWriter(request), request.params.id);
+      await deleteVehicle(app.db, getWriter(request, 'vehicles'), request.params.id);
       return reply.code(204).send(null);
     },
   );

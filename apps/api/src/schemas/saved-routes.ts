@@ -1,6 +1,7 @@
-import { LIMITS } from '@pitsplit/shared';
+import { LIMITS, validateRoles } from '@pitsplit/shared';
 import { z } from 'zod';
 import {
+  checkRule,
   createNameSchema,
   currencySchema,
   defineComponent,
@@ -8,9 +9,18 @@ import {
   integerSchema,
 } from './common';
 import { distanceKmSchema, pathInputShape, pathShape } from './path';
-import { extraCostSchema } from './trips';
+import { extraCostSchema, tripInputSchema } from './trips';
 
 const routeNameSchema = createNameSchema(LIMITS.routeNameLength);
+
+const { vehicleId, isReturn, currency, participants, payerIds, extraCosts } = tripInputSchema.shape;
+
+export const usualTripInputSchema = defineComponent(
+  'UsualTripInput',
+  z
+    .object({ vehicleId, isReturn, currency, participants, payerIds, extraCosts })
+    .superRefine(checkRule(validateRoles)),
+);
 
 export const savedRouteInputSchema = defineComponent(
   'SavedRouteInput',
@@ -19,6 +29,9 @@ export const savedRouteInputSchema = defineComponent(
     name: routeNameSchema,
     ...pathInputShape,
     distanceKm: distanceKmSchema,
+    usualTrip: usualTripInputSchema
+      .optional()
+      .describe('Defaults to that of the first trip logged on the route'),
   }),
 );
 
@@ -27,8 +40,8 @@ export const routeNameInputSchema = defineComponent(
   z.object({ name: routeNameSchema }),
 );
 
-const routeLastTripSchema = defineComponent(
-  'RouteLastTrip',
+const usualTripSchema = defineComponent(
+  'UsualTrip',
   z.object({
     vehicleId: z.string().nullable(),
     isReturn: z.boolean(),
@@ -38,8 +51,12 @@ const routeLastTripSchema = defineComponent(
     ),
     payerIds: z.array(z.string()).nullable(),
     extraCosts: z.array(extraCostSchema),
-    fuelCostOverrideCents: integerSchema.nullable(),
   }),
+);
+
+const routeLastTripSchema = defineComponent(
+  'RouteLastTrip',
+  usualTripSchema.extend({ fuelCostOverrideCents: integerSchema.nullable() }),
 );
 
 export const savedRouteSchema = defineComponent(
@@ -50,7 +67,8 @@ export const savedRouteSchema = defineComponent(
     ...pathShape,
     distanceKm: z.number(),
     lastUsedAt: z.string().nullable(),
-    lastTrip: routeLastTripSchema.nullable(),
+    usualTrip: usualTripSchema.nullable(),
+    lastTrip: routeLastTripSchema.nullable().describe('usualTrip, for version 1.0 of the app'),
   }),
 );
 
@@ -59,6 +77,5 @@ export const savedRouteListSchema = defineComponent(
   z.object({ routes: z.array(savedRouteSchema) }),
 );
 
-export type RouteLastTrip = z.output<typeof routeLastTripSchema>;
 export type SavedRouteInput = z.output<typeof savedRouteInputSchema>;
 export type SavedRoute = z.output<typeof savedRouteSchema>;

@@ -1,4 +1,4 @@
-import { validateVehicle, LIMITS, PRICE_UNITS } from '@pitsplit/shared';
+import { validateVehicle, LIMITS, PRICE_RECORD_LIMIT, PRICE_UNITS } from '@pitsplit/shared';
 import { z } from 'zod';
 import {
   checkRule,
@@ -8,6 +8,7 @@ import {
   efficiencyUnitSchema,
   fuelTypeSchema,
   idSchema,
+  instantSchema,
 } from './common';
 
 export const vehicleSnapshotSchema = defineComponent(
@@ -32,8 +33,26 @@ export const vehicleInputSchema = defineComponent(
       ...vehicleSnapshotInputSchema.shape,
       lastPrice: z.number().nullable().default(null),
       lastPriceCurrency: currencySchema.nullable().default(null),
+      priceTypedAt: instantSchema
+        .nullable()
+        .optional()
+        .describe('When the user typed or cleared lastPrice. Null leaves the prices unchanged'),
     })
     .superRefine(checkRule(validateVehicle)),
+);
+
+const priceUnitSchema = defineComponent('PriceUnit', z.enum(PRICE_UNITS));
+
+const priceRecordSchema = defineComponent(
+  'PriceRecord',
+  z.object({
+    price: z.number().nullable().describe('Null when the user cleared the price'),
+    currency: currencySchema,
+    priceUnit: priceUnitSchema,
+    typedAt: z.string(),
+    effectiveAt: z.string(),
+    tripId: z.string().nullable(),
+  }),
 );
 
 export const vehicleSchema = defineComponent(
@@ -41,8 +60,11 @@ export const vehicleSchema = defineComponent(
   z.object({
     id: z.string(),
     ...vehicleSnapshotSchema.shape,
-    priceUnit: defineComponent('PriceUnit', z.enum(PRICE_UNITS)),
-    lastPrice: z.number().nullable(),
+    priceUnit: priceUnitSchema,
+    prices: z
+      .array(priceRecordSchema)
+      .describe(`The newest ${PRICE_RECORD_LIMIT} of each currency and price unit, oldest first`),
+    lastPrice: z.number().nullable().describe('The newest remembered price, in any currency'),
     lastPriceCurrency: currencySchema.nullable(),
     lastUsedAt: z.string().nullable(),
   }),

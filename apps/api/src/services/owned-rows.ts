@@ -1,7 +1,7 @@
 import { assertBelowLimit, isRepeatedCreate } from '@pitsplit/shared/server';
-import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
-import type { Database } from '../db/client';
-import type { savedRoutes, vehicles } from '../db/schema';
+import { and, desc, eq, getTableName, isNull, sql, type Placeholder } from 'drizzle-orm';
+import type { Database, Queryable } from '../db/client';
+import { trips, type savedRoutes, type vehicles } from '../db/schema';
 import { requireFound } from '../errors';
 import { runWrite, type Write, type Writer } from './writes';
 
@@ -9,7 +9,7 @@ import { runWrite, type Write, type Writer } from './writes';
 
 type OwnedTable = typeof vehicles | typeof savedRoutes;
 
-export function matchActiveRows(table: OwnedTable, ownerId: string) {
+export function matchActiveRows(table: OwnedTable, ownerId: string | Placeholder) {
   return and(eq(table.ownerId, ownerId), isNull(table.deletedAt));
 }
 
@@ -17,17 +17,29 @@ export function matchActiveRow(table: OwnedTable, ownerId: string, id: string) {
   return and(matchActiveRows(table, ownerId), eq(table.id, id));
 }
 
-/** The time of the latest active trip whose `tripColumn` refers to the selected row of `table`. */
-export function selectLastUsedAt(table: OwnedTable, tripColumn: 'vehicle_id' | 'route_id') {
-  const rowId = sql.raw(`${getTableName(table)}.id`);
-  return sql`(
-    select max(trip_instant) from trips where ${sql.raw(tripColumn)} = ${rowId} and status = 'active'
-  )`.mapWith((value): string | null => new Date(String(value)).toISOString());
+/** Matches a deleted row too, because the reply to a repeated write is the current state. */
+export function matchOwnRow(table: OwnedTable) {
+  return and(eq(table.ownerId, sql.placeholder('userId')), eq(table.id, sql.placeholder('id')));
+}
+
+/** A lateral subquery: the latest active trip whose `tripColumn` refers to the row of `table`. */
+export function selectLatestTrip(
+  db: Queryable,
+  table: OwnedTable,
+  tripColumn: typeof trips.vehicleId | typeof trips.routeId,
+) {
+  return db
+    .select({ tripInstant: trips.tripInstant })
+    .from(trips)
+    .where(and(eq(tripColumn, table.id), eq(trips.status, 'active')))
+    .orderBy(desc(trips.tripInstant))
+    .limit(1)
+    .as('latest_trip');
 }
 
 /** False when the create repeats an earlier one. Throws when the owner is at `limit`. */
 export async function isNewRow(
-  { tx, userId, isReplay }: Write,
+  { tx, userId, isReplay, markUnchanged }: Write,
   table: OwnedTable,
   { id, createHash, limit }: { id: string; createHash: string; limit: number },
 ): Promise<boolean> {
@@ -35,7 +47,10 @@ export async function isNewRow(
     .select({ createHash: table.createHash })
     .from(table)
     .where(eq(table.id, id));
-  if (isReplay || isRepeatedCreate(existing, createHash)) return false;
+  if (isReplay || isRepeatedCreate(existing, createHash)) {
+    markUnchanged();
+    return false;
+  }
   assertBelowLimit(
     await tx.$count(table, matchActiveRows(table, userId)),
     limit,

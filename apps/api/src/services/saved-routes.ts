@@ -1,7 +1,7 @@
-import { LIMITS } from '@pitsplit/shared';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { Database, Queryable } from '../db/client';
-import { savedRoutes } from '../db/schema';
+import { LIMITS, toLastTrip, type UsualTrip } from '@pitsplit/shared';
+import { desc, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { defineQuery, type Database, type Queryable } from '../db/client';
+import { savedRoutes, trips } from '../db/schema';
 import { requireFound } from '../errors';
 import type { SavedRoute, SavedRouteInput } from '../schemas/saved-routes';
 import { hashContent } from './hash';
@@ -10,34 +10,45 @@ import {
   isNewRow,
   matchActiveRow,
   matchActiveRows,
-  selectLastUsedAt,
+  matchOwnRow,
+  selectLatestTrip,
 } from './owned-rows';
 import { runWrite, type Write, type Writer } from './writes';
 
-function selectRoutes(db: Queryable, condition: SQL | undefined): Promise<SavedRoute[]> {
+function selectRouteRows(db: Queryable, condition: SQL | undefined) {
   const { ownerId, createHash, createdAt, deletedAt, tripCount, ...columns } =
     getTableColumns(savedRoutes);
+  const latestTrip = selectLatestTrip(db, savedRoutes, trips.routeId);
   return db
-    .select({
-      ...columns,
-      lastUsedAt: selectLastUsedAt(savedRoutes, 'route_id').as('last_used_at'),
-    })
+    .select({ ...columns, lastUsedAt: latestTrip.tripInstant })
     .from(savedRoutes)
+    .leftJoinLateral(latestTrip, sql`true`)
     .where(condition)
-    .orderBy(sql`last_used_at desc nulls last`, desc(createdAt), savedRoutes.id);
+    .orderBy(sql`${latestTrip.tripInstant} desc nulls last`, desc(createdAt), savedRoutes.id);
 }
 
-/** Finds a deleted route too, because a repeated write answers with the current state. */
+const selectActiveRoutes = defineQuery((db) =>
+  selectRouteRows(db, matchActiveRows(savedRoutes, sql.placeholder('userId'))).prepare(
+    'select_active_routes',
+  ),
+);
+
+const selectOwnRoute = defineQuery((db) =>
+  selectRouteRows(db, matchOwnRow(savedRoutes)).prepare('select_own_route'),
+);
+
+function toSavedRoute(row: Awaited<ReturnType<typeof selectRouteRows>>[number]): SavedRoute {
+  const lastUsedAt = row.lastUsedAt?.toISOString() ?? null;
+  return { ...row, lastUsedAt, lastTrip: toLastTrip(row.usualTrip) };
+}
+
 async function getOwnRoute({ tx, userId }: Write, id: string): Promise<SavedRoute> {
-  const [route] = await selectRoutes(
-    tx,
-    and(eq(savedRoutes.ownerId, userId), eq(savedRoutes.id, id)),
-  );
-  return requireFound(route, 'route');
+  const [row] = await selectOwnRoute(tx).execute({ userId, id });
+  return toSavedRoute(requireFound(row, 'route'));
 }
 
-export function listRoutes(db: Database, userId: string): Promise<SavedRoute[]> {
-  return selectRoutes(db, matchActiveRows(savedRoutes, userId));
+export async function listRoutes(db: Database, userId: string): Promise<SavedRoute[]> {
+  return (await selectActiveRoutes(db).execute({ userId })).map(toSavedRoute);
 }
 
 export function createRoute(
@@ -56,17 +67,17 @@ export function createRoute(
   });
 }
 
-export function renameRoute(
+export function updateRoute(
   db: Database,
   writer: Writer,
   id: string,
-  name: string,
+  changes: { name: string } | { usualTrip: UsualTrip },
 ): Promise<SavedRoute> {
   return runWrite(db, writer, [], async (write) => {
     if (!write.isReplay) {
       const [updated] = await write.tx
         .update(savedRoutes)
-        .set({ name })
+        .set(changes)
         .where(matchActiveRow(savedRoutes, write.userId, id))
         .returning({ id: savedRoutes.id });
       requireFound(updated, 'route');

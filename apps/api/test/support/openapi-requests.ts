@@ -47,7 +47,18 @@ async function getSettlementPrecondition({ user, friend }) {
 }
 
 const buildPricedVehicle = (overrides?) =>
-  buildVehicle({ lastPrice: 1.5, lastPriceCurrency: 'USD', ...overrides });
+  buildVehicle({
+    lastPrice: 1.5,
+    lastPriceCurrency: 'USD',
+    priceTypedAt: '2025-06-15T08:00:00Z',
+    ...overrides,
+  });
+function buildUsualTrip(scenario) {
+  const { vehicleId, isReturn, currency, participants, payerIds, extraCosts } =
+    buildFullTrip(scenario);
+  return { vehicleId, isReturn, currency, participants, payerIds, extraCosts };
+}
+
 const selectRow = ({ id }) => ({ path: { id } });
 const authorizeAs = ({ token }) => ({ header: { authorization: `Bearer ${token}` } });
 
@@ -82,11 +93,12 @@ const REQUEST_BUILDERS = {
   }),
   deleteVehicle: async ({ user }) => selectRow(await createVehicle(user)),
 
-  createRoute: async ({ app }) => ({
-    ...authorizeAs(await createUser(app)),
-    body: buildRoute(PATH_FIELDS),
+  createRoute: async (scenario) => ({
+    ...authorizeAs(await createUser(scenario.app)),
+    body: buildRoute({ ...PATH_FIELDS, usualTrip: buildUsualTrip(scenario) }),
   }),
   renameRoute: ({ route }) => ({ ...selectRow(route), body: { name: 'School run' } }),
+  setUsualTrip: (scenario) => ({ ...selectRow(scenario.route), body: buildUsualTrip(scenario) }),
   deleteRoute: async ({ user }) => selectRow(await createRoute(user)),
 
   listTrips: ({ friend }) => ({

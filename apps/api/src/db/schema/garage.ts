@@ -1,12 +1,25 @@
-import { EFFICIENCY_UNITS, FUEL_TYPES } from '@pitsplit/shared';
+import { EFFICIENCY_UNITS, FUEL_TYPES, PRICE_UNITS, type UsualTrip } from '@pitsplit/shared';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { RouteLastTrip } from '../../schemas/saved-routes';
+import {
+  bigint,
+  check,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { currencyCode, instant, kilometres, pathColumns, rate } from './columns';
 import { userReference } from './users';
 
 export const fuelType = pgEnum('fuel_type', FUEL_TYPES);
 export const efficiencyUnit = pgEnum('efficiency_unit', EFFICIENCY_UNITS);
+export const priceUnit = pgEnum('price_unit', PRICE_UNITS);
 
 /** Deletion is soft and `createHash` is kept, so that a late repeat of the create is recognised. */
 const ownedColumns = {
@@ -25,13 +38,64 @@ export const vehicles = pgTable(
     fuelType: fuelType().notNull(),
     efficiency: rate().notNull(),
     efficiencyUnit: efficiencyUnit().notNull(),
-    lastPrice: rate(),
-    lastPriceCurrency: currencyCode(),
   },
   (table) => [
     index().on(table.ownerId),
-    check('vehicles_positive_rates', sql`efficiency > 0 and last_price > 0`),
-    check('vehicles_price_has_currency', sql`(last_price is null) = (last_price_currency is null)`),
+    check('vehicles_positive_efficiency', sql`efficiency > 0`),
+  ],
+);
+
+/** The currencies and units that a vehicle has prices in, so that a read need not scan its prices. */
+export const vehiclePriceGroups = pgTable(
+  'vehicle_price_groups',
+  {
+    vehicleId: uuid()
+      .notNull()
+      .references(() => vehicles.id, { onDelete: 'cascade' }),
+    currency: currencyCode().notNull(),
+    priceUnit: priceUnit().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.vehicleId, table.currency, table.priceUnit] })],
+);
+
+/** One row for each `PriceRecord`. */
+export const vehiclePrices = pgTable(
+  'vehicle_prices',
+  {
+    vehicleId: uuid().notNull(),
+    currency: currencyCode().notNull(),
+    priceUnit: priceUnit().notNull(),
+    effectiveAt: instant().notNull(),
+    typedAt: instant().notNull(),
+    /** Orders the records whose times are equal. */
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    price: rate(),
+    tripId: uuid(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'vehicle_prices_pk',
+      columns: [
+        table.vehicleId,
+        table.currency,
+        table.priceUnit,
+        table.effectiveAt,
+        table.typedAt,
+        table.sequence,
+      ],
+    }),
+    foreignKey({
+      name: 'vehicle_prices_group_fk',
+      columns: [table.vehicleId, table.currency, table.priceUnit],
+      foreignColumns: [
+        vehiclePriceGroups.vehicleId,
+        vehiclePriceGroups.currency,
+        vehiclePriceGroups.priceUnit,
+      ],
+    }).onDelete('cascade'),
+    uniqueIndex().on(table.tripId),
+    check('vehicle_prices_positive_price', sql`price > 0`),
+    check('vehicle_prices_trip_has_price', sql`trip_id is null or price is not null`),
   ],
 );
 
@@ -44,7 +108,7 @@ export const savedRoutes = pgTable(
     distanceKm: kilometres().notNull(),
     /** Active trips on this route. */
     tripCount: integer().notNull().default(0),
-    lastTrip: jsonb().$type<RouteLastTrip>(),
+    usualTrip: jsonb().$type<UsualTrip>(),
   },
   (table) => [
     index().on(table.ownerId),

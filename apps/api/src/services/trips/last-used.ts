@@ -1,60 +1,35 @@
-import { EFFICIENCY_UNITS, getPriceUnit, type EfficiencyUnit } from '@pitsplit/shared';
-import { toRouteLastTrip } from '@pitsplit/shared/server';
-import { defineStatement, type Transaction } from '../../db/client';
-import type { TripVersion } from '../../db/schema';
-import type { RouteLastTrip } from '../../schemas/saved-routes';
+import { buildTripPriceRecord, toUsualTrip, type TripPriceChange } from '@pitsplit/shared';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { defineQuery, type Transaction } from '../../db/client';
+import { savedRoutes, type TripVersion } from '../../db/schema';
+import { deleteTripPriceRecord, insertPriceRecord } from '../vehicle-prices';
 import type { Write } from '../writes';
 
-const updateLastUsed = defineStatement<
-  [
-    tripInstant: Date,
-    vehicleId: string | null,
-    price: number,
-    currency: string,
-    unitsWithSamePriceUnit: EfficiencyUnit[],
-    routeId: string | null,
-    lastTrip: RouteLastTrip,
-  ]
->(
-  'update_last_used',
-  `with vehicle as (
-     update vehicles set last_price = $3, last_price_currency = $4
-     where id = $2 and deleted_at is null and efficiency_unit = any($5) and not exists (
-       select from trips where vehicle_id = $2 and trip_instant > $1 and status = 'active')
-   )
-   update saved_routes set last_trip = $7
-   where id = $6 and deleted_at is null and not exists (
-     select from trips where route_id = $6 and trip_instant > $1 and status = 'active')`,
+const updateMissingUsualTrip = defineQuery((db) =>
+  db
+    .update(savedRoutes)
+    .set({ usualTrip: sql`${sql.placeholder('usualTrip')}` })
+    .where(and(eq(savedRoutes.id, sql.placeholder('routeId')), isNull(savedRoutes.usualTrip)))
+    .prepare('update_missing_usual_trip'),
 );
 
-/**
- * Stores the trip's price on its vehicle and its options on its route, unless they have a later
- * trip. A vehicle that is now priced in another unit keeps its price.
- */
-export async function saveLastUsed(tx: Transaction, version: TripVersion): Promise<void> {
-  if (version.vehicleId === null && version.routeId === null) return;
-  const priceUnit = getPriceUnit(version.vehicleSnapshot.efficiencyUnit);
-  await updateLastUsed(
-    tx,
-    new Date(version.tripAt),
-    version.vehicleId,
-    version.price,
-    version.currency,
-    EFFICIENCY_UNITS.filter((unit) => getPriceUnit(unit) === priceUnit),
-    version.routeId,
-    toRouteLastTrip(version),
-  );
+/** Updates the price record of a trip, and gives its route a usual trip if that has none. */
+export async function rememberTripChoices(
+  { tx }: Pick<Write, 'tx'>,
+  change: TripPriceChange<TripVersion>,
+): Promise<void> {
+  const { before, after } = change;
+  const storedRecord = before?.vehicleId ? await deleteTripPriceRecord(tx, after) : undefined;
+  const record = buildTripPriceRecord(storedRecord, change, Date.now());
+  if (record && after.vehicleId) await insertPriceRecord(tx, after.vehicleId, record);
+
+  const { routeId } = after;
+  if (routeId && routeId !== before?.routeId) {
+    await updateMissingUsualTrip(tx).execute({ routeId, usualTrip: toUsualTrip(after) });
+  }
 }
 
-export interface TripChange {
-  /** Undefined when the write creates the trip. */
-  before: TripVersion | undefined;
-  after: TripVersion;
-  /** When the user typed the price. Null if they did not change it, undefined from app version 1. */
-  priceTypedAt?: string | null;
-}
-
-/** Updates what the trip's vehicle and saved route remember. Call it after the trip row is stored. */
-export async function rememberTripChoices(write: Write, { after }: TripChange): Promise<void> {
-  if (after.status === 'active') await saveLastUsed(write.tx, after);
+export async function saveLastUsed(tx: Transaction, after: TripVersion): Promise<void> {
+  await deleteTripPriceRecord(tx, after);
+  await rememberTripChoices({ tx }, { before: undefined, after });
 }
