@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { getBadgeCelebration, markAllBadgesCelebrated } from './support/badges';
 import { openTab } from './support/garage';
-import { getLane, shareCard } from './support/leaderboard';
+import { getRankingRow, measureText, shareCard } from './support/leaderboard';
 import { logTrip } from './support/logTrip';
 import { expect, test } from './support/test';
 import { addFriends, addTrip, addVehicle } from './support/users';
@@ -68,14 +68,14 @@ test('a friend’s trip moves the leaderboard live, and its badge is celebrated 
   const { ace, bea } = await createFriends(createUser);
   const page = await openPhoneAs(ace);
   await openTab(page, 'Leaderboard');
-  await expect(getLane(page, 'Bea, 0 km')).toBeVisible();
+  await expect(getRankingRow(page, 'Bea, 0 km')).toBeVisible();
 
   await addTrip(bea, [ace], { oneWayKm: 105 });
 
   await expect(getBadgeCelebration(page)).toContainText('Iron Butt');
   await expect(getBadgeCelebration(page)).toBeHidden();
-  await expect(getLane(page, '1st, Bea, 210 km, 210 km driven')).toBeVisible();
-  await expect(getLane(page, '1st, You, 210 km, 0 km driven')).toBeVisible();
+  await expect(getRankingRow(page, '1st, Bea, 210 km, 210 km driven')).toBeVisible();
+  await expect(getRankingRow(page, '1st, You, 210 km, 0 km driven')).toBeVisible();
   await expect.poll(() => listCelebratedKeys(ace)).toEqual(['iron_butt']);
 
   // Iron Butt precedes Ghost Rider in the queue, so a replay on another phone would come first.
@@ -83,4 +83,24 @@ test('a friend’s trip moves the leaderboard live, and its badge is celebrated 
   await addTrip(bea, [ace], { tripAt: '2026-06-01T03:30:00+00:00' });
   const celebration = getBadgeCelebration(await openPhoneAs(ace));
   expect(await celebration.textContent()).toContain('Ghost Rider');
+});
+
+test('a 16-letter name is shown whole and clear of its score at 320 points', async ({
+  createUser,
+  openPhoneAs,
+}) => {
+  const longName = 'Wwwwmmmmwwwwmmmm';
+  const [ace, friend] = [await createUser('Ace'), await createUser(longName)];
+  await addFriends(ace, friend);
+  await addTrip(friend, [ace], { oneWayKm: 1234 });
+  await markAllBadgesCelebrated(ace);
+  const page = await openPhoneAs(ace, { viewport: { width: 320, height: 568 } });
+  await openTab(page, 'Leaderboard');
+  const row = getRankingRow(page, `1st, ${longName}`);
+
+  const name = await measureText(row.getByText(longName));
+  const score = await measureText(row.getByText(/^2,468\skm$/));
+
+  expect(name.right <= score.left || name.bottom <= score.top, 'no overlap').toBe(true);
+  expect(name.right).toBeLessThan(320);
 });

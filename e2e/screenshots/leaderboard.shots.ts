@@ -2,7 +2,7 @@ import { clickButton } from '../support/account';
 import { getBadgeCelebration, markAllBadgesCelebrated } from '../support/badges';
 import { captureScreen, getScreenshotPath } from '../support/captureScreen';
 import { openTab } from '../support/garage';
-import { getLane, shareCard } from '../support/leaderboard';
+import { getRankingRow, shareCard } from '../support/leaderboard';
 import { getTripRows } from '../support/ledger';
 import { logTrip } from '../support/logTrip';
 import { expect, test } from '../support/test';
@@ -14,7 +14,7 @@ test('leaderboard of a small group', async ({ createUser, openPhoneAs }) => {
   const ace = await createUser('Ace');
   const page = await openPhoneAs(ace);
   await openTab(page, 'Leaderboard');
-  await expect(getLane(page, 'You')).toBeVisible();
+  await expect(getRankingRow(page, 'You')).toBeVisible();
   await captureScreen(page, 'leaderboard-empty');
   await (await shareCard(page)).saveAs(getScreenshotPath('share-card-empty'));
 
@@ -73,7 +73,7 @@ test('leaderboard of 50 users', async ({ createUser, openPhoneAs }) => {
   const page = await openPhoneAs(viewer);
   await openTab(page, 'Leaderboard');
   await openTab(page, 'Spend');
-  await expect(getLane(page, 'You')).toBeVisible();
+  await expect(getRankingRow(page, 'You')).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'leaderboard-large-offline');
   await page.context().setOffline(false);

@@ -6,7 +6,8 @@ import { Tag } from '@/components/ui/Tag';
 import type { Badge } from '@/lib/api/generated';
 import { useLeaderboard } from '@/lib/queries/leaderboard';
 import { usePreferences } from '@/lib/queries/profile';
-import { describeBadgeCondition, getBadgeProgressView } from '@/lib/badges/describeBadge';
+import { describeBadgeCondition } from '@/lib/badges/describeBadge';
+import { getBadgeProgressView } from '@/lib/badges/getBadgeProgressView';
 import { createStyles } from '@/lib/theme/createStyles';
 import { spacing } from '@/lib/theme/tokens';
 

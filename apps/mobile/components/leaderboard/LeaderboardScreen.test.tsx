@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { createTrip } from '@/lib/sync/resources/trips';
-import { ACE, BEA, buildBadges, buildLeaderboardEntry, buildTripDraft } from '@/test/fixtures';
+import { ACE, BEA, buildBadges, buildLeaderboardEntry, buildTripDraft, CAL } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
 import { LeaderboardScreen } from './LeaderboardScreen';
 
@@ -14,7 +14,7 @@ const BADGES = buildBadges({
   iron_butt: { progress: 210, earnedAt: '2026-03-15T12:00:00.000Z' },
 });
 
-/** The month's board holds only a distance of 12 km for BEA. */
+/** The month's leaderboard holds only a distance of 12 km for BEA. */
 async function renderLeaderboard(entries = ENTRIES, options = {}) {
   const monthEntries = [buildLeaderboardEntry(ACE), buildLeaderboardEntry(BEA, { totalKm: 12 })];
   const context = await renderScreen(LeaderboardScreen, {
@@ -31,10 +31,10 @@ async function renderLeaderboard(entries = ENTRIES, options = {}) {
   return context;
 }
 
-function listLaneLabels() {
+function listRowLabels() {
   return screen
     .getAllByRole('listitem')
-    .map((lane) => lane.props['aria-label'].replace(/\u00a0/g, ' '));
+    .map((row) => row.props['aria-label'].replace(/\u00a0/g, ' '));
 }
 
 function buildLargeGroup() {
@@ -45,7 +45,7 @@ function buildLargeGroup() {
   return [ENTRIES[0], ...friends];
 }
 
-describe('lanes', () => {
+describe('rankings', () => {
   test.each([
     ['Distance', ['1st, You, 640 km, 600 km driven', '2nd, Bea, 300 km, 0 km driven']],
     ['Trips', ['1st, Bea, 5 laps, 1 driven', '2nd, You, 2 laps, 0 driven']],
@@ -53,7 +53,7 @@ describe('lanes', () => {
   ])('the %s tab ranks by its own figure', async (name, expectedLabels) => {
     const { user } = await renderLeaderboard();
     await user.press(screen.getByRole('tab', { name }));
-    expect(listLaneLabels()).toEqual(expectedLabels);
+    expect(listRowLabels()).toEqual(expectedLabels);
   });
 
   test('spend is labelled as shares in one currency', async () => {
@@ -62,22 +62,33 @@ describe('lanes', () => {
     expect(screen.getByText('Each player’s own shares, on laps in EUR.')).toBeOnTheScreen();
   });
 
+  test('spend names its currency when every trip is in another one', async () => {
+    const { user } = await renderLeaderboard(ENTRIES.map((entry) => ({ ...entry, spendCents: 0 })));
+    await user.press(screen.getByRole('tab', { name: 'Spend' }));
+    expect(screen.getByText(/^No spend in EUR yet/)).toBeOnTheScreen();
+  });
+
+  test('a period without trips offers to log one', async () => {
+    await renderLeaderboard([buildLeaderboardEntry(ACE), buildLeaderboardEntry(BEA)]);
+    expect(screen.getByText(/^Everyone is on the start line/)).toBeOnTheScreen();
+  });
+
   test('this month opens offline from the cache', async () => {
     const { user, api } = await renderLeaderboard();
     api.isOffline = true;
     await user.press(screen.getByRole('radio', { name: 'This month' }));
-    expect(listLaneLabels()).toEqual(['1st, Bea, 12 km, 0 km driven', 'You, 0 km']);
+    expect(listRowLabels()).toEqual(['1st, Bea, 12 km, 0 km driven', 'You, 0 km']);
   });
 
   test('a group of 50 shows the top five and the viewer', async () => {
     await renderLeaderboard(buildLargeGroup());
-    expect(listLaneLabels().slice(5)).toEqual(['50th, You, 640 km, 600 km driven']);
+    expect(listRowLabels().slice(5)).toEqual(['50th, You, 640 km, 600 km driven']);
   });
 
-  test('every lane of a large group opens in a sheet', async () => {
+  test('every entry of a large group opens in a sheet', async () => {
     const { user } = await renderLeaderboard(buildLargeGroup());
     await user.press(screen.getByText('All 50 players'));
-    expect(listLaneLabels()).toHaveLength(50);
+    expect(listRowLabels()).toHaveLength(50);
   });
 
   test('a user without friends is offered to add one', async () => {
@@ -86,7 +97,7 @@ describe('lanes', () => {
     expect(screen).toHavePathname('/add-friend');
   });
 
-  test('a pending trip is said not to count yet', async () => {
+  test('a notice states that pending trips are excluded', async () => {
     const prepareAccount = (account) => createTrip(account, buildTripDraft());
     await renderLeaderboard(ENTRIES, { prepareAccount });
     expect(screen.getByText('Pending laps count here once they sync.')).toBeOnTheScreen();
@@ -109,19 +120,42 @@ describe('badges', () => {
 });
 
 describe('share card', () => {
+  function getCardText(text) {
+    const options = { includeHiddenElements: true };
+    return within(screen.getByTestId('share-card', options)).getByText(text, options);
+  }
+
   test('one tap shares a PNG that is 1080 pixels wide', async () => {
     const { user, adapters } = await renderLeaderboard();
     await user.press(screen.getByRole('button', { name: 'Share card' }));
     expect(adapters.sharing.shareViewAsPng.mock.calls[0][1]).toMatchObject({ widthPx: 1080 });
   });
 
-  test('the card follows the tab and names the viewer', async () => {
+  test('the card follows the tab', async () => {
     const { user } = await renderLeaderboard();
     await user.press(screen.getByRole('tab', { name: 'Trips' }));
-    const hidden = { includeHiddenElements: true };
-    const card = within(screen.getByTestId('share-card', hidden));
-    expect(card.getByText('Top trips', hidden)).toBeOnTheScreen();
-    expect(card.getByText('Ace', hidden)).toBeOnTheScreen();
+    expect(getCardText('Top trips')).toBeOnTheScreen();
+  });
+
+  test('the card names the viewer', async () => {
+    await renderLeaderboard();
+    expect(getCardText('Ace')).toBeOnTheScreen();
+  });
+
+  test('the card lists all three users who tie for second', async () => {
+    const tiedUsers = [
+      BEA,
+      CAL,
+      { id: '00000000-0000-4000-8000-000000000099', displayName: 'Zed' },
+    ];
+    const tiedEntries = tiedUsers.map((user) => buildLeaderboardEntry(user, { totalKm: 300 }));
+    await renderLeaderboard([ENTRIES[0], ...tiedEntries]);
+    expect(getCardText('Zed')).toBeOnTheScreen();
+  });
+
+  test('the card counts the tied users who do not fit', async () => {
+    await renderLeaderboard(buildLargeGroup().map((entry) => ({ ...entry, totalKm: 300 })));
+    expect(getCardText('+44 more tied for 1st')).toBeOnTheScreen();
   });
 
   test('the card is hidden from screen readers', async () => {
@@ -129,7 +163,7 @@ describe('share card', () => {
     expect(screen.queryByText('Top distance')).toBeNull();
   });
 
-  test('a failure gets a message', async () => {
+  test('a failure shows a message', async () => {
     const { user, adapters } = await renderLeaderboard();
     adapters.sharing.shareViewAsPng.mockRejectedValue(new Error('Capture failed'));
     await user.press(screen.getByRole('button', { name: 'Share card' }));

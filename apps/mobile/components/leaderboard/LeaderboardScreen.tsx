@@ -7,14 +7,14 @@ import { RadioChips } from '@/components/ui/RadioChips';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import type { Metric, Period } from '@/lib/leaderboard/buildLanes';
-import { useStandings } from '@/lib/leaderboard/useStandings';
+import type { Metric, Period } from '@/lib/leaderboard/buildRankedEntries';
+import { useRankings } from '@/lib/leaderboard/useRankings';
 import { useAccount } from '@/lib/session/AccountContext';
 import { spacing } from '@/lib/theme/tokens';
 import { FunFactCard } from './FunFactCard';
 import { ShareCardButton } from './ShareCardButton';
-import { StandingsCard } from './StandingsCard';
-import { StandingsNotice } from './StandingsNotice';
+import { RankingsCard } from './RankingsCard';
+import { RankingsNotice } from './RankingsNotice';
 
 const METRIC_OPTIONS = [
   { value: 'distance', label: 'Distance' },
@@ -31,16 +31,16 @@ export function LeaderboardScreen() {
   const { engine } = useAccount();
   const [metric, setMetric] = useState<Metric>('distance');
   const [period, setPeriod] = useState<Period>('allTime');
-  const { standings, error } = useStandings(metric, period);
+  const { rankings, error } = useRankings(metric, period);
 
   return (
     <Screen
       title="High scores"
-      footer={standings && <ShareCardButton standings={standings} />}
+      footer={rankings && <ShareCardButton rankings={rankings} />}
       onRefresh={engine.requestSync}
     >
-      {standings && <ConnectionNotice />}
-      <View style={styles.board}>
+      {rankings && <ConnectionNotice />}
+      <View style={styles.rankings}>
         <SegmentedControl
           role="tab"
           label="Ranking"
@@ -49,13 +49,13 @@ export function LeaderboardScreen() {
           onChange={setMetric}
         />
         <RadioChips label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
-        {standings && <StandingsCard standings={standings} />}
-        {!standings && (error ? <LoadError error={error} /> : <SkeletonRows rowCount={4} />)}
+        {rankings && <RankingsCard rankings={rankings} />}
+        {!rankings && (error ? <LoadError error={error} /> : <SkeletonRows rowCount={4} />)}
       </View>
-      {standings && (
+      {rankings && (
         <>
-          <StandingsNotice lanes={standings.lanes} />
-          <FunFactCard totalKm={standings.viewerKm} />
+          <RankingsNotice rankings={rankings} />
+          <FunFactCard totalKm={rankings.viewerKm} />
         </>
       )}
       <BadgeSection />
@@ -63,4 +63,4 @@ export function LeaderboardScreen() {
   );
 }
 
-const styles = StyleSheet.create({ board: { gap: spacing.xs } });
+const styles = StyleSheet.create({ rankings: { gap: spacing.xs } });

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { BadgeSprite } from '@/components/arcade/BadgeSprite';
 import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
@@ -8,16 +8,17 @@ import { BodyText } from '@/components/ui/BodyText';
 import { PixelNumber } from '@/components/ui/PixelNumber';
 import { useBadges } from '@/lib/queries/badges';
 import { usePreferences } from '@/lib/queries/profile';
-import { selectTopLanes } from '@/lib/leaderboard/buildLanes';
 import { describeFunFact } from '@/lib/leaderboard/describeFunFact';
-import type { Standings } from '@/lib/leaderboard/useStandings';
+import { selectTopEntries } from '@/lib/leaderboard/selectTopEntries';
+import type { Rankings } from '@/lib/leaderboard/useRankings';
 import { createStyles } from '@/lib/theme/createStyles';
 import { RADIUS, spacing } from '@/lib/theme/tokens';
 import { getUserColor } from '@/lib/theme/userColor';
-import { RaceLane } from './RaceLane';
+import { RankingList } from './RankingList';
 
-export const SHARE_CARD_SIZE = { width: 360, height: 600 };
-const TOP_LANE_COUNT = 3;
+export const MIN_SHARE_CARD_SIZE = { width: 360, height: 600 };
+const MIN_SCENE_HEIGHT = 220;
+const TOP_ENTRY_COUNT = 3;
 
 function ViewerSummary({ name, totalKm }: { name: string; totalKm: number }) {
   const styles = useStyles();
@@ -48,20 +49,26 @@ function ViewerSummary({ name, totalKm }: { name: string; totalKm: number }) {
   );
 }
 
-/** The image that "Share card" sends. It has a fixed size, and the scene takes the spare height. */
-export function ShareCard({ standings, ref }: { standings: Standings; ref: Ref<View> }) {
+interface ShareCardProps extends Pick<ViewProps, 'onLayout'> {
+  rankings: Rankings;
+  ref: Ref<View>;
+}
+
+/** The image that "Share card" sends. The scene takes the spare height, and ties lengthen the card. */
+export function ShareCard({ rankings, ref, onLayout }: ShareCardProps) {
   const styles = useStyles();
-  const { metric, periodLabel, currency, lanes, viewerKm } = standings;
-  const viewer = lanes.find((lane) => lane.isViewer)?.user;
+  const { metric, periodLabel, currency, entries, viewerKm } = rankings;
+  const viewer = entries.find(({ isViewer }) => isViewer);
 
   return (
-    <View ref={ref} collapsable={false} style={styles.image}>
+    <View ref={ref} collapsable={false} onLayout={onLayout} style={styles.image}>
       <View style={styles.frame}>
         <SunsetScene
           hasPalms
+          style={styles.scene}
           horizon={0.7}
           sunScale={0.8}
-          vehicle={<VehicleSprite size={108} color={viewer && getUserColor(viewer.id)} />}
+          vehicle={<VehicleSprite size={108} color={viewer && getUserColor(viewer.userId)} />}
         >
           <View style={styles.wordmark}>
             <Wordmark size={24} align="center" allowFontScaling={false} />
@@ -76,10 +83,8 @@ export function ShareCard({ standings, ref }: { standings: Standings; ref: Ref<V
               {metric === 'spend' ? `${periodLabel} · own shares in ${currency}` : periodLabel}
             </BodyText>
           </View>
-          {selectTopLanes(lanes, TOP_LANE_COUNT).map((lane) => (
-            <RaceLane key={lane.user.id} lane={lane} isOnShareCard />
-          ))}
-          {viewer && <ViewerSummary name={viewer.displayName} totalKm={viewerKm} />}
+          <RankingList {...selectTopEntries(entries, TOP_ENTRY_COUNT)} isOnShareCard />
+          {viewer && <ViewerSummary name={viewer.userLabel} totalKm={viewerKm} />}
         </View>
       </View>
     </View>
@@ -88,15 +93,21 @@ export function ShareCard({ standings, ref }: { standings: Standings; ref: Ref<V
 
 const useStyles = createStyles(({ colors }) => ({
   // Opaque, because chat apps fill transparent corners with a colour of their own.
-  image: { ...SHARE_CARD_SIZE, padding: spacing.xs, backgroundColor: colors.background },
+  image: {
+    width: MIN_SHARE_CARD_SIZE.width,
+    minHeight: MIN_SHARE_CARD_SIZE.height,
+    padding: spacing.xs,
+    backgroundColor: colors.background,
+  },
   frame: {
-    flex: 1,
+    flexGrow: 1,
     overflow: 'hidden',
     borderRadius: RADIUS,
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.surface,
   },
+  scene: { minHeight: MIN_SCENE_HEIGHT },
   wordmark: { paddingTop: spacing.lg },
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
   badges: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },

@@ -3,22 +3,25 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/toast';
-import type { Standings } from '@/lib/leaderboard/useStandings';
+import { useLayoutSize } from '@/components/ui/useLayoutSize';
+import type { Rankings } from '@/lib/leaderboard/useRankings';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
-import { SHARE_CARD_SIZE, ShareCard } from './ShareCard';
+import { MIN_SHARE_CARD_SIZE, ShareCard } from './ShareCard';
 
 const PIXELS_PER_POINT = 3;
 
 /** The button, and the off-screen card that it captures. A view must be laid out to be captured. */
-export function ShareCardButton({ standings }: { standings: Standings }) {
+export function ShareCardButton({ rankings }: { rankings: Rankings }) {
   const { sharing } = usePlatform();
   const cardRef = useRef<View>(null);
+  const [cardSize, handleCardLayout] = useLayoutSize();
+  const { width, height } = cardSize ?? MIN_SHARE_CARD_SIZE;
   const { mutate: shareCard, isPending } = useMutation({
     mutationFn: () =>
       sharing.shareViewAsPng(cardRef, {
-        fileName: `pitsplit-${standings.metric}.png`,
-        widthPx: SHARE_CARD_SIZE.width * PIXELS_PER_POINT,
-        heightPx: SHARE_CARD_SIZE.height * PIXELS_PER_POINT,
+        fileName: `pitsplit-${rankings.metric}.png`,
+        widthPx: Math.round(width * PIXELS_PER_POINT),
+        heightPx: Math.round(height * PIXELS_PER_POINT),
       }),
     onError: () => showToast({ kind: 'error', message: 'Couldn’t share the card. Try again.' }),
   });
@@ -32,7 +35,7 @@ export function ShareCardButton({ standings }: { standings: Standings }) {
         onPress={() => shareCard()}
       />
       <View aria-hidden style={styles.offScreen} testID="share-card">
-        <ShareCard ref={cardRef} standings={standings} />
+        <ShareCard ref={cardRef} rankings={rankings} onLayout={handleCardLayout} />
       </View>
     </>
   );

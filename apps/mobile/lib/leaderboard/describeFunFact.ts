@@ -1,7 +1,6 @@
 import { formatDistance, type DistanceUnit } from '@pitsplit/shared';
 import type { CityDistance } from '@/lib/funFacts/cityDistances';
 import { findFunFact } from '@/lib/funFacts/findFunFact';
-import { formatTotalDistance } from './buildLanes';
 
 /** The table is approximate, so a smaller remainder would suggest a precision that it lacks. */
 const MIN_REMAINING_KM = 1;
@@ -21,7 +20,7 @@ function formatRoute({ from, to }: CityDistance): string {
 
 export function describeFunFact(totalKm: number, unit: DistanceUnit): FunFactText {
   const { passed, next, remainingKm } = findFunFact(totalKm);
-  const total = formatTotalDistance(totalKm, unit);
+  const total = formatDistance(totalKm, unit);
   const remaining = formatDistance(Math.max(remainingKm, MIN_REMAINING_KM), unit, 0);
   const nextGoal = next && `About ${remaining} more to match ${formatRoute(next)}.`;
   if (!passed) {

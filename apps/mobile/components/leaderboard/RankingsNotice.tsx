@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { Notice } from '@/components/ui/Notice';
-import type { Lane } from '@/lib/leaderboard/buildLanes';
+import type { Rankings } from '@/lib/leaderboard/useRankings';
 import { isWriteOf } from '@/lib/sync/pendingWrite';
 import { usePendingWrites } from '@/lib/queries/usePendingWrites';
 
-/** Explains a board that lags behind the queue, or that has one lane or no score. */
-export function StandingsNotice({ lanes }: { lanes: Lane[] }) {
+/** Explains rankings that exclude queued trips, or that have one entry or no score. */
+export function RankingsNotice({ rankings }: { rankings: Rankings }) {
+  const { metric, currency, entries, hasTrips } = rankings;
   const hasPendingTrip = usePendingWrites().some(
     (write) => isWriteOf('trip', write) && write.state === 'pending',
   );
@@ -13,7 +14,16 @@ export function StandingsNotice({ lanes }: { lanes: Lane[] }) {
   if (hasPendingTrip) {
     return <Notice icon="timer-sand" message="Pending laps count here once they sync." />;
   }
-  if (lanes.length === 1) {
+  if (metric === 'spend' && hasTrips && entries.every(({ rank }) => rank === null)) {
+    return (
+      <Notice
+        icon="cash-multiple"
+        message={`No spend in ${currency} yet. Laps in other currencies count only under Distance and Trips.`}
+        actions={[{ label: 'Change my currency', onPress: () => router.navigate('/profile') }]}
+      />
+    );
+  }
+  if (entries.length === 1) {
     return (
       <Notice
         icon="account-plus-outline"
@@ -22,7 +32,7 @@ export function StandingsNotice({ lanes }: { lanes: Lane[] }) {
       />
     );
   }
-  if (lanes.every(({ rank }) => rank === null)) {
+  if (!hasTrips) {
     return (
       <Notice
         icon="flag-checkered"

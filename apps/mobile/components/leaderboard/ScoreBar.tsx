@@ -14,28 +14,28 @@ import { useTheme } from '@/lib/theme/useTheme';
 
 const VEHICLE_WIDTH = 64;
 const VEHICLE_HEIGHT = 22;
-const RACE_TIMING = { duration: 900, easing: Easing.out(Easing.cubic) };
+const FILL_TIMING = { duration: 900, easing: Easing.out(Easing.cubic) };
 
-interface LaneTrackProps {
+interface ScoreBarProps {
   /** The vehicle's position, from 0 at the start to 1 at the end. */
   fraction: number;
   color: string;
   isAnimated: boolean;
 }
 
-export function LaneTrack({ fraction, color, isAnimated }: LaneTrackProps) {
+export function ScoreBar({ fraction, color, isAnimated }: ScoreBarProps) {
   const { colors } = useTheme();
   const position = useSharedValue(isAnimated ? 0 : fraction);
-  const trailStyle = useAnimatedStyle(() => ({ width: `${position.get() * 100}%` }));
+  const fillStyle = useAnimatedStyle(() => ({ width: `${position.get() * 100}%` }));
 
   useEffect(() => {
-    position.set(isAnimated ? withTiming(fraction, RACE_TIMING) : fraction);
+    position.set(isAnimated ? withTiming(fraction, FILL_TIMING) : fraction);
   }, [fraction, isAnimated, position]);
 
   return (
     <View>
       <View style={styles.track}>
-        <Animated.View style={[styles.trail, trailStyle]}>
+        <Animated.View style={[styles.fill, fillStyle]}>
           <LinearGradient
             colors={[applyAlpha(color, 0), color]}
             start={{ x: 0, y: 0 }}
@@ -64,7 +64,7 @@ export function LaneTrack({ fraction, color, isAnimated }: LaneTrackProps) {
 
 const styles = StyleSheet.create({
   track: { marginRight: VEHICLE_WIDTH },
-  trail: { height: VEHICLE_HEIGHT },
+  fill: { height: VEHICLE_HEIGHT },
   gradient: { height: 8, marginTop: 9 },
   vehicle: { position: 'absolute', left: '100%', width: VEHICLE_WIDTH },
 });
