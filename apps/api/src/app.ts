@@ -16,6 +16,7 @@ import { registerConnectionDraining } from './plugins/shutdown';
 import { authRoutes } from './routes/auth';
 import { contactRoutes } from './routes/contacts';
 import { eventRoutes } from './routes/events';
+import { exportRoutes } from './routes/export';
 import { friendRoutes } from './routes/friends';
 import { geoRoutes } from './routes/geo';
 import { guestRoutes } from './routes/guests';
@@ -29,6 +30,7 @@ import { supportRoutes } from './routes/support';
 import { tripRevisionRoutes } from './routes/trip-revisions';
 import { tripRoutes } from './routes/trips';
 import { vehicleRoutes } from './routes/vehicles';
+import { registerReceivedBody } from './routes/write-request';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -50,6 +52,7 @@ const ROUTE_PLUGINS = [
   tripRevisionRoutes,
   settlementRoutes,
   ledgerRoutes,
+  exportRoutes,
   statisticsRoutes,
   geoRoutes,
   eventRoutes,
@@ -90,6 +93,7 @@ export async function buildApp(
   registerConnectionDraining(app);
   registerSecurityHeaders(app);
   registerEmptyBodySupport(app);
+  registerReceivedBody(app);
   registerAuthentication(app);
   await registerRateLimit(app);
   await registerOpenApi(app);

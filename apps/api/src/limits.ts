@@ -22,6 +22,16 @@ export const DATABASE_LIMITS = {
   listenIntervalMs: 2000,
 } as const;
 
+/** For each instance. Further exports wait. */
+export const EXPORT_LIMITS = {
+  /** Exports that are reading the database, each on one connection of the pool. */
+  snapshots: 2,
+  /** Files in memory, from the start of the read to the end of the download. */
+  openFiles: 8,
+  /** Ends a download that makes no progress. Node can take two of these periods to detect it. */
+  idleTimeoutMs: 10_000,
+} as const;
+
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 

@@ -19,7 +19,7 @@ export interface Session {
   userId: string;
 }
 
-const prepareSessionQuery = defineQuery((db) =>
+const selectSession = defineQuery((db) =>
   db
     .select({ id: sessions.id, userId: sessions.userId })
     .from(sessions)
@@ -28,7 +28,7 @@ const prepareSessionQuery = defineQuery((db) =>
 );
 
 export async function findSession(db: Database, token: string): Promise<Session | undefined> {
-  const [session] = await prepareSessionQuery(db).execute({ tokenHash: hashText(token) });
+  const [session] = await selectSession(db).execute({ tokenHash: hashText(token) });
   return session;
 }
 
@@ -70,5 +70,7 @@ export function deleteOtherSessions(
   userId: string,
   sessionId: string,
 ): Promise<void> {
-  return runWrite(db, { userId }, [], ({ tx }) => revokeSessions(tx, userId, sessionId));
+  return runWrite(db, { userId, resource: 'profile' }, [], ({ tx }) =>
+    revokeSessions(tx, userId, sessionId),
+  );
 }

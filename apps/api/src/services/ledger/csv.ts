@@ -39,7 +39,7 @@ function toAmount(cents: number, currency: CurrencyCode): number {
   return Number(formatPlainAmount(cents, currency));
 }
 
-/** One row for each other participant. A trip that no longer counts moves no balance. */
+/** One row for each other participant. Only an active trip has an amount owed. */
 export function buildTripRows(trip: Trip, userId: string): CsvRow[] {
   const { participants, currency } = trip;
   const epochMs = Date.parse(trip.tripAt);

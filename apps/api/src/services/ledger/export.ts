@@ -1,27 +1,38 @@
 import { Readable } from 'node:stream';
 import type { Cursor } from '@pitsplit/shared/server';
-import { and, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, or } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { runInTransaction, type Database, type Transaction } from '../../db/client';
 import { settlements, users } from '../../db/schema';
+import { EXPORT_LIMITS } from '../../limits';
 import { loadTripPage } from '../trips/pages';
 import { toTrip } from '../trips/select';
+import { UserQueue } from '../user-queue';
 import { getCounterparty } from './activity';
 import { buildSettlementRows, buildTripRows, CSV_HEADER, encodeRows, type CsvRow } from './csv';
 import { matchParty, toSettlement } from './settlements';
 
 const TRIP_BATCH_SIZE = 50;
 
-/** An export holds a connection for seconds, so further ones wait and leave the pool to others. */
-const limitConcurrency = pLimit(2);
+const userQueue = new UserQueue();
+const limitOpenFiles = pLimit(EXPORT_LIMITS.openFiles);
+const limitSnapshots = pLimit(EXPORT_LIMITS.snapshots);
+
+interface ExportRequest {
+  userId: string;
+  otherUserId?: string;
+  /** Cancels the export while it is queued, and between batches. */
+  signal: AbortSignal;
+}
 
 const compareDates = (a: CsvRow, b: CsvRow) => a.epochMs - b.epochMs;
 
 async function listSettlementRows(tx: Transaction, userId: string): Promise<CsvRow[]> {
+  const isParty = or(eq(users.id, settlements.userA), eq(users.id, settlements.userB));
   const joined = await tx
     .select({ settlement: settlements, otherUserName: users.displayName })
     .from(settlements)
-    .innerJoin(users, and(sql`${users.id} in (user_a, user_b)`, ne(users.id, userId)))
+    .innerJoin(users, and(isParty, ne(users.id, userId)))
     .where(matchParty(userId));
   return joined.flatMap(({ settlement, otherUserName }) =>
     buildSettlementRows(toSettlement(settlement), userId, otherUserName ?? ''),
@@ -31,13 +42,13 @@ async function listSettlementRows(tx: Transaction, userId: string): Promise<CsvR
 /** Reads newest first, and encodes each batch at once, so that only the file's bytes are kept. */
 async function listChunks(
   tx: Transaction,
-  userId: string,
-  otherUserId?: string,
+  { userId, otherUserId, signal }: ExportRequest,
 ): Promise<Buffer[]> {
   const chunks: Buffer[] = [];
   const settlementRows = (await listSettlementRows(tx, userId)).sort(compareDates);
   let cursor: Cursor | undefined;
   do {
+    signal.throwIfAborted();
     const trips = await loadTripPage(tx, userId, {
       userId: otherUserId,
       cursor,
@@ -60,19 +71,33 @@ async function listChunks(
   return chunks;
 }
 
-/** The user's trips and settlements with `otherUserId`, or with everyone, oldest first. */
-export async function exportLedger(
-  db: Database,
-  userId: string,
-  otherUserId?: string,
-): Promise<Readable> {
-  if (otherUserId) await getCounterparty(db, userId, otherUserId);
-  // One snapshot, so that the rows add up to a balance that existed. It ends before the download.
-  const chunks = await limitConcurrency(() =>
-    runInTransaction(db, (tx) => listChunks(tx, userId, otherUserId), {
-      isolationLevel: 'repeatable read',
-      accessMode: 'read only',
-    }),
-  );
+/** Reads one snapshot, so that the rows add up to a balance that existed. */
+async function buildCsv(db: Database, request: ExportRequest): Promise<Readable> {
+  request.signal.throwIfAborted();
+  const chunks = await runInTransaction(db, (tx) => listChunks(tx, request), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
   return Readable.from([CSV_HEADER, ...chunks]);
+}
+
+/**
+ * Calls `sendCsv` with the user's trips and settlements with `otherUserId`, or with everyone,
+ * oldest first. A download holds its file in memory, and no database connection. A user runs one
+ * export at a time, and so cannot occupy every slot.
+ */
+export async function runExport(
+  db: Database,
+  request: ExportRequest,
+  sendCsv: (csv: Readable) => Promise<void>,
+): Promise<void> {
+  const { userId, otherUserId } = request;
+  if (otherUserId) await getCounterparty(db, userId, otherUserId);
+  const buildAndSend = async () => sendCsv(await limitSnapshots(buildCsv, db, request));
+  await userQueue.runExclusively([userId], () => limitOpenFiles(buildAndSend));
+}
+
+/** Until routes/ledger.ts no longer declares GET /export. */
+export function exportLedger(db: Database, userId: string, otherUserId?: string) {
+  return buildCsv(db, { userId, otherUserId, signal: new AbortController().signal });
 }

@@ -1,0 +1,50 @@
+import type { ServerResponse } from 'node:http';
+import { finished, type Readable } from 'node:stream';
+import type { FastifyReply } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { EXPORT_LIMITS, RATE_LIMITS, scaleRateLimit } from '../limits';
+import { csvStreamSchema, exportQuerySchema } from '../schemas/ledger';
+import { runExport } from '../services/ledger/export';
+
+/** Unlike `request.signal`, this also aborts if the client disconnected before the handler ran. */
+function createCloseSignal(response: ServerResponse): AbortSignal {
+  const controller = new AbortController();
+  finished(response, () => controller.abort());
+  return controller.signal;
+}
+
+/** Resolves when the download has completed, failed or timed out. */
+async function sendCsv(reply: FastifyReply, csv: Readable): Promise<void> {
+  reply.raw.setTimeout(EXPORT_LIMITS.idleTimeoutMs, () => reply.raw.destroy());
+  await reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', 'attachment; filename="pitsplit.csv"')
+    .send(csv);
+}
+
+export const exportRoutes: FastifyPluginAsyncZod = async (app) => {
+  // Until routes/ledger.ts no longer declares it.
+  if (app.hasRoute({ method: 'GET', url: '/export' })) return;
+  app.get(
+    '/export',
+    {
+      schema: {
+        operationId: 'exportLedger',
+        querystring: exportQuerySchema,
+        produces: ['text/csv'],
+        response: { 200: csvStreamSchema },
+      },
+      config: { rateLimit: scaleRateLimit(RATE_LIMITS.export, app.config.rateLimitMultiplier) },
+    },
+    async ({ userId, query }, reply) => {
+      const signal = createCloseSignal(reply.raw);
+      const request = { userId, otherUserId: query.userId, signal };
+      try {
+        await runExport(app.db, request, (csv) => sendCsv(reply, csv));
+      } catch (error) {
+        // A cancellation has no client to answer, and is not a server failure.
+        if (error !== signal.reason) throw error;
+      }
+    },
+  );
+};
