@@ -13,9 +13,8 @@ function getDatabaseUrl(databaseName: string) {
   return url.href;
 }
 
-/** Runs a statement on the server's maintenance database. */
-export async function runAdminStatement(text: string) {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
+async function runScript(databaseUrl: string, text: string) {
+  const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
     return await client.query(text);
@@ -24,11 +23,17 @@ export async function runAdminStatement(text: string) {
   }
 }
 
-/** A migrated, uniquely named database on the server at DATABASE_URL. */
-export async function createTestDatabase() {
+/** Runs a statement on the server's maintenance database. */
+export function runAdminStatement(text: string) {
+  return runScript(getDatabaseUrl('postgres'), text);
+}
+
+/** A uniquely named database on the server at DATABASE_URL: `dumpSql`, if given, then migrated. */
+export async function createTestDatabase(dumpSql?: string) {
   const name = `pitsplit_test_${randomUUID().replaceAll('-', '')}`;
   const url = getDatabaseUrl(name);
   await runAdminStatement(`create database ${name}`);
+  if (dumpSql) await runScript(url, dumpSql);
   await migrateDatabase(url, MIGRATIONS_DIRECTORY);
   return { url, drop: () => runAdminStatement(`drop database ${name} with (force)`) };
 }
