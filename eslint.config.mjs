@@ -88,6 +88,10 @@ const SQL_STRINGS = {
   ].join(', '),
   message: 'Use the query builder. Only LISTEN bypasses Drizzle.',
 };
+const DIRECT_TRANSACTIONS = {
+  selector: 'CallExpression[callee.property.name="transaction"]',
+  message: 'Use runInTransaction: on the pool, Drizzle leaks the connection when BEGIN fails.',
+};
 
 export default defineConfig(
   globalIgnores([
@@ -137,6 +141,10 @@ export default defineConfig(
   },
   {
     files: ['apps/api/src/**/*.ts'],
+    rules: { 'no-restricted-syntax': ['error', EMPTY_CATCHES, SQL_STRINGS, DIRECT_TRANSACTIONS] },
+  },
+  {
+    files: ['apps/api/src/db/client.ts'],
     rules: { 'no-restricted-syntax': ['error', EMPTY_CATCHES, SQL_STRINGS] },
   },
 
