@@ -113,7 +113,7 @@ const REQUEST_BUILDERS = {
   }),
   createTrip: (scenario) => ({ body: buildFullTrip(scenario) }),
   getTrip: ({ trip }) => selectRow(trip),
-  listTripRevisions: ({ trip }) => selectRow(trip),
+  listTripRevisions: ({ trip }) => ({ ...selectRow(trip), query: { cursor: '100', limit: 5 } }),
   async updateTrip(scenario) {
     const trip = await createTrip(scenario.user, [scenario.friend]);
     return { ...selectRow(trip), body: { ...buildFullTrip(scenario), id: trip.id } };
