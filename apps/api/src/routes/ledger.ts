@@ -1,17 +1,9 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { RATE_LIMITS, scaleRateLimit } from '../limits';
 import { userIdParamsSchema } from '../schemas/common';
-import {
-  activityPageSchema,
-  csvStreamSchema,
-  exportQuerySchema,
-  ledgerQuerySchema,
-  ledgerSchema,
-} from '../schemas/ledger';
+import { activityPageSchema, ledgerQuerySchema, ledgerSchema } from '../schemas/ledger';
 import { pageQuerySchema } from '../schemas/pagination';
 import { listActivity } from '../services/ledger/activity';
-import { exportLedger } from '../services/ledger/export';
-import { getLedger } from '../services/ledger/summary';
+import { getLedger } from '../services/ledger/feed';
 
 export const ledgerRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
@@ -23,7 +15,7 @@ export const ledgerRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: ledgerSchema },
       },
     },
-    ({ userId, query }) => getLedger(app.db, userId, query.writeIds ?? []),
+    ({ userId, query }) => getLedger(app.db, userId, query),
   );
 
   app.get(
@@ -37,25 +29,5 @@ export const ledgerRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     ({ userId, params, query }) => listActivity(app.db, userId, params.userId, query),
-  );
-
-  app.get(
-    '/export',
-    {
-      schema: {
-        operationId: 'exportLedger',
-        querystring: exportQuerySchema,
-        produces: ['text/csv'],
-        response: { 200: csvStreamSchema },
-      },
-      config: { rateLimit: scaleRateLimit(RATE_LIMITS.export, app.config.rateLimitMultiplier) },
-    },
-    async ({ userId, query }, reply) => {
-      const csv = await exportLedger(app.db, userId, query.userId);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="pitsplit.csv"')
-        .send(csv);
-    },
   );
 };

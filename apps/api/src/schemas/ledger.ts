@@ -11,14 +11,24 @@ import {
 import { settlementSchema } from './settlements';
 import { tripSchema } from './trips';
 
-export const ledgerQuerySchema = z.object({
-  writeIds: z
+const createIdListSchema = (description: string) =>
+  z
     .string()
-    .describe('Comma-separated Idempotency-Key values')
-    .transform((writeIds) => (writeIds === '' ? [] : writeIds.split(',')))
+    .describe(description)
+    .transform((ids) => (ids === '' ? [] : ids.split(',')))
     .pipe(z.array(idSchema).max(LIMITS.ledgerWriteIds))
-    .optional(),
+    .optional();
+
+export const ledgerQuerySchema = z.object({
+  writeIds: createIdListSchema('Comma-separated Idempotency-Key values'),
+  recordIds: createIdListSchema('Comma-separated ids of trips and settlements'),
+  since: z.coerce.number().int().min(0).optional().describe("An earlier reply's changeSequence"),
 });
+
+const ledgerRecordsSchema = defineComponent(
+  'LedgerRecords',
+  z.object({ trips: z.array(tripSchema), settlements: z.array(settlementSchema) }),
+);
 
 const ledgerEntrySchema = defineComponent(
   'LedgerEntry',
@@ -39,6 +49,12 @@ export const ledgerSchema = defineComponent(
     entries: z.array(ledgerEntrySchema),
     totals: z.object({ tripCount: integerSchema, totalKm: z.number() }),
     appliedWriteIds: z.array(z.string()),
+    changeSequence: integerSchema,
+    changes: ledgerRecordsSchema
+      .nullable()
+      .describe('The records that changed after since. Null when cached lists must be dropped'),
+    records: ledgerRecordsSchema,
+    recentSettlements: z.array(settlementSchema),
   }),
 );
 
@@ -55,6 +71,7 @@ export const activityPageSchema = defineComponent(
   z.object({
     user: userSummarySchema,
     kind: userKindSchema,
+    isRemoved: z.boolean().describe('The user is a guest whom their owner has removed'),
     items: z.array(activityItemSchema),
     nextCursor: z.string().nullable(),
   }),
@@ -67,6 +84,8 @@ export const csvStreamSchema = z
   .unknown()
   .meta({ type: 'string', description: 'UTF-8 with a byte order mark' });
 
+export type LedgerQuery = z.output<typeof ledgerQuerySchema>;
+export type LedgerRecords = z.output<typeof ledgerRecordsSchema>;
 export type Ledger = z.output<typeof ledgerSchema>;
 export type ActivityItem = z.output<typeof activityItemSchema>;
 export type ActivityPage = z.output<typeof activityPageSchema>;

@@ -56,6 +56,10 @@ export const tripInputSchema = defineComponent(
       payerIds: z.array(idSchema).min(1).max(LIMITS.maxParticipants).nullable().default(null),
       extraCosts: z.array(extraCostInputSchema).max(LIMITS.extraCosts).default([]),
       fuelCostOverrideCents: z.int().min(0).max(LIMITS.maxCostCents).nullable().default(null),
+      priceTypedAt: instantSchema
+        .nullable()
+        .optional()
+        .describe('When the user typed the price, or null if they left it unchanged'),
     })
     .superRefine(checkRule(validateTrip)),
 );
@@ -98,6 +102,7 @@ export const tripSchema = defineComponent(
     status: z.enum(['active', 'deleted', 'removed']),
     updatedAt: z.string(),
     changedAt: z.string().nullable(),
+    changeSequence: integerSchema,
   }),
 );
 

@@ -13,18 +13,19 @@ export interface ServerTripFields {
 interface TripRequest extends SplitInput {
   tripAt: string;
   updatedAt: string;
+  priceTypedAt?: string | null;
 }
 
 type Version = ServerTripFields & { participants: ParticipantSplit[] };
 
-/** What a repeated create must equal. Neither the participants' order nor `updatedAt` is content. */
-export function getTripContent({ updatedAt, ...content }: TripRequest): object {
+/** What a repeated create must equal. The participants' order and the edit times are not content. */
+export function getTripContent({ updatedAt, priceTypedAt, ...content }: TripRequest): object {
   return { ...content, participants: sortByUserId(content.participants) };
 }
 
 /** `updatedAt` is capped at `now`, so that a fast clock cannot block later edits. */
 export function buildVersion<Input extends TripRequest>(
-  { participants, ...input }: Input,
+  { participants, priceTypedAt, ...input }: Input,
   fields: ServerTripFields,
   now: Date,
 ) {
@@ -40,22 +41,22 @@ export function buildVersion<Input extends TripRequest>(
 
 /** The reply for `viewerId`: names are added, and only the creator sees the vehicle and route ids. */
 export function presentTrip<TripVersion extends Version, Kind>(
-  version: TripVersion,
+  { vehicleId, routeId, participants, ...fields }: TripVersion,
   viewerId: string,
   users: ReadonlyMap<string, { displayName: string | null; kind: Kind }>,
+  changeSequence = 0,
 ) {
-  const isCreator = version.creatorId === viewerId;
-  // Each spread is followed by no new key: adding one makes V8 copy over ten times slower.
-  const unchangedFields: Omit<TripVersion, 'vehicleId' | 'routeId' | 'participants'> = version;
+  const isCreator = fields.creatorId === viewerId;
   return {
-    ...unchangedFields,
-    vehicleId: isCreator ? version.vehicleId : null,
-    routeId: isCreator ? version.routeId : null,
-    participants: version.participants.map((participant) => {
+    ...fields,
+    vehicleId: isCreator ? vehicleId : null,
+    routeId: isCreator ? routeId : null,
+    participants: participants.map((participant) => {
       const user = users.get(participant.userId);
       if (!user) throw new Error(`Participant ${participant.userId} was not loaded`);
-      return { displayName: user.displayName ?? '', kind: user.kind, ...participant };
+      return { ...participant, displayName: user.displayName ?? '', kind: user.kind };
     }),
+    changeSequence,
   };
 }
 

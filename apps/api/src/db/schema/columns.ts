@@ -5,6 +5,8 @@ import { bigint, doublePrecision, numeric, text, timestamp } from 'drizzle-orm/p
 /** Millisecond precision, so that a JavaScript Date in a page cursor loses nothing. */
 export const instant = () => timestamp({ withTimezone: true, precision: 3 });
 export const cents = () => bigint({ mode: 'number' });
+/** The write that last changed a row. 0 for a row that predates the change feed. */
+export const writeSequence = () => bigint({ mode: 'number' }).notNull().default(0);
 export const kilometres = () =>
   numeric({ precision: 20, scale: DISTANCE_DECIMALS, mode: 'number' });
 export const rate = () => numeric({ precision: 9, scale: RATE_DECIMALS, mode: 'number' });

@@ -1,3 +1,4 @@
+import type { CurrencyCode } from '@pitsplit/shared';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -10,7 +11,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { cents, currencyCode, instant } from './columns';
+import { cents, currencyCode, instant, writeSequence } from './columns';
 import { pairColumns, userReference } from './users';
 
 /** Every pair that has been on a trip together, with the number of their active trips. */
@@ -39,7 +40,7 @@ export const balances = pgTable(
 export const userBalances = pgView('user_balances', {
   userId: uuid('user_id').notNull(),
   otherUserId: uuid('other_user_id').notNull(),
-  currency: text('currency').notNull(),
+  currency: text('currency').$type<CurrencyCode>().notNull(),
   netCents: bigint('net_cents', { mode: 'number' }).notNull(),
 }).as(
   sql`select user_a as user_id, user_b as other_user_id, currency, net_cents from balances union all select user_b, user_a, currency, -net_cents from balances`,
@@ -60,16 +61,24 @@ export const settlements = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`greatest(from_user, to_user)`),
     amountCents: cents().notNull(),
+    /** The part of `amountCents` that exceeded the debt when it was recorded. */
+    overpaidCents: cents().notNull().default(0),
     currency: currencyCode().notNull(),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),
+    /** When the payment was made, by the phone's clock. It orders the pair's activity. */
+    paidAt: instant().notNull().defaultNow(),
     voidedBy: uuid(),
     voidedAt: instant(),
+    changeSequence: writeSequence(),
   },
   (table) => [
     index().on(table.userA, table.userB, table.currency, table.sequence),
-    index().on(table.userA, table.userB, table.createdAt, table.id),
-    index().on(table.userB),
+    index().on(table.userA, table.userB, table.paidAt, table.id),
+    index().on(table.userA, table.createdAt),
+    index().on(table.userB, table.createdAt),
+    index().on(table.userA, table.changeSequence),
+    index().on(table.userB, table.changeSequence),
     check('settlements_positive_amount', sql`amount_cents > 0`),
     check('settlements_two_users', sql`from_user <> to_user`),
     check('settlements_created_by_party', sql`created_by in (from_user, to_user)`),

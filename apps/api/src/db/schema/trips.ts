@@ -15,12 +15,22 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { Trip } from '../../schemas/trips';
 import type { VehicleSnapshot } from '../../schemas/vehicles';
-import { cents, currencyCode, instant, kilometres, pathColumns, rate } from './columns';
+import {
+  cents,
+  currencyCode,
+  instant,
+  kilometres,
+  pathColumns,
+  rate,
+  writeSequence,
+} from './columns';
 import { savedRoutes, vehicles } from './garage';
 import { userReference } from './users';
 
 /** One version of a trip. It holds no display names, so renaming or erasing a user reaches it. */
-export type TripVersion = Omit<Trip, 'participants'> & { participants: ParticipantSplit[] };
+export type TripVersion = Omit<Trip, 'participants' | 'changeSequence'> & {
+  participants: ParticipantSplit[];
+};
 
 export const tripStatus = pgEnum('trip_status', ['active', 'deleted']);
 
@@ -82,6 +92,9 @@ export const tripParticipants = pgTable(
     removedVersion: jsonb().$type<TripVersion>(),
     /** The location labels of the version that this user sees, normalised for search. */
     searchText: text().notNull(),
+    /** The time of the version that this user sees, which orders their history. */
+    tripInstant: instant().notNull(),
+    changeSequence: writeSequence(),
     /** When someone else last changed the trip. Always null for its creator. */
     changedAt: instant(),
     /** The trip's figures while it counts for this user, so that a maximum is one index lookup. */
@@ -90,6 +103,13 @@ export const tripParticipants = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.tripId, table.userId] }),
+    index('trip_participants_page_index').on(
+      table.userId,
+      table.isDriver,
+      table.tripInstant,
+      table.tripId,
+    ),
+    index().on(table.userId, table.changeSequence),
     index()
       .on(table.userId, table.changedAt)
       .where(sql`changed_at is not null`),
@@ -122,6 +142,45 @@ export const tripHistory = pgTable(
     index('trip_history_page_index').on(
       table.userId,
       table.otherUserId,
+      table.isDriver,
+      table.tripInstant,
+      table.tripId,
+    ),
+  ],
+);
+
+/** Each combination of users that has been on a trip. The same people share one row. */
+export const participantSets = pgTable(
+  'participant_sets',
+  {
+    /** A hash of `userIds`. */
+    id: uuid().primaryKey(),
+    userIds: uuid().array().notNull(),
+  },
+  // Sets are searched far more often than inserted, so the index has no pending list.
+  (table) => [index().using('gin', table.userIds).with({ fastupdate: false })],
+);
+
+/**
+ * The index behind a pair's history: one row for each account in each participant set that a trip
+ * has had. `isDriver` and `tripInstant` are those of the account's row in `tripParticipants`.
+ */
+export const sharedTrips = pgTable(
+  'shared_trips',
+  {
+    tripId: tripReference(),
+    userId: uuid().notNull(),
+    participantSetId: uuid()
+      .notNull()
+      .references(() => participantSets.id),
+    isDriver: boolean().notNull(),
+    tripInstant: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.tripId, table.userId, table.participantSetId] }),
+    index('shared_trips_page_index').on(
+      table.participantSetId,
+      table.userId,
       table.isDriver,
       table.tripInstant,
       table.tripId,

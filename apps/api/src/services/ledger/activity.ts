@@ -1,74 +1,60 @@
-import { compareNewestFirst, takePage, type Cursor } from '@pitsplit/shared/server';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { defineQuery, defineStatement, type Database, type Queryable } from '../../db/client';
-import { settlements } from '../../db/schema';
+import { compareNewestFirst, takePage } from '@pitsplit/shared/server';
+import { and, desc, eq, exists, or, sql } from 'drizzle-orm';
+import { defineQuery, type Database, type Queryable } from '../../db/client';
+import { friendships, pairTripCounts, settlements, users } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { ActivityItem, ActivityPage } from '../../schemas/ledger';
 import type { PageQuery } from '../../schemas/pagination';
 import { createCursorAfter } from '../pagination';
 import { orderPair } from '../pairs';
-import { loadTripPage } from '../trips/pages';
-import { toTrip } from '../trips/select';
+import { listTripKeys } from '../trips/pages';
+import { loadVisibleTrips, toTrip } from '../trips/select';
+import { toUserSummary } from '../users';
 import { toSettlement } from './settlements';
 
-type Counterparty = Pick<ActivityPage, 'user' | 'kind'>;
+function isRowOfPair(table: typeof friendships | typeof pairTripCounts | typeof settlements) {
+  return and(eq(table.userA, sql.placeholder('userA')), eq(table.userB, sql.placeholder('userB')));
+}
 
-type SortableItem = Cursor & { item: ActivityItem };
-
-const selectCounterparty = defineStatement<[userId: string, otherUserId: string], Counterparty>(
-  'select_counterparty',
-  `select json_build_object('id', id, 'displayName', display_name) as user, kind from users
-   where id = $2 and (
-     guest_owner_id = $1
-     or exists (select from user_friends where user_id = $1 and friend_id = $2)
-     or exists (
-       select from pair_trip_counts where user_a = least($1, $2) and user_b = greatest($1, $2)))`,
-);
+const selectCounterparty = defineQuery((db) => {
+  const { id, displayName, kind, guestRemovedAt } = users;
+  const isRelated = or(
+    eq(users.guestOwnerId, sql.placeholder('userId')),
+    exists(db.select().from(friendships).where(isRowOfPair(friendships))),
+    exists(db.select().from(pairTripCounts).where(isRowOfPair(pairTripCounts))),
+  );
+  return db
+    .select({ id, displayName, kind, guestRemovedAt })
+    .from(users)
+    .where(and(eq(id, sql.placeholder('otherUserId')), isRelated))
+    .prepare('select_counterparty');
+});
 
 /** A friend, an own guest, or someone who has been on a trip with the user. Otherwise 404. */
 export async function getCounterparty(
   db: Queryable,
   userId: string,
   otherUserId: string,
-): Promise<Counterparty> {
-  const [counterparty] = await selectCounterparty(db, userId, otherUserId);
-  return requireFound(counterparty, 'user');
+): Promise<Pick<ActivityPage, 'user' | 'kind' | 'isRemoved'>> {
+  const pair = orderPair(userId, otherUserId);
+  const [row] = await selectCounterparty(db).execute({ userId, otherUserId, ...pair });
+  const user = requireFound(row, 'user');
+  return { user: toUserSummary(user), kind: user.kind, isRemoved: user.guestRemovedAt !== null };
 }
 
-const selectSettlementPage = defineQuery((db) =>
-  db
+const selectSettlementPage = defineQuery((db) => {
+  const { paidAt, id } = settlements;
+  const isAfterCursor = sql`(${paidAt}, ${id}) < (${sql.placeholder('instant')}, ${sql.placeholder('id')})`;
+  return db
     .select()
     .from(settlements)
-    .where(
-      and(
-        eq(settlements.userA, sql.placeholder('userA')),
-        eq(settlements.userB, sql.placeholder('userB')),
-        sql`(created_at, id) < (${sql.placeholder('instant')}, ${sql.placeholder('id')})`,
-      ),
-    )
-    .orderBy(desc(settlements.createdAt), desc(settlements.id))
+    .where(and(isRowOfPair(settlements), isAfterCursor))
+    .orderBy(desc(paidAt), desc(id))
     .limit(sql.placeholder('limit'))
-    .prepare('select_settlement_page'),
-);
+    .prepare('select_settlement_page');
+});
 
-async function listSettlementItems(
-  db: Database,
-  userId: string,
-  otherUserId: string,
-  { cursor, limit }: PageQuery,
-): Promise<SortableItem[]> {
-  const rows = await selectSettlementPage(db).execute({
-    ...orderPair(userId, otherUserId),
-    ...(cursor ?? createCursorAfter()),
-    limit: limit + 1,
-  });
-  return rows.map((row) => ({
-    instant: row.createdAt,
-    id: row.id,
-    item: { type: 'settlement', settlement: toSettlement(row) },
-  }));
-}
-
+/** The pair's trips by `tripAt` and settlements by `paidAt`, newest first. */
 export async function listActivity(
   db: Database,
   userId: string,
@@ -76,15 +62,24 @@ export async function listActivity(
   query: PageQuery,
 ): Promise<ActivityPage> {
   const counterparty = await getCounterparty(db, userId, otherUserId);
-  const trips = await loadTripPage(db, userId, { ...query, userId: otherUserId });
+  const tripKeys = await listTripKeys(db, userId, { ...query, userId: otherUserId });
+  const settlementRows = await selectSettlementPage(db).execute({
+    ...orderPair(userId, otherUserId),
+    ...(query.cursor ?? createCursorAfter()),
+    limit: query.limit + 1,
+  });
   const candidates = [
-    ...trips.map((trip): SortableItem => ({
-      instant: trip.instant,
-      id: trip.id,
-      item: { type: 'trip', trip: toTrip(trip) },
-    })),
-    ...(await listSettlementItems(db, userId, otherUserId, query)),
+    ...tripKeys.map(({ instant, id }) => ({ instant, id, settlementRow: null })),
+    ...settlementRows.map((row) => ({ instant: row.paidAt, id: row.id, settlementRow: row })),
   ];
   const { keys, nextCursor } = takePage(candidates.sort(compareNewestFirst), query.limit);
-  return { ...counterparty, items: keys.map(({ item }) => item), nextCursor };
+
+  const tripIds = keys.filter(({ settlementRow }) => !settlementRow).map(({ id }) => id);
+  const trips = await loadVisibleTrips(db, userId, tripIds);
+  const items = keys.flatMap(({ id, settlementRow }): ActivityItem | [] => {
+    if (settlementRow) return { type: 'settlement', settlement: toSettlement(settlementRow) };
+    const trip = trips.find((candidate) => candidate.id === id);
+    return trip ? { type: 'trip', trip: toTrip(trip) } : [];
+  });
+  return { ...counterparty, items, nextCursor };
 }

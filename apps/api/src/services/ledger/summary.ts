@@ -1,54 +1,222 @@
-import { defineStatement, getOnlyRow, type Database } from '../../db/client';
-import { ALL_TIME_PERIOD } from '../../db/schema';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  isNull,
+  max,
+  ne,
+  or,
+  sql,
+  sum,
+  type Column,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { defineQuery, getOnlyRow, type Queryable } from '../../db/client';
+import {
+  ALL_TIME_PERIOD,
+  idempotencyKeys,
+  pairTripCounts,
+  settlements,
+  tripParticipants,
+  userBalances,
+  userFriends,
+  users,
+  userTotals,
+} from '../../db/schema';
 import type { Ledger } from '../../schemas/ledger';
+import type { Pair } from '../pairs';
+import { nestRows } from '../queries/nested';
+import { toUserSummary } from '../users';
+import { toSettlement } from './settlements';
 
-// One statement, so that appliedWriteIds and the balances come from the same snapshot.
-const selectLedger = defineStatement<[userId: string, writeIds: string[]], Ledger>(
-  'select_ledger',
-  `with own_balances as (
-     select other_user_id, currency, net_cents, (
-       select id from settlements s
-       where s.user_a = least($1::uuid, other_user_id) and s.user_b = greatest($1, other_user_id)
-         and s.currency = b.currency
-       order by s.sequence desc limit 1
-     ) as last_settlement_id
-     from user_balances b where user_id = $1
-   ), related as materialized (
-     select array(select friend_id from user_friends where user_id = $1) as friend_ids,
-       array(select id from users where guest_owner_id = $1 and guest_removed_at is null)
-         as guest_ids,
-       array(select other_user_id from own_balances where net_cents <> 0) as unsettled_ids
-   )
-   select (
-     select coalesce(json_agg(json_build_object(
-       'user', json_build_object('id', u.id, 'displayName', u.display_name),
-       'kind', u.kind,
-       'isFriend', u.id = any(friend_ids),
-       'isOwnGuest', u.id = any(guest_ids),
-       'tripCount', coalesce((
-         select trip_count from pair_trip_counts
-         where user_a = least($1, u.id) and user_b = greatest($1, u.id)), 0),
-       'balances', array(
-         select json_build_object('currency', currency, 'netCents', net_cents) from own_balances
-         where other_user_id = u.id and net_cents <> 0 order by currency),
-       'lastSettlements', array(
-         select json_build_object('currency', currency, 'settlementId', last_settlement_id)
-         from own_balances
-         where other_user_id = u.id and last_settlement_id is not null order by currency)
-     ) order by u.display_name, u.id), '[]')
-     from related join users u on u.id = any(friend_ids || guest_ids || unsettled_ids)
-   ) as entries, (
-     select json_build_object(
-       'tripCount', coalesce(sum(trip_count), 0), 'totalKm', coalesce(sum(total_km), 0))
-     from user_totals where user_id = $1 and period = '${ALL_TIME_PERIOD}'
-   ) as totals,
-   -- A scalar subquery, because with a join the planner can scan all of the user's keys.
-   array(
-     select distinct write_id from unnest($2::uuid[]) as write_id
-     where (select true from idempotency_keys where user_id = $1 and key = write_id)
-   ) as "appliedWriteIds"`,
-);
+const RECENT_SETTLEMENT_AGE_MS = 24 * 60 * 60 * 1000;
+const RECENT_SETTLEMENT_COUNT = 50;
 
-export async function getLedger(db: Database, userId: string, writeIds: string[]): Promise<Ledger> {
-  return getOnlyRow(await selectLedger(db, userId, writeIds));
+const USER_ID = sql`${sql.placeholder('userId')}::uuid`;
+
+function isPairWith(table: Record<keyof Pair, Column>, otherUserId: SQLWrapper) {
+  return and(
+    eq(table.userA, sql`least(${USER_ID}, ${otherUserId})`),
+    eq(table.userB, sql`greatest(${USER_ID}, ${otherUserId})`),
+  );
+}
+
+/** Friends, own guests, and everyone else with an open balance. */
+function selectCounterparties(db: Queryable) {
+  const friendIds = sql`array${db
+    .select({ id: userFriends.friendId })
+    .from(userFriends)
+    .where(eq(userFriends.userId, USER_ID))}`;
+  const guestIds = sql`array${db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.guestOwnerId, USER_ID), isNull(users.guestRemovedAt)))}`;
+  const unsettledIds = sql`array${db
+    .select({ id: userBalances.otherUserId })
+    .from(userBalances)
+    .where(and(eq(userBalances.userId, USER_ID), ne(userBalances.netCents, 0)))}`;
+  const tripCount = db
+    .select({ tripCount: pairTripCounts.tripCount })
+    .from(pairTripCounts)
+    .where(isPairWith(pairTripCounts, users.id));
+
+  const { id, displayName, kind, guestOwnerId, guestRemovedAt } = users;
+  const fields = {
+    id,
+    displayName,
+    kind,
+    guestOwnerId,
+    guestRemovedAt,
+    isFriend: sql<boolean>`${id} = any(${friendIds})`,
+    tripCount: sql<number>`coalesce(${tripCount}, 0)`,
+  };
+  return nestRows(fields, (selection) =>
+    db
+      .select(selection)
+      .from(users)
+      .where(eq(id, sql`any(${friendIds} || ${guestIds} || ${unsettledIds})`))
+      .orderBy(displayName, id),
+  );
+}
+
+function selectBalances(db: Queryable) {
+  const { otherUserId, currency, netCents } = userBalances;
+  const lastSettlementId = db
+    .select({ id: settlements.id })
+    .from(settlements)
+    .where(and(isPairWith(settlements, otherUserId), eq(settlements.currency, currency)))
+    .orderBy(desc(settlements.sequence))
+    .limit(1);
+  const fields = {
+    otherUserId,
+    currency,
+    netCents,
+    lastSettlementId: sql<string | null>`${lastSettlementId}`,
+  };
+  return nestRows(fields, (selection) =>
+    db
+      .select(selection)
+      .from(userBalances)
+      .where(eq(userBalances.userId, USER_ID))
+      .orderBy(currency),
+  );
+}
+
+function selectTotals(db: Queryable) {
+  return db
+    .select({
+      tripCount: sql`coalesce(${sum(userTotals.tripCount)}, 0)`.mapWith(Number).as('trip_count'),
+      totalKm: sql`coalesce(${sum(userTotals.totalKm)}, 0)`.mapWith(Number).as('total_km'),
+    })
+    .from(userTotals)
+    .where(and(eq(userTotals.userId, USER_ID), eq(userTotals.period, ALL_TIME_PERIOD)))
+    .as('totals');
+}
+
+function selectAppliedWriteIds(db: Queryable) {
+  const { userId, key, refusal } = idempotencyKeys;
+  return nestRows({ key }, (selection) =>
+    db
+      .select(selection)
+      .from(idempotencyKeys)
+      .where(
+        and(
+          eq(userId, USER_ID),
+          eq(key, sql`any(${sql.placeholder('writeIds')})`),
+          isNull(refusal),
+        ),
+      ),
+  );
+}
+
+function selectChangeSequence(db: Queryable) {
+  const selectHighest = (table: typeof tripParticipants | typeof settlements, userId: Column) =>
+    db
+      .select({ sequence: max(table.changeSequence) })
+      .from(table)
+      .where(eq(userId, USER_ID));
+  return sql`greatest(
+    ${users.historyResetSequence},
+    ${selectHighest(tripParticipants, tripParticipants.userId)},
+    ${selectHighest(settlements, settlements.userA)},
+    ${selectHighest(settlements, settlements.userB)}
+  )`.mapWith(Number);
+}
+
+function selectRecentSettlements(db: Queryable) {
+  const isRecent = gt(settlements.createdAt, sql`${sql.placeholder('recentAfter')}`);
+  return nestRows(getTableColumns(settlements), (selection) =>
+    db
+      .select(selection)
+      .from(settlements)
+      .where(
+        and(
+          or(
+            and(eq(settlements.userA, USER_ID), isRecent),
+            and(eq(settlements.userB, USER_ID), isRecent),
+          ),
+          ne(settlements.createdBy, USER_ID),
+          isNull(settlements.voidedAt),
+        ),
+      )
+      .orderBy(desc(settlements.sequence))
+      .limit(RECENT_SETTLEMENT_COUNT),
+  );
+}
+
+// One statement, so that all of its parts come from the same snapshot.
+const selectSummary = defineQuery((db) => {
+  const totals = selectTotals(db);
+  return db
+    .select({
+      counterparties: selectCounterparties(db),
+      balances: selectBalances(db),
+      tripCount: totals.tripCount,
+      totalKm: totals.totalKm,
+      appliedWrites: selectAppliedWriteIds(db),
+      recentSettlements: selectRecentSettlements(db),
+      changeSequence: selectChangeSequence(db),
+      historyResetSequence: users.historyResetSequence,
+    })
+    .from(users)
+    .crossJoin(totals)
+    .where(eq(users.id, USER_ID))
+    .prepare('select_ledger_summary');
+});
+
+export type LedgerSummary = Omit<Ledger, 'changes' | 'records'> & { historyResetSequence: number };
+
+export async function loadSummary(
+  db: Queryable,
+  userId: string,
+  writeIds: string[],
+): Promise<LedgerSummary> {
+  const recentAfter = new Date(Date.now() - RECENT_SETTLEMENT_AGE_MS);
+  const row = getOnlyRow(await selectSummary(db).execute({ userId, writeIds, recentAfter }));
+  const entries = row.counterparties.map((user) => {
+    const balances = row.balances.filter(({ otherUserId }) => otherUserId === user.id);
+    return {
+      user: toUserSummary(user),
+      kind: user.kind,
+      isFriend: user.isFriend,
+      isOwnGuest: user.guestOwnerId === userId && user.guestRemovedAt === null,
+      tripCount: user.tripCount,
+      balances: balances
+        .filter(({ netCents }) => netCents !== 0)
+        .map(({ currency, netCents }) => ({ currency, netCents })),
+      lastSettlements: balances.flatMap(({ currency, lastSettlementId }) =>
+        lastSettlementId === null ? [] : { currency, settlementId: lastSettlementId },
+      ),
+    };
+  });
+  return {
+    entries,
+    totals: { tripCount: row.tripCount, totalKm: row.totalKm },
+    appliedWriteIds: row.appliedWrites.map(({ key }) => key),
+    recentSettlements: row.recentSettlements.map(toSettlement),
+    changeSequence: row.changeSequence,
+    historyResetSequence: row.historyResetSequence,
+  };
 }

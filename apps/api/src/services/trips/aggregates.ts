@@ -1,108 +1,138 @@
 import {
   calculateDebts,
   getLocalMonth,
-  getNetCents,
   getParticipantTotals,
   isGhostRiderHour,
   listParticipantIds,
 } from '@pitsplit/shared';
-import { defineStatement } from '../../db/client';
-import { ALL_TIME_PERIOD, type TripVersion } from '../../db/schema';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { defineQuery } from '../../db/client';
+import {
+  ALL_TIME_PERIOD,
+  pairTripCounts,
+  savedRoutes,
+  userTotals,
+  type TripVersion,
+} from '../../db/schema';
+import { hasLedger, moveBalances, type MovementCause } from '../ledger/movements';
+import type { Pair } from '../pairs';
+import { defineInsert, getExcluded, mapColumns } from '../queries/batch';
 import type { Write } from '../writes';
 
-type Sign = 1 | -1;
+/** A version that starts to count (1) or stops counting (-1). */
+interface SignedVersion {
+  version: TripVersion;
+  sign: 1 | -1;
+}
 
-// One statement, because it runs while every participant is locked.
-const updateAggregates = defineStatement<
-  [
-    sign: Sign,
-    currency: string,
-    pairsJson: string,
-    totalsJson: string,
-    periods: string[],
-    routeId: string | null,
-  ]
->(
-  'update_aggregates',
-  `with pairs as (
-     select * from json_to_recordset($3) as r ("userA" uuid, "userB" uuid, "netCents" bigint)
-   ), trip_counts as (
-     insert into pair_trip_counts as t (user_a, user_b, trip_count)
-     select "userA", "userB", $1::integer from pairs
-     on conflict (user_a, user_b) do update set trip_count = t.trip_count + excluded.trip_count
-   ), pair_balances as (
-     insert into balances as t (user_a, user_b, currency, net_cents)
-     select "userA", "userB", $2, $1 * "netCents" from pairs where "netCents" <> 0
-     on conflict (user_a, user_b, currency) do update set
-       net_cents = t.net_cents + excluded.net_cents
-   ), route as (
-     update saved_routes set trip_count = trip_count + $1 where id = $6 and deleted_at is null
-   )
-   insert into user_totals as t (
-     user_id, period, currency, trip_count, driver_trip_count, multi_driver_trip_count,
-     ghost_rider_trip_count, total_km, driver_km, electric_driver_km, spend_cents)
-   select "userId", period, $2, $1 * "tripCount", $1 * "driverTripCount",
-     $1 * "multiDriverTripCount", $1 * "ghostRiderTripCount", $1 * "totalKm", $1 * "driverKm",
-     $1 * "electricDriverKm", $1 * "spendCents"
-   from unnest($5::text[]) as period, json_to_recordset($4) as r (
-     "userId" uuid, "tripCount" integer, "driverTripCount" integer, "multiDriverTripCount" integer,
-     "ghostRiderTripCount" integer, "totalKm" numeric, "driverKm" numeric,
-     "electricDriverKm" numeric, "spendCents" bigint)
-   on conflict (user_id, period, currency) do update set
-     trip_count = t.trip_count + excluded.trip_count,
-     driver_trip_count = t.driver_trip_count + excluded.driver_trip_count,
-     multi_driver_trip_count = t.multi_driver_trip_count + excluded.multi_driver_trip_count,
-     ghost_rider_trip_count = t.ghost_rider_trip_count + excluded.ghost_rider_trip_count,
-     total_km = t.total_km + excluded.total_km,
-     driver_km = t.driver_km + excluded.driver_km,
-     electric_driver_km = t.electric_driver_km + excluded.electric_driver_km,
-     spend_cents = t.spend_cents + excluded.spend_cents`,
+function listDebts({ version: { participants, currency }, sign }: SignedVersion) {
+  return calculateDebts(participants).map(({ debtorId, creditorId, amountCents }) => ({
+    debtorId,
+    creditorId,
+    amountCents: sign * amountCents,
+    currency,
+  }));
+}
+
+const addPairTripCounts = defineQuery((db) =>
+  db
+    .insert(pairTripCounts)
+    .select(
+      sql`select * from unnest(${sql.placeholder('usersA')}::uuid[],
+        ${sql.placeholder('usersB')}::uuid[], ${sql.placeholder('tripCounts')}::integer[])`,
+    )
+    .onConflictDoUpdate({
+      target: [pairTripCounts.userA, pairTripCounts.userB],
+      set: { tripCount: sql`${pairTripCounts.tripCount} + excluded.trip_count` },
+    })
+    .prepare('add_pair_trip_counts'),
 );
 
-function isAccount({ lockedUsers }: Write, userId: string): boolean {
-  return lockedUsers.get(userId)?.kind === 'account';
+/** Writes only the pairs whose count changes, so none for an edit that keeps the participants. */
+async function updatePairTripCounts(write: Write, versions: SignedVersion[]): Promise<void> {
+  const countsByPair = new Map<string, Pair & { tripCount: number }>();
+  for (const { version, sign } of versions) {
+    const userIds = listParticipantIds(version);
+    for (const userA of userIds) {
+      for (const userB of userIds.filter((id) => id > userA)) {
+        const tripCount = (countsByPair.get(userA + userB)?.tripCount ?? 0) + sign;
+        countsByPair.set(userA + userB, { userA, userB, tripCount });
+      }
+    }
+  }
+  const rows = [...countsByPair.values()].filter(
+    (row) => row.tripCount !== 0 && hasLedger(write, row),
+  );
+  if (rows.length === 0) return;
+  await addPairTripCounts(write.tx).execute({
+    usersA: rows.map(({ userA }) => userA),
+    usersB: rows.map(({ userB }) => userB),
+    tripCounts: rows.map(({ tripCount }) => tripCount),
+  });
 }
 
-/** A pair without an account has no ledger: no one could read or settle it. */
-function listPairAmounts(write: Write, version: TripVersion) {
-  const debts = calculateDebts(version.participants);
-  const userIds = listParticipantIds(version);
-  return userIds.flatMap((userA) =>
-    userIds
-      .filter((userB) => userA < userB && (isAccount(write, userA) || isAccount(write, userB)))
-      .map((userB) => ({ userA, userB, netCents: getNetCents(debts, userA, userB) })),
-  );
-}
+const addUserTotals = defineInsert('add_user_totals', getTableColumns(userTotals), (db, rows) => {
+  const { userId, period, currency, ...counters } = getTableColumns(userTotals);
+  return db
+    .insert(userTotals)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [userId, period, currency],
+      set: mapColumns(counters, (column) => sql`${column} + ${getExcluded(column)}`),
+    });
+});
 
 /** Guests and deleted accounts are not ranked, so they have no totals. */
-function listAccountTotals(write: Write, version: TripVersion) {
+function listTotalRows({ lockedUsers }: Write, { version, sign }: SignedVersion) {
+  const periods = [ALL_TIME_PERIOD, getLocalMonth(version.tripAt)];
   return version.participants
-    .filter(({ userId }) => isAccount(write, userId))
-    .map((participant) => ({
-      ...getParticipantTotals(version, participant),
-      userId: participant.userId,
-      ghostRiderTripCount: isGhostRiderHour(version.tripAtLocalHour) ? 1 : 0,
-      spendCents: participant.shareCents,
-    }));
+    .filter(({ userId }) => lockedUsers.get(userId)?.kind === 'account')
+    .flatMap((participant) => {
+      const totals = getParticipantTotals(version, participant);
+      return periods.map((period) => ({
+        userId: participant.userId,
+        period,
+        currency: version.currency,
+        tripCount: sign * totals.tripCount,
+        driverTripCount: sign * totals.driverTripCount,
+        multiDriverTripCount: sign * totals.multiDriverTripCount,
+        ghostRiderTripCount: isGhostRiderHour(version.tripAtLocalHour) ? sign : 0,
+        totalKm: sign * totals.totalKm,
+        driverKm: sign * totals.driverKm,
+        electricDriverKm: sign * totals.electricDriverKm,
+        spendCents: sign * participant.shareCents,
+      }));
+    });
 }
 
-async function applyVersion(write: Write, version: TripVersion, sign: Sign): Promise<void> {
-  await updateAggregates(
-    write.tx,
-    sign,
-    version.currency,
-    JSON.stringify(listPairAmounts(write, version)),
-    JSON.stringify(listAccountTotals(write, version)),
-    [ALL_TIME_PERIOD, getLocalMonth(version.tripAt)],
-    version.routeId,
-  );
+const addRouteTripCount = defineQuery((db) =>
+  db
+    .update(savedRoutes)
+    .set({ tripCount: sql`${savedRoutes.tripCount} + ${sql.placeholder('sign')}` })
+    .where(and(eq(savedRoutes.id, sql.placeholder('routeId')), isNull(savedRoutes.deletedAt)))
+    .prepare('add_route_trip_count'),
+);
+
+function getCause(before: TripVersion | undefined, after: TripVersion): MovementCause {
+  if (!before) return { reason: 'trip_created', tripId: after.id };
+  return { reason: after.status === 'active' ? 'trip_edited' : 'trip_deleted', tripId: after.id };
 }
 
-/** Adds a trip to the balances, the pair and route trip counts, and the users' totals. */
-export function addToAggregates(write: Write, version: TripVersion): Promise<void> {
-  return applyVersion(write, version, 1);
-}
+/** Replaces `before` with `after` in the balances, the trip counts and the users' totals. */
+export async function updateAggregates(
+  write: Write,
+  before: TripVersion | undefined,
+  after: TripVersion,
+): Promise<void> {
+  const versions: SignedVersion[] = [];
+  if (before) versions.push({ version: before, sign: -1 });
+  if (after.status === 'active') versions.push({ version: after, sign: 1 });
 
-export function subtractFromAggregates(write: Write, version: TripVersion): Promise<void> {
-  return applyVersion(write, version, -1);
+  await moveBalances(write, getCause(before, after), versions.flatMap(listDebts));
+  await updatePairTripCounts(write, versions);
+  for (const { version, sign } of versions) {
+    await addUserTotals(write.tx, listTotalRows(write, { version, sign }));
+    const { routeId } = version;
+    if (routeId !== null) await addRouteTripCount(write.tx).execute({ routeId, sign });
+  }
 }

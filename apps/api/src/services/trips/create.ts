@@ -5,74 +5,43 @@ import {
   isRepeatedCreate,
   presentTrip,
 } from '@pitsplit/shared/server';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import {
-  defineStatement,
-  runInTransaction,
-  waitForPipeline,
-  type Database,
-  type Transaction,
-} from '../../db/client';
-import type { TripVersion } from '../../db/schema';
+import { getTableColumns } from 'drizzle-orm';
+import type { Database } from '../../db/client';
+import { trips } from '../../db/schema';
 import type { Trip, TripInput } from '../../schemas/trips';
-import { publishToFriends } from '../events/publish';
 import { hashContent } from '../hash';
-import { awardBadges } from '../statistics/badges';
-import { beginWrite, type Writer } from '../writes';
-import { addToAggregates } from './aggregates';
+import { defineInsert } from '../queries/batch';
+import { runWrite, type Writer } from '../writes';
 import { assertTripAllowed, loadTripContext } from './checks';
-import { saveLastUsed } from './last-used';
+import { applyTripEffects } from './effects';
 import { saveParticipants } from './participants';
 import { getTrip } from './read';
+import { addSharedTrip } from './shared-trips';
 import { toTripRow } from './version';
 
-const insertTripRow = defineStatement<[rowJson: string]>(
-  'insert_trip',
-  'insert into trips select * from json_populate_record(null::trips, $1)',
+const insertTrips = defineInsert('insert_trips', getTableColumns(trips), (db, rows) =>
+  db.insert(trips).values(rows),
 );
-
-async function insertTrip(
-  tx: Transaction,
-  version: TripVersion,
-  createHash: string,
-): Promise<void> {
-  const columns = Object.entries({ ...toTripRow(version), createHash }).map(([field, value]) => [
-    toSnakeCase(field),
-    value,
-  ]);
-  await insertTripRow(tx, JSON.stringify(Object.fromEntries(columns)));
-}
 
 export function createTrip(db: Database, writer: Writer, input: TripInput): Promise<Trip> {
   const creatorId = writer.userId;
-  const participantIds = listParticipantIds(input);
   const createHash = hashContent(creatorId, getTripContent(input));
 
-  return runInTransaction(db, async (tx) => {
-    const [, write, context] = await waitForPipeline([
-      publishToFriends(tx, 'leaderboard.changed', participantIds),
-      beginWrite(tx, writer, participantIds),
-      loadTripContext(tx, creatorId, input),
-    ]);
-    if (write.isReplay || isRepeatedCreate(context.existing ?? undefined, createHash)) {
-      return getTrip(tx, creatorId, input.id);
+  return runWrite(db, writer, listParticipantIds(input), async (write) => {
+    const { existing, friendIds, vehicleId, routeId } = await loadTripContext(write, input);
+    if (write.isReplay || isRepeatedCreate(existing ?? undefined, createHash)) {
+      write.markUnchanged();
+      return getTrip(write.tx, creatorId, input.id);
     }
 
-    const { vehicleId, routeId } = context;
-    const version = buildVersion(
-      input,
-      { creatorId, vehicleId, routeId, changedAt: null },
-      new Date(),
-    );
-    assertTripAllowed(write, context, version);
+    const fields = { creatorId, vehicleId, routeId, changedAt: null };
+    const after = buildVersion(input, fields, new Date());
+    assertTripAllowed(write, friendIds, after);
 
-    await waitForPipeline([
-      insertTrip(tx, version, createHash),
-      saveParticipants(write, version),
-      addToAggregates(write, version),
-      saveLastUsed(tx, version),
-      awardBadges(write),
-    ]);
-    return presentTrip(version, creatorId, write.lockedUsers);
+    await insertTrips(write.tx, [{ ...toTripRow(after), createHash }]);
+    await saveParticipants(write, after);
+    await addSharedTrip(write, after);
+    await applyTripEffects(write, { before: undefined, after, priceTypedAt: input.priceTypedAt });
+    return presentTrip(after, creatorId, write.lockedUsers, await write.getChangeSequence());
   });
 }

@@ -1,99 +1,101 @@
 import { isDeepStrictEqual } from 'node:util';
 import { listParticipantIds } from '@pitsplit/shared';
 import { assertEditable, buildVersion, presentTrip } from '@pitsplit/shared/server';
-import { eq, sql } from 'drizzle-orm';
-import { runInTransaction, type Database, type Transaction } from '../../db/client';
+import { eq } from 'drizzle-orm';
+import type { Database, Queryable } from '../../db/client';
 import { tripRevisions, trips, type TripVersion } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { Trip, TripInput } from '../../schemas/trips';
-import { publishToFriends } from '../events/publish';
-import { awardBadges } from '../statistics/badges';
-import { beginWrite, type Write, type Writer } from '../writes';
-import { addToAggregates, subtractFromAggregates } from './aggregates';
-import { assertTripAllowed, loadTripContext } from './checks';
-import { saveLastUsed } from './last-used';
-import { replaceParticipants } from './participants';
+import { runWrite, type Write, type Writer } from '../writes';
+import { assertChangeAllowed, assertTripAllowed, loadTripContext } from './checks';
+import { applyTripEffects } from './effects';
+import { rememberTripChoices } from './last-used';
+import { markRemovedParticipants, saveParticipants } from './participants';
 import { getVisibleTrip } from './read';
+import { toTrip, type VisibleTrip } from './select';
+import { updateSharedTrip } from './shared-trips';
 import { toTripRow } from './version';
 
-/**
- * Locks the trip, then its current participants and `addedUserIds`. The trip's lock is advisory:
- * account deletion updates trip rows while it holds a user's lock, so a row lock could deadlock.
- */
-async function beginTripChange(
-  tx: Transaction,
-  writer: Writer,
-  tripId: string,
-  addedUserIds: string[],
-) {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${tripId}, 0))`);
-  const { version } = await getVisibleTrip(tx, writer.userId, tripId);
-  const before = requireFound(
-    version.creatorId === writer.userId ? version : undefined,
-    'trip created by the caller',
-  );
-  const write = await beginWrite(tx, writer, [...listParticipantIds(before), ...addedUserIds]);
-  return { write, before };
+async function getCreatedTrip(db: Queryable, userId: string, id: string): Promise<VisibleTrip> {
+  const trip = await getVisibleTrip(db, userId, id);
+  const isCreator = trip.version.creatorId === userId;
+  return requireFound(isCreator ? trip : undefined, 'trip created by the caller');
 }
 
-async function replaceVersion(
+/** Runs `apply` on the stored trip, with its participants and `addedUserIds` locked. */
+function runTripWrite<Result>(
+  db: Database,
+  writer: Writer,
+  { tripId, addedUserIds }: { tripId: string; addedUserIds: string[] },
+  apply: (write: Write, trip: VisibleTrip) => Promise<Result>,
+): Promise<Result> {
+  async function listUserIds(source: Queryable) {
+    const { version } = await getCreatedTrip(source, writer.userId, tripId);
+    return [...listParticipantIds(version), ...addedUserIds];
+  }
+  return runWrite(db, writer, listUserIds, async (write) =>
+    apply(write, await getCreatedTrip(write.tx, writer.userId, tripId)),
+  );
+}
+
+async function saveVersion(write: Write, version: TripVersion): Promise<void> {
+  await write.tx.update(trips).set(toTripRow(version)).where(eq(trips.id, version.id));
+  await saveParticipants(write, version);
+}
+
+async function saveRevision(
   write: Write,
   before: TripVersion,
   after: TripVersion,
-  changedAt: Date,
+  createdAt: Date,
 ): Promise<void> {
-  const { tx } = write;
-  await tx.update(trips).set(toTripRow(after)).where(eq(trips.id, after.id));
-  await tx.insert(tripRevisions).values({ tripId: after.id, before, after, createdAt: changedAt });
-  await replaceParticipants(write, before, after, changedAt);
-  await subtractFromAggregates(write, before);
-  if (after.status === 'active') {
-    await addToAggregates(write, after);
-    await saveLastUsed(tx, after);
-  }
-  await awardBadges(write);
-  await publishToFriends(tx, 'leaderboard.changed', [...write.lockedUsers.keys()]);
+  await saveVersion(write, after);
+  await markRemovedParticipants(write, before, after, createdAt);
+  await write.tx.insert(tripRevisions).values({ tripId: after.id, before, after, createdAt });
 }
 
 export function updateTrip(db: Database, writer: Writer, input: TripInput): Promise<Trip> {
   const creatorId = writer.userId;
-  return runInTransaction(db, async (tx) => {
-    const { write, before } = await beginTripChange(
-      tx,
-      writer,
-      input.id,
-      listParticipantIds(input),
-    );
-    if (write.isReplay) return presentTrip(before, creatorId, write.lockedUsers);
+  const { id: tripId, priceTypedAt } = input;
+  const addedUserIds = listParticipantIds(input);
+
+  return runTripWrite(db, writer, { tripId, addedUserIds }, async (write, trip) => {
+    if (write.isReplay) return toTrip(trip);
+    const before = trip.version;
     assertEditable(before, input);
 
-    const context = await loadTripContext(tx, creatorId, input);
-    const { vehicleId, routeId } = context;
+    const { friendIds, vehicleId, routeId } = await loadTripContext(write, input);
     const now = new Date();
-    const edited = buildVersion(
-      input,
-      { creatorId, vehicleId, routeId, changedAt: before.changedAt },
-      now,
-    );
-    assertTripAllowed(write, context, edited, before);
+    const fields = { creatorId, vehicleId, routeId, changedAt: before.changedAt };
+    let after: TripVersion = buildVersion(input, fields, now);
+    assertTripAllowed(write, friendIds, after, before);
+    assertChangeAllowed(write, friendIds, before, after);
 
-    // An edit that changes nothing still wins over older ones, but participants see no revision.
-    if (isDeepStrictEqual({ ...before, updatedAt: edited.updatedAt }, edited)) {
-      await tx.update(trips).set(toTripRow(edited)).where(eq(trips.id, edited.id));
-      return presentTrip(edited, creatorId, write.lockedUsers);
+    if (isDeepStrictEqual({ ...before, updatedAt: after.updatedAt }, after)) {
+      // An edit that changes nothing still supersedes older ones, but it is not a revision.
+      await saveVersion(write, after);
+      await rememberTripChoices(write, { before, after, priceTypedAt });
+    } else {
+      after = { ...after, changedAt: now.toISOString() };
+      await saveRevision(write, before, after, now);
+      await updateSharedTrip(write, after);
+      await applyTripEffects(write, { before, after, priceTypedAt });
     }
-    const after = { ...edited, changedAt: now.toISOString() };
-    await replaceVersion(write, before, after, now);
-    return presentTrip(after, creatorId, write.lockedUsers);
+    return presentTrip(after, creatorId, write.lockedUsers, await write.getChangeSequence());
   });
 }
 
 export function deleteTrip(db: Database, writer: Writer, tripId: string): Promise<void> {
-  return runInTransaction(db, async (tx) => {
-    const { write, before } = await beginTripChange(tx, writer, tripId, []);
-    if (write.isReplay || before.status === 'deleted') return;
+  return runTripWrite(db, writer, { tripId, addedUserIds: [] }, async (write, trip) => {
+    const before = trip.version;
+    if (write.isReplay || before.status === 'deleted') return write.markUnchanged();
+
     const now = new Date();
     const after: TripVersion = { ...before, status: 'deleted', changedAt: now.toISOString() };
-    await replaceVersion(write, before, after, now);
+    const { friendIds } = await loadTripContext(write, before);
+    assertChangeAllowed(write, friendIds, before, after);
+
+    await saveRevision(write, before, after, now);
+    await applyTripEffects(write, { before, after });
   });
 }

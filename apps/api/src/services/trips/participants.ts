@@ -1,64 +1,43 @@
 import { listParticipantIds, normalizeSearchText } from '@pitsplit/shared';
-import { and, eq, inArray } from 'drizzle-orm';
-import { defineStatement } from '../../db/client';
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { tripParticipants, type TripVersion } from '../../db/schema';
+import { defineInsert, getExcluded, mapColumns } from '../queries/batch';
 import type { Write } from '../writes';
 
-const upsertParticipants = defineStatement<[tripId: string, tripInstant: Date, rowsJson: string]>(
+const upsertParticipants = defineInsert(
   'upsert_participants',
-  `with incoming as (
-     select * from json_to_recordset($3) as r (
-       "userId" uuid, "isAccount" boolean, "isDriver" boolean, "isOneWay" boolean,
-       "shareCents" bigint, "paidCents" bigint, "searchText" text, "changedAt" timestamptz,
-       "countedTotalKm" numeric, "countedParticipantCount" integer)
-   ), participants as (
-     insert into trip_participants (
-       trip_id, user_id, is_driver, is_one_way, share_cents, paid_cents, search_text, changed_at,
-       counted_total_km, counted_participant_count)
-     select $1, "userId", "isDriver", "isOneWay", "shareCents", "paidCents", "searchText",
-       "changedAt", "countedTotalKm", "countedParticipantCount"
-     from incoming
-     on conflict (trip_id, user_id) do update set
-       is_driver = excluded.is_driver, is_one_way = excluded.is_one_way,
-       share_cents = excluded.share_cents, paid_cents = excluded.paid_cents,
-       search_text = excluded.search_text, changed_at = excluded.changed_at,
-       counted_total_km = excluded.counted_total_km,
-       counted_participant_count = excluded.counted_participant_count, removed_version = null
-   )
-   insert into trip_history (trip_id, user_id, other_user_id, is_driver, trip_instant)
-   select $1, viewer."userId", other."userId", viewer."isDriver", $2
-   from incoming viewer cross join incoming other where viewer."isAccount"
-   on conflict do nothing`,
+  getTableColumns(tripParticipants),
+  (db, rows) => {
+    const { tripId, userId, ...columns } = getTableColumns(tripParticipants);
+    return db
+      .insert(tripParticipants)
+      .values(rows)
+      .onConflictDoUpdate({ target: [tripId, userId], set: mapColumns(columns, getExcluded) });
+  },
 );
 
-const updateHistory = defineStatement<[tripId: string, tripInstant: Date]>(
-  'update_history',
-  `update trip_history h set trip_instant = $2, is_driver = p.is_driver
-   from trip_participants p
-   where h.trip_id = $1 and p.trip_id = $1 and p.user_id = h.user_id and p.removed_version is null
-     and (h.trip_instant, h.is_driver) <> ($2, p.is_driver)`,
-);
-
-export async function saveParticipants(
-  { tx, lockedUsers }: Write,
-  version: TripVersion,
-): Promise<void> {
+export async function saveParticipants(write: Write, version: TripVersion): Promise<void> {
+  const changeSequence = await write.getChangeSequence();
   const isCounted = version.status === 'active';
-  // A query cannot contain a line break, so it cannot match across the two labels.
+  const tripInstant = new Date(version.tripAt);
+  const changedAt = version.changedAt === null ? null : new Date(version.changedAt);
   const searchText = normalizeSearchText(`${version.originLabel}\n${version.destLabel}`);
   const rows = version.participants.map((participant) => ({
     ...participant,
-    isAccount: lockedUsers.get(participant.userId)?.kind === 'account',
+    tripId: version.id,
+    removedVersion: null,
     searchText,
-    changedAt: participant.userId === version.creatorId ? null : version.changedAt,
+    tripInstant,
+    changeSequence,
+    changedAt: participant.userId === version.creatorId ? null : changedAt,
     countedTotalKm: isCounted ? version.totalKm : null,
     countedParticipantCount: isCounted ? version.participants.length : null,
   }));
-  await upsertParticipants(tx, version.id, new Date(version.tripAt), JSON.stringify(rows));
+  await upsertParticipants(write.tx, rows);
 }
 
-/** Those whom `after` leaves out keep `before` in their history, and see nothing newer. */
-export async function replaceParticipants(
+/** The users whom `after` omits keep `before` in their history, and see no newer version. */
+export async function markRemovedParticipants(
   write: Write,
   before: TripVersion,
   after: TripVersion,
@@ -66,19 +45,17 @@ export async function replaceParticipants(
 ): Promise<void> {
   const remainingIds = listParticipantIds(after);
   const removedIds = listParticipantIds(before).filter((id) => !remainingIds.includes(id));
-  if (removedIds.length > 0) {
-    await write.tx
-      .update(tripParticipants)
-      .set({
-        removedVersion: { ...before, status: 'removed', changedAt: changedAt.toISOString() },
-        changedAt,
-        countedTotalKm: null,
-        countedParticipantCount: null,
-      })
-      .where(
-        and(eq(tripParticipants.tripId, after.id), inArray(tripParticipants.userId, removedIds)),
-      );
-  }
-  await saveParticipants(write, after);
-  await updateHistory(write.tx, after.id, new Date(after.tripAt));
+  if (removedIds.length === 0) return;
+  await write.tx
+    .update(tripParticipants)
+    .set({
+      removedVersion: { ...before, status: 'removed', changedAt: changedAt.toISOString() },
+      changeSequence: await write.getChangeSequence(),
+      changedAt,
+      countedTotalKm: null,
+      countedParticipantCount: null,
+    })
+    .where(
+      and(eq(tripParticipants.tripId, after.id), inArray(tripParticipants.userId, removedIds)),
+    );
 }

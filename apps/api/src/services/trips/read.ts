@@ -1,19 +1,14 @@
 import type { Queryable } from '../../db/client';
 import { requireFound } from '../../errors';
 import type { Trip } from '../../schemas/trips';
-import { defineTripQuery, toTrip, type VisibleTrip } from './select';
-
-const selectTrip = defineTripQuery<[tripId: string]>(
-  'select_trip',
-  'select id, trip_instant as instant from trips where id = $1',
-);
+import { loadVisibleTrips, toTrip, type VisibleTrip } from './select';
 
 export async function getVisibleTrip(
   db: Queryable,
   viewerId: string,
   tripId: string,
 ): Promise<VisibleTrip> {
-  const [trip] = await selectTrip(db, viewerId, [tripId]);
+  const [trip] = await loadVisibleTrips(db, viewerId, [tripId]);
   return requireFound(trip, 'trip');
 }
 

@@ -1,92 +1,108 @@
-import { getLocalHour, getTotalKm, type ParticipantSplit } from '@pitsplit/shared';
+import { getLocalHour, getTotalKm } from '@pitsplit/shared';
 import { presentTrip, type Cursor } from '@pitsplit/shared/server';
-import { defineStatement, type Queryable } from '../../db/client';
-import type { TripVersion } from '../../db/schema';
-import type { UserKind } from '../../schemas/common';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { defineQuery, defineStatement, type Queryable } from '../../db/client';
+import { tripParticipants, trips, users, type TripVersion } from '../../db/schema';
 import type { Trip } from '../../schemas/trips';
-
-interface ParticipantRow extends ParticipantSplit {
-  displayName: string | null;
-  kind: UserKind;
-  /** Null unless an edit removed the user. */
-  removedVersion: TripVersion | null;
-}
-
-type TripRow = Omit<TripVersion, 'totalKm' | 'tripAtLocalHour' | 'participants'> & {
-  participants: ParticipantRow[];
-};
+import { nestRows } from '../queries/nested';
 
 export interface VisibleTrip extends Cursor {
   viewerId: string;
   /** The current version, or the last one that the viewer was on. */
   version: TripVersion;
-  users: ReadonlyMap<string, Pick<ParticipantRow, 'displayName' | 'kind'>>;
+  /** The last write that changed `version`. */
+  changeSequence: number;
+  /** Everyone who is or was on the trip. */
+  users: ReadonlyMap<string, Pick<typeof users.$inferSelect, 'displayName' | 'kind'>>;
 }
 
-const formatInstant = (column: string) =>
-  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const selectTrips = defineQuery((db) => {
+  const { createHash, tripInstant, ...tripColumns } = getTableColumns(trips);
+  const participantColumns = {
+    userId: tripParticipants.userId,
+    isDriver: tripParticipants.isDriver,
+    isOneWay: tripParticipants.isOneWay,
+    shareCents: tripParticipants.shareCents,
+    paidCents: tripParticipants.paidCents,
+    removedVersion: tripParticipants.removedVersion,
+    changeSequence: tripParticipants.changeSequence,
+    displayName: users.displayName,
+    kind: users.kind,
+  };
+  const participants = nestRows(participantColumns, (selection) =>
+    db
+      .select(selection)
+      .from(tripParticipants)
+      .innerJoin(users, eq(users.id, tripParticipants.userId))
+      .where(eq(tripParticipants.tripId, trips.id))
+      .orderBy(tripParticipants.userId),
+  );
+  return db
+    .select({ ...tripColumns, participants })
+    .from(trips)
+    .where(eq(trips.id, sql`any(${sql.placeholder('tripIds')})`))
+    .prepare('select_trips');
+});
 
-// One JSON value for each trip, which Node parses faster than 26 columns.
-// The viewer is not in the WHERE clause, where the planner could scan all of their trips.
-const TRIP_JSON = `select to_json(trip) from (
-  select id, creator_id as "creatorId", origin_label as "originLabel", dest_label as "destLabel",
-    origin_lat as "originLat", origin_lng as "originLng", dest_lat as "destLat",
-    dest_lng as "destLng", polyline, one_way_km as "oneWayKm", is_return as "isReturn",
-    vehicle_snapshot as "vehicleSnapshot", price, currency, trip_at as "tripAt",
-    vehicle_id as "vehicleId", route_id as "routeId", payer_ids as "payerIds",
-    extra_costs as "extraCosts", fuel_cost_override_cents as "fuelCostOverrideCents",
-    fuel_cost_cents as "fuelCostCents", total_cost as "totalCost", status,
-    ${formatInstant('updated_at')} as "updatedAt", ${formatInstant('changed_at')} as "changedAt",
-    (select json_agg(participant) from (
-      select p.user_id as "userId", p.is_driver as "isDriver", p.is_one_way as "isOneWay",
-        p.share_cents as "shareCents", p.paid_cents as "paidCents",
-        p.removed_version as "removedVersion", u.display_name as "displayName", u.kind
-      from trip_participants p join users u on u.id = p.user_id
-      where p.trip_id = trips.id order by p.user_id
-    ) participant) as participants
-  from trips where id = selected.id
-) trip`;
+type TripRow = Awaited<ReturnType<ReturnType<typeof selectTrips>['execute']>>[number];
 
-function toSplit({
-  userId,
-  isDriver,
-  isOneWay,
-  shareCents,
-  paidCents,
-}: ParticipantRow): ParticipantSplit {
-  return { userId, isDriver, isOneWay, shareCents, paidCents };
-}
-
-/** Empty when the viewer has never been on the trip. */
-function toVisibleTrips(row: TripRow, instant: Date, viewerId: string): VisibleTrip[] {
-  const users = new Map(row.participants.map((participant) => [participant.userId, participant]));
-  const viewer = users.get(viewerId);
-  if (!viewer) return [];
-  const version = viewer.removedVersion ?? {
+function toCurrentVersion(row: TripRow): TripVersion {
+  return {
+    ...row,
     totalKm: getTotalKm(row.oneWayKm, row.isReturn),
     tripAtLocalHour: getLocalHour(row.tripAt),
-    ...row,
-    participants: row.participants.filter(({ removedVersion }) => !removedVersion).map(toSplit),
+    updatedAt: row.updatedAt.toISOString(),
+    changedAt: row.changedAt?.toISOString() ?? null,
+    participants: row.participants
+      .filter(({ removedVersion }) => removedVersion === null)
+      .map(({ userId, isDriver, isOneWay, shareCents, paidCents }) => ({
+        userId,
+        isDriver,
+        isOneWay,
+        shareCents,
+        paidCents,
+      })),
   };
-  return [{ instant, id: row.id, viewerId, version, users }];
 }
 
 /**
- * The only way to read trips, so that it alone decides who sees which version. `keysQuery` selects
- * the `id` of each trip and the `instant` that orders them, newest first.
+ * The only way to read trips, so that it alone decides who sees which version. Keeps the order of
+ * `tripIds`, and omits each trip that the viewer has never been on.
  */
-export function defineTripQuery<Values extends unknown[]>(name: string, keysQuery: string) {
-  const selectRows = defineStatement<Values, { instant: Date; row: TripRow }>(
-    name,
-    `select instant, (${TRIP_JSON}) as row from (${keysQuery}) selected
-     order by instant desc, id desc`,
-  );
-  return async (db: Queryable, viewerId: string, values: Values): Promise<VisibleTrip[]> =>
-    (await selectRows(db, ...values)).flatMap(({ row, instant }) =>
-      toVisibleTrips(row, instant, viewerId),
-    );
+export async function loadVisibleTrips(
+  db: Queryable,
+  viewerId: string,
+  tripIds: string[],
+): Promise<VisibleTrip[]> {
+  if (tripIds.length === 0) return [];
+  const rows = await selectTrips(db).execute({ tripIds });
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return tripIds.flatMap((id) => {
+    const row = rowsById.get(id);
+    const viewer = row?.participants.find(({ userId }) => userId === viewerId);
+    if (!row || !viewer) return [];
+    const version = viewer.removedVersion ?? toCurrentVersion(row);
+    return {
+      id,
+      instant: new Date(version.tripAt),
+      viewerId,
+      version,
+      changeSequence: viewer.changeSequence,
+      users: new Map(row.participants.map((user) => [user.userId, user])),
+    };
+  });
 }
 
-export function toTrip({ version, viewerId, users }: VisibleTrip): Trip {
-  return presentTrip(version, viewerId, users);
+export function toTrip(trip: VisibleTrip): Trip {
+  return presentTrip(trip.version, trip.viewerId, trip.users, trip.changeSequence);
+}
+
+export function defineTripQuery<Values extends unknown[]>(name: string, keysQuery: string) {
+  const selectKeys = defineStatement<Values, { id: string }>(name, keysQuery);
+  return async (db: Queryable, viewerId: string, values: Values) =>
+    loadVisibleTrips(
+      db,
+      viewerId,
+      (await selectKeys(db, ...values)).map(({ id }) => id),
+    );
 }

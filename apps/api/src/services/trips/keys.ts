@@ -1,0 +1,88 @@
+import { and, desc, eq, sql, type Column } from 'drizzle-orm';
+import type { Queryable } from '../../db/client';
+import { participantSets, sharedTrips, tripParticipants } from '../../db/schema';
+import type { TripQuery } from '../../schemas/trips';
+import { createCursorAfter } from '../pagination';
+import { IS_SET_OF_PAIR } from './shared-trips';
+
+// The queries that list the sort keys of a user's trips. `KeyFilter` fills their placeholders.
+
+export type KeyFilter = ReturnType<typeof toKeyFilter>;
+
+/** `limit` is one above the page size. The extra key signals another page. */
+export function toKeyFilter(userId: string, query: TripQuery) {
+  const before = query.cursor ?? createCursorAfter(query.to);
+  return {
+    userId,
+    otherUserId: query.userId ?? null,
+    isDriverValues: query.role ? [query.role === 'driver'] : [true, false],
+    beforeInstant: before.instant,
+    beforeId: before.id,
+    fromInstant: query.from ? new Date(query.from) : '-infinity',
+    limit: query.limit + 1,
+  };
+}
+
+export function isInKeyRange(instant: Column, id: Column) {
+  return and(
+    sql`(${instant}, ${id}) < (${sql.placeholder('beforeInstant')}, ${sql.placeholder('beforeId')})`,
+    sql`${instant} >= ${sql.placeholder('fromInstant')}`,
+  );
+}
+
+/** The page indexes are ordered within one role, so each role is scanned by itself. */
+const ROLES = sql`unnest(${sql.placeholder('isDriverValues')}::boolean[]) as role (is_driver)`;
+
+/** The newest keys of all the user's trips. `limitName` is the placeholder of their number. */
+export function selectOwnKeys(db: Queryable, limitName: string) {
+  const { userId, isDriver, tripInstant, tripId } = tripParticipants;
+  const scan = db
+    .select({ instant: tripInstant, id: tripId })
+    .from(tripParticipants)
+    .where(
+      and(
+        eq(userId, sql.placeholder('userId')),
+        eq(isDriver, sql`role.is_driver`),
+        isInKeyRange(tripInstant, tripId),
+      ),
+    )
+    .orderBy(desc(tripInstant), desc(tripId))
+    .limit(sql.placeholder(limitName))
+    .as('scan');
+  return db
+    .select({ instant: scan.instant, id: scan.id })
+    .from(ROLES)
+    .crossJoinLateral(scan)
+    .orderBy(desc(scan.instant), desc(scan.id))
+    .limit(sql.placeholder(limitName));
+}
+
+/**
+ * The newest keys of the user's trips with `otherUserId`. It scans each participant set of the pair
+ * for one page, so its cost follows the number of those sets and not of either user's trips.
+ */
+export function selectPairKeys(db: Queryable, limitName: string) {
+  const { participantSetId, userId, isDriver, tripInstant, tripId } = sharedTrips;
+  const scan = db
+    .select({ instant: tripInstant, id: tripId })
+    .from(sharedTrips)
+    .where(
+      and(
+        eq(participantSetId, participantSets.id),
+        eq(userId, sql.placeholder('userId')),
+        eq(isDriver, sql`role.is_driver`),
+        isInKeyRange(tripInstant, tripId),
+      ),
+    )
+    .orderBy(desc(tripInstant), desc(tripId))
+    .limit(sql.placeholder(limitName))
+    .as('scan');
+  return db
+    .selectDistinct({ instant: scan.instant, id: scan.id })
+    .from(participantSets)
+    .crossJoin(ROLES)
+    .crossJoinLateral(scan)
+    .where(IS_SET_OF_PAIR)
+    .orderBy(desc(scan.instant), desc(scan.id))
+    .limit(sql.placeholder(limitName));
+}

@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto';
+import { listParticipantIds } from '@pitsplit/shared';
+import {
+  and,
+  arrayContains,
+  eq,
+  getTableColumns,
+  inArray,
+  notExists,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import type { Transaction } from '../../db/client';
+import { participantSets, sharedTrips, type TripVersion } from '../../db/schema';
+import { defineInsert } from '../queries/batch';
+import type { Write } from '../writes';
+
+const UUID_HEX_LENGTH = 32;
+
+function getParticipantSetId(sortedUserIds: string[]): string {
+  return createHash('sha256').update(sortedUserIds.join()).digest('hex').slice(0, UUID_HEX_LENGTH);
+}
+
+/** The condition for the participant sets with both the placeholders `userId` and `otherUserId`. */
+export const IS_SET_OF_PAIR: SQL = sql`${participantSets.userIds}
+  @> array[${sql.placeholder('userId')}, ${sql.placeholder('otherUserId')}]::uuid[]`;
+
+const insertSharedTrips = defineInsert(
+  'insert_shared_trips',
+  getTableColumns(sharedTrips),
+  (db, rows) => {
+    const participantSet = db.$with('participant_set').as(
+      db
+        .insert(participantSets)
+        .values({ id: sql.placeholder('participantSetId'), userIds: sql.placeholder('userIds') })
+        .onConflictDoNothing(),
+    );
+    return db.with(participantSet).insert(sharedTrips).values(rows).onConflictDoNothing();
+  },
+);
+
+/** Lists the trip in the history of each pair of its participants. */
+export async function addSharedTrip(write: Write, version: TripVersion): Promise<void> {
+  const userIds = listParticipantIds(version);
+  const participantSetId = getParticipantSetId(userIds);
+  const tripInstant = new Date(version.tripAt);
+  const rows = version.participants
+    .filter(({ userId }) => write.lockedUsers.get(userId)?.kind === 'account')
+    .map(({ userId, isDriver }) => ({
+      tripId: version.id,
+      userId,
+      participantSetId,
+      isDriver,
+      tripInstant,
+    }));
+  await insertSharedTrips(write.tx, rows, { participantSetId, userIds });
+}
+
+/** The trip stays in the histories of its earlier pairs, with each participant's new time and role. */
+export async function updateSharedTrip(write: Write, version: TripVersion): Promise<void> {
+  const driverIds = version.participants
+    .filter(({ isDriver }) => isDriver)
+    .map(({ userId }) => userId);
+  await write.tx
+    .update(sharedTrips)
+    .set({
+      tripInstant: new Date(version.tripAt),
+      isDriver: inArray(sharedTrips.userId, driverIds),
+    })
+    .where(
+      and(
+        eq(sharedTrips.tripId, version.id),
+        inArray(sharedTrips.userId, listParticipantIds(version)),
+      ),
+    );
+  await addSharedTrip(write, version);
+}
+
+/** Deletes the user's pair histories, and those of their participant sets that no account uses. */
+export async function deleteSharedTrips(tx: Transaction, userId: string): Promise<void> {
+  const hasUser = arrayContains(participantSets.userIds, [userId]);
+  const setIds = tx.select({ id: participantSets.id }).from(participantSets).where(hasUser);
+  await tx
+    .delete(sharedTrips)
+    .where(and(inArray(sharedTrips.participantSetId, setIds), eq(sharedTrips.userId, userId)));
+
+  const remainingRows = tx
+    .select({ tripId: sharedTrips.tripId })
+    .from(sharedTrips)
+    .where(eq(sharedTrips.participantSetId, participantSets.id));
+  await tx.delete(participantSets).where(and(hasUser, notExists(remainingRows)));
+}
