@@ -2,7 +2,7 @@ import path from 'node:path';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const CONTRACT_TESTS = 'contract/*.test.ts';
-const SEED_TESTS = 'seed/*.test.ts';
+const API_ONLY_TESTS = ['contract/apiOnly/*.test.ts', 'seed/*.test.ts'];
 
 export default defineConfig({
   resolve: { alias: { '@': path.resolve(import.meta.dirname, '../apps/mobile') } },
@@ -12,7 +12,7 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'tools', exclude: [...defaultExclude, CONTRACT_TESTS, SEED_TESTS] },
+        test: { name: 'tools', exclude: [...defaultExclude, CONTRACT_TESTS, ...API_ONLY_TESTS] },
       },
       {
         extends: true,
@@ -26,7 +26,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'api',
-          include: [CONTRACT_TESTS, SEED_TESTS],
+          include: [CONTRACT_TESTS, ...API_ONLY_TESTS],
           globalSetup: 'contract/startRealApi.ts',
         },
       },

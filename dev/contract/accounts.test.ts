@@ -5,7 +5,6 @@ import {
   bindApi,
   createFriends,
   createNamelessApi,
-  editTrip,
   expectRefusal,
   findEntry,
   logTrip,
@@ -60,27 +59,6 @@ test('an unknown path answers with the error body', async () => {
   expect([response.status, (await response.json()).code]).toEqual([404, 'not_found']);
 });
 
-test('a replaced invite code no longer works', async () => {
-  const [ace] = await createFriends('Ace');
-  const [bea] = await createFriends('Bea');
-  await ace.api.replaceInviteCode();
-  await expectRefusal(
-    bea.api.addFriend({ body: { code: ace.inviteCode } }),
-    404,
-    'unknown_invite_code',
-  );
-});
-
-test('replacing the invite code needs a name', async () => {
-  await expectRefusal((await createNamelessApi()).replaceInviteCode(), 409, 'name_required');
-});
-
-test('deleting other sessions keeps the current one', async () => {
-  const [ace] = await createFriends('Ace');
-  await ace.api.deleteOtherSessions();
-  expect((await ace.api.getProfile()).id).toBe(ace.userId);
-});
-
 test('a typed invite code makes both users friends', async () => {
   const [ace] = await createFriends('Ace');
   const [bea] = await createFriends('Bea');
@@ -118,14 +96,6 @@ test('adding a friend needs a name', async () => {
   await expectRefusal(api.addFriend({ body: { code: bea.inviteCode } }), 409, 'name_required');
 });
 
-test('the eleventh attempt after ten wrong codes is refused', async () => {
-  const [ace] = await createFriends('Ace');
-  const submitCode = () => ace.api.addFriend({ body: { code: 'ZZZZZZ' } });
-  for (let count = 0; count < 10; count++)
-    await expectRefusal(submitCode(), 404, 'unknown_invite_code');
-  await expectRefusal(submitCode(), 429, 'too_many_attempts');
-});
-
 test('a friend can be removed only once the balance is settled', async () => {
   const [ace, bea] = await createFriends('Ace', 'Bea');
   const path = { userId: bea.userId };
@@ -157,19 +127,4 @@ test('a deleted account keeps its balances under another name', async () => {
     isFriend: false,
     balances: [{ currency: 'USD', netCents: -600 }],
   });
-});
-
-test('the trips of a deleted account lose their addresses and revisions', async () => {
-  const [ace, bea] = await createFriends('Ace', 'Bea');
-  const trip = await logTrip(ace, [bea], { destLat: 45 });
-  await editTrip(ace, trip, { price: 2 });
-  await ace.api.deleteAccount();
-  const path = { id: trip.id };
-  expect(await bea.api.getTrip({ path })).toMatchObject({
-    destLabel: '',
-    destLat: null,
-    vehicleSnapshot: { nickname: '' },
-    totalCost: 1600,
-  });
-  expect(await bea.api.listTripRevisions({ path })).toEqual({ revisions: [] });
 });

@@ -1,5 +1,6 @@
 import { UNAUTHORIZED_CLOSE_CODE } from '@pitsplit/shared';
 import { beforeEach, expect, test } from 'vitest';
+import { expectEvent } from './test/expectEvent';
 import {
   apiUrl,
   buildVehicle,
@@ -11,19 +12,11 @@ import {
 } from './test/fixtures';
 import { openSocket, subscribeUser } from './test/sockets';
 
-const POLL_OPTIONS = { timeout: 10_000 };
-
 let ace, bea, cal;
 
 beforeEach(async () => {
   [ace, bea, cal] = await createFriends('Ace', 'Bea', 'Cal');
 });
-
-async function expectEvent(user, eventType, runWrite) {
-  const { eventTypes } = await subscribeUser(apiUrl, user);
-  await runWrite();
-  await expect.poll(() => eventTypes, POLL_OPTIONS).toContain(eventType);
-}
 
 test('a valid token is answered with ready', async () => {
   expect((await subscribeUser(apiUrl, ace)).eventTypes[0]).toBe('ready');
@@ -53,10 +46,6 @@ test('the owner of an invite code receives friend.added', async () => {
 
 test('a participant of a new trip receives ledger.changed', async () => {
   await expectEvent(bea, 'ledger.changed', () => logTrip(ace, [bea]));
-});
-
-test("a participant's other friend receives leaderboard.changed", async () => {
-  await expectEvent(cal, 'leaderboard.changed', () => logTrip(ace, [bea]));
 });
 
 test('a user whom an edit removes receives ledger.changed', async () => {

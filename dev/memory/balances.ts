@@ -6,13 +6,12 @@ import {
   type CurrencyCode,
 } from '@pitsplit/shared';
 import type { Settlement } from '@/lib/api/generated';
-import { listActiveTrips } from './history';
-import type { Store } from './store';
+import { listActiveTrips, type Store } from './store';
 
 /** The order of a ledger entry's balances and settlements. */
 export const SORTED_CURRENCY_CODES = CURRENCY_CODES.toSorted();
 
-/** Oldest first, voided ones included. */
+/** Oldest first. */
 export function listPairSettlements(store: Store, ...userIds: [string, string]): Settlement[] {
   return [...store.settlements.values()].filter(
     ({ fromUser, toUser }) => userIds.includes(fromUser) && userIds.includes(toUser),
@@ -22,9 +21,7 @@ export function listPairSettlements(store: Store, ...userIds: [string, string]):
 /** The pair's non-zero balances. `netCents` is positive when `otherUserId` owes `userId`. */
 export function listBalances(store: Store, userId: string, otherUserId: string) {
   const trips = listActiveTrips(store, userId, otherUserId);
-  const payments = listPairSettlements(store, userId, otherUserId).filter(
-    ({ voidedAt }) => voidedAt === null,
-  );
+  const payments = listPairSettlements(store, userId, otherUserId);
   return SORTED_CURRENCY_CODES.map((currency) => {
     const hasCurrency = (item: { currency: CurrencyCode }) => item.currency === currency;
     const debts = [

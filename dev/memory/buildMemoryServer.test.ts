@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import { parseApiError } from '@/lib/api/apiError';
 import * as api from '@/lib/api/generated';
 import { subscribeUser } from '../contract/test/sockets';
 import { createUser } from '../resilience/users';
 import { buildMemoryServer } from './buildMemoryServer';
+import { AUTHENTICATED_HANDLERS, PUBLIC_HANDLERS } from './operations';
 
 let app, apiUrl, user, client;
 
@@ -34,7 +35,7 @@ test('isOffline drops open sockets', async () => {
   expect(await closeCode).toBe(1006);
 });
 
-test('delayMs holds a reply back past the timeout of a client', async () => {
+test('delayMs delays a reply beyond the timeout of a client', async () => {
   await setSwitches({ delayMs: 2000 });
   await expect(api.getProfile({ client, timeout: 50 })).rejects.toMatchObject({
     code: 'ECONNABORTED',
@@ -61,21 +62,18 @@ test('a misspelt switch is refused by name', async () => {
 });
 
 test.each([
-  'recoverAccount',
-  'createRecoveryCode',
-  'createGuest',
-  'renameGuest',
-  'deleteGuest',
-  'exportLedger',
-])('%s is refused with a pointer to the real API', async (operationId) => {
-  vi.spyOn(console, 'warn').mockReturnValue();
-  const request = api[operationId]({
-    client,
-    path: { id: randomUUID() },
-    body: {},
-    responseType: 'json',
+  ['recoverAccount', {}],
+  ['createGuest', {}],
+  ['voidSettlement', { path: { id: randomUUID() } }],
+  ['listTrips', { query: { q: 'lake' } }],
+])('%s is refused as unsupported', async (operationId, options) => {
+  expect(await api[operationId]({ client, ...options }).catch(parseApiError)).toEqual({
+    status: 400,
+    code: 'unsupported_route',
   });
-  await expect(request).rejects.toMatchObject({
-    response: { status: 404, data: { message: expect.stringContaining('npm run dev') } },
-  });
+});
+
+test('every handler is named after an operation of the API', () => {
+  const handlerNames = Object.keys({ ...PUBLIC_HANDLERS, ...AUTHENTICATED_HANDLERS });
+  expect(handlerNames.filter((name) => !(name in api))).toEqual([]);
 });

@@ -4,7 +4,7 @@ import Fastify, { type FastifyError, type FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import openApiDocument from '../../apps/api/openapi.json';
 import { SERVER_LIMITS } from '../../apps/api/src/limits';
-import type { Context } from './context';
+import { createUnsupportedError, type Context } from './context';
 import { createEventHub, type EventHub } from './events';
 import { AUTHENTICATED_HANDLERS, PUBLIC_HANDLERS } from './operations';
 import { idSchema } from './schemas';
@@ -33,13 +33,6 @@ function createContext(store: Store, events: EventHub, request: FastifyRequest):
   return { store, events, user, pathId: id ?? userId ?? '', body, query, idempotencyKey };
 }
 
-function hasHandler<Handlers extends object>(
-  handlers: Handlers,
-  operationId: string,
-): operationId is string & keyof Handlers {
-  return operationId in handlers;
-}
-
 function toApiError(error: FastifyError): ApiError {
   const { statusCode = 500, message } = error;
   if (error instanceof ApiError) return error;
@@ -50,18 +43,18 @@ function toApiError(error: FastifyError): ApiError {
   return new ApiError('internal_error', message);
 }
 
-/** Serves the operations of the API's OpenAPI file, and its WebSocket, from an empty store. */
+/** Serves the operations in `operations.ts`, and the WebSocket, from an empty store. */
 export async function buildMemoryServer() {
   const store = createStore();
   const events = createEventHub(store);
   const app = Fastify({ bodyLimit: SERVER_LIMITS.bodyBytes, forceCloseConnections: true });
 
   function runOperation(operationId: string, request: FastifyRequest): unknown {
-    if (hasHandler(PUBLIC_HANDLERS, operationId)) return PUBLIC_HANDLERS[operationId](store);
-    if (hasHandler(AUTHENTICATED_HANDLERS, operationId)) {
-      return AUTHENTICATED_HANDLERS[operationId](createContext(store, events, request));
-    }
-    throw new Error(`No handler for operationId ${operationId}`);
+    const publicHandler = PUBLIC_HANDLERS[operationId];
+    if (publicHandler) return publicHandler(store);
+    const handler = AUTHENTICATED_HANDLERS[operationId];
+    if (handler) return handler(createContext(store, events, request));
+    throw createUnsupportedError(operationId);
   }
 
   app.setErrorHandler((error: FastifyError, _request, reply) => {

@@ -1,3 +1,5 @@
+import type { ChangedResource } from '@pitsplit/shared';
+import { ApiError } from '@pitsplit/shared/server';
 import type { EventHub } from './events';
 import type { Store, User } from './store';
 
@@ -17,14 +19,26 @@ export interface Context {
  * Runs `apply` unless the request's Idempotency-Key is already recorded. There is no rollback, so
  * `apply` must throw any refusal before it changes the store.
  */
-export function applyOnce({ user, events, idempotencyKey }: Context, apply: () => void): void {
-  if (idempotencyKey && user.writeIds.has(idempotencyKey)) return;
+export function applyOnce(context: Context, resource: ChangedResource, apply: () => void): void {
+  const { user, events, idempotencyKey: writeId } = context;
+  if (writeId && user.writeIds.has(writeId)) return;
   apply();
-  if (idempotencyKey) user.writeIds.add(idempotencyKey);
-  events.publish('ledger.changed', [user.id]);
+  if (writeId) user.writeIds.add(writeId);
+  events.publishEvent({ type: 'ledger.changed', resource, writeId }, [user.id]);
+}
+
+/** Sends `ledger.changed` to each of `userIds` except the caller. */
+export function notifyOtherUsers({ user, events }: Context, userIds: Iterable<string>): void {
+  const otherUserIds = [...userIds].filter((id) => id !== user.id);
+  events.publishEvent({ type: 'ledger.changed', resource: 'ledger' }, otherUserIds);
 }
 
 /** Identifies the content of a create. A parsed body has its keys in the schema's order. */
 export function getCreateHash({ user }: Context, content: object): string {
   return JSON.stringify([user.id, content]);
+}
+
+export function createUnsupportedError(featureName: string): ApiError {
+  const message = `The in-memory server does not support ${featureName}. Use the API: npm run dev`;
+  return new ApiError('unsupported_route', message);
 }

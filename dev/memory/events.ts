@@ -2,6 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import {
   HEARTBEAT_INTERVAL_MS,
   UNAUTHORIZED_CLOSE_CODE,
+  type ChangedResource,
   type ServerEventType,
 } from '@pitsplit/shared';
 import { z } from 'zod';
@@ -19,8 +20,14 @@ function parseToken(messageText: string): string | null {
   }
 }
 
-function sendEvent(socket: WebSocket, type: ServerEventType): void {
-  socket.send(JSON.stringify({ type }));
+interface ServerEvent {
+  type: ServerEventType;
+  resource?: ChangedResource;
+  writeId?: string;
+}
+
+function sendEvent(socket: WebSocket, event: ServerEvent): void {
+  socket.send(JSON.stringify(event));
 }
 
 export function createEventHub(store: Store) {
@@ -39,20 +46,23 @@ export function createEventHub(store: Store) {
     if (!user) return socket.close(UNAUTHORIZED_CLOSE_CODE, 'Unknown token');
 
     userIdsBySocket.set(socket, user.id);
-    const timer = setInterval(() => sendEvent(socket, 'heartbeat'), HEARTBEAT_INTERVAL_MS);
+    const timer = setInterval(
+      () => sendEvent(socket, { type: 'heartbeat' }),
+      HEARTBEAT_INTERVAL_MS,
+    );
     socket.once('close', () => {
       clearInterval(timer);
       userIdsBySocket.delete(socket);
     });
-    sendEvent(socket, 'ready');
+    sendEvent(socket, { type: 'ready' });
   }
 
   return {
     acceptSocket(socket: WebSocket): void {
       socket.once('message', (data: Buffer) => authenticateSocket(socket, data.toString()));
     },
-    publish(type: ServerEventType, userIds: string[]): void {
-      for (const socket of listSockets(userIds)) sendEvent(socket, type);
+    publishEvent(event: ServerEvent, userIds: string[]): void {
+      for (const socket of listSockets(userIds)) sendEvent(socket, event);
     },
     revokeSockets(userId: string): void {
       for (const socket of listSockets([userId])) socket.close(UNAUTHORIZED_CLOSE_CODE);

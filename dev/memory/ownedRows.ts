@@ -1,10 +1,14 @@
 import { assertBelowLimit, isRepeatedCreate, requireFound } from '@pitsplit/shared/server';
 import { applyOnce, getCreateHash, type Context } from './context';
-import type { OwnedRow } from './store';
+import { listActiveTrips, type OwnedRow, type Store } from './store';
 
 // What vehicles and saved routes have in common: one owner, a count limit and soft deletion.
 
 type Rows<Value> = Map<string, OwnedRow<Value>>;
+
+function getResource({ store }: Context, rows: Rows<unknown>) {
+  return rows === store.vehicles ? 'vehicles' : 'routes';
+}
 
 export function listOwnedValues<Value>(rows: Rows<Value>, ownerId: string): Value[] {
   return [...rows.values()]
@@ -24,7 +28,7 @@ export function createOwnedRow<Value>(
   { input, value, limit }: { input: { id: string }; value: Value; limit: number },
 ): Value {
   const ownerId = context.user.id;
-  applyOnce(context, () => {
+  applyOnce(context, getResource(context, rows), () => {
     const createHash = getCreateHash(context, input);
     if (isRepeatedCreate(rows.get(input.id), createHash)) return;
     assertBelowLimit(listOwnedValues(rows, ownerId).length, limit, 'of this resource');
@@ -40,7 +44,9 @@ export function changeOwnedRow<Value>(
   change: (row: OwnedRow<Value>) => void,
 ): Value {
   const row = requireFound(findOwnedRow(rows, context.user.id, context.pathId), 'id');
-  applyOnce(context, () => change(requireFound(row.isDeleted ? undefined : row, 'id')));
+  applyOnce(context, getResource(context, rows), () =>
+    change(requireFound(row.isDeleted ? undefined : row, 'id')),
+  );
   return row.value;
 }
 
@@ -48,4 +54,12 @@ export function deleteOwnedRow<Value>(context: Context, rows: Rows<Value>): void
   changeOwnedRow(context, rows, (row) => {
     row.isDeleted = true;
   });
+}
+
+/** The `tripAt`, in UTC, of the latest active trip with this vehicle or route. */
+export function findLastUsedAt(store: Store, field: 'vehicleId' | 'routeId', id: string) {
+  const timesMs = listActiveTrips(store)
+    .filter((trip) => trip[field] === id)
+    .map(({ tripAt }) => Date.parse(tripAt));
+  return timesMs.length === 0 ? null : new Date(Math.max(...timesMs)).toISOString();
 }

@@ -5,7 +5,6 @@ import {
   parseName,
   parseOptionalText,
 } from '@pitsplit/shared';
-import { CURSOR_SEPARATOR, DEFAULT_PAGE_SIZE } from '@pitsplit/shared/server';
 import { z } from 'zod';
 import * as generated from '@/lib/api/generated/zod.gen';
 import { createParsedField } from '@/lib/forms/createParsedField';
@@ -26,7 +25,6 @@ const nicknameShape = { nickname: createNameSchema(LIMITS.nicknameLength) };
 const distanceKmSchema = generated.zTripInput.shape.oneWayKm.overwrite((distanceKm) =>
   convertToKm(distanceKm, 'km'),
 );
-const instantSchema = z.iso.datetime({ offset: true }).transform((instant) => new Date(instant));
 
 export const idSchema = z.guid().toLowerCase();
 
@@ -61,31 +59,13 @@ export const settlementInputSchema = generated.zSettlementInput.refine(
   'fromUser and toUser must differ',
 );
 
-export const pageQuerySchema = z.object({
-  cursor: z
-    .string()
-    .transform((cursor) => cursor.split(CURSOR_SEPARATOR))
-    .pipe(z.tuple([instantSchema, idSchema]))
-    .transform(([instant, id]) => ({ instant, id }))
-    .optional(),
-  limit: z.coerce.number().int().min(1).max(LIMITS.pageSize).default(DEFAULT_PAGE_SIZE),
-});
+const idListSchema = z
+  .string()
+  .transform((ids) => (ids === '' ? [] : ids.split(',')))
+  .pipe(z.array(idSchema).max(LIMITS.ledgerWriteIds))
+  .default([]);
 
-export const tripQuerySchema = pageQuerySchema.extend({
-  userId: idSchema.optional(),
-  role: z.enum(['driver', 'rider']).optional(),
-  q: createTextSchema(LIMITS.searchQueryLength).default(''),
-  from: instantSchema.optional(),
-  to: instantSchema.optional(),
-});
-
-export const ledgerQuerySchema = z.object({
-  writeIds: z
-    .string()
-    .transform((writeIds) => (writeIds === '' ? [] : writeIds.split(',')))
-    .pipe(z.array(idSchema).max(LIMITS.ledgerWriteIds))
-    .default([]),
-});
+export const ledgerQuerySchema = z.object({ writeIds: idListSchema, recordIds: idListSchema });
 
 export const leaderboardQuerySchema = z.object({
   month: z

@@ -9,9 +9,8 @@ import {
   type BadgeStats,
   type TripTotals,
 } from '@pitsplit/shared';
-import { listActiveTrips } from './history';
 import { listOwnedValues } from './ownedRows';
-import type { Store, User } from './store';
+import { listActiveTrips, type Store, type User } from './store';
 
 /** Each active trip of the user, with the user's part in it. `month` is YYYY-MM. */
 export function listParticipations(store: Store, userId: string, month?: string) {

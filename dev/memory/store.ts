@@ -1,4 +1,4 @@
-import type { BadgeKey, ParticipantSplit } from '@pitsplit/shared';
+import { listParticipantIds, type BadgeKey, type ParticipantSplit } from '@pitsplit/shared';
 import type {
   Profile,
   SavedRoute,
@@ -15,16 +15,13 @@ export interface User extends Profile {
   /** The Idempotency-Key values of the user's applied writes. */
   writeIds: Set<string>;
   badges: Map<BadgeKey, { earnedAt: string; isCelebrated: boolean }>;
-  wrongCodeTimesMs: number[];
 }
 
 export type TripVersion = Omit<Trip, 'participants'> & { participants: ParticipantSplit[] };
 
 export interface StoredTrip {
   createHash: string;
-  current: TripVersion;
-  /** Oldest first. */
-  revisions: { before: TripVersion; after: TripVersion; createdAt: string }[];
+  version: TripVersion;
 }
 
 /** A vehicle or a saved route. A deleted one stays, so that a repeated write can return it. */
@@ -35,8 +32,11 @@ export interface OwnedRow<Value> {
   value: Value;
 }
 
-export type StoredVehicle = Omit<Vehicle, 'priceUnit' | 'lastUsedAt'>;
-export type StoredRoute = Omit<SavedRoute, 'lastUsedAt'>;
+export type StoredVehicle = Omit<
+  Vehicle,
+  'priceUnit' | 'lastUsedAt' | 'lastPrice' | 'lastPriceCurrency'
+>;
+export type StoredRoute = Omit<SavedRoute, 'lastUsedAt' | 'lastTrip'>;
 
 /** Each map iterates in creation order. Balances and totals are derived on read. */
 export function createStore() {
@@ -54,6 +54,17 @@ export type Store = ReturnType<typeof createStore>;
 
 export function listFriends(store: Store, user: User): User[] {
   return [...store.users.values()].filter(({ id }) => user.friendIds.has(id));
+}
+
+/** The trips of every status that have all of `userIds` as participants. */
+export function listSharedTrips(store: Store, ...userIds: string[]): TripVersion[] {
+  return [...store.trips.values()]
+    .map(({ version }) => version)
+    .filter((version) => userIds.every((id) => listParticipantIds(version).includes(id)));
+}
+
+export function listActiveTrips(store: Store, ...userIds: string[]): TripVersion[] {
+  return listSharedTrips(store, ...userIds).filter(({ status }) => status === 'active');
 }
 
 export function toUserSummary({ id, displayName }: User): UserSummary {

@@ -1,12 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { generateCode, INVITE_CODE_LENGTH } from '@pitsplit/shared';
-import { ApiError, DELETED_USER_NAME } from '@pitsplit/shared/server';
+import { DELETED_USER_NAME } from '@pitsplit/shared/server';
 import type { Profile, Session } from '@/lib/api/generated';
 import { zProfile } from '@/lib/api/generated/zod.gen';
-import type { Context } from '../context';
-import { listVisibleVersions } from '../history';
+import { applyOnce, notifyOtherUsers, type Context } from '../context';
 import { profileInputSchema } from '../schemas';
-import { listFriends, type Store, type User } from '../store';
+import { listFriends, listSharedTrips, type Store, type User } from '../store';
 
 export function createAnonymousAccount(store: Store): Session {
   const token = randomUUID();
@@ -22,7 +21,6 @@ export function createAnonymousAccount(store: Store): Session {
     friendIds: new Set(),
     writeIds: new Set(),
     badges: new Map(),
-    wrongCodeTimesMs: [],
   };
   store.users.set(user.id, user);
   store.usersByToken.set(token, user);
@@ -33,10 +31,6 @@ export function findUserByInviteCode(store: Store, code: string): User | undefin
   return [...store.users.values()].find(({ inviteCode }) => inviteCode === code);
 }
 
-export function assertHasName({ displayName }: User): void {
-  if (!displayName) throw new ApiError('name_required', 'Set displayName with PATCH /me first');
-}
-
 function generateInviteCode(store: Store): string {
   const code = generateCode(INVITE_CODE_LENGTH, randomInt);
   return findUserByInviteCode(store, code) ? generateInviteCode(store) : code;
@@ -45,7 +39,7 @@ function generateInviteCode(store: Store): string {
 /** Everyone who can see the user's name. */
 function listContactIds({ store, user }: Context): string[] {
   return [...store.users.keys()].filter(
-    (id) => user.friendIds.has(id) || listVisibleVersions(store, id, user.id).length > 0,
+    (id) => user.friendIds.has(id) || listSharedTrips(store, id, user.id).length > 0,
   );
 }
 
@@ -55,29 +49,21 @@ export function getProfile({ user }: Context): Profile {
 }
 
 export function updateProfile(context: Context): Profile {
-  const { store, events, user } = context;
+  const { store, user } = context;
   const input = profileInputSchema.parse(context.body);
-  Object.assign(user, input);
-  if (input.displayName !== undefined) {
+  applyOnce(context, 'profile', () => {
+    Object.assign(user, input);
+    if (input.displayName === undefined) return;
     user.inviteCode ??= generateInviteCode(store);
-    events.publish('ledger.changed', listContactIds(context));
-  }
-  events.publish('ledger.changed', [user.id]);
-  return getProfile(context);
-}
-
-export function replaceInviteCode(context: Context): Profile {
-  const { store, events, user } = context;
-  assertHasName(user);
-  user.inviteCode = generateInviteCode(store);
-  events.publish('ledger.changed', [user.id]);
+    notifyOtherUsers(context, listContactIds(context));
+  });
   return getProfile(context);
 }
 
 export function deleteAccount(context: Context): void {
   const { store, events, user } = context;
   events.revokeSockets(user.id);
-  events.publish('ledger.changed', listContactIds(context));
+  notifyOtherUsers(context, listContactIds(context));
   for (const [token, owner] of store.usersByToken) {
     if (owner === user) store.usersByToken.delete(token);
   }

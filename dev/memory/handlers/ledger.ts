@@ -1,12 +1,11 @@
-import { requireFound, type Cursor } from '@pitsplit/shared/server';
-import type { ActivityItem, ActivityPage, Ledger, LedgerEntry } from '@/lib/api/generated';
+import { requireFound } from '@pitsplit/shared/server';
+import type { ActivityPage, Ledger, LedgerEntry } from '@/lib/api/generated';
 import { listBalances, listPairSettlements, SORTED_CURRENCY_CODES } from '../balances';
 import type { Context } from '../context';
-import { listActiveTrips, selectPage } from '../history';
-import { ledgerQuerySchema, pageQuerySchema } from '../schemas';
+import { listPairActivity } from '../history';
+import { ledgerQuerySchema } from '../schemas';
 import { calculateTotals } from '../stats';
-import { toUserSummary, type User } from '../store';
-import { listTripKeys } from './tripReads';
+import { listActiveTrips, toUserSummary, type User } from '../store';
 
 function buildEntry({ store, user }: Context, otherUser: User): LedgerEntry {
   const settlements = listPairSettlements(store, user.id, otherUser.id);
@@ -39,24 +38,11 @@ export function getLedger(context: Context): Ledger {
   };
 }
 
+/** The pair's whole activity as one page. */
 export function listActivity(context: Context): ActivityPage {
   const { store, user, pathId } = context;
-  const pageQuery = pageQuerySchema.parse(context.query);
-  const tripKeys = listTripKeys(context, pathId);
-  const isRelated = pathId !== user.id && (user.friendIds.has(pathId) || tripKeys.length > 0);
+  const items = listPairActivity(context, pathId);
+  const isRelated = pathId !== user.id && (user.friendIds.has(pathId) || items.length > 0);
   const otherUser = requireFound(isRelated ? store.users.get(pathId) : undefined, 'user');
-
-  const { keys, nextCursor } = selectPage<Cursor & { item: ActivityItem }>(
-    [
-      ...tripKeys.map(({ trip, ...key }) => ({ ...key, item: { type: 'trip' as const, trip } })),
-      ...listPairSettlements(store, user.id, pathId).map((settlement) => ({
-        instant: new Date(settlement.createdAt),
-        id: settlement.id,
-        item: { type: 'settlement' as const, settlement },
-      })),
-    ],
-    pageQuery,
-  );
-  const items = keys.map(({ item }) => item);
-  return { user: toUserSummary(otherUser), kind: otherUser.kind, items, nextCursor };
+  return { user: toUserSummary(otherUser), kind: otherUser.kind, items, nextCursor: null };
 }

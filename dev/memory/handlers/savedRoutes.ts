@@ -1,13 +1,20 @@
-import { LIMITS } from '@pitsplit/shared';
+import { LIMITS, toLastTrip } from '@pitsplit/shared';
 import type { SavedRoute, SavedRouteList } from '@/lib/api/generated';
+import { zUsualTripInput } from '@/lib/api/generated/zod.gen';
 import type { Context } from '../context';
-import { findLastUsedAt } from '../history';
-import { changeOwnedRow, createOwnedRow, deleteOwnedRow, listOwnedValues } from '../ownedRows';
+import {
+  changeOwnedRow,
+  createOwnedRow,
+  deleteOwnedRow,
+  findLastUsedAt,
+  listOwnedValues,
+} from '../ownedRows';
 import { routeInputSchema, routeNameInputSchema } from '../schemas';
 import type { StoredRoute } from '../store';
 
 function presentRoute({ store }: Context, route: StoredRoute): SavedRoute {
-  return { ...route, lastUsedAt: findLastUsedAt(store, 'routeId', route.id) };
+  const lastUsedAt = findLastUsedAt(store, 'routeId', route.id);
+  return { ...route, lastUsedAt, lastTrip: toLastTrip(route.usualTrip) };
 }
 
 /** Most recently used first, then the unused routes, newest first. */
@@ -21,7 +28,11 @@ export function listRoutes(context: Context): SavedRouteList {
 
 export function createRoute(context: Context): SavedRoute {
   const input = routeInputSchema.parse(context.body);
-  const creation = { input, value: { ...input, lastTrip: null }, limit: LIMITS.savedRoutes };
+  const creation = {
+    input,
+    value: { ...input, usualTrip: input.usualTrip ?? null },
+    limit: LIMITS.savedRoutes,
+  };
   return presentRoute(context, createOwnedRow(context, context.store.routes, creation));
 }
 
@@ -29,6 +40,14 @@ export function renameRoute(context: Context): SavedRoute {
   const { name } = routeNameInputSchema.parse(context.body);
   const route = changeOwnedRow(context, context.store.routes, (row) => {
     row.value.name = name;
+  });
+  return presentRoute(context, route);
+}
+
+export function setUsualTrip(context: Context): SavedRoute {
+  const usualTrip = zUsualTripInput.parse(context.body);
+  const route = changeOwnedRow(context, context.store.routes, (row) => {
+    row.value.usualTrip = usualTrip;
   });
   return presentRoute(context, route);
 }

@@ -42,12 +42,11 @@ export function listBadges({ store, user }: Context): BadgeList {
 }
 
 export function markBadgesCelebrated(context: Context): void {
-  const { events, user } = context;
+  const { user } = context;
   const { badgeKeys } = zCelebrationInput.parse(context.body);
   for (const { badgeKey, earnedAt } of listBadges(context).badges) {
     if (earnedAt && badgeKeys.includes(badgeKey)) {
       user.badges.set(badgeKey, { earnedAt, isCelebrated: true });
     }
   }
-  events.publish('ledger.changed', [user.id]);
 }

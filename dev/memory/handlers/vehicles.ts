@@ -1,15 +1,29 @@
-import { validatePrice, validateVehicle, getPriceUnit, LIMITS } from '@pitsplit/shared';
+import {
+  buildGaragePriceRecords,
+  getLastPriceFields,
+  getPriceUnit,
+  LIMITS,
+  validatePrice,
+  validateVehicle,
+  type PriceRecord,
+} from '@pitsplit/shared';
 import { ApiError, assertSameId } from '@pitsplit/shared/server';
 import type { Vehicle, VehicleList } from '@/lib/api/generated';
 import type { Context } from '../context';
-import { findLastUsedAt } from '../history';
-import { changeOwnedRow, createOwnedRow, deleteOwnedRow, listOwnedValues } from '../ownedRows';
+import {
+  changeOwnedRow,
+  createOwnedRow,
+  deleteOwnedRow,
+  findLastUsedAt,
+  listOwnedValues,
+} from '../ownedRows';
 import { vehicleInputSchema } from '../schemas';
 import type { StoredVehicle } from '../store';
 
 function presentVehicle({ store }: Context, vehicle: StoredVehicle): Vehicle {
   const lastUsedAt = findLastUsedAt(store, 'vehicleId', vehicle.id);
-  return { ...vehicle, priceUnit: getPriceUnit(vehicle.efficiencyUnit), lastUsedAt };
+  const priceUnit = getPriceUnit(vehicle.efficiencyUnit);
+  return { ...vehicle, ...getLastPriceFields(vehicle), priceUnit, lastUsedAt };
 }
 
 /** A price without a currency is in the profile's currency. */
@@ -20,7 +34,15 @@ function parseVehicle({ body, user }: Context) {
   const problem =
     validateVehicle(input) ?? (lastPrice === null ? null : validatePrice(lastPrice, currency));
   if (problem) throw new ApiError('validation_failed', problem);
-  return { input, value: { ...input, lastPriceCurrency: lastPrice === null ? null : currency } };
+  return { ...input, lastPriceCurrency: lastPrice === null ? input.lastPriceCurrency : currency };
+}
+
+function buildVehicle(
+  input: ReturnType<typeof parseVehicle>,
+  prices: PriceRecord[],
+): StoredVehicle {
+  const { lastPrice, lastPriceCurrency, priceTypedAt, ...fields } = input;
+  return { ...fields, prices: [...prices, ...buildGaragePriceRecords(prices, input, Date.now())] };
 }
 
 export function listVehicles(context: Context): VehicleList {
@@ -29,15 +51,16 @@ export function listVehicles(context: Context): VehicleList {
 }
 
 export function createVehicle(context: Context): Vehicle {
-  const creation = { ...parseVehicle(context), limit: LIMITS.vehicles };
+  const input = parseVehicle(context);
+  const creation = { input, value: buildVehicle(input, []), limit: LIMITS.vehicles };
   return presentVehicle(context, createOwnedRow(context, context.store.vehicles, creation));
 }
 
 export function updateVehicle(context: Context): Vehicle {
-  const { value } = parseVehicle(context);
-  assertSameId({ id: context.pathId }, value);
+  const input = parseVehicle(context);
+  assertSameId({ id: context.pathId }, input);
   const vehicle = changeOwnedRow(context, context.store.vehicles, (row) => {
-    row.value = value;
+    row.value = buildVehicle(input, row.value.prices);
   });
   return presentVehicle(context, vehicle);
 }
