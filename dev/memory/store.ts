@@ -17,7 +17,9 @@ export interface User extends Profile {
   badges: Map<BadgeKey, { earnedAt: string; isCelebrated: boolean }>;
 }
 
-export type TripVersion = Omit<Trip, 'participants'> & { participants: ParticipantSplit[] };
+export type TripVersion = Omit<Trip, 'participants' | 'changeSequence'> & {
+  participants: ParticipantSplit[];
+};
 
 export interface StoredTrip {
   createHash: string;

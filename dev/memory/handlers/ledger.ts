@@ -2,7 +2,7 @@ import { requireFound } from '@pitsplit/shared/server';
 import type { ActivityPage, Ledger, LedgerEntry } from '@/lib/api/generated';
 import { listBalances, listPairSettlements, SORTED_CURRENCY_CODES } from '../balances';
 import type { Context } from '../context';
-import { listPairActivity } from '../history';
+import { listPairActivity, listVisibleTrips } from '../history';
 import { ledgerQuerySchema } from '../schemas';
 import { calculateTotals } from '../stats';
 import { listActiveTrips, toUserSummary, type User } from '../store';
@@ -25,7 +25,7 @@ function buildEntry({ store, user }: Context, otherUser: User): LedgerEntry {
 
 export function getLedger(context: Context): Ledger {
   const { store, user } = context;
-  const { writeIds } = ledgerQuerySchema.parse(context.query);
+  const { writeIds, recordIds } = ledgerQuerySchema.parse(context.query);
   const { tripCount, totalKm } = calculateTotals(store, user.id);
   return {
     entries: [...store.users.values()]
@@ -35,6 +35,15 @@ export function getLedger(context: Context): Ledger {
       .sort((a, b) => a.user.displayName.localeCompare(b.user.displayName)),
     totals: { tripCount, totalKm },
     appliedWriteIds: writeIds.filter((id) => user.writeIds.has(id)),
+    // There is no change feed. `changes: null` makes the app refetch its lists.
+    changeSequence: 0,
+    changes: null,
+    records: {
+      trips: listVisibleTrips(context).filter(({ id }) => recordIds.includes(id)),
+      // Without voiding, no pending write changes a stored settlement.
+      settlements: [],
+    },
+    recentSettlements: [],
   };
 }
 
@@ -44,5 +53,11 @@ export function listActivity(context: Context): ActivityPage {
   const items = listPairActivity(context, pathId);
   const isRelated = pathId !== user.id && (user.friendIds.has(pathId) || items.length > 0);
   const otherUser = requireFound(isRelated ? store.users.get(pathId) : undefined, 'user');
-  return { user: toUserSummary(otherUser), kind: otherUser.kind, items, nextCursor: null };
+  return {
+    user: toUserSummary(otherUser),
+    kind: otherUser.kind,
+    isRemoved: false,
+    items,
+    nextCursor: null,
+  };
 }

@@ -20,7 +20,7 @@ function assertPayable(store: Store, input: SettlementInput): void {
     throw new ApiError('newer_settlement', 'A settlement is newer than lastSettlementId');
   }
   const balance = listBalances(store, toUser, fromUser).find((item) => item.currency === currency);
-  if (input.amountCents > (balance?.netCents ?? 0)) {
+  if (!input.allowOverpayment && input.amountCents > (balance?.netCents ?? 0)) {
     throw new ApiError('overpayment', 'amountCents exceeds the amount owed');
   }
 }
@@ -34,11 +34,14 @@ export function createSettlement(context: Context): Settlement {
     if (existing) throw new ApiError('id_conflict', 'The id belongs to a different settlement');
     assertPayable(store, input);
 
-    const { lastSettlementId, ...payment } = input;
+    const { lastSettlementId, allowOverpayment, paidAt, ...payment } = input;
+    const createdAt = new Date().toISOString();
     store.settlements.set(input.id, {
       ...payment,
       createdBy: user.id,
-      createdAt: new Date().toISOString(),
+      createdAt,
+      paidAt: paidAt ?? createdAt,
+      changeSequence: 0,
       voidedAt: null,
       voidedBy: null,
     });
