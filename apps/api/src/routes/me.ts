@@ -1,9 +1,18 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { profileInputSchema, profileSchema, recoveryCodeSchema } from '../schemas/accounts';
+import {
+  profileInputSchema,
+  profileSchema,
+  recoveryCodeSchema,
+  recoveryInputSchema,
+} from '../schemas/accounts';
 import { NO_CONTENT } from '../schemas/common';
 import { deleteAccount } from '../services/accounts/deletion';
 import { getProfile, replaceInviteCode, updateProfile } from '../services/accounts/profile';
-import { createRecoveryCode } from '../services/accounts/recovery';
+import {
+  confirmRecoveryCode,
+  createPendingRecoveryCode,
+  createRecoveryCode,
+} from '../services/accounts/recovery';
 import { deleteOtherSessions } from '../services/accounts/sessions';
 
 export const meRoutes: FastifyPluginAsyncZod = async (app) => {
@@ -38,6 +47,20 @@ export const meRoutes: FastifyPluginAsyncZod = async (app) => {
     '/me/recovery-code',
     { schema: { operationId: 'createRecoveryCode', response: { 200: recoveryCodeSchema } } },
     async ({ userId }) => ({ recoveryCode: await createRecoveryCode(app.db, userId) }),
+  );
+
+  app.post(
+    '/me/recovery-code/pending',
+    { schema: { operationId: 'createPendingRecoveryCode', response: { 200: recoveryCodeSchema } } },
+    async ({ userId, sessionId }) => ({
+      recoveryCode: await createPendingRecoveryCode(app.db, userId, sessionId),
+    }),
+  );
+
+  app.post(
+    '/me/recovery-code/confirm',
+    { schema: { operationId: 'confirmRecoveryCode', body: recoveryInputSchema, response } },
+    ({ userId, body }) => confirmRecoveryCode(app.db, userId, body.recoveryCode),
   );
 
   app.delete(
