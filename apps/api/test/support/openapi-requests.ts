@@ -36,6 +36,7 @@ function buildFullTrip({ user, friend, vehicle, route }) {
     ...PATH_FIELDS,
     vehicleId: vehicle.id,
     routeId: route.id,
+    priceTypedAt: '2025-06-15T07:00:00Z',
     payerIds: [user.id],
     extraCosts: [{ kind: 'toll', amountCents: 250, payerId: friend.id }],
   });
@@ -66,6 +67,10 @@ const authorizeAs = ({ token }) => ({ header: { authorization: `Bearer ${token}`
 const REQUEST_BUILDERS = {
   recoverAccount: async ({ user }) => ({
     body: expectSuccess(await user.post('/me/recovery-code')),
+  }),
+  getAccountStatus: ({ user }) => ({ query: { userId: user.id } }),
+  confirmRecoveryCode: async ({ user }) => ({
+    body: expectSuccess(await user.post('/me/recovery-code/pending')),
   }),
   updateProfile: () => ({ body: { displayName: 'Zoë', distanceUnit: 'mi', currency: 'EUR' } }),
   deleteAccount: async ({ app }) => authorizeAs(await createUser(app)),

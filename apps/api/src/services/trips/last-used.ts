@@ -1,6 +1,6 @@
 import { buildTripPriceRecord, toUsualTrip, type TripPriceChange } from '@pitsplit/shared';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { defineQuery, type Transaction } from '../../db/client';
+import { defineQuery } from '../../db/client';
 import { savedRoutes, type TripVersion } from '../../db/schema';
 import { deleteTripPriceRecord, insertPriceRecord } from '../vehicle-prices';
 import type { Write } from '../writes';
@@ -15,7 +15,7 @@ const updateMissingUsualTrip = defineQuery((db) =>
 
 /** Updates the price record of a trip, and gives its route a usual trip if that has none. */
 export async function rememberTripChoices(
-  { tx }: Pick<Write, 'tx'>,
+  { tx }: Write,
   change: TripPriceChange<TripVersion>,
 ): Promise<void> {
   const { before, after } = change;
@@ -27,9 +27,4 @@ export async function rememberTripChoices(
   if (routeId && routeId !== before?.routeId) {
     await updateMissingUsualTrip(tx).execute({ routeId, usualTrip: toUsualTrip(after) });
   }
-}
-
-export async function saveLastUsed(tx: Transaction, after: TripVersion): Promise<void> {
-  await deleteTripPriceRecord(tx, after);
-  await rememberTripChoices({ tx }, { before: undefined, after });
 }
