@@ -3,79 +3,152 @@ import {
   findEarnedBadges,
   getBadgeProgress,
   isDrivingHero,
+  listParticipantIds,
   type BadgeKey,
   type BadgeStats,
 } from '@pitsplit/shared';
-import { defineStatement, getOnlyRow, type Database, type Queryable } from '../../db/client';
-import { ALL_TIME_PERIOD, badges } from '../../db/schema';
+import { and, desc, eq, isNull, max, sql } from 'drizzle-orm';
+import { defineQuery, getOnlyRow, type Database, type Queryable } from '../../db/client';
+import {
+  ALL_TIME_PERIOD,
+  badges,
+  savedRoutes,
+  tripParticipants,
+  userFriends,
+  userTotals,
+  type TripVersion,
+} from '../../db/schema';
 import type { Badge } from '../../schemas/statistics';
 import { runWrite, type Write } from '../writes';
+import { sumOrZero } from './totals';
 
-interface BadgeState extends BadgeStats {
-  userId: string;
-  storedBadges: Partial<Record<BadgeKey, { earnedAt: string; isCelebrated: boolean }>>;
-}
+const USER_ID = sql.placeholder('userId');
 
-const selectBadgeStates = defineStatement<[userIds: string[]], BadgeState>(
-  'select_badge_states',
-  `select u.id as "userId", totals.*,
-     (select coalesce(max(counted_total_km), 0)::float8 from trip_participants where user_id = u.id)
-       as "longestTripKm",
-     (select coalesce(max(counted_participant_count), 0) from trip_participants
-      where user_id = u.id) as "largestParticipantCount",
-     (select coalesce(max(trip_count), 0) from saved_routes
-      where owner_id = u.id and deleted_at is null) as "topRouteTripCount",
-     (select coalesce(json_object_agg(
-        badge_key, json_build_object('earnedAt', earned_at, 'isCelebrated', is_celebrated)), '{}')
-      from badges where user_id = u.id) as "storedBadges"
-   from unnest($1::uuid[]) as u (id)
-   cross join lateral (
-     select coalesce(sum(trip_count), 0)::integer as "tripCount",
-       coalesce(sum(driver_trip_count), 0)::integer as "driverTripCount",
-       coalesce(sum(multi_driver_trip_count), 0)::integer as "multiDriverTripCount",
-       coalesce(sum(ghost_rider_trip_count), 0)::integer as "ghostRiderTripCount",
-       coalesce(sum(total_km), 0)::float8 as "totalKm",
-       coalesce(sum(driver_km), 0)::float8 as "driverKm",
-       coalesce(sum(electric_driver_km), 0)::float8 as "electricDriverKm"
-     from user_totals where user_id = u.id and period = '${ALL_TIME_PERIOD}'
-   ) totals`,
+const IS_ALL_TIME = eq(userTotals.period, ALL_TIME_PERIOD);
+
+/** A user has one row of totals for each currency. */
+const SUMMED_TOTALS = {
+  tripCount: sumOrZero(userTotals.tripCount),
+  driverTripCount: sumOrZero(userTotals.driverTripCount),
+  multiDriverTripCount: sumOrZero(userTotals.multiDriverTripCount),
+  ghostRiderTripCount: sumOrZero(userTotals.ghostRiderTripCount),
+  totalKm: sumOrZero(userTotals.totalKm),
+  driverKm: sumOrZero(userTotals.driverKm),
+  electricDriverKm: sumOrZero(userTotals.electricDriverKm),
+};
+
+const selectAwardStates = defineQuery((db) => {
+  const storedKeys = db
+    .select({ badgeKey: badges.badgeKey })
+    .from(badges)
+    .where(eq(badges.userId, userTotals.userId));
+  const ownRouteTripCount = db
+    .select({ tripCount: savedRoutes.tripCount })
+    .from(savedRoutes)
+    .where(
+      and(
+        eq(savedRoutes.id, sql.placeholder('routeId')),
+        eq(savedRoutes.ownerId, userTotals.userId),
+        isNull(savedRoutes.deletedAt),
+      ),
+    );
+  return db
+    .select({
+      userId: userTotals.userId,
+      storedKeys: sql<BadgeKey[]>`array${storedKeys}::text[]`,
+      topRouteTripCount: sql<number>`coalesce(${ownRouteTripCount}, 0)`,
+      ...SUMMED_TOTALS,
+    })
+    .from(userTotals)
+    .where(and(eq(userTotals.userId, sql`any(${sql.placeholder('userIds')})`), IS_ALL_TIME))
+    .groupBy(userTotals.userId)
+    .prepare('select_award_states');
+});
+
+const selectBadgeStats = defineQuery((db) => {
+  const isOwnParticipation = eq(tripParticipants.userId, USER_ID);
+  const longestTripKm = db
+    .select({ value: max(tripParticipants.countedTotalKm) })
+    .from(tripParticipants)
+    .where(isOwnParticipation);
+  const largestParticipantCount = db
+    .select({ value: max(tripParticipants.countedParticipantCount) })
+    .from(tripParticipants)
+    .where(isOwnParticipation);
+  const topRouteTripCount = db
+    .select({ value: max(savedRoutes.tripCount) })
+    .from(savedRoutes)
+    .where(and(eq(savedRoutes.ownerId, USER_ID), isNull(savedRoutes.deletedAt)));
+  return db
+    .select({
+      ...SUMMED_TOTALS,
+      longestTripKm: sql`coalesce(${longestTripKm}, 0)`.mapWith(Number),
+      largestParticipantCount: sql<number>`coalesce(${largestParticipantCount}, 0)`,
+      topRouteTripCount: sql<number>`coalesce(${topRouteTripCount}, 0)`,
+    })
+    .from(userTotals)
+    .where(and(eq(userTotals.userId, USER_ID), IS_ALL_TIME))
+    .prepare('select_badge_stats');
+});
+
+const selectTopDrivingFriend = defineQuery((db) => {
+  const friendIds = db
+    .select({ id: userFriends.friendId })
+    .from(userFriends)
+    .where(eq(userFriends.userId, USER_ID));
+  return db
+    .select({ driverKm: SUMMED_TOTALS.driverKm })
+    .from(userTotals)
+    .where(and(eq(userTotals.userId, sql`any(array${friendIds})`), IS_ALL_TIME))
+    .groupBy(userTotals.userId)
+    .orderBy(desc(SUMMED_TOTALS.driverKm))
+    .limit(1)
+    .prepare('select_top_driving_friend');
+});
+
+const selectStoredBadges = defineQuery((db) =>
+  db.select().from(badges).where(eq(badges.userId, USER_ID)).prepare('select_stored_badges'),
 );
 
-const selectHighestFriendKm = defineStatement<[userId: string], { driverKm: number }>(
-  'select_highest_friend_km',
-  `select coalesce(max((
-     select sum(driver_km) from user_totals
-     where user_id = f.friend_id and period = '${ALL_TIME_PERIOD}')), 0)::float8 as "driverKm"
-   from user_friends f where f.user_id = $1`,
-);
-
-/** Awards each locked account the permanent badges that its stored figures now earn. */
-export async function awardBadges({ tx, lockedUsers }: Write): Promise<void> {
-  const accountIds = [...lockedUsers.values()]
-    .filter(({ kind }) => kind === 'account')
-    .map(({ id }) => id);
-  const states = await selectBadgeStates(tx, accountIds);
-  const newBadges = states.flatMap((state) =>
-    findEarnedBadges(state)
-      .filter((badgeKey) => !state.storedBadges[badgeKey])
-      .map((badgeKey) => ({ userId: state.userId, badgeKey })),
-  );
+/**
+ * Awards the permanent badges that the locked accounts earn through `version`, the trip as just
+ * written. Call it after the totals and the route's trip count are updated. Earlier trips have
+ * already awarded their own badges, so `version` and its route stand in for the all-time maxima.
+ */
+export async function awardBadges({ tx, lockedUsers }: Write, version: TripVersion): Promise<void> {
+  const countedIds = version.status === 'active' ? listParticipantIds(version) : [];
+  const states = await selectAwardStates(tx).execute({
+    userIds: [...lockedUsers.keys()],
+    routeId: version.routeId,
+  });
+  const newBadges = states.flatMap(({ userId, storedKeys, ...totals }) => {
+    const isCounted = countedIds.includes(userId);
+    const stats: BadgeStats = {
+      longestTripKm: isCounted ? version.totalKm : 0,
+      largestParticipantCount: isCounted ? countedIds.length : 0,
+      ...totals,
+    };
+    return findEarnedBadges(stats)
+      .filter((badgeKey) => !storedKeys.includes(badgeKey))
+      .map((badgeKey) => ({ userId, badgeKey }));
+  });
   if (newBadges.length > 0) await tx.insert(badges).values(newBadges);
 }
 
 export async function listBadges(db: Queryable, userId: string): Promise<Badge[]> {
-  const state = getOnlyRow(await selectBadgeStates(db, [userId]));
-  const highestFriend = getOnlyRow(await selectHighestFriendKm(db, userId));
-  const isHero = isDrivingHero(state.driverKm, highestFriend.driverKm);
+  const stats = getOnlyRow(await selectBadgeStats(db).execute({ userId }));
+  const storedBadges = await selectStoredBadges(db).execute({ userId });
+  const [topFriend] = await selectTopDrivingFriend(db).execute({ userId });
+  const isHero = isDrivingHero(stats.driverKm, topFriend?.driverKm ?? 0);
 
   return BADGE_KEYS.map((badgeKey) => {
-    const stored = state.storedBadges[badgeKey];
+    const stored = storedBadges.find((badge) => badge.badgeKey === badgeKey);
     const isEarned = badgeKey === 'driving_hero' ? isHero : stored !== undefined;
     return {
       badgeKey,
       // Driving Hero has no stored date until it is first celebrated.
-      earnedAt: isEarned ? new Date(stored?.earnedAt ?? Date.now()).toISOString() : null,
-      progress: getBadgeProgress(badgeKey, state),
+      earnedAt: isEarned ? (stored?.earnedAt ?? new Date()).toISOString() : null,
+      progress: getBadgeProgress(badgeKey, stats),
       isCelebrated: stored?.isCelebrated ?? false,
     };
   });
