@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { useTestApp } from './support/app';
 import { dumpDatabase, queryRows } from './support/database';
 import {
@@ -13,6 +13,7 @@ import {
   getLedgerEntry,
   VEHICLE_SNAPSHOT,
 } from './support/fixtures';
+import { connectUser, useSecondInstance } from './support/instances';
 import {
   createClient,
   createFriends,
@@ -23,42 +24,67 @@ import {
 } from './support/users';
 
 const app = await useTestApp();
+const secondInstance = await useSecondInstance(app);
 
 const countTrips = async (id) =>
   (await queryRows(app, 'select from trips where id = $1', [id])).length;
 
-test('the token and both codes stop working', async () => {
-  const [a, b] = await createFriends(app, 2);
-  const recovery = (await a.post('/me/recovery-code')).body;
-  expectSuccess(await a.delete('/me'));
-  expectRefusal(await a.get('/me'), 401, 'unauthorized');
+test('the token is revoked', async () => {
+  const user = await createUser(app);
+  expectSuccess(await user.delete('/me'));
+  expectRefusal(await user.get('/me'), 401, 'unauthorized');
+});
+
+test('the recovery code is revoked', async () => {
+  const user = await createUser(app);
+  const recovery = (await user.post('/me/recovery-code')).body;
+  await user.delete('/me');
   expectRefusal(
     await createClient(app).post('/auth/recover', recovery),
     404,
     'unknown_recovery_code',
   );
+});
+
+test('the invite code is revoked', async () => {
+  const [a, b] = await createFriends(app, 2);
+  await a.delete('/me');
   expectRefusal(await b.post('/friends', { code: a.inviteCode }), 404, 'unknown_invite_code');
 });
 
-test("a friend's balance, history and totals stay whole", async () => {
-  const [a, b] = await createFriends(app, 2);
-  await createTrip(a, [b], { price: 3 });
-  await createTrip(b, [a], { tripAt: '2025-01-01T10:00:00Z' });
-  await createSettlement(b, a, 100);
-  await a.delete('/me');
+describe('a friend of the deleted account', () => {
+  async function createDeletedFriend() {
+    const [a, b] = await createFriends(app, 2);
+    await createTrip(a, [b], { price: 3 });
+    await createTrip(b, [a], { tripAt: '2025-01-01T10:00:00Z' });
+    await createSettlement(b, a, 100);
+    await a.delete('/me');
+    return { a, b };
+  }
 
-  expect(await getLedgerEntry(b, a)).toMatchObject({
-    user: { displayName: 'RETIRED PLAYER' },
-    kind: 'deleted',
-    isFriend: false,
-    balances: [{ currency: 'USD', netCents: -500 }],
+  test('keeps the balance', async () => {
+    const { a, b } = await createDeletedFriend();
+    expect(await getLedgerEntry(b, a)).toMatchObject({
+      user: { displayName: 'RETIRED PLAYER' },
+      kind: 'deleted',
+      isFriend: false,
+      balances: [{ currency: 'USD', netCents: -500 }],
+    });
   });
-  expect((await b.read(`/ledger/${a.id}/activity`)).items).toMatchObject([
-    { settlement: { amountCents: 100 } },
-    { trip: { totalCost: 2400, originLabel: '' } },
-    { trip: { totalCost: 1200, originLabel: 'Vaduz' } },
-  ]);
-  expect((await b.read('/leaderboard')).entries).toMatchObject([{ tripCount: 2, totalKm: 200 }]);
+
+  test("keeps the history, without the account's locations", async () => {
+    const { a, b } = await createDeletedFriend();
+    expect((await b.read(`/ledger/${a.id}/activity`)).items).toMatchObject([
+      { settlement: { amountCents: 100 } },
+      { trip: { totalCost: 2400, originLabel: '' } },
+      { trip: { totalCost: 1200, originLabel: 'Vaduz' } },
+    ]);
+  });
+
+  test('keeps their totals', async () => {
+    const { b } = await createDeletedFriend();
+    expect((await b.read('/leaderboard')).entries).toMatchObject([{ tripCount: 2, totalKm: 200 }]);
+  });
 });
 
 test('debts with a deleted account and its guest can still be marked paid', async () => {
@@ -106,23 +132,30 @@ test('an account that shared nothing with another account leaves only its empty 
   expect(lines).toEqual([expect.stringMatching(/^users.*RETIRED PLAYER/)]);
 });
 
-test('a trip is erased when its last two accounts are deleted at once', async () => {
+test('a trip is erased when its last two accounts are deleted simultaneously', async () => {
   const [a, b] = await createFriends(app, 2);
   const { id } = await createTrip(a, [b]);
-  (await Promise.all([a.delete('/me'), b.delete('/me')])).forEach(expectSuccess);
+  (await Promise.all([a.delete('/me'), connectUser(secondInstance, b).delete('/me')])).forEach(
+    expectSuccess,
+  );
   expect(await countTrips(id)).toBe(0);
 });
 
-test('a trip with a deleted participant can be deleted, but no new one created', async () => {
+test('a deleted account cannot be added to a trip', async () => {
+  const [a, b] = await createFriends(app, 2);
+  await b.delete('/me');
+  expectRefusal(await a.post('/trips', buildTrip(a, [b])), 400, 'participant_not_friend');
+});
+
+test('a trip with a deleted participant can be deleted', async () => {
   const [a, b] = await createFriends(app, 2);
   const { id } = await createTrip(a, [b]);
   await b.delete('/me');
-  expectRefusal(await a.post('/trips', buildTrip(a, [b])), 400, 'participant_not_friend');
   expectSuccess(await a.delete(`/trips/${id}`));
   expect(await getBalances(a, b)).toEqual({});
 });
 
-test('writes that race with the deletion leave nothing private behind', async () => {
+test('writes that race with the deletion store no location', async () => {
   const [a, b] = await createFriends(app, 2);
   const overrides = { originLabel: 'Racing origin' };
   const existing = await createTrip(a, [b], overrides);
@@ -133,7 +166,7 @@ test('writes that race with the deletion leave nothing private behind', async ()
   ];
   const responses = await Promise.all([
     ...startWrites(),
-    a.delete('/me'),
+    connectUser(secondInstance, a).delete('/me'),
     ...startWrites(),
     ...startWrites(),
   ]);

@@ -40,6 +40,8 @@ function resendRequest(users, { sender, request }) {
 /** A reply may have gained fields. An error's message may have changed. */
 function expectReleasedReply(actual, { sender, request, reply }) {
   const expected = reply.status < 400 ? reply : { ...reply, body: { code: reply.body.code } };
+  // The order of `appliedWriteIds` is unspecified.
+  for (const { body } of [actual, expected]) body.appliedWriteIds?.sort();
   expect(actual, `${sender}: ${request.url}`).toMatchObject(expected);
 }
 

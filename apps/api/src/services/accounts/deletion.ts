@@ -1,5 +1,5 @@
 import { DELETED_USER_NAME, ERASED_PATH } from '@pitsplit/shared/server';
-import { and, eq, inArray, ne, notExists, or, sql, type Column } from 'drizzle-orm';
+import { and, eq, inArray, notExists, or, sql, type Column } from 'drizzle-orm';
 import type { Database, Queryable, Transaction } from '../../db/client';
 import {
   badges,
@@ -9,7 +9,6 @@ import {
   pairTripCounts,
   savedRoutes,
   settlements,
-  tripHistory,
   tripParticipants,
   tripRevisions,
   trips,
@@ -19,6 +18,7 @@ import {
 } from '../../db/schema';
 import { listWithContacts, resetHistories } from '../contacts';
 import type { Pair } from '../pairs';
+import { deleteSharedTrips } from '../trips/shared-trips';
 import { runWrite } from '../writes';
 import { revokeSessions } from './sessions';
 
@@ -41,22 +41,24 @@ async function eraseUsers(tx: Transaction, userId: string): Promise<void> {
 
 function selectTripIds(tx: Transaction, userId: string) {
   return tx
-    .select({ tripId: tripHistory.tripId })
-    .from(tripHistory)
-    .where(and(eq(tripHistory.userId, userId), eq(tripHistory.otherUserId, userId)));
+    .select({ tripId: tripParticipants.tripId })
+    .from(tripParticipants)
+    .where(eq(tripParticipants.userId, userId));
 }
 
+/** Call it after `eraseUsers`, so that the user no longer counts as an account. */
 async function deleteTripsWithoutAccounts(tx: Transaction, userId: string): Promise<void> {
-  const otherAccounts = tx
-    .select({ userId: tripHistory.userId })
-    .from(tripHistory)
-    .where(and(eq(tripHistory.tripId, trips.id), ne(tripHistory.userId, userId)));
+  const remainingAccounts = tx
+    .select({ id: users.id })
+    .from(tripParticipants)
+    .innerJoin(users, eq(users.id, tripParticipants.userId))
+    .where(and(eq(tripParticipants.tripId, trips.id), eq(users.kind, 'account')));
   await tx
     .delete(trips)
-    .where(and(inArray(trips.id, selectTripIds(tx, userId)), notExists(otherAccounts)));
+    .where(and(inArray(trips.id, selectTripIds(tx, userId)), notExists(remainingAccounts)));
 }
 
-/** Keeps the distances and amounts, which the other participants' balances rest on. */
+/** Keeps the distances and amounts, from which the other participants' balances are derived. */
 async function eraseCreatedTrips(tx: Transaction, userId: string): Promise<void> {
   const isCreatedTrip = and(
     inArray(trips.id, selectTripIds(tx, userId)),
@@ -85,18 +87,23 @@ async function eraseCreatedTrips(tx: Transaction, userId: string): Promise<void>
 
 /** Deletes the ledger rows between one of `erasedIds` and a user who has no account either. */
 async function deleteLedgersWithoutAccounts(tx: Transaction, erasedIds: string[]): Promise<void> {
-  const isOrphaned = ({ userA, userB }: Record<keyof Pair, Column>) =>
-    and(
+  const isOrphaned = ({ userA, userB }: Record<keyof Pair, Column>) => {
+    const remainingAccounts = tx
+      .select({ id: users.id })
+      .from(users)
+      .where(and(or(eq(users.id, userA), eq(users.id, userB)), eq(users.kind, 'account')));
+    return and(
       or(inArray(userA, erasedIds), inArray(userB, erasedIds)),
-      sql`not exists (select from users where id in (${userA}, ${userB}) and kind = 'account')`,
+      notExists(remainingAccounts),
     );
+  };
   for (const table of [settlements, balances, pairTripCounts]) {
     await tx.delete(table).where(isOrphaned(table));
   }
 }
 
 async function deleteOwnRows(tx: Transaction, userId: string): Promise<void> {
-  for (const table of [tripHistory, userTotals, badges, idempotencyKeys]) {
+  for (const table of [userTotals, badges, idempotencyKeys]) {
     await tx.delete(table).where(eq(table.userId, userId));
   }
   for (const table of [vehicles, savedRoutes]) {
@@ -130,6 +137,7 @@ export function deleteAccount(db: Database, userId: string): Promise<void> {
     await deleteTripsWithoutAccounts(tx, userId);
     await eraseCreatedTrips(tx, userId);
     await deleteLedgersWithoutAccounts(tx, erasedIds);
+    await deleteSharedTrips(tx, userId);
     await deleteOwnRows(tx, userId);
   });
 }

@@ -12,7 +12,7 @@ import { users } from '../../db/schema';
 import type { Profile, ProfileInput } from '../../schemas/accounts';
 import { listWithContacts, resetHistories } from '../contacts';
 import { publishToUsers } from '../events/publish';
-import { assertWriterHasName, runWrite } from '../writes';
+import { assertWriterHasName, runWrite, type Write } from '../writes';
 
 const selectUser = defineQuery((db) =>
   db
@@ -43,23 +43,26 @@ async function assignInviteCode(tx: Transaction, userId: string): Promise<void> 
   await tx.update(users).set({ inviteCode }).where(eq(users.id, userId));
 }
 
+async function publishRename(write: Write): Promise<void> {
+  await resetHistories(write);
+  // The write's own event names only the profile, and the writer's cached trips hold the name too.
+  await publishToUsers(write.tx, 'ledger.changed', [write.userId]);
+}
+
 export function updateProfile(db: Database, userId: string, input: ProfileInput): Promise<Profile> {
   const { displayName } = input;
-  // A name also appears in the contacts' ledgers and histories.
   const hasName = displayName !== undefined;
-  const writer = { userId, resource: 'profile' } as const;
   const otherUserIds = hasName ? (source: Queryable) => listWithContacts(source, [userId]) : [];
 
-  return runWrite(db, writer, otherUserIds, async (write) => {
+  return runWrite(db, { userId, resource: 'profile' }, otherUserIds, async (write) => {
     const { tx, lockedUsers } = write;
-    const previousName = lockedUsers.get(userId)?.displayName;
     if (Object.keys(input).length > 0) {
       await tx.update(users).set(input).where(eq(users.id, userId));
     }
-    if (hasName && previousName === null) await assignInviteCode(tx, userId);
-    else if (hasName && previousName !== displayName) {
-      await resetHistories(write);
-      await publishToUsers(tx, 'ledger.changed', [userId]);
+    const previousName = lockedUsers.get(userId)?.displayName;
+    if (hasName && displayName !== previousName) {
+      if (previousName === null) await assignInviteCode(tx, userId);
+      else await publishRename(write);
     }
     return getProfile(tx, userId);
   });
