@@ -9,6 +9,7 @@ import {
   getBalances,
   getLedgerEntry,
 } from './support/fixtures';
+import { connectUser, useSecondInstance } from './support/instances';
 import {
   createClient,
   createFriends,
@@ -19,9 +20,10 @@ import {
 } from './support/users';
 
 const app = await useTestApp();
+const secondInstance = await useSecondInstance(app);
 
 describe('friends', () => {
-  test('a code as people type it makes both users friends', async () => {
+  test('a lower-case code with a space makes both users friends', async () => {
     const [a, b] = [await createUser(app), await createUser(app, 'Bo')];
     const code = `${b.inviteCode.slice(0, 3)} ${b.inviteCode.slice(3)}`.toLowerCase();
     expect((await a.post('/friends', { code })).body).toEqual({
@@ -31,12 +33,14 @@ describe('friends', () => {
     expect(await getLedgerEntry(b, a)).toMatchObject({ isFriend: true, balances: [] });
   });
 
-  test('each refusal has its own code', async () => {
+  test.each([
+    ['an unassigned code', () => 'ZZZZZZ', 404, 'unknown_invite_code'],
+    ["the caller's code", (a) => a.inviteCode, 409, 'own_invite_code'],
+    ["a friend's code", (_a, b) => b.inviteCode, 409, 'already_friends'],
+    ['a malformed code', () => 'ABC10O', 400, 'validation_failed'],
+  ])('%s is refused', async (_description, getCode, expectedStatus, expectedCode) => {
     const [a, b] = await createFriends(app, 2);
-    expectRefusal(await a.post('/friends', { code: 'ZZZZZZ' }), 404, 'unknown_invite_code');
-    expectRefusal(await a.post('/friends', { code: a.inviteCode }), 409, 'own_invite_code');
-    expectRefusal(await a.post('/friends', { code: b.inviteCode }), 409, 'already_friends');
-    expectRefusal(await a.post('/friends', { code: 'ABC10O' }), 400, 'validation_failed');
+    expectRefusal(await a.post('/friends', { code: getCode(a, b) }), expectedStatus, expectedCode);
   });
 
   test('an account without a name cannot add a friend', async () => {
@@ -45,11 +49,11 @@ describe('friends', () => {
     expectRefusal(await unnamed.post('/friends', { code: inviteCode }), 409, 'name_required');
   });
 
-  test('two users who add each other at once become friends once', async () => {
+  test('simultaneous requests by both users create one friendship', async () => {
     const [a, b] = [await createUser(app), await createUser(app)];
     const responses = await Promise.all([
       a.post('/friends', { code: b.inviteCode }),
-      b.post('/friends', { code: a.inviteCode }),
+      connectUser(secondInstance, b).post('/friends', { code: a.inviteCode }),
     ]);
     expect(responses.map(({ body }) => body.code).sort()).toEqual(['already_friends', undefined]);
   });
@@ -65,7 +69,7 @@ describe('friends', () => {
 });
 
 describe('guests', () => {
-  test('a guest has a balance but no rank', async () => {
+  test('a guest has a balance', async () => {
     const owner = await createUser(app);
     const guest = await createGuest(owner);
     await createTrip(owner, [guest]);
@@ -76,6 +80,11 @@ describe('guests', () => {
       tripCount: 1,
       balances: [{ currency: 'USD', netCents: 600 }],
     });
+  });
+
+  test('a guest is not ranked', async () => {
+    const owner = await createUser(app);
+    await createTrip(owner, [await createGuest(owner)]);
     expect((await owner.read('/leaderboard')).entries).toHaveLength(1);
   });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currencySchema, defineComponent, idSchema, integerSchema } from './common';
+import { currencySchema, defineComponent, idSchema, instantSchema, integerSchema } from './common';
 
 export const settlementInputSchema = defineComponent(
   'SettlementInput',
@@ -11,6 +11,8 @@ export const settlementInputSchema = defineComponent(
       amountCents: z.int().min(1),
       currency: currencySchema,
       lastSettlementId: idSchema.nullable().default(null),
+      paidAt: instantSchema.optional().describe('Defaults to now, and is capped at now'),
+      allowOverpayment: z.boolean().default(false),
     })
     .refine(({ fromUser, toUser }) => fromUser !== toUser, 'fromUser and toUser must differ'),
 );
@@ -23,10 +25,12 @@ export const settlementSchema = defineComponent(
     toUser: z.string(),
     amountCents: integerSchema,
     currency: currencySchema,
+    paidAt: z.string(),
     createdBy: z.string(),
     createdAt: z.string(),
     voidedAt: z.string().nullable(),
     voidedBy: z.string().nullable(),
+    changeSequence: integerSchema,
   }),
 );
 

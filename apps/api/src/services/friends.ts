@@ -1,7 +1,7 @@
 import { LIMITS } from '@pitsplit/shared';
 import { assertBelowLimit } from '@pitsplit/shared/server';
 import { eq } from 'drizzle-orm';
-import type { Database } from '../db/client';
+import type { Database, Queryable } from '../db/client';
 import { friendships, userFriends, users } from '../db/schema';
 import { ApiError, requireFound } from '../errors';
 import type { UserSummary } from '../schemas/common';
@@ -14,6 +14,14 @@ import { assertWriterHasName, runWrite } from './writes';
 
 const createUnknownCodeError = () =>
   new ApiError('unknown_invite_code', 'No account has this code');
+
+export async function isFriendPair(
+  db: Queryable,
+  userId: string,
+  otherUserId: string,
+): Promise<boolean> {
+  return (await db.$count(friendships, matchPair(friendships, userId, otherUserId))) > 0;
+}
 
 export async function addFriend(
   db: Database,
@@ -31,7 +39,7 @@ export async function addFriend(
     const friend = write.lockedUsers.get(friendId);
     if (friend?.kind !== 'account') throw createUnknownCodeError();
     assertWriterHasName(write);
-    if ((await tx.$count(friendships, matchPair(friendships, userId, friendId))) > 0) {
+    if (await isFriendPair(tx, userId, friendId)) {
       throw new ApiError('already_friends', 'The two accounts are already friends');
     }
     for (const id of [userId, friendId]) {

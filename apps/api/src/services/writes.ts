@@ -88,18 +88,22 @@ async function applyAndPublish<Result>(
   apply: ApplyWrite<Result>,
 ): Promise<Result> {
   const { isReplay } = await recordOutcome(tx, writer);
+  const { userId, idempotencyKey, resource } = writer;
   let hasChanges = !isReplay;
   let sequence: number | undefined;
   const result = await apply({
     tx,
-    userId: writer.userId,
+    userId,
     lockedUsers,
     isReplay,
     getChangeSequence: async () =>
       (sequence ??= getOnlyRow(await selectNextChangeSequence(tx).execute()).value),
     markUnchanged: () => (hasChanges = false),
   });
-  if (hasChanges) await publishToUsers(tx, 'ledger.changed', [...lockedUsers.keys()], writer);
+  if (hasChanges) {
+    const recipientIds = [...lockedUsers.keys()];
+    await publishToUsers(tx, 'ledger.changed', recipientIds, { userId, idempotencyKey, resource });
+  }
   return result;
 }
 
@@ -150,11 +154,6 @@ export async function runWrite<Result>(
     if (isReplay) return commitWrite(db, writer, otherUserIds, apply);
     throw error;
   }
-}
-
-export async function beginWrite(tx: Transaction, writer: Writer, otherUserIds: string[]) {
-  const lockedUsers = await lockUsers(tx, writer.userId, [writer.userId, ...otherUserIds]);
-  return applyAndPublish(tx, writer, lockedUsers, async (write) => write);
 }
 
 export function assertWriterHasName({ userId, lockedUsers }: Write): void {
