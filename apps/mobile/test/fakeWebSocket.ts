@@ -10,8 +10,8 @@ export function installFakeWebSocket() {
       sockets.push(this);
     }
 
-    receiveEvent(type) {
-      this.onmessage({ data: JSON.stringify({ type }) });
+    receiveEvent(type, fields = {}) {
+      this.onmessage({ data: JSON.stringify({ type, ...fields }) });
     }
   };
   return sockets;

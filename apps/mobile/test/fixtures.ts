@@ -44,7 +44,16 @@ export function buildLedgerEntry(user, { netCents = 0, ...overrides } = {}) {
 }
 
 export function buildLedger(entries = [], overrides = {}) {
-  return { entries, totals: { tripCount: 0, totalKm: 0 }, appliedWriteIds: [], ...overrides };
+  return {
+    entries,
+    totals: { tripCount: 0, totalKm: 0 },
+    appliedWriteIds: [],
+    records: { trips: [], settlements: [] },
+    recentSettlements: [],
+    changeSequence: 0,
+    changes: null,
+    ...overrides,
+  };
 }
 
 export function buildVehicle(overrides = {}) {
@@ -57,6 +66,7 @@ export function buildVehicle(overrides = {}) {
     priceUnit: 'per_L',
     lastPrice: 1.5,
     lastPriceCurrency: 'USD',
+    prices: [],
     lastUsedAt: null,
     ...overrides,
   };
@@ -70,6 +80,7 @@ export function buildSavedRoute(overrides = {}) {
     distanceKm: 50,
     lastUsedAt: null,
     lastTrip: null,
+    usualTrip: null,
     ...overrides,
   };
 }
@@ -114,13 +125,14 @@ export function buildStoredTrip({
   updatedAt = '2027-01-05T09:41:00.000Z',
   changedAt = null,
   status = 'active',
+  changeSequence = 0,
   ...overrides
 } = {}) {
   const identity = { id, creatorId, updatedAt, changedAt };
-  return { ...buildTrip(buildTripDraft(overrides), identity), status };
+  return { ...buildTrip(buildTripDraft(overrides), identity), status, changeSequence };
 }
 
-export function buildSettlement(overrides = {}) {
+export function buildSettlement({ createdAt = new Date().toISOString(), ...overrides } = {}) {
   return {
     id: randomUUID(),
     fromUser: BEA.id,
@@ -128,7 +140,9 @@ export function buildSettlement(overrides = {}) {
     amountCents: 600,
     currency: 'USD',
     createdBy: BEA.id,
-    createdAt: new Date().toISOString(),
+    createdAt,
+    paidAt: createdAt,
+    changeSequence: 0,
     voidedAt: null,
     voidedBy: null,
     ...overrides,

@@ -12,7 +12,7 @@ import { usePreferences } from '@/lib/queries/profile';
 import { describeBalance, getBalanceTone, type Balance } from '@/lib/ledger/balances';
 import { describeRelation } from '@/lib/ledger/counterparties';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
-import type { Counterparty } from '@/lib/sync/pendingWrite';
+import type { Counterparty } from '@/lib/sync/records';
 import type { ProjectedLedgerEntry } from '@/lib/sync/projection/projectLedger';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';

@@ -18,7 +18,7 @@ import {
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useAccount } from '@/lib/session/AccountContext';
 import { voidSettlement } from '@/lib/sync/resources/settlements';
-import type { Counterparty } from '@/lib/sync/pendingWrite';
+import type { Counterparty } from '@/lib/sync/records';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { AmountHeadline } from './AmountHeadline';
 

@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useVehicles } from '@/lib/queries/vehicles';
 import { useStoppedWrite } from '@/lib/queries/useStoppedWrite';
+import { isVehicleWrite } from '@/lib/sync/resources/vehicles';
 import { VehicleFormScreen } from './VehicleFormScreen';
 
 function MissingVehicleState() {
@@ -23,7 +24,7 @@ function MissingVehicleState() {
 export function EditVehicleScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const listedVehicle = useVehicles().vehicles?.find((vehicle) => vehicle.id === id);
-  const stoppedWrite = useStoppedWrite('vehicle', id);
+  const stoppedWrite = useStoppedWrite(isVehicleWrite, id);
   // A deleted vehicle leaves the list before this screen has closed.
   const [openedVehicle, setOpenedVehicle] = useState(listedVehicle);
   if (listedVehicle && !openedVehicle) setOpenedVehicle(listedVehicle);

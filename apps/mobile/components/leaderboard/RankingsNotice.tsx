@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { Notice } from '@/components/ui/Notice';
 import type { Rankings } from '@/lib/leaderboard/useRankings';
-import { isWriteOf } from '@/lib/sync/pendingWrite';
+import { isTripWrite } from '@/lib/sync/resources/trips';
 import { usePendingWrites } from '@/lib/queries/usePendingWrites';
 
 /** Explains rankings that exclude queued trips, or that have one entry or no score. */
 export function RankingsNotice({ rankings }: { rankings: Rankings }) {
   const { metric, currency, entries, hasTrips } = rankings;
   const hasPendingTrip = usePendingWrites().some(
-    (write) => isWriteOf('trip', write) && write.state === 'pending',
+    (write) => isTripWrite(write) && write.state === 'pending',
   );
 
   if (hasPendingTrip) {

@@ -4,6 +4,7 @@ import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { useTrip } from '@/lib/queries/tripDetail';
 import { useStoppedWrite } from '@/lib/queries/useStoppedWrite';
+import { isTripWrite } from '@/lib/sync/resources/trips';
 import { useTripFormContext } from '@/lib/tripForm/useTripFormContext';
 import { EditTripForm } from './EditTripForm';
 import { TripFormPlaceholder } from './TripFormPlaceholder';
@@ -14,7 +15,7 @@ export function EditTripScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { trip, error: tripError } = useTrip(id);
   const { context, error } = useTripFormContext(trip?.isUnsaved ? null : trip);
-  const stoppedWrite = useStoppedWrite('trip', id);
+  const stoppedWrite = useStoppedWrite(isTripWrite, id);
 
   if (!trip || !context)
     return <TripFormPlaceholder title={TITLE} error={trip ? error : tripError} />;

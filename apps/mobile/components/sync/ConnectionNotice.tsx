@@ -1,10 +1,16 @@
 import { Notice } from '@/components/ui/Notice';
 import { useConnectionState } from '@/lib/queries/useSyncStatus';
+import { CONNECTION_PROBLEMS } from '@/lib/sync/summarizeSync';
+import { UpdateNotice } from './UpdateNotice';
 
-/** Says that a screen shows saved data. Renders nothing while the server answers. */
+/** Says that a screen shows saved or incomplete data. Renders nothing otherwise. */
 export function ConnectionNotice() {
-  const connectionState = useConnectionState();
-  if (connectionState === 'online') return null;
-  const cause = connectionState === 'offline' ? 'Offline.' : 'The server is having trouble.';
-  return <Notice icon="cloud-off-outline" message={`${cause} Showing saved data.`} />;
+  const state = useConnectionState();
+  const cause = state === 'online' ? null : CONNECTION_PROBLEMS[state].cause;
+  return (
+    <>
+      {cause && <Notice icon="cloud-off-outline" message={`${cause} Showing saved data.`} />}
+      <UpdateNotice />
+    </>
+  );
 }

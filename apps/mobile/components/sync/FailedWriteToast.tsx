@@ -1,34 +1,35 @@
 import { router, usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { showToast } from '@/components/ui/toast';
-import { describeErrorCode } from '@/lib/api/errorMessages';
 import { playErrorHaptic } from '@/lib/haptics';
-import { useAccount } from '@/lib/session/AccountContext';
-import type { PendingWrite } from '@/lib/sync/pendingWrite';
-
-function listFailedWrites(writes: PendingWrite[]): PendingWrite[] {
-  return writes.filter((write) => write.status === 'failed');
-}
+import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { useLedger } from '@/lib/queries/ledger';
+import { usePendingWrites } from '@/lib/queries/usePendingWrites';
+import { useIsSyncing } from '@/lib/queries/useSyncStatus';
+import { findResolution } from '@/lib/sync/findResolution';
 
 /** Shows a toast when the server refuses a write, except on the sync screen, which lists it. */
 export function FailedWriteToast() {
-  const { queue } = useAccount();
+  const failedWrites = usePendingWrites().filter((write) => write.state === 'failed');
+  const knownIdsRef = useRef(failedWrites.map(({ id }) => id));
+  const entries = useLedger().ledger?.entries;
+  const formatAmount = useMoneyFormatter();
+  const isSyncing = useIsSyncing();
   const isOnSyncScreen = usePathname() === '/sync';
 
   useEffect(() => {
-    if (isOnSyncScreen) return;
-    return queue.store.subscribe((state, previousState) => {
-      const knownIds = listFailedWrites(previousState.writes).map(({ id }) => id);
-      const write = listFailedWrites(state.writes).find(({ id }) => !knownIds.includes(id));
-      if (!write) return;
-      playErrorHaptic();
-      showToast({
-        kind: 'error',
-        message: `A change wasn’t saved. ${describeErrorCode(write.failureCode)}`,
-        actions: [{ label: 'Review', onPress: () => router.push('/sync') }],
-      });
+    // The rest of the sync fetches the ledger that explains the refusal, and may resolve it.
+    if (isSyncing) return;
+    const write = failedWrites.find(({ id }) => !knownIdsRef.current.includes(id));
+    knownIdsRef.current = failedWrites.map(({ id }) => id);
+    if (!write || isOnSyncScreen) return;
+    playErrorHaptic();
+    showToast({
+      kind: 'error',
+      message: `A change wasn’t saved. ${findResolution(write, entries, formatAmount).reason}`,
+      actions: [{ label: 'Review', onPress: () => router.push('/sync') }],
     });
-  }, [isOnSyncScreen, queue]);
+  }, [failedWrites, entries, formatAmount, isSyncing, isOnSyncScreen]);
 
   return null;
 }

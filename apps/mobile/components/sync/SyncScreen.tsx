@@ -7,10 +7,12 @@ import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useAccount } from '@/lib/session/AccountContext';
 import { useIsSyncing } from '@/lib/queries/useSyncStatus';
-import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
+import { useUnreadableWrites, useUnsentWrites } from '@/lib/queries/useUnsentWrites';
 import { spacing } from '@/lib/theme/tokens';
 import { SyncStatusCard } from './SyncStatusCard';
+import { UnreadableWriteCard } from './UnreadableWriteCard';
 import { UnsentWriteCard } from './UnsentWriteCard';
+import { UpdateNotice } from './UpdateNotice';
 
 export function SyncScreen() {
   const { engine } = useAccount();
@@ -18,7 +20,8 @@ export function SyncScreen() {
   const formatAmount = useMoneyFormatter();
   const isSyncing = useIsSyncing();
   const refreshControl = useRefreshControl(engine.requestSync);
-  const isEmpty = writes.length === 0;
+  const unreadableWrites = useUnreadableWrites();
+  const writeCount = writes.length + unreadableWrites.length;
 
   return (
     <Screen
@@ -32,8 +35,12 @@ export function SyncScreen() {
         renderItem={({ item }) => <UnsentWriteCard write={item} formatAmount={formatAmount} />}
         ListHeaderComponent={
           <View style={styles.header}>
-            <SyncStatusCard hasScene={isEmpty} />
-            {!isEmpty && <Section title="Your changes" detail={String(writes.length)} />}
+            <SyncStatusCard hasScene={writeCount === 0} />
+            <UpdateNotice />
+            {writeCount > 0 && <Section title="Your changes" detail={String(writeCount)} />}
+            {unreadableWrites.map((write) => (
+              <UnreadableWriteCard key={write.sequence} write={write} />
+            ))}
           </View>
         }
         ListFooterComponent={

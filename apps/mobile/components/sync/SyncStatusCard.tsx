@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
@@ -6,7 +5,7 @@ import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { PixelNumber } from '@/components/ui/PixelNumber';
 import { useLastSyncedAt } from '@/lib/queries/ledger';
-import { formatDayAndTime } from '@/lib/dates';
+import { formatDayAndTime, toLocalTime } from '@/lib/dates';
 import type { SyncSummary } from '@/lib/sync/summarizeSync';
 import { useSyncSummary } from '@/lib/queries/useSyncSummary';
 import type { Tone } from '@/lib/theme/themes';
@@ -14,8 +13,7 @@ import { spacing } from '@/lib/theme/tokens';
 
 const SUMMARY_TONES: Record<SyncSummary['kind'], Tone> = {
   failed: 'danger',
-  offline: 'highlight',
-  error: 'highlight',
+  disconnected: 'highlight',
   sending: 'secondary',
   synced: 'secondary',
 };
@@ -38,7 +36,7 @@ export function SyncStatusCard({ hasScene }: { hasScene: boolean }) {
         <BodyText size={13} tone="muted" align="center">
           {lastSyncedAt === null
             ? 'Not synced on this phone yet'
-            : `Last synced: ${formatDayAndTime(dayjs(lastSyncedAt))}`}
+            : `Last synced: ${formatDayAndTime(toLocalTime(lastSyncedAt))}`}
         </BodyText>
       </View>
     </Card>

@@ -1,5 +1,5 @@
 import { ERROR_CODES, type ErrorCode } from '@pitsplit/shared';
-import { isAxiosError } from 'axios';
+import { AxiosError, isAxiosError } from 'axios';
 import { z } from 'zod';
 
 // The code is any string, so that a refusal added by a newer server still counts as a refusal.
@@ -24,4 +24,10 @@ export function parseApiError(error: unknown): ApiError | null {
 
 export function getErrorCode(error: unknown): ErrorCode | null {
   return parseApiError(error)?.code ?? null;
+}
+
+/** True for a timeout or a proxy's error page, which both need a working network. */
+export function isServerUnresponsive(error: unknown): boolean {
+  if (!isAxiosError(error)) return false;
+  return error.code === AxiosError.ECONNABORTED || (error.response?.status ?? 0) >= 500;
 }

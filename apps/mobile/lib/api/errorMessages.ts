@@ -1,5 +1,6 @@
 import { LIMITS, type ErrorCode } from '@pitsplit/shared';
-import { parseApiError } from './apiError';
+import { ZodError } from 'zod';
+import { isServerUnresponsive, parseApiError } from './apiError';
 
 const ERROR_MESSAGES: Record<ErrorCode, string> = {
   validation_failed: 'Something in this isn’t valid. Check it and try again.',
@@ -20,13 +21,15 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   duplicate_guest_name: 'You already have a guest with this name.',
   open_balance: 'There’s still a balance open. Settle up first.',
   participant_not_friend: 'Someone in the crew is no longer your friend.',
-  former_friend_debt_increase: 'This would raise what someone owes who is no longer your friend.',
+  former_friend_debt_increase:
+    'This would leave someone who is no longer your friend worse off, or add to their distance.',
   trip_date_out_of_range: `The date must be from ${LIMITS.earliestTripYear} on, and at most two days ahead.`,
   stale_edit: 'This lap was changed more recently on another phone.',
   trip_deleted: 'This lap has been deleted.',
   overpayment: 'That’s more than is owed now.',
   newer_settlement: 'Another payment between you was recorded first.',
   void_unavailable: `A payment can be voided for ${LIMITS.settlementVoidDays} days, while both players have an account.`,
+  unsupported_route: 'This needs the real PitSplit server.',
   no_route: 'No road route found between these places.',
   geo_upstream_error: 'The map service hit a problem.',
   geo_unavailable: 'The map service isn’t available right now.',
@@ -39,8 +42,10 @@ export function describeErrorCode(code: ErrorCode | null): string {
 /** The user's wording for the failure of an API call. */
 export function describeRequestError(error: unknown): string {
   const apiError = parseApiError(error);
-  return apiError
-    ? describeErrorCode(apiError.code)
+  if (apiError) return describeErrorCode(apiError.code);
+  if (error instanceof ZodError) return 'This needs a newer version of PitSplit. Update the app.';
+  return isServerUnresponsive(error)
+    ? 'The server isn’t answering. Try again in a moment.'
     : 'This needs a connection. Check your signal and try again.';
 }
 

@@ -1,6 +1,8 @@
 import { useActivity } from '@/lib/queries/activity';
 import { useLedger } from '@/lib/queries/ledger';
-import { getEntityId, isWriteOf, type Counterparty } from '@/lib/sync/pendingWrite';
+import { getEntityId } from '@/lib/sync/pendingWrite';
+import type { Counterparty } from '@/lib/sync/records';
+import { isSettlementWrite } from '@/lib/sync/resources/settlements';
 import { usePendingWrites } from '@/lib/queries/usePendingWrites';
 
 /** Everything between the viewer and one user. `entry` is absent for a settled non-friend. */
@@ -11,7 +13,7 @@ export function useCounterpartyLedger(userId: string) {
 
   const entry = ledger?.entries.find(({ user }) => user.id === userId);
   const settlementWrites = writes
-    .filter((write) => isWriteOf('settlement', write))
+    .filter(isSettlementWrite)
     .filter((write) => write.payload.counterparty.user.id === userId);
   const counterparty: Counterparty | undefined = ledger && (entry ?? activity.counterparty);
   const isQueuedGuest = writes.some(

@@ -1,29 +1,11 @@
-import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { DataSource } from '@/lib/session/account';
 import { useAccount } from '@/lib/session/AccountContext';
-import type { Counterparty } from '@/lib/sync/pendingWrite';
 import { projectActivity } from '@/lib/sync/projection/projectLists';
+import { getActivityQuery } from '@/lib/sync/queries';
+import type { Counterparty } from '@/lib/sync/records';
+import { usePagination, useTrimPagesOnUnmount } from './pagination';
 import { usePendingWrites } from './usePendingWrites';
-import { listActivity } from '@/lib/api/generated';
-import {
-  CURSOR_PAGINATION,
-  getPageParameters,
-  usePagination,
-  useTrimPagesOnUnmount,
-} from './pagination';
-import { getQueryKey } from '@/lib/sync/queryKeys';
-
-export function getActivityQuery({ client }: DataSource, userId: string) {
-  return infiniteQueryOptions({
-    ...CURSOR_PAGINATION,
-    queryKey: getQueryKey('activity', userId),
-    queryFn: async ({ pageParam: cursor, signal }) => {
-      const query = getPageParameters(cursor);
-      return (await listActivity({ client, path: { userId }, query, signal })).data;
-    },
-  });
-}
 
 /**
  * The trips and settlements with one user. Until `isLoaded`, `items` holds only the queued ones,
@@ -40,13 +22,14 @@ export function useActivity(userId: string) {
   const pages = query.data?.pages;
   const items = useMemo(() => {
     const loadedItems = pages?.flatMap((page) => page.items) ?? [];
-    return projectActivity(loadedItems, writes, userId, account.userId);
-  }, [pages, writes, userId, account.userId]);
+    return projectActivity(loadedItems, writes, userId);
+  }, [pages, writes, userId]);
   const counterparty: Counterparty | undefined = pages?.[0];
 
   return {
     items,
     counterparty,
+    isRemoved: pages?.[0]?.isRemoved ?? false,
     isLoaded: pages !== undefined,
     error: query.error,
     pagination,

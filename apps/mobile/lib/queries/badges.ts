@@ -1,16 +1,8 @@
 import type { BadgeKey } from '@pitsplit/shared';
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
-import type { DataSource } from '@/lib/session/account';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { markBadgesCelebrated } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
-import { listBadges, markBadgesCelebrated } from '@/lib/api/generated';
-import { getQueryKey } from '@/lib/sync/queryKeys';
-
-export function getBadgesQuery({ client }: DataSource) {
-  return queryOptions({
-    queryKey: getQueryKey('badges'),
-    queryFn: async ({ signal }) => (await listBadges({ client, signal })).data.badges,
-  });
-}
+import { getBadgesQuery } from '@/lib/sync/queries';
 
 export function useBadges() {
   return useQuery(getBadgesQuery(useAccount()));

@@ -10,6 +10,6 @@ export function useRemoveCounterparty({ user, isOwnGuest }: LedgerEntry) {
       if (isOwnGuest) await deleteGuest({ client, path: { id: user.id } });
       else await removeFriend({ client, path: { userId: user.id } });
     },
-    onSettled: () => void engine.requestSync(),
+    onSettled: () => void engine.requestPartialSync('ledger'),
   });
 }

@@ -7,6 +7,6 @@ export function useAddFriend() {
   return useMutation({
     mutationFn: async (code: string): Promise<UserSummary> =>
       (await addFriend({ client, body: { code } })).data.user,
-    onSuccess: () => void engine.requestSync(),
+    onSuccess: () => void engine.requestPartialSync('ledger'),
   });
 }

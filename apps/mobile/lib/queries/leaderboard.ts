@@ -1,18 +1,9 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import type { DataSource } from '@/lib/session/account';
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useAccount } from '@/lib/session/AccountContext';
-import { getLeaderboard } from '@/lib/api/generated';
-import { getQueryKey } from '@/lib/sync/queryKeys';
+import { getLeaderboardQuery } from '@/lib/sync/queries';
 
-/** `month` is YYYY-MM. Without it, the board covers all time. */
-export function getLeaderboardQuery({ client }: DataSource, month?: string) {
-  return queryOptions({
-    queryKey: getQueryKey('leaderboard', month ?? 'all'),
-    queryFn: async ({ signal }) =>
-      (await getLeaderboard({ client, query: { month }, signal })).data,
-  });
-}
-
+/** `month` is YYYY-MM. A tab stays mounted, so the board refetches only while it has the focus. */
 export function useLeaderboard(month?: string) {
-  return useQuery(getLeaderboardQuery(useAccount(), month));
+  return useQuery({ ...getLeaderboardQuery(useAccount(), month), subscribed: useIsFocused() });
 }

@@ -1,17 +1,9 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { DataSource } from '@/lib/session/account';
 import { useAccount } from '@/lib/session/AccountContext';
 import { projectLedger } from '@/lib/sync/projection/projectLedger';
+import { getLedgerQuery } from '@/lib/sync/queries';
 import { usePendingWrites } from './usePendingWrites';
-import { getQueryKey } from '@/lib/sync/queryKeys';
-
-export function getLedgerQuery({ sender }: DataSource) {
-  return queryOptions({
-    queryKey: getQueryKey('ledger'),
-    queryFn: ({ signal }) => sender.fetchLedger(signal),
-  });
-}
 
 /** Friends, guests and balances, with pending writes counted. */
 export function useLedger() {

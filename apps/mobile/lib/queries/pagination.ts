@@ -1,23 +1,7 @@
-import { LIMITS } from '@pitsplit/shared';
 import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useAccount } from '@/lib/session/AccountContext';
 import { keepFirstPage } from '@/lib/sync/queryCache';
-
-const FIRST_PAGE_SIZE = 30;
-
-export const CURSOR_PAGINATION = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
-};
-
-/**
- * The first page is small, because it is persisted. Later pages have the maximum size, because a
- * sync refetches the loaded pages one after another.
- */
-export function getPageParameters(cursor: string | undefined) {
-  return { cursor, limit: cursor ? LIMITS.pageSize : FIRST_PAGE_SIZE };
-}
 
 export interface Pagination {
   hasNextPage: boolean;

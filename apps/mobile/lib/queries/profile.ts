@@ -1,17 +1,10 @@
 import { getRegionDefaults, type RegionDefaults } from '@pitsplit/shared';
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
-import { usePlatform } from '@/lib/platform/PlatformProvider';
-import type { DataSource } from '@/lib/session/account';
-import { useAccount } from '@/lib/session/AccountContext';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import * as api from '@/lib/api/generated';
-import { getQueryKey } from '@/lib/sync/queryKeys';
-
-export function getProfileQuery({ client }: DataSource) {
-  return queryOptions({
-    queryKey: getQueryKey('profile'),
-    queryFn: async ({ signal }) => (await api.getProfile({ client, signal })).data,
-  });
-}
+import { usePlatform } from '@/lib/platform/PlatformProvider';
+import { useAccount } from '@/lib/session/AccountContext';
+import { getProfileQuery, getRequestOptions, type DataSource } from '@/lib/sync/queries';
+import { profileSchema } from '@/lib/sync/records';
 
 export function useProfile() {
   return useQuery(getProfileQuery(useAccount()));
@@ -30,18 +23,21 @@ function useProfileMutation<Variables = void>(
   return useMutation({
     mutationFn: (variables: Variables) => sendRequest(account, variables),
     onSuccess: ({ data }) => {
-      account.queryClient.setQueryData(getProfileQuery(account).queryKey, data);
-      void account.engine.requestSync();
+      account.queryClient.setQueryData(
+        getProfileQuery(account).queryKey,
+        profileSchema.parse(data),
+      );
+      void account.engine.requestPartialSync('profile');
     },
   });
 }
 
 export function useUpdateProfile() {
-  return useProfileMutation(({ client }, body: api.UpdateProfileData['body']) =>
-    api.updateProfile({ client, body }),
+  return useProfileMutation((source, body: api.UpdateProfileData['body']) =>
+    api.updateProfile({ ...getRequestOptions(source), body }),
   );
 }
 
 export function useReplaceInviteCode() {
-  return useProfileMutation(({ client }) => api.replaceInviteCode({ client }));
+  return useProfileMutation((source) => api.replaceInviteCode(getRequestOptions(source)));
 }

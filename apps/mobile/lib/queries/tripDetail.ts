@@ -1,23 +1,19 @@
 import { useQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount } from '@/lib/session/AccountContext';
-import { projectTrips } from '@/lib/sync/projection/overlayWrites';
+import { getTripQuery } from '@/lib/sync/queries';
+import { matchQueries } from '@/lib/sync/queryKeys';
+import type { ActivityPage, StoredTrip, TripPage } from '@/lib/sync/records';
+import { projectTrips } from '@/lib/sync/resources/trips';
 import { usePendingWrites } from './usePendingWrites';
-import {
-  getTrip,
-  type ListActivityResponse,
-  type ListTripsResponse,
-  type Trip,
-} from '@/lib/api/generated';
-import { getQueryKey } from '@/lib/sync/queryKeys';
 
-/** The copy of a trip in the most recently fetched list that has it. */
-function findListedTrip(queryClient: QueryClient, tripId: string): Trip | undefined {
-  type Pages = InfiniteData<ListTripsResponse | ListActivityResponse>;
-  return (['trips', 'filteredTrips', 'activity'] as const)
-    .flatMap((resource) => queryClient.getQueryCache().findAll({ queryKey: getQueryKey(resource) }))
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ queryKey }) => queryClient.getQueryData<Pages>(queryKey)?.pages ?? [])
+/** The copy of a trip in any cached list. The ledger's changes keep all copies equal. */
+function findListedTrip(queryClient: QueryClient, tripId: string): StoredTrip | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<TripPage | ActivityPage>>(
+      matchQueries(['trips', 'activity', 'filteredTrips']),
+    )
+    .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) =>
       'trips' in page
         ? page.trips
@@ -28,15 +24,11 @@ function findListedTrip(queryClient: QueryClient, tripId: string): Trip | undefi
 
 /** One trip with its pending writes applied. It opens at once, and offline, from any cached list. */
 export function useTrip(tripId: string) {
-  const { client, queryClient } = useAccount();
+  const account = useAccount();
   const writes = usePendingWrites();
-  const { data, error } = useQuery({
-    queryKey: getQueryKey('trip', tripId),
-    queryFn: async ({ signal }) => (await getTrip({ client, path: { id: tripId }, signal })).data,
-    gcTime: 0,
-  });
+  const { data, error } = useQuery(getTripQuery(account, tripId));
 
-  const storedTrip = data ?? findListedTrip(queryClient, tripId);
+  const storedTrip = data ?? findListedTrip(account.queryClient, tripId);
   const trip = useMemo(
     () => projectTrips(storedTrip ? [storedTrip] : [], writes).find(({ id }) => id === tripId),
     [storedTrip, writes, tripId],

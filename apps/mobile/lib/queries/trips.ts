@@ -1,48 +1,24 @@
-import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { DataSource } from '@/lib/session/account';
 import { useAccount } from '@/lib/session/AccountContext';
 import {
-  matchesFilter,
+  createTripMatcher,
   projectTripList,
   type TripFilter,
 } from '@/lib/sync/projection/projectLists';
+import { getTripsQuery } from '@/lib/sync/queries';
 import { keepFirstPage } from '@/lib/sync/queryCache';
+import type { StoredTrip, TripPage } from '@/lib/sync/records';
+import { usePagination, useTrimPagesOnUnmount } from './pagination';
+import { useRoutes } from './routes';
 import { usePendingWrites } from './usePendingWrites';
-import { listTrips, type ListTripsResponse } from '@/lib/api/generated';
-import {
-  CURSOR_PAGINATION,
-  getPageParameters,
-  usePagination,
-  useTrimPagesOnUnmount,
-} from './pagination';
-import { getQueryKey } from '@/lib/sync/queryKeys';
 
-const NO_FILTER: TripFilter = {};
-
-function isFiltered(filter: TripFilter): boolean {
-  return Object.values(filter).some(Boolean);
-}
-
-export function getTripsQuery({ client }: DataSource, filter = NO_FILTER) {
-  return infiniteQueryOptions({
-    ...CURSOR_PAGINATION,
-    queryKey: isFiltered(filter) ? getQueryKey('filteredTrips', filter) : getQueryKey('trips'),
-    gcTime: isFiltered(filter) ? 0 : Infinity,
-    queryFn: async ({ pageParam: cursor, signal }) => {
-      const query = { ...filter, q: filter.q || undefined, ...getPageParameters(cursor) };
-      return (await listTrips({ client, query, signal })).data;
-    },
-  });
-}
-
-function useProjectedTrips(pages: ListTripsResponse[] | undefined, filter: TripFilter) {
-  const { userId } = useAccount();
+function useProjectedTrips(pages: TripPage[] | undefined, isMatch?: (trip: StoredTrip) => boolean) {
   const writes = usePendingWrites();
   return useMemo(() => {
     const loadedTrips = pages?.flatMap((page) => page.trips);
-    return loadedTrips && projectTripList(loadedTrips, writes, filter, userId);
-  }, [pages, writes, filter, userId]);
+    return loadedTrips && projectTripList(loadedTrips, writes, isMatch);
+  }, [pages, writes, isMatch]);
 }
 
 /** The newest trips, pending ones included. They open offline. */
@@ -52,7 +28,7 @@ export function useRecentTrips() {
     ...getTripsQuery(useAccount()),
     select: keepFirstPage,
   });
-  return { trips: useProjectedTrips(data?.pages, NO_FILTER), error };
+  return { trips: useProjectedTrips(data?.pages), error };
 }
 
 /**
@@ -62,7 +38,12 @@ export function useRecentTrips() {
 export function useTripHistory(filter: TripFilter) {
   const account = useAccount();
   const query = useInfiniteQuery(getTripsQuery(account, filter));
-  const trips = useProjectedTrips(query.data?.pages, filter);
+  const { routes } = useRoutes();
+  const isMatch = useMemo(
+    () => createTripMatcher(filter, account.userId, routes),
+    [filter, account.userId, routes],
+  );
+  const trips = useProjectedTrips(query.data?.pages, isMatch);
   const pagination = usePagination(query);
   const { trips: recentTrips } = useRecentTrips();
   useTrimPagesOnUnmount(getTripsQuery(account).queryKey);
@@ -70,9 +51,7 @@ export function useTripHistory(filter: TripFilter) {
   // `error` is null again during each retry, whereas `errorUpdateCount` stays.
   const isPartial = !trips && query.errorUpdateCount > 0 && recentTrips !== undefined;
   return {
-    trips: isPartial
-      ? recentTrips.filter((trip) => matchesFilter(trip, filter, account.userId))
-      : trips,
+    trips: isPartial ? recentTrips.filter(isMatch) : trips,
     isPartial,
     error: query.error,
     pagination,

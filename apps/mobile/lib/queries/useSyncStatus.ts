@@ -1,17 +1,19 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { parseApiError } from '@/lib/api/apiError';
 import { useAccount } from '@/lib/session/AccountContext';
-
-/** How the latest sync ended: `offline` when the API did not answer, `error` when it failed. */
-export type ConnectionState = 'online' | 'offline' | 'error';
+import { SKIPPED_ROW_COUNT_KEY } from '@/lib/sync/queryKeys';
+import { getConnectionState, type ConnectionState } from '@/lib/sync/summarizeSync';
 
 export function useConnectionState(): ConnectionState {
-  return useStore(useAccount().engine.status, ({ error }) => {
-    if (error === null) return 'online';
-    return parseApiError(error) ? 'error' : 'offline';
-  });
+  return useStore(useAccount().engine.status, getConnectionState);
 }
 
 export function useIsSyncing(): boolean {
   return useStore(useAccount().engine.status, (status) => status.isSyncing);
+}
+
+/** True when the server has sent rows that only a newer release can show. */
+export function useHasSkippedRows(): boolean {
+  const { data = 0 } = useQuery<number>({ queryKey: SKIPPED_ROW_COUNT_KEY, queryFn: skipToken });
+  return data > 0;
 }

@@ -1,18 +1,9 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { DataSource } from '@/lib/session/account';
 import { useAccount } from '@/lib/session/AccountContext';
-import { projectVehicles } from '@/lib/sync/projection/projectVehiclesAndRoutes';
+import { getVehiclesQuery } from '@/lib/sync/queries';
+import { projectVehicles } from '@/lib/sync/resources/vehicles';
 import { usePendingWrites } from './usePendingWrites';
-import { listVehicles } from '@/lib/api/generated';
-import { getQueryKey } from '@/lib/sync/queryKeys';
-
-export function getVehiclesQuery({ client }: DataSource) {
-  return queryOptions({
-    queryKey: getQueryKey('vehicles'),
-    queryFn: async ({ signal }) => (await listVehicles({ client, signal })).data.vehicles,
-  });
-}
 
 export function useVehicles() {
   const writes = usePendingWrites();

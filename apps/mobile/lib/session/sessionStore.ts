@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient } from '@/lib/api/createApiClient';
 import * as api from '@/lib/api/generated';
-import { getProfileQuery } from '@/lib/queries/profile';
+import { getProfileQuery } from '@/lib/sync/queries';
 import type { SecureStorage } from '@/lib/platform/adapters';
 import { getAccountKeyPrefix, listKeys } from '@/lib/sync/keyValueStorage';
 import { getCacheKey } from '@/lib/sync/queryCache';

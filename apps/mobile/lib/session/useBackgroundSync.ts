@@ -3,27 +3,33 @@ import { AppState } from 'react-native';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import type { Account } from './account';
 import { openEventStream } from '@/lib/sync/eventStream';
+import type { RefreshScope } from '@/lib/sync/refreshQueries';
 
 /** Syncs `account` at start, on each server event, on reconnect and on return to the foreground. */
-export function useBackgroundSync({ token, engine }: Account): void {
+export function useBackgroundSync({ token, engine, queue }: Account): void {
   const { apiUrl, connectivity } = usePlatform();
 
   useEffect(() => {
-    const requestSync = () => void engine.requestSync();
     let closeEventStream: (() => void) | undefined;
+
+    // The sync that sends a write also refreshes what it changed.
+    function handleChange(scope: RefreshScope, writeId?: string) {
+      const isOwnWrite = queue.store.getState().writes.some(({ id }) => id === writeId);
+      if (!isOwnWrite) void engine.requestPartialSync(scope);
+    }
 
     // A socket rarely survives a network change or the background, and may not report that.
     function reconnect() {
       closeEventStream?.();
-      closeEventStream = openEventStream({ apiUrl, token, onChange: requestSync });
-      requestSync();
+      closeEventStream = openEventStream({ apiUrl, token, onChange: handleChange });
+      void engine.requestSync();
     }
 
     reconnect();
-    let wasOnline = true;
-    const unsubscribeConnectivity = connectivity.subscribe((isOnline) => {
-      if (isOnline !== wasOnline) reconnect();
-      wasOnline = isOnline;
+    const unsubscribeConnectivity = connectivity.subscribe((hasNetwork) => {
+      if (hasNetwork === engine.status.getState().hasNetwork) return;
+      engine.status.setState({ hasNetwork });
+      reconnect();
     });
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') reconnect();
@@ -34,5 +40,5 @@ export function useBackgroundSync({ token, engine }: Account): void {
       unsubscribeConnectivity();
       closeEventStream?.();
     };
-  }, [apiUrl, connectivity, engine, token]);
+  }, [apiUrl, connectivity, engine, queue, token]);
 }

@@ -1,59 +1,127 @@
-import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
-import { ACCOUNT_KEY, PERSISTED_RESOURCES } from './queryKeys';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import { z } from 'zod';
 import { getAccountKeyPrefix, type KeyValueStorage } from './keyValueStorage';
-
-const CACHE_FORMAT_VERSION = 1;
+import { FIRST_PAGE_SIZE, RESTART_CURSOR } from './queries';
+import { matchQueries } from './queryKeys';
+import {
+  badgeSchema,
+  changedTripSchema,
+  profileSchema,
+  type ActivityPage,
+  type DocumentSchemas,
+  type TripPage,
+} from './records';
+import { routeSchema } from './resources/routes';
+import { vehicleSchema } from './resources/vehicles';
+import { parseStoredValue, serializeStoredValue } from './storedFormat';
 
 /** At three bytes a character, this stays under Android's limit of 2 MB for one stored value. */
 export const MAX_CACHE_LENGTH = 600_000;
 
-interface StoredQuery {
-  queryKey: QueryKey;
-  data: unknown;
-  updatedAt: number;
+const storedQuerySchema = z.object({
+  queryKey: z.array(z.unknown()).readonly(),
+  data: z.unknown(),
+  updatedAt: z.number(),
+});
+
+type StoredQuery = z.output<typeof storedQuerySchema>;
+
+const CACHE_FORMAT = { schema: z.object({ queries: z.array(storedQuerySchema) }), migrations: [] };
+
+/** The queries that open offline, most important first. `activity` takes the space that is left. */
+const STORED_QUERY_NAMES = [
+  'skippedRowCount',
+  'profile',
+  'ledger',
+  'vehicles',
+  'routes',
+  'trips',
+  'tripChanges',
+  'badges',
+  'leaderboard',
+] as const;
+
+type StoredQueryName = (typeof STORED_QUERY_NAMES)[number] | 'activity';
+
+function createFirstPageSchema(pageSchema: z.ZodType) {
+  return z
+    .object({ pages: z.tuple([pageSchema]) })
+    .transform(({ pages }) => ({ pages, pageParams: [undefined] }));
 }
 
-interface StoredCache {
-  version: number;
-  queries: StoredQuery[];
+function createDataSchemas(schemas: DocumentSchemas): Record<StoredQueryName, z.ZodType> {
+  return {
+    skippedRowCount: z.number(),
+    profile: profileSchema,
+    ledger: schemas.ledger,
+    vehicles: schemas.listOf(vehicleSchema),
+    routes: schemas.listOf(routeSchema),
+    trips: createFirstPageSchema(schemas.tripPage),
+    tripChanges: schemas.listOf(changedTripSchema),
+    badges: schemas.listOf(badgeSchema),
+    leaderboard: schemas.leaderboard,
+    activity: createFirstPageSchema(schemas.activityPage),
+  };
 }
 
 export function getCacheKey(userId: string): string {
   return `${getAccountKeyPrefix(userId)}cache`;
 }
 
-function isPaginated(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data;
-}
-
 export function keepFirstPage<Page>(data: InfiniteData<Page>): InfiniteData<Page> {
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
-function toStoredQuery({ queryKey, state }: Query): StoredQuery {
-  const data = isPaginated(state.data) ? keepFirstPage(state.data) : state.data;
-  return { queryKey, data, updatedAt: state.dataUpdatedAt };
+function getJsonLength(value: unknown): number {
+  return JSON.stringify(value).length;
 }
 
-/** The queries that fit `MAX_CACHE_LENGTH`, taken by resource priority and then by recency. */
-function selectQueriesToStore(queryClient: QueryClient): StoredQuery[] {
-  const candidates = PERSISTED_RESOURCES.flatMap((resource) =>
-    queryClient
-      .getQueryCache()
-      .findAll({ queryKey: [ACCOUNT_KEY, resource] })
-      .filter((query) => query.state.data !== undefined)
-      .map(toStoredQuery)
-      .sort((a, b) => b.updatedAt - a.updatedAt),
-  );
+/** The first rows that fit `maxLength`, and at least one. */
+function takeRows<Row>(rows: Row[], maxLength: number): Row[] {
+  let length = 0;
+  return rows.slice(0, FIRST_PAGE_SIZE).filter((row, index) => {
+    length += getJsonLength(row) + 1;
+    return index === 0 || length <= maxLength;
+  });
+}
 
+function shortenPage(page: TripPage | ActivityPage, maxLength: number): object {
+  const [field, rows]: [string, unknown[]] =
+    'trips' in page ? ['trips', page.trips] : ['items', page.items];
+  const keptRows = takeRows(rows, maxLength);
+  if (keptRows.length === rows.length) return page;
+  return { ...page, [field]: keptRows, nextCursor: RESTART_CURSOR };
+}
+
+function isList(data: unknown): data is InfiniteData<TripPage | ActivityPage> {
+  return typeof data === 'object' && data !== null && 'pages' in data;
+}
+
+/** The queries that fit `MAX_CACHE_LENGTH`. Each user's activity gets an equal part of the rest. */
+function selectQueriesToStore(queryClient: QueryClient): StoredQuery[] {
   const selected: StoredQuery[] = [];
-  let totalLength = 0;
-  for (const query of candidates) {
-    const { length } = JSON.stringify(query);
-    if (totalLength + length > MAX_CACHE_LENGTH) continue;
+  let remainingLength = MAX_CACHE_LENGTH - getJsonLength({ version: 0, queries: [] });
+
+  const listQueries = (name: StoredQueryName) =>
+    queryClient.getQueriesData(matchQueries([name])).filter(([, data]) => data !== undefined);
+
+  function addQuery([queryKey, fullData]: [QueryKey, unknown], maxRowsLength: number) {
+    const data = isList(fullData)
+      ? { pages: fullData.pages.slice(0, 1).map((page) => shortenPage(page, maxRowsLength)) }
+      : fullData;
+    const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    const query = { queryKey, data, updatedAt };
+    const length = getJsonLength(query) + 1;
+    if (length > remainingLength) return;
     selected.push(query);
-    totalLength += length;
+    remainingLength -= length;
   }
+
+  for (const query of STORED_QUERY_NAMES.flatMap(listQueries)) addQuery(query, remainingLength / 2);
+  listQueries('activity').forEach((query, index, { length: queryCount }) => {
+    // Two parts for the last one, so that it fits together with its key and counterparty.
+    addQuery(query, remainingLength / (queryCount - index + 1));
+  });
   return selected;
 }
 
@@ -62,24 +130,21 @@ export function saveQueryCache(
   userId: string,
   queryClient: QueryClient,
 ): Promise<void> {
-  const cache: StoredCache = {
-    version: CACHE_FORMAT_VERSION,
-    queries: selectQueriesToStore(queryClient),
-  };
-  return storage.setItem(getCacheKey(userId), JSON.stringify(cache));
+  const json = serializeStoredValue(CACHE_FORMAT, { queries: selectQueriesToStore(queryClient) });
+  return storage.setItem(getCacheKey(userId), json);
 }
 
+/** An unreadable cache or query is left out. The server has all of that data. */
 export async function restoreQueryCache(
   storage: KeyValueStorage,
   userId: string,
-  queryClient: QueryClient,
+  { queryClient, schemas }: { queryClient: QueryClient; schemas: DocumentSchemas },
 ): Promise<void> {
   const json = await storage.getItem(getCacheKey(userId));
-  if (json === null) return;
-  const { version, queries } = JSON.parse(json) as StoredCache;
-  // Another version can only come from a newer release. The server has all of that data.
-  if (version !== CACHE_FORMAT_VERSION) return;
-  for (const { queryKey, data, updatedAt } of queries) {
-    queryClient.setQueryData(queryKey, data, { updatedAt });
+  const storedQueries = (json && parseStoredValue(CACHE_FORMAT, json)?.queries) || [];
+  const schemasByName = new Map(Object.entries(createDataSchemas(schemas)));
+  for (const { queryKey, data, updatedAt } of storedQueries) {
+    const result = schemasByName.get(String(queryKey[1]))?.safeParse(data);
+    if (result?.success) queryClient.setQueryData(queryKey, result.data, { updatedAt });
   }
 }

@@ -1,21 +1,37 @@
-/** The first element of every query key whose data a sync refreshes. The second is the resource. */
-export const ACCOUNT_KEY = 'account';
+import type { Query } from '@tanstack/react-query';
 
-/** The resources that open offline, most important first. */
-export const PERSISTED_RESOURCES = [
+/** The first element of every query key whose data a sync refreshes. The second is its name. */
+const ACCOUNT_KEY = 'account';
+
+export const QUERY_NAMES = [
   'profile',
   'ledger',
   'vehicles',
   'routes',
   'trips',
+  'filteredTrips',
+  'trip',
   'tripChanges',
+  'tripRevisions',
+  'activity',
+  'contacts',
   'badges',
   'leaderboard',
-  'activity',
 ] as const;
 
-type Resource = (typeof PERSISTED_RESOURCES)[number] | 'filteredTrips' | 'trip' | 'tripRevisions';
+export type QueryName = (typeof QUERY_NAMES)[number];
 
-export function getQueryKey(resource: Resource, ...parameters: unknown[]) {
-  return [ACCOUNT_KEY, resource, ...parameters] as const;
+/** Holds the number of rows in replies that only a newer release can read. It has no request. */
+export const SKIPPED_ROW_COUNT_KEY = [ACCOUNT_KEY, 'skippedRowCount'] as const;
+
+export function getQueryKey(name: QueryName, ...parameters: unknown[]) {
+  return [ACCOUNT_KEY, name, ...parameters] as const;
+}
+
+/** Query filters that match the queries with one of `names`. */
+export function matchQueries(names: readonly string[]) {
+  return {
+    queryKey: [ACCOUNT_KEY],
+    predicate: ({ queryKey: [, name] }: Query) => names.includes(String(name)),
+  };
 }

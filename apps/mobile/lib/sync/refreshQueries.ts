@@ -1,93 +1,98 @@
-import type { Query } from '@tanstack/react-query';
-import dayjs from 'dayjs';
-import { getActivityQuery } from '@/lib/queries/activity';
-import { getBadgesQuery } from '@/lib/queries/badges';
-import type { Ledger, LedgerEntry } from '@/lib/api/generated';
-import { getLeaderboardQuery } from '@/lib/queries/leaderboard';
-import { getLedgerQuery } from '@/lib/queries/ledger';
-import { getProfileQuery } from '@/lib/queries/profile';
-import { ACCOUNT_KEY } from './queryKeys';
-import { getRoutesQuery } from '@/lib/queries/routes';
-import { getTripsQuery } from '@/lib/queries/trips';
-import { getVehiclesQuery } from '@/lib/queries/vehicles';
-import type { DataSource } from '@/lib/session/account';
+import type { ChangedResource } from '@pitsplit/shared';
+import pLimit from 'p-limit';
+import type { LedgerEntry } from '@/lib/api/generated';
+import { toLocalTime } from '@/lib/dates';
+import { restartQueries } from './changeFeed';
+import * as queries from './queries';
+import { matchQueries, QUERY_NAMES, SKIPPED_ROW_COUNT_KEY, type QueryName } from './queryKeys';
 
-const MAX_ACTIVITY_PREFETCHES = 8;
-/** These wait for the other queries, so that the ledger does not queue behind them for a connection. */
-const DEFERRED_RESOURCES = ['badges', 'leaderboard', 'tripChanges'];
+/** What may have changed on the server. */
+export type RefreshScope = ChangedResource | 'leaderboard' | 'all';
 
-/** Holds the ledger entry with which a user's cached activity was last fetched. Not persisted. */
-function getFetchedEntryKey({ user }: LedgerEntry) {
-  return ['activityLedgerEntry', user.id];
-}
+/** Trips and settlements need no entry: the ledger's reply carries their changes. */
+const OUTDATED_QUERIES: Record<RefreshScope, readonly QueryName[]> = {
+  ledger: ['badges', 'leaderboard'],
+  leaderboard: ['badges', 'leaderboard'],
+  vehicles: ['vehicles'],
+  routes: ['routes'],
+  profile: ['profile', 'leaderboard'],
+  all: QUERY_NAMES.filter((name) => name !== 'ledger'),
+};
 
-function isActivityOutdated(source: DataSource, entry: LedgerEntry): boolean {
-  const fetchedEntry = source.queryClient.getQueryData(getFetchedEntryKey(entry));
-  return fetchedEntry === undefined ? entry.tripCount > 0 : fetchedEntry !== JSON.stringify(entry);
-}
+/** The ledger's reply also reports a change of the user's own name. */
+const LEDGER_SCOPES: RefreshScope[] = ['ledger', 'profile', 'all'];
 
-/** After a failure the activity stays outdated, so the next sync fetches it again. */
-async function prefetchActivity(source: DataSource, entry: LedgerEntry): Promise<void> {
+export const MAX_OFFLINE_ACTIVITY_COUNT = 50;
+const PREFETCH_CONCURRENCY = 6;
+
+/**
+ * Refetches what `scopes` have outdated, of the data on screen and the data that pending writes
+ * overlay. Rejects unless the latter has arrived. Any other query reports its error to its screen.
+ */
+export async function refreshQueries(
+  source: queries.DataSource,
+  scopes: readonly RefreshScope[],
+): Promise<void> {
   const { queryClient } = source;
-  const query = getActivityQuery(source, entry.user.id);
-  await queryClient.prefetchInfiniteQuery(query);
-  if (queryClient.getQueryState(query.queryKey)?.status === 'success') {
-    queryClient.setQueryData(getFetchedEntryKey(entry), JSON.stringify(entry));
+  const hasLedgerChanged = scopes.some((scope) => LEDGER_SCOPES.includes(scope));
+  const getSkippedRowCount = () => queryClient.getQueryData<number>(SKIPPED_ROW_COUNT_KEY) ?? 0;
+  const earlierSkippedRowCount = getSkippedRowCount();
+
+  const ledgerRead = hasLedgerChanged ? source.refreshLedger() : undefined;
+  restartQueries(
+    queryClient,
+    scopes.flatMap((scope) => OUTDATED_QUERIES[scope]),
+  );
+  await ledgerRead;
+
+  // These make a request only for stale or missing data, and join one that is in flight.
+  const staleOnScreen = {
+    ...matchQueries(OUTDATED_QUERIES.all),
+    stale: true,
+    type: 'active',
+  } as const;
+  await Promise.all([
+    queryClient.fetchQuery(queries.getProfileQuery(source)),
+    queryClient.fetchQuery(queries.getVehiclesQuery(source)),
+    queryClient.fetchQuery(queries.getRoutesQuery(source)),
+    queryClient.fetchInfiniteQuery(queries.getTripsQuery(source)),
+    queryClient.refetchQueries(staleOnScreen, { cancelRefetch: false }),
+  ]);
+  if (scopes.includes('all') && earlierSkippedRowCount > 0) {
+    queryClient.setQueryData(SKIPPED_ROW_COUNT_KEY, getSkippedRowCount() - earlierSkippedRowCount);
   }
 }
 
-function isDeferred({ queryKey: [, resource] }: Query): boolean {
-  return DEFERRED_RESOURCES.some((deferredResource) => deferredResource === resource);
+/** The users whose activity opens offline: those with an open balance, then by shared trips. */
+function listOfflineEntries(entries: readonly LedgerEntry[]): LedgerEntry[] {
+  const isOpen = (entry: LedgerEntry) => Number(entry.balances.length > 0);
+  return entries
+    .filter((entry) => entry.tripCount > 0 || entry.lastSettlements.length > 0)
+    .sort((a, b) => isOpen(b) - isOpen(a) || b.tripCount - a.tripCount)
+    .slice(0, MAX_OFFLINE_ACTIVITY_COUNT);
 }
 
-/** Marks the matching queries stale and starts to refetch the active ones. */
-async function restartQueries({ queryClient }: DataSource, predicate: (query: Query) => boolean) {
-  const filters = { queryKey: [ACCOUNT_KEY], predicate };
-  // A request in flight may predate the latest write, so its reply must not be reused.
-  await queryClient.cancelQueries(filters);
-  return { activeRefetch: queryClient.invalidateQueries(filters) };
-}
-
-/** The queries that pending writes overlay, and the profile. */
-async function fetchEssentialQueries(source: DataSource): Promise<Ledger> {
+/** Fetches what must open offline and is not on screen. A failure is retried by the next sync. */
+export async function prefetchQueries(
+  source: queries.DataSource,
+  scopes: readonly RefreshScope[],
+): Promise<void> {
   const { queryClient } = source;
-  const [ledger] = await Promise.all([
-    queryClient.fetchQuery(getLedgerQuery(source)),
-    queryClient.fetchQuery(getProfileQuery(source)),
-    queryClient.fetchQuery(getVehiclesQuery(source)),
-    queryClient.fetchQuery(getRoutesQuery(source)),
-    queryClient.fetchInfiniteQuery(getTripsQuery(source)),
-  ]);
-  return ledger;
-}
+  const entries = queryClient.getQueryData(queries.getLedgerQuery(source).queryKey)?.entries ?? [];
+  const limitConcurrency = pLimit(PREFETCH_CONCURRENCY);
+  const prefetches = listOfflineEntries(entries)
+    .map(({ user }) => queries.getActivityQuery(source, user.id))
+    .filter(({ queryKey }) => queryClient.getQueryData(queryKey) === undefined)
+    .map((query) => limitConcurrency(() => queryClient.prefetchInfiniteQuery(query)));
 
-async function refreshEssentialQueries(source: DataSource): Promise<Ledger> {
-  const { activeRefetch } = await restartQueries(source, (query) => !isDeferred(query));
-  await Promise.all([fetchEssentialQueries(source), activeRefetch]);
-  // A screen that closes cancels its fetch, which then resolves with the old data. That query is
-  // still stale, so this call fetches it again. It makes no request for the others.
-  return fetchEssentialQueries(source);
-}
-
-async function refreshDeferredQueries(source: DataSource, ledger: Ledger): Promise<void> {
-  const { queryClient } = source;
-  const { activeRefetch } = await restartQueries(source, isDeferred);
-  await Promise.all([
-    queryClient.prefetchQuery(getBadgesQuery(source)),
-    queryClient.prefetchQuery(getLeaderboardQuery(source)),
-    queryClient.prefetchQuery(getLeaderboardQuery(source, dayjs().format('YYYY-MM'))),
-    activeRefetch,
-    ...ledger.entries
-      .filter((entry) => isActivityOutdated(source, entry))
-      .slice(0, MAX_ACTIVITY_PREFETCHES)
-      .map((entry) => prefetchActivity(source, entry)),
-  ]);
-}
-
-/**
- * Refetches what is on screen and everything that must open offline. Rejects unless the data that
- * pending writes overlay has arrived. Any other query reports its own error to its screen.
- */
-export async function refreshQueries(source: DataSource): Promise<void> {
-  await refreshDeferredQueries(source, await refreshEssentialQueries(source));
+  if (scopes.includes('all')) {
+    prefetches.push(
+      queryClient.prefetchQuery(queries.getBadgesQuery(source)),
+      queryClient.prefetchQuery(queries.getLeaderboardQuery(source)),
+      queryClient.prefetchQuery(
+        queries.getLeaderboardQuery(source, toLocalTime().format('YYYY-MM')),
+      ),
+    );
+  }
+  await Promise.all(prefetches);
 }

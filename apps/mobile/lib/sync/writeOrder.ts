@@ -1,63 +1,60 @@
 import {
   getEntityId,
+  getResource,
   isCreateWrite,
-  isWriteOf,
   listAffectedUserIds,
   type PendingWrite,
 } from './pendingWrite';
 
-/** True when `write` must not reach the server before `earlier` has. */
-function dependsOn(write: PendingWrite, earlier: PendingWrite): boolean {
-  if (getEntityId(write) === getEntityId(earlier)) return true;
-
-  const userIds = listAffectedUserIds(write);
-  if (earlier.kind === 'guest.create') return userIds.includes(getEntityId(earlier));
-
-  const earlierUserIds = listAffectedUserIds(earlier);
-  return isWriteOf('settlement', write) && userIds.every((id) => earlierUserIds.includes(id));
-}
-
 /**
- * The ids of the writes that cannot be sent now: the failed ones, those in `skippedIds`, and every
- * later write that depends on one of them.
+ * The ids of the writes that wait for the user: the failed ones, the later writes to their records,
+ * and the writes that involve a user whose create has failed.
  */
-export function findBlockedWriteIds(
-  writes: readonly PendingWrite[],
-  skippedIds: ReadonlySet<string> = new Set(),
-): Set<string> {
-  const blockedWrites: PendingWrite[] = [];
+export function findStoppedWriteIds(writes: readonly PendingWrite[]): Set<string> {
+  const uncreatedIds = new Set(
+    writes.filter((write) => write.status === 'failed' && isCreateWrite(write)).map(getEntityId),
+  );
+  const stoppedEntityIds = new Set<string>();
+  const stoppedWriteIds = new Set<string>();
   for (const write of writes) {
-    if (write.status === 'acknowledged') continue;
-    const isBlocked =
-      write.status === 'failed' ||
-      skippedIds.has(write.id) ||
-      blockedWrites.some((earlier) => dependsOn(write, earlier));
-    if (isBlocked) blockedWrites.push(write);
+    const isHeld =
+      stoppedEntityIds.has(getEntityId(write)) ||
+      listAffectedUserIds(write).some((userId) => uncreatedIds.has(userId));
+    if (write.status === 'failed' || (write.status === 'queued' && isHeld)) {
+      stoppedEntityIds.add(getEntityId(write));
+      stoppedWriteIds.add(write.id);
+    }
   }
-  return new Set(blockedWrites.map((write) => write.id));
+  return stoppedWriteIds;
 }
 
-function listReferencedIds(write: PendingWrite): (string | null)[] {
-  if (!isWriteOf('trip', write)) return [];
-  const { vehicleId, routeId } = write.payload.entity;
-  return [vehicleId, routeId, ...listAffectedUserIds(write)];
+function createsReferencedRecord(candidate: PendingWrite, write: PendingWrite): boolean {
+  const referencedIds = getResource(write).listReferencedIds?.(write) ?? [];
+  return (
+    isCreateWrite(candidate) &&
+    [...listAffectedUserIds(write), ...referencedIds].includes(getEntityId(candidate))
+  );
 }
 
+/** True when `write` must not reach the server before `other` has been answered. */
+function mustWaitFor(write: PendingWrite, other: PendingWrite): boolean {
+  // A fixed write keeps its position, so a create that it needs can be later in the queue.
+  if (createsReferencedRecord(other, write)) return true;
+  if (other.sequence >= write.sequence) return false;
+  if (getEntityId(other) === getEntityId(write)) return true;
+  return getResource(write).mustFollow?.(write, listAffectedUserIds(other)) ?? false;
+}
+
+/** The first write that can be sent now. Other writes may pass those in `skippedIds`. */
 export function findNextWrite(
   writes: readonly PendingWrite[],
   skippedIds: ReadonlySet<string>,
 ): PendingWrite | undefined {
-  const blockedIds = findBlockedWriteIds(writes, skippedIds);
-  const sendableWrites = writes.filter(
-    (write) => write.status !== 'acknowledged' && !blockedIds.has(write.id),
+  const stoppedIds = findStoppedWriteIds(writes);
+  const unanswered = writes.filter(
+    (write) => write.status !== 'acknowledged' && !stoppedIds.has(write.id),
   );
-  const [firstWrite] = sendableWrites;
-  if (!firstWrite) return undefined;
-
-  // A fixed trip keeps its position, so the guest, vehicle or route that it needs can be behind it.
-  const referencedIds = listReferencedIds(firstWrite);
-  const prerequisite = sendableWrites.find(
-    (write) => isCreateWrite(write) && referencedIds.includes(getEntityId(write)),
+  return unanswered.find(
+    (write) => !skippedIds.has(write.id) && !unanswered.some((other) => mustWaitFor(write, other)),
   );
-  return prerequisite ?? firstWrite;
 }

@@ -2,14 +2,12 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getAccountKeyPrefix, listKeys, type KeyValueStorage } from './keyValueStorage';
 import type { PendingWrite } from './pendingWrite';
+import { QUEUE_FORMAT } from './queueFormat';
+import { parseStoredValue, serializeStoredValue } from './storedFormat';
 
-const QUEUE_FORMAT_VERSION = 1;
-
-interface StoredWrite {
-  version: number;
-  write: PendingWrite;
-  /** The writes that the same change removes. Their keys outlive it if the app is killed midway. */
-  removedWriteIds?: string[];
+/** A stored write that is damaged, or that a newer release wrote. It stays until it is discarded. */
+export interface UnreadableWrite {
+  sequence: number;
 }
 
 export interface QueueChange {
@@ -19,26 +17,22 @@ export interface QueueChange {
 }
 
 export interface WriteQueue {
-  store: StoreApi<{ writes: PendingWrite[] }>;
+  store: StoreApi<{ writes: PendingWrite[]; unreadableWrites: UnreadableWrite[] }>;
   /**
    * Persists the change that `planChange` derives from the current writes, and only then shows it
    * in `store`. Changes run one at a time, and `remove` takes effect atomically with the first
    * `put`. Rejects if storage fails.
    */
-  applyChange: (planChange: (writes: PendingWrite[]) => QueueChange) => Promise<void>;
+  applyChange: (
+    planChange: (writes: PendingWrite[], nextSequence: number) => QueueChange,
+  ) => Promise<void>;
+  /** The writes after every change that has been requested so far. */
+  listSettledWrites: () => Promise<PendingWrite[]>;
+  discardUnreadableWrite: (write: UnreadableWrite) => Promise<void>;
 }
 
-function sortBySequence(writes: PendingWrite[]): PendingWrite[] {
+function sortBySequence<Write extends UnreadableWrite>(writes: Write[]): Write[] {
   return [...writes].sort((a, b) => a.sequence - b.sequence);
-}
-
-function parseStoredWrite(key: string, json: string): StoredWrite {
-  const stored = JSON.parse(json) as StoredWrite;
-  const { version } = stored;
-  if (version !== QUEUE_FORMAT_VERSION) {
-    throw new Error(`${key} has format version ${version}, expected ${QUEUE_FORMAT_VERSION}`);
-  }
-  return stored;
 }
 
 /** Opens one account's queue. Each write has its own key, since Android caps one value at 2 MB. */
@@ -47,14 +41,18 @@ export async function loadWriteQueue(
   userId: string,
 ): Promise<WriteQueue> {
   const keyPrefix = `${getAccountKeyPrefix(userId)}queue/`;
-  const getKey = (write: PendingWrite) => `${keyPrefix}${write.sequence}`;
+  const getKey = ({ sequence }: UnreadableWrite) => `${keyPrefix}${sequence}`;
 
-  const entries = await storage.multiGet(await listKeys(storage, keyPrefix));
-  const storedWrites = entries.flatMap(([key, json]) =>
-    json ? [parseStoredWrite(key, json)] : [],
+  const entries = (await storage.multiGet(await listKeys(storage, keyPrefix))).map(
+    ([key, json]) => ({
+      sequence: Number(key.slice(keyPrefix.length)),
+      stored: parseStoredValue(QUEUE_FORMAT, json ?? ''),
+    }),
   );
+  const storedWrites = entries.flatMap(({ stored }) => stored ?? []);
   const store = createStore(() => ({
     writes: sortBySequence(storedWrites.map(({ write }) => write)),
+    unreadableWrites: sortBySequence<UnreadableWrite>(entries.filter(({ stored }) => !stored)),
   }));
   const runExclusively = pLimit(1);
 
@@ -71,8 +69,8 @@ export async function loadWriteQueue(
   async function persistChange({ put = [], remove = [] }: QueueChange) {
     const removedWriteIds = remove.length > 0 ? remove.map(({ id }) => id) : undefined;
     for (const write of put) {
-      const stored: StoredWrite = { version: QUEUE_FORMAT_VERSION, write, removedWriteIds };
-      await storage.setItem(getKey(write), JSON.stringify(stored));
+      const json = serializeStoredValue(QUEUE_FORMAT, { write, removedWriteIds });
+      await storage.setItem(getKey(write), json);
       publishChange([write, ...remove], [write]);
     }
     if (remove.length > 0) {
@@ -81,12 +79,26 @@ export async function loadWriteQueue(
     }
   }
 
+  function applyChange(planChange: Parameters<WriteQueue['applyChange']>[0]) {
+    const { writes, unreadableWrites } = store.getState();
+    const lastSequences = [writes, unreadableWrites].map((list) => list.at(-1)?.sequence ?? 0);
+    return persistChange(planChange(writes, Math.max(...lastSequences) + 1));
+  }
+
+  async function discardUnreadableWrite(write: UnreadableWrite) {
+    const { unreadableWrites } = store.getState();
+    if (!unreadableWrites.includes(write)) return;
+    await storage.multiRemove([getKey(write)]);
+    store.setState({ unreadableWrites: unreadableWrites.filter((other) => other !== write) });
+  }
+
   const removedIds = new Set(storedWrites.flatMap((stored) => stored.removedWriteIds ?? []));
   await persistChange({ remove: store.getState().writes.filter(({ id }) => removedIds.has(id)) });
 
   return {
     store,
-    applyChange: (planChange) =>
-      runExclusively(() => persistChange(planChange(store.getState().writes))),
+    applyChange: (planChange) => runExclusively(applyChange, planChange),
+    listSettledWrites: () => runExclusively(() => store.getState().writes),
+    discardUnreadableWrite: (write) => runExclusively(discardUnreadableWrite, write),
   };
 }

@@ -1,6 +1,6 @@
 import { formatPlainAmount, formatPlainPrice, getPriceUnit } from '@pitsplit/shared';
 import type { RouteLastTrip, SavedRoute, Trip } from '@/lib/api/generated';
-import type { RoutePath } from '@/lib/sync/requestBodies';
+import type { RoutePath } from '@/lib/trips/routePath';
 import type { TripFormContext } from './context';
 import { reconcileValues } from './reconcileValues';
 import { fillDistanceText, hasCoordinates } from './routeChanges';

@@ -13,7 +13,7 @@ import {
   type ParseResult,
 } from '@pitsplit/shared';
 import type { Trip } from '@/lib/api/generated';
-import type { RoutePath } from '@/lib/sync/requestBodies';
+import type { RoutePath } from '@/lib/trips/routePath';
 import { buildTrip } from '@/lib/trips/buildTrip';
 import {
   findSnapshot,

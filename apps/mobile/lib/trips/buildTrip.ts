@@ -1,6 +1,6 @@
 import { getLocalHour, sortByUserId, splitTrip } from '@pitsplit/shared';
-import type { Trip, TripParticipant } from '@/lib/api/generated';
-import { pickRoutePath, type RoutePath } from '@/lib/sync/requestBodies';
+import type { Trip, TripInput, TripParticipant } from '@/lib/api/generated';
+import { pickRoutePath, type RoutePath } from './routePath';
 
 export type DraftParticipant = Omit<TripParticipant, 'shareCents' | 'paidCents'>;
 
@@ -19,12 +19,19 @@ export type TripDraft = RoutePath &
     | 'payerIds'
     | 'extraCosts'
     | 'fuelCostOverrideCents'
-  > & { participants: DraftParticipant[] };
+  > & {
+    participants: DraftParticipant[];
+    /** When the user typed `price`, or null if they did not touch it. */
+    priceTypedAt?: string | null;
+  };
 
 type TripIdentity = Pick<Trip, 'id' | 'creatorId' | 'updatedAt' | 'changedAt'>;
 
 /** The trip that the server will return for `draft`, with the same split. */
-export function buildTrip(draft: TripDraft, identity: TripIdentity): Trip {
+export function buildTrip(
+  draft: TripDraft,
+  { id, creatorId, updatedAt, changedAt }: TripIdentity,
+): Trip {
   const split = splitTrip(draft);
   const { nickname, fuelType, efficiency, efficiencyUnit } = draft.vehicleSnapshot;
   const participants = sortByUserId(draft.participants).flatMap(({ userId, displayName, kind }) =>
@@ -34,7 +41,11 @@ export function buildTrip(draft: TripDraft, identity: TripIdentity): Trip {
   );
 
   return {
-    ...identity,
+    id,
+    creatorId,
+    updatedAt,
+    changedAt,
+    changeSequence: 0,
     ...pickRoutePath(draft),
     ...split,
     participants,
@@ -51,5 +62,29 @@ export function buildTrip(draft: TripDraft, identity: TripIdentity): Trip {
     extraCosts: draft.extraCosts,
     fuelCostOverrideCents: draft.fuelCostOverrideCents,
     status: 'active',
+  };
+}
+
+export function toTripInput(trip: Trip): TripInput {
+  return {
+    ...pickRoutePath(trip),
+    id: trip.id,
+    oneWayKm: trip.oneWayKm,
+    isReturn: trip.isReturn,
+    vehicleId: trip.vehicleId,
+    routeId: trip.routeId,
+    vehicleSnapshot: trip.vehicleSnapshot,
+    price: trip.price,
+    currency: trip.currency,
+    tripAt: trip.tripAt,
+    participants: trip.participants.map(({ userId, isDriver, isOneWay }) => ({
+      userId,
+      isDriver,
+      isOneWay,
+    })),
+    payerIds: trip.payerIds,
+    extraCosts: trip.extraCosts,
+    fuelCostOverrideCents: trip.fuelCostOverrideCents,
+    updatedAt: trip.updatedAt,
   };
 }

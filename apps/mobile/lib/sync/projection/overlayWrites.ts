@@ -1,5 +1,3 @@
-import type { Settlement, Trip } from '@/lib/api/generated';
-import { isCreateWrite, isWriteOf, type PendingWrite } from '../pendingWrite';
 import type { TrackedWrite, WriteState } from './trackWrites';
 
 export type SyncState = 'synced' | WriteState;
@@ -11,52 +9,39 @@ export type Projected<Entity> = Entity & {
   isUnsaved: boolean;
 };
 
-export type WriteWithEntity<Entity> = PendingWrite & {
-  state: WriteState;
-  payload: { entity: Entity };
-};
+type WriteOf<Entity> = Pick<TrackedWrite, 'state' | 'action'> & { payload: { entity: Entity } };
+
+function replaceOrRemove<Entity>(_current: Entity, write: WriteOf<Entity>): Entity | null {
+  return write.action === 'remove' ? null : write.payload.entity;
+}
 
 /**
  * Applies `writes` to `entities` by id, so a write that the list already includes changes nothing.
  * A failed or blocked change only labels the record, which keeps the figures that balances count.
+ * `applyWrite` gives a record's next version, or null to leave it out.
  */
-export function overlayWrites<Entity extends { id: string }>(
+export function overlayWrites<Entity extends { id: string }, Write extends WriteOf<Entity>>(
   entities: readonly Entity[],
-  writes: readonly WriteWithEntity<Entity>[],
+  writes: readonly Write[],
+  applyWrite: (current: Entity, write: Write) => Entity | null = replaceOrRemove,
 ): Projected<Entity>[] {
   const projectedById = new Map<string, Projected<Entity>>(
     entities.map((entity) => [entity.id, { ...entity, syncState: 'synced', isUnsaved: false }]),
   );
 
   for (const write of writes) {
-    const entity: Entity = write.payload.entity;
-    const current = projectedById.get(entity.id);
-    if (write.state === 'pending' || (isCreateWrite(write) && !current)) {
-      const isUnsaved = write.state !== 'pending';
-      projectedById.set(entity.id, { ...entity, syncState: write.state, isUnsaved });
+    const { state: syncState, payload } = write;
+    const { id } = payload.entity;
+    const current = projectedById.get(id);
+    if (syncState === 'pending') {
+      const next = applyWrite(current ?? payload.entity, write);
+      if (next) projectedById.set(id, { ...next, syncState, isUnsaved: false });
+      else projectedById.delete(id);
+    } else if (!current && write.action === 'create') {
+      projectedById.set(id, { ...payload.entity, syncState, isUnsaved: true });
     } else if (current && current.syncState !== 'failed') {
-      projectedById.set(entity.id, { ...current, syncState: write.state });
+      projectedById.set(id, { ...current, syncState });
     }
   }
   return [...projectedById.values()];
-}
-
-export function projectTrips(
-  trips: readonly Trip[],
-  writes: readonly TrackedWrite[],
-): Projected<Trip>[] {
-  return overlayWrites(
-    trips,
-    writes.filter((write) => isWriteOf('trip', write)),
-  );
-}
-
-export function projectSettlements(
-  settlements: readonly Settlement[],
-  writes: readonly TrackedWrite[],
-): Projected<Settlement>[] {
-  return overlayWrites(
-    settlements,
-    writes.filter((write) => isWriteOf('settlement', write)),
-  );
 }

@@ -1,12 +1,15 @@
-import { normalizeSearchText } from '@pitsplit/shared';
-import type { ActivityItem, Settlement, Trip } from '@/lib/api/generated';
-import { projectSettlements, projectTrips, type Projected } from './overlayWrites';
+import { normalizeSearchText, splitSearchWords } from '@pitsplit/shared';
+import { getItemTimeMs, isItemWithUser } from '../activityItems';
+import type { ActivityItem, StoredSettlement, StoredTrip } from '../records';
+import { projectSettlements } from '../resources/settlements';
+import { projectTrips } from '../resources/trips';
+import type { Projected } from './overlayWrites';
 import type { TrackedWrite } from './trackWrites';
 
 export interface TripFilter {
   userId?: string;
   role?: 'driver' | 'rider';
-  /** Matches either location label, ignoring case and accents. */
+  /** Each word matches either location label or the saved route's name, ignoring case and accents. */
   q?: string;
   /** Inclusive bounds of `tripAt`, in ISO 8601. */
   from?: string;
@@ -14,35 +17,43 @@ export interface TripFilter {
 }
 
 export type ProjectedActivityItem =
-  | { type: 'trip'; trip: Projected<Trip> }
-  | { type: 'settlement'; settlement: Projected<Settlement> };
+  | { type: 'trip'; trip: Projected<StoredTrip> }
+  | { type: 'settlement'; settlement: Projected<StoredSettlement> };
 
-export function matchesFilter(trip: Trip, filter: TripFilter, viewerId: string): boolean {
-  const { userId, role, q, from, to } = filter;
-  const isDriver = trip.participants.some((item) => item.userId === viewerId && item.isDriver);
-  const labels = [trip.originLabel, trip.destLabel];
-  return (
-    (!userId || trip.participants.some((participant) => participant.userId === userId)) &&
-    (!role || isDriver === (role === 'driver')) &&
-    (!q || labels.some((label) => normalizeSearchText(label).includes(normalizeSearchText(q)))) &&
-    (!from || Date.parse(trip.tripAt) >= Date.parse(from)) &&
-    (!to || Date.parse(trip.tripAt) <= Date.parse(to))
-  );
-}
-
-function getTimeMs(item: ProjectedActivityItem): number {
-  return Date.parse(item.type === 'trip' ? item.trip.tripAt : item.settlement.createdAt);
-}
-
-/** The trips that the server matched to `filter`, plus the queued ones that match it. Newest first. */
-export function projectTripList(
-  trips: readonly Trip[],
-  writes: readonly TrackedWrite[],
-  filter: TripFilter,
+/** The server's filter, for the trips that it has not filtered. `routes` are the viewer's own. */
+export function createTripMatcher(
+  { userId, role, q = '', from, to }: TripFilter,
   viewerId: string,
-): Projected<Trip>[] {
+  routes: readonly { id: string; name: string }[] = [],
+) {
+  const words = splitSearchWords(q);
+
+  function containsEveryWord({ originLabel, destLabel, routeId }: StoredTrip): boolean {
+    const routeName = routes.find(({ id }) => id === routeId)?.name ?? '';
+    const text = normalizeSearchText([originLabel, destLabel, routeName].join('\n'));
+    return words.every((word) => text.includes(word));
+  }
+
+  return (trip: StoredTrip): boolean => {
+    const isDriver = trip.participants.some((item) => item.userId === viewerId && item.isDriver);
+    return (
+      (!userId || trip.participants.some((participant) => participant.userId === userId)) &&
+      (!role || isDriver === (role === 'driver')) &&
+      (words.length === 0 || containsEveryWord(trip)) &&
+      (!from || Date.parse(trip.tripAt) >= Date.parse(from)) &&
+      (!to || Date.parse(trip.tripAt) <= Date.parse(to))
+    );
+  };
+}
+
+/** The trips that the server listed, plus the queued ones that `isMatch` accepts. Newest first. */
+export function projectTripList(
+  trips: readonly StoredTrip[],
+  writes: readonly TrackedWrite[],
+  isMatch: (trip: StoredTrip) => boolean = () => true,
+): Projected<StoredTrip>[] {
   return projectTrips(trips, writes)
-    .filter((trip) => trip.syncState === 'synced' || matchesFilter(trip, filter, viewerId))
+    .filter((trip) => trip.syncState === 'synced' || isMatch(trip))
     .sort((a, b) => Date.parse(b.tripAt) - Date.parse(a.tripAt));
 }
 
@@ -51,7 +62,6 @@ export function projectActivity(
   items: readonly ActivityItem[],
   writes: readonly TrackedWrite[],
   userId: string,
-  viewerId: string,
 ): ProjectedActivityItem[] {
   const trips = items.flatMap((item) => (item.type === 'trip' ? [item.trip] : []));
   const settlements = items.flatMap((item) =>
@@ -60,11 +70,10 @@ export function projectActivity(
 
   return [
     ...projectSettlements(settlements, writes)
-      .filter(({ fromUser, toUser }) => fromUser === userId || toUser === userId)
-      .map((settlement) => ({ type: 'settlement' as const, settlement })),
-    ...projectTripList(trips, writes, { userId }, viewerId).map((trip) => ({
-      type: 'trip' as const,
-      trip,
-    })),
-  ].sort((a, b) => getTimeMs(b) - getTimeMs(a));
+      .map((settlement) => ({ type: 'settlement' as const, settlement }))
+      .filter((item) => isItemWithUser(item, userId)),
+    ...projectTripList(trips, writes, (trip) => isItemWithUser({ type: 'trip', trip }, userId)).map(
+      (trip) => ({ type: 'trip' as const, trip }),
+    ),
+  ].sort((a, b) => getItemTimeMs(b) - getItemTimeMs(a));
 }

@@ -1,5 +1,6 @@
-import type { PendingWrite } from '../pendingWrite';
-import { findBlockedWriteIds } from '../writeOrder';
+import { getWriteKind, type PendingWrite } from '../pendingWrite';
+import type { WriteKind } from '../resources/resource';
+import { findStoppedWriteIds } from '../writeOrder';
 
 /**
  * - `pending`: on its way, and already counted in balances.
@@ -8,12 +9,13 @@ import { findBlockedWriteIds } from '../writeOrder';
  */
 export type WriteState = 'pending' | 'failed' | 'blocked';
 
-export type TrackedWrite = PendingWrite & { state: WriteState };
+export type TrackedWrite = PendingWrite & { state: WriteState; action: WriteKind['action'] };
 
 export function trackWrites(writes: readonly PendingWrite[]): TrackedWrite[] {
-  const blockedIds = findBlockedWriteIds(writes);
+  const stoppedIds = findStoppedWriteIds(writes);
   return writes.map((write) => {
-    if (write.status === 'failed') return { ...write, state: 'failed' };
-    return { ...write, state: blockedIds.has(write.id) ? 'blocked' : 'pending' };
+    const { action } = getWriteKind(write);
+    if (write.status === 'failed') return { ...write, action, state: 'failed' };
+    return { ...write, action, state: stoppedIds.has(write.id) ? 'blocked' : 'pending' };
   });
 }
