@@ -7,6 +7,7 @@ import {
   badgeSchema,
   changedTripSchema,
   profileSchema,
+  supportSchema,
   type ActivityPage,
   type DocumentSchemas,
   type TripPage,
@@ -32,6 +33,7 @@ const CACHE_FORMAT = { schema: z.object({ queries: z.array(storedQuerySchema) })
 const STORED_QUERY_NAMES = [
   'skippedRowCount',
   'profile',
+  'support',
   'ledger',
   'vehicles',
   'routes',
@@ -53,6 +55,7 @@ function createDataSchemas(schemas: DocumentSchemas): Record<StoredQueryName, z.
   return {
     skippedRowCount: z.number(),
     profile: profileSchema,
+    support: supportSchema,
     ledger: schemas.ledger,
     vehicles: schemas.listOf(vehicleSchema),
     routes: schemas.listOf(routeSchema),

@@ -17,6 +17,7 @@ export const QUERY_NAMES = [
   'contacts',
   'badges',
   'leaderboard',
+  'support',
 ] as const;
 
 export type QueryName = (typeof QUERY_NAMES)[number];

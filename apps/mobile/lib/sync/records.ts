@@ -28,6 +28,11 @@ export const profileSchema = z.object({
   createdAt: z.string(),
 });
 
+export const supportSchema = z.object({
+  operatorName: z.string().nullable(),
+  supportContact: z.string().nullable(),
+});
+
 /** The end points and road geometry that trips and saved routes share. */
 export const routePathSchema = z.object({
   originLabel: z.string(),

@@ -16,8 +16,13 @@ export interface QueueChange {
   remove?: PendingWrite[];
 }
 
+interface QueueState {
+  writes: PendingWrite[];
+  unreadableWrites: UnreadableWrite[];
+}
+
 export interface WriteQueue {
-  store: StoreApi<{ writes: PendingWrite[]; unreadableWrites: UnreadableWrite[] }>;
+  store: StoreApi<QueueState>;
   /**
    * Persists the change that `planChange` derives from the current writes, and only then shows it
    * in `store`. Changes run one at a time, and `remove` takes effect atomically with the first
@@ -29,6 +34,11 @@ export interface WriteQueue {
   /** The writes after every change that has been requested so far. */
   listSettledWrites: () => Promise<PendingWrite[]>;
   discardUnreadableWrite: (write: UnreadableWrite) => Promise<void>;
+}
+
+/** The number of writes that exist only on this phone. */
+export function countUnsentWrites({ writes, unreadableWrites }: QueueState): number {
+  return writes.filter((write) => write.status !== 'acknowledged').length + unreadableWrites.length;
 }
 
 function sortBySequence<Write extends UnreadableWrite>(writes: Write[]): Write[] {
