@@ -1,13 +1,18 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParamsSchema } from '../schemas/common';
-import { tripListSchema, tripRevisionListSchema } from '../schemas/trip-revisions';
-import { listTripChanges, listTripRevisions } from '../services/trips/revisions';
+import {
+  changedTripListSchema,
+  tripRevisionPageSchema,
+  tripRevisionQuerySchema,
+} from '../schemas/trip-revisions';
+import { listChangedTrips } from '../services/trip-changes';
+import { listTripRevisions } from '../services/trips/revisions';
 
 export const tripRevisionRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/trip-changes',
-    { schema: { operationId: 'listTripChanges', response: { 200: tripListSchema } } },
-    async ({ userId }) => ({ trips: await listTripChanges(app.db, userId) }),
+    { schema: { operationId: 'listTripChanges', response: { 200: changedTripListSchema } } },
+    async ({ userId }) => ({ trips: await listChangedTrips(app.db, userId) }),
   );
 
   app.get(
@@ -16,11 +21,10 @@ export const tripRevisionRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         operationId: 'listTripRevisions',
         params: idParamsSchema,
-        response: { 200: tripRevisionListSchema },
+        querystring: tripRevisionQuerySchema,
+        response: { 200: tripRevisionPageSchema },
       },
     },
-    async ({ userId, params }) => ({
-      revisions: await listTripRevisions(app.db, userId, params.id),
-    }),
+    ({ userId, params, query }) => listTripRevisions(app.db, userId, params.id, query),
   );
 };

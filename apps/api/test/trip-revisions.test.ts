@@ -1,0 +1,152 @@
+import { DEFAULT_PAGE_SIZE } from '@pitsplit/shared/server';
+import { describe, expect, test } from 'vitest';
+import { useTestApp } from './support/app';
+import { buildParticipants, createTrip, editTrip, readAllPages } from './support/fixtures';
+import { createFriends, expectRefusal, expectSuccess } from './support/users';
+
+const app = await useTestApp();
+
+/** `a` drives `b` for 12.00. `c` is their friend and is not on the trip. */
+async function createSharedTrip() {
+  const [a, b, c] = await createFriends(app, 3);
+  const input = await createTrip(a, [b]);
+  const url = `/trips/${input.id}/revisions`;
+
+  /** Saves the original trip with `riders` and `changes`, and returns the stored version. */
+  async function applyEdit(riders, changes = {}) {
+    const participants = buildParticipants([a], riders);
+    return expectSuccess(await editTrip(a, input, { participants, ...changes }));
+  }
+  async function applyPriceEdits(riders, editCount: number) {
+    for (let price = 1; price <= editCount; price++) await applyEdit(riders, { price });
+  }
+  return { a, b, c, input, url, applyEdit, applyPriceEdits };
+}
+
+const listPrices = (revisions) => revisions.map(({ after }) => after.price);
+
+async function listEdits(user) {
+  const [trip] = (await user.read('/trip-changes')).trips;
+  return trip.edits;
+}
+
+describe('GET /trips/:id/revisions', () => {
+  test('lists each change, newest first', async () => {
+    const { a, b, input, url, applyEdit } = await createSharedTrip();
+    await applyEdit([b], { price: 3 });
+    await a.delete(`/trips/${input.id}`);
+    expect((await b.read(url)).revisions).toMatchObject([
+      { kind: 'deleted', before: { status: 'active' }, after: { status: 'deleted' } },
+      { kind: 'edited', before: { totalCost: 1200 }, after: { totalCost: 2400 } },
+    ]);
+  });
+
+  test('returns one page without parameters', async () => {
+    const { b, url, applyPriceEdits } = await createSharedTrip();
+    await applyPriceEdits([b], DEFAULT_PAGE_SIZE + 1);
+    expect((await b.read(url)).revisions).toHaveLength(DEFAULT_PAGE_SIZE);
+  });
+
+  test('pages through every revision once', async () => {
+    const { b, url, applyPriceEdits } = await createSharedTrip();
+    await applyPriceEdits([b], 5);
+    const revisions = await readAllPages(b, `${url}?limit=2`, 'revisions');
+    expect(listPrices(revisions)).toEqual([5, 4, 3, 2, 1]);
+  });
+
+  test('does not shift the next page after a new edit', async () => {
+    const { b, url, applyEdit, applyPriceEdits } = await createSharedTrip();
+    await applyPriceEdits([b], 2);
+    const { nextCursor } = await b.read(`${url}?limit=1`);
+    await applyEdit([b], { price: 9 });
+    expect(listPrices((await b.read(`${url}?cursor=${nextCursor}`)).revisions)).toEqual([1]);
+  });
+
+  test.each(['cursor=x', 'cursor=-1', `cursor=${'9'.repeat(30)}`, 'limit=101'])(
+    'refuses %s',
+    async (query) => {
+      const { b, url } = await createSharedTrip();
+      expectRefusal(await b.get(`${url}?${query}`), 400, 'validation_failed');
+    },
+  );
+
+  test('answers 404 to a user who was never on the trip', async () => {
+    const { b, c, url, applyEdit } = await createSharedTrip();
+    await applyEdit([b], { price: 3 });
+    expectRefusal(await c.get(url), 404, 'not_found');
+  });
+
+  test('returns only the time of the edit that added the caller', async () => {
+    const { b, c, url, applyEdit, applyPriceEdits } = await createSharedTrip();
+    await applyPriceEdits([b], 2);
+    const { changedAt } = await applyEdit([b, c]);
+    expect(await c.read(`${url}?limit=1`)).toEqual({
+      revisions: [],
+      additions: [{ createdAt: changedAt }],
+      nextCursor: null,
+    });
+  });
+
+  test('lists the edits after the one that added the caller', async () => {
+    const { b, c, url, applyPriceEdits } = await createSharedTrip();
+    await applyPriceEdits([b, c], 3);
+    expect(listPrices((await c.read(url)).revisions)).toEqual([3, 2]);
+  });
+
+  test('fills a page past the edits that a removed caller may not read', async () => {
+    const { b, c, url, applyEdit, applyPriceEdits } = await createSharedTrip();
+    await applyEdit([b], { price: 9 });
+    await applyPriceEdits([c], 3);
+    expect(listPrices((await b.read(`${url}?limit=1`)).revisions)).toEqual([9]);
+  });
+});
+
+describe('GET /trip-changes', () => {
+  test('omits a trip that was not changed', async () => {
+    const { b } = await createSharedTrip();
+    expect(await b.read('/trip-changes')).toEqual({ trips: [] });
+  });
+
+  test("omits the caller's own changes", async () => {
+    const { a, b, applyEdit } = await createSharedTrip();
+    await applyEdit([b], { price: 3 });
+    expect(await a.read('/trip-changes')).toEqual({ trips: [] });
+  });
+
+  test("returns the caller's figures before an edit", async () => {
+    const { a, b, applyEdit } = await createSharedTrip();
+    const { changedAt } = await applyEdit([b], { price: 3, currency: 'EUR' });
+    const debts = [{ debtorId: b.id, creditorId: a.id, amountCents: 600 }];
+    expect(await listEdits(b)).toEqual([
+      { changedAt, before: { currency: 'USD', shareCents: 600, paidCents: 0, debts } },
+    ]);
+  });
+
+  test('ends the edits with the one that added the caller', async () => {
+    const { b, c, applyEdit, applyPriceEdits } = await createSharedTrip();
+    await applyPriceEdits([b], 2);
+    await applyEdit([b, c]);
+    await applyEdit([b, c], { price: 3 });
+    expect(await listEdits(c)).toMatchObject([{ before: { shareCents: 400 } }, { before: null }]);
+  });
+
+  test('returns at most 10 edits of a trip', async () => {
+    const { b, applyPriceEdits } = await createSharedTrip();
+    await applyPriceEdits([b], 11);
+    expect(await listEdits(b)).toHaveLength(10);
+  });
+
+  test('returns each trip with its own edits, newest trip first', async () => {
+    const { a, b, applyPriceEdits } = await createSharedTrip();
+    await applyPriceEdits([b], 2);
+    await editTrip(a, await createTrip(a, [b]), { price: 3 });
+    const { trips } = await b.read('/trip-changes');
+    expect(trips.map(({ edits }) => edits.length)).toEqual([1, 2]);
+  });
+
+  test('returns no edits to a removed caller', async () => {
+    const { b, c, applyPriceEdits } = await createSharedTrip();
+    await applyPriceEdits([c], 2);
+    expect(await listEdits(b)).toEqual([]);
+  });
+});
