@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { RecoveryCodeFlow } from '@/components/recovery/RecoveryCodeFlow';
 import { RestoreAccountSheet } from '@/components/recovery/RestoreAccountSheet';
@@ -38,11 +37,6 @@ export function AccountSection() {
           icon="cellphone-off"
           label="Sign other phones out"
           onPress={() => setOpenDialog('signOut')}
-        />
-        <ValueRow
-          icon="information-outline"
-          label="Attributions"
-          onPress={() => router.push('/attributions')}
         />
         <ValueRow
           icon="trash-can-outline"

@@ -8,11 +8,13 @@ import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useSession } from '@/lib/session/SessionProvider';
 import { formatChangeCount } from '@/lib/sync/summarizeSync';
 import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
+import { useUserLabeler } from '@/lib/users/useUserLabeler';
 import { RequestDialog } from './RequestDialog';
 
 function OpenBalances() {
   const { ledger } = useLedger();
   const formatAmount = useMoneyFormatter();
+  const getUserLabel = useUserLabeler();
   if (!ledger) return <Notice kind="warning" message="Your balances haven’t loaded yet." />;
 
   const balances = ledger.entries.flatMap(({ user, balances: userBalances }) =>
@@ -25,7 +27,7 @@ function OpenBalances() {
         {balances.map(({ user, currency, netCents }) => (
           <ListRow
             key={`${user.id}/${currency}`}
-            title={user.displayName}
+            title={getUserLabel(user)}
             trailing={
               <RowAmount
                 value={formatAmount(Math.abs(netCents), currency)}

@@ -33,12 +33,21 @@ test('shows the chosen distance unit', async () => {
   expect(await screen.findByRole('button', { name: /Miles/ })).toBeOnTheScreen();
 });
 
-test('reverts a setting that could not be saved, and says why', async () => {
-  const { press } = await renderProfile();
-  await press(/Distance/);
-  await press(/Miles/, 'radio');
-  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: /Kilometres/ })).toBeOnTheScreen();
+describe('a setting that could not be saved', () => {
+  beforeEach(async () => {
+    const { press } = await renderProfile();
+    await press(/Distance/);
+    await press(/Miles/, 'radio');
+  });
+
+  test('shows the cause', async () => {
+    expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  });
+
+  test('is reverted', async () => {
+    await screen.findByText(/needs a connection/);
+    expect(await screen.findByRole('button', { name: /Kilometres/ })).toBeOnTheScreen();
+  });
 });
 
 test('replaces the invite code only after confirmation', async () => {
@@ -53,11 +62,11 @@ test('replaces the invite code only after confirmation', async () => {
   await waitFor(() => expect(screen.getByTestId('invite-code')).toHaveTextContent('NEW234'));
 });
 
-test('warns that a new recovery code replaces the old one', async () => {
+test('states that the old recovery code works until the new one is confirmed', async () => {
   const replies = { 'GET /me': buildProfile({ hasRecoveryCode: true }) };
   const { press } = await renderProfile({ replies });
   await press(/Recovery code/);
-  expect(screen.getByText(/current recovery code stops working/)).toBeOnTheScreen();
+  expect(screen.getByText(/current code keeps working until you confirm/)).toBeOnTheScreen();
 });
 
 test('restores another account from its recovery code', async () => {
@@ -83,7 +92,7 @@ test('exports a file that starts with a byte order mark', async () => {
   expect(adapters.sharing.shareTextFile.mock.calls[0][0].content).toBe('\ufeffDate,Player\r\n');
 });
 
-test('says when an export leaves out unsent writes', async () => {
+test('reports that an export excludes unsent writes', async () => {
   const { press } = await renderProfile({ replies: EXPORT_REPLIES, prepareAccount: queueTrip });
   await press(/Export CSV/);
   expect(await screen.findByText(/leaves out 1\schange not sent yet/)).toBeOnTheScreen();
@@ -103,12 +112,16 @@ test('warns about unsent writes before deleting the account', async () => {
   expect(screen.getByText(/1\schange not sent yet will be lost/)).toBeOnTheScreen();
 });
 
-test('deletes the account on a long press and not on a tap', async () => {
+test('does not delete the account on a tap', async () => {
   const { session, press } = await renderProfile();
   await press(/Delete account/);
   await press('Delete forever');
   expect(session.deleteAccount).not.toHaveBeenCalled();
+});
 
+test('deletes the account on a long press', async () => {
+  const { session, press } = await renderProfile();
+  await press(/Delete account/);
   fireEvent(screen.getByRole('button', { name: 'Delete forever' }), 'longPress');
   await screen.findByText('Your account is deleted.');
   expect(session.deleteAccount).toHaveBeenCalledTimes(1);

@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonCard } from '@/components/ui/Skeleton';
 import { useProfile } from '@/lib/queries/profile';
 import { useAccount } from '@/lib/session/AccountContext';
+import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
 import { InviteSection } from './InviteSection';
@@ -30,6 +31,7 @@ export function ProfileScreen() {
       <PreferencesSection />
       <DataSection />
       <AccountSection />
+      <AboutSection />
     </Screen>
   );
 }

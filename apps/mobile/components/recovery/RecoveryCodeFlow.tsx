@@ -1,14 +1,8 @@
-import { CopyShareButtons } from '@/components/sharing/CopyShareButtons';
-import { BodyText } from '@/components/ui/BodyText';
-import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
-import { useCreateRecoveryCode } from '@/lib/queries/accountAccess';
 import { describeRequestError } from '@/lib/api/errorMessages';
+import { useCreatePendingRecoveryCode } from '@/lib/queries/accountAccess';
 import { useProfile } from '@/lib/queries/profile';
-import { buildRecoveryMessage } from '@/lib/recovery/recoveryMessage';
-import { RecoveryCodeDisplay } from './RecoveryCodeDisplay';
+import { SaveRecoveryCodeSheet } from './SaveRecoveryCodeSheet';
 
 const CREATE_WORDING = {
   title: 'Recovery code',
@@ -18,14 +12,14 @@ const CREATE_WORDING = {
 };
 const REPLACE_WORDING = {
   title: 'Replace your code?',
-  message: 'Your current recovery code stops working at once. Save the new one in its place.',
+  message: 'Your current code keeps working until you confirm that you’ve saved the new one.',
   confirmLabel: 'Replace code',
 };
 
-/** Asks for confirmation, creates a recovery code, and shows it once. */
+/** Asks for confirmation, creates a pending recovery code, and shows it once. */
 export function RecoveryCodeFlow({ visible, onClose }: { visible: boolean; onClose: () => void }) {
   const hasRecoveryCode = useProfile().data?.hasRecoveryCode ?? false;
-  const { data: code, error, isPending, mutate, reset } = useCreateRecoveryCode();
+  const { data: code, error, isPending, mutate, reset } = useCreatePendingRecoveryCode();
 
   function closeFlow() {
     onClose();
@@ -37,33 +31,12 @@ export function RecoveryCodeFlow({ visible, onClose }: { visible: boolean; onClo
       <ConfirmDialog
         {...(hasRecoveryCode ? REPLACE_WORDING : CREATE_WORDING)}
         visible={visible && !code}
-        danger={hasRecoveryCode}
         loading={isPending}
         error={error ? describeRequestError(error) : undefined}
         onConfirm={() => mutate()}
         onCancel={closeFlow}
       />
-      <Sheet
-        visible={visible && Boolean(code)}
-        title="Save this code"
-        onClose={closeFlow}
-        footer={<Button label="I’ve saved it" onPress={closeFlow} />}
-      >
-        <BodyText tone="muted">
-          It’s shown only once. Keep it off this phone, such as in a password manager.
-        </BodyText>
-        {code ? (
-          <>
-            <RecoveryCodeDisplay code={code} />
-            <CopyShareButtons
-              subject="recovery code"
-              textToCopy={code}
-              textToShare={buildRecoveryMessage(code)}
-            />
-          </>
-        ) : null}
-        <Notice kind="warning" message="Anyone with this code can open your account." />
-      </Sheet>
+      <SaveRecoveryCodeSheet code={visible ? code : undefined} onClose={closeFlow} />
     </>
   );
 }

@@ -30,12 +30,14 @@ test('stores a dismissal for the account', async () => {
   expect(await account.storage.getItem(DISMISSAL_KEY)).not.toBeNull();
 });
 
-test('keeps the new code on screen after the reminder has gone', async () => {
+test('disappears once a code is confirmed', async () => {
   const { user, api } = await renderReminder(true);
-  api.replies['POST /me/recovery-code'] = { recoveryCode: 'ABCD-EFGH-JKLM-NPQR-STUV-WXYZ' };
-  api.replies['GET /me'] = buildProfile({ hasRecoveryCode: true });
+  api.replies['POST /me/recovery-code/pending'] = { recoveryCode: 'ABCD-EFGH-JKLM-NPQR-STUV-WXYZ' };
+  api.replies['POST /me/recovery-code/confirm'] = buildProfile({ hasRecoveryCode: true });
   await user.press(await screen.findByRole('button', { name: 'Get a recovery code' }));
   await user.press(screen.getByRole('button', { name: 'Create code' }));
+  await user.press(await screen.findByRole('button', { name: 'I’ve saved it' }));
 
-  expect(await screen.findByTestId('recovery-code')).toHaveTextContent('ABCDEFGHJKLMNPQRSTUVWXYZ');
+  await screen.findByText('Your recovery code is set.');
+  expect(screen.queryByText('Save your game')).toBeNull();
 });

@@ -8,7 +8,7 @@ import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
 import { RecoveryCodeField } from './RecoveryCodeField';
 import { useRecoveryForm } from './useRecoveryForm';
 
-/** Replaces a named account with the account of a recovery code, and says what the user leaves. */
+/** Replaces a named account with the account of a recovery code, and warns about the consequences. */
 export function RestoreAccountSheet({
   visible,
   onClose,

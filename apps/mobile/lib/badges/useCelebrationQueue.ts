@@ -6,7 +6,7 @@ import { useStoredKeys } from '@/lib/session/useStoredKeys';
 /** The earned badges that neither this phone nor the server has recorded as celebrated. */
 export function useCelebrationQueue() {
   const { data: badges = [], dataUpdatedAt } = useBadges();
-  // The phone keeps its own record, because the server may not receive the report at once.
+  // The phone keeps its own record, because the server may not receive the request at once.
   const { keys: celebratedKeys, isPending, addKeys } = useStoredKeys('celebratedBadges');
   const { mutate: markBadgesCelebrated } = useMarkBadgesCelebrated();
 
@@ -19,7 +19,7 @@ export function useCelebrationQueue() {
   const reportCelebrations = useEffectEvent(() => {
     if (reportableKeys.length > 0) markBadgesCelebrated(reportableKeys);
   });
-  // A failed report is retried after the next fetch of the badges.
+  // A failed request is retried after the next fetch of the badges.
   useEffect(() => reportCelebrations(), [celebratedKeys.length, dataUpdatedAt]);
 
   function finishCelebrations(badgeKeys: BadgeKey[]) {

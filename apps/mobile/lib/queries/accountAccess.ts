@@ -1,14 +1,31 @@
 import { useMutation } from '@tanstack/react-query';
+import {
+  confirmRecoveryCode,
+  createPendingRecoveryCode,
+  deleteOtherSessions,
+} from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
-import { createRecoveryCode, deleteOtherSessions } from '@/lib/api/generated';
+import { getProfileQuery } from './profile';
 
-export function useCreateRecoveryCode() {
-  const { client, engine } = useAccount();
+/** A recovery code is a secret, so the mutation cache drops it on reset. */
+const SECRET_MUTATION_OPTIONS = { gcTime: 0 };
+
+/** The current code stays valid until `useConfirmRecoveryCode` succeeds with the new one. */
+export function useCreatePendingRecoveryCode() {
+  const { client } = useAccount();
   return useMutation({
-    mutationFn: async () => (await createRecoveryCode({ client })).data.recoveryCode,
-    onSuccess: () => void engine.requestSync(),
-    // The code is a secret, so the mutation cache drops it on reset.
-    gcTime: 0,
+    ...SECRET_MUTATION_OPTIONS,
+    mutationFn: async () => (await createPendingRecoveryCode({ client })).data.recoveryCode,
+  });
+}
+
+export function useConfirmRecoveryCode() {
+  const account = useAccount();
+  const { client, queryClient } = account;
+  return useMutation({
+    ...SECRET_MUTATION_OPTIONS,
+    mutationFn: (recoveryCode: string) => confirmRecoveryCode({ client, body: { recoveryCode } }),
+    onSuccess: ({ data }) => queryClient.setQueryData(getProfileQuery(account).queryKey, data),
   });
 }
 
