@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
+  blockApi,
   clickButton,
   createRecoveryCode,
+  enterName,
+  getFriendCodeField,
   openProfile,
+  requestAccountDeletion,
   submitRecoveryCode,
 } from './support/account';
 import { openTab } from './support/garage';
@@ -36,7 +40,7 @@ test('a restored account has its friends, balances, vehicles and routes', async 
   await expect(newPhone.getByText('Office run').filter({ visible: true })).toBeVisible();
 });
 
-test('a signed-out phone is told, and sends its queued trip after recovery', async ({
+test('a signed-out phone sends its queued trip after recovery', async ({
   createUser,
   openPhone,
   openPhoneAs,
@@ -84,7 +88,7 @@ test('a named account is replaced by another from Profile', async ({ createUser,
   await expectBalance(phone, 'Bea', '$6.00', 'owes you');
 });
 
-test('a deleted account leaves its friend a whole balance and no name', async ({
+test('a deleted account is anonymized in its friend’s unchanged balance', async ({
   createUser,
   openPhoneAs,
 }) => {
@@ -105,3 +109,175 @@ test('a deleted account leaves its friend a whole balance and no name', async ({
   await expectBalance(beaPhone, 'RETIRED PLAYER', '$6.00', 'owes you');
   await expect(getLedgerEntry(beaPhone, 'Ace')).toBeHidden();
 });
+
+/** Lets the server apply the next matching request, and then drops its reply. */
+function dropNextReply(page, url) {
+  return page.route(
+    url,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
+const requestRecovery = (request, recoveryCode) =>
+  request.post('/api/auth/recover', { data: { recoveryCode } });
+
+test('the old recovery code works after the reply to a new one is lost', async ({
+  createUser,
+  openPhoneAs,
+  request,
+}) => {
+  const ace = await createUser('Ace');
+  const { recoveryCode } = await ace.callApi<{ recoveryCode: string }>('POST', '/me/recovery-code');
+  const page = await openPhoneAs(ace);
+  await dropNextReply(page, '**/api/me/recovery-code/pending');
+
+  await openProfile(page);
+  await clickButton(page, /^Recovery code.*Created/);
+  await clickButton(page, 'Replace code');
+
+  await expect(page.getByText('needs a connection')).toBeVisible();
+  await expect(await requestRecovery(request, recoveryCode)).toBeOK();
+});
+
+test('a confirmation whose reply is lost succeeds on retry', async ({
+  createUser,
+  openPhoneAs,
+}) => {
+  const page = await openPhoneAs(await createUser('Ace'));
+  await createRecoveryCode(page);
+  await dropNextReply(page, '**/api/me/recovery-code/confirm');
+
+  await clickButton(page, 'I’ve saved it');
+  await expect(page.getByText('Keep this code')).toBeVisible();
+  await clickButton(page, 'I’ve saved it');
+
+  await expect(page.getByText('Your recovery code is set.')).toBeVisible();
+});
+
+test('Profile shows no recovery code until one is confirmed', async ({
+  createUser,
+  openPhoneAs,
+}) => {
+  const page = await openPhoneAs(await createUser('Ace'));
+  await createRecoveryCode(page);
+
+  await clickButton(page, 'Close');
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: /^Recovery code.*Not set/ })).toBeVisible();
+});
+
+test('a sign-out after a failed deletion keeps the queued trip and its notice across a restart', async ({
+  createUser,
+  openPhoneAs,
+  request,
+}) => {
+  const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
+  await addFriends(ace, bea);
+  await addVehicle(ace);
+  const { recoveryCode } = await ace.callApi<{ recoveryCode: string }>('POST', '/me/recovery-code');
+  const page = await openPhoneAs(ace, { viewport: { width: 320, height: 568 } });
+  await goOfflineAfterSync(page, 'Bea');
+  await logTrip(page, { distance: '100', riders: ['Bea'] });
+  await openProfile(page);
+  await requestAccountDeletion(page);
+  await expect(page.getByText('needs a connection')).toBeInViewport({ ratio: 1 });
+  await clickButton(page, 'Cancel');
+
+  const { token } = await (await requestRecovery(request, recoveryCode)).json();
+  await request.delete('/api/me/other-sessions', { headers: { authorization: `Bearer ${token}` } });
+  await page.context().setOffline(false);
+  await expect(page.getByText('This phone was signed out')).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByText('keeps 1 change not sent yet')).toBeVisible();
+  await submitRecoveryCode(page, recoveryCode);
+  await expectBalance(page, 'Bea', '$6.00', 'owes you');
+});
+
+test('a deletion whose reply is lost still erases the phone', async ({
+  createUser,
+  openPhoneAs,
+}) => {
+  const ace = await createUser('Ace');
+  const page = await openPhoneAs(ace);
+  await openProfile(page);
+  await page.route('**/api/me', async (route) => {
+    const response = await route.fetch();
+    await (route.request().method() === 'DELETE' ? route.abort() : route.fulfill({ response }));
+  });
+
+  await requestAccountDeletion(page);
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  expect(JSON.stringify(await page.context().storageState())).not.toContain(ace.id);
+  await page.unrouteAll({ behavior: 'wait' });
+});
+
+test('an invite link opened before Name Entry survives a restart', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { inviteCode } = await createUser('Bea');
+  const page = await openPhone();
+  await page.goto(`/invite/${inviteCode}`);
+  await expect(page.getByRole('heading', { name: 'Enter your name' })).toBeVisible();
+
+  await page.goto('/');
+  await enterName(page, 'Ace');
+
+  await expect(getFriendCodeField(page)).toHaveValue(inviteCode);
+});
+
+test('an invite link opened on a first launch without a server survives a restart', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { inviteCode } = await createUser('Bea');
+  const page = await openPhone();
+  await expect(page.getByRole('heading', { name: 'Enter your name' })).toBeVisible();
+  await blockApi(page);
+  await page.evaluate(() => localStorage.clear());
+  await page.goto(`/invite/${inviteCode}`);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+
+  await page.unrouteAll();
+  await page.goto('/');
+  await enterName(page, 'Ace');
+
+  await expect(getFriendCodeField(page)).toHaveValue(inviteCode);
+});
+
+test('an invite link opens Add Friend once', async ({ createUser, openPhoneAs }) => {
+  const { inviteCode } = await createUser('Bea');
+  const page = await openPhoneAs(await createUser('Ace'));
+  await page.goto(`/invite/${inviteCode}`);
+  await expect(getFriendCodeField(page)).toHaveValue(inviteCode);
+
+  await clickButton(page, 'Back');
+  await expect(page.getByRole('tab', { name: 'Ledger' })).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'Ledger' })).toBeVisible();
+  await expect(getFriendCodeField(page)).toBeHidden();
+});
+
+for (const [linkName, heading] of [
+  ['Privacy policy', 'Privacy policy'],
+  ['How deletion works', 'Delete your account'],
+]) {
+  test(`Profile opens the page "${heading}"`, async ({ createUser, openPhoneAs }) => {
+    const page = await openPhoneAs(await createUser('Ace'));
+    await openProfile(page);
+
+    await page.getByRole('link', { name: linkName }).click();
+
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+    // The page's content security policy must admit its stylesheet.
+    await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(10, 6, 24)');
+  });
+}

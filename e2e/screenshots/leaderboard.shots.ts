@@ -1,5 +1,9 @@
 import { clickButton } from '../support/account';
-import { getBadgeCelebration, markAllBadgesCelebrated } from '../support/badges';
+import {
+  getBadgeCelebration,
+  markAllBadgesCelebrated,
+  skipBadgeCelebrations,
+} from '../support/badges';
 import { captureScreen, getScreenshotPath } from '../support/captureScreen';
 import { openTab } from '../support/garage';
 import { getRankingRow, shareCard } from '../support/leaderboard';
@@ -81,4 +85,36 @@ test('leaderboard of 50 users', async ({ createUser, openPhoneAs }) => {
   await openTab(page, 'Distance');
   await clickButton(page, 'All 50 players');
   await captureScreen(page, 'leaderboard-all');
+});
+
+test('leaderboard with ties, long names and trips in another currency', async ({
+  createUser,
+  openPhoneAs,
+}) => {
+  const viewer = await createUser('Ace', { distanceUnit: 'mi' });
+  const friends = [];
+  for (const name of ['Wwwwmmmmwwwwmmmm', 'Sam', 'Sam', 'Bea', 'Cal', 'Dev', 'Eli', 'Fay']) {
+    friends.push(await createUser(name));
+  }
+  await addFriends(viewer, ...friends);
+  await addTrip(viewer, friends.slice(0, 3), { oneWayKm: 100, currency: 'EUR' });
+  await markAllBadgesCelebrated(viewer);
+
+  const page = await openPhoneAs(viewer);
+  await openTab(page, 'Leaderboard');
+  await expect(getRankingRow(page, '1st, You')).toBeVisible();
+  await captureScreen(page, 'leaderboard-tie');
+  await (await shareCard(page)).saveAs(getScreenshotPath('share-card-tie'));
+  await clickButton(page, 'Iron Butt, locked');
+  await captureScreen(page, 'badge-locked-at-target');
+  await clickButton(page, 'Close');
+  await openTab(page, 'Spend');
+  await captureScreen(page, 'leaderboard-other-currency', page.getByText('Change my currency'));
+
+  await openTab(page, 'Distance');
+  await addTrip(viewer, friends.slice(3), { oneWayKm: 100 });
+  await expect(page.getByText('+3 more tied for 2nd').first()).toBeVisible();
+  await skipBadgeCelebrations(page);
+  await captureScreen(page, 'leaderboard-large-tie', page.getByText('All 9 players'));
+  await (await shareCard(page)).saveAs(getScreenshotPath('share-card-large-tie'));
 });

@@ -41,6 +41,12 @@ export async function createRecoveryCode(page: Page): Promise<string> {
   return (await code.textContent()) ?? '';
 }
 
+/** Starts from Profile. */
+export async function requestAccountDeletion(page: Page) {
+  await clickButton(page, 'Delete account');
+  await page.getByRole('button', { name: 'Delete forever' }).click({ delay: 1600 });
+}
+
 /** Starts from Name Entry. */
 export async function submitRecoveryCode(page: Page, code: string) {
   await clickButton(page, 'Continue with a recovery code');

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BootScreen } from '@/components/boot/BootScreen';
 import { useBootIntro } from '@/components/boot/useBootIntro';
+import { InviteLinkRecorder } from '@/components/friends/InviteLinkRecorder';
 import type { Account } from '@/lib/session/account';
 import { AccountProvider } from '@/lib/session/AccountProvider';
 import { useSession } from '@/lib/session/SessionProvider';
@@ -23,6 +24,7 @@ export function SessionRoot() {
           </AccountProvider>
         )}
       </View>
+      {account === null && <InviteLinkRecorder />}
       {isBootVisible && <BootScreen isIntroPlaying={isIntroPlaying} onSkip={skipIntro} />}
     </>
   );

@@ -1,7 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
-/** The code of an invite link that arrived before the user had a name. */
-export const usePendingInviteStore = create<{ code: string | null }>(() => ({ code: null }));
+const pendingInviteSchema = z.object({ code: z.string().nullable() });
+
+type PendingInvite = z.output<typeof pendingInviteSchema>;
+
+/** The code of an invite link, from its arrival until Add Friend opens with it. */
+export const usePendingInviteStore = create(
+  persist((): PendingInvite => ({ code: null }), {
+    name: 'pitsplit.pendingInvite',
+    storage: createJSONStorage(() => AsyncStorage),
+    // A link that arrives while the stored one loads is the newer of the two.
+    merge: (stored, current) => ({
+      code: current.code ?? pendingInviteSchema.safeParse(stored).data?.code ?? null,
+    }),
+  }),
+);
 
 export function setPendingInviteCode(code: string | null): void {
   usePendingInviteStore.setState({ code });

@@ -13,6 +13,7 @@ import {
   loadCredentials,
   saveCredentials,
 } from './credentialStorage';
+import { loadSignOutNotice, saveSignOutNotice, type SignOutNotice } from './signOutNoticeStorage';
 
 export interface SessionDependencies extends AccountDependencies {
   secureStorage: SecureStorage;
@@ -22,8 +23,8 @@ export interface SessionState {
   account: Account | null;
   /** Why no account is open: the phone's storage, or the server. */
   failure: { source: 'storage' | 'server'; error: unknown } | null;
-  /** Set when the server refused the previous account's token. */
-  signOutNotice: { unsentWriteCount: number } | null;
+  /** Set when the server refused the previous account's token. It persists across restarts. */
+  signOutNotice: SignOutNotice | null;
   /** Opens the stored account without the network, or creates one. A failure goes to `failure`. */
   startSession: () => Promise<void>;
   /** Switches to the account of `recoveryCode`. Rejects with the request's error or a `CredentialStorageError`. */
@@ -36,10 +37,19 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
   const { secureStorage, ...accountDependencies } = dependencies;
   const { apiUrl, storage } = accountDependencies;
   const anonymousClient = createApiClient({ apiUrl });
-  // One session change at a time: the 401s that follow a deletion then find the account gone.
+  // One session change at a time: the 401s that follow a deletion then find the account closed.
   const runExclusively = pLimit(1);
-  /** The latest deletion that was requested. If its reply is lost, the next 401 confirms it. */
-  let deletionRequest: { token: string; requestedAtMs: number } | null = null;
+
+  /** False when the request fails: without the server's confirmation, the queue must be kept. */
+  async function isAccountDeleted(userId: string): Promise<boolean> {
+    try {
+      const { data } = await api.getAccountStatus({ client: anonymousClient, query: { userId } });
+      return data.isDeleted;
+    } catch (error) {
+      console.warn('The account status request failed', error);
+      return false;
+    }
+  }
 
   return createStore<SessionState>((setState, getState) => {
     function openWithCredentials(credentials: Credentials): Promise<Account> {
@@ -93,44 +103,44 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
       if (getState().account) return;
       setState({ failure: null });
       await reportStorageFailure(async () => {
+        setState({ signOutNotice: await loadSignOutNotice(storage) });
         const credentials = await loadCredentials(secureStorage);
         if (credentials) setState({ account: await openWithCredentials(credentials) });
         else await createAccount();
       });
     }
 
-    /** Closes the open account, erases every key under `prefixToErase`, and starts a new account. */
-    async function endSession(prefixToErase?: string) {
-      await reportStorageFailure(async () => {
+    function setSignOutNotice(signOutNotice: SignOutNotice | null): Promise<void> {
+      setState({ signOutNotice });
+      return saveSignOutNotice(storage, signOutNotice);
+    }
+
+    /**
+     * Closes the open account and starts a new one. Unless `isDeleted`, the queue stays under the
+     * old account's keys, and resumes if that account is recovered.
+     */
+    function endSession(
+      { userId }: Account,
+      { isDeleted, notice }: { isDeleted: boolean; notice: SignOutNotice | null },
+    ): Promise<void> {
+      return reportStorageFailure(async () => {
         await closeAccount();
-        if (prefixToErase) await storage.multiRemove(await listKeys(storage, prefixToErase));
+        await setSignOutNotice(notice);
+        if (isDeleted)
+          await storage.multiRemove(await listKeys(storage, getAccountKeyPrefix(userId)));
         await deleteCredentials(secureStorage);
         await createAccount();
       });
     }
 
-    function finishDeletion({ userId }: Account): Promise<void> {
-      setState({ signOutNotice: null });
-      return endSession(getAccountKeyPrefix(userId));
-    }
-
-    /** A write made after the request means that the user went on using the account. */
-    function isAwaitingDeletion({ token, queue }: Account): boolean {
-      if (deletionRequest?.token !== token) return false;
-      const { requestedAtMs } = deletionRequest;
-      const { writes } = queue.store.getState();
-      return writes.every((write) => Date.parse(write.createdAt) <= requestedAtMs);
-    }
-
-    /** The queue stays under the old account's keys, and resumes if that account is recovered. */
+    /** A 401 follows a revoked session and a deletion alike, so the server is asked which it was. */
     async function handleUnauthorized(token: string) {
       const { account } = getState();
       if (account?.token !== token) return;
-      if (isAwaitingDeletion(account)) return finishDeletion(account);
+      const isDeleted = await isAccountDeleted(account.userId);
       const { writes } = account.queue.store.getState();
-      const unsentWrites = writes.filter((write) => write.status !== 'acknowledged');
-      setState({ signOutNotice: { unsentWriteCount: unsentWrites.length } });
-      await endSession();
+      const unsentWriteCount = writes.filter((write) => write.status !== 'acknowledged').length;
+      await endSession(account, { isDeleted, notice: { isDeleted, unsentWriteCount } });
     }
 
     async function recoverAccount(recoveryCode: string) {
@@ -139,15 +149,14 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
         body: { recoveryCode },
       });
       await signIn(data.token);
-      setState({ signOutNotice: null });
+      await reportStorageFailure(() => setSignOutNotice(null));
     }
 
     async function deleteAccount() {
       const { account } = getState();
       if (!account) throw new Error('deleteAccount was called with no open account');
-      deletionRequest = { token: account.token, requestedAtMs: account.getNowMs() };
       await api.deleteAccount({ client: account.client });
-      await finishDeletion(account);
+      await endSession(account, { isDeleted: true, notice: null });
     }
 
     return {
