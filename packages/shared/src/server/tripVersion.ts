@@ -59,19 +59,3 @@ export function presentTrip<TripVersion extends Version, Kind>(
     changeSequence,
   };
 }
-
-/** The options that a saved route remembers of its latest trip. */
-export function toRouteLastTrip<TripVersion extends Version & Required<SplitInput>>(
-  version: TripVersion,
-) {
-  const participants: ParticipantSplit[] = version.participants;
-  const { vehicleId, isReturn, currency, payerIds, extraCosts, fuelCostOverrideCents } = version;
-  const options: Pick<
-    TripVersion,
-    'vehicleId' | 'isReturn' | 'currency' | 'payerIds' | 'extraCosts' | 'fuelCostOverrideCents'
-  > = { vehicleId, isReturn, currency, payerIds, extraCosts, fuelCostOverrideCents };
-  return {
-    ...options,
-    participants: participants.map(({ shareCents, paidCents, ...roles }) => roles),
-  };
-}

@@ -124,31 +124,6 @@ export const tripParticipants = pgTable(
   ],
 );
 
-/**
- * The index behind every list of trips: one row for each account on a trip and each user who was
- * on it with them. The row in which the two are the same user serves the unfiltered history.
- */
-export const tripHistory = pgTable(
-  'trip_history',
-  {
-    tripId: tripReference(),
-    userId: uuid().notNull(),
-    otherUserId: uuid().notNull(),
-    isDriver: boolean().notNull(),
-    tripInstant: instant().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.tripId, table.userId, table.otherUserId] }),
-    index('trip_history_page_index').on(
-      table.userId,
-      table.otherUserId,
-      table.isDriver,
-      table.tripInstant,
-      table.tripId,
-    ),
-  ],
-);
-
 /** Each combination of users that has been on a trip. The same people share one row. */
 export const participantSets = pgTable(
   'participant_sets',

@@ -1,9 +1,8 @@
-import { getNetCents, type CurrencyCode, type Debt } from '@pitsplit/shared';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import type { CurrencyCode } from '@pitsplit/shared';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
-import { balances, userBalances } from '../../db/schema';
+import { userBalances } from '../../db/schema';
 import { ApiError } from '../../errors';
-import { orderPair } from '../pairs';
 
 /** What `debtorId` owes `creditorId`. Negative when the debt runs the other way. */
 export async function getOwedCents(
@@ -23,18 +22,6 @@ export async function getOwedCents(
       ),
     );
   return balance?.netCents ?? 0;
-}
-
-export async function addDebt(tx: Transaction, debt: Debt, currency: CurrencyCode): Promise<void> {
-  const pair = orderPair(debt.debtorId, debt.creditorId);
-  const netCents = getNetCents([debt], pair.userA, pair.userB);
-  await tx
-    .insert(balances)
-    .values({ ...pair, currency, netCents })
-    .onConflictDoUpdate({
-      target: [balances.userA, balances.userB, balances.currency],
-      set: { netCents: sql`${balances.netCents} + excluded.net_cents` },
-    });
 }
 
 /** Throws if the user has an open balance with `otherUserId`, or with anyone when it is absent. */

@@ -1,7 +1,7 @@
 import { getLocalHour, getTotalKm } from '@pitsplit/shared';
 import { presentTrip, type Cursor } from '@pitsplit/shared/server';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { defineQuery, defineStatement, type Queryable } from '../../db/client';
+import { defineQuery, type Queryable } from '../../db/client';
 import { tripParticipants, trips, users, type TripVersion } from '../../db/schema';
 import type { Trip } from '../../schemas/trips';
 import { nestRows } from '../queries/nested';
@@ -95,14 +95,4 @@ export async function loadVisibleTrips(
 
 export function toTrip(trip: VisibleTrip): Trip {
   return presentTrip(trip.version, trip.viewerId, trip.users, trip.changeSequence);
-}
-
-export function defineTripQuery<Values extends unknown[]>(name: string, keysQuery: string) {
-  const selectKeys = defineStatement<Values, { id: string }>(name, keysQuery);
-  return async (db: Queryable, viewerId: string, values: Values) =>
-    loadVisibleTrips(
-      db,
-      viewerId,
-      (await selectKeys(db, ...values)).map(({ id }) => id),
-    );
 }
