@@ -127,11 +127,15 @@ test('a repeated create returns the stored trip after an edit and a deletion', a
   expect(await getBalances(a, b)).toEqual({});
 });
 
-test('a repeated id with other content, or from another user, is a conflict', async () => {
+test('a repeated id with other content is a conflict', async () => {
   const [a, b] = await createFriends(app, 2);
   const input = await createTrip(a, [b]);
   expectRefusal(await a.post('/trips', { ...input, price: 2 }), 409, 'id_conflict');
-  expectRefusal(await b.post('/trips', input), 409, 'id_conflict');
+});
+
+test('a repeated id from another user is a conflict', async () => {
+  const [a, b] = await createFriends(app, 2);
+  expectRefusal(await b.post('/trips', await createTrip(a, [b])), 409, 'id_conflict');
 });
 
 test("only the creator sees the trip's vehicleId", async () => {
@@ -156,4 +160,11 @@ test('an upper-case id means the same user', async () => {
   const [a, b] = await createFriends(app, 2);
   await createTrip(a, [{ id: b.id.toUpperCase() }]);
   expect(await getBalances(a, b)).toEqual({ USD: 600 });
+});
+
+test('priceTypedAt is not content of a repeated create', async () => {
+  const [a, b] = await createFriends(app, 2);
+  const input = await createTrip(a, [b], { priceTypedAt: '2025-06-15T07:00:00Z' });
+  const repeated = await a.post('/trips', { ...input, priceTypedAt: null });
+  expect(repeated.status).toBe(200);
 });
