@@ -9,7 +9,12 @@ jest.mock('react-native-maps', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'GB' }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [
+    { languageTag: 'cy-GB', regionCode: 'GB' },
+    { languageTag: 'en-US', regionCode: 'US' },
+  ],
+}));
 
 function createAdapters({ hasAndroidMapKey = false } = {}) {
   Constants.expoConfig.extra = { hasAndroidMapKey };
@@ -32,6 +37,15 @@ test("uses the platform's date picker", () => {
 
 test("reads the region of the device's first locale", () => {
   expect(createAdapters().regionCode).toBe('GB');
+});
+
+test("lists the device's languages in order of preference", () => {
+  expect(createAdapters().languageTags).toEqual(['cy-GB', 'en-US']);
+});
+
+test("in development, takes the API's host from Metro's", () => {
+  Constants.expoConfig.hostUri = '192.168.1.20:8081';
+  expect(createNativeAdapters('http://localhost:3000').apiUrl).toBe('http://192.168.1.20:3000');
 });
 
 test('creates UUIDs with expo-crypto', () => {

@@ -5,7 +5,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { IosDateTimePicker } from '@/components/platform/IosDateTimePicker';
 import type { PlatformAdapters } from '@/lib/platform/adapters';
 import { AndroidDateTimePicker } from '@/lib/platform/native/AndroidDateTimePicker';
-import { parseApiUrl } from '@/lib/platform/native/apiUrl';
+import { resolveApiUrl } from '@/lib/platform/native/apiUrl';
 import { connectivity } from '@/lib/platform/native/connectivity';
 import { location } from '@/lib/platform/native/location';
 import { NativeRouteMap } from '@/lib/platform/native/NativeRouteMap';
@@ -18,11 +18,12 @@ export function createNativeAdapters(apiUrl: string | undefined): PlatformAdapte
   const isMapAvailable = isIos || Constants.expoConfig?.extra?.hasAndroidMapKey === true;
 
   return {
-    apiUrl: parseApiUrl(apiUrl),
+    apiUrl: resolveApiUrl(apiUrl, Constants.expoConfig?.hostUri),
     secureStorage,
     connectivity,
     createUuid: randomUUID,
     regionCode: getLocales()[0].regionCode,
+    languageTags: getLocales().map(({ languageTag }) => languageTag),
     location,
     sharing,
     setAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),

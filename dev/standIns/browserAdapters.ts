@@ -17,11 +17,11 @@ const secureStorage: SecureStorage = {
 
 const connectivity: Connectivity = {
   subscribe(listener) {
-    const reportState = () => listener(navigator.onLine);
+    const notifyListener = () => listener(navigator.onLine);
     const subscription = new AbortController();
-    window.addEventListener('online', reportState, { signal: subscription.signal });
-    window.addEventListener('offline', reportState, { signal: subscription.signal });
-    reportState();
+    window.addEventListener('online', notifyListener, { signal: subscription.signal });
+    window.addEventListener('offline', notifyListener, { signal: subscription.signal });
+    notifyListener();
     return () => subscription.abort();
   },
 };
@@ -46,6 +46,7 @@ export const browserAdapters: PlatformAdapters = {
   connectivity,
   createUuid: () => crypto.randomUUID(),
   regionCode: new Intl.Locale(navigator.language).region ?? null,
+  languageTags: navigator.languages,
   location,
   sharing: browserSharing,
   // A browser has no screen reader focus apart from the keyboard focus, which an input may hold.

@@ -29,6 +29,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}) {
     },
     createUuid: () => randomUUID(),
     regionCode: null,
+    languageTags: ['en-US'],
     location: { getCurrentCoordinates: jest.fn().mockResolvedValue(null) },
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),

@@ -59,6 +59,8 @@ export interface PlatformAdapters {
   createUuid: () => string;
   /** ISO 3166-1 alpha-2 code of the device's region. */
   regionCode: string | null;
+  /** BCP 47 tags of the device's languages, most preferred first. */
+  languageTags: readonly string[];
   location: LocationProvider;
   sharing: Sharing;
   /** Moves the screen reader's focus to `view`, which must be `accessible`. */
