@@ -7,13 +7,19 @@ function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(7)},${lng.toFixed(7)}`;
 }
 
-export function createApiRoutingService(client: Client): RoutingService {
+export function createApiRoutingService(
+  client: Client,
+  languageTags: readonly string[] = [],
+): RoutingService {
+  // The geocoder names locations in this language. Android's HTTP client does not send the header.
+  const headers = { 'Accept-Language': languageTags.join(',') };
   return {
     async searchLocations(q, near) {
-      return (await searchLocations({ client, query: { q, lat: near?.lat, lng: near?.lng } })).data;
+      const query = { q, lat: near?.lat, lng: near?.lng };
+      return (await searchLocations({ client, headers, query })).data;
     },
     async reverseGeocode({ lat, lng }) {
-      return (await reverseGeocode({ client, query: { lat, lng } })).data;
+      return (await reverseGeocode({ client, headers, query: { lat, lng } })).data;
     },
     async findRoute(origin, destination) {
       const query = { from: formatCoordinates(origin), to: formatCoordinates(destination) };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addressSchema, composeLabel } from './label';
+import { addressSchema, composeDistinctLabel } from './label';
 import { parseUpstreamResponse, requestUpstream, type Coordinates } from './upstream';
 
 const SEARCH_RESULT_LIMIT = 8;
@@ -37,10 +37,11 @@ async function fetchLocations(
     { headers: acceptLanguage ? { 'accept-language': acceptLanguage } : {} },
   );
   const { features } = parseUpstreamResponse(response, 200, featureCollectionSchema);
+  const addresses = features.map(({ properties }) => properties);
   return features
     .map(({ geometry, properties }) => {
       const [lng, lat] = geometry.coordinates;
-      return { label: composeLabel(properties), lat, lng };
+      return { label: composeDistinctLabel(properties, addresses), lat, lng };
     })
     .filter(({ label }) => label !== '');
 }
