@@ -1,4 +1,5 @@
 import polyline from '@mapbox/polyline';
+import { wrapLongitude } from '@/lib/longitude';
 import type { Coordinates } from '@/lib/platform/adapters';
 
 const POLYLINE_PRECISION = 6;
@@ -40,7 +41,7 @@ export function projectCoordinates(coordinates: readonly Coordinates[]): Point[]
   const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
   return coordinates.map(({ lat, lng }) => {
     // Wrapped to ±180°, so that a route across the antimeridian stays continuous.
-    const longitudeOffset = ((lng - origin.lng + 540) % 360) - 180;
+    const longitudeOffset = wrapLongitude(lng - origin.lng);
     return { x: longitudeOffset * longitudeScale, y: origin.lat - lat };
   });
 }

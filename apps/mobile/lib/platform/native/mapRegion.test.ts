@@ -1,6 +1,6 @@
 import { getBoundingRegion } from './mapRegion';
 
-test('centres the region on the route and pads it', () => {
+test('returns the padded bounding box of a route', () => {
   const region = getBoundingRegion([
     { lat: 47, lng: 9 },
     { lat: 48, lng: 11 },
@@ -18,4 +18,15 @@ test('gives a single point the minimum span', () => {
     latitudeDelta: 0.01,
     longitudeDelta: 0.01,
   });
+});
+
+test.each([
+  [179.5, -178.5],
+  [-178.5, 179.5],
+])('a route from %d° to %d° spans the antimeridian', (startLongitude, endLongitude) => {
+  const region = getBoundingRegion([
+    { lat: -16.8, lng: startLongitude },
+    { lat: -16.7, lng: endLongitude },
+  ]);
+  expect(region).toMatchObject({ longitude: -179.5, longitudeDelta: 2.8 });
 });

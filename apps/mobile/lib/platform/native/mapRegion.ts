@@ -1,4 +1,5 @@
 import type { Region } from 'react-native-maps';
+import { wrapLongitude } from '@/lib/longitude';
 import type { Coordinates } from '../adapters';
 
 const MINIMUM_SPAN_DEGREES = 0.01;
@@ -16,11 +17,13 @@ function getExtent(values: number[]) {
 /** The padded region around `coordinates`, which must not be empty. */
 export function getBoundingRegion(coordinates: Coordinates[]): Region {
   const latitudes = getExtent(coordinates.map(({ lat }) => lat));
-  const longitudes = getExtent(coordinates.map(({ lng }) => lng));
+  // Offsets from the first point keep a route across the antimeridian contiguous.
+  const originLongitude = coordinates[0]?.lng ?? 0;
+  const offsets = getExtent(coordinates.map(({ lng }) => wrapLongitude(lng - originLongitude)));
   return {
     latitude: latitudes.center,
-    longitude: longitudes.center,
+    longitude: wrapLongitude(originLongitude + offsets.center),
     latitudeDelta: latitudes.span,
-    longitudeDelta: longitudes.span,
+    longitudeDelta: offsets.span,
   };
 }
