@@ -11,6 +11,7 @@ import {
   measurePixelTextEm,
   normalizePixelText,
   PIXEL_LINE_HEIGHT_RATIO,
+  selectDisplayFont,
 } from '@/lib/theme/pixelFont';
 
 import { getGlowRadius, PixelText, type PixelTextProps } from './PixelText';
@@ -40,13 +41,11 @@ export function PixelNumber({
   const [boxSize, handleLayout] = useLayoutSize();
 
   const text = normalizePixelText(children);
-  const widthEm = Math.max(
-    1,
-    measurePixelTextEm(textProps.preserveCase ? text : text.toUpperCase()),
-  );
+  const { sizeRatio, isUpperCase } = selectDisplayFont(text, textProps.preserveCase);
+  const widthEm = Math.max(1, measurePixelTextEm(isUpperCase ? text.toUpperCase() : text));
   const maxScale = maxFontSizeMultiplier ?? getMaxPixelFontScale(size);
   const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
-  const preferredFontSize = size * scale;
+  const preferredFontSize = size * sizeRatio * scale;
   const naturalWidth = Math.ceil(widthEm * preferredFontSize);
   const fontSize = Math.min(preferredFontSize, (boxSize?.width ?? naturalWidth) / widthEm);
   const lineHeight = Math.round(preferredFontSize * PIXEL_LINE_HEIGHT_RATIO);

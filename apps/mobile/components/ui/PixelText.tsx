@@ -1,12 +1,14 @@
 import { Children, type Ref } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { applyAlpha } from '@/lib/theme/color';
 import {
   getMaxPixelFontScale,
   normalizePixelText,
   PIXEL_LINE_HEIGHT_RATIO,
+  selectDisplayFont,
 } from '@/lib/theme/pixelFont';
+import { preventLocaleCasing } from '@/lib/theme/textCase';
 import { getToneColor, type Tone } from '@/lib/theme/themes';
 import { fonts, type PixelSize } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -32,7 +34,8 @@ function createGlowStyle(color: string, radius: number): TextStyle {
   return {
     textShadowColor: applyAlpha(color, 0.7),
     textShadowOffset: { width: 0, height: 0 },
-    textShadowRadius: radius,
+    // Android reads this one length in physical pixels.
+    textShadowRadius: Platform.OS === 'android' ? radius * PixelRatio.get() : radius,
     padding: radius,
     margin: -radius,
     pointerEvents: 'none',
@@ -53,6 +56,12 @@ export function PixelText({
 }: PixelTextProps) {
   const theme = useTheme();
   const textColor = color ?? getToneColor(theme, tone);
+  const strings = Children.toArray(children).filter((child) => typeof child === 'string');
+  const { fontFamily, sizeRatio, isUpperCase } = selectDisplayFont(strings.join(''), preserveCase);
+  const fontSize = size * sizeRatio;
+  const prepareText = (text: string) =>
+    normalizePixelText(isUpperCase ? preventLocaleCasing(text) : text);
+
   return (
     <Text
       maxFontSizeMultiplier={getMaxPixelFontScale(size)}
@@ -60,22 +69,20 @@ export function PixelText({
       style={[
         {
           color: textColor,
-          fontFamily: fonts.pixel,
-          fontSize: size,
-          lineHeight: Math.round(size * PIXEL_LINE_HEIGHT_RATIO),
+          fontFamily,
+          fontSize,
+          lineHeight: Math.round(fontSize * PIXEL_LINE_HEIGHT_RATIO),
           textAlign: align,
-          textTransform: preserveCase ? 'none' : 'uppercase',
+          textTransform: isUpperCase ? 'uppercase' : 'none',
           includeFontPadding: false,
-          // Capitals leave the bottom eighth of the em square empty; this centres them.
-          top: Math.round(size / 14),
+          // Pixel capitals leave the bottom eighth of the em square empty; this centres them.
+          top: fontFamily === fonts.pixel ? Math.round(size / 14) : 0,
         },
         glow && createGlowStyle(textColor, getGlowRadius(size)),
         style,
       ]}
     >
-      {Children.map(children, (child) =>
-        typeof child === 'string' ? normalizePixelText(child) : child,
-      )}
+      {Children.map(children, (child) => (typeof child === 'string' ? prepareText(child) : child))}
     </Text>
   );
 }
