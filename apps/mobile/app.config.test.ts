@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 
-let infoPlist, entitlements, manifest, androidStrings;
+let extra, infoPlist, entitlements, manifest, androidStrings;
 
 beforeAll(() => {
   const output = execSync('npx expo config --type introspect --json', {
@@ -8,23 +8,54 @@ beforeAll(() => {
     env: { ...process.env, ANDROID_GOOGLE_MAPS_API_KEY: 'test-map-key' },
     encoding: 'utf8',
   });
-  const { ios, android } = JSON.parse(output)._internal.modResults;
+  const config = JSON.parse(output);
+  const { ios, android } = config._internal.modResults;
+  extra = config.extra;
   ({ infoPlist, entitlements } = ios);
   manifest = android.manifest.manifest;
   androidStrings = android.strings.resources.string;
 });
 
-test('iOS asks only for location while in use', () => {
-  const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  expect(usageKeys).toEqual(['NSLocationWhenInUseUsageDescription']);
+test("iOS's Info.plist matches its snapshot", () => {
+  expect(infoPlist).toMatchSnapshot();
 });
 
-test('iOS has no entitlement and no background mode', () => {
+test("Android's manifest matches its snapshot", () => {
+  expect(manifest).toMatchSnapshot();
+});
+
+test('iOS adopts the scene life cycle', () => {
+  const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+test('the router has no sitemap page', () => {
+  expect(extra.router.sitemap).toBe(false);
+});
+
+test('the motion usage description states that motion data is not used', () => {
+  expect(infoPlist.NSMotionUsageDescription).toMatch(/^PitSplit does not use motion data\./);
+});
+
+test('iOS has usage descriptions only for foreground location and the linked Core Motion', () => {
+  const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(usageKeys.sort()).toEqual([
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+  ]);
+});
+
+test('iOS has no entitlement', () => {
   expect(entitlements).toEqual({});
+});
+
+test('iOS has no background mode', () => {
   expect(infoPlist).not.toHaveProperty('UIBackgroundModes');
 });
 
-test('Android asks only for network, vibration and foreground location', () => {
+test('Android requests permissions only for network, vibration and foreground location', () => {
   const permissions = manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']);

@@ -36,7 +36,10 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // Without this option, `pitsplit://_sitemap` opens the router's debug page in a release build.
+    ['expo-router', { sitemap: false }],
+    // An app built with the iOS 27 SDK fails at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
@@ -50,7 +53,10 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'PitSplit uses your location to fill in where a trip starts.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location always links Core Motion, so App Store Connect requires this description.
+        // The app calls no motion API, and the prompt never appears.
+        motionUsagePermission:
+          'PitSplit does not use motion data. Its location library includes motion features that the app never starts.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey }],
