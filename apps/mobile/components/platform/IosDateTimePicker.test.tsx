@@ -4,6 +4,10 @@ import { PlatformProvider } from '@/lib/platform/PlatformProvider';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  useIsFocused: () => true,
+}));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 function renderPicker() {

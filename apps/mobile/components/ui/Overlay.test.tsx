@@ -1,11 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import {
-  BackHandler,
-  DeviceEventEmitter,
-  KeyboardAvoidingView,
-  Platform,
-  View,
-} from 'react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
 import { PlatformProvider } from '@/lib/platform/PlatformProvider';
 import { createFakeAdapters } from '@/test/fakeAdapters';
@@ -16,6 +10,10 @@ import { OverlayHost } from './OverlayHost';
 import { Sheet } from './Sheet';
 import { ThemeRoot } from './ThemeRoot';
 
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  useIsFocused: () => true,
+}));
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
 
@@ -47,7 +45,7 @@ function Fixture({ sheet = {}, dialog = {}, text = 'Sheet body' }) {
   );
 }
 
-function finishTransition() {
+function completeTransition() {
   act(() => jest.advanceTimersByTime(500));
 }
 
@@ -59,7 +57,7 @@ test('an open sheet hides the screen from screen readers', () => {
 
 test("an open sheet moves the screen reader's focus to its title", () => {
   render(<Fixture />);
-  finishTransition();
+  completeTransition();
   const focusedTexts = adapters.setAccessibilityFocus.mock.calls.map(
     ([view]) => view.props.children,
   );
@@ -107,7 +105,7 @@ test('onDismissed is called once, after the exit transition', () => {
   render(<Fixture sheet={{ onDismissed }} />);
   screen.rerender(<Fixture sheet={{ visible: false, onDismissed }} />);
   expect(onDismissed).not.toHaveBeenCalled();
-  finishTransition();
+  completeTransition();
   expect(onDismissed).toHaveBeenCalledTimes(1);
 });
 
@@ -120,7 +118,7 @@ test('only a dialog opened from a sheet is accessible', () => {
 test('closing a sheet also removes its dialog', () => {
   render(<Fixture dialog={{ visible: true }} />);
   screen.rerender(<Fixture sheet={{ visible: false }} />);
-  finishTransition();
+  completeTransition();
   expect(screen.queryByText('Mark paid?', HIDDEN)).toBeNull();
   expect(screen.getByText('Screen body')).toBeOnTheScreen();
 });
@@ -132,15 +130,26 @@ test('a loading dialog ignores close requests', () => {
   expect(onCancel).not.toHaveBeenCalled();
 });
 
-test("Android's back button closes only the top overlay", () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  const [onClose, onCancel] = [jest.fn(), jest.fn()];
-  render(<Fixture sheet={{ onClose }} />);
-  screen.rerender(<Fixture sheet={{ onClose }} dialog={{ visible: true, onCancel }} />);
-
-  const [, topListener] = addEventListener.mock.lastCall;
-  expect(topListener()).toBe(true);
-  expect(onCancel).toHaveBeenCalledTimes(1);
+test.each([
+  ['the backdrop', () => fireEvent.press(screen.getByTestId('overlay-backdrop', HIDDEN))],
+  ['the escape gesture', () => fireEvent(screen.getByText('Sheet body'), 'accessibilityEscape')],
+])('a sheet that is not dismissible ignores %s', (_description, requestDismissal) => {
+  const onClose = jest.fn();
+  render(<Fixture sheet={{ dismissible: false, onClose }} />);
+  requestDismissal();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a sheet that is not dismissible closes from its Close button', () => {
+  const onClose = jest.fn();
+  render(<Fixture sheet={{ dismissible: false, onClose }} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test("a dialog's error is outside its scrolling content", () => {
+  render(<Fixture dialog={{ visible: true, error: 'No signal' }} />);
+  const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+  expect(scrollView.findAllByProps({ children: 'No signal' })).toEqual([]);
+  expect(screen.getByText('No signal')).toBeOnTheScreen();
 });

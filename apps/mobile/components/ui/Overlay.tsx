@@ -1,12 +1,24 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { OverlayPanel, type OverlayPlacement } from './OverlayPanel';
-import { markOverlayClosing, removeOverlay, showOverlay } from './overlayStore';
-import { useHardwareBack } from './useHardwareBack';
+import { markOverlayClosing, removeOverlay, setOverlay } from './overlayStore';
 
 export const TRANSITION_DURATION_MS = 180;
+
+/** Suspends a dialog together with the sheet that contains it. */
+const ParentSuspendedContext = createContext(false);
 
 export interface OverlayProps {
   visible: boolean;
@@ -38,27 +50,28 @@ export function Overlay({
 
   const progress = useSharedValue(0);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  useHardwareBack(visible, onClose);
+  // A link can open another screen while this overlay is visible.
+  const isSuspended = !useIsFocused() || use(ParentSuspendedContext);
 
   // The content is not updated while closing, so the exit transition shows its last state.
   useLayoutEffect(() => {
     if (!visible) return;
-    showOverlay(
-      id,
+    const content = (
       <Animated.View style={[StyleSheet.absoluteFill, opacityStyle]}>
         <OverlayPanel label={label} placement={placement} progress={progress} onClose={onClose}>
-          {children}
+          <ParentSuspendedContext value={isSuspended}>{children}</ParentSuspendedContext>
         </OverlayPanel>
-      </Animated.View>,
+      </Animated.View>
     );
+    setOverlay({ id, content, onClose, status: isSuspended ? 'suspended' : 'open' });
   });
 
   // Runs before the content mounts, so an auto-focused input keeps its keyboard.
   useLayoutEffect(() => {
     if (isMounted) Keyboard.dismiss();
-  }, [isMounted]);
+  }, [isMounted, isSuspended]);
 
-  const finishDismissal = useEffectEvent(() => {
+  const completeDismissal = useEffectEvent(() => {
     removeOverlay(id);
     setIsMounted(false);
     onDismissed?.();
@@ -69,7 +82,7 @@ export function Overlay({
     progress.set(withTiming(visible ? 1 : 0, { duration: TRANSITION_DURATION_MS }));
     if (visible) return;
     markOverlayClosing(id);
-    const timer = setTimeout(() => finishDismissal(), TRANSITION_DURATION_MS);
+    const timer = setTimeout(() => completeDismissal(), TRANSITION_DURATION_MS);
     return () => clearTimeout(timer);
   }, [id, isMounted, progress, visible]);
 

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from './overlayStore';
+import { useHardwareBack } from './useHardwareBack';
 
 /**
  * Renders sheets and dialogs as ordinary views above the navigator. Native modals are avoided
@@ -10,7 +11,8 @@ import { useOverlayStore } from './overlayStore';
 export function OverlayHost() {
   const insets = useSafeAreaInsets();
   const entries = useOverlayStore((state) => state.entries);
-  const topEntry = entries.filter((entry) => !entry.isClosing).at(-1);
+  const topEntry = entries.filter((entry) => entry.status === 'open').at(-1);
+  useHardwareBack(topEntry?.onClose);
 
   // `KeyboardAvoidingView` stays mounted, because it ignores a keyboard that opened before it.
   return (
@@ -25,7 +27,11 @@ export function OverlayHost() {
             key={entry.id}
             aria-hidden={entry !== topEntry}
             collapsable={false}
-            style={[StyleSheet.absoluteFill, entry !== topEntry && styles.inactive]}
+            style={[
+              StyleSheet.absoluteFill,
+              entry !== topEntry && styles.inactive,
+              entry.status === 'suspended' && styles.suspended,
+            ]}
           >
             {entry.content}
           </View>
@@ -38,4 +44,5 @@ export function OverlayHost() {
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: 'box-none' },
   inactive: { pointerEvents: 'box-only' },
+  suspended: { display: 'none' },
 });

@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useCallback, useState, type ReactNode, type Ref } from 'react';
+import { use, useCallback, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { spacing } from '@/lib/theme/tokens';
 
 import { FormScrollView } from './FormScrollView';
 import { navigateBack } from './navigateBack';
+import { useHasOpenOverlay } from './overlayStore';
 import { ScreenHeader } from './ScreenHeader';
 import { setToastBottomOffset } from './toast';
 import { useHardwareBack } from './useHardwareBack';
@@ -60,7 +61,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerSize, handleFooterLayout] = useLayoutSize();
-  const [isFocused, setIsFocused] = useState(false);
+  const isFocused = useIsFocused();
+  const hasOpenOverlay = useHasOpenOverlay();
 
   const tabBarHeight = use(BottomTabBarHeightContext);
   const isInTabs = tabBarHeight !== undefined;
@@ -70,13 +72,7 @@ export function Screen({
   const toastOffset = (tabBarHeight ?? insets.bottom) + footerHeight;
 
   useFocusEffect(useCallback(() => setToastBottomOffset(toastOffset), [toastOffset]));
-  useFocusEffect(
-    useCallback(() => {
-      setIsFocused(true);
-      return () => setIsFocused(false);
-    }, []),
-  );
-  useHardwareBack(isFocused && onBack !== undefined, onBack);
+  useHardwareBack(isFocused && !hasOpenOverlay ? onBack : undefined);
 
   // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding too.
   return (

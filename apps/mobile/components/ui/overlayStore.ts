@@ -4,24 +4,28 @@ import { create } from 'zustand';
 interface OverlayEntry {
   id: string;
   content: ReactNode;
-  isClosing: boolean;
+  /** A suspended overlay belongs to an unfocused screen. It is hidden and keeps its state. */
+  status: 'open' | 'suspended' | 'closing';
+  onClose: () => void;
 }
 
 /** The mounted overlays, from bottom to top. */
 export const useOverlayStore = create<{ entries: OverlayEntry[] }>(() => ({ entries: [] }));
 
-export function showOverlay(id: string, content: ReactNode): void {
-  const nextEntry = { id, content, isClosing: false };
+export function setOverlay(nextEntry: OverlayEntry): void {
   useOverlayStore.setState(({ entries }) => ({
-    entries: entries.some((entry) => entry.id === id)
-      ? entries.map((entry) => (entry.id === id ? nextEntry : entry))
+    entries: entries.some((entry) => entry.id === nextEntry.id)
+      ? entries.map((entry) => (entry.id === nextEntry.id ? nextEntry : entry))
       : [...entries, nextEntry],
   }));
 }
 
+/** A suspended overlay stays hidden, without an exit transition. */
 export function markOverlayClosing(id: string): void {
   useOverlayStore.setState(({ entries }) => ({
-    entries: entries.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
+    entries: entries.map((entry) =>
+      entry.id === id && entry.status === 'open' ? { ...entry, status: 'closing' } : entry,
+    ),
   }));
 }
 
@@ -32,5 +36,5 @@ export function removeOverlay(id: string): void {
 }
 
 export function useHasOpenOverlay(): boolean {
-  return useOverlayStore(({ entries }) => entries.some((entry) => !entry.isClosing));
+  return useOverlayStore(({ entries }) => entries.some((entry) => entry.status === 'open'));
 }
