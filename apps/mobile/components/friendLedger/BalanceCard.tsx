@@ -52,7 +52,7 @@ export function BalanceCard({ counterparty, entry, format, onSettle }: BalanceCa
       {balances.map(({ currency, netCents }) => (
         <View key={currency} accessible testID="balance-headline" style={styles.balance}>
           <PixelText size={10} tone="muted" align="center">
-            {describeBalance(netCents, user)}
+            {describeBalance(netCents, { ...user, displayName: format.getUserLabel(user) })}
           </PixelText>
           <CountUp
             value={Math.abs(netCents)}

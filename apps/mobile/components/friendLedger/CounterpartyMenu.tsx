@@ -8,7 +8,7 @@ import { showToast } from '@/components/ui/toast';
 import { ValueRow } from '@/components/ui/ValueRow';
 import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
 import { buildReminderText, findRemovalRestriction } from '@/lib/ledger/counterparties';
-import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { usePendingWrites } from '@/lib/queries/usePendingWrites';
 import { RemoveCounterpartyDialog } from './RemoveCounterpartyDialog';
@@ -16,11 +16,12 @@ import { RemoveCounterpartyDialog } from './RemoveCounterpartyDialog';
 interface CounterpartyMenuProps {
   user: UserSummary;
   entry: LedgerEntry | undefined;
-  formatAmount: MoneyFormatter;
+  format: LedgerFormat;
 }
 
 /** The header button of a friend ledger, and the overlays that it opens. */
-export function CounterpartyMenu({ user, entry, formatAmount }: CounterpartyMenuProps) {
+export function CounterpartyMenu({ user, entry, format }: CounterpartyMenuProps) {
+  const { formatAmount, getUserLabel } = format;
   const { sharing } = usePlatform();
   const writes = usePendingWrites();
   const { exportLedger, isExporting } = useLedgerExport(user.id);
@@ -47,7 +48,7 @@ export function CounterpartyMenu({ user, entry, formatAmount }: CounterpartyMenu
   return (
     <>
       <IconButton icon="dots-horizontal" label="More actions" onPress={() => setOverlay('menu')} />
-      <Sheet visible={overlay === 'menu'} title={user.displayName} onClose={closeOverlay}>
+      <Sheet visible={overlay === 'menu'} title={getUserLabel(user)} onClose={closeOverlay}>
         <ListGroup>
           {reminderText && (
             <ValueRow
@@ -89,6 +90,7 @@ export function CounterpartyMenu({ user, entry, formatAmount }: CounterpartyMenu
         <RemoveCounterpartyDialog
           visible={overlay === 'remove'}
           entry={entry}
+          userLabel={getUserLabel(user)}
           onClose={closeOverlay}
         />
       )}

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createGuest } from '@/lib/sync/resources/guests';
 import { buildErrorResponse, FakeResponse } from '@/test/fakeApi';
 import {
@@ -11,102 +11,26 @@ import {
   buildStoredTrip,
   CAL,
 } from '@/test/fixtures';
-import { listWrites } from '@/test/openTestAccount';
-import { renderScreen } from '@/test/renderScreen';
-import { FriendLedgerScreen } from './FriendLedgerScreen';
+import { ACTIVITY_ROUTE, renderFriendLedger } from '@/test/renderFriendLedger';
 
-const ACTIVITY_ROUTE = `GET /ledger/${BEA.id}/activity`;
 const GUEST = { kind: 'guest', isFriend: false, isOwnGuest: true };
 
-async function renderFriendLedger(entryOverrides, { items = [], replies = {}, ...options } = {}) {
-  const entry = buildLedgerEntry(BEA, entryOverrides);
-  const result = await renderScreen(FriendLedgerScreen, {
-    route: 'users/[id]',
-    url: `/users/${BEA.id}`,
-    replies: {
-      'GET /ledger': buildLedger([entry]),
-      [ACTIVITY_ROUTE]: { user: BEA, kind: entry.kind, items, nextCursor: null },
-      ...replies,
-    },
-    ...options,
-  });
-
-  async function pressButtons(...names) {
-    for (const name of names) await result.user.press(await screen.findByRole('button', { name }));
-  }
-  async function enterAmount(text) {
-    await result.user.clear(screen.getByLabelText('Amount paid'));
-    await result.user.type(screen.getByLabelText('Amount paid'), text);
-  }
-  return { ...result, pressButtons, enterAmount };
-}
-
-describe('settling up', () => {
-  it('queues the whole balance from the user who owes it', async () => {
-    const { account, pressButtons } = await renderFriendLedger({ netCents: -600 });
-    await pressButtons('Settle up', 'Mark paid', 'Yes, it’s paid');
-    expect(listWrites(account)).toMatchObject([
-      { payload: { entity: { fromUser: ACE.id, toUser: BEA.id, amountCents: 600 } } },
-    ]);
-  });
-
-  it('records nothing when the confirmation is cancelled', async () => {
-    const { account, pressButtons } = await renderFriendLedger({ netCents: 600 });
-    await pressButtons('Settle up', 'Mark paid', 'Cancel');
-    expect(listWrites(account)).toEqual([]);
-  });
-
-  it('leaves the remainder of a partial payment open', async () => {
-    const { pressButtons, enterAmount } = await renderFriendLedger({ netCents: 600 });
-    await pressButtons('Settle up');
-    await enterAmount('2,50');
-    await pressButtons('Mark paid', 'Yes, it’s paid');
-    expect(await screen.findByLabelText('$3.50')).toBeOnTheScreen();
-  });
-
-  it('refuses an overpayment beside the field and keeps the text', async () => {
-    const { pressButtons, enterAmount } = await renderFriendLedger({ netCents: 600 });
-    await pressButtons('Settle up');
-    await enterAmount('6.01');
-    await pressButtons('Mark paid');
-    expect(await screen.findByText('The most you can enter is $6.00.')).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('6.01')).toBeOnTheScreen();
-  });
-
-  it('settles only the selected currency', async () => {
-    const balances = [
-      { currency: 'EUR', netCents: 100 },
-      { currency: 'JPY', netCents: -1138 },
-    ];
-    const { account, user, pressButtons } = await renderFriendLedger({ balances });
-    await pressButtons('Settle up');
-    await user.press(screen.getByRole('radio', { name: 'JPY' }));
-    await pressButtons('Mark paid', 'Yes, it’s paid');
-    expect(listWrites(account)).toMatchObject([
-      { payload: { entity: { fromUser: ACE.id, currency: 'JPY', amountCents: 1138 } } },
-    ]);
-  });
-
-  it('does not acknowledge a payment that arrived while the sheet was open', async () => {
-    const { account, api, pressButtons } = await renderFriendLedger({ netCents: 600 });
-    await pressButtons('Settle up');
-    const lastSettlements = [{ currency: 'USD', settlementId: buildSettlement().id }];
-    api.replies['GET /ledger'] = buildLedger([
-      buildLedgerEntry(BEA, { netCents: 300, lastSettlements }),
-    ]);
-    await act(() => account.engine.requestSync());
-
-    await pressButtons('Mark paid', 'Yes, it’s paid');
-
-    expect(listWrites(account)).toMatchObject([{ payload: { lastSettlementId: null } }]);
-  });
-
-  it('does not count a payment that the server refused', async () => {
+describe('a refused payment', () => {
+  it('is not counted', async () => {
     const replies = { 'POST /settlements': buildErrorResponse(409, 'newer_settlement') };
     const { pressButtons } = await renderFriendLedger({ netCents: 600 }, { replies });
     await pressButtons('Settle up', 'Mark paid', 'Yes, it’s paid');
     expect(await screen.findByText(/a second payment\?/)).toBeOnTheScreen();
     expect(screen.getByTestId('settlement-row')).toHaveTextContent(/FAILED.*not counted/);
+  });
+
+  it('does not block removing the friend', async () => {
+    const replies = { 'POST /settlements': buildErrorResponse(409, 'newer_settlement') };
+    const { pressButtons, syncLedger } = await renderFriendLedger({ netCents: 600 }, { replies });
+    await pressButtons('Settle up', 'Mark paid', 'Yes, it’s paid');
+    await syncLedger(buildLedger([buildLedgerEntry(BEA)]));
+    await pressButtons('More actions');
+    expect(screen.getByRole('button', { name: /Remove friend/ })).toBeOnTheScreen();
   });
 });
 
@@ -114,17 +38,34 @@ describe('a settlement', () => {
   const items = [{ type: 'settlement', settlement: buildSettlement() }];
 
   it('shows both events once voided', async () => {
-    const { pressButtons } = await renderFriendLedger({}, { items });
+    const { pressButtons } = await renderFriendLedger({}, { page: { items } });
     await pressButtons(/Bea paid you/, 'Void payment', 'Void it');
     expect(await screen.findByTestId('settlement-row')).toHaveTextContent(
       /marked by Bea.*voided by you.*not counted/,
     );
   });
 
+  it('is listed under paidAt', async () => {
+    const settlement = buildSettlement({ paidAt: '2024-12-30T12:00:00.000Z' });
+    await renderFriendLedger({}, { page: { items: [{ type: 'settlement', settlement }] } });
+    expect(await screen.findByTestId('month-list')).toHaveTextContent(
+      /December 2024.*3[01] Dec 2024 · marked by Bea/,
+    );
+  });
+
+  it('cannot be voided after the guest was removed', async () => {
+    const page = { items, kind: 'guest', isRemoved: true };
+    const replies = { 'GET /ledger': buildLedger() };
+    const { pressButtons } = await renderFriendLedger({}, { page, replies });
+    await pressButtons(/Bea paid you/);
+    expect(screen.getByText(/removed guest can’t be voided/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Void payment' })).toBeNull();
+  });
+
   it('cannot be voided after the other account was deleted', async () => {
     const { pressButtons } = await renderFriendLedger(
       { kind: 'deleted', isFriend: false },
-      { items },
+      { page: { items } },
     );
     await pressButtons(/Bea paid you/);
     expect(screen.getByText(/retired player can’t be voided/)).toBeOnTheScreen();
@@ -135,7 +76,7 @@ describe('a settlement', () => {
 it('marks a deleted trip as not counted', async () => {
   await renderFriendLedger(
     {},
-    { items: [{ type: 'trip', trip: buildStoredTrip({ status: 'deleted' }) }] },
+    { page: { items: [{ type: 'trip', trip: buildStoredTrip({ status: 'deleted' }) }] } },
   );
   expect(await screen.findByTestId('trip-row')).toHaveTextContent(/DELETED.*\+\$6\.00not counted/);
 });
@@ -144,7 +85,7 @@ it('marks a trip from which the friend was removed as not counted', async () => 
   const participants = [buildParticipant(ACE, { isDriver: true }), buildParticipant(CAL)];
   await renderFriendLedger(
     {},
-    { items: [{ type: 'trip', trip: buildStoredTrip({ participants }) }] },
+    { page: { items: [{ type: 'trip', trip: buildStoredTrip({ participants }) }] } },
   );
   expect(await screen.findByTestId('trip-row')).toHaveTextContent(/took them off.*not counted/);
 });
@@ -163,6 +104,26 @@ it('opens for a guest who is only in the queue', async () => {
   expect(await screen.findByText('No laps together yet')).toBeOnTheScreen();
 });
 
+describe('when the history cannot be loaded', () => {
+  const replies = { [ACTIVITY_ROUTE]: undefined };
+
+  it('shows the empty state for a friend with no trips', async () => {
+    await renderFriendLedger({}, { replies });
+    expect(await screen.findByText('No laps together yet')).toBeOnTheScreen();
+  });
+
+  it('offers a retry for a friend with trips', async () => {
+    await renderFriendLedger({ tripCount: 1 }, { replies });
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+});
+
+it('distinguishes the friend from another of the same name', async () => {
+  const entries = [BEA, { ...CAL, displayName: 'Bea' }].map((user) => buildLedgerEntry(user));
+  await renderFriendLedger({}, { replies: { 'GET /ledger': buildLedger(entries) } });
+  expect(await screen.findByRole('heading', { name: 'Bea #11' })).toBeOnTheScreen();
+});
+
 describe('the menu', () => {
   it('blocks removal while a balance is open', async () => {
     const { pressButtons } = await renderFriendLedger({ netCents: 600 });
@@ -177,7 +138,7 @@ describe('the menu', () => {
     expect(screen.getByText('Changes with Bea still have to sync.')).toBeOnTheScreen();
   });
 
-  it('removes a settled friend and leaves the screen', async () => {
+  it('leaves the screen after removing a settled friend', async () => {
     const replies = { [`DELETE /friends/${BEA.id}`]: new FakeResponse(204) };
     const { pressButtons } = await renderFriendLedger({}, { replies });
     await pressButtons('More actions', /Remove friend/, 'Remove');

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
@@ -11,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { LedgerEntry } from '@/lib/api/generated';
-import { parseTripAt } from '@/lib/dates';
+import { parseTripAt, toLocalTime } from '@/lib/dates';
 import { useCounterpartyLedger } from '@/lib/ledger/useCounterpartyLedger';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedActivityItem } from '@/lib/sync/projection/projectLists';
@@ -26,13 +25,21 @@ function getItemKey(item: ProjectedActivityItem): string {
 }
 
 function getItemDate(item: ProjectedActivityItem) {
-  return item.type === 'trip' ? parseTripAt(item.trip.tripAt) : dayjs(item.settlement.createdAt);
+  return item.type === 'trip' ? parseTripAt(item.trip.tripAt) : toLocalTime(item.settlement.paidAt);
 }
 
 export function FriendLedgerScreen() {
   const { id: userId } = useLocalSearchParams<{ id: string }>();
-  const { entry, counterparty, items, pagination, isHistoryLoaded, error, failedSettlementIds } =
-    useCounterpartyLedger(userId);
+  const {
+    entry,
+    counterparty,
+    isRemoved,
+    items,
+    pagination,
+    isHistoryComplete,
+    error,
+    failedSettlementIds,
+  } = useCounterpartyLedger(userId);
   const format = useLedgerFormat();
   const [entryToSettle, setEntryToSettle] = useState<LedgerEntry>();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
@@ -41,7 +48,7 @@ export function FriendLedgerScreen() {
     return <MissingRecordScreen title="Player" notFoundTitle="Player not found" error={error} />;
   }
   const { user } = counterparty;
-  const { formatAmount } = format;
+  const userLabel = format.getUserLabel(user);
   const selectedItem = items.find((item) => getItemKey(item) === selectedKey);
 
   function renderRow(item: ProjectedActivityItem) {
@@ -51,7 +58,7 @@ export function FriendLedgerScreen() {
     return (
       <SettlementRow
         settlement={item.settlement}
-        otherUser={user}
+        otherUser={{ ...user, displayName: userLabel }}
         format={format}
         onPress={onPress}
       />
@@ -59,13 +66,13 @@ export function FriendLedgerScreen() {
   }
 
   function renderStatus() {
-    if (!isHistoryLoaded) return error ? <LoadError compact error={error} /> : <SkeletonRows />;
+    if (!isHistoryComplete) return error ? <LoadError compact error={error} /> : <SkeletonRows />;
     if (items.length > 0) return null;
     return (
       <EmptyState
         compact
         title="No laps together yet"
-        message={`Put ${user.displayName} in the crew of your next lap and it shows up here.`}
+        message={`Put ${userLabel} in the crew of your next lap and it shows up here.`}
         action={{ label: 'Log a lap', onPress: () => router.dismissTo('/log') }}
       />
     );
@@ -74,8 +81,8 @@ export function FriendLedgerScreen() {
   return (
     <Screen
       scroll={false}
-      title={user.displayName}
-      actions={<CounterpartyMenu user={user} entry={entry} formatAmount={formatAmount} />}
+      title={userLabel}
+      actions={<CounterpartyMenu user={user} entry={entry} format={format} />}
     >
       <MonthList
         items={items}
@@ -101,8 +108,8 @@ export function FriendLedgerScreen() {
       />
       {entryToSettle && (
         <SettleUpSheet
-          entry={entryToSettle}
-          formatAmount={formatAmount}
+          initialEntry={entryToSettle}
+          format={format}
           onDismissed={() => setEntryToSettle(undefined)}
         />
       )}
@@ -111,7 +118,8 @@ export function FriendLedgerScreen() {
           key={selectedKey}
           settlement={selectedItem.settlement}
           counterparty={counterparty}
-          formatAmount={formatAmount}
+          isRemoved={isRemoved}
+          format={format}
           onDismissed={() => setSelectedKey(null)}
         />
       )}

@@ -9,6 +9,7 @@ import type { LedgerEntry } from '@/lib/api/generated';
 interface RemoveCounterpartyDialogProps {
   visible: boolean;
   entry: LedgerEntry;
+  userLabel: string;
   onClose: () => void;
 }
 
@@ -21,14 +22,14 @@ function describeRemovalError(error: unknown, { user, isOwnGuest }: LedgerEntry)
 export function RemoveCounterpartyDialog({
   visible,
   entry,
+  userLabel,
   onClose,
 }: RemoveCounterpartyDialogProps) {
   const removal = useRemoveCounterparty(entry);
-  const { displayName } = entry.user;
 
   function handleRemoved() {
     onClose();
-    showToast({ message: `${displayName} was removed.` });
+    showToast({ message: `${userLabel} was removed.` });
     navigateBack();
   }
 
@@ -36,7 +37,7 @@ export function RemoveCounterpartyDialog({
     <ConfirmDialog
       danger
       visible={visible}
-      title={`Remove ${displayName}?`}
+      title={`Remove ${userLabel}?`}
       message={
         entry.isOwnGuest
           ? 'Your laps together stay in your history.'

@@ -1,50 +1,88 @@
 import { CURRENCIES } from '@pitsplit/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { BodyText } from '@/components/ui/BodyText';
+import { showWriteOutcome } from '@/components/trips/showWriteOutcome';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/toast';
+import { TextField } from '@/components/ui/TextField';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
 import type { LedgerEntry } from '@/lib/api/generated';
 import { playSuccessHaptic } from '@/lib/haptics';
-import { describeBalance, getBalanceTone } from '@/lib/ledger/balances';
-import { describePayment } from '@/lib/ledger/settlements';
-import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import {
+  describeBalance,
+  describeBalanceChange,
+  getBalanceCents,
+  getBalanceTone,
+} from '@/lib/ledger/balances';
+import {
+  buildPaymentRequest,
+  isRequestCurrent,
+  type PaymentRequest,
+} from '@/lib/ledger/paymentRequest';
+import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useSettlementForm } from '@/lib/ledger/useSettlementForm';
+import { useLedger } from '@/lib/queries/ledger';
 import { useAccount } from '@/lib/session/AccountContext';
 import { recordSettlement } from '@/lib/sync/resources/settlements';
 import { AmountHeadline } from './AmountHeadline';
+import { PaymentDialog } from './PaymentDialog';
+
+const OUTCOME_MESSAGES = {
+  applied: 'Payment recorded.',
+  pending: 'Payment saved on this phone, to be sent as soon as possible.',
+  blocked: 'Payment on hold. It doesn’t count until an earlier change is fixed.',
+};
 
 interface SettleUpSheetProps {
-  /** The entry as it was when the sheet opened, so that the server can detect a newer payment. */
-  entry: LedgerEntry;
-  formatAmount: MoneyFormatter;
+  /** The entry when the sheet opened. The sheet displays the current one. */
+  initialEntry: LedgerEntry;
+  format: LedgerFormat;
   onDismissed: () => void;
 }
 
 /** Opens when mounted. */
-export function SettleUpSheet({ entry, formatAmount, onDismissed }: SettleUpSheetProps) {
+export function SettleUpSheet({ initialEntry, format, onDismissed }: SettleUpSheetProps) {
+  const { formatAmount, getUserLabel } = format;
   const account = useAccount();
+  const { ledger } = useLedger();
   const [isOpen, setIsOpen] = useState(true);
-  const [amountToConfirm, setAmountToConfirm] = useState<number | null>(null);
-  const { control, handleSubmit, currency, netCents, selectCurrency, remainingCents } =
-    useSettlementForm(entry);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [request, setRequest] = useState<PaymentRequest>();
 
   const recording = useMutation({
-    mutationFn: (amountCents: number) =>
+    mutationFn: ({ entry, currency, amountCents }: PaymentRequest) =>
       recordSettlement(account, entry, { currency, amountCents }),
-    onSuccess: () => {
+    onSuccess: (settlementId) => {
       playSuccessHaptic();
-      showToast({ message: 'Payment recorded.' });
       setIsOpen(false);
+      void showWriteOutcome(account, settlementId, OUTCOME_MESSAGES);
     },
   });
-  const requestConfirmation = () => void handleSubmit(({ amount }) => setAmountToConfirm(amount))();
-  const remainder = remainingCents ? `${formatAmount(remainingCents, currency)} stays open.` : null;
+  const isSubmitted = recording.isPending || recording.isSuccess;
+
+  // The ledger omits a non-friend once the balance is cleared.
+  const currentEntry = ledger?.entries.find(({ user }) => user.id === initialEntry.user.id) ?? {
+    ...initialEntry,
+    balances: [],
+  };
+  // The closing sheet must not present the user's own payment as a change of the balance.
+  const entry = isSubmitted && request ? request.entry : currentEntry;
+  const otherUser = { ...entry.user, displayName: getUserLabel(entry.user) };
+  const form = useSettlementForm(entry);
+  const { currency, netCents, remainingCents } = form;
+  const initialCents = getBalanceCents(initialEntry, currency);
+  if (isConfirming && request && !isRequestCurrent(request, entry)) setIsConfirming(false);
+
+  function requestConfirmation() {
+    const amountCents = form.validateAmount();
+    if (amountCents === null) return;
+    const recentSettlements = ledger?.recentSettlements ?? [];
+    const context = { initialEntry, entry, recentSettlements, nowMs: account.getNowMs() };
+    setRequest(buildPaymentRequest(currency, amountCents, context));
+    setIsConfirming(true);
+  }
 
   return (
     <>
@@ -53,56 +91,69 @@ export function SettleUpSheet({ entry, formatAmount, onDismissed }: SettleUpShee
         title="Settle up"
         onClose={() => setIsOpen(false)}
         onDismissed={onDismissed}
-        footer={<Button label="Mark paid" onPress={requestConfirmation} />}
+        footer={
+          netCents === 0 ? (
+            <Button label="Done" onPress={() => setIsOpen(false)} />
+          ) : (
+            <Button label="Mark paid" onPress={requestConfirmation} />
+          )
+        }
       >
-        {entry.balances.length > 1 && (
+        {form.currencies.length > 1 && (
           <RadioChips
             label="Currency"
-            options={entry.balances.map((option) => ({
-              value: option.currency,
-              label: option.currency,
-            }))}
+            options={form.currencies.map((option) => ({ value: option, label: option }))}
             value={currency}
-            onChange={selectCurrency}
+            onChange={form.selectCurrency}
           />
         )}
         <AmountHeadline
-          label={describeBalance(netCents, entry.user)}
+          label={describeBalance(netCents, otherUser)}
           amount={formatAmount(Math.abs(netCents), currency)}
           tone={getBalanceTone(netCents)}
         />
-        <FormTextField
-          control={control}
-          name="amount"
-          label="Amount paid"
-          hint={remainder ?? 'Paying part of it? Change the amount.'}
-          prefix={CURRENCIES[currency].symbol}
-          font="pixel"
-          keyboardType="decimal-pad"
-          selectTextOnFocus
-          onSubmitEditing={requestConfirmation}
-        />
+        {netCents !== initialCents && (
+          <Notice
+            kind="warning"
+            icon="sync"
+            message={describeBalanceChange(
+              { currency, netCents: initialCents },
+              otherUser,
+              formatAmount,
+            )}
+          />
+        )}
+        {netCents !== 0 && (
+          <TextField
+            label="Amount paid"
+            value={form.amountText}
+            onChangeText={form.setAmountText}
+            error={form.amountError}
+            hint={
+              remainingCents
+                ? `${formatAmount(remainingCents, currency)} stays open.`
+                : 'Paying part of it? Change the amount.'
+            }
+            prefix={CURRENCIES[currency].symbol}
+            font="pixel"
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            onSubmitEditing={requestConfirmation}
+          />
+        )}
       </Sheet>
-      <ConfirmDialog
-        visible={isOpen && amountToConfirm !== null}
-        title="Mark as paid?"
-
-        confirmLabel="Yes, it’s paid"
-        loading={recording.isPending || recording.isSuccess}
-        error={recording.isError ? STORAGE_ERROR_MESSAGE : undefined}
-        onConfirm={() => amountToConfirm !== null && recording.mutate(amountToConfirm)}
-        onCancel={() => setAmountToConfirm(null)}
-      >
-        <AmountHeadline
-          label={describePayment(netCents > 0, entry.user)}
-          amount={formatAmount(amountToConfirm ?? 0, currency)}
-          tone="highlight"
+      {request && (
+        <PaymentDialog
+          visible={isOpen && isConfirming}
+          request={request}
+          otherUser={otherUser}
+          formatAmount={formatAmount}
+          loading={isSubmitted}
+          error={recording.isError ? STORAGE_ERROR_MESSAGE : undefined}
+          onConfirm={() => recording.mutate(request)}
+          onCancel={() => setIsConfirming(false)}
         />
-        <BodyText tone="muted" align="center">
-          {remainder ?? 'That clears this balance.'} PitSplit only records the payment, it moves no
-          money.
-        </BodyText>
-      </ConfirmDialog>
+      )}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { showWriteOutcome } from '@/components/trips/showWriteOutcome';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/toast';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
 import type { Settlement } from '@/lib/api/generated';
 import { formatDayAndTime } from '@/lib/dates';
@@ -15,17 +15,25 @@ import {
   isSettlementCounted,
   listSettlementEvents,
 } from '@/lib/ledger/settlements';
-import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useAccount } from '@/lib/session/AccountContext';
 import { voidSettlement } from '@/lib/sync/resources/settlements';
 import type { Counterparty } from '@/lib/sync/records';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { AmountHeadline } from './AmountHeadline';
 
+const OUTCOME_MESSAGES = {
+  applied: 'Payment voided.',
+  pending: 'Void saved on this phone, to be sent as soon as possible.',
+  blocked: 'Void on hold. The payment counts until an earlier change is fixed.',
+};
+
 interface SettlementSheetProps {
   settlement: Projected<Settlement>;
   counterparty: Counterparty;
-  formatAmount: MoneyFormatter;
+  /** True for a guest whom their owner has removed. */
+  isRemoved: boolean;
+  format: LedgerFormat;
   onDismissed: () => void;
 }
 
@@ -33,7 +41,8 @@ interface SettlementSheetProps {
 export function SettlementSheet({
   settlement,
   counterparty,
-  formatAmount,
+  isRemoved,
+  format,
   onDismissed,
 }: SettlementSheetProps) {
   const account = useAccount();
@@ -42,13 +51,15 @@ export function SettlementSheet({
   const voiding = useMutation({
     mutationFn: () => voidSettlement(account, settlement, counterparty),
     onSuccess: () => {
-      showToast({ message: 'Payment voided.' });
       setIsOpen(false);
+      void showWriteOutcome(account, settlement.id, OUTCOME_MESSAGES);
     },
   });
 
-  const amount = formatAmount(settlement.amountCents, settlement.currency);
-  const restriction = findVoidRestriction(settlement, counterparty.kind, account.getNowMs());
+  const { user, kind } = counterparty;
+  const otherUser = { ...user, displayName: format.getUserLabel(user) };
+  const amount = format.formatAmount(settlement.amountCents, settlement.currency);
+  const restriction = findVoidRestriction(settlement, { kind, isRemoved }, account.getNowMs());
 
   return (
     <>
@@ -59,12 +70,12 @@ export function SettlementSheet({
         onDismissed={onDismissed}
       >
         <AmountHeadline
-          label={describePayment(settlement.toUser === account.userId, counterparty.user)}
+          label={describePayment(settlement.toUser === account.userId, otherUser)}
           amount={amount}
           tone={isSettlementCounted(settlement) ? 'highlight' : 'muted'}
         />
         <BodyText tone="muted" align="center">
-          {listSettlementEvents(settlement, counterparty.user, formatDayAndTime).join('\n')}
+          {listSettlementEvents(settlement, otherUser, formatDayAndTime).join('\n')}
         </BodyText>
         {restriction ? (
           <Notice message={restriction} />

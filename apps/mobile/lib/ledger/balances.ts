@@ -1,6 +1,7 @@
 import { sumNumbers, type CurrencyCode } from '@pitsplit/shared';
 import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
 import type { Tone } from '@/lib/theme/themes';
+import type { MoneyFormatter } from './useMoneyFormatter';
 
 /** A positive `netCents` is owed to the viewer. */
 export type Balance = LedgerEntry['balances'][number];
@@ -24,6 +25,17 @@ export function describeBalanceDirection(netCents: number): string {
 export function describeBalance(netCents: number, { displayName }: UserSummary): string {
   if (netCents === 0) return 'All square';
   return netCents > 0 ? `${displayName} owes you` : `You owe ${displayName}`;
+}
+
+/** Tells the user that a balance differs from `previous`, which was on screen a moment ago. */
+export function describeBalanceChange(
+  previous: Balance,
+  { displayName }: UserSummary,
+  formatAmount: MoneyFormatter,
+): string {
+  const amount = formatAmount(Math.abs(previous.netCents), previous.currency);
+  const debt = previous.netCents > 0 ? `${displayName} owed you ${amount}` : `you owed ${amount}`;
+  return `This balance just changed. Before, ${previous.netCents === 0 ? 'you were all square' : debt}.`;
 }
 
 export function getBalanceCents(entry: LedgerEntry | undefined, currency: CurrencyCode): number {

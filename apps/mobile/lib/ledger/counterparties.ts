@@ -14,15 +14,22 @@ export function describeSharedTrips(tripCount: number): string {
   return `${tripCount}\u00a0${tripCount === 1 ? 'lap' : 'laps'} together`;
 }
 
+function isRefusedPayment({ kind, status }: PendingWrite): boolean {
+  return kind === 'settlement.create' && status === 'failed';
+}
+
 /** Why a friend or guest cannot be removed now, in the user's wording, or null if they can. */
 export function findRemovalRestriction(
   { user, balances }: LedgerEntry,
   writes: readonly PendingWrite[],
 ): string | null {
   if (balances.length > 0) return 'Settle up first: a balance is still open.';
-  const hasUnsentWrite = writes.some(
-    (write) => getEntityId(write) === user.id || listAffectedUserIds(write).includes(user.id),
-  );
+  // A refused payment is in no balance, and resolving it needs no friendship.
+  const hasUnsentWrite = writes
+    .filter((write) => !isRefusedPayment(write))
+    .some(
+      (write) => getEntityId(write) === user.id || listAffectedUserIds(write).includes(user.id),
+    );
   return hasUnsentWrite ? `Changes with ${user.displayName} still have to sync.` : null;
 }
 

@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
 import { exportLedger } from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
+import { toLocalTime } from '@/lib/dates';
 
 const BYTE_ORDER_MARK = '\ufeff';
 /** Years of history take longer to download than the default timeout allows. */
@@ -10,7 +10,7 @@ const EXPORT_TIMEOUT_MS = 60_000;
 export async function fetchLedgerFile(client: Client, userId?: string) {
   const { data } = await exportLedger({ client, query: { userId }, timeout: EXPORT_TIMEOUT_MS });
   return {
-    fileName: `pitsplit-${dayjs().format('YYYY-MM-DD')}.csv`,
+    fileName: `pitsplit-${toLocalTime().format('YYYY-MM-DD')}.csv`,
     mimeType: 'text/csv',
     // Decoding the response may strip the mark, without which Excel misreads accents.
     content: data.startsWith(BYTE_ORDER_MARK) ? data : `${BYTE_ORDER_MARK}${data}`,

@@ -1,4 +1,5 @@
-import dayjs, { type Dayjs } from 'dayjs';
+import type { Dayjs } from 'dayjs';
+import { toLocalTime } from '@/lib/dates';
 
 export interface MonthSection<Item> {
   /** YYYY-MM */
@@ -12,7 +13,7 @@ export function groupByMonth<Item>(
   items: readonly Item[],
   getDate: (item: Item) => Dayjs,
 ): MonthSection<Item>[] {
-  const today = dayjs();
+  const today = toLocalTime();
   const sectionsByKey = new Map<string, MonthSection<Item>>();
   for (const item of items) {
     const date = getDate(item);

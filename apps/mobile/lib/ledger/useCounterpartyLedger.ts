@@ -1,9 +1,20 @@
+import type { LedgerEntry } from '@/lib/api/generated';
 import { useActivity } from '@/lib/queries/activity';
 import { useLedger } from '@/lib/queries/ledger';
 import { getEntityId } from '@/lib/sync/pendingWrite';
 import type { Counterparty } from '@/lib/sync/records';
 import { isSettlementWrite } from '@/lib/sync/resources/settlements';
 import { usePendingWrites } from '@/lib/queries/usePendingWrites';
+import type { ProjectedActivityItem } from '@/lib/sync/projection/projectLists';
+import { isTripCounted } from '@/lib/trips/balanceEffects';
+
+/** True when `entry` implies no record beyond `items`, as for a new friend or a queued guest. */
+function isEntryAccountedFor(entry: LedgerEntry, items: readonly ProjectedActivityItem[]): boolean {
+  const countedTrips = items.filter((item) => item.type === 'trip' && isTripCounted(item.trip));
+  const hasSettlement = ({ settlementId }: LedgerEntry['lastSettlements'][number]) =>
+    items.some((item) => item.type === 'settlement' && item.settlement.id === settlementId);
+  return countedTrips.length === entry.tripCount && entry.lastSettlements.every(hasSettlement);
+}
 
 /** Everything between the viewer and one user. `entry` is absent for a settled non-friend. */
 export function useCounterpartyLedger(userId: string) {
@@ -16,17 +27,15 @@ export function useCounterpartyLedger(userId: string) {
     .filter(isSettlementWrite)
     .filter((write) => write.payload.counterparty.user.id === userId);
   const counterparty: Counterparty | undefined = ledger && (entry ?? activity.counterparty);
-  const isQueuedGuest = writes.some(
-    (write) => write.kind === 'guest.create' && getEntityId(write) === userId,
-  );
 
   return {
     entry,
     counterparty,
+    isRemoved: activity.isRemoved,
     items: activity.items,
     pagination: activity.pagination,
-    // The queue holds the whole history of a guest whom the server does not know yet.
-    isHistoryLoaded: activity.isLoaded || isQueuedGuest,
+    isHistoryComplete:
+      activity.isLoaded || (entry !== undefined && isEntryAccountedFor(entry, activity.items)),
     error: ledger ? activity.error : ledgerError,
     failedSettlementIds: settlementWrites
       .filter(({ state }) => state === 'failed')

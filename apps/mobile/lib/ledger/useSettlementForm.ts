@@ -1,42 +1,47 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { formatPlainAmount, parseAmountCents, type CurrencyCode } from '@pitsplit/shared';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import type { LedgerEntry } from '@/lib/api/generated';
 import { usePreferences } from '@/lib/queries/profile';
-import { createParsedField } from '@/lib/forms/createParsedField';
 import { getBalanceCents } from './balances';
 
-function formatFullAmount(entry: LedgerEntry, currency: CurrencyCode): string {
-  return formatPlainAmount(Math.abs(getBalanceCents(entry, currency)), currency);
-}
-
-/** The amount to pay towards one of the balances in `entry`: all of it at first, and never more. */
+/**
+ * The amount to pay towards one of the balances in `entry`, which may change while the form is
+ * open. The amount equals the whole balance until the user types, and may never exceed it.
+ */
 export function useSettlementForm(entry: LedgerEntry) {
   const preferences = usePreferences();
   const [currency, setCurrency] = useState(entry.balances[0]?.currency ?? preferences.currency);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
+
   const netCents = getBalanceCents(entry, currency);
   const maxCents = Math.abs(netCents);
-  const parseAmount = (text: string) => parseAmountCents(text, currency, { maxCents });
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(z.object({ amount: createParsedField(parseAmount) })),
-    defaultValues: { amount: formatFullAmount(entry, currency) },
-  });
-  const typedAmount = parseAmount(useWatch({ control, name: 'amount' }));
+  const amountText = typedText ?? formatPlainAmount(maxCents, currency);
+  const amount = parseAmountCents(amountText, currency, { maxCents });
 
   function selectCurrency(nextCurrency: CurrencyCode) {
     setCurrency(nextCurrency);
-    reset({ amount: formatFullAmount(entry, nextCurrency) });
+    setTypedText(null);
+    setIsErrorVisible(false);
+  }
+
+  /** Returns the amount in cents, or shows the field's error and returns null. */
+  function validateAmount(): number | null {
+    setIsErrorVisible(!amount.ok);
+    return amount.ok ? amount.value : null;
   }
 
   return {
-    control,
-    handleSubmit,
     currency,
-    netCents,
+    /** The selected currency stays an option after its balance is cleared. */
+    currencies: [...new Set([...entry.balances.map((item) => item.currency), currency])].sort(),
     selectCurrency,
-    /** What stays open after the typed amount, or null while that amount is invalid. */
-    remainingCents: typedAmount.ok ? maxCents - typedAmount.value : null,
+    netCents,
+    amountText,
+    setAmountText: setTypedText,
+    amountError: isErrorVisible && !amount.ok ? amount.message : undefined,
+    validateAmount,
+    /** What stays open after the amount, or null while that amount is invalid. */
+    remainingCents: amount.ok ? maxCents - amount.value : null,
   };
 }
