@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { clickButton } from './support/account';
-import { addGuest, getTripRows } from './support/ledger';
+import { addGuest, addSettlement, getTripRows } from './support/ledger';
 import { expect, test } from './support/test';
-import { addTrip } from './support/users';
+import { addFriends, addTrip } from './support/users';
 
 test('history pages to the oldest trip and finds it by location', async ({
   createUser,
@@ -57,4 +57,23 @@ test('an empty history leads to the trip form', async ({ createUser, openPhoneAs
   await phone.goto('/history');
   await clickButton(phone, 'Log a lap');
   await expect(phone.getByRole('tab', { name: 'Log', exact: true, selected: true })).toBeVisible();
+});
+
+test('history filters by a former friend from before the cached trips', async ({
+  createUser,
+  openPhoneAs,
+}) => {
+  const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
+  await addFriends(ace, bea);
+  await addTrip(ace, [bea], { destLabel: 'Old Town', tripAt: '2025-03-01T09:00:00+01:00' });
+  await addSettlement(bea, ace, 600);
+  await bea.callApi('DELETE', `/friends/${ace.id}`);
+  const guest = await addGuest(ace, 'Gus');
+  for (let index = 0; index < 35; index += 1) await addTrip(ace, [guest]);
+  const phone = await openPhoneAs(ace);
+  await clickButton(phone, 'See all');
+
+  await phone.getByRole('radio', { name: 'Bea' }).click();
+
+  await expect(getTripRows(phone)).toHaveText([/Old Town/]);
 });

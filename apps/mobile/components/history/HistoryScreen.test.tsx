@@ -1,12 +1,27 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BEA, buildLedger, buildLedgerEntry, buildStoredTrip } from '@/test/fixtures';
+import {
+  ACE,
+  BEA,
+  buildLedger,
+  buildLedgerEntry,
+  buildParticipant,
+  buildStoredTrip,
+  CAL,
+} from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
 import { HistoryScreen } from './HistoryScreen';
 
 const TRIPS = [buildStoredTrip({ destLabel: 'Lake' }), buildStoredTrip({ destLabel: 'Airport' })];
 
-async function renderHistory(tripsReply: object = { trips: TRIPS, nextCursor: null }) {
-  const replies = { 'GET /trips': tripsReply, 'GET /ledger': buildLedger([buildLedgerEntry(BEA)]) };
+async function renderHistory(
+  tripsReply: object = { trips: TRIPS, nextCursor: null },
+  otherReplies = {},
+) {
+  const replies = {
+    ...otherReplies,
+    'GET /trips': tripsReply,
+    'GET /ledger': buildLedger([buildLedgerEntry(BEA)]),
+  };
   const result = await renderScreen(HistoryScreen, { replies });
   await screen.findAllByTestId('trip-row');
   return result;
@@ -54,7 +69,26 @@ it('combines the role and friend filters', async () => {
   });
 });
 
-it('searches the saved trips while offline, and says that the result is partial', async () => {
+describe('the user filter', () => {
+  it('offers a former friend', async () => {
+    await renderHistory(undefined, { 'GET /contacts': { contacts: [BEA, CAL] } });
+    expect(await screen.findByRole('radio', { name: 'Cal' })).toBeOnTheScreen();
+  });
+
+  it('offers a participant of a cached trip when the contacts cannot be loaded', async () => {
+    const participants = [buildParticipant(ACE, { isDriver: true }), buildParticipant(CAL)];
+    await renderHistory({ trips: [buildStoredTrip({ participants })], nextCursor: null });
+    expect(await screen.findByRole('radio', { name: 'Cal' })).toBeOnTheScreen();
+  });
+
+  it('distinguishes two users of one name', async () => {
+    const contacts = [{ ...CAL, displayName: 'Bea' }];
+    await renderHistory(undefined, { 'GET /contacts': { contacts } });
+    expect(await screen.findAllByRole('radio', { name: /^Bea #1[12]$/ })).toHaveLength(2);
+  });
+});
+
+it('shows a partial result from the cached trips while offline', async () => {
   const { user, api } = await renderHistory();
   api.isOffline = true;
   await user.type(screen.getByLabelText('Search by place'), 'air');

@@ -1,7 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { useLedger } from '@/lib/queries/ledger';
-import { sortLedgerEntries } from '@/lib/ledger/balances';
+import { useFilterUsers } from '@/lib/ledger/useFilterUsers';
 import { spacing } from '@/lib/theme/tokens';
 
 interface UserFilterProps {
@@ -11,7 +10,7 @@ interface UserFilterProps {
 }
 
 export function UserFilter({ userId, onChange }: UserFilterProps) {
-  const users = sortLedgerEntries(useLedger().ledger?.entries ?? []).map(({ user }) => user);
+  const users = useFilterUsers();
   if (users.length === 0 && !userId) return null;
 
   return (
