@@ -12,17 +12,8 @@ import {
   openFriendLedger,
   settleUp,
 } from './support/ledger';
-import { expect, test as baseTest } from './support/test';
-import { addFriends, addTrip, type TestUser } from './support/users';
-
-const test = baseTest.extend<{ ace: TestUser; bea: TestUser }>({
-  ace: async ({ createUser }, provideFixture) => provideFixture(await createUser('Ace')),
-  bea: async ({ createUser, ace }, provideFixture) => {
-    const bea = await createUser('Bea');
-    await addFriends(ace, bea);
-    await provideFixture(bea);
-  },
-});
+import { expect, test } from './support/friendPair';
+import { addFriends, addTrip } from './support/users';
 
 test('check 8: settling up clears the balance on both phones', async ({
   ace,
@@ -126,7 +117,7 @@ test('a participant sees what an edit changed', async ({ ace, bea, openPhoneAs }
   await expect(getLedgerEntry(phone, 'Ace')).toContainText('$6.00');
 
   await editTrip(ace, trip, { price: 2 });
-  await expect(phone.getByText('You now owe $8.00 for it.')).toBeVisible();
+  await expect(phone.getByText('Your share went from $6.00 to $8.00.')).toBeVisible();
   await clickButton(phone, 'See what changed');
 
   const revision = phone.getByTestId('trip-revision');

@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { usePreferences } from '@/lib/queries/profile';
 import { describeBalanceDirection, getBalanceTone, sortLedgerEntries } from '@/lib/ledger/balances';
 import { describeRelation, describeSharedTrips } from '@/lib/ledger/counterparties';
-import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedLedgerEntry } from '@/lib/sync/projection/projectLedger';
 
 /** Beyond this many rows, entries with no open balance are behind "Show all". */
@@ -17,10 +17,11 @@ const COLLAPSED_ROW_COUNT = 8;
 
 interface EntryListProps {
   entries: ProjectedLedgerEntry[];
-  formatAmount: MoneyFormatter;
+  format: LedgerFormat;
 }
 
-export function EntryList({ entries, formatAmount }: EntryListProps) {
+export function EntryList({ entries, format }: EntryListProps) {
+  const { formatAmount, getUserLabel } = format;
   const { currency: defaultCurrency } = usePreferences();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleEntries = sortLedgerEntries(entries).filter(
@@ -37,7 +38,7 @@ export function EntryList({ entries, formatAmount }: EntryListProps) {
         key={user.id}
         testID="ledger-entry"
         leading={<UserAvatar userId={user.id} kind={kind} />}
-        title={user.displayName}
+        title={getUserLabel(user)}
         tag={isPending && <SyncTag state="pending" />}
         subtitle={[describeRelation(kind, isFriend), describeSharedTrips(tripCount)]
           .filter(Boolean)

@@ -41,7 +41,7 @@ function LedgerContent({ ledger }: { ledger: ProjectedLedger }) {
       )}
       <TripChangeNotices format={format} />
       {hasEntries && <RepeatTripSection />}
-      {hasEntries && <EntryList entries={entries} formatAmount={format.formatAmount} />}
+      {hasEntries && <EntryList entries={entries} format={format} />}
       <RecoveryReminder hasBalance={entries.some(({ balances }) => balances.length > 0)} />
       <RecentTrips format={format} canLogTrip={hasEntries} />
     </>

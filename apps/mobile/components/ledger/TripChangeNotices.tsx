@@ -1,17 +1,24 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/toast';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
-import type { Trip } from '@/lib/api/generated';
-import { describeTripChange } from '@/lib/ledger/tripChanges';
+import type { ChangedTrip, Trip } from '@/lib/api/generated';
+import { describeTripChange, isViewerAdded } from '@/lib/ledger/tripChanges';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useUnseenTripChanges } from '@/lib/ledger/useUnseenTripChanges';
 
 const COLLAPSED_NOTICE_COUNT = 2;
 
-/** Explains each balance that moved because someone else changed a trip. */
+function getAppearance(trip: ChangedTrip): { icon: IconName; actionLabel: string } {
+  if (trip.status !== 'active') return { icon: 'flag-remove-outline', actionLabel: 'See the lap' };
+  if (isViewerAdded(trip)) return { icon: 'account-plus', actionLabel: 'See the lap' };
+  return { icon: 'pencil-outline', actionLabel: 'See what changed' };
+}
+
+/** One notice for each trip that someone else changed. */
 export function TripChangeNotices({ format }: { format: LedgerFormat }) {
   const { trips, dismissChange } = useUnseenTripChanges();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -28,10 +35,10 @@ export function TripChangeNotices({ format }: { format: LedgerFormat }) {
         <Notice
           key={trip.id}
           {...describeTripChange(trip, format)}
-          icon={trip.status === 'active' ? 'pencil-outline' : 'flag-remove-outline'}
+          icon={getAppearance(trip).icon}
           actions={[
             {
-              label: trip.status === 'active' ? 'See what changed' : 'See the lap',
+              label: getAppearance(trip).actionLabel,
               onPress: () => router.push(`/trips/${trip.id}`),
             },
           ]}

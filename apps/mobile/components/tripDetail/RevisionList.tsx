@@ -1,59 +1,36 @@
-import dayjs from 'dayjs';
-import { StyleSheet, View } from 'react-native';
-import { BodyText } from '@/components/ui/BodyText';
-import { Card } from '@/components/ui/Card';
+import { NextPageStatus } from '@/components/trips/NextPageStatus';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SkeletonCard } from '@/components/ui/Skeleton';
 import { describeRequestError } from '@/lib/api/errorMessages';
-import type { Trip, TripRevision } from '@/lib/api/generated';
+import type { Trip } from '@/lib/api/generated';
+import { formatDayAndTime, toLocalTime } from '@/lib/dates';
 import { useTripRevisions } from '@/lib/queries/tripRevisions';
-import { formatDayAndTime } from '@/lib/dates';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import type { TripFormat } from '@/lib/trips/costLines';
 import { getParticipantName } from '@/lib/trips/describeTrip';
 import { diffTrips } from '@/lib/trips/diffTrips';
-
-function RevisionCard({ revision, format }: { revision: TripRevision; format: TripFormat }) {
-  const { kind, createdAt, before, after } = revision;
-  const changes = diffTrips(before, after, format);
-  const authorName = getParticipantName(after, after.creatorId, format.viewerId);
-
-  return (
-    <Card testID="trip-revision">
-      <View accessible>
-        <BodyText bold>{`${kind === 'edited' ? 'Edited' : 'Deleted'} by ${authorName}`}</BodyText>
-        <BodyText size={13} tone="muted">
-          {formatDayAndTime(dayjs(createdAt))}
-          {kind === 'edited' && changes.length === 0 && ' · no figures changed'}
-        </BodyText>
-      </View>
-      {changes.map((change) => (
-        <BodyText
-          key={change.label}
-          size={13}
-          aria-label={`${change.label} changed from ${change.before} to ${change.after}`}
-        >
-          {`${change.label}: `}
-          <BodyText size={13} tone="muted" style={styles.struck}>
-            {change.before}
-          </BodyText>
-          {' → '}
-          <BodyText size={13} bold tone="highlight">
-            {change.after}
-          </BodyText>
-        </BodyText>
-      ))}
-    </Card>
-  );
-}
+import { buildRevisionTimeline, type TimelineEntry } from '@/lib/trips/revisionTimeline';
+import { useTripLabeler } from '@/lib/users/useTripLabeler';
+import { RevisionCard } from './RevisionCard';
 
 /** What each edit changed and when, newest first. Renders nothing for an unchanged trip. */
 export function RevisionList({ trip, format }: { trip: Projected<Trip>; format: TripFormat }) {
-  const { data: revisions, error, isLoading } = useTripRevisions(trip);
+  const { pages, error, isLoading, pagination } = useTripRevisions(trip);
+  const labelTrip = useTripLabeler();
+  const timeline = pages && buildRevisionTimeline(pages);
   const isPending = trip.syncState === 'pending';
   if (trip.changedAt === null || trip.status === 'removed') return null;
-  if (revisions?.length === 0 && !isPending) return null;
+  if (timeline?.length === 0 && !isPending) return null;
+  const creatorName = getParticipantName(trip, trip.creatorId, format.viewerId);
+
+  function describeEntry(entry: TimelineEntry) {
+    if (entry.kind === 'added') return { title: `${creatorName} added you to this lap` };
+    if (entry.kind === 'deleted') return { title: `Deleted by ${creatorName}` };
+    const changes = diffTrips(labelTrip(entry.before), labelTrip(entry.after), format);
+    const note = changes.length === 0 ? 'no figures changed' : undefined;
+    return { title: `Edited by ${creatorName}`, note, changes };
+  }
 
   return (
     <Section title="What changed">
@@ -61,17 +38,16 @@ export function RevisionList({ trip, format }: { trip: Projected<Trip>; format: 
         <Notice icon="sync" message="Your latest change is listed here once it has synced." />
       )}
       {isLoading && !isPending && <SkeletonCard height={96} />}
-      {!revisions && error && !isPending && (
+      {!timeline && error && !isPending && (
         <Notice
-          title={`Last changed: ${formatDayAndTime(dayjs(trip.changedAt))}`}
+          title={`Last changed: ${formatDayAndTime(toLocalTime(trip.changedAt))}`}
           message={`The details couldn’t be loaded. ${describeRequestError(error)}`}
         />
       )}
-      {revisions?.map((revision, index) => (
-        <RevisionCard key={revisions.length - index} revision={revision} format={format} />
+      {timeline?.map((entry, index) => (
+        <RevisionCard key={index} createdAt={entry.createdAt} {...describeEntry(entry)} />
       ))}
+      <NextPageStatus pagination={pagination} />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

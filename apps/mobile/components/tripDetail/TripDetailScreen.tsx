@@ -18,6 +18,7 @@ import { useAccount } from '@/lib/session/AccountContext';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { describeTripPrice } from '@/lib/trips/costLines';
 import { useTripFormat } from '@/lib/trips/useTripFormat';
+import { useTripLabeler } from '@/lib/users/useTripLabeler';
 import { describeVehicle } from '@/lib/vehicles/labels';
 import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
 import { DeleteTripButton } from './DeleteTripButton';
@@ -30,6 +31,7 @@ const SCREEN_TITLE = 'Lap detail';
 function TripDetail({ trip }: { trip: Projected<Trip> }) {
   const { userId, engine } = useAccount();
   const format = useTripFormat(trip.currency);
+  const labeledTrip = useTripLabeler()(trip);
   const { vehicleSnapshot } = trip;
   const canChange = trip.creatorId === userId && trip.status === 'active';
 
@@ -52,11 +54,15 @@ function TripDetail({ trip }: { trip: Projected<Trip> }) {
     >
       <ConnectionNotice />
       <FailedWriteNotice entityId={trip.id} />
-      <TripStatusNotice trip={trip} viewerId={userId} />
-      <TripSummaryCard trip={trip} format={format} />
-      <RevisionList trip={trip} format={format} />
+      <TripStatusNotice trip={labeledTrip} viewerId={userId} />
+      <TripSummaryCard trip={labeledTrip} format={format} />
+      <RevisionList trip={labeledTrip} format={format} />
       <Section title="Crew">
-        <ParticipantList trip={trip} onSelectUser={(id) => router.push(`/users/${id}`)} />
+        <ParticipantList
+          trip={trip}
+          figure="share"
+          onSelectUser={(id) => router.push(`/users/${id}`)}
+        />
       </Section>
       <Section title="How it adds up">
         <Card>

@@ -1,7 +1,6 @@
-import dayjs from 'dayjs';
 import { Notice } from '@/components/ui/Notice';
 import type { Trip } from '@/lib/api/generated';
-import { formatDayAndTime } from '@/lib/dates';
+import { formatDayAndTime, toLocalTime } from '@/lib/dates';
 import { getParticipantName } from '@/lib/trips/describeTrip';
 
 interface TripStatusNoticeProps {
@@ -9,11 +8,11 @@ interface TripStatusNoticeProps {
   viewerId: string;
 }
 
-/** Says why a deleted or removed trip counts for nothing. Renders nothing for an active one. */
+/** Explains why a deleted or removed trip is in no balance. Renders nothing for an active one. */
 export function TripStatusNotice({ trip, viewerId }: TripStatusNoticeProps) {
   if (trip.status === 'active') return null;
   const creatorName = getParticipantName(trip, trip.creatorId, viewerId);
-  const time = trip.changedAt ? `${formatDayAndTime(dayjs(trip.changedAt))}. ` : '';
+  const time = trip.changedAt ? `${formatDayAndTime(toLocalTime(trip.changedAt))}. ` : '';
 
   return (
     <Notice

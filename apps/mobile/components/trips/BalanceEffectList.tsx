@@ -8,6 +8,7 @@ import { describeBalanceDirection, getBalanceCents } from '@/lib/ledger/balances
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useAccount } from '@/lib/session/AccountContext';
 import { listBalanceEffects, type BalanceEffect } from '@/lib/trips/balanceEffects';
+import { useTripLabeler } from '@/lib/users/useTripLabeler';
 import { UserAvatar } from './UserAvatar';
 
 interface BalanceEffectListProps {
@@ -21,7 +22,8 @@ export function BalanceEffectList({ before, after }: BalanceEffectListProps) {
   const { userId } = useAccount();
   const { ledger } = useLedger();
   const formatAmount = useMoneyFormatter();
-  const effects = listBalanceEffects(before, after, userId);
+  const labelTrip = useTripLabeler();
+  const effects = listBalanceEffects(labelTrip(before), after && labelTrip(after), userId);
 
   function describeViewerEffect({ other, currency, changeCents }: BalanceEffect) {
     const entry = ledger?.entries.find(({ user }) => user.id === other.userId);

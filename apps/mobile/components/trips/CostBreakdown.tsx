@@ -6,10 +6,12 @@ import type { Trip } from '@/lib/api/generated';
 import { spacing } from '@/lib/theme/tokens';
 import { describeSplit, listCostLines, type CostLine } from '@/lib/trips/costLines';
 import { useTripFormat } from '@/lib/trips/useTripFormat';
+import { useTripLabeler } from '@/lib/users/useTripLabeler';
 
 /** The itemised arithmetic of a trip's cost, for use inside a card. */
 export function CostBreakdown({ trip }: { trip: Trip }) {
   const format = useTripFormat(trip.currency);
+  const labelTrip = useTripLabeler();
 
   function renderLine({ label, details, amountCents }: CostLine, index = -1) {
     return (
@@ -29,7 +31,7 @@ export function CostBreakdown({ trip }: { trip: Trip }) {
 
   return (
     <View style={styles.lines}>
-      {listCostLines(trip, format).map(renderLine)}
+      {listCostLines(labelTrip(trip), format).map(renderLine)}
       <Divider />
       {renderLine({ label: 'Total', details: [describeSplit(trip)], amountCents: trip.totalCost })}
     </View>

@@ -1,17 +1,15 @@
 import type { Dayjs } from 'dayjs';
 import { useMemo, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { ListGroupItem } from '@/components/ui/ListGroupItem';
-import { Notice } from '@/components/ui/Notice';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import type { Pagination } from '@/lib/queries/pagination';
 import { groupByMonth } from '@/lib/ledger/groupByMonth';
 import { useAccount } from '@/lib/session/AccountContext';
 import { spacing } from '@/lib/theme/tokens';
+import { NextPageStatus } from './NextPageStatus';
 
 const INITIAL_ROW_COUNT = 14;
 /** In screen heights, the visible one included. */
@@ -26,20 +24,6 @@ interface MonthListProps<Item> {
   header: ReactNode;
   /** A loading, empty or error state, shown below any rows. */
   status: ReactNode;
-}
-
-function NextPageStatus({ pagination }: { pagination: Pagination }) {
-  const { hasNextPage, isFetchingNextPage, isNextPageError, loadNextPage } = pagination;
-  if (!hasNextPage) return null;
-  if (isFetchingNextPage) return <SkeletonRows rowCount={2} />;
-  if (!isNextPageError) return <Button variant="text" label="Load older" onPress={loadNextPage} />;
-  return (
-    <Notice
-      kind="warning"
-      message="Older entries couldn’t be loaded. Check your signal."
-      actions={[{ label: 'Try again', onPress: loadNextPage }]}
-    />
-  );
 }
 
 /** A virtualised list, grouped by month, that loads its next page near the end. */

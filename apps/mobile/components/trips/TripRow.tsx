@@ -9,6 +9,7 @@ import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { getTripNetCents, isTripCounted } from '@/lib/trips/balanceEffects';
 import { getTripTitle, listDriverNames } from '@/lib/trips/describeTrip';
+import { labelParticipants } from '@/lib/users/userLabels';
 import { NetAmount } from './NetAmount';
 import { TripTags } from './TripTags';
 
@@ -20,7 +21,7 @@ interface TripRowProps {
 }
 
 export const TripRow = memo(function TripRow({ trip, format, otherUserId }: TripRowProps) {
-  const { viewerId, distanceUnit, formatAmount } = format;
+  const { viewerId, distanceUnit, formatAmount, getUserLabel } = format;
   const isOtherUserRemoved =
     otherUserId !== undefined && !trip.participants.some(({ userId }) => userId === otherUserId);
   const isCounted = isTripCounted(trip) && !isOtherUserRemoved;
@@ -32,7 +33,7 @@ export const TripRow = memo(function TripRow({ trip, format, otherUserId }: Trip
     formatDistance(trip.totalKm, distanceUnit),
     isOtherUserRemoved
       ? 'an edit took them off this lap'
-      : `${listDriverNames(trip, viewerId)}\u00a0drove`,
+      : `${listDriverNames(labelParticipants(trip, viewerId, getUserLabel), viewerId)}\u00a0drove`,
   ];
 
   return (
