@@ -16,15 +16,15 @@ function createCloseSignal(response: ServerResponse): AbortSignal {
 /** Resolves when the download has completed, failed or timed out. */
 async function sendCsv(reply: FastifyReply, csv: Readable): Promise<void> {
   reply.raw.setTimeout(EXPORT_LIMITS.idleTimeoutMs, () => reply.raw.destroy());
-  await reply
+  void reply
     .type('text/csv; charset=utf-8')
     .header('content-disposition', 'attachment; filename="pitsplit.csv"')
     .send(csv);
+  // Awaiting `reply` would never resume after a disconnect.
+  await new Promise((resolve) => finished(reply.raw, resolve));
 }
 
 export const exportRoutes: FastifyPluginAsyncZod = async (app) => {
-  // Until routes/ledger.ts no longer declares it.
-  if (app.hasRoute({ method: 'GET', url: '/export' })) return;
   app.get(
     '/export',
     {

@@ -69,7 +69,7 @@ export function buildSettlementRows(
   userId: string,
   otherUserName: string,
 ): CsvRow[] {
-  const { fromUser, toUser, currency, createdAt, voidedAt } = settlement;
+  const { fromUser, toUser, currency, paidAt, voidedAt } = settlement;
   const otherUserId = fromUser === userId ? toUser : fromUser;
   const netCents = getNetCents([convertPaymentToDebt(settlement)], userId, otherUserId);
   const netAmount = toAmount(netCents, currency);
@@ -81,7 +81,7 @@ export function buildSettlementRows(
     otherUserName,
     currency,
   });
-  const payment = { ...buildRow(createdAt), type, netAmount };
+  const payment = { ...buildRow(paidAt), type, netAmount };
   if (voidedAt === null) return [payment];
   return [payment, { ...buildRow(voidedAt), type: 'Payment voided', netAmount: -netAmount }];
 }

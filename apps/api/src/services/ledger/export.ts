@@ -96,8 +96,3 @@ export async function runExport(
   const buildAndSend = async () => sendCsv(await limitSnapshots(buildCsv, db, request));
   await userQueue.runExclusively([userId], () => limitOpenFiles(buildAndSend));
 }
-
-/** Until routes/ledger.ts no longer declares GET /export. */
-export function exportLedger(db: Database, userId: string, otherUserId?: string) {
-  return buildCsv(db, { userId, otherUserId, signal: new AbortController().signal });
-}
