@@ -1,17 +1,33 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import apiPackage from '../../apps/api/package.json';
 import { API_DIRECTORY } from '../stack/paths';
 import { getLoopbackUrl } from '../stack/settings';
 import { findFreePort } from './findFreePort';
 
 const HEALTH_POLL_INTERVAL_MS = 100;
 
+/** The heap limit that `npm start` and the container image use. */
+function getHeapLimitOption(): string {
+  const [option] = /--max-old-space-size=\d+/.exec(apiPackage.scripts.start) ?? [];
+  if (!option) throw new Error('The start script of apps/api has no --max-old-space-size');
+  return option;
+}
+
 function isRunning(child: ChildProcess): boolean {
   return child.exitCode === null && child.signalCode === null;
 }
 
-/** The real API as one child process on a free loopback port, which it keeps across restarts. */
+async function buildApi(outputDirectory: string): Promise<void> {
+  const buildArguments = ['run', 'build', '--', `--outdir=${outputDirectory}`];
+  await promisify(execFile)('npm', buildArguments, { cwd: API_DIRECTORY });
+}
+
+/** The production build as a child process on a free loopback port, which it keeps across restarts. */
 export async function createApiProcess(databaseUrl: string) {
   const port = await findFreePort();
   const url = getLoopbackUrl(port);
@@ -23,8 +39,8 @@ export async function createApiProcess(databaseUrl: string) {
       () => false,
     );
 
-  async function start() {
-    child = spawn(process.execPath, ['--import', 'tsx', 'src/server.ts'], {
+  async function spawnServer(scriptPath: string) {
+    child = spawn(process.execPath, [getHeapLimitOption(), scriptPath], {
       cwd: API_DIRECTORY,
       env: {
         ...process.env,
@@ -42,11 +58,25 @@ export async function createApiProcess(databaseUrl: string) {
     }
   }
 
-  async function kill() {
-    if (!child || !isRunning(child)) return;
-    child.kill('SIGKILL');
-    await once(child, 'exit');
+  /** Builds into a directory of its own, so that test files can run in parallel. */
+  async function start() {
+    const outputDirectory = path.join(API_DIRECTORY, 'dist', `port-${port}`);
+    try {
+      await buildApi(outputDirectory);
+      await spawnServer(path.join(outputDirectory, 'server.js'));
+    } finally {
+      await rm(outputDirectory, { recursive: true, force: true });
+    }
   }
 
-  return { url, start, kill };
+  /** Resolves to the exit code, which is null when `signal` itself ended the process. */
+  async function kill(signal: 'SIGKILL' | 'SIGTERM' = 'SIGKILL') {
+    if (child && isRunning(child)) {
+      child.kill(signal);
+      await once(child, 'exit');
+    }
+    return child?.exitCode;
+  }
+
+  return { url, port, start, kill, isHealthy };
 }

@@ -1,12 +1,16 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
-import { getLedger, listTrips } from '@/lib/api/generated';
+import { getLedger } from '@/lib/api/generated';
 import { openEventStream } from '@/lib/sync/eventStream';
-import { prepareDatabase } from '../stack/database';
-import { createApiProcess } from './apiProcess';
-import { createPostgresCluster } from './postgresCluster';
-import { addFriendship, createUser } from './users';
-import { DEBT_PER_TRIP_CENTS, sendTrip, startWriteLoad } from './writeLoad';
+import { startStack } from './stack';
+import { createFriendPair } from './users';
+import {
+  buildTripInput,
+  DEBT_PER_TRIP_CENTS,
+  listTripIds,
+  sendTrip,
+  startWriteLoad,
+} from './writeLoad';
 
 const OUTAGE_COUNT = 2;
 const WRITES_BETWEEN_OUTAGES = 30;
@@ -14,9 +18,10 @@ const TIMEOUT_MS = 180_000;
 
 let cluster;
 let api;
+let destroyStack;
 let receivedEventTypes = [];
 
-/** Records what arrives, which tells a pushed event from the stream's fallback poll. */
+/** Records what arrives, which distinguishes a pushed event from the stream's fallback poll. */
 class RecordingWebSocket extends WebSocket {
   constructor(url) {
     super(url);
@@ -28,25 +33,12 @@ class RecordingWebSocket extends WebSocket {
 
 const waitUntil = (predicate) => vi.waitUntil(predicate, { timeout: 60_000 });
 
-async function listTripIds({ client }, cursor) {
-  const { data } = await listTrips({ client, query: { cursor, limit: 100 } });
-  const laterIds = data.nextCursor ? await listTripIds({ client }, data.nextCursor) : [];
-  return [...data.trips.map(({ id }) => id), ...laterIds];
-}
-
 beforeAll(async () => {
   vi.stubGlobal('WebSocket', RecordingWebSocket);
-  cluster = await createPostgresCluster();
-  await cluster.start();
-  await prepareDatabase(cluster.databaseUrl);
-  api = await createApiProcess(cluster.databaseUrl);
-  await api.start();
+  ({ api, cluster, destroy: destroyStack } = await startStack());
 });
 
-afterAll(async () => {
-  await api?.kill();
-  await cluster?.destroy();
-});
+afterAll(() => destroyStack?.());
 
 describe.each([
   {
@@ -77,9 +69,7 @@ describe.each([
   }
 
   beforeAll(async () => {
-    driver = await createUser(api.url, 'Ace');
-    rider = await createUser(api.url, 'Bea');
-    await addFriendship(driver, rider);
+    [driver, rider] = await createFriendPair(api.url);
     receivedEventTypes = [];
     closeEventStream = openEventStream({ apiUrl: api.url, token: rider.token, onChange });
     await waitUntil(() => receivedEventTypes.includes('ready'));
@@ -92,7 +82,7 @@ describe.each([
       receivedEventTypes = [];
       await startService();
     }
-    await load.finish();
+    await load.drain();
   }, TIMEOUT_MS);
 
   afterAll(() => {
@@ -100,7 +90,7 @@ describe.each([
     closeEventStream?.();
   });
 
-  test('stores every acknowledged trip, and no other', async () => {
+  test('stores exactly the acknowledged trips', async () => {
     expect((await listTripIds(rider)).sort()).toEqual(load.acknowledgedIds.toSorted());
   });
 
@@ -112,16 +102,16 @@ describe.each([
     ]);
   });
 
-  test('answers 503 or nothing during the outage, and never 401', () => {
+  test('answers only 503 during the outage', () => {
     expect(load.failureStatuses.filter((status) => status !== null && status !== 503)).toEqual([]);
   });
 
-  test('resumes realtime events without help', async () => {
+  test('reconnects the event stream', async () => {
     await waitUntil(() => receivedEventTypes.includes('ready'));
     receivedEventTypes = [];
     onChange.mockClear();
 
-    const { data: trip } = await sendTrip(driver, rider);
+    const { data: trip } = await sendTrip(driver, buildTripInput(driver.userId, [rider.userId]));
     load.acknowledgedIds.push(trip.id);
 
     await waitUntil(() => receivedEventTypes.includes('ledger.changed'));

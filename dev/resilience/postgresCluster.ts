@@ -1,8 +1,9 @@
 import { execFile } from 'node:child_process';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { chown, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { Client } from 'pg';
 import { findFreePort } from './findFreePort';
 
 const runFile = promisify(execFile);
@@ -27,7 +28,9 @@ export async function createPostgresCluster() {
   const port = await findFreePort();
   const owner = await findClusterOwner();
   if (owner) await chown(directory, owner.uid, owner.gid);
+  const databaseUrl = `postgres://postgres@127.0.0.1:${port}/pitsplit`;
   let isRunning = false;
+  const frozenProcessIds: number[] = [];
 
   const runTool = (name: string, ...args: string[]) =>
     runFile(path.join(binaryDirectory, name), ['--pgdata=data', ...args], {
@@ -48,11 +51,36 @@ export async function createPostgresCluster() {
     isRunning = false;
   }
 
+  function freezeProcess(processId: number) {
+    process.kill(processId, 'SIGSTOP');
+    frozenProcessIds.push(processId);
+  }
+
+  /** Sends SIGSTOP to the postmaster first, so that it starts no process while the others stop. */
+  async function freeze() {
+    const client = new Client(databaseUrl);
+    await client.connect();
+    freezeProcess(parseInt(await readFile(path.join(directory, 'data/postmaster.pid'), 'utf8')));
+    const { rows } = await client.query<{ pid: number }>(
+      'select pid from pg_stat_activity where pid <> pg_backend_pid()',
+    );
+    await client.end();
+    // A process that has exited since remains a zombie of the stopped postmaster.
+    for (const { pid } of rows) freezeProcess(pid);
+  }
+
+  /** Continues the postmaster last, so that it reaps no process that is still to be signalled. */
+  function unfreeze() {
+    for (const processId of frozenProcessIds.splice(0).reverse())
+      process.kill(processId, 'SIGCONT');
+  }
+
   async function destroy() {
+    unfreeze();
     if (isRunning) await stop('immediate');
     await rm(directory, { recursive: true });
   }
 
   await runTool('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync');
-  return { databaseUrl: `postgres://postgres@127.0.0.1:${port}/pitsplit`, start, stop, destroy };
+  return { databaseUrl, port, start, stop, freeze, unfreeze, destroy };
 }

@@ -15,6 +15,12 @@ export async function addFriendship(user: User, friend: User): Promise<void> {
   await api.addFriend({ client: user.client, body: { code: friend.inviteCode } });
 }
 
+export async function createFriendPair(apiUrl: string): Promise<[User, User]> {
+  const [user, friend] = [await createUser(apiUrl, 'Ace'), await createUser(apiUrl, 'Bea')];
+  await addFriendship(user, friend);
+  return [user, friend];
+}
+
 /** The same user with a second session, as after restoring the account on another phone. */
 export async function signInAgain(apiUrl: string, user: User): Promise<User> {
   const { data: body } = await api.createRecoveryCode({ client: user.client });
