@@ -5,7 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { skipBadgeCelebrations } from './badges';
+import { markAllBadgesCelebrated, skipBadgeCelebrations } from './badges';
 import { registerUser, type TestUser } from './users';
 
 interface Fixtures {
@@ -47,9 +47,11 @@ export const test = baseTest.extend<Fixtures>({
     await provideFixture((displayName, profile) => registerUser(request, displayName, profile));
   },
 
-  openPhoneAs: async ({ openPhone, baseURL }, provideFixture) => {
-    await provideFixture(({ id, token }, options) => {
-      const value = JSON.stringify({ userId: id, token });
+  openPhoneAs: async ({ openPhone, baseURL, skipsBadgeCelebrations }, provideFixture) => {
+    await provideFixture(async (user, options) => {
+      // A celebration that opens at launch can intercept the test's first click.
+      if (skipsBadgeCelebrations) await markAllBadgesCelebrated(user);
+      const value = JSON.stringify({ userId: user.id, token: user.token });
       const localStorage = [{ name: 'secure:credentials', value }];
       const origins = [{ origin: new URL(baseURL ?? '').origin, localStorage }];
       return openPhone({ ...options, storageState: { cookies: [], origins } });
