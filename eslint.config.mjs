@@ -140,6 +140,25 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', EMPTY_CATCHES, COLOR_LITERALS, WEB_CHECKS] },
   },
   {
+    // TypeScript's `lib` setting cannot exclude these.
+    files: ['apps/mobile/**/*.{ts,tsx}', 'packages/shared/src/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['Atomics', 'SharedArrayBuffer'].map((name) => ({ name, message: 'Hermes lacks it.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['PluralRules', 'RelativeTimeFormat', 'DisplayNames', 'Locale'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['apps/api/src/**/*.ts'],
     rules: { 'no-restricted-syntax': ['error', EMPTY_CATCHES, SQL_STRINGS, DIRECT_TRANSACTIONS] },
   },
