@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
+// These only call a server, so their projects need no isolation and load each module once.
 const CONTRACT_TESTS = 'contract/*.test.ts';
 const API_ONLY_TESTS = ['contract/apiOnly/*.test.ts', 'seed/*.test.ts'];
 
@@ -19,6 +20,7 @@ export default defineConfig({
         test: {
           name: 'memory',
           include: [CONTRACT_TESTS],
+          isolate: false,
           globalSetup: 'contract/startMemoryServer.ts',
         },
       },
@@ -27,6 +29,7 @@ export default defineConfig({
         test: {
           name: 'api',
           include: [CONTRACT_TESTS, ...API_ONLY_TESTS],
+          isolate: false,
           globalSetup: 'contract/startRealApi.ts',
         },
       },
