@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { useTestApp } from './support/app';
-import { dumpDatabase } from './support/database';
+import { dumpDatabase, queryRows } from './support/database';
 import {
+  buildParticipants,
   buildRoute,
   buildSettlement,
   buildTrip,
@@ -34,8 +35,12 @@ const route = await createRoute(owner, { name: 'Private route' });
 const trip = await createTrip(owner, [rider, guest], { originLabel: 'Private origin' });
 const settlement = await createSettlement(rider, owner, 100);
 
+// A key that version 1.0 stored has no request hash, so it makes any request a replay.
 const usedKeyHeader = createIdempotencyHeader();
-await outsider.post('/vehicles', buildVehicle(), usedKeyHeader);
+await queryRows(app, 'insert into idempotency_keys (user_id, key) values ($1, $2)', [
+  outsider.id,
+  usedKeyHeader['idempotency-key'],
+]);
 
 const REQUESTS_BY_OPERATION = {
   getTrip: ['GET', `/trips/${trip.id}`],
@@ -60,6 +65,11 @@ const REQUESTS_BY_OPERATION = {
   deleteVehicle: ['DELETE', `/vehicles/${vehicle.id}`],
   createRoute: ['POST', '/routes', buildRoute({ id: route.id, name: route.name })],
   renameRoute: ['PATCH', `/routes/${route.id}`, { name: 'Taken' }],
+  setUsualTrip: [
+    'PUT',
+    `/routes/${route.id}/usual-trip`,
+    { isReturn: true, currency: 'USD', participants: buildParticipants([outsider], [owner]) },
+  ],
   deleteRoute: ['DELETE', `/routes/${route.id}`],
   createGuest: ['POST', '/guests', { id: rider.id, displayName: 'Taken' }],
   renameGuest: ['PATCH', `/guests/${guest.id}`, { displayName: 'Taken' }],
@@ -98,6 +108,8 @@ test.each(Object.entries(REQUESTS_BY_OPERATION))(
 
 test.each([
   '/ledger',
+  `/ledger?since=0&recordIds=${trip.id},${settlement.id}`,
+  '/contacts',
   `/ledger/${owner.id}/activity`,
   '/trips',
   `/trips?userId=${owner.id}`,
@@ -111,8 +123,8 @@ test.each([
   expect(JSON.stringify(await outsider.read(url))).not.toContain('Private');
 });
 
-test('every operation but health and sign-in needs a token', async () => {
-  const publicPaths = ['/health', '/auth/anonymous', '/auth/recover'];
+test('every operation that is not listed as public needs a token', async () => {
+  const publicPaths = ['/health', '/auth/anonymous', '/auth/recover', '/auth/account-status'];
   for (const { path, method } of operations.filter(({ path }) => !publicPaths.includes(path))) {
     const url = path.replace(/\{\w+\}/, randomUUID());
     expectRefusal(await createClient(app).send(method, url), 401, 'unauthorized');
