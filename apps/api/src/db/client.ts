@@ -49,23 +49,6 @@ export function defineQuery<Query>(build: (db: Queryable) => Query): (db: Querya
   return memoize(build);
 }
 
-/** A prepared SQL statement, for frequent requests and what the query builder cannot express. */
-export function defineStatement<Values extends unknown[], Row extends object = object>(
-  name: string,
-  text: string,
-): (db: Queryable, ...values: Values) => Promise<Row[]> {
-  return async (db, ...values) => (await db.$client.query<Row>({ name, text, values })).rows;
-}
-
-/**
- * A `defineStatement` call is sent at once, so a transaction's `calls` share a round trip and run
- * in the order written. A failure also fails the later calls, so the earliest error is thrown.
- */
-export async function waitForPipeline<Calls extends Promise<unknown>[] | []>(calls: Calls) {
-  await Promise.allSettled(calls);
-  return Promise.all(calls);
-}
-
 /** The row of a statement that always returns exactly one. */
 export function getOnlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('Expected one row, received none');
