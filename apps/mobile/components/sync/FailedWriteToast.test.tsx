@@ -14,7 +14,7 @@ async function submitRefusedTrip() {
 
 test('names the cause when a write is refused', async () => {
   await submitRefusedTrip();
-  expect(await screen.findByText(/wasn’t saved.*no longer your friend/)).toBeOnTheScreen();
+  expect(await screen.findByText(/wasn’t saved. Bea is no longer your friend/)).toBeOnTheScreen();
 });
 
 test('links to the sync screen', async () => {

@@ -10,6 +10,8 @@ export interface Credentials {
 
 export interface AccountDependencies extends SyncDependencies {
   apiUrl: string;
+  /** The device's languages, in which the geocoder names locations. */
+  languageTags?: readonly string[];
 }
 
 /** Everything that belongs to one signed-in account. Nothing in it is shared with another account. */
@@ -26,5 +28,6 @@ export async function openAccount(
   const { userId, token } = credentials;
   const client = createApiClient({ apiUrl: dependencies.apiUrl, token, onUnauthorized });
   const sync = await openSync(userId, client, dependencies);
-  return { ...credentials, ...dependencies, ...sync, routing: createApiRoutingService(client) };
+  const routing = createApiRoutingService(client, dependencies.languageTags);
+  return { ...credentials, ...dependencies, ...sync, routing };
 }

@@ -7,7 +7,7 @@ import type { ActivityItem, ActivityPage, RecordSet, StoredTrip, TripPage } from
 // keeps every cached list current with no request of its own.
 
 /** The queries that hold trips, settlements or the names of the users on them. */
-const LIST_QUERIES: QueryName[] = [
+export const LIST_QUERIES: QueryName[] = [
   'trips',
   'filteredTrips',
   'trip',

@@ -27,14 +27,22 @@ it('sends the token in the first message and not in the URL', () => {
 });
 
 it.each([
-  ['ready', 1],
-  ['ledger.changed', 1],
-  ['friend.added', 1],
-  ['heartbeat', 0],
-])('on %s reports %d changes', (type, expectedCount) => {
-  sockets[0].receiveEvent(type);
+  ['ready', {}, 'all'],
+  ['ledger.changed', { resource: 'vehicles' }, 'vehicles'],
+  ['ledger.changed', { resource: 'unknown' }, 'all'],
+  ['friend.added', {}, 'ledger'],
+  ['leaderboard.changed', {}, 'leaderboard'],
+  ['unknown.changed', {}, 'all'],
+])('on %s with %j reports the scope %s', (type, fields, expectedScope) => {
+  sockets[0].receiveEvent(type, fields);
 
-  expect(onChange).toHaveBeenCalledTimes(expectedCount);
+  expect(onChange.mock.calls).toEqual([[expectedScope, undefined]]);
+});
+
+it('reports no change on a heartbeat', () => {
+  sockets[0].receiveEvent('heartbeat');
+
+  expect(onChange).not.toHaveBeenCalled();
 });
 
 it('does not poll while the socket is ready', () => {

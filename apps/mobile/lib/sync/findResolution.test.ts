@@ -1,58 +1,103 @@
 import { formatMoney } from '@pitsplit/shared';
-import { ACE, BEA, buildLedgerEntry, buildSettlement } from '@/test/fixtures';
+import {
+  ACE,
+  BEA,
+  buildLedgerEntry,
+  buildParticipant,
+  buildSettlement,
+  buildStoredTrip,
+  buildVehicle,
+  CAL,
+} from '@/test/fixtures';
 import { findResolution } from './findResolution';
 
-/** The resolution for a refused payment of 20.00, while BEA owes ACE `netCents`. */
-function findSettlementResolution(failureCode, netCents, overrides = {}) {
-  const entity = buildSettlement({ amountCents: 2000, ...overrides });
+/** The fixes for ACE's refused record of a payment of 20.00, while BEA owes ACE `netCents`. */
+function listSettlementFixes(failureCode, netCents, { isFriend = true, ...overrides } = {}) {
+  const entity = buildSettlement({ amountCents: 2000, createdBy: ACE.id, ...overrides });
   const payload = { entity, counterparty: { user: BEA, kind: 'account' } };
   const write = { kind: 'settlement.create', payload, failureCode };
-  return findResolution(write, [buildLedgerEntry(BEA, { netCents })], formatMoney);
+  const { fixes } = findResolution(
+    write,
+    [buildLedgerEntry(BEA, { netCents, isFriend })],
+    formatMoney,
+  );
+  return fixes.map(({ label, operation }) => ({
+    label,
+    amountCents: operation.payload.entity.amountCents,
+    allowOverpayment: operation.payload.allowOverpayment,
+  }));
 }
 
-function findWriteResolution(kind, failureCode) {
-  return findResolution({ kind, failureCode, payload: { entity: { id: 'id' } } }, [], formatMoney);
+function findWriteResolution(kind, failureCode, entity = buildStoredTrip({ id: 'id' })) {
+  const write = { kind, failureCode, payload: { entity, previous: entity } };
+  return findResolution(write, [buildLedgerEntry(BEA)], formatMoney);
 }
+
+const PAID_BY_ACE = { fromUser: ACE.id, toUser: BEA.id };
 
 describe('newer_settlement', () => {
-  test('offers a second payment while the balance covers it exactly', () => {
-    expect(findSettlementResolution('newer_settlement', 2000).fix).toMatchObject({
-      amountCents: 2000,
-    });
-  });
-
-  test.each([1999, 0, -2000])('offers no second payment at a balance of %i', (netCents) => {
-    expect(findSettlementResolution('newer_settlement', netCents)).toMatchObject({
-      fix: null,
-      canRetry: false,
-    });
-  });
+  test.each([
+    [2000, false],
+    [1999, true],
+    [-2000, true],
+  ])(
+    'at a balance of %i offers a second payment with allowOverpayment %s',
+    (netCents, allowOverpayment) => {
+      expect(listSettlementFixes('newer_settlement', netCents)).toEqual([
+        { label: 'It’s a second payment', amountCents: 2000, allowOverpayment },
+      ]);
+    },
+  );
 
   test('reads the balance in the direction of the payment', () => {
-    const direction = { fromUser: ACE.id, toUser: BEA.id };
-    expect(findSettlementResolution('newer_settlement', -3000, direction).fix).not.toBeNull();
+    expect(listSettlementFixes('newer_settlement', -3000, PAID_BY_ACE)).toMatchObject([
+      { allowOverpayment: false },
+    ]);
   });
 
   test('ignores a balance in another currency', () => {
-    expect(findSettlementResolution('newer_settlement', 5000, { currency: 'CAD' }).fix).toBeNull();
+    expect(listSettlementFixes('newer_settlement', 5000, { currency: 'CAD' })).toMatchObject([
+      { allowOverpayment: true },
+    ]);
   });
 });
 
 describe('overpayment', () => {
-  test('offers the amount owed now', () => {
-    expect(findSettlementResolution('overpayment', 750).fix).toMatchObject({
+  test('offers the whole payment after the balance has reversed', () => {
+    expect(listSettlementFixes('overpayment', -300)).toEqual([
+      { label: 'Record anyway', amountCents: 2000, allowOverpayment: true },
+    ]);
+  });
+
+  test('also offers the amount owed now', () => {
+    expect(listSettlementFixes('overpayment', 750)).toContainEqual({
       label: 'Record $7.50',
       amountCents: 750,
+      allowOverpayment: false,
     });
   });
 
   test('never offers more than was paid', () => {
-    expect(findSettlementResolution('overpayment', 9000).fix).toMatchObject({ amountCents: 2000 });
+    expect(listSettlementFixes('overpayment', 9000)).toMatchObject([{ amountCents: 2000 }]);
   });
 
-  test('offers nothing once the balance is settled', () => {
-    expect(findSettlementResolution('overpayment', 0).fix).toBeNull();
+  test('offers no fix that puts a debt on someone who is not a friend', () => {
+    expect(listSettlementFixes('overpayment', 0, { ...PAID_BY_ACE, isFriend: false })).toEqual([]);
   });
+});
+
+test.each([
+  ['trip.create', 'participant_not_friend'],
+  ['trip.update', 'former_friend_debt_increase'],
+  ['trip.delete', 'former_friend_debt_increase'],
+])('names the former friend when %s is refused with %s', (kind, failureCode) => {
+  const participants = [ACE, BEA, CAL].map((user) =>
+    buildParticipant(user, { isDriver: user === ACE }),
+  );
+
+  const { reason } = findWriteResolution(kind, failureCode, buildStoredTrip({ participants }));
+
+  expect(reason).toMatch(/^Cal is no longer your friend/);
 });
 
 test.each([
@@ -60,8 +105,8 @@ test.each([
   ['vehicle.update', 'validation_failed', '/vehicles/id'],
   ['vehicle.create', 'limit_reached', '/garage'],
   ['route.create', 'limit_reached', '/saved-routes'],
-])('fixes %s refused with %s at %s', (kind, failureCode, expectedHref) => {
-  expect(findWriteResolution(kind, failureCode).fix.href).toBe(expectedHref);
+])('fixes %s refused with %s at %s', (kind, failureCode, href) => {
+  expect(findWriteResolution(kind, failureCode).fixes).toMatchObject([{ href }]);
 });
 
 test('offers no retry of a stale edit', () => {
@@ -69,5 +114,13 @@ test('offers no retry of a stale edit', () => {
 });
 
 test('offers no fix for an edit of a deleted trip', () => {
-  expect(findWriteResolution('trip.update', 'trip_deleted').fix).toBeNull();
+  expect(findWriteResolution('trip.update', 'trip_deleted').fixes).toEqual([]);
+});
+
+test('offers only discarding for an edit of a vehicle that another phone deleted', () => {
+  expect(findWriteResolution('vehicle.update', 'not_found', buildVehicle())).toEqual({
+    reason: 'This ride was deleted on another phone.',
+    fixes: [],
+    canRetry: false,
+  });
 });

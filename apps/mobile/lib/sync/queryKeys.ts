@@ -3,24 +3,21 @@ import type { Query } from '@tanstack/react-query';
 /** The first element of every query key whose data a sync refreshes. The second is its name. */
 const ACCOUNT_KEY = 'account';
 
-export const QUERY_NAMES = [
-  'profile',
-  'ledger',
-  'vehicles',
-  'routes',
-  'trips',
-  'filteredTrips',
-  'trip',
-  'tripChanges',
-  'tripRevisions',
-  'activity',
-  'contacts',
-  'badges',
-  'leaderboard',
-  'support',
-] as const;
-
-export type QueryName = (typeof QUERY_NAMES)[number];
+export type QueryName =
+  | 'profile'
+  | 'ledger'
+  | 'vehicles'
+  | 'routes'
+  | 'trips'
+  | 'filteredTrips'
+  | 'trip'
+  | 'tripChanges'
+  | 'tripRevisions'
+  | 'activity'
+  | 'contacts'
+  | 'badges'
+  | 'leaderboard'
+  | 'support';
 
 /** Holds the number of rows in replies that only a newer release can read. It has no request. */
 export const SKIPPED_ROW_COUNT_KEY = [ACCOUNT_KEY, 'skippedRowCount'] as const;

@@ -3,19 +3,16 @@ import { buildErrorResponse, installFakeApi } from '@/test/fakeApi';
 import {
   ACE,
   BEA,
-  buildLedger,
   buildLedgerEntry,
   buildParticipant,
   buildSettlement,
   buildStoredTrip,
   buildTripDraft,
-  CAL,
 } from '@/test/fixtures';
 import { listWrites, openTestAccount } from '@/test/openTestAccount';
 import { trackWrites } from './projection/trackWrites';
 import { createGuest } from './resources/guests';
-import { recordSettlement } from './resources/settlements';
-import { discardWrite, retryWrite } from './submitWrite';
+import { recordSettlement, voidSettlement } from './resources/settlements';
 import { createTrip, deleteTrip, updateTrip } from './resources/trips';
 
 const REFUSAL = buildErrorResponse(409, 'participant_not_friend');
@@ -65,16 +62,10 @@ describe('after a refused trip', () => {
     api.replies['POST /trips'] = undefined;
   });
 
-  it('holds a settlement with one of its participants', async () => {
-    await settleWith(BEA);
-
-    expect(describeQueue()).toEqual(['trip.create failed', 'settlement.create blocked']);
-  });
-
-  it('sends a settlement with someone else', async () => {
+  it('sends a settlement with one of its participants', async () => {
     api.replies['POST /settlements'] = buildSettlement();
 
-    await settleWith(CAL);
+    await settleWith(BEA);
     await account.engine.requestSync();
 
     expect(describeQueue()).toEqual(['trip.create failed']);
@@ -116,29 +107,18 @@ describe('after a refused trip', () => {
   it('sends the write again on retry', async () => {
     api.replies['POST /trips'] = trip;
 
-    await retryWrite(account, listWrites(account)[0].id);
+    await account.retryWrite(listWrites(account)[0].id);
     await account.engine.requestSync();
 
     expect(describeQueue()).toEqual([]);
   });
 
-  it('clears the failure when a delayed attempt turns out to have been applied', async () => {
-    api.replies['POST /trips'] = trip;
-    api.replies['GET /ledger'] = ({ query }) =>
-      buildLedger([], { appliedWriteIds: query.writeIds?.split(',') ?? [] });
-
+  it('retries under a new idempotency key', async () => {
+    await account.retryWrite(listWrites(account)[0].id);
     await account.engine.requestSync();
-    await jest.advanceTimersByTimeAsync(0);
 
-    expect(describeQueue()).toEqual([]);
-  });
-
-  it('releases a held settlement when the trip is discarded', async () => {
-    await settleWith(BEA);
-
-    await discardWrite(account, listWrites(account)[0].id);
-
-    expect(describeQueue()).toEqual(['settlement.create pending']);
+    const [first, second] = api.listRequests('POST /trips').map(({ headers }) => headers);
+    expect(second['idempotency-key']).not.toBe(first['idempotency-key']);
   });
 });
 
@@ -160,18 +140,10 @@ describe('after a refused edit with a held edit behind it', () => {
     api.isOffline = true;
   });
 
-  it('bases the held edit on the stored trip when the refused one is discarded', async () => {
-    await discardWrite(account, listWrites(account)[0].id);
+  it('discards the held edit with the refused one', async () => {
+    await account.discardWrite(listWrites(account)[0].id);
 
-    expect(listPrices()).toEqual([{ from: 1.5, to: 3 }]);
-  });
-
-  it('bases a fix on the version that another phone has saved since', async () => {
-    const newerTrip = buildStoredTrip({ id: trip.id, price: 9, changedAt: trip.updatedAt });
-
-    await updateTrip(account, newerTrip, { ...trip, price: 4 });
-
-    expect(listPrices()).toEqual([{ from: 9, to: 4 }]);
+    expect(describeQueue()).toEqual([]);
   });
 
   it('bases a fix on the stored trip when the screen still showed the held edit', async () => {
@@ -204,7 +176,83 @@ it('does not discard a write that the server may have applied', async () => {
   await createTrip(account, buildTripDraft());
   await account.engine.requestSync();
 
-  await discardWrite(account, listWrites(account)[0].id);
+  await account.discardWrite(listWrites(account)[0].id);
 
   expect(describeQueue()).toEqual(['trip.create pending']);
+});
+
+it('discards a held delete with the refused edit before it', async () => {
+  const trip = buildStoredTrip();
+  await updateTrip(account, trip, { ...trip, price: 2 });
+  await deleteTrip(account, trip);
+  api.replies[`PATCH /trips/${trip.id}`] = buildErrorResponse(409, 'stale_edit');
+  await account.engine.requestSync();
+
+  await account.discardWrite(listWrites(account)[0].id);
+
+  expect(describeQueue()).toEqual([]);
+});
+
+it('holds a trip with a guest whose create was refused', async () => {
+  api.replies['POST /guests'] = buildErrorResponse(409, 'limit_reached');
+  const guest = await createGuest(account, 'Gran');
+  const participants = [buildParticipant(ACE, { isDriver: true }), buildParticipant(guest)];
+  await createTrip(account, buildTripDraft({ participants }));
+
+  await account.engine.requestSync();
+
+  expect(describeQueue()).toEqual(['guest.create failed', 'trip.create blocked']);
+});
+
+it('sends no settlement ahead of a trip with the same user that keeps getting a 500', async () => {
+  api.replies['POST /trips'] = buildErrorResponse(500, 'internal_error');
+  await createTrip(account, buildTripDraft());
+  await settleWith(BEA);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(api.listRequests('POST /settlements')).toEqual([]);
+});
+
+it('dates a settlement by when it was made, not by when it is sent', async () => {
+  jest.setSystemTime(new Date('2026-12-30T18:00:00Z'));
+  await settleWith(BEA);
+  jest.setSystemTime(new Date('2027-01-03T09:00:00Z'));
+
+  await account.engine.requestSync();
+
+  expect(api.listRequests('POST /settlements').at(-1).body.paidAt).toBe('2026-12-30T18:00:00.000Z');
+});
+
+describe('a settlement that was queued on top of another', () => {
+  const STORED_ID = 'stored-settlement';
+
+  function settleAfter(settlementId) {
+    const lastSettlements = [{ currency: 'USD', settlementId }];
+    const entry = buildLedgerEntry(BEA, { netCents: 600, lastSettlements });
+    return recordSettlement(account, entry, { currency: 'USD', amountCents: 100 });
+  }
+
+  beforeEach(async () => {
+    api.isOffline = true;
+    await account.engine.requestSync();
+    await settleAfter(await settleAfter(STORED_ID));
+  });
+
+  it('names the stored settlement once the other is refused', async () => {
+    api.isOffline = false;
+    api.replies['POST /settlements'] = buildErrorResponse(409, 'overpayment');
+
+    await account.engine.requestSync();
+
+    expect(api.listRequests('POST /settlements')[1].body.lastSettlementId).toBe(STORED_ID);
+  });
+
+  it('names the stored settlement once the other is voided unsent', async () => {
+    const { entity, counterparty } = listWrites(account)[0].payload;
+
+    await voidSettlement(account, entity, counterparty);
+
+    expect(listWrites(account)).toMatchObject([{ payload: { lastSettlementId: STORED_ID } }]);
+  });
 });

@@ -1,5 +1,6 @@
 import { installFakeApi } from '@/test/fakeApi';
-import { BEA, buildLedger, buildLedgerEntry } from '@/test/fixtures';
+import { BEA, buildStoredTrip } from '@/test/fixtures';
+import { buildActivityPage, buildFeedLedger } from '@/test/ledgerFeed';
 import { openTestAccount } from '@/test/openTestAccount';
 
 const ACTIVITY_ROUTE = `GET /ledger/${BEA.id}/activity`;
@@ -10,35 +11,61 @@ let account;
 beforeEach(async () => {
   jest.useFakeTimers();
   api = installFakeApi({
-    'GET /ledger': buildLedger([buildLedgerEntry(BEA, { tripCount: 1, netCents: 600 })]),
-    [ACTIVITY_ROUTE]: { user: BEA, kind: 'account', items: [], nextCursor: null },
+    'GET /ledger': buildFeedLedger(),
+    [ACTIVITY_ROUTE]: buildActivityPage(BEA),
   });
   account = await openTestAccount();
-  await account.engine.requestSync();
 });
 
-async function countActivityRequestsInSync() {
-  api.requests.length = 0;
+/** The requests that `scope` causes after a first, full sync. */
+async function listRoutesAfterChange(scope, ledger = buildFeedLedger()) {
   await account.engine.requestSync();
-  return api.listRequests(ACTIVITY_ROUTE).length;
+  api.requests.length = 0;
+  api.replies['GET /ledger'] = ledger;
+  await account.engine.requestPartialSync(scope);
+  return api.requests.map(({ route }) => route).sort();
 }
 
-it('makes only four other requests before the ledger has arrived', async () => {
-  api.replies['GET /ledger'] = () => new Promise(() => undefined);
-  api.requests.length = 0;
-  void account.engine.requestSync();
-  await jest.advanceTimersByTimeAsync(0);
+it('makes one request for a friend’s trip with no screen mounted', async () => {
+  const trips = [buildStoredTrip({ creatorId: BEA.id, changeSequence: 1 })];
 
-  expect(api.requests.map(({ route }) => route).sort()).toEqual([
+  expect(await listRoutesAfterChange('ledger', buildFeedLedger({ trips }))).toEqual([
     'GET /ledger',
-    'GET /me',
+  ]);
+});
+
+it('refetches remembered prices and routes after the user’s own trip', async () => {
+  const trips = [buildStoredTrip({ changeSequence: 1 })];
+
+  expect(await listRoutesAfterChange('ledger', buildFeedLedger({ trips }))).toEqual([
+    'GET /ledger',
     'GET /routes',
-    'GET /trips',
     'GET /vehicles',
   ]);
 });
 
+it.each([
+  ['vehicles', ['GET /vehicles']],
+  ['routes', ['GET /routes']],
+  ['leaderboard', []],
+])('after a change of %s requests %j', async (scope, expectedRoutes) => {
+  expect(await listRoutesAfterChange(scope)).toEqual(expectedRoutes);
+});
+
+it('repeats a scope whose refresh failed', async () => {
+  await account.engine.requestSync();
+  api.isOffline = true;
+  await account.engine.requestPartialSync('vehicles');
+  api.isOffline = false;
+  api.requests.length = 0;
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(api.listRequests('GET /vehicles')).toHaveLength(1);
+});
+
 it('keeps the size of the first page of trips after a restart', async () => {
+  await account.engine.requestSync();
   const [{ query }] = api.listRequests('GET /trips');
   await account.close();
   await (await openTestAccount()).engine.requestSync();
@@ -46,26 +73,18 @@ it('keeps the size of the first page of trips after a restart', async () => {
   expect(api.listRequests('GET /trips').map((request) => request.query)).toEqual([query, query]);
 });
 
-it('does not refetch the activity of a user whose ledger entry is unchanged', async () => {
-  expect(await countActivityRequestsInSync()).toBe(0);
+it('fetches a user’s activity once', async () => {
+  await account.engine.requestSync();
+  await account.engine.requestSync();
+
+  expect(api.listRequests(ACTIVITY_ROUTE)).toHaveLength(1);
 });
 
-it('refetches the activity once the last trip with a user is deleted', async () => {
-  api.replies['GET /ledger'] = buildLedger([buildLedgerEntry(BEA)]);
+it('fetches a user’s activity again after a failure', async () => {
+  api.replies[ACTIVITY_ROUTE] = undefined;
+  await account.engine.requestSync();
 
-  expect(await countActivityRequestsInSync()).toBe(1);
+  await account.engine.requestSync();
+
+  expect(api.listRequests(ACTIVITY_ROUTE)).toHaveLength(2);
 });
-
-it.each(['GET /vehicles', ACTIVITY_ROUTE])(
-  'refetches changed activity after a sync in which %s failed',
-  async (route) => {
-    const reply = api.replies[route];
-    api.replies['GET /ledger'] = buildLedger([buildLedgerEntry(BEA, { tripCount: 2 })]);
-    api.replies[route] = undefined;
-    await account.engine.requestSync();
-    await jest.advanceTimersByTimeAsync(0);
-    api.replies[route] = reply;
-
-    expect(await countActivityRequestsInSync()).toBe(1);
-  },
-);

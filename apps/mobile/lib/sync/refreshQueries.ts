@@ -2,9 +2,9 @@ import type { ChangedResource } from '@pitsplit/shared';
 import pLimit from 'p-limit';
 import type { LedgerEntry } from '@/lib/api/generated';
 import { toLocalTime } from '@/lib/dates';
-import { restartQueries } from './changeFeed';
+import { LIST_QUERIES, restartQueries } from './changeFeed';
 import * as queries from './queries';
-import { matchQueries, QUERY_NAMES, SKIPPED_ROW_COUNT_KEY, type QueryName } from './queryKeys';
+import { matchQueries, SKIPPED_ROW_COUNT_KEY, type QueryName } from './queryKeys';
 
 /** What may have changed on the server. */
 export type RefreshScope = ChangedResource | 'leaderboard' | 'all';
@@ -16,13 +16,13 @@ const OUTDATED_QUERIES: Record<RefreshScope, readonly QueryName[]> = {
   vehicles: ['vehicles'],
   routes: ['routes'],
   profile: ['profile', 'leaderboard'],
-  all: QUERY_NAMES.filter((name) => name !== 'ledger'),
+  all: ['profile', 'vehicles', 'routes', 'badges', 'leaderboard', 'support'],
 };
 
 /** The ledger's reply also reports a change of the user's own name. */
 const LEDGER_SCOPES: RefreshScope[] = ['ledger', 'profile', 'all'];
 
-export const MAX_OFFLINE_ACTIVITY_COUNT = 50;
+const MAX_OFFLINE_ACTIVITY_COUNT = 50;
 const PREFETCH_CONCURRENCY = 6;
 
 /**
@@ -44,10 +44,13 @@ export async function refreshQueries(
     scopes.flatMap((scope) => OUTDATED_QUERIES[scope]),
   );
   await ledgerRead;
+  if (scopes.includes('all')) {
+    void queryClient.invalidateQueries({ ...matchQueries(LIST_QUERIES), refetchType: 'none' });
+  }
 
   // These make a request only for stale or missing data, and join one that is in flight.
   const staleOnScreen = {
-    ...matchQueries(OUTDATED_QUERIES.all),
+    ...matchQueries([...OUTDATED_QUERIES.all, ...LIST_QUERIES]),
     stale: true,
     type: 'active',
   } as const;

@@ -1,19 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryObserver } from '@tanstack/react-query';
-import { getLedgerQuery } from '@/lib/queries/ledger';
 import { buildErrorResponse, FakeResponse, installFakeApi } from '@/test/fakeApi';
 import {
-  ACE,
   BEA,
   buildLedger,
   buildLedgerEntry,
   buildStoredTrip,
   buildTripDraft,
 } from '@/test/fixtures';
+import { getShownBalanceCents, observeQuery } from '@/test/ledgerFeed';
 import { listWrites, openTestAccount } from '@/test/openTestAccount';
+import { getLedgerQuery } from './queries';
 import { createTrip, deleteTrip } from './resources/trips';
-import { projectLedger } from './projection/projectLedger';
-import { trackWrites } from './projection/trackWrites';
 
 const CAPTIVE_PORTAL_PAGE = new FakeResponse(200, '<html>Sign in</html>', 'text/html');
 const acceptTrip = ({ body }) => buildStoredTrip({ id: body.id });
@@ -36,12 +33,6 @@ async function logTrip(destLabel = 'Lake') {
 
 const listStatuses = () => listWrites(account).map((write) => write.status);
 const listSentLabels = () => api.listRequests('POST /trips').map(({ body }) => body.destLabel);
-
-function getShownBalanceCents() {
-  const ledger = account.queryClient.getQueryData(getLedgerQuery(account).queryKey);
-  const { entries } = projectLedger(ledger, trackWrites(listWrites(account)), ACE.id);
-  return entries[0].balances[0]?.netCents ?? 0;
-}
 
 describe('the outcome of a write', () => {
   it('removes an accepted write', async () => {
@@ -67,6 +58,14 @@ describe('the outcome of a write', () => {
     await logTrip();
 
     expect(listStatuses()).toEqual(['attempted']);
+  });
+
+  it('removes a write whose reply has a value that this release does not know', async () => {
+    api.replies['POST /trips'] = (request) => ({ ...acceptTrip(request), status: 'disputed' });
+
+    await logTrip();
+
+    expect(listStatuses()).toEqual([]);
   });
 
   it('marks a refused write as failed with its code', async () => {
@@ -138,6 +137,46 @@ describe('retries', () => {
   });
 });
 
+describe('during an outage', () => {
+  it('attempts no write while the phone has no network', async () => {
+    api.isOffline = true;
+    account.engine.status.setState({ hasNetwork: false });
+
+    await logTrip();
+
+    expect(listStatuses()).toEqual(['queued']);
+  });
+
+  it('attempts no write while the API has stopped answering', async () => {
+    api.isOffline = true;
+    await account.engine.requestSync();
+
+    await logTrip();
+
+    expect(listStatuses()).toEqual(['queued']);
+  });
+
+  it('never sends a trip that was deleted before the outage ended', async () => {
+    api.isOffline = true;
+    await account.engine.requestSync();
+    await deleteTrip(account, await logTrip());
+
+    api.isOffline = false;
+    await account.engine.requestSync();
+
+    expect(api.requests.filter(({ route }) => !route.startsWith('GET'))).toEqual([]);
+  });
+
+  it('sends a write when the phone wrongly reports no network', async () => {
+    api.replies['POST /trips'] = acceptTrip;
+    account.engine.status.setState({ hasNetwork: false });
+
+    await logTrip();
+
+    expect(listStatuses()).toEqual([]);
+  });
+});
+
 describe('the shown balance', () => {
   function replyWithAppliedTrip() {
     api.replies['GET /ledger'] = ({ query }) =>
@@ -151,7 +190,7 @@ describe('the shown balance', () => {
 
     await logTrip();
 
-    expect(getShownBalanceCents()).toBe(600);
+    expect(getShownBalanceCents(account)).toBe(600);
   });
 
   it('holds one value from the moment a write is queued until it is removed', async () => {
@@ -160,7 +199,7 @@ describe('the shown balance', () => {
       return acceptTrip(request);
     };
     const shownValues = new Set();
-    const recordValue = () => shownValues.add(getShownBalanceCents());
+    const recordValue = () => shownValues.add(getShownBalanceCents(account));
     account.queue.store.subscribe(recordValue);
     const unsubscribe = account.queryClient.getQueryCache().subscribe(recordValue);
 
@@ -171,22 +210,21 @@ describe('the shown balance', () => {
   });
 
   it('includes an accepted write when a screen closes during the refresh', async () => {
-    const observer = new QueryObserver(account.queryClient, getLedgerQuery(account));
-    const closeScreen = observer.subscribe(jest.fn());
+    const closeScreen = observeQuery(account, getLedgerQuery(account));
     api.replies['POST /trips'] = acceptTrip;
     api.replies['GET /ledger'] = () => {
       closeScreen();
       return buildLedger([buildLedgerEntry(BEA, { netCents: 600 })]);
     };
     const shownValues = new Set();
-    account.queue.store.subscribe(() => shownValues.add(getShownBalanceCents()));
+    account.queue.store.subscribe(() => shownValues.add(getShownBalanceCents(account)));
 
     await logTrip();
 
     expect([...shownValues]).toEqual([600]);
   });
 
-  it('keeps counting an accepted write while the refresh fails, also after a restart', async () => {
+  it('counts an accepted write after a restart that follows a failed refresh', async () => {
     api.replies['POST /trips'] = (request) => {
       api.isOffline = true;
       return acceptTrip(request);
@@ -196,13 +234,20 @@ describe('the shown balance', () => {
 
     account = await openTestAccount();
 
-    expect(getShownBalanceCents()).toBe(600);
+    expect(getShownBalanceCents(account)).toBe(600);
   });
 });
 
-it('rejects a write that storage refuses, and does not show it', async () => {
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+describe('a write that storage refuses', () => {
+  beforeEach(() => AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full')));
 
-  await expect(createTrip(account, buildTripDraft())).rejects.toThrow('disk full');
-  expect(listWrites(account)).toEqual([]);
+  it('rejects with the storage error', async () => {
+    await expect(createTrip(account, buildTripDraft())).rejects.toThrow('disk full');
+  });
+
+  it('is not shown', async () => {
+    await Promise.allSettled([createTrip(account, buildTripDraft())]);
+
+    expect(listWrites(account)).toEqual([]);
+  });
 });

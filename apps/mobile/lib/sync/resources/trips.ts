@@ -77,15 +77,19 @@ function describeUntaggableUsers(operation: TripOperation, { code, entries }: Re
   const candidates = isAdditionRefused
     ? participants.filter(({ userId }) => !previousParticipants.some((p) => p.userId === userId))
     : previousParticipants;
-  const names = candidates
-    .filter(({ userId }) => {
-      const entry = entries?.find(({ user }) => user.id === userId);
-      return entries && userId !== creatorId && !entry?.isFriend && !entry?.isOwnGuest;
-    })
-    .map(({ displayName }) => displayName);
-  if (names.length === 0) return undefined;
+  const untaggable = candidates.filter(({ userId, kind }) => {
+    const entry = entries?.find(({ user }) => user.id === userId);
+    const isChecked = userId !== creatorId && (isAdditionRefused || kind === 'account');
+    return entries && isChecked && !entry?.isFriend && !entry?.isOwnGuest;
+  });
+  if (untaggable.length === 0) return undefined;
 
-  const fact = `${joinNames(names)} ${names.length === 1 ? 'is' : 'are'} no longer on your player list`;
+  const names = joinNames(untaggable.map(({ displayName }) => displayName));
+  const relation = untaggable.every(({ kind }) => kind === 'guest') ? 'guest' : 'friend';
+  const fact =
+    untaggable.length === 1
+      ? `${names} is no longer your ${relation}`
+      : `${names} are no longer your ${relation}s`;
   return isAdditionRefused
     ? `${fact}, so this lap can’t include them.`
     : `${fact}, so a change can’t leave them worse off or add to their distance.`;
