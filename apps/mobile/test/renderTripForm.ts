@@ -13,6 +13,12 @@ export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
+/** Presses `name` to open the Review step, and waits until its button accepts presses. */
+export async function openReview(user, name = 'Step 4 of 4: Review') {
+  await user.press(getButton(name));
+  await advanceTime(1000);
+}
+
 /** Renders `Screen` for a user with one vehicle and two friends. */
 export async function renderWithGarage(Screen, options) {
   const replies = {

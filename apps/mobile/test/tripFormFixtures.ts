@@ -1,8 +1,19 @@
-import { listCandidates } from '@/lib/tripForm/context';
+import { buildUserLabels, listCandidates } from '@/lib/tripForm/context';
 import { createEmptyValues } from '@/lib/tripForm/initialValues';
 import { ACE, BEA, buildLedgerEntry, buildSavedRoute, buildVehicle, CAL } from './fixtures';
 
-export const VEHICLE = buildVehicle();
+/** By default a Garage price of 1.50 USD per litre. */
+export function buildPriceRecord({ typedAt = '2025-01-01T00:00:00.000Z', ...overrides } = {}) {
+  const price = { price: 1.5, currency: 'USD', priceUnit: 'per_L', tripId: null };
+  return { ...price, typedAt, effectiveAt: typedAt, ...overrides };
+}
+
+/** A vehicle with one price record. */
+export function buildPricedVehicle(recordOverrides = {}, overrides = {}) {
+  return buildVehicle({ prices: [buildPriceRecord(recordOverrides)], ...overrides });
+}
+
+export const VEHICLE = buildPricedVehicle();
 export const FRIEND_ENTRIES = [buildLedgerEntry(BEA), buildLedgerEntry(CAL)];
 
 const PARTICIPANTS = [
@@ -10,7 +21,12 @@ const PARTICIPANTS = [
   { userId: BEA.id, isDriver: false, isOneWay: false },
 ];
 
-export function buildContext({ entries = FRIEND_ENTRIES, previousTrip = null, ...overrides } = {}) {
+export function buildContext({
+  entries = FRIEND_ENTRIES,
+  previousTrip = null,
+  editedTrip = previousTrip,
+  ...overrides
+} = {}) {
   return {
     userId: ACE.id,
     distanceUnit: 'km',
@@ -18,39 +34,44 @@ export function buildContext({ entries = FRIEND_ENTRIES, previousTrip = null, ..
     vehicles: [VEHICLE],
     routes: [],
     candidates: listCandidates({ userId: ACE.id, displayName: 'Ace' }, entries, previousTrip),
+    userLabels: buildUserLabels(ACE.id, entries, [previousTrip, editedTrip]),
     previousTrip,
+    editedTrip,
     ...overrides,
   };
 }
 
-/** A complete form: ACE drives BEA 100 km for 12.00 USD. */
-export function buildValues(overrides = {}) {
+export const PRICE_TYPED_AT = '2026-01-01T00:00:00.000Z';
+
+/** A complete form: ACE drives BEA 100 km for 12.00 USD. A given `priceText` counts as typed. */
+export function buildValues({ priceText, ...overrides } = {}) {
+  const priceKey = { vehicleId: VEHICLE.id, currency: 'USD', priceUnit: 'per_L' };
   return {
     ...createEmptyValues(buildContext()),
     isManualDistance: true,
     distanceText: '100',
     vehicleId: VEHICLE.id,
     currency: 'USD',
-    priceText: '1.50',
-    priceUnit: 'per_L',
+    priceText: priceText ?? '1.50',
+    enteredPrices:
+      priceText === undefined ? [] : [{ ...priceKey, text: priceText, typedAt: PRICE_TYPED_AT }],
     participants: PARTICIPANTS,
     ...overrides,
   };
 }
 
-/** A 50 km route that ACE last drove there and back with BEA. */
-export function buildUsedRoute(lastTripOverrides = {}) {
+/** A 50 km route that ACE usually drives there and back with BEA. */
+export function buildUsedRoute(usualTripOverrides = {}) {
   return buildSavedRoute({
     lastUsedAt: '2027-01-05T09:41:00+00:00',
-    lastTrip: {
+    usualTrip: {
       vehicleId: VEHICLE.id,
       isReturn: true,
       currency: 'USD',
       participants: PARTICIPANTS,
       payerIds: null,
       extraCosts: [],
-      fuelCostOverrideCents: null,
-      ...lastTripOverrides,
+      ...usualTripOverrides,
     },
   });
 }

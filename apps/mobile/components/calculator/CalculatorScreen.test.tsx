@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { electricTheme } from '@/lib/theme/themes';
-import { buildVehicle } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
 import { renderScreen } from '@/test/renderScreen';
+import { buildPricedVehicle } from '@/test/tripFormFixtures';
 import { CalculatorScreen } from './CalculatorScreen';
 
-/** 100 km with a vehicle that uses 8 L/100km at 1.50, unless `overrides` says otherwise. */
-async function renderFilledCalculator(overrides = {}) {
-  const replies = { 'GET /vehicles': { vehicles: [buildVehicle(overrides)] } };
+/** 100 km with a vehicle that uses 8 L/100km at `price`. */
+async function renderFilledCalculator(price = 1.5) {
+  const replies = { 'GET /vehicles': { vehicles: [buildPricedVehicle({ price })] } };
   const context = await renderScreen(CalculatorScreen, { replies });
   await context.user.type(screen.getByLabelText('Distance'), '100');
   await context.user.press(await screen.findByRole('button', { name: 'Red Baron' }));
@@ -21,7 +21,7 @@ test('a vehicle fills in the efficiency and the price', async () => {
 });
 
 test('an uneven split says who pays the leftover cent', async () => {
-  const { user } = await renderFilledCalculator({ lastPrice: 1.25 });
+  const { user } = await renderFilledCalculator(1.25);
   await user.press(screen.getByRole('button', { name: 'One person more' }));
   expect(screen.getByLabelText('Per person: $3.33')).toBeOnTheScreen();
   expect(screen.getByText('1 person pays $3.34, so it adds up.')).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { saveVehicle } from '@/lib/sync/resources/vehicles';
 import { buildErrorResponse } from '@/test/fakeApi';
 import { buildVehicle } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
+import { buildPricedVehicle, buildPriceRecord } from '@/test/tripFormFixtures';
 import { GarageScreen } from './GarageScreen';
 
 function renderGarage(vehicles) {
@@ -19,9 +20,18 @@ test('an empty garage offers to add a vehicle', async () => {
   expect(screen).toHavePathname('/vehicles/new');
 });
 
+test('a row lists the price of each currency', async () => {
+  await renderGarage([
+    buildVehicle({
+      prices: [buildPriceRecord(), buildPriceRecord({ price: 4.9, currency: 'CAD' })],
+    }),
+  ]);
+  expect(await screen.findByText(/CAD\s4\.90 per litre \$1\.50 per litre/)).toBeOnTheScreen();
+});
+
 test('a row spells out the unit of the price', async () => {
-  const overrides = { efficiency: 30, efficiencyUnit: 'MPG', priceUnit: 'per_gal', lastPrice: 3 };
-  await renderGarage([buildVehicle(overrides)]);
+  const overrides = { efficiency: 30, efficiencyUnit: 'MPG', priceUnit: 'per_gal' };
+  await renderGarage([buildPricedVehicle({ price: 3, priceUnit: 'per_gal' }, overrides)]);
   expect(await screen.findByText('Gasoline · 30 MPG $3.00 per US gallon')).toBeOnTheScreen();
 });
 

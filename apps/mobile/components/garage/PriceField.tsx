@@ -1,4 +1,4 @@
-import { CURRENCIES, getPriceUnit } from '@pitsplit/shared';
+import { CURRENCIES, getPriceUnit, type CurrencyCode } from '@pitsplit/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CurrencySheet } from '@/components/profile/CurrencySheet';
@@ -6,14 +6,27 @@ import { BodyText } from '@/components/ui/BodyText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import type { Vehicle } from '@/lib/api/generated';
 import { spacing } from '@/lib/theme/tokens';
+import { getRememberedPriceText } from '@/lib/vehicles/fuelFields';
 import { PRICE_UNIT_LABELS } from '@/lib/vehicles/labels';
 import { useFuelFields } from './useFuelFields';
 
+interface PriceFieldProps {
+  hint?: string;
+  /** Until the user types, the field shows this vehicle's price in the selected currency. */
+  vehicle?: Vehicle;
+}
+
 /** The price and its currency. Needs a `FormProvider` whose values include `FuelFields`. */
-export function PriceField({ hint }: { hint?: string }) {
-  const { control, efficiencyUnit, currency, setCurrency } = useFuelFields();
+export function PriceField({ hint, vehicle }: PriceFieldProps) {
+  const { control, efficiencyUnit, price, currency, setCurrency } = useFuelFields();
   const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
+
+  function selectCurrency(nextCurrency: CurrencyCode) {
+    const isUntouched = vehicle && price === getRememberedPriceText(vehicle, currency);
+    setCurrency(nextCurrency, isUntouched ? getRememberedPriceText(vehicle, nextCurrency) : price);
+  }
 
   return (
     <>
@@ -41,7 +54,7 @@ export function PriceField({ hint }: { hint?: string }) {
       <CurrencySheet
         visible={isCurrencySheetVisible}
         value={currency}
-        onSelect={setCurrency}
+        onSelect={selectCurrency}
         onClose={() => setIsCurrencySheetVisible(false)}
       />
     </>

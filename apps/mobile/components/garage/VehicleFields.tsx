@@ -13,7 +13,7 @@ import { RadioChips } from '@/components/ui/RadioChips';
 import { Section } from '@/components/ui/Section';
 import type { Vehicle } from '@/lib/api/generated';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
-import { getVehicleFuelFields } from '@/lib/vehicles/fuelFields';
+import { getRememberedPriceText } from '@/lib/vehicles/fuelFields';
 import { FUEL_TYPE_LABELS, PRICE_UNIT_LABELS } from '@/lib/vehicles/labels';
 import { EfficiencyField } from './EfficiencyField';
 import { PriceField } from './PriceField';
@@ -46,11 +46,11 @@ function FuelTypeField({ form }: { form: VehicleForm }) {
   );
 }
 
-/** Warns while the saved price stands unchanged under a different price unit. */
+/** Warns while the saved price is unchanged under a different price unit. */
 function PriceUnitNotice({ vehicle }: { vehicle: Vehicle }) {
   const { efficiencyUnit, price, currency } = useFuelFields();
   const priceUnit = getPriceUnit(efficiencyUnit);
-  const isSavedPrice = price !== '' && price === getVehicleFuelFields(vehicle, currency).price;
+  const isSavedPrice = price !== '' && price === getRememberedPriceText(vehicle, currency);
   if (!isSavedPrice || priceUnit === vehicle.priceUnit) return null;
   return (
     <Notice
@@ -74,7 +74,10 @@ export function VehicleFields({ form }: { form: VehicleForm }) {
       />
       <FuelTypeField form={form} />
       <EfficiencyField units={listEfficiencyUnits(form.fuelType, regionCode)} />
-      <PriceField hint="Optional. Each lap remembers the last price." />
+      <PriceField
+        vehicle={form.vehicle}
+        hint="Optional. A ride remembers its newest price in each currency."
+      />
       {form.vehicle && <PriceUnitNotice vehicle={form.vehicle} />}
     </FormProvider>
   );

@@ -3,14 +3,12 @@ import { router } from 'expo-router';
 import { saveVehicle } from '@/lib/sync/resources/vehicles';
 import { electricTheme } from '@/lib/theme/themes';
 import { buildErrorResponse } from '@/test/fakeApi';
-import { buildVehicle } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
 import { renderScreen } from '@/test/renderScreen';
+import { VEHICLE } from '@/test/tripFormFixtures';
 import { EditVehicleScreen } from './EditVehicleScreen';
 import { GarageScreen } from './GarageScreen';
 import { VehicleFormScreen } from './VehicleFormScreen';
-
-const VEHICLE = buildVehicle();
 
 /** Opens the form of the vehicle `id` over the garage. The id "new" opens an empty form. */
 async function openForm(id, adapters = {}, prepareAccount = undefined) {
@@ -27,7 +25,7 @@ async function openForm(id, adapters = {}, prepareAccount = undefined) {
 const getButton = (name) => screen.getByRole('button', { name });
 const getRadio = (name) => screen.getByRole('radio', { name });
 
-test('saving queues the vehicle and returns to the garage', async () => {
+test('saving queues the parsed values', async () => {
   const { user, account } = await openForm('new');
   await user.type(screen.getByLabelText('Nickname'), ' Van ');
   await user.press(getRadio('Diesel'));
@@ -42,6 +40,11 @@ test('saving queues the vehicle and returns to the garage', async () => {
       },
     },
   ]);
+});
+
+test('saving returns to the garage', async () => {
+  const { user } = await openForm(VEHICLE.id);
+  await user.press(getButton('Save ride'));
   expect(screen).toHavePathname('/');
 });
 
@@ -86,6 +89,21 @@ test('a saved price under another price unit gets a warning', async () => {
   expect(screen.getByText(/This price was per litre/)).toBeOnTheScreen();
 });
 
+test('a rename does not send the price as typed', async () => {
+  const { user, account } = await openForm(VEHICLE.id);
+  await user.type(screen.getByLabelText('Nickname'), ' II');
+  await user.press(getButton('Save ride'));
+  expect(listWrites(account)).toMatchObject([{ payload: { priceTypedAt: null } }]);
+});
+
+test('an untouched price is not carried into another currency', async () => {
+  const { user } = await openForm(VEHICLE.id);
+  await user.press(getButton(/^Currency: /));
+  await user.type(screen.getByLabelText('Search currencies'), 'CAD');
+  await user.press(getRadio(/Canadian/));
+  expect(await screen.findByLabelText('Price per litre')).toHaveDisplayValue('');
+});
+
 test('going back with typed changes asks before it discards them', async () => {
   const { user } = await openForm('new');
   await user.type(screen.getByLabelText('Nickname'), 'Van');
@@ -102,15 +120,25 @@ test('going back without changes does not ask', async () => {
   expect(screen).toHavePathname('/');
 });
 
-test('a storage failure is shown and the form can be saved again', async () => {
-  const { user, account } = await openForm(VEHICLE.id);
-  jest.spyOn(account.queue, 'applyChange').mockRejectedValueOnce(new Error('Disk full'));
-  jest.spyOn(console, 'error').mockImplementationOnce(jest.fn());
-  await user.press(getButton('Save ride'));
-  expect(screen.getByText(/Your phone couldn’t save this/)).toBeOnTheScreen();
+describe('after a storage failure', () => {
+  async function failToSave() {
+    const context = await openForm(VEHICLE.id);
+    jest.spyOn(context.account.queue, 'applyChange').mockRejectedValueOnce(new Error('Disk full'));
+    jest.spyOn(console, 'error').mockImplementationOnce(jest.fn());
+    await context.user.press(getButton('Save ride'));
+    return context;
+  }
 
-  await user.press(getButton('Save ride'));
-  expect(listWrites(account)).toHaveLength(1);
+  test('the error is shown', async () => {
+    await failToSave();
+    expect(screen.getByText(/Your phone couldn’t save this/)).toBeOnTheScreen();
+  });
+
+  test('the form can be saved again', async () => {
+    const { user, account } = await failToSave();
+    await user.press(getButton('Save ride'));
+    expect(listWrites(account)).toHaveLength(1);
+  });
 });
 
 describe('a vehicle whose update was refused', () => {

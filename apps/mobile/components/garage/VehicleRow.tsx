@@ -1,3 +1,4 @@
+import { listRememberedPrices } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { SyncTag } from '@/components/sync/SyncTag';
@@ -10,13 +11,13 @@ import type { Vehicle } from '@/lib/api/generated';
 import { usePreferences } from '@/lib/queries/profile';
 import type { SyncState } from '@/lib/sync/projection/overlayWrites';
 import { spacing } from '@/lib/theme/tokens';
-import { describeLastPrice, describeVehicle } from '@/lib/vehicles/labels';
+import { describePrice, describeVehicle } from '@/lib/vehicles/labels';
 import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
 
 interface VehicleRowProps {
   vehicle: Vehicle & { syncState?: SyncState };
   onPress: () => void;
-  /** When given, the row is a radio button. Otherwise it is a button that also shows the price. */
+  /** When given, the row is a radio button. Otherwise it is a button that also shows the prices. */
   isSelected?: boolean;
 }
 
@@ -26,7 +27,7 @@ export function VehicleRow({ vehicle, onPress, isSelected }: VehicleRowProps) {
   const isLargeText = useIsLargeText();
   const spriteSize = useIsNarrowWindow() || isLargeText ? 64 : 96;
   const isRadio = isSelected !== undefined;
-  const price = isRadio ? null : describeLastPrice(vehicle, currency);
+  const prices = isRadio ? [] : listRememberedPrices(vehicle);
 
   return (
     <Card flush tone={isSelected ? 'primary' : undefined}>
@@ -40,7 +41,10 @@ export function VehicleRow({ vehicle, onPress, isSelected }: VehicleRowProps) {
         }
         title={vehicle.nickname}
         tag={vehicle.syncState && <SyncTag state={vehicle.syncState} />}
-        subtitle={price ? `${describeVehicle(vehicle)}\n${price}` : describeVehicle(vehicle)}
+        subtitle={[
+          describeVehicle(vehicle),
+          ...prices.map((price) => describePrice(price, currency)),
+        ].join('\n')}
         trailing={isSelected && <Icon name="checkbox-marked" tone="primary" />}
         chevron={!isRadio}
         onPress={onPress}

@@ -1,3 +1,4 @@
+import type { CurrencyCode } from '@pitsplit/shared';
 import { useState } from 'react';
 import { FormSheet } from '@/components/ui/FormSheet';
 import type { Vehicle } from '@/lib/api/generated';
@@ -7,19 +8,23 @@ import { VehicleFields } from './VehicleFields';
 
 interface VehicleSheetProps {
   visible: boolean;
+  /** The initial currency of the price. Defaults to the profile's. */
+  currency?: CurrencyCode;
   onClose: () => void;
   /** Called before `onClose`. */
   onSaved: (vehicle: Vehicle) => void;
 }
 
 function MountedVehicleSheet({
+  currency,
   onSaved,
   ...sheetProps
 }: VehicleSheetProps & { onDismissed: () => void }) {
-  const form = useVehicleForm(undefined, (vehicle) => {
+  function closeWithVehicle(vehicle: Vehicle) {
     onSaved(vehicle);
     sheetProps.onClose();
-  });
+  }
+  const form = useVehicleForm(undefined, closeWithVehicle, currency);
 
   return (
     <FormSheet

@@ -15,9 +15,10 @@ export function useFuelFields() {
     if (efficiency !== '') void trigger('efficiency');
   }
 
-  function setCurrency(nextCurrency: CurrencyCode) {
+  function setCurrency(nextCurrency: CurrencyCode, nextPrice: string) {
     setValue('currency', nextCurrency, { shouldDirty: true });
-    if (price !== '') void trigger('price');
+    setValue('price', nextPrice, { shouldDirty: true });
+    if (nextPrice !== '') void trigger('price');
   }
 
   return { control, efficiency, efficiencyUnit, price, currency, setEfficiencyUnit, setCurrency };

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS } from '@pitsplit/shared';
+import { LIMITS, type CurrencyCode } from '@pitsplit/shared';
 import { useForm, useWatch } from 'react-hook-form';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
 import type { Vehicle } from '@/lib/api/generated';
@@ -19,14 +19,18 @@ import {
 export type VehicleForm = ReturnType<typeof useVehicleForm>;
 
 /** The form that edits `vehicle`, or adds a vehicle without it. */
-export function useVehicleForm(vehicle: Vehicle | undefined, onSaved: (saved: Vehicle) => void) {
+export function useVehicleForm(
+  vehicle: Vehicle | undefined,
+  onSaved: (saved: Vehicle) => void,
+  initialCurrency?: CurrencyCode,
+) {
   const account = useAccount();
   const { regionCode } = usePlatform();
   const { currency } = usePreferences();
   const { vehicles = [] } = useVehicles();
   const methods = useForm<VehicleFormValues, unknown, VehicleDraft>({
     // Untouched fields follow `vehicle`, which changes when a refused update is discarded.
-    values: getVehicleFormDefaults(vehicle, regionCode, currency),
+    values: getVehicleFormDefaults(vehicle, regionCode, initialCurrency ?? currency),
     resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
     resolver: (values, ...rest) => zodResolver(createVehicleSchema(values))(values, ...rest),
   });

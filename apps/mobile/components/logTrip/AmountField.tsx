@@ -5,7 +5,10 @@ import { getCurrency } from '@/lib/tripForm/context';
 import type { FieldName } from '@/lib/tripForm/problems';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 
-interface AmountFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'suffix'> {
+interface AmountFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'suffix' | 'onChangeText'
+> {
   form: TripForm;
   name: FieldName;
 }

@@ -13,6 +13,7 @@ import type { TripWrite } from '@/lib/sync/pendingWrite';
 import type { TripFormContext } from '@/lib/tripForm/context';
 import { createEditValues, hasChanges } from '@/lib/tripForm/initialValues';
 import { useTripForm } from '@/lib/tripForm/useTripForm';
+import type { TripDraft } from '@/lib/trips/buildTrip';
 import { TripFormSteps } from './TripFormSteps';
 
 interface EditTripFormProps {
@@ -26,9 +27,7 @@ interface EditTripFormProps {
 export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFormProps) {
   const account = useAccount();
   const navigation = useNavigation();
-  const [initialValues] = useState(() =>
-    createEditValues(stoppedWrite?.payload.entity ?? trip, context),
-  );
+  const [initialValues] = useState(() => createEditValues(context.editedTrip ?? trip, context));
   const form = useTripForm(initialValues, context);
   const isChanged = hasChanges(form.values, initialValues);
   const [isSaved, setIsSaved] = useState(false);
@@ -40,7 +39,7 @@ export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFor
     if (isSaved) navigateBack();
   }, [isSaved]);
 
-  async function saveChanges(draft: Trip) {
+  async function saveChanges(draft: TripDraft) {
     if (isSaved) return;
     if (isChanged || stoppedWrite) {
       await updateTrip(account, trip, draft);

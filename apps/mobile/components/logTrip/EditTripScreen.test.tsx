@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createTrip, updateTrip } from '@/lib/sync/resources/trips';
 import { buildErrorResponse } from '@/test/fakeApi';
-import { BEA, buildLedger, buildLedgerEntry, buildStoredTrip, CAL } from '@/test/fixtures';
+import { ACE, BEA, buildLedger, buildLedgerEntry, buildStoredTrip, CAL } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
-import { advanceTime, getButton, renderWithGarage } from '@/test/renderTripForm';
+import { advanceTime, getButton, openReview, renderWithGarage } from '@/test/renderTripForm';
+import { buildPricedVehicle, PRICE_TYPED_AT, VEHICLE } from '@/test/tripFormFixtures';
 import { EditTripScreen } from './EditTripScreen';
 
 const TRIP = buildStoredTrip({ oneWayKm: 48.280321, tripAt: '2027-01-05T09:41:07+09:00' });
@@ -24,7 +25,7 @@ async function openEditor({ trip = TRIP, replies, prepareAccount } = {}) {
 async function changePrice(user, priceText) {
   await user.press(getButton('Next: Ride'));
   await user.paste(screen.getByLabelText('Price per litre'), priceText);
-  await user.press(getButton('Step 4 of 4: Review'));
+  await openReview(user);
 }
 
 it('changes only what the user changed', async () => {
@@ -40,10 +41,44 @@ it('changes only what the user changed', async () => {
   expect(screen).toHavePathname('/');
 });
 
+it('sends the price as untouched when only the participants change', async () => {
+  const { user, account } = await openEditor();
+
+  await user.press(getButton('Step 3 of 4: Crew'));
+  await user.press(screen.getByRole('checkbox', { name: 'Cal' }));
+  await openReview(user);
+  await user.press(getButton('Save changes'));
+
+  expect(listWrites(account)).toMatchObject([{ payload: { priceTypedAt: null } }]);
+});
+
+it('restores the trip’s price and snapshot after another vehicle was selected', async () => {
+  const trip = buildStoredTrip({ vehicleId: VEHICLE.id, price: 1.7 });
+  const vehicles = [
+    { ...VEHICLE, efficiency: 10 },
+    buildPricedVehicle({ price: 2 }, { nickname: 'Van' }),
+  ];
+  const { user } = await openEditor({ trip, replies: { 'GET /vehicles': { vehicles } } });
+  await user.press(getButton('Next: Ride'));
+
+  await user.press(screen.getByRole('radio', { name: /^Van/ }));
+  await user.press(screen.getByRole('radio', { name: /As logged/ }));
+
+  expect(screen.getByTestId('fuel-cost')).toHaveTextContent(/\$13\.60/);
+});
+
+it('lists the trip’s vehicle once while it is unchanged', async () => {
+  const { user } = await openEditor({ trip: buildStoredTrip({ vehicleId: VEHICLE.id }) });
+
+  await user.press(getButton('Next: Ride'));
+
+  expect(screen.getAllByRole('radio')).toHaveLength(1);
+});
+
 it('writes nothing when nothing changed', async () => {
   const { user, account } = await openEditor();
 
-  await user.press(getButton('Step 4 of 4: Review'));
+  await openReview(user);
   await user.press(getButton('Save changes'));
 
   expect(listWrites(account)).toEqual([]);
@@ -90,13 +125,55 @@ it('replaces a failed create with the fixed trip', async () => {
 
   await user.press(getButton('Step 3 of 4: Crew'));
   await user.press(screen.getByRole('checkbox', { name: 'Cal' }));
-  await user.press(getButton('Next: Review'));
+  await openReview(user, 'Next: Review');
   await user.press(getButton('Save changes'));
 
   const participants = [{ displayName: 'Ace' }, { displayName: 'Cal' }];
   expect(listWrites(account)).toMatchObject([
     { kind: 'trip.create', failureCode: null, payload: { entity: { participants } } },
   ]);
+});
+
+describe('a create that was refused because of one of three participants', () => {
+  const participants = [ACE, BEA, CAL].map(({ id, displayName }) => ({
+    userId: id,
+    displayName,
+    kind: 'account',
+    isDriver: id === ACE.id,
+    isOneWay: false,
+  }));
+  const openRefusedTrip = () =>
+    openEditor({
+      replies: {
+        'POST /trips': buildErrorResponse(409, 'participant_not_friend'),
+        'GET /ledger': buildLedger([buildLedgerEntry(CAL)]),
+      },
+      prepareAccount: (account) =>
+        createTrip(account, { ...TRIP, oneWayKm: 50, participants, priceTypedAt: PRICE_TYPED_AT }),
+    });
+
+  it('names the participant who is dropped', async () => {
+    await openRefusedTrip();
+
+    expect(screen.getByText(/^Bea is no longer your friend or guest/)).toBeOnTheScreen();
+  });
+
+  it('shows each share before and after', async () => {
+    await openRefusedTrip();
+
+    expect(screen.getByTestId('share-changes')).toHaveTextContent(
+      /YouWas \$4\.00\$6\.00.*BeaWas \$4\.00Taken off.*CalWas \$4\.00\$6\.00/,
+    );
+  });
+
+  it('keeps the time at which its price was typed', async () => {
+    const { user, account, api } = await openRefusedTrip();
+    api.isOffline = true;
+
+    await user.press(getButton('Save changes'));
+
+    expect(listWrites(account)).toMatchObject([{ payload: { priceTypedAt: PRICE_TYPED_AT } }]);
+  });
 });
 
 it('does not open someone else’s trip', async () => {

@@ -14,8 +14,11 @@ const TITLE = 'Edit lap';
 export function EditTripScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { trip, error: tripError } = useTrip(id);
-  const { context, error } = useTripFormContext(trip?.isUnsaved ? null : trip);
   const stoppedWrite = useStoppedWrite(isTripWrite, id);
+  const { context, error } = useTripFormContext(
+    trip?.isUnsaved ? null : trip,
+    stoppedWrite?.payload.entity ?? trip,
+  );
 
   if (!trip || !context)
     return <TripFormPlaceholder title={TITLE} error={trip ? error : tripError} />;

@@ -3,9 +3,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { toTripAt } from '@/lib/dates';
 import { loadDraft } from '@/lib/tripForm/storage';
-import { ACE, BEA, buildSavedRoute, buildStoredTrip, CAL } from '@/test/fixtures';
+import {
+  ACE,
+  BEA,
+  buildLedger,
+  buildLedgerEntry,
+  buildSavedRoute,
+  buildStoredTrip,
+  CAL,
+} from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
-import { advanceTime, getButton, renderLogTrip } from '@/test/renderTripForm';
+import { advanceTime, getButton, openReview, renderLogTrip } from '@/test/renderTripForm';
+import { buildUsedRoute, PRICE_TYPED_AT, VEHICLE } from '@/test/tripFormFixtures';
 
 const getLoggedTrip = (account) => listWrites(account).at(-1).payload.entity;
 
@@ -24,7 +33,7 @@ describe('Vehicle step', () => {
     expect(screen.getByTestId('fuel-cost')).toHaveTextContent(/\$13\.27/);
   });
 
-  it('names the cause of a bad price and keeps the text', async () => {
+  it('names the cause of a bad price beside the typed text', async () => {
     const { user } = await renderLogTrip({ draft: { step: 'vehicle', priceText: '149.9' } });
 
     await user.press(getButton('Check the price'));
@@ -46,6 +55,34 @@ describe('Vehicle step', () => {
       expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     },
   );
+
+  it('offers the currency of a price that was typed in the new vehicle sheet', async () => {
+    const { user } = await renderLogTrip({ draft: { step: 'vehicle' } });
+    await user.press(getButton('Add a ride'));
+    await user.type(screen.getByLabelText('Nickname'), 'Van');
+    await user.type(screen.getByLabelText('Efficiency'), '9');
+    await user.type(screen.getByLabelText(/^Price per/), '4.9');
+    await user.press(getButton(/^Currency: /));
+    await user.type(screen.getByLabelText('Search currencies'), 'CAD');
+    await user.press(screen.getByRole('radio', { name: /Canadian/ }));
+    await advanceTime(500);
+    await user.press(getButton('Save ride'));
+    await advanceTime(500);
+
+    expect(
+      screen.getByText(/Van’s price is CAD\s4\.90 per .*this lap is in USD/),
+    ).toBeOnTheScreen();
+    await user.press(getButton('Log it in CAD'));
+    expect(screen.getByLabelText(/^Price per/)).toHaveDisplayValue('4.90');
+  });
+
+  it('opens the new vehicle sheet in the currency of the trip', async () => {
+    const { user } = await renderLogTrip({ draft: { step: 'vehicle', currency: 'EUR' } });
+
+    await user.press(getButton('Add a ride'));
+
+    expect(getButton('Currency: Euro')).toBeOnTheScreen();
+  });
 
   it('opens with the new vehicle sheet when the garage is empty', async () => {
     const { user } = await renderLogTrip({
@@ -89,6 +126,16 @@ describe('Participants step', () => {
     expect(screen.getByRole('checkbox', { name: 'Cal' })).toBeChecked();
   });
 
+  it('names a participant of the draft who is no longer a friend', async () => {
+    const entries = [buildLedgerEntry(BEA, { isFriend: false }), buildLedgerEntry(CAL)];
+    await renderLogTrip({
+      draft: { step: 'participants' },
+      replies: { 'GET /ledger': buildLedger(entries) },
+    });
+
+    expect(screen.getByText(/^Bea is no longer your friend or guest/)).toBeOnTheScreen();
+  });
+
   it('asks for a driver when none is tagged', async () => {
     const { user } = await renderLogTrip({ draft: { step: 'participants' } });
 
@@ -108,7 +155,7 @@ describe('Participants step', () => {
     await user.press(getButton('Remove toll'));
 
     expect(screen.getByLabelText('Parking')).toHaveDisplayValue('8');
-    await user.press(getButton('Next: Review'));
+    await openReview(user, 'Next: Review');
     await user.press(getButton('Confirm lap'));
     expect(getLoggedTrip(account).extraCosts).toEqual([
       { kind: 'parking', amountCents: 800, payerId: ACE.id },
@@ -127,6 +174,26 @@ describe('Review step', () => {
     await user.press(getButton('Confirm lap'));
 
     expect(Math.abs(Date.parse(getLoggedTrip(account).tripAt) - confirmedAtMs)).toBeLessThan(2000);
+  });
+
+  it('logs no trip for a double tap on "Next: Review"', async () => {
+    const { user, account } = await renderLogTrip({ draft: { step: 'participants' } });
+
+    await user.press(getButton('Next: Review'));
+    await user.press(getButton('Confirm lap'));
+
+    expect(listWrites(account)).toEqual([]);
+  });
+
+  it.each([
+    ['a pre-filled price as untouched', undefined, null],
+    ['the time at which the draft’s price was typed', '1.62', PRICE_TYPED_AT],
+  ])('queues %s', async (_, priceText, priceTypedAt) => {
+    const { user, account } = await renderLogTrip({ draft: { ...draft, priceText } });
+
+    await user.press(getButton('Confirm lap'));
+
+    expect(listWrites(account)).toMatchObject([{ payload: { priceTypedAt } }]);
   });
 
   it('logs one trip for a double tap', async () => {
@@ -177,6 +244,18 @@ describe('Review step', () => {
     });
   });
 
+  it('saves a route with the trip as its usual, without the receipt total', async () => {
+    const { user, account } = await renderLogTrip({
+      draft: { ...draft, receiptText: '40.01', shouldSaveRoute: true, routeName: 'Gym' },
+    });
+
+    await user.press(getButton('Confirm lap'));
+
+    expect(listWrites(account)[0].payload.entity.usualTrip).toEqual(
+      buildUsedRoute({ vehicleId: VEHICLE.id, isReturn: false }).usualTrip,
+    );
+  });
+
   it('notices a recent trip that a friend logged', async () => {
     const trip = buildStoredTrip({ creatorId: BEA.id, tripAt: toTripAt(new Date()) });
     await renderLogTrip({ draft, replies: { 'GET /trips': { trips: [trip], nextCursor: null } } });
@@ -201,6 +280,42 @@ describe('Review step', () => {
     await user.press(getButton('Open it'));
 
     expect(screen).toHavePathname(`/trips/${trip.id}`);
+  });
+});
+
+describe('"Make this the usual"', () => {
+  const route = buildUsedRoute();
+  const renderOnRoute = (overrides) =>
+    renderLogTrip({
+      draft: { step: 'review', routeId: route.id, isReturn: true, ...overrides },
+      replies: { 'GET /routes': { routes: [route] } },
+    });
+  const name = /^Make this the usual/;
+
+  it('is not offered for the usual trip', async () => {
+    await renderOnRoute({ priceText: '2', receiptText: '9' });
+
+    expect(screen.queryByRole('checkbox', { name })).toBeNull();
+  });
+
+  it('changes no route unless it is checked', async () => {
+    const { user, account } = await renderOnRoute({ payerIds: [BEA.id] });
+
+    await user.press(getButton('Confirm lap'));
+
+    expect(listWrites(account)).toMatchObject([{ kind: 'trip.create' }]);
+  });
+
+  it('queues the new usual trip when it is checked', async () => {
+    const { user, account } = await renderOnRoute({ payerIds: [BEA.id] });
+
+    await user.press(screen.getByRole('checkbox', { name }));
+    await user.press(getButton('Confirm lap'));
+
+    expect(listWrites(account)).toMatchObject([
+      { kind: 'route.setUsualTrip', payload: { entity: { usualTrip: { payerIds: [BEA.id] } } } },
+      { kind: 'trip.create' },
+    ]);
   });
 });
 

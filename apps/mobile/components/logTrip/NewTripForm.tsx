@@ -13,6 +13,7 @@ import { createEmptyValues, isFormStarted } from '@/lib/tripForm/initialValues';
 import { useParticipantRequest } from '@/lib/tripForm/useParticipantRequest';
 import { useTripForm } from '@/lib/tripForm/useTripForm';
 import type { TripFormValues } from '@/lib/tripForm/values';
+import type { TripDraft } from '@/lib/trips/buildTrip';
 import { describeDuplicate, DUPLICATE_TITLE } from './describeDuplicate';
 import { RequestedRouteDialog } from './RequestedRouteDialog';
 import { TripCompleteOverlay } from './TripCompleteOverlay';
@@ -41,8 +42,8 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
     setIsResetDialogOpen(false);
   }
 
-  async function logTrip(trip: Trip) {
-    setLoggedTrip(await createTrip(account, trip));
+  async function logTrip(tripDraft: TripDraft) {
+    setLoggedTrip(await createTrip(account, tripDraft));
     resetForm();
   }
 

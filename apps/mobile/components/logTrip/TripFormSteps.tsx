@@ -3,16 +3,17 @@ import { Keyboard, type ScrollView } from 'react-native';
 import { VehicleSheet } from '@/components/garage/VehicleSheet';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import type { Trip } from '@/lib/api/generated';
+import { useDebouncedValue } from '@/lib/forms/useDebouncedValue';
 import { playErrorHaptic } from '@/lib/haptics';
 import type { RoadRoute } from '@/lib/routing/RoutingService';
 import { useElectricTheme } from '@/lib/theme/useElectricTheme';
-import { findSnapshot, isGarageEmpty } from '@/lib/tripForm/context';
+import { findSnapshot, getCurrency, isGarageEmpty } from '@/lib/tripForm/context';
 import { useRoadLookup } from '@/lib/tripForm/geoQueries';
 import type { Problem } from '@/lib/tripForm/problems';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { STEPS } from '@/lib/tripForm/values';
 import { selectVehicle } from '@/lib/tripForm/vehicleChanges';
+import type { TripDraft } from '@/lib/trips/buildTrip';
 import { ParticipantsStep } from './participants/ParticipantsStep';
 import { ReviewStep } from './review/ReviewStep';
 import type { EndpointName } from './route/endpointText';
@@ -22,6 +23,9 @@ import { STEP_LABELS, StepBar } from './StepBar';
 import { useSubmitTrip } from './useSubmitTrip';
 import { VehicleStep } from './vehicle/VehicleStep';
 
+/** Confirm replaces "Next: Review" in the same position, so it must outlast a double tap. */
+const CONFIRM_DELAY_MS = 600;
+
 interface TripFormStepsProps {
   form: TripForm;
   title: string;
@@ -30,7 +34,7 @@ interface TripFormStepsProps {
   notice?: ReactNode;
   confirmLabel: string;
   /** Queues the trip. A rejection is shown as a storage error. */
-  onConfirm: (trip: Trip) => Promise<void>;
+  onConfirm: (draft: TripDraft) => Promise<void>;
 }
 
 /** The four steps with their button, which names the missing input until the step is complete. */
@@ -48,6 +52,7 @@ export function TripFormSteps({
   const nextStep = STEPS[STEPS.indexOf(step) + 1];
   const [openSheet, setOpenSheet] = useState<EndpointName | 'vehicle' | null>(null);
   const { submitTrip, isSubmitting } = useSubmitTrip(form, onConfirm);
+  const settledStep = useDebouncedValue(step, CONFIRM_DELAY_MS);
   useElectricTheme(findSnapshot(values, context)?.fuelType === 'electric');
 
   // The road is stored in the form, so that a draft keeps its distance offline.
@@ -69,7 +74,7 @@ export function TripFormSteps({
   function resolveProblem({ field }: Problem) {
     if (field === 'origin' || field === 'destination') return setOpenSheet(field);
     if (field === 'road') return form.startTypingDistance();
-    if (field === 'vehicleId' && isGarageEmpty(values, context)) return setOpenSheet('vehicle');
+    if (field === 'vehicleId' && isGarageEmpty(context)) return setOpenSheet('vehicle');
     if (field === 'participants' && step === 'review') return form.openStep('participants');
     if (field === 'participants') scrollToTop();
     playErrorHaptic();
@@ -80,7 +85,7 @@ export function TripFormSteps({
     if (problem) return resolveProblem(problem);
     if (!nextStep) return void submitTrip();
     form.openStep(nextStep);
-    if (nextStep === 'vehicle' && isGarageEmpty(values, context)) setOpenSheet('vehicle');
+    if (nextStep === 'vehicle' && isGarageEmpty(context)) setOpenSheet('vehicle');
   }
 
   const nextLabel = nextStep ? `Next: ${STEP_LABELS[nextStep]}` : confirmLabel;
@@ -95,6 +100,7 @@ export function TripFormSteps({
         <Button
           label={problem?.prompt ?? nextLabel}
           loading={isSubmitting || lookup.isFetching}
+          disabled={step === 'review' && settledStep !== 'review'}
           onPress={continueForm}
         />
       }
@@ -125,6 +131,7 @@ export function TripFormSteps({
       ))}
       <VehicleSheet
         visible={openSheet === 'vehicle'}
+        currency={getCurrency(values, context)}
         onClose={closeSheet}
         onSaved={(vehicle) =>
           form.updateValues((current) => selectVehicle(current, vehicle, context))

@@ -3,15 +3,15 @@ import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
-import type { SavedRoute } from '@/lib/api/generated';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { describeRepeat } from '@/lib/repeat/describeRepeat';
 import type { RepeatPlan } from '@/lib/repeat/planRepeat';
+import type { StoredRoute } from '@/lib/sync/resources/routes';
 import { spacing } from '@/lib/theme/tokens';
 import type { TripFormContext } from '@/lib/tripForm/context';
 
 interface RepeatTripCardProps {
-  route: SavedRoute;
+  route: StoredRoute;
   plan: RepeatPlan;
   context: TripFormContext;
   formatAmount: MoneyFormatter;

@@ -20,28 +20,43 @@ async function repeatTrip(user) {
   await advanceTime(500);
 }
 
-it('shows the distance, cost and participants', async () => {
+it('shows the distance, cost, price and participants', async () => {
   await renderSection();
 
-  expect(getButton(/100\skm · \$12\.00, With Bea/)).toBeOnTheScreen();
+  expect(getButton(/100\skm · \$12\.00, At \$1\.50\sper\slitre, With Bea/)).toBeOnTheScreen();
 });
 
-it('renders nothing for a route that has had no trip', async () => {
+it('renders nothing for a route without a usual trip', async () => {
   await renderSection({ 'GET /routes': { routes: [buildSavedRoute()] } });
 
   expect(screen.queryByText('One-tap laps')).toBeNull();
 });
 
-it('queues the trip on one tap and its deletion on Undo', async () => {
+it('queues the trip on one tap', async () => {
+  const { user, account } = await renderSection();
+
+  await repeatTrip(user);
+
+  expect(listWrites(account)).toMatchObject([
+    { kind: 'trip.create', payload: { entity: { routeId: ROUTE.id, totalCost: 1200 } } },
+  ]);
+});
+
+it('queues the deletion on Undo', async () => {
   const { user, account } = await renderSection();
 
   await repeatTrip(user);
   await user.press(getButton('Undo'));
 
-  expect(listWrites(account)).toMatchObject([
-    { kind: 'trip.create', payload: { entity: { routeId: ROUTE.id, totalCost: 1200 } } },
-    { kind: 'trip.delete' },
-  ]);
+  expect(listWrites(account)).toMatchObject([{ kind: 'trip.create' }, { kind: 'trip.delete' }]);
+});
+
+it('does not send the price as typed', async () => {
+  const { user, account } = await renderSection();
+
+  await repeatTrip(user);
+
+  expect(listWrites(account)).toMatchObject([{ payload: { priceTypedAt: null } }]);
 });
 
 it('opens the logged trip from Edit', async () => {

@@ -5,10 +5,10 @@ import { TripCompleteOverlay } from '@/components/logTrip/TripCompleteOverlay';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Section } from '@/components/ui/Section';
-import type { SavedRoute } from '@/lib/api/generated';
 import { toTripAt } from '@/lib/dates';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { planRepeat } from '@/lib/repeat/planRepeat';
+import type { StoredRoute } from '@/lib/sync/resources/routes';
 import { spacing } from '@/lib/theme/tokens';
 import type { TripFormContext } from '@/lib/tripForm/context';
 import { useTripFormContext } from '@/lib/tripForm/useTripFormContext';
@@ -17,7 +17,7 @@ import { useRepeatTrip } from './useRepeatTrip';
 
 const MAX_CARD_COUNT = 8;
 
-function RepeatTripList({ routes, context }: { routes: SavedRoute[]; context: TripFormContext }) {
+function RepeatTripList({ routes, context }: { routes: StoredRoute[]; context: TripFormContext }) {
   const formatAmount = useMoneyFormatter();
   const { repeatRoute, duplicate, dismissDuplicate, loggedTrip, finishCelebration } =
     useRepeatTrip(context);
@@ -65,10 +65,11 @@ function RepeatTripList({ routes, context }: { routes: SavedRoute[]; context: Tr
   );
 }
 
-/** The most recently used saved routes. Renders nothing until one has had a trip. */
+/** The most recently used saved routes. Renders nothing until one has a usual trip. */
 export function RepeatTripSection() {
   const { context } = useTripFormContext();
-  const routes = context?.routes.filter(({ lastTrip }) => lastTrip).slice(0, MAX_CARD_COUNT) ?? [];
+  const routes =
+    context?.routes.filter(({ usualTrip }) => usualTrip).slice(0, MAX_CARD_COUNT) ?? [];
   return context && routes.length > 0 ? <RepeatTripList routes={routes} context={context} /> : null;
 }
 

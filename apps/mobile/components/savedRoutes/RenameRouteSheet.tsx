@@ -7,17 +7,16 @@ import { Button } from '@/components/ui/Button';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
-import type { SavedRoute } from '@/lib/api/generated';
 import { createParsedField } from '@/lib/forms/createParsedField';
 import { useAccount } from '@/lib/session/AccountContext';
-import { renameRoute } from '@/lib/sync/resources/routes';
+import { renameRoute, type StoredRoute } from '@/lib/sync/resources/routes';
 
 const schema = z.object({
   name: createParsedField((text) => parseName(text, LIMITS.routeNameLength)),
 });
 
 interface RenameRouteSheetProps {
-  route: SavedRoute;
+  route: StoredRoute;
   onDismissed: () => void;
 }
 

@@ -6,15 +6,14 @@ import { SyncTag } from '@/components/sync/SyncTag';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import type { SavedRoute } from '@/lib/api/generated';
 import { usePreferences } from '@/lib/queries/profile';
 import { useAccount } from '@/lib/session/AccountContext';
-import { deleteRoute } from '@/lib/sync/resources/routes';
+import { deleteRoute, type StoredRoute } from '@/lib/sync/resources/routes';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { getTripTitle } from '@/lib/trips/describeTrip';
 import { RenameRouteSheet } from './RenameRouteSheet';
 
-export function SavedRouteRow({ route }: { route: Projected<SavedRoute> }) {
+export function SavedRouteRow({ route }: { route: Projected<StoredRoute> }) {
   const account = useAccount();
   const { distanceUnit } = usePreferences();
   const [isRenaming, setIsRenaming] = useState(false);

@@ -1,8 +1,11 @@
 import { formatDistance, getTotalKm } from '@pitsplit/shared';
-import type { SavedRoute, Trip } from '@/lib/api/generated';
+import type { Trip } from '@/lib/api/generated';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import type { StoredRoute } from '@/lib/sync/resources/routes';
 import type { TripFormContext } from '@/lib/tripForm/context';
+import { describeTripPrice } from '@/lib/trips/costLines';
 import { EXTRA_COST_LABELS, joinNames, listParticipantNames } from '@/lib/trips/describeTrip';
+import { labelParticipants } from '@/lib/users/userLabels';
 import type { RepeatPlan } from './planRepeat';
 
 const MISSING_MESSAGES = {
@@ -11,19 +14,15 @@ const MISSING_MESSAGES = {
   price: 'Enter the price first',
 };
 
-/** The amounts that are copied from the route's last trip, where the rest is calculated. */
-function describeCopiedAmounts(trip: Trip, formatAmount: MoneyFormatter): string[] {
-  const { fuelCostOverrideCents, extraCosts, currency } = trip;
-  const amounts = [
-    ...(fuelCostOverrideCents === null
-      ? []
-      : [{ label: 'receipt', amountCents: fuelCostOverrideCents }]),
-    ...extraCosts.map(({ kind, amountCents }) => ({
-      label: EXTRA_COST_LABELS[kind].toLowerCase(),
-      amountCents,
-    })),
-  ].map(({ label, amountCents }) => `${formatAmount(amountCents, currency)}\u00a0${label}`);
-  return amounts.length === 0 ? [] : [`As last time: ${joinNames(amounts)}`];
+function describeExtraCosts(
+  { extraCosts, currency }: Trip,
+  formatAmount: MoneyFormatter,
+): string[] {
+  const amounts = extraCosts.map(
+    ({ kind, amountCents }) =>
+      `${formatAmount(amountCents, currency)}\u00a0${EXTRA_COST_LABELS[kind].toLowerCase()}`,
+  );
+  return amounts.length === 0 ? [] : [`Includes ${joinNames(amounts)}`];
 }
 
 function describeOtherPayers(trip: Trip, viewerId: string): string[] {
@@ -36,20 +35,25 @@ function describeOtherPayers(trip: Trip, viewerId: string): string[] {
 
 /** The lines of a route's card. They name everything that one tap would charge to someone. */
 export function describeRepeat(
-  route: SavedRoute,
+  route: StoredRoute,
   plan: RepeatPlan,
-  { userId, distanceUnit }: TripFormContext,
+  { userId, distanceUnit, defaultCurrency, userLabels }: TripFormContext,
   formatAmount: MoneyFormatter,
 ): string[] {
   if ('missing' in plan) {
-    const totalKm = getTotalKm(route.distanceKm, route.lastTrip?.isReturn ?? false);
+    const totalKm = getTotalKm(route.distanceKm, route.usualTrip?.isReturn ?? false);
     return [formatDistance(totalKm, distanceUnit), MISSING_MESSAGES[plan.missing]];
   }
-  const { trip } = plan;
+  const trip = labelParticipants(
+    plan.trip,
+    userId,
+    (user) => userLabels.get(user.id) ?? user.displayName,
+  );
   return [
     `${formatDistance(trip.totalKm, distanceUnit)} · ${formatAmount(trip.totalCost, trip.currency)}`,
+    `At ${describeTripPrice(trip, trip.currency !== defaultCurrency)}`,
     `With ${listParticipantNames(trip, userId, (participant) => participant.userId !== userId)}`,
-    ...describeCopiedAmounts(trip, formatAmount),
+    ...describeExtraCosts(trip, formatAmount),
     ...describeOtherPayers(trip, userId),
   ];
 }

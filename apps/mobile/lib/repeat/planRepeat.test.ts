@@ -1,5 +1,5 @@
 import { BEA, buildLedgerEntry, CAL } from '@/test/fixtures';
-import { buildContext, buildUsedRoute, VEHICLE } from '@/test/tripFormFixtures';
+import { buildContext, buildPricedVehicle, buildUsedRoute, VEHICLE } from '@/test/tripFormFixtures';
 import { planRepeat } from './planRepeat';
 
 const TRIP_AT = '2027-01-10T08:00:00+01:00';
@@ -8,8 +8,8 @@ function planWith(contextOverrides, route = buildUsedRoute()) {
   return planRepeat(route, buildContext({ routes: [route], ...contextOverrides }), TRIP_AT);
 }
 
-it('uses the given time and the vehicle’s last price', () => {
-  const plan = planWith({ vehicles: [{ ...VEHICLE, lastPrice: 1.659 }] });
+it('uses the given time and the vehicle’s remembered price', () => {
+  const plan = planWith({ vehicles: [buildPricedVehicle({ price: 1.659 }, { id: VEHICLE.id })] });
 
   expect(plan.trip).toMatchObject({ tripAt: TRIP_AT, price: 1.659, totalKm: 100, totalCost: 1327 });
 });
@@ -18,7 +18,6 @@ it('keeps the remembered options', () => {
   const options = {
     payerIds: [BEA.id],
     extraCosts: [{ kind: 'toll', amountCents: 123_450, payerId: BEA.id }],
-    fuelCostOverrideCents: 0,
   };
 
   expect(planWith({}, buildUsedRoute(options)).trip).toMatchObject(options);
@@ -27,8 +26,8 @@ it('keeps the remembered options', () => {
 it.each([
   ['vehicle', { vehicles: [] }],
   ['participant', { entries: [buildLedgerEntry(CAL)] }],
-  ['price', { vehicles: [{ ...VEHICLE, lastPriceCurrency: 'CAD' }] }],
-  ['price', { vehicles: [{ ...VEHICLE, lastPrice: null, lastPriceCurrency: null }] }],
+  ['price', { vehicles: [buildPricedVehicle({ currency: 'CAD' }, { id: VEHICLE.id })] }],
+  ['price', { vehicles: [{ ...VEHICLE, prices: [] }] }],
 ])('reports a missing %s', (missing, contextOverrides) => {
   expect(planWith(contextOverrides)).toEqual({ missing });
 });

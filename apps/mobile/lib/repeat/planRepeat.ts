@@ -1,4 +1,5 @@
-import type { SavedRoute, Trip } from '@/lib/api/generated';
+import type { Trip } from '@/lib/api/generated';
+import type { StoredRoute } from '@/lib/sync/resources/routes';
 import type { TripFormContext } from '@/lib/tripForm/context';
 import { createRouteValues } from '@/lib/tripForm/initialValues';
 import { parseTripForm } from '@/lib/tripForm/parseTripForm';
@@ -6,9 +7,9 @@ import { parseTripForm } from '@/lib/tripForm/parseTripForm';
 /** Either the trip that one tap logs, or what the user has to check in the form first. */
 export type RepeatPlan = { trip: Trip } | { missing: 'vehicle' | 'participant' | 'price' };
 
-/** The route's last trip again, at `tripAt` and at the vehicle's last price. */
+/** The route's usual trip, at `tripAt` and at the vehicle's remembered price. */
 export function planRepeat(
-  route: SavedRoute,
+  route: StoredRoute,
   context: TripFormContext,
   tripAt: string,
 ): RepeatPlan {

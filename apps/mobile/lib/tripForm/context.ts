@@ -1,12 +1,7 @@
-import type { CurrencyCode, DistanceUnit } from '@pitsplit/shared';
-import type {
-  LedgerEntry,
-  SavedRoute,
-  Trip,
-  UserKind,
-  Vehicle,
-  VehicleSnapshot,
-} from '@/lib/api/generated';
+import { isSameUsualTrip, type CurrencyCode, type DistanceUnit } from '@pitsplit/shared';
+import type { LedgerEntry, Trip, UserKind, Vehicle, VehicleSnapshot } from '@/lib/api/generated';
+import type { StoredRoute } from '@/lib/sync/resources/routes';
+import { createUserLabeler } from '@/lib/users/userLabels';
 import type { TripFormValues } from './values';
 
 /** A user who can be put on the trip. */
@@ -24,10 +19,14 @@ export interface TripFormContext {
   distanceUnit: DistanceUnit;
   defaultCurrency: CurrencyCode;
   vehicles: Vehicle[];
-  routes: SavedRoute[];
+  routes: StoredRoute[];
   candidates: Candidate[];
+  /** The display name of each user of the ledger and of the edited trip, by id. */
+  userLabels: ReadonlyMap<string, string>;
   /** The version that an edit replaces in the balances. */
   previousTrip: Trip | null;
+  /** The version that an edit starts from: that of a refused write, or else `previousTrip`. */
+  editedTrip: Trip | null;
 }
 
 /** The user, their friends and guests by name, then anyone else on `previousTrip`. */
@@ -47,6 +46,27 @@ export function listCandidates(
   return [...current.map((candidate) => ({ ...candidate, isFormer: false })), ...former];
 }
 
+export function buildUserLabels(
+  viewerId: string,
+  entries: readonly LedgerEntry[],
+  trips: readonly (Trip | null)[],
+): Map<string, string> {
+  const participants = trips
+    .flatMap((trip) => trip?.participants ?? [])
+    .filter(({ userId }) => userId !== viewerId)
+    .map(({ userId, displayName }) => ({ id: userId, displayName }));
+  const users = [...participants, ...entries.map(({ user }) => user)];
+  const getUserLabel = createUserLabeler(users);
+  return new Map(users.map((user) => [user.id, getUserLabel(user)]));
+}
+
+/** The participants of the edited trip whom the form cannot keep. */
+export function listDroppedParticipants({ editedTrip, candidates }: TripFormContext) {
+  return (editedTrip?.participants ?? []).filter(
+    ({ userId }) => !candidates.some((candidate) => candidate.userId === userId),
+  );
+}
+
 /** The form's participants with their names, in the order of `context.candidates`. */
 export function listParticipants(values: TripFormValues, context: TripFormContext) {
   return context.candidates.flatMap((candidate) =>
@@ -56,8 +76,18 @@ export function listParticipants(values: TripFormValues, context: TripFormContex
   );
 }
 
-export function getCandidateName(candidate: Candidate, context: TripFormContext): string {
-  return candidate.userId === context.userId ? 'You' : candidate.displayName;
+export function getCandidateName(
+  { userId, displayName }: Pick<Candidate, 'userId' | 'displayName'>,
+  context: TripFormContext,
+): string {
+  return userId === context.userId ? 'You' : (context.userLabels.get(userId) ?? displayName);
+}
+
+/** The saved route of `trip`, if the trip differs from its usual one. */
+export function findRouteWithOtherUsual(trip: Trip, { routes }: TripFormContext) {
+  return routes.find(
+    ({ id, usualTrip }) => id === trip.routeId && usualTrip && !isSameUsualTrip(usualTrip, trip),
+  );
 }
 
 export function findVehicle(values: TripFormValues, context: TripFormContext): Vehicle | undefined {
@@ -72,8 +102,8 @@ export function findSnapshot(
 }
 
 /** True when the form has no vehicle, and none to pick. */
-export function isGarageEmpty(values: TripFormValues, context: TripFormContext): boolean {
-  return values.keptSnapshot === null && context.vehicles.length === 0;
+export function isGarageEmpty(context: TripFormContext): boolean {
+  return context.editedTrip === null && context.vehicles.length === 0;
 }
 
 export function getCurrency(values: TripFormValues, context: TripFormContext): CurrencyCode {

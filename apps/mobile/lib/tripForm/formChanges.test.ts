@@ -1,5 +1,5 @@
-import { ACE, BEA, buildLedgerEntry, buildStoredTrip, buildVehicle, CAL } from '@/test/fixtures';
-import { buildContext, buildValues, VEHICLE } from '@/test/tripFormFixtures';
+import { ACE, BEA, buildLedgerEntry, buildStoredTrip, CAL } from '@/test/fixtures';
+import { buildContext, buildPricedVehicle, buildValues, VEHICLE } from '@/test/tripFormFixtures';
 import { createEditValues } from './initialValues';
 import { parseTripForm } from './parseTripForm';
 import {
@@ -61,9 +61,10 @@ describe('amounts', () => {
   });
 
   it('pre-fills no price from another currency', () => {
-    const vehicle = buildVehicle({ lastPriceCurrency: 'CAD' });
+    const vehicle = buildPricedVehicle({ currency: 'CAD' });
+    const context = buildContext({ vehicles: [vehicle] });
 
-    expect(selectVehicle(buildValues(), vehicle, buildContext()).priceText).toBe('');
+    expect(selectVehicle(buildValues(), vehicle, context).priceText).toBe('');
   });
 
   it('accepts a receipt total of 0', () => {
@@ -94,9 +95,11 @@ describe('reconcileValues', () => {
   });
 
   it('drops a price whose unit the vehicle no longer has', () => {
-    const vehicles = [{ ...VEHICLE, efficiencyUnit: 'MPG', priceUnit: 'per_gal', lastPrice: null }];
+    const vehicles = [{ ...VEHICLE, efficiencyUnit: 'MPG', priceUnit: 'per_gal' }];
 
-    expect(reconcileValues(buildValues(), buildContext({ vehicles })).priceText).toBe('');
+    expect(
+      reconcileValues(buildValues({ priceText: '1.6' }), buildContext({ vehicles })).priceText,
+    ).toBe('');
   });
 
   it('keeps the distance of a route that was deleted', () => {
@@ -150,5 +153,30 @@ describe('editing', () => {
     const values = { ...createEditValues(previousTrip, context), priceText: '1' };
 
     expect(parseValues(values, context).problems).toEqual([]);
+  });
+});
+
+describe('an edit of a trip with a former friend', () => {
+  const listMessages = (tripOverrides, changeValues) => {
+    const previousTrip = buildStoredTrip(tripOverrides);
+    const context = buildContext({ previousTrip, entries: [buildLedgerEntry(CAL)] });
+    const values = changeValues(createEditValues(previousTrip, context));
+    return parseValues(values, context).problems.map(({ message }) => message);
+  };
+
+  it('may not drop them from a trip that they paid for', () => {
+    const replaceBea = (values) => addParticipant(removeParticipant(values, BEA.id), CAL.id);
+
+    expect(listMessages({ payerIds: [BEA.id] }, replaceBea)).toEqual([
+      expect.stringMatching(/^Bea .* can’t leave them worse off/),
+    ]);
+  });
+
+  it('may not add to their distance', () => {
+    const setDistance = (values) => ({ ...values, exactDistanceKm: 5000 });
+
+    expect(listMessages({ fuelCostOverrideCents: 1200 }, setDistance)).toEqual([
+      expect.stringMatching(/^Bea .* can’t add to their distance/),
+    ]);
   });
 });

@@ -1,11 +1,20 @@
-import { formatPlainAmount, formatPlainPrice, getPriceUnit } from '@pitsplit/shared';
-import type { RouteLastTrip, SavedRoute, Trip } from '@/lib/api/generated';
+import {
+  formatPlainAmount,
+  formatPlainPrice,
+  getPriceUnit,
+  sortByUserId,
+  type UsualTrip,
+} from '@pitsplit/shared';
+import type { Trip } from '@/lib/api/generated';
+import type { StoredRoute } from '@/lib/sync/resources/routes';
 import type { RoutePath } from '@/lib/trips/routePath';
-import type { TripFormContext } from './context';
+import { listDroppedParticipants, type TripFormContext } from './context';
+import { findEnteredPrice } from './priceChanges';
 import { reconcileValues } from './reconcileValues';
 import { fillDistanceText, hasCoordinates } from './routeChanges';
 import {
   addRemoval,
+  clearRemoval,
   EMPTY_ENDPOINT,
   tripFormSchema,
   type Endpoint,
@@ -16,6 +25,7 @@ export function createEmptyValues({ userId, distanceUnit }: TripFormContext): Tr
   return {
     step: 'route',
     removals: [],
+    removedUserIds: [],
     routeId: null,
     origin: EMPTY_ENDPOINT,
     destination: EMPTY_ENDPOINT,
@@ -29,7 +39,7 @@ export function createEmptyValues({ userId, distanceUnit }: TripFormContext): Tr
     keptSnapshot: null,
     currency: null,
     priceText: '',
-    priceUnit: null,
+    enteredPrices: [],
     receiptText: '',
     participants: [{ userId, isDriver: true, isOneWay: false }],
     payerIds: null,
@@ -37,6 +47,7 @@ export function createEmptyValues({ userId, distanceUnit }: TripFormContext): Tr
     tripAt: null,
     shouldSaveRoute: false,
     routeName: '',
+    shouldSetUsualTrip: false,
   };
 }
 
@@ -55,7 +66,7 @@ function toEndpoint(label: string, lat: number | null, lng: number | null): Endp
 
 function applyPath(values: TripFormValues, path: RoutePath, distanceKm: number): TripFormValues {
   const next = {
-    ...values,
+    ...clearRemoval(values, 'distance'),
     origin: toEndpoint(path.originLabel, path.originLat, path.originLng),
     destination: toEndpoint(path.destLabel, path.destLat, path.destLng),
   };
@@ -66,16 +77,14 @@ function applyPath(values: TripFormValues, path: RoutePath, distanceKm: number):
   return { ...next, road, isManualDistance: false, distanceText: '', exactDistanceKm: null };
 }
 
-function applyOptions(values: TripFormValues, source: RouteLastTrip): TripFormValues {
-  const { vehicleId, isReturn, currency, payerIds, fuelCostOverrideCents } = source;
+function applyOptions(values: TripFormValues, source: UsualTrip): TripFormValues {
+  const { vehicleId, isReturn, currency, payerIds } = source;
   return {
     ...values,
     vehicleId,
     isReturn,
     currency,
     payerIds,
-    receiptText:
-      fuelCostOverrideCents === null ? '' : formatPlainAmount(fuelCostOverrideCents, currency),
     participants: source.participants.map(({ userId, isDriver, isOneWay }) => ({
       userId,
       isDriver,
@@ -89,50 +98,91 @@ function applyOptions(values: TripFormValues, source: RouteLastTrip): TripFormVa
   };
 }
 
-/** Fills in a saved route with its last vehicle, participants and options, at the vehicle's last price. */
-export function applySavedRoute(
-  values: TripFormValues,
-  route: SavedRoute,
-  context: TripFormContext,
-): TripFormValues {
-  const next = {
+/** Fills in the endpoints and the distance of a saved route, and nothing else. */
+export function applyRoutePath(values: TripFormValues, route: StoredRoute): TripFormValues {
+  return {
     ...applyPath(values, route, route.distanceKm),
     routeId: route.id,
     shouldSaveRoute: false,
+    shouldSetUsualTrip: false,
   };
-  if (!route.lastTrip) return next;
-  const restored: TripFormValues = {
-    ...applyOptions(next, route.lastTrip),
+}
+
+function applyUsualTrip(
+  values: TripFormValues,
+  { usualTrip }: StoredRoute,
+  context: TripFormContext,
+): TripFormValues {
+  if (!usualTrip) return values;
+  const next: TripFormValues = {
+    ...applyOptions(values, usualTrip),
     removals: [],
-    keptSnapshot: null,
-    priceText: '',
-    priceUnit: null,
+    removedUserIds: [],
+    receiptText: '',
   };
-  return reconcileValues(restored.vehicleId ? restored : addRemoval(restored, 'vehicle'), context);
+  return reconcileValues(next.vehicleId ? next : addRemoval(next, 'vehicle'), context);
+}
+
+/** Fills in a saved route with its usual vehicle, participants and options. */
+export function applySavedRoute(
+  values: TripFormValues,
+  route: StoredRoute,
+  context: TripFormContext,
+): TripFormValues {
+  return applyUsualTrip(applyRoutePath(values, route), route, context);
+}
+
+function serializeEntries({ participants, payerIds, extraCosts, receiptText }: TripFormValues) {
+  return JSON.stringify([sortByUserId(participants), payerIds, extraCosts, receiptText]);
+}
+
+/** True if `applySavedRoute` would replace something that the user entered, and no route filled in. */
+export function wouldReplaceEntries(
+  values: TripFormValues,
+  route: StoredRoute,
+  context: TripFormContext,
+): boolean {
+  if (!route.usualTrip) return false;
+  const replacesPrice =
+    findEnteredPrice(values, context) !== undefined &&
+    applyUsualTrip(values, route, context).priceText !== values.priceText;
+  const prefilledForms = [
+    createEmptyValues(context),
+    ...context.routes.map((other) => createRouteValues(other, context)),
+  ];
+  return replacesPrice || !prefilledForms.map(serializeEntries).includes(serializeEntries(values));
 }
 
 /** A new form for `route`, open at the first step that could not be restored. */
-export function createRouteValues(route: SavedRoute, context: TripFormContext): TripFormValues {
+export function createRouteValues(route: StoredRoute, context: TripFormContext): TripFormValues {
   const values = applySavedRoute(createEmptyValues(context), route, context);
-  if (!route.lastTrip) return values;
+  if (!route.usualTrip) return values;
   if (values.priceText === '') return { ...values, step: 'vehicle' };
   return values.removals.includes('participant') ? { ...values, step: 'participants' } : values;
 }
 
 export function createEditValues(trip: Trip, context: TripFormContext): TripFormValues {
+  const { vehicleId, vehicleSnapshot, currency, fuelCostOverrideCents } = trip;
+  const priceText = formatPlainPrice(trip.price, currency);
+  const priceUnit = getPriceUnit(vehicleSnapshot.efficiencyUnit);
   return {
     ...applyOptions(applyPath(createEmptyValues(context), trip, trip.oneWayKm), trip),
+    // Review shows what the loss of a participant does to the shares.
+    step: listDroppedParticipants(context).length > 0 ? 'review' : 'route',
     routeId: trip.routeId,
-    keptSnapshot: trip.vehicleSnapshot,
-    priceText: formatPlainPrice(trip.price, trip.currency),
-    priceUnit: getPriceUnit(trip.vehicleSnapshot.efficiencyUnit),
+    keptSnapshot: vehicleSnapshot,
+    priceText,
+    enteredPrices: [{ vehicleId, currency, priceUnit, text: priceText, typedAt: null }],
+    receiptText:
+      fuelCostOverrideCents === null ? '' : formatPlainAmount(fuelCostOverrideCents, currency),
     tripAt: trip.tripAt,
   };
 }
 
-/** Compares what the user entered. The open step is not a change. */
+/** Compares the fields that affect the trip. */
 export function hasChanges(values: TripFormValues, initialValues: TripFormValues): boolean {
+  const ignoredFields = { step: 'route', enteredPrices: [], shouldSetUsualTrip: false };
   const serializeValues = (source: TripFormValues) =>
-    JSON.stringify(tripFormSchema.parse({ ...source, step: 'route' }));
+    JSON.stringify(tripFormSchema.parse({ ...source, ...ignoredFields }));
   return serializeValues(values) !== serializeValues(initialValues);
 }

@@ -1,5 +1,6 @@
 import {
   acceptValue,
+  findFormerFriendViolation,
   formatDistance,
   isDebtRaised,
   isDistanceInRange,
@@ -17,18 +18,22 @@ import type { RoutePath } from '@/lib/trips/routePath';
 import { buildTrip } from '@/lib/trips/buildTrip';
 import {
   findSnapshot,
+  getCandidateName,
   getCurrency,
   isGarageEmpty,
   listParticipants,
+  type Candidate,
   type TripFormContext,
 } from './context';
 import { listFuelPayerIds } from './participantChanges';
-import { createReporter, getPrompt, type Problem, type Reporter } from './problems';
+import { createProblemCollector, getPrompt, type Problem, type ProblemCollector } from './problems';
 import { hasCoordinates, parseManualDistanceKm } from './routeChanges';
 import type { TripFormValues } from './values';
 
 export const UNUSED_PRICE_HINT =
   'The receipt sets this lap’s cost. The price is kept for your next lap.';
+
+const VIOLATION_TEXTS = { balance: 'leave them worse off', distance: 'add to their distance' };
 
 export interface ParsedTripForm {
   /** In step order. The form can be confirmed when there are none. */
@@ -51,15 +56,16 @@ function parseRoadKm({ road, distanceUnit }: TripFormValues): ParseResult<number
   );
 }
 
-function readOneWayKm(values: TripFormValues, { read, report }: Reporter) {
+function parseOneWayKm(values: TripFormValues, { unwrapResult, addProblem }: ProblemCollector) {
   if (values.isManualDistance) {
     const prompt = getPrompt(values.distanceText, 'the distance');
-    return read('distanceText', prompt, parseManualDistanceKm(values));
+    return unwrapResult('distanceText', prompt, parseManualDistanceKm(values));
   }
-  if (hasCoordinates(values)) return read('road', 'Enter the distance', parseRoadKm(values));
+  if (hasCoordinates(values))
+    return unwrapResult('road', 'Enter the distance', parseRoadKm(values));
   return values.origin.coordinates
-    ? report('destination', 'Choose destination', 'Choose where the lap ends.')
-    : report('origin', 'Choose a start', 'Choose where the lap starts.');
+    ? addProblem('destination', 'Choose destination', 'Choose where the lap ends.')
+    : addProblem('origin', 'Choose a start', 'Choose where the lap starts.');
 }
 
 /** A trip always stores a price, so a missing one is explained to a user who expects to need none. */
@@ -77,20 +83,20 @@ function parseTripPrice(
   );
 }
 
-function readFuelCost(
+function parseFuelCost(
   values: TripFormValues,
   context: TripFormContext,
-  { read, report }: Reporter,
+  { unwrapResult, addProblem }: ProblemCollector,
 ) {
   const { priceText, receiptText } = values;
   const currency = getCurrency(values, context);
   const vehicleSnapshot = findSnapshot(values, context);
   if (!vehicleSnapshot) {
-    const prompt = isGarageEmpty(values, context) ? 'Add a ride' : 'Pick a ride';
-    report('vehicleId', prompt, 'Pick the ride you took.');
+    const prompt = isGarageEmpty(context) ? 'Add a ride' : 'Pick a ride';
+    addProblem('vehicleId', prompt, 'Pick the ride you took.');
     return {};
   }
-  const price = read(
+  const price = unwrapResult(
     'priceText',
     getPrompt(priceText, 'the price'),
     parseTripPrice(values, currency),
@@ -98,7 +104,7 @@ function readFuelCost(
   const fuelCostOverrideCents =
     receiptText.trim() === ''
       ? null
-      : read(
+      : unwrapResult(
           'receiptText',
           'Check the receipt',
           parseAmountCents(receiptText, currency, { minCents: 0 }),
@@ -106,46 +112,64 @@ function readFuelCost(
   return { vehicleSnapshot, price, fuelCostOverrideCents };
 }
 
-function checkParticipants(values: TripFormValues, context: TripFormContext, { report }: Reporter) {
+function checkParticipants(
+  values: TripFormValues,
+  context: TripFormContext,
+  { addProblem }: ProblemCollector,
+) {
   const participants = listParticipants(values, context);
   if (participants.length < LIMITS.minParticipants) {
     const verb = context.candidates.length < LIMITS.minParticipants ? 'Add' : 'Pick';
-    report('participants', `${verb} who rode`, `${verb} at least one more player to split with.`);
+    addProblem(
+      'participants',
+      `${verb} who rode`,
+      `${verb} at least one more player to split with.`,
+    );
   } else if (!participants.some(({ isDriver }) => isDriver)) {
-    report('participants', 'Tag a driver', 'Tag at least one driver.');
+    addProblem('participants', 'Tag a driver', 'Tag at least one driver.');
   } else if (listFuelPayerIds(values).length === 0) {
-    report('payerIds', 'Pick who paid', 'Pick at least one player who paid.');
+    addProblem('payerIds', 'Pick who paid', 'Pick at least one player who paid.');
   }
 }
 
-function readExtraCosts(
+function parseExtraCosts(
   values: TripFormValues,
   context: TripFormContext,
-  { read, report }: Reporter,
+  { unwrapResult, addProblem }: ProblemCollector,
 ): ExtraCost[] {
   return values.extraCosts.flatMap(({ kind, amountText, payerId }, index) => {
-    const amountCents = read(
+    const amountCents = unwrapResult(
       `extraCosts.${index}.amountText`,
       getPrompt(amountText, 'the amount'),
       parseAmountCents(amountText, getCurrency(values, context)),
     );
     if (payerId === null)
-      report(`extraCosts.${index}.payerId`, 'Pick who paid', 'Pick who paid this.');
+      addProblem(`extraCosts.${index}.payerId`, 'Pick who paid', 'Pick who paid this.');
     return amountCents === undefined || payerId === null ? [] : [{ kind, amountCents, payerId }];
   });
 }
 
-function checkFormerFriends(trip: Trip, context: TripFormContext, { report }: Reporter) {
+/** Why the server would refuse the edit from `before` to `after` because of `user`, or null. */
+function describeFormerUserViolation(user: Candidate, before: Trip, after: Trip): string | null {
+  if (user.kind !== 'account') {
+    return isDebtRaised(user.userId, after, before)
+      ? 'has left your crew, so an edit can’t raise what they owe. Undo that change, or take them off this lap.'
+      : null;
+  }
+  const violation = findFormerFriendViolation(user.userId, before, after);
+  return (
+    violation &&
+    `is no longer your friend, so an edit can’t ${VIOLATION_TEXTS[violation]}. Undo that change, or add them as a friend again.`
+  );
+}
+
+function checkFormerUsers(trip: Trip, context: TripFormContext, { addProblem }: ProblemCollector) {
   const { previousTrip, candidates } = context;
   if (!previousTrip) return;
-  for (const { userId, displayName } of trip.participants) {
-    const isFormer = candidates.some(
-      (candidate) => candidate.userId === userId && candidate.isFormer,
-    );
-    if (isFormer && isDebtRaised(userId, trip, previousTrip)) {
-      const message = `${displayName} is no longer your friend, so an edit can’t raise what they owe. Undo that change, or take them off the crew.`;
-      report('participants', 'Check the crew', message);
-    }
+  for (const user of candidates.filter(({ isFormer }) => isFormer)) {
+    const reason = describeFormerUserViolation(user, previousTrip, trip);
+    if (reason)
+      addProblem('participants', 'Check the crew', `${getCandidateName(user, context)} ${reason}`);
   }
 }
 
@@ -170,11 +194,11 @@ export function parseTripForm(
   currentTripAt: string,
 ): ParsedTripForm {
   const problems: Problem[] = [];
-  const oneWayKm = readOneWayKm(values, createReporter(problems, 'route'));
-  const fuelCost = readFuelCost(values, context, createReporter(problems, 'vehicle'));
-  const participantsReporter = createReporter(problems, 'participants');
-  checkParticipants(values, context, participantsReporter);
-  const extraCosts = readExtraCosts(values, context, participantsReporter);
+  const oneWayKm = parseOneWayKm(values, createProblemCollector(problems, 'route'));
+  const fuelCost = parseFuelCost(values, context, createProblemCollector(problems, 'vehicle'));
+  const participantProblems = createProblemCollector(problems, 'participants');
+  checkParticipants(values, context, participantProblems);
+  const extraCosts = parseExtraCosts(values, context, participantProblems);
 
   const { vehicleSnapshot, price, fuelCostOverrideCents } = fuelCost;
   const parsed = { problems, oneWayKm, price, fuelCostOverrideCents };
@@ -199,10 +223,10 @@ export function parseTripForm(
   const identity = { id: '', creatorId: context.userId, updatedAt: currentTripAt, changedAt: null };
   const trip = buildTrip(draft, identity);
 
-  const reviewReporter = createReporter(problems, 'review');
-  checkFormerFriends(trip, context, reviewReporter);
+  const reviewProblems = createProblemCollector(problems, 'review');
+  checkFormerUsers(trip, context, reviewProblems);
   const routeName = values.shouldSaveRoute
-    ? reviewReporter.read(
+    ? reviewProblems.unwrapResult(
         'routeName',
         'Name the route',
         parseName(values.routeName, LIMITS.routeNameLength),

@@ -13,18 +13,19 @@ export interface Problem {
   prompt: string;
 }
 
-/** Collects the problems of one step. */
-export function createReporter(problems: Problem[], step: Step) {
-  function report(field: FieldName, prompt: string, message: string): undefined {
+/** Appends the problems of one step to `problems`. */
+export function createProblemCollector(problems: Problem[], step: Step) {
+  function addProblem(field: FieldName, prompt: string, message: string): undefined {
     problems.push({ step, field, prompt, message });
   }
-  function read<Value>(field: FieldName, prompt: string, result: ParseResult<Value>) {
-    return result.ok ? result.value : report(field, prompt, result.message);
+  /** Returns the parsed value, or adds the failure as a problem and returns undefined. */
+  function unwrapResult<Value>(field: FieldName, prompt: string, result: ParseResult<Value>) {
+    return result.ok ? result.value : addProblem(field, prompt, result.message);
   }
-  return { report, read };
+  return { addProblem, unwrapResult };
 }
 
-export type Reporter = ReturnType<typeof createReporter>;
+export type ProblemCollector = ReturnType<typeof createProblemCollector>;
 
 export function getPrompt(text: string, noun: string): string {
   return `${text.trim() === '' ? 'Enter' : 'Check'} ${noun}`;

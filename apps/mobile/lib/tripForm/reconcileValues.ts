@@ -1,8 +1,8 @@
-import { findVehicle, type TripFormContext } from './context';
+import { findSnapshot, type TripFormContext } from './context';
 import { removeParticipant } from './participantChanges';
+import { fillPriceText } from './priceChanges';
 import { fillDistanceText, parseManualDistanceKm } from './routeChanges';
 import { addRemoval, type TripFormValues } from './values';
-import { selectVehicle } from './vehicleChanges';
 
 function reconcileDistanceUnit(values: TripFormValues, { distanceUnit }: TripFormContext) {
   if (values.distanceUnit === distanceUnit) return values;
@@ -18,27 +18,31 @@ function reconcileRoute(values: TripFormValues, { routes, previousTrip }: TripFo
 }
 
 function reconcileVehicle(values: TripFormValues, context: TripFormContext) {
-  if (values.vehicleId === null || values.keptSnapshot) return values;
-  const vehicle = findVehicle(values, context);
-  if (!vehicle) {
-    return addRemoval({ ...values, vehicleId: null, priceText: '', priceUnit: null }, 'vehicle');
-  }
-  return vehicle.priceUnit === values.priceUnit ? values : selectVehicle(values, vehicle, context);
+  const isValid = values.vehicleId === null || findSnapshot(values, context);
+  return isValid ? values : addRemoval({ ...values, vehicleId: null }, 'vehicle');
 }
 
 function reconcileParticipants(values: TripFormValues, { candidates }: TripFormContext) {
-  return values.participants
-    .filter(({ userId }) => !candidates.some((candidate) => candidate.userId === userId))
-    .reduce(
-      (next, { userId }) => addRemoval(removeParticipant(next, userId), 'participant'),
-      values,
-    );
+  const userIds = values.participants
+    .map(({ userId }) => userId)
+    .filter((userId) => !candidates.some((candidate) => candidate.userId === userId));
+  if (userIds.length === 0) return values;
+  const removedUserIds = [...values.removedUserIds, ...userIds];
+  return addRemoval(
+    { ...userIds.reduce(removeParticipant, values), removedUserIds },
+    'participant',
+  );
 }
 
-/** Updates `values` for what changed in the account since they were entered. Returns the same object if nothing did. */
+const RECONCILERS = [
+  reconcileDistanceUnit,
+  reconcileRoute,
+  reconcileVehicle,
+  fillPriceText,
+  reconcileParticipants,
+];
+
+/** Applies the changes to the account since `values` were entered. Returns `values` if none apply. */
 export function reconcileValues(values: TripFormValues, context: TripFormContext): TripFormValues {
-  return [reconcileDistanceUnit, reconcileRoute, reconcileVehicle, reconcileParticipants].reduce(
-    (next, reconcile) => reconcile(next, context),
-    values,
-  );
+  return RECONCILERS.reduce((next, reconcile) => reconcile(next, context), values);
 }

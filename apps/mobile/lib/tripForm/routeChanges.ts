@@ -6,10 +6,12 @@ import {
   roundToDecimals,
   type ParseResult,
 } from '@pitsplit/shared';
-import type { Endpoint, TripFormValues } from './values';
+import { addRemoval, clearRemoval, type Endpoint, type TripFormValues } from './values';
 
 /** Three decimals would read as digit grouping, as in 1.200. */
 const DISTANCE_TEXT_DECIMALS = 2;
+
+const ENDPOINT_NAMES = ['origin', 'destination'] as const;
 
 export function hasCoordinates({
   origin,
@@ -32,7 +34,7 @@ export function fillDistanceText(values: TripFormValues, distanceKm: number): Tr
 }
 
 export function markDistanceTyped(values: TripFormValues): TripFormValues {
-  return { ...values, exactDistanceKm: null, routeId: null };
+  return { ...clearRemoval(values, 'distance'), exactDistanceKm: null, routeId: null };
 }
 
 export function switchToManualDistance(values: TripFormValues): TripFormValues {
@@ -42,27 +44,43 @@ export function switchToManualDistance(values: TripFormValues): TripFormValues {
     : manualValues;
 }
 
-/** Drops the road of the previous pair. A pair that has coordinates is looked up again. */
+export function isSameEndpoint(a: Endpoint, b: Endpoint): boolean {
+  return (
+    a.label === b.label &&
+    a.coordinates?.lat === b.coordinates?.lat &&
+    a.coordinates?.lng === b.coordinates?.lng
+  );
+}
+
+/**
+ * Drops the distance of the previous pair. A pair that has coordinates is looked up again. A typed
+ * distance stays when the change only names an endpoint that was empty.
+ */
 export function setEndpoints(
   values: TripFormValues,
   changes: { origin?: Endpoint; destination?: Endpoint },
 ): TripFormValues {
   const next = { ...values, ...changes, road: null, routeId: null };
-  if (
-    JSON.stringify([next.origin, next.destination]) ===
-    JSON.stringify([values.origin, values.destination])
-  ) {
-    return values;
-  }
+  const changedNames = ENDPOINT_NAMES.filter((name) => !isSameEndpoint(values[name], next[name]));
+  if (changedNames.length === 0) return values;
+
+  const withoutDistance = { ...next, distanceText: '', exactDistanceKm: null };
   if (hasCoordinates(next)) {
-    return { ...next, isManualDistance: false, distanceText: '', exactDistanceKm: null };
+    return { ...clearRemoval(withoutDistance, 'distance'), isManualDistance: false };
+  }
+  if (values.isManualDistance) {
+    const isReplaced = changedNames.some((name) => values[name].label !== '');
+    return isReplaced && values.distanceText ? addRemoval(withoutDistance, 'distance') : next;
   }
   const hasTypedLabel = [next.origin, next.destination].some(
     ({ label, coordinates }) => label !== '' && coordinates === null,
   );
-  return { ...next, isManualDistance: values.isManualDistance || hasTypedLabel };
+  return { ...withoutDistance, isManualDistance: hasTypedLabel };
 }
 
+/** Keeps a typed distance. A road is looked up again, because one-way streets can change it. */
 export function swapEndpoints(values: TripFormValues): TripFormValues {
-  return setEndpoints(values, { origin: values.destination, destination: values.origin });
+  const { origin, destination } = values;
+  if (isSameEndpoint(origin, destination)) return values;
+  return { ...values, origin: destination, destination: origin, road: null, routeId: null };
 }

@@ -4,9 +4,9 @@ import { addRecentLocation, loadDraft, loadRecentLocations, saveDraft } from './
 const account = { userId: 'user-1', storage: AsyncStorage };
 const DRAFT_KEY = 'account/user-1/tripDraft';
 
-// Format version 1. A change that breaks these tests needs a new DRAFT_FORMAT_VERSION.
+// A change that breaks these tests needs a new DRAFT_FORMAT_VERSION.
 const LOCATION = { label: 'Home', coordinates: { lat: 45, lng: -30 } };
-const DRAFT = {
+const VERSION_1_DRAFT = {
   step: 'review',
   removals: ['amounts'],
   routeId: null,
@@ -32,21 +32,41 @@ const DRAFT = {
   routeName: 'Lake',
 };
 
+const { priceUnit, ...UNCHANGED_FIELDS } = VERSION_1_DRAFT;
+const ENTERED_PRICE = { vehicleId: 'vehicle-1', currency: 'EUR', priceUnit, text: '1,659' };
+const DRAFT = {
+  ...UNCHANGED_FIELDS,
+  removedUserIds: ['user-2'],
+  enteredPrices: [{ ...ENTERED_PRICE, typedAt: '2027-01-05T08:00:00.000Z' }],
+  shouldSetUsualTrip: true,
+};
+
 afterEach(() => AsyncStorage.clear());
 
-it('writes a draft in format version 1', async () => {
+it('writes a draft in format version 2', async () => {
   await saveDraft(account, DRAFT);
 
-  expect(JSON.parse(await AsyncStorage.getItem(DRAFT_KEY))).toEqual({ version: 1, data: DRAFT });
+  expect(JSON.parse(await AsyncStorage.getItem(DRAFT_KEY))).toEqual({ version: 2, data: DRAFT });
 });
 
 it.each([
-  [1, DRAFT],
-  [2, null],
+  [2, DRAFT],
+  [3, null],
 ])('reads a draft stored with version %d', async (version, expectedDraft) => {
   await AsyncStorage.setItem(DRAFT_KEY, JSON.stringify({ version, data: DRAFT }));
 
   expect(await loadDraft(account)).toEqual(expectedDraft);
+});
+
+it('migrates a version 1 draft, whose price does not count as typed', async () => {
+  await AsyncStorage.setItem(DRAFT_KEY, JSON.stringify({ version: 1, data: VERSION_1_DRAFT }));
+
+  expect(await loadDraft(account)).toEqual({
+    ...UNCHANGED_FIELDS,
+    removedUserIds: [],
+    enteredPrices: [{ ...ENTERED_PRICE, typedAt: null }],
+    shouldSetUsualTrip: false,
+  });
 });
 
 it('does not read another account’s draft', async () => {

@@ -4,10 +4,10 @@ import { useLedger } from '@/lib/queries/ledger';
 import { useProfile } from '@/lib/queries/profile';
 import { useRoutes } from '@/lib/queries/routes';
 import { useVehicles } from '@/lib/queries/vehicles';
-import { listCandidates, type TripFormContext } from './context';
+import { buildUserLabels, listCandidates, type TripFormContext } from './context';
 
 /** `context` is undefined until all of its data has loaded, from the cache or the server. */
-export function useTripFormContext(previousTrip: Trip | null = null) {
+export function useTripFormContext(previousTrip: Trip | null = null, editedTrip = previousTrip) {
   const { data: profile, error: profileError } = useProfile();
   const { ledger, error: ledgerError } = useLedger();
   const { vehicles, error: vehiclesError } = useVehicles();
@@ -23,9 +23,11 @@ export function useTripFormContext(previousTrip: Trip | null = null) {
       vehicles,
       routes,
       candidates: listCandidates(self, ledger.entries, previousTrip),
+      userLabels: buildUserLabels(profile.id, ledger.entries, [previousTrip, editedTrip]),
       previousTrip,
+      editedTrip,
     };
-  }, [profile, ledger, vehicles, routes, previousTrip]);
+  }, [profile, ledger, vehicles, routes, previousTrip, editedTrip]);
 
   return { context, error: profileError ?? ledgerError ?? vehiclesError ?? routesError };
 }

@@ -16,11 +16,23 @@ export const endpointSchema = z.object({
   coordinates: z.object({ lat: z.number(), lng: z.number() }).nullable(),
 });
 
+/** A price that the user typed, or that the edited trip has. It outlasts a change of vehicle. */
+const enteredPriceSchema = z.object({
+  vehicleId: z.string().nullable(),
+  currency: zCurrencyCode,
+  priceUnit: zPriceUnit,
+  text: z.string(),
+  /** Null when it was not typed in this form. */
+  typedAt: z.string().nullable(),
+});
+
 /** This is also the stored format of a draft: see `DRAFT_FORMAT_VERSION`. */
 export const tripFormSchema = z.object({
   step: z.enum(STEPS),
   /** What the app removed from the form by itself. Each is explained on its step. */
-  removals: z.array(z.enum(['vehicle', 'participant', 'amounts'])),
+  removals: z.array(z.enum(['distance', 'vehicle', 'participant', 'amounts'])),
+  /** The users of the `participant` removal. */
+  removedUserIds: z.array(z.string()),
 
   routeId: z.string().nullable(),
   origin: endpointSchema,
@@ -36,13 +48,13 @@ export const tripFormSchema = z.object({
   isReturn: z.boolean(),
 
   vehicleId: z.string().nullable(),
-  /** The snapshot of the trip being edited. Null once the user picks a vehicle. */
+  /** The snapshot of the trip being edited. Null while a vehicle of the garage is selected. */
   keptSnapshot: zVehicleSnapshot.nullable(),
   /** Null until a vehicle is picked, so that an unused form follows the profile. */
   currency: zCurrencyCode.nullable(),
+  /** The price field: the matching item of `enteredPrices`, or else the remembered price. */
   priceText: z.string(),
-  /** The unit of `priceText`. */
-  priceUnit: zPriceUnit.nullable(),
+  enteredPrices: z.array(enteredPriceSchema),
   receiptText: z.string(),
 
   participants: z.array(
@@ -58,10 +70,12 @@ export const tripFormSchema = z.object({
   tripAt: z.string().nullable(),
   shouldSaveRoute: z.boolean(),
   routeName: z.string(),
+  shouldSetUsualTrip: z.boolean(),
 });
 
 export type TripFormValues = z.infer<typeof tripFormSchema>;
 export type Endpoint = z.infer<typeof endpointSchema>;
+export type EnteredPrice = z.infer<typeof enteredPriceSchema>;
 export type Removal = TripFormValues['removals'][number];
 export type FormParticipant = TripFormValues['participants'][number];
 export type FormExtraCost = TripFormValues['extraCosts'][number];
@@ -73,5 +87,7 @@ export function addRemoval(values: TripFormValues, removal: Removal): TripFormVa
 }
 
 export function clearRemoval(values: TripFormValues, removal: Removal): TripFormValues {
-  return { ...values, removals: values.removals.filter((item) => item !== removal) };
+  const removals = values.removals.filter((item) => item !== removal);
+  const removedUserIds = removal === 'participant' ? [] : values.removedUserIds;
+  return { ...values, removals, removedUserIds };
 }

@@ -1,30 +1,37 @@
-import { formatPlainPrice, type CurrencyCode } from '@pitsplit/shared';
-import type { Vehicle } from '@/lib/api/generated';
-import { findVehicle, getCurrency, type TripFormContext } from './context';
+import type { CurrencyCode } from '@pitsplit/shared';
+import type { Trip, Vehicle } from '@/lib/api/generated';
+import { getCurrency, type TripFormContext } from './context';
+import { fillPriceText } from './priceChanges';
 import { addRemoval, clearRemoval, type TripFormValues } from './values';
 
-/** The vehicle's last price, or no text if that price was in another currency. */
-export function getLastPriceText(vehicle: Vehicle | undefined, currency: CurrencyCode): string {
-  return vehicle?.lastPrice != null && vehicle.lastPriceCurrency === currency
-    ? formatPlainPrice(vehicle.lastPrice, currency)
-    : '';
+const SNAPSHOT_FIELDS = ['nickname', 'fuelType', 'efficiency', 'efficiencyUnit'] as const;
+
+/** The garage without the edited trip's vehicle, unless that has changed since it was logged. */
+export function listOtherVehicles({ vehicles, editedTrip }: TripFormContext): Vehicle[] {
+  return vehicles.filter(
+    (vehicle) =>
+      vehicle.id !== editedTrip?.vehicleId ||
+      SNAPSHOT_FIELDS.some((field) => vehicle[field] !== editedTrip.vehicleSnapshot[field]),
+  );
 }
 
-export function selectVehicle(
+function setVehicle(
   values: TripFormValues,
-  vehicle: Vehicle,
+  choice: Pick<TripFormValues, 'vehicleId' | 'keptSnapshot'>,
   context: TripFormContext,
 ): TripFormValues {
   const currency = getCurrency(values, context);
-  const isPriceKept = vehicle.id === values.vehicleId && vehicle.priceUnit === values.priceUnit;
-  return {
-    ...clearRemoval(values, 'vehicle'),
-    vehicleId: vehicle.id,
-    keptSnapshot: null,
-    currency,
-    priceText: isPriceKept ? values.priceText : getLastPriceText(vehicle, currency),
-    priceUnit: vehicle.priceUnit,
-  };
+  return fillPriceText({ ...clearRemoval(values, 'vehicle'), ...choice, currency }, context);
+}
+
+export function selectVehicle(values: TripFormValues, vehicle: Vehicle, context: TripFormContext) {
+  return setVehicle(values, { vehicleId: vehicle.id, keptSnapshot: null }, context);
+}
+
+/** Returns to the vehicle snapshot that `trip` was logged with. */
+export function selectLoggedVehicle(values: TripFormValues, trip: Trip, context: TripFormContext) {
+  const choice = { vehicleId: trip.vehicleId, keptSnapshot: trip.vehicleSnapshot };
+  return setVehicle(values, choice, context);
 }
 
 /** Picks the only vehicle, or else the most recently used one, for a form that has none. */
@@ -46,14 +53,8 @@ export function changeCurrency(
   context: TripFormContext,
 ): TripFormValues {
   if (currency === getCurrency(values, context)) return values;
-  const vehicle = findVehicle(values, context);
-  const next = {
-    ...values,
-    currency,
-    priceText: vehicle?.priceUnit === values.priceUnit ? getLastPriceText(vehicle, currency) : '',
-    receiptText: '',
-    extraCosts: values.extraCosts.map((cost) => ({ ...cost, amountText: '' })),
-  };
+  const extraCosts = values.extraCosts.map((cost) => ({ ...cost, amountText: '' }));
+  const next = fillPriceText({ ...values, currency, receiptText: '', extraCosts }, context);
   const hadAmounts = Boolean(values.priceText || values.receiptText || values.extraCosts.length);
   return hadAmounts ? addRemoval(next, 'amounts') : next;
 }

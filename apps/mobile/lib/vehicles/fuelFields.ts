@@ -1,8 +1,10 @@
 import {
   CURRENCY_CODES,
   EFFICIENCY_UNITS,
+  findRememberedPrice,
   formatPlainPrice,
   getDefaultEfficiencyUnit,
+  listRememberedPrices,
   parseEfficiency,
   type CurrencyCode,
   type EfficiencyUnit,
@@ -33,12 +35,22 @@ export function getEmptyFuelFields(regionCode: string | null, currency: Currency
   return { efficiency: '', efficiencyUnit, price: '', currency };
 }
 
+export function getRememberedPriceText(vehicle: Vehicle, currency: CurrencyCode): string {
+  const remembered = findRememberedPrice(vehicle, currency);
+  return remembered ? formatPlainPrice(remembered.price, currency) : '';
+}
+
+/** The vehicle's price in `defaultCurrency`, or else its newest one. */
+function findMainPrice(vehicle: Vehicle, defaultCurrency: CurrencyCode) {
+  return findRememberedPrice(vehicle, defaultCurrency) ?? listRememberedPrices(vehicle)[0];
+}
+
 export function getVehicleFuelFields(vehicle: Vehicle, defaultCurrency: CurrencyCode): FuelFields {
-  const currency = vehicle.lastPriceCurrency ?? defaultCurrency;
+  const currency = findMainPrice(vehicle, defaultCurrency)?.currency ?? defaultCurrency;
   return {
     efficiency: String(vehicle.efficiency),
     efficiencyUnit: vehicle.efficiencyUnit,
-    price: vehicle.lastPrice === null ? '' : formatPlainPrice(vehicle.lastPrice, currency),
+    price: getRememberedPriceText(vehicle, currency),
     currency,
   };
 }

@@ -4,6 +4,7 @@ import {
   type CurrencyCode,
   type FuelType,
   type PriceUnit,
+  type RememberedPrice,
 } from '@pitsplit/shared';
 import type { Vehicle } from '@/lib/api/generated';
 
@@ -28,10 +29,11 @@ export function describeVehicle(
   return `${FUEL_TYPE_LABELS[vehicle.fuelType]} · ${efficiency}`;
 }
 
-/** $1.50 per litre, or null. A currency other than `defaultCurrency` is shown by its code. */
-export function describeLastPrice(vehicle: Vehicle, defaultCurrency: CurrencyCode): string | null {
-  const { lastPrice, lastPriceCurrency, priceUnit } = vehicle;
-  if (lastPrice === null || lastPriceCurrency === null) return null;
-  const showCode = lastPriceCurrency !== defaultCurrency;
-  return `${formatPrice(lastPrice, lastPriceCurrency, { showCode })} ${PRICE_UNIT_LABELS[priceUnit]}`;
+/** $1.50 per litre. A currency other than `defaultCurrency` is shown by its code. */
+export function describePrice(
+  { price, currency, priceUnit }: RememberedPrice,
+  defaultCurrency: CurrencyCode,
+): string {
+  const showCode = currency !== defaultCurrency;
+  return `${formatPrice(price, currency, { showCode })} ${PRICE_UNIT_LABELS[priceUnit]}`;
 }

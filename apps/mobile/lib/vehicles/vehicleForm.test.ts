@@ -1,4 +1,5 @@
 import { buildVehicle } from '@/test/fixtures';
+import { buildPricedVehicle, buildPriceRecord } from '@/test/tripFormFixtures';
 import { createVehicleSchema, getVehicleFormDefaults } from './vehicleForm';
 
 function parseForm(overrides) {
@@ -16,17 +17,26 @@ test.each([
 });
 
 test('a saved price keeps its own currency', () => {
-  const vehicle = buildVehicle({ lastPrice: 1.659, lastPriceCurrency: 'EUR' });
+  const vehicle = buildPricedVehicle({ price: 1.659, currency: 'EUR' });
   expect(getVehicleFormDefaults(vehicle, null, 'USD')).toMatchObject({
     price: '1.659',
     currency: 'EUR',
   });
 });
 
-test('a blank price gives no price and no currency', () => {
+test('the price in the profile’s currency is shown before a newer one in another', () => {
+  const foreignPrice = buildPriceRecord({ currency: 'CAD', typedAt: '2026-01-01T00:00:00Z' });
+  const vehicle = buildVehicle({ prices: [buildPriceRecord({ price: 3.3 }), foreignPrice] });
+  expect(getVehicleFormDefaults(vehicle, null, 'USD')).toMatchObject({
+    price: '3.30',
+    currency: 'USD',
+  });
+});
+
+test('a blank price clears the price of the selected currency', () => {
   expect(parseForm({ price: ' ' }).data).toMatchObject({
     lastPrice: null,
-    lastPriceCurrency: null,
+    lastPriceCurrency: 'USD',
   });
 });
 

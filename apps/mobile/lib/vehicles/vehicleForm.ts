@@ -49,6 +49,6 @@ export function createVehicleSchema(values: VehicleFormValues) {
     .transform(({ price, currency, ...fields }): VehicleDraft => ({
       ...fields,
       lastPrice: price,
-      lastPriceCurrency: price === null ? null : currency,
+      lastPriceCurrency: currency,
     }));
 }

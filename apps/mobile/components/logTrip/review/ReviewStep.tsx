@@ -5,13 +5,16 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { Trip } from '@/lib/api/generated';
+import { listDroppedParticipants } from '@/lib/tripForm/context';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { RemovalNotice } from '../RemovalNotice';
+import { ShareChangeList } from './ShareChangeList';
 import { TotalCard } from './TotalCard';
 import { TripSettings } from './TripSettings';
+import { UsualTripOption } from './UsualTripOption';
 
 export function ReviewStep({ form, trip }: { form: TripForm; trip: Trip }) {
-  const { previousTrip } = form.context;
+  const { previousTrip, editedTrip } = form.context;
   return (
     <>
       <RemovalNotice form={form} removal="participant" />
@@ -20,6 +23,9 @@ export function ReviewStep({ form, trip }: { form: TripForm; trip: Trip }) {
         .map(({ message }, index) => (
           <Notice key={index} kind="error" message={message} />
         ))}
+      {editedTrip && listDroppedParticipants(form.context).length > 0 && (
+        <ShareChangeList before={editedTrip} after={trip} context={form.context} />
+      )}
       <TotalCard trip={trip} />
       {previousTrip && (
         <Section title="Effect on balances">
@@ -27,9 +33,10 @@ export function ReviewStep({ form, trip }: { form: TripForm; trip: Trip }) {
         </Section>
       )}
       <Section title="Crew">
-        <ParticipantList trip={trip} />
+        <ParticipantList trip={trip} figure={previousTrip ? 'share' : 'net'} />
       </Section>
       <TripSettings form={form} trip={trip} />
+      <UsualTripOption form={form} trip={trip} />
       <Section title="How it adds up">
         <Card>
           <CostBreakdown trip={trip} />

@@ -1,11 +1,12 @@
 import { LIMITS } from '@pitsplit/shared';
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatDayAndTime, parseTripAt, toTripAt } from '@/lib/dates';
+import { formatDayAndTime, parseLocalTime, parseTripAt, toLocalTime, toTripAt } from '@/lib/dates';
 import type { DateTimePickerProps } from '@/lib/platform/adapters';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
+
+const MS_PER_HOUR = 3_600_000;
 
 type PickerDates = Pick<DateTimePickerProps, 'value' | 'minimumDate' | 'maximumDate'>;
 
@@ -17,15 +18,15 @@ export function TripDateRow({ form }: { form: TripForm }) {
 
   function openPicker() {
     setPickerDates({
-      value: (tripAt ? parseTripAt(tripAt) : dayjs()).toDate(),
-      minimumDate: new Date(LIMITS.earliestTripYear, 0, 1),
-      maximumDate: dayjs().add(LIMITS.maxTripFutureHours, 'hour').toDate(),
+      value: tripAt ? parseLocalTime(tripAt) : new Date(),
+      minimumDate: parseLocalTime(`${LIMITS.earliestTripYear}-01-01T00:00:00`),
+      maximumDate: new Date(Date.now() + LIMITS.maxTripFutureHours * MS_PER_HOUR),
     });
   }
 
   // Confirming the same minute keeps the stored offset and seconds.
   function confirmDate(date: Date) {
-    if (!dayjs(date).isSame(pickerDates?.value, 'minute'))
+    if (!toLocalTime(date).isSame(toLocalTime(pickerDates?.value), 'minute'))
       form.setValues({ tripAt: toTripAt(date) });
     setPickerDates(null);
   }

@@ -3,15 +3,23 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/lib/theme/tokens';
 import { useCurrentLocation } from '@/lib/tripForm/geoQueries';
-import { setEndpoints } from '@/lib/tripForm/routeChanges';
+import { isSameEndpoint, setEndpoints } from '@/lib/tripForm/routeChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import type { Endpoint } from '@/lib/tripForm/values';
 
 export function CurrentLocationButton({ form }: { form: TripForm }) {
   const { mutate, reset, data, isPending, isError } = useCurrentLocation();
 
-  function setOrigin(origin: Endpoint | null) {
-    if (origin) form.updateValues((values) => setEndpoints(values, { origin }));
+  /** The result is discarded if the user chooses a start or a saved route before it arrives. */
+  function requestOrigin() {
+    const { origin: requestedFrom, routeId } = form.values;
+    const setOrigin = (origin: Endpoint | null) =>
+      form.updateValues((values) => {
+        const isUnchanged =
+          isSameEndpoint(values.origin, requestedFrom) && values.routeId === routeId;
+        return origin && isUnchanged ? setEndpoints(values, { origin }) : values;
+      });
+    mutate(undefined, { onSuccess: setOrigin });
   }
 
   const cause = isError ? 'Your location couldn’t be found.' : 'Location access is off.';
@@ -22,7 +30,7 @@ export function CurrentLocationButton({ form }: { form: TripForm }) {
         icon="crosshairs-gps"
         label="Use my location"
         loading={isPending}
-        onPress={() => mutate(undefined, { onSuccess: setOrigin })}
+        onPress={requestOrigin}
         style={styles.button}
       />
       {(isError || data === null) && (

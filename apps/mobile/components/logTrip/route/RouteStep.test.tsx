@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { loadDraft } from '@/lib/tripForm/storage';
 import { FAKE_LOCATIONS } from '@/test/fakeRoutingService';
-import { buildProfile } from '@/test/fixtures';
+import { ACE, buildProfile, CAL } from '@/test/fixtures';
 import { advanceTime, getButton, renderLogTrip } from '@/test/renderTripForm';
+import { buildUsedRoute } from '@/test/tripFormFixtures';
 
 const [HARBOR, LAKE] = FAKE_LOCATIONS;
 const getCoordinates = ({ lat, lng }) => ({ lat, lng });
@@ -87,19 +89,24 @@ it.each([
   [buildApiError(422, 'no_route'), /No road route found/],
   [buildApiError(503, 'geo_unavailable'), /isn’t available right now/],
   [new AxiosError('Network Error'), /without a signal/],
-])(
-  'names the cause of a failed lookup (%s) and offers a manual distance',
-  async (error, expectedMessage) => {
-    const { user, account } = await renderLogTrip();
-    account.routing.findRoute.mockRejectedValue(error);
+])('names the cause of a failed lookup (%s)', async (error, expectedMessage) => {
+  const { user, account } = await renderLogTrip();
+  account.routing.findRoute.mockRejectedValue(error);
 
-    await selectBothLocations(user);
+  await selectBothLocations(user);
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    await user.press(getButton('Enter the distance'));
-    expect(screen.getByLabelText('Distance one way')).toBeOnTheScreen();
-  },
-);
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('offers a manual distance after a failed lookup', async () => {
+  const { user, account } = await renderLogTrip();
+  account.routing.findRoute.mockRejectedValue(buildApiError(422, 'no_route'));
+  await selectBothLocations(user);
+
+  await user.press(getButton('Enter the distance'));
+
+  expect(screen.getByLabelText('Distance one way')).toBeOnTheScreen();
+});
 
 it('opens the destination search once a start is chosen', async () => {
   const { user } = await renderLogTrip();
@@ -148,3 +155,43 @@ it.each([
     expect(getButton(/^Start:/)).toBeEnabled();
   },
 );
+
+it('keeps a start that was chosen while "Use my location" was pending', async () => {
+  let resolveCoordinates;
+  const getCurrentCoordinates = () => new Promise((resolve) => (resolveCoordinates = resolve));
+  const { user } = await renderLogTrip({ adapters: { location: { getCurrentCoordinates } } });
+  await user.press(getButton('Use my location'));
+  await user.press(getButton(/^Start:/));
+  await selectLocation(user, LAKE.label);
+  await selectLocation(user, HARBOR.label);
+
+  resolveCoordinates(getCoordinates(HARBOR));
+  await advanceTime(10);
+
+  expect(getButton(`Start: ${LAKE.label}`)).toBeOnTheScreen();
+});
+
+describe('selecting a saved route on a form with other participants', () => {
+  const route = buildUsedRoute();
+  const participants = [
+    { userId: ACE.id, isDriver: true, isOneWay: false },
+    { userId: CAL.id, isDriver: false, isOneWay: false },
+  ];
+
+  it.each([
+    ['Keep mine', { routeId: route.id, participants }],
+    ['Use the usual', { routeId: route.id, participants: route.usualTrip.participants }],
+    ['Cancel', { routeId: null, participants }],
+  ])('asks first: "%s"', async (choice, expectedValues) => {
+    const { user, account } = await renderLogTrip({
+      draft: { participants },
+      replies: { 'GET /routes': { routes: [route] } },
+    });
+
+    await user.press(screen.getByRole('radio', { name: /^Office run/ }));
+    await user.press(getButton(choice));
+    await advanceTime(500);
+
+    expect(await loadDraft(account)).toMatchObject(expectedValues);
+  });
+});

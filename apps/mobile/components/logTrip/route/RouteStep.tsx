@@ -4,6 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { getErrorCode } from '@/lib/api/apiError';
 import { describeLookupError } from '@/lib/tripForm/geoQueries';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
+import { RemovalNotice } from '../RemovalNotice';
 import { CurrentLocationButton } from './CurrentLocationButton';
 import { DistanceCard } from './DistanceCard';
 import { EndpointCard } from './EndpointCard';
@@ -33,6 +34,7 @@ export function RouteStep({ form, lookup, onSearch, onRouteSelected }: RouteStep
           actions={getErrorCode(lookup.error) === 'no_route' ? undefined : [retryAction]}
         />
       )}
+      <RemovalNotice form={form} removal="distance" />
       <DistanceCard form={form} isLookingUp={lookup.isFetching} />
       <SavedRouteList form={form} onSelected={onRouteSelected} />
     </>

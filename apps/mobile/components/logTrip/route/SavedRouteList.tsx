@@ -1,17 +1,23 @@
 import { formatDistance } from '@pitsplit/shared';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import type { SavedRoute } from '@/lib/api/generated';
-import { applySavedRoute } from '@/lib/tripForm/initialValues';
+import type { StoredRoute } from '@/lib/sync/resources/routes';
+import { applyRoutePath, applySavedRoute, wouldReplaceEntries } from '@/lib/tripForm/initialValues';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { getTripTitle } from '@/lib/trips/describeTrip';
 
 export function SavedRouteList({ form, onSelected }: { form: TripForm; onSelected: () => void }) {
   const { context, values } = form;
+  // The route outlasts the open state, so that the dialog keeps its text while it closes.
+  const [requestedRoute, setRequestedRoute] = useState<StoredRoute | null>(null);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (context.routes.length === 0) {
-    return context.previousTrip ? null : (
+    return context.editedTrip ? null : (
       <EmptyState
         compact
         title="No saved routes"
@@ -20,12 +26,21 @@ export function SavedRouteList({ form, onSelected }: { form: TripForm; onSelecte
     );
   }
 
-  function selectRoute(route: SavedRoute) {
-    // An edit takes the path only: the trip keeps its own vehicle, price and participants.
-    const source =
-      (context.previousTrip ?? values.keptSnapshot) ? { ...route, lastTrip: null } : route;
-    form.updateValues((current) => applySavedRoute(current, source, context));
+  function applyRoute(route: StoredRoute, { withUsualTrip }: { withUsualTrip: boolean }) {
+    form.updateValues((current) =>
+      withUsualTrip ? applySavedRoute(current, route, context) : applyRoutePath(current, route),
+    );
+    setIsDialogOpen(false);
     onSelected();
+  }
+
+  function selectRoute(route: StoredRoute) {
+    // An edit takes the path only: the trip keeps its own vehicle, price and participants.
+    if (context.editedTrip) return applyRoute(route, { withUsualTrip: false });
+    if (!wouldReplaceEntries(values, route, context))
+      return applyRoute(route, { withUsualTrip: true });
+    setRequestedRoute(route);
+    setIsDialogOpen(true);
   }
 
   return (
@@ -45,6 +60,22 @@ export function SavedRouteList({ form, onSelected }: { form: TripForm; onSelecte
           />
         ))}
       </ListGroup>
+      {requestedRoute && (
+        <ConfirmDialog
+          visible={isDialogOpen}
+          title="Use the usual?"
+          message={`“${requestedRoute.name}” has its usual ride, crew and costs. They would replace the ones you entered.`}
+          confirmLabel="Use the usual"
+          onConfirm={() => applyRoute(requestedRoute, { withUsualTrip: true })}
+          onCancel={() => setIsDialogOpen(false)}
+        >
+          <Button
+            variant="outline"
+            label="Keep mine"
+            onPress={() => applyRoute(requestedRoute, { withUsualTrip: false })}
+          />
+        </ConfirmDialog>
+      )}
     </Section>
   );
 }

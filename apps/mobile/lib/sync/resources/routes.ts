@@ -1,67 +1,86 @@
+import { applyTripToUsualTrip, type UsualTrip } from '@pitsplit/shared';
 import { z } from 'zod';
 import * as api from '@/lib/api/generated';
 import { pickRoutePath, type RoutePath } from '@/lib/trips/routePath';
 import { overlayWrites, type Projected } from '../projection/overlayWrites';
 import type { TrackedWrite } from '../projection/trackWrites';
-import { currencySchema, extraCostSchema, routePathSchema, type StoredTrip } from '../records';
+import { currencySchema, extraCostSchema, routePathSchema } from '../records';
 import { buildNavigationFix, createKindGuard, type Resource, type WriteContext } from './resource';
-import { isLatestUse, listLaterTrips } from './vehicles';
+import { isTripWrite } from './trips';
+import { projectLastUsedAt } from './vehicles';
 
-export const routeSchema = routePathSchema.extend({
+const usualTripSchema = z.object({
+  vehicleId: z.string().nullable(),
+  isReturn: z.boolean(),
+  currency: currencySchema,
+  participants: z.array(
+    z.object({ userId: z.string(), isDriver: z.boolean(), isOneWay: z.boolean() }),
+  ),
+  payerIds: z.array(z.string()).nullable(),
+  extraCosts: z.array(extraCostSchema),
+});
+
+const routeEntitySchema = routePathSchema.extend({
   id: z.string(),
   name: z.string(),
   distanceKm: z.number(),
   lastUsedAt: z.string().nullable(),
-  lastTrip: z
-    .object({
-      vehicleId: z.string().nullable(),
-      isReturn: z.boolean(),
-      currency: currencySchema,
-      participants: z.array(
-        z.object({ userId: z.string(), isDriver: z.boolean(), isOneWay: z.boolean() }),
-      ),
-      payerIds: z.array(z.string()).nullable(),
-      extraCosts: z.array(extraCostSchema),
-      fuelCostOverrideCents: z.number().nullable(),
-    })
-    .nullable(),
+  usualTrip: usualTripSchema.nullable().default(null),
 });
 
-export const routeOperationSchema = z.object({
-  kind: z.enum(['route.create', 'route.rename', 'route.delete']),
-  payload: z.object({ entity: routeSchema }),
-});
+/** The cache of version 1.0 has the usual trip under the name `lastTrip`. */
+export const routeSchema = routeEntitySchema
+  .extend({ lastTrip: usualTripSchema.nullish() })
+  .transform(({ lastTrip = null, ...route }) => ({
+    ...route,
+    usualTrip: route.usualTrip ?? lastTrip,
+  }));
 
-type SavedRoute = z.output<typeof routeSchema>;
+export const routeOperationSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.enum(['route.create', 'route.rename', 'route.delete']),
+    payload: z.object({ entity: routeEntitySchema }),
+  }),
+  z.object({
+    kind: z.literal('route.setUsualTrip'),
+    payload: z.object({ entity: routeEntitySchema.extend({ usualTrip: usualTripSchema }) }),
+  }),
+]);
+
+type RouteOperation = z.output<typeof routeOperationSchema>;
+export type StoredRoute = z.output<typeof routeEntitySchema>;
 
 const KINDS = {
   'route.create': { action: 'create', label: 'New saved route' },
   'route.rename': { action: 'update', label: 'Route renamed' },
+  'route.setUsualTrip': { action: 'update', label: 'Usual lap changed' },
   'route.delete': { action: 'remove', label: 'Route deleted' },
 } as const;
 
 const isRouteWrite = createKindGuard(KINDS);
 
-export const routeResource: Resource<z.output<typeof routeOperationSchema>> = {
+export const routeResource: Resource<RouteOperation> = {
   kinds: KINDS,
   changedResource: 'routes',
   icon: 'map-marker-path',
 
-  sendWrite(request, { kind, payload: { entity } }) {
-    const { id, name, distanceKm } = entity;
-    if (kind === 'route.delete') return api.deleteRoute({ ...request, path: { id } });
-    if (kind === 'route.rename')
-      return api.renameRoute({ ...request, path: { id }, body: { name } });
-    return api.createRoute({
-      ...request,
-      body: { ...pickRoutePath(entity), id, name, distanceKm },
-    });
+  sendWrite(request, { kind, payload }) {
+    const { id, name, distanceKm, usualTrip } = payload.entity;
+    const path = { id };
+    if (kind === 'route.delete') return api.deleteRoute({ ...request, path });
+    if (kind === 'route.rename') return api.renameRoute({ ...request, path, body: { name } });
+    if (kind === 'route.setUsualTrip') {
+      return api.setUsualTrip({ ...request, path, body: payload.entity.usualTrip });
+    }
+    const body = { ...pickRoutePath(payload.entity), id, name, distanceKm };
+    return api.createRoute({ ...request, body: usualTrip ? { ...body, usualTrip } : body });
   },
 
   describeWrite: ({ payload }) => ({ subject: payload.entity.name }),
 
   findResolution({ kind }, { code }) {
-    if (code === 'not_found') return { reason: 'This route was deleted on another phone.' };
+    if (code === 'not_found')
+      return { reason: 'This route was deleted on another phone.', canRetry: false };
     return { fixes: kind === 'route.delete' ? [] : [buildNavigationFix('/saved-routes')] };
   },
 
@@ -69,42 +88,71 @@ export const routeResource: Resource<z.output<typeof routeOperationSchema>> = {
     stopped.kind === 'route.create' ? { ...operation, kind: stopped.kind } : operation,
 };
 
-function applyTripToRoute(route: Projected<SavedRoute>, trip: StoredTrip): Projected<SavedRoute> {
-  if (trip.routeId !== route.id || !isLatestUse(trip, route.lastUsedAt)) return route;
-  return { ...route, lastUsedAt: trip.tripAt, lastTrip: routeSchema.shape.lastTrip.parse(trip) };
+/** Each write changes only the field that its request has. */
+function applyOperation(current: StoredRoute, { kind, payload: { entity } }: RouteOperation) {
+  if (kind === 'route.rename') return { ...current, name: entity.name };
+  if (kind === 'route.setUsualTrip') return { ...current, usualTrip: entity.usualTrip };
+  return kind === 'route.delete' ? null : current;
 }
 
-/** Saved routes with their pending changes and latest pending trip, most recently used first. */
+function projectUsualTrip({ id, usualTrip }: StoredRoute, writes: readonly TrackedWrite[]) {
+  return writes
+    .filter(isTripWrite)
+    .filter(({ state }) => state === 'pending')
+    .reduce(
+      (current, { payload }) => applyTripToUsualTrip({ id, usualTrip: current }, payload.entity),
+      usualTrip,
+    );
+}
+
+/** Saved routes with their pending changes and trips, most recently used first. */
 export function projectRoutes(
-  routes: readonly SavedRoute[],
+  routes: readonly StoredRoute[],
   writes: readonly TrackedWrite[],
-): Projected<SavedRoute>[] {
-  const getLastUsedMs = ({ lastUsedAt }: SavedRoute) => (lastUsedAt ? Date.parse(lastUsedAt) : 0);
-  return overlayWrites(routes, writes.filter(isRouteWrite))
-    .map((route) => listLaterTrips(writes, route.id).reduce(applyTripToRoute, route))
+): Projected<StoredRoute>[] {
+  const getLastUsedMs = ({ lastUsedAt }: StoredRoute) => (lastUsedAt ? Date.parse(lastUsedAt) : 0);
+  return overlayWrites(routes, writes.filter(isRouteWrite), applyOperation)
+    .map((route) => ({
+      ...route,
+      usualTrip: projectUsualTrip(route, writes),
+      lastUsedAt: projectLastUsedAt(route, 'routeId', writes),
+    }))
     .sort((a, b) => getLastUsedMs(b) - getLastUsedMs(a));
 }
 
 export async function createRoute(
   context: WriteContext,
-  draft: RoutePath & Pick<SavedRoute, 'name' | 'distanceKm'>,
-): Promise<SavedRoute> {
-  const entity: SavedRoute = {
+  draft: RoutePath & Pick<StoredRoute, 'name' | 'distanceKm'> & { usualTrip?: UsualTrip },
+): Promise<StoredRoute> {
+  const entity: StoredRoute = {
     ...pickRoutePath(draft),
     id: context.createUuid(),
     name: draft.name,
     distanceKm: draft.distanceKm,
     lastUsedAt: null,
-    lastTrip: null,
+    usualTrip: draft.usualTrip ?? null,
   };
   await context.submitWrite({ kind: 'route.create', payload: { entity } });
   return entity;
 }
 
-export function renameRoute(context: WriteContext, route: SavedRoute, name: string): Promise<void> {
+export function renameRoute(
+  context: WriteContext,
+  route: StoredRoute,
+  name: string,
+): Promise<void> {
   return context.submitWrite({ kind: 'route.rename', payload: { entity: { ...route, name } } });
 }
 
-export function deleteRoute(context: WriteContext, route: SavedRoute): Promise<void> {
+export function setUsualTrip(
+  context: WriteContext,
+  route: StoredRoute,
+  usualTrip: UsualTrip,
+): Promise<void> {
+  const entity = { ...route, usualTrip };
+  return context.submitWrite({ kind: 'route.setUsualTrip', payload: { entity } });
+}
+
+export function deleteRoute(context: WriteContext, route: StoredRoute): Promise<void> {
   return context.submitWrite({ kind: 'route.delete', payload: { entity: route } });
 }
