@@ -62,8 +62,8 @@ test('a misspelt switch is refused by name', async () => {
 });
 
 test.each([
-  ['recoverAccount', {}],
-  ['createGuest', {}],
+  ['recoverAccount', { body: {} }],
+  ['createGuest', { body: {} }],
   ['voidSettlement', { path: { id: randomUUID() } }],
   ['listTrips', { query: { q: 'lake' } }],
 ])('%s is refused as unsupported', async (operationId, options) => {
