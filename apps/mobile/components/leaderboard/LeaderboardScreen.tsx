@@ -49,18 +49,18 @@ export function LeaderboardScreen() {
           onChange={setMetric}
         />
         <RadioChips label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
-        {rankings && <RankingsCard rankings={rankings} />}
+        {rankings && (
+          <View style={styles.results}>
+            <RankingsNotice rankings={rankings} />
+            <RankingsCard rankings={rankings} />
+          </View>
+        )}
         {!rankings && (error ? <LoadError error={error} /> : <SkeletonRows rowCount={4} />)}
       </View>
-      {rankings && (
-        <>
-          <RankingsNotice rankings={rankings} />
-          <FunFactCard totalKm={rankings.viewerKm} />
-        </>
-      )}
+      {rankings && <FunFactCard totalKm={rankings.viewerKm} />}
       <BadgeSection />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ rankings: { gap: spacing.xs } });
+const styles = StyleSheet.create({ rankings: { gap: spacing.xs }, results: { gap: spacing.md } });

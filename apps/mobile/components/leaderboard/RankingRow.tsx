@@ -62,7 +62,13 @@ export function RankingRow({ entry, isOnShareCard }: RankingRowProps) {
 
 const styles = StyleSheet.create({
   // The score wraps to its own line when it does not fit beside the whole name.
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginBottom: 2,
+  },
   user: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   rank: { flexShrink: 0 },
   name: { flexShrink: 1, minWidth: 0 },

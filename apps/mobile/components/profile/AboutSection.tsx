@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/toast';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
-import { useSupport } from '@/lib/profile/useSupport';
+import { useSupportContact } from '@/lib/profile/useSupportContact';
 import { openWebsite } from './openWebsite';
 
 const SUPPORT_ROW = { icon: 'racing-helmet', title: 'Contact support' } as const;
@@ -25,8 +25,8 @@ function composeEmail(address: string) {
 }
 
 function SupportRow() {
-  const { data, isError, refetch } = useSupport();
-  if (!data) {
+  const { data: supportContact, isError, refetch } = useSupportContact();
+  if (supportContact === undefined) {
     return isError ? (
       <ListRow
         {...SUPPORT_ROW}
@@ -38,7 +38,6 @@ function SupportRow() {
     );
   }
 
-  const { supportContact } = data;
   return supportContact === null ? (
     <ListRow {...SUPPORT_ROW} subtitle="This server has no contact address" />
   ) : (

@@ -7,7 +7,7 @@ import { useLedger } from '@/lib/queries/ledger';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useSession } from '@/lib/session/SessionProvider';
 import { formatChangeCount } from '@/lib/sync/summarizeSync';
-import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
+import { useUnsentWriteCount } from '@/lib/queries/useUnsentWrites';
 import { useUserLabeler } from '@/lib/users/useUserLabeler';
 import { RequestDialog } from './RequestDialog';
 
@@ -50,7 +50,7 @@ export function DeleteAccountDialog({
   onClose: () => void;
 }) {
   const { deleteAccount } = useSession();
-  const unsentWriteCount = useUnsentWrites().length;
+  const unsentWriteCount = useUnsentWriteCount();
 
   return (
     <RequestDialog

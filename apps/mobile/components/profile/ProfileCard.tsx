@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AvatarSprite } from '@/components/arcade/AvatarSprite';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PixelNumber } from '@/components/ui/PixelNumber';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import type { Profile } from '@/lib/api/generated';
+import { toLocalTime } from '@/lib/dates';
 import { useUpdateProfile } from '@/lib/queries/profile';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -25,7 +25,7 @@ export function ProfileCard({ profile }: { profile: Profile }) {
           {name}
         </PixelNumber>
         <BodyText size={13} tone="muted">
-          Playing since {dayjs(profile.createdAt).format('MMM\u00a0YYYY')}
+          Playing since {toLocalTime(profile.createdAt).format('MMM\u00a0YYYY')}
         </BodyText>
       </View>
       <IconButton icon="pencil" label="Change name" onPress={() => setIsRenaming(true)} />

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useProfile } from '@/lib/queries/profile';
 import { formatChangeCount } from '@/lib/sync/summarizeSync';
-import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
+import { useUnsentWriteCount } from '@/lib/queries/useUnsentWrites';
 import { RecoveryCodeField } from './RecoveryCodeField';
 import { useRecoveryForm } from './useRecoveryForm';
 
@@ -18,7 +18,7 @@ export function RestoreAccountSheet({
 }) {
   const form = useRecoveryForm();
   const hasRecoveryCode = useProfile().data?.hasRecoveryCode ?? false;
-  const unsentWriteCount = useUnsentWrites().length;
+  const unsentWriteCount = useUnsentWriteCount();
 
   return (
     <Sheet

@@ -1,5 +1,5 @@
 import type { CurrencyCode } from '@pitsplit/shared';
-import dayjs from 'dayjs';
+import { toLocalTime } from '@/lib/dates';
 import { useLeaderboard } from '@/lib/queries/leaderboard';
 import { usePreferences } from '@/lib/queries/profile';
 import { useAccount } from '@/lib/session/AccountContext';
@@ -26,7 +26,7 @@ export interface Rankings {
 export function useRankings(metric: Metric, period: Period) {
   const { userId: viewerId } = useAccount();
   const { distanceUnit } = usePreferences();
-  const month = period === 'month' ? dayjs() : undefined;
+  const month = period === 'month' ? toLocalTime() : undefined;
   const { data, error } = useLeaderboard(month?.format('YYYY-MM'));
 
   const rankings: Rankings | undefined = data && {

@@ -5,7 +5,8 @@ import {
   deleteOtherSessions,
 } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
-import { getProfileQuery } from './profile';
+import { getProfileQuery, getRequestOptions } from '@/lib/sync/queries';
+import { profileSchema } from '@/lib/sync/records';
 
 /** A recovery code is a secret, so the mutation cache drops it on reset. */
 const SECRET_MUTATION_OPTIONS = { gcTime: 0 };
@@ -21,11 +22,15 @@ export function useCreatePendingRecoveryCode() {
 
 export function useConfirmRecoveryCode() {
   const account = useAccount();
-  const { client, queryClient } = account;
   return useMutation({
     ...SECRET_MUTATION_OPTIONS,
-    mutationFn: (recoveryCode: string) => confirmRecoveryCode({ client, body: { recoveryCode } }),
-    onSuccess: ({ data }) => queryClient.setQueryData(getProfileQuery(account).queryKey, data),
+    mutationFn: (recoveryCode: string) =>
+      confirmRecoveryCode({ ...getRequestOptions(account), body: { recoveryCode } }),
+    onSuccess: ({ data }) =>
+      account.queryClient.setQueryData(
+        getProfileQuery(account).queryKey,
+        profileSchema.parse(data),
+      ),
   });
 }
 

@@ -12,11 +12,12 @@ export const SessionContext = createContext<StoreApi<SessionState> | null>(null)
 const storesByAdapters = new WeakMap<PlatformAdapters, StoreApi<SessionState>>();
 
 function getSessionStore(adapters: PlatformAdapters): StoreApi<SessionState> {
-  const { apiUrl, secureStorage, createUuid } = adapters;
+  const { apiUrl, languageTags, secureStorage, createUuid } = adapters;
   const store =
     storesByAdapters.get(adapters) ??
     createSessionStore({
       apiUrl,
+      languageTags,
       secureStorage,
       createUuid,
       storage: AsyncStorage,

@@ -64,6 +64,14 @@ describe('without stored credentials', () => {
     expect(store.getState().account).toMatchObject({ userId: BEA.id, token: 'new' });
   });
 
+  it('opens an account whose currency this release does not know', async () => {
+    api.replies['GET /me'] = buildProfile({ ...BEA, currency: 'XTS' });
+
+    await store.getState().startSession();
+
+    expect(store.getState().account).toMatchObject({ userId: BEA.id });
+  });
+
   it('reports secure storage that refuses the new credentials', async () => {
     secureStorage.setItem.mockRejectedValueOnce(new Error('keychain locked'));
 
@@ -212,6 +220,19 @@ describe('with stored credentials', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(store.getState().signOutNotice).toEqual({ isDeleted: false, unsentWriteCount: 1 });
+  });
+
+  it('counts an unreadable write as unsent after a 401', async () => {
+    await createTrip(store.getState().account, buildTripDraft());
+    const [writeKey] = await listKeys(AsyncStorage, `${getAccountKeyPrefix(ACE.id)}queue/`);
+    await store.getState().account.close();
+    await AsyncStorage.setItem(writeKey, '{"truncated');
+    await restartApp();
+    refusedReply = buildErrorResponse(401, 'unauthorized');
+
+    await syncAccount();
+
+    expect(store.getState().signOutNotice.unsentWriteCount).toBe(1);
   });
 
   describe('after a 401 from the API, with a queued trip', () => {

@@ -6,6 +6,8 @@ import { getProfileQuery } from '@/lib/sync/queries';
 import type { SecureStorage } from '@/lib/platform/adapters';
 import { getAccountKeyPrefix, listKeys } from '@/lib/sync/keyValueStorage';
 import { getCacheKey } from '@/lib/sync/queryCache';
+import { profileSchema } from '@/lib/sync/records';
+import { countUnsentWrites } from '@/lib/sync/writeQueue';
 import { openAccount, type Account, type AccountDependencies, type Credentials } from './account';
 import {
   CredentialStorageError,
@@ -74,9 +76,10 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
 
     /** Rejects, with the open account unchanged, unless the credentials of `token` are stored. */
     async function signIn(token: string) {
-      const { data: profile } = await api.getProfile({
-        client: createApiClient({ apiUrl, token }),
-      });
+      const client = createApiClient({ apiUrl, token });
+      // `profileSchema` accepts a newer server's values, which the generated validator rejects.
+      const { data } = await api.getProfile({ client, responseValidator: undefined });
+      const profile = profileSchema.parse(data);
       const credentials = { userId: profile.id, token };
       await saveCredentials(secureStorage, credentials);
 
@@ -138,8 +141,7 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
       const { account } = getState();
       if (account?.token !== token) return;
       const isDeleted = await isAccountDeleted(account.userId);
-      const { writes } = account.queue.store.getState();
-      const unsentWriteCount = writes.filter((write) => write.status !== 'acknowledged').length;
+      const unsentWriteCount = countUnsentWrites(account.queue.store.getState());
       await endSession(account, { isDeleted, notice: { isDeleted, unsentWriteCount } });
     }
 
