@@ -27,7 +27,7 @@ export const ACCOUNT_DELETION_GUIDE = html`
     <li>Your friendships, garage, saved routes, scores and badges, and your guests’ names.</li>
     <li>The places, route, ride name and earlier versions of every lap that you logged.</li>
     <li>Every lap, payment and balance that no other player with an account is part of.</li>
-    <li>Your data on this phone, and on your other phones when they next connect.</li>
+    <li>Your data on your phone, and on your other phones when they next connect.</li>
   </ul>
 
   <h2>What stays</h2>

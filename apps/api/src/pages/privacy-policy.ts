@@ -48,7 +48,7 @@ export const PRIVACY_POLICY = html`
     of a lap or saved route, and a route stays in the server’s memory for up to a day.
   </p>
   <p>
-    The map on a lap loads from Apple on an iPhone and from Google on Android, so they learn which
+    A map on a lap loads from Apple on an iPhone and from Google on Android, so they learn which
     area is shown.
   </p>
 
