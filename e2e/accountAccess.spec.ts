@@ -171,7 +171,7 @@ test('Profile shows no recovery code until one is confirmed', async ({
   await expect(page.getByRole('button', { name: /^Recovery code.*Not set/ })).toBeVisible();
 });
 
-test('a sign-out after a failed deletion keeps the queued trip and its notice across a restart', async ({
+test('a queued trip survives a failed deletion, a sign-out and a restart', async ({
   createUser,
   openPhoneAs,
   request,

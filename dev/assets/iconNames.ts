@@ -41,6 +41,7 @@ export const ICON_NAMES = [
   'information',
   'information-outline',
   'key-variant',
+  'lifebuoy',
   'lightning-bolt',
   'lock-outline',
   'magnify',

@@ -109,7 +109,7 @@ test('leaderboard with ties, long names and trips in another currency', async ({
   await captureScreen(page, 'badge-locked-at-target');
   await clickButton(page, 'Close');
   await openTab(page, 'Spend');
-  await captureScreen(page, 'leaderboard-other-currency', page.getByText('Change my currency'));
+  await captureScreen(page, 'leaderboard-other-currency', page.getByText('All time').first());
 
   await openTab(page, 'Distance');
   await addTrip(viewer, friends.slice(3), { oneWayKm: 100 });

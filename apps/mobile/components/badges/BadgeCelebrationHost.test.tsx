@@ -32,7 +32,7 @@ afterEach(() => {
   });
 });
 
-test('badges appear one at a time and advance by themselves', async () => {
+test('the next badge replaces the current one after a timeout', async () => {
   await renderHost(TWO_BADGES);
   expect(screen.getByText('Driving Hero')).toBeOnTheScreen();
   expect(screen.queryByText('Iron Butt')).toBeNull();
@@ -43,7 +43,7 @@ test('badges appear one at a time and advance by themselves', async () => {
   expect(queryCelebration()).toBeNull();
 });
 
-test('skipping reports every queued badge', async () => {
+test('skipping marks every queued badge as celebrated', async () => {
   const { user, api } = await renderHost(TWO_BADGES);
   await user.press(screen.getByRole('button', { name: 'Skip all' }));
   await advanceTime(100);
@@ -57,7 +57,7 @@ test('a badge that the server has recorded as celebrated does not appear', async
   expect(queryCelebration()).toBeNull();
 });
 
-test('a badge does not replay after a failed report and a restart', async () => {
+test('a badge does not replay after a failed request and a restart', async () => {
   const { user } = await renderHost(ONE_BADGE);
   await user.press(screen.getByRole('button', { name: 'Continue' }));
   screen.unmount();
@@ -66,7 +66,7 @@ test('a badge does not replay after a failed report and a restart', async () => 
   expect(queryCelebration()).toBeNull();
 });
 
-test('a failed report is sent again after the next sync', async () => {
+test('a failed request is retried after the next sync', async () => {
   const { user, api, account } = await renderHost(ONE_BADGE);
   await user.press(screen.getByRole('button', { name: 'Continue' }));
   await advanceTime(100);

@@ -105,11 +105,13 @@ describe('rankings', () => {
 });
 
 describe('badges', () => {
-  test('a locked badge shows its condition and progress', async () => {
+  test.each([
+    ['condition', 'Drive 1,000 km in total.'],
+    ['progress', '640 of 1,000 km'],
+  ])('a locked badge shows its %s', async (_description, expectedText) => {
     const { user } = await renderLeaderboard();
     await user.press(screen.getByRole('button', { name: 'Road Warrior, locked' }));
-    expect(screen.getByText('Drive 1,000 km in total.')).toBeOnTheScreen();
-    expect(screen.getByText('640 of 1,000 km')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('an unlocked badge shows its date', async () => {

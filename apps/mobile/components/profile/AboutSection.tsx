@@ -10,7 +10,7 @@ import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { useSupportContact } from '@/lib/profile/useSupportContact';
 import { openWebsite } from './openWebsite';
 
-const SUPPORT_ROW = { icon: 'racing-helmet', title: 'Contact support' } as const;
+const SUPPORT_ROW = { icon: 'lifebuoy', title: 'Contact support' } as const;
 const EXTERNAL_LINK = { role: 'link', trailing: <Icon name="open-in-new" size={18} /> } as const;
 
 const SERVER_PAGES: { icon: IconName; title: string; path: string }[] = [

@@ -10,10 +10,10 @@ test.each([
   expect(normalizeInviteInput(text)).toBe('K7QM2X');
 });
 
-test('upper-cases typed text and keeps its separators', () => {
+test('changes only the case of typed text', () => {
   expect(normalizeInviteInput('k7q-m2x ')).toBe('K7Q-M2X ');
 });
 
-test('does not cut a longer code down to six characters', () => {
+test('does not truncate a longer code to six characters', () => {
   expect(normalizeInviteInput('pitsplit://invite/K7QM2XY')).not.toBe('K7QM2X');
 });

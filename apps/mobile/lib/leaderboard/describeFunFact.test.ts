@@ -11,7 +11,7 @@ test('a total equal to a distance is not called further', () => {
   expect(describeFunFact(500, 'km').title).toBe('As far as Tokyo to Osaka');
 });
 
-test('distances are approximate and in the distance unit', () => {
+test('the detail uses the distance unit', () => {
   expect(describeFunFact(510, 'mi').detail).toBe(
     'That’s about 311\u00a0mi by road. You’ve covered 316.9\u00a0mi.',
   );

@@ -6,7 +6,7 @@ import { useAccount } from './AccountContext';
 const MAX_KEY_COUNT = 50;
 const KEY_SEPARATOR = ',';
 
-/** A list of keys that this phone stores for the account under `name`. The oldest keys drop out. */
+/** A list of keys that this phone stores for the account under `name`. The oldest keys are evicted. */
 export function useStoredKeys(name: string) {
   const { storage, queryClient, userId } = useAccount();
   const storageKey = getAccountKeyPrefix(userId) + name;
