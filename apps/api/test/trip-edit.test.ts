@@ -86,26 +86,48 @@ describe('deleting', () => {
 });
 
 describe('what participants see', () => {
-  test('a removed user keeps the last version that they were on, and nothing newer', async () => {
-    const { a, b, c, input, url } = await createSharedTrip();
-    await editTrip(a, input, {
-      participants: buildParticipants([a], [c]),
-      destLabel: 'Secret',
-      price: 3,
+  describe('a removed user', () => {
+    /** An edit replaces `b` with `c`, and changes the destination and the price. */
+    async function removeRider() {
+      const { a, b, c, input, url } = await createSharedTrip();
+      const participants = buildParticipants([a], [c]);
+      await editTrip(a, input, { participants, destLabel: 'Secret', price: 3 });
+      return { a, b, c, url };
+    }
+
+    test('reads the last version that they were on', async () => {
+      const { a, b, url } = await removeRider();
+      expect(await b.read(url)).toMatchObject({
+        status: 'removed',
+        destLabel: 'Malbun',
+        participants: [{ userId: a.id }, { userId: b.id, shareCents: 600 }],
+      });
     });
 
-    const removed = await b.read(url);
-    expect(removed).toMatchObject({
-      status: 'removed',
-      destLabel: 'Malbun',
-      participants: [{ userId: a.id }, { userId: b.id, shareCents: 600 }],
+    test.each(['/trips', '/trip-changes'])('gets that version from %s', async (listUrl) => {
+      const { b, url } = await removeRider();
+      expect((await b.read(listUrl)).trips).toMatchObject([await b.read(url)]);
     });
-    expect((await b.read('/trips')).trips).toEqual([removed]);
-    expect((await b.read('/trip-changes')).trips).toMatchObject([removed]);
-    expect((await b.read('/trips?q=secret')).trips).toEqual([]);
-    expect((await b.read(`/trips?userId=${c.id}`)).trips).toEqual([]);
-    expect((await b.read(`${url}/revisions`)).revisions).toEqual([]);
-    expect(await getBalances(b, a)).toEqual({});
+
+    test('cannot find the trip by a newer label', async () => {
+      const { b } = await removeRider();
+      expect((await b.read('/trips?q=secret')).trips).toEqual([]);
+    });
+
+    test('cannot find the trip by a newer participant', async () => {
+      const { b, c } = await removeRider();
+      expect((await b.read(`/trips?userId=${c.id}`)).trips).toEqual([]);
+    });
+
+    test('gets no revision for the removal', async () => {
+      const { b, url } = await removeRider();
+      expect((await b.read(`${url}/revisions`)).revisions).toEqual([]);
+    });
+
+    test('has no balance from the trip', async () => {
+      const { a, b } = await removeRider();
+      expect(await getBalances(b, a)).toEqual({});
+    });
   });
 
   test('a user who is added back sees the current version', async () => {

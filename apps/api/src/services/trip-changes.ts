@@ -1,7 +1,7 @@
 import { getTripFigures, type TripAmounts } from '@pitsplit/shared';
 import { TRIP_CHANGE_COUNT } from '@pitsplit/shared/server';
-import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
-import type { Database } from '../db/client';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { defineQuery, type Database } from '../db/client';
 import { tripParticipants, tripRevisions, trips } from '../db/schema';
 import type { ChangedTrip, TripEdit } from '../schemas/trip-revisions';
 import type { Trip } from '../schemas/trips';
@@ -12,19 +12,23 @@ const EDIT_COUNT = 10;
 
 type EditRow = TripAmounts & { tripId: string; createdAt: Date };
 
-async function listChangedTripIds(db: Database, viewerId: string): Promise<string[]> {
-  const rows = await db
+const selectChangedTripIds = defineQuery((db) =>
+  db
     .select({ tripId: tripParticipants.tripId })
     .from(tripParticipants)
-    .where(and(eq(tripParticipants.userId, viewerId), isNotNull(tripParticipants.changedAt)))
+    .where(
+      and(
+        eq(tripParticipants.userId, sql.placeholder('viewerId')),
+        isNotNull(tripParticipants.changedAt),
+      ),
+    )
     .orderBy(desc(tripParticipants.changedAt))
-    .limit(TRIP_CHANGE_COUNT);
-  return rows.map(({ tripId }) => tripId);
-}
+    .limit(TRIP_CHANGE_COUNT)
+    .prepare('select_changed_trip_ids'),
+);
 
 /** The amounts before each of the latest `EDIT_COUNT` edits of each trip, newest first. */
-async function loadEditRows(db: Database, tripIds: string[]): Promise<EditRow[]> {
-  if (tripIds.length === 0) return [];
+const selectEdits = defineQuery((db) => {
   const { before, createdAt, sequence, tripId } = tripRevisions;
   const edits = db
     .select({ before, createdAt, sequence })
@@ -42,9 +46,10 @@ async function loadEditRows(db: Database, tripIds: string[]): Promise<EditRow[]>
     })
     .from(trips)
     .crossJoinLateral(edits)
-    .where(inArray(trips.id, tripIds))
-    .orderBy(desc(edits.sequence));
-}
+    .where(eq(trips.id, sql`any(${sql.placeholder('tripIds')})`))
+    .orderBy(desc(edits.sequence))
+    .prepare('select_latest_edits');
+});
 
 /** Ends with the edit that added the viewer, and omits any that committed after `trip` was read. */
 function listViewerEdits(trip: Trip, rows: EditRow[], viewerId: string): TripEdit[] {
@@ -61,12 +66,14 @@ function listViewerEdits(trip: Trip, rows: EditRow[], viewerId: string): TripEdi
 
 /** The trips that someone else most recently changed, with the viewer's figures before each edit. */
 export async function listChangedTrips(db: Database, viewerId: string): Promise<ChangedTrip[]> {
-  const tripIds = await listChangedTripIds(db, viewerId);
+  const idRows = await selectChangedTripIds(db).execute({ viewerId });
+  if (idRows.length === 0) return [];
+  const tripIds = idRows.map(({ tripId }) => tripId);
   const changedTrips = (await loadVisibleTrips(db, viewerId, tripIds)).map(toTrip);
   const activeTripIds = changedTrips
     .filter(({ status }) => status === 'active')
     .map(({ id }) => id);
-  const editRows = await loadEditRows(db, activeTripIds);
+  const editRows = await selectEdits(db).execute({ tripIds: activeTripIds });
   return changedTrips.map((trip) => ({
     ...trip,
     edits: listViewerEdits(trip, editRows, viewerId),

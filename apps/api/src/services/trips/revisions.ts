@@ -1,51 +1,55 @@
 import { listParticipantIds } from '@pitsplit/shared';
 import { presentTrip } from '@pitsplit/shared/server';
-import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
-import type { Database } from '../../db/client';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { defineQuery, type Database } from '../../db/client';
 import { tripParticipants, tripRevisions, users } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { TripRevisionPage, TripRevisionQuery } from '../../schemas/trip-revisions';
 
 type RevisionRow = typeof tripRevisions.$inferSelect;
 
-/** Answers 404 unless the viewer is or was on the trip. */
-async function assertParticipant(db: Database, viewerId: string, tripId: string): Promise<void> {
-  const [participant] = await db
+const selectParticipant = defineQuery((db) =>
+  db
     .select({ userId: tripParticipants.userId })
     .from(tripParticipants)
-    .where(and(eq(tripParticipants.tripId, tripId), eq(tripParticipants.userId, viewerId)));
-  requireFound(participant, 'trip');
-}
+    .where(
+      and(
+        eq(tripParticipants.tripId, sql.placeholder('tripId')),
+        eq(tripParticipants.userId, sql.placeholder('viewerId')),
+      ),
+    )
+    .prepare('select_revision_viewer'),
+);
 
-/** Up to `limit + 1` revisions whose `after` has the viewer. The extra one signals another page. */
-function loadRevisionRows(
-  db: Database,
-  viewerId: string,
-  tripId: string,
-  { cursor, limit }: TripRevisionQuery,
-): Promise<RevisionRow[]> {
-  const versionWithViewer = JSON.stringify({ participants: [{ userId: viewerId }] });
-  return db
+/** The revisions whose `after` contains the JSON `versionPattern`. */
+const selectRevisions = defineQuery((db) =>
+  db
     .select()
     .from(tripRevisions)
     .where(
       and(
-        eq(tripRevisions.tripId, tripId),
-        cursor === undefined ? undefined : lt(tripRevisions.sequence, cursor),
-        sql`${tripRevisions.after} @> ${versionWithViewer}::jsonb`,
+        eq(tripRevisions.tripId, sql.placeholder('tripId')),
+        lt(tripRevisions.sequence, sql.placeholder('cursor')),
+        sql`${tripRevisions.after} @> ${sql.placeholder('versionPattern')}::jsonb`,
       ),
     )
     .orderBy(desc(tripRevisions.sequence))
-    .limit(limit + 1);
-}
+    .limit(sql.placeholder('limit'))
+    .prepare('select_revisions'),
+);
+
+const selectUsers = defineQuery((db) =>
+  db
+    .select({ id: users.id, displayName: users.displayName, kind: users.kind })
+    .from(users)
+    .where(eq(users.id, sql`any(${sql.placeholder('userIds')})`))
+    .prepare('select_revision_users'),
+);
 
 /** By id rather than by trip, so that a concurrent edit or deletion cannot omit a user. */
 async function loadUsersById(db: Database, rows: RevisionRow[]) {
   const userIds = rows.flatMap(({ before, after }) => [before, after]).flatMap(listParticipantIds);
-  const userRows = await db
-    .select({ id: users.id, displayName: users.displayName, kind: users.kind })
-    .from(users)
-    .where(inArray(users.id, [...new Set(userIds)]));
+  const userRows = await selectUsers(db).execute({ userIds: [...new Set(userIds)] });
   return new Map(userRows.map((user) => [user.id, user]));
 }
 
@@ -57,11 +61,20 @@ export async function listTripRevisions(
   db: Database,
   viewerId: string,
   tripId: string,
-  query: TripRevisionQuery,
+  { cursor = Number.MAX_SAFE_INTEGER, limit }: TripRevisionQuery,
 ): Promise<TripRevisionPage> {
-  await assertParticipant(db, viewerId, tripId);
-  const candidates = await loadRevisionRows(db, viewerId, tripId, query);
-  const rows = candidates.slice(0, query.limit);
+  const [participant] = await selectParticipant(db).execute({ tripId, viewerId });
+  requireFound(participant, 'trip');
+
+  const versionPattern = JSON.stringify({ participants: [{ userId: viewerId }] });
+  // The extra row signals another page.
+  const candidates = await selectRevisions(db).execute({
+    tripId,
+    cursor,
+    versionPattern,
+    limit: limit + 1,
+  });
+  const rows = candidates.slice(0, limit);
   const lastRow = rows.at(-1);
   const usersById = await loadUsersById(db, rows);
   const isAddition = ({ before }: RevisionRow) => !listParticipantIds(before).includes(viewerId);
