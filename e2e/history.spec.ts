@@ -2,16 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { clickButton } from './support/account';
 import { addGuest, addSettlement, getTripRows } from './support/ledger';
 import { expect, test } from './support/test';
-import { addFriends, addTrip } from './support/users';
+import { addFriends, addTrip, type TestUser } from './support/users';
 
-test('history pages to the oldest trip and finds it by location', async ({
-  createUser,
-  openPhoneAs,
-}) => {
+/** Adds a trip to Café Lumière, then enough newer trips to move it past the first page. */
+async function addTwoPagesOfTrips(user: TestUser) {
+  const guest = await addGuest(user, 'Gus');
+  await addTrip(user, [guest], { destLabel: 'Café Lumière', tripAt: '2025-03-01T09:00:00+01:00' });
+  for (let index = 0; index < 35; index += 1) await addTrip(user, [guest]);
+}
+
+test('history pages to the oldest trip', async ({ createUser, openPhoneAs }) => {
   const ace = await createUser('Ace');
-  const guest = await addGuest(ace, 'Gus');
-  await addTrip(ace, [guest], { destLabel: 'Café Lumière', tripAt: '2025-03-01T09:00:00+01:00' });
-  for (let index = 0; index < 35; index += 1) await addTrip(ace, [guest]);
+  await addTwoPagesOfTrips(ace);
   const phone = await openPhoneAs(ace);
   await clickButton(phone, 'See all');
 
@@ -19,12 +21,23 @@ test('history pages to the oldest trip and finds it by location', async ({
     await getTripRows(phone).last().scrollIntoViewIfNeeded();
     expect(await getTripRows(phone).last().textContent()).toContain('Café Lumière');
   }).toPass();
+});
 
-  await phone.getByRole('textbox', { name: 'Search by place' }).fill('café');
+test('a search matches every word in a trip past the first page', async ({
+  createUser,
+  openPhoneAs,
+}) => {
+  const ace = await createUser('Ace');
+  await addTwoPagesOfTrips(ace);
+  const phone = await openPhoneAs(ace);
+  await clickButton(phone, 'See all');
+
+  await phone.getByRole('textbox', { name: 'Search by place' }).fill('lumiere home café');
+
   await expect(getTripRows(phone)).toHaveText([/Café Lumière/]);
 });
 
-test('scrolling through 2,000 trips unmounts the rows left behind', async ({
+test('scrolling through 2,000 trips unmounts the off-screen rows', async ({
   createUser,
   openPhoneAs,
 }) => {
@@ -68,8 +81,7 @@ test('history filters by a former friend from before the cached trips', async ({
   await addTrip(ace, [bea], { destLabel: 'Old Town', tripAt: '2025-03-01T09:00:00+01:00' });
   await addSettlement(bea, ace, 600);
   await bea.callApi('DELETE', `/friends/${ace.id}`);
-  const guest = await addGuest(ace, 'Gus');
-  for (let index = 0; index < 35; index += 1) await addTrip(ace, [guest]);
+  await addTwoPagesOfTrips(ace);
   const phone = await openPhoneAs(ace);
   await clickButton(phone, 'See all');
 

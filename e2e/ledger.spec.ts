@@ -126,7 +126,7 @@ test('a participant sees what an edit changed', async ({ ace, bea, openPhoneAs }
   await expect(revision).toContainText('Your share: $6.00 → $8.00');
 });
 
-test('a participant whom an edit removed keeps a row that says so', async ({
+test('a participant whom an edit removed keeps a REMOVED row', async ({
   ace,
   bea,
   openPhoneAs,
@@ -143,7 +143,7 @@ test('a participant whom an edit removed keeps a row that says so', async ({
   await expect(phone.getByText('Ace removed you from this lap')).toBeVisible();
 });
 
-test('a guest is reminded, settled with and removed', async ({ ace, openPhoneAs }) => {
+test('a guest’s reminder has the exact amount', async ({ ace, openPhoneAs }) => {
   await addTrip(ace, [await addGuest(ace, 'Gus')]);
   const phone = await openPhoneAs(ace);
   await openFriendLedger(phone, 'Gus');
@@ -152,7 +152,12 @@ test('a guest is reminded, settled with and removed', async ({ ace, openPhoneAs 
   const download = phone.waitForEvent('download');
   await phone.getByRole('button', { name: 'Share a reminder' }).click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain('you owe me $6.00');
+});
 
+test('a guest can be removed after settling up', async ({ ace, openPhoneAs }) => {
+  await addTrip(ace, [await addGuest(ace, 'Gus')]);
+  const phone = await openPhoneAs(ace);
+  await openFriendLedger(phone, 'Gus');
   await settleUp(phone);
   await expect(getBalanceHeadline(phone)).toHaveText('All square$0.00');
 

@@ -13,7 +13,7 @@ test('renaming a paid trip announces no debt', async ({ ace, bea, openPhoneAs })
   ).toBeVisible();
 });
 
-test('a rider whom an edit adds sees when, and no earlier edit', async ({
+test('the revisions of a rider whom an edit adds start with that addition', async ({
   ace,
   bea,
   openPhoneAs,

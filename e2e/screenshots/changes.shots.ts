@@ -1,5 +1,4 @@
 import { clickButton } from '../support/account';
-import { markAllBadgesCelebrated } from '../support/badges';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/friendPair';
 import {
@@ -18,7 +17,6 @@ const REDUCED_MOTION = { reducedMotion: 'reduce' } as const;
 
 test('settle up while the balance changes', async ({ ace, bea, openPhoneAs }) => {
   await addTrip(ace, [bea], { fuelCostOverrideCents: 6000 });
-  await markAllBadgesCelebrated(ace);
   const page = await openPhoneAs(ace, REDUCED_MOTION);
   await openFriendLedger(page, 'Bea');
   await clickButton(page, 'Settle up');
@@ -45,9 +43,9 @@ test('change notices and revisions', async ({ ace, bea, openPhoneAs }) => {
   const guest = await addGuest(bea, 'Grandpa Lou');
   const editedTrip = await addTrip(bea, [ace], { destLabel: 'Airport' });
   for (const price of [1.6, 1.7, 1.8, 1.9]) await editTrip(bea, editedTrip, { price });
-  const participants = [ace, bea, guest].map(({ id }) => ({ userId: id, isDriver: id !== ace.id }));
-  await editTrip(bea, await addTrip(bea, [guest]), { participants });
-  await markAllBadgesCelebrated(ace);
+  const participants = [ace, bea, guest].map(({ id }) => ({ userId: id, isDriver: id === bea.id }));
+  const extraCosts = [{ kind: 'parking', amountCents: 900, payerId: ace.id }];
+  await editTrip(bea, await addTrip(bea, [guest]), { participants, extraCosts });
   const page = await openPhoneAs(ace, REDUCED_MOTION);
   await expect(page.getByText('added you to a lap')).toBeVisible();
   await captureScreen(page, 'ledger-notices', page.getByText('See what changed'));
@@ -66,7 +64,6 @@ test('equal names', async ({ ace, createUser, openPhoneAs }) => {
   await addFriends(ace, ...friends);
   await addTrip(ace, friends);
   for (const friend of friends.slice(-2)) await friend.callApi('DELETE', '/me');
-  await markAllBadgesCelebrated(ace);
   const page = await openPhoneAs(ace, REDUCED_MOTION);
   await expect(getLedgerEntry(page, '#')).toHaveCount(names.length);
   await captureScreen(page, 'ledger-equal-names', getLedgerEntry(page, '#').last());
@@ -88,7 +85,6 @@ test('a former friend and a removed guest', async ({ ace, bea, openPhoneAs }) =>
   await addTrip(ace, [guest]);
   await addSettlement(ace, ace, 600, { fromUser: guest.id });
   await ace.callApi('DELETE', `/guests/${guest.id}`);
-  await markAllBadgesCelebrated(ace);
   const page = await openPhoneAs(ace, REDUCED_MOTION);
   await getTripRows(page).filter({ hasText: 'Airport' }).click();
   await clickButton(page, 'Delete lap');

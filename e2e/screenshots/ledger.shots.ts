@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { clickButton } from '../support/account';
-import { markAllBadgesCelebrated } from '../support/badges';
 import { captureScreen } from '../support/captureScreen';
 import {
   addGuest,
@@ -56,7 +55,6 @@ const test = baseTest.extend<{ group: Record<'ace' | 'mika' | 'dev', TestUser> }
     const extraCosts = [{ kind: 'parking', amountCents: 800, payerId: mika.id }];
     const riders = [mika, await addGuest(ace, 'Grandpa Lou')];
     await addRoutedTrip(ace, riders, await findSampleRoute(ace), { extraCosts });
-    await markAllBadgesCelebrated(ace);
     await provideFixture({ ace, mika, dev });
   },
 });
@@ -146,7 +144,6 @@ test('long names, large amounts and changed trips', async ({ createUser, openPho
   await addTrip(friend, [ace], { currency: 'CAD', fuelCostOverrideCents: 2_469_134 });
   await friend.callApi('DELETE', `/trips/${(await addTrip(friend, [ace])).id}`);
   await editTrip(friend, await addTrip(friend, [ace]), { price: 1.659, oneWayKm: 64, destLabel });
-  await markAllBadgesCelebrated(ace);
   const page = await openPhoneAs(ace, REDUCED_MOTION);
   await expect(page.getByRole('button', { name: 'See what changed' })).toBeVisible();
   await captureScreen(page, 'ledger-long');

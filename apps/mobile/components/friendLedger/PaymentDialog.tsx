@@ -29,10 +29,6 @@ export function PaymentDialog({
   const { entry, currency, amountCents, possibleDuplicate } = request;
   const netCents = getBalanceCents(entry, currency);
   const remainingCents = Math.abs(netCents) - amountCents;
-  const effect =
-    remainingCents > 0
-      ? `${formatAmount(remainingCents, currency)} stays open.`
-      : 'That clears this balance.';
   const labels = possibleDuplicate
     ? {
         title: 'A second payment?',
@@ -40,6 +36,13 @@ export function PaymentDialog({
         cancelLabel: 'No, don’t record it',
       }
     : { title: 'Mark as paid?', confirmLabel: 'Yes, it’s paid' };
+
+  function describeEffect(): string {
+    const remainder = remainingCents > 0 ? formatAmount(remainingCents, currency) : null;
+    if (possibleDuplicate) return `A second one would leave ${remainder ?? 'nothing'} open.`;
+    const effect = remainder ? `${remainder} stays open.` : 'That clears this balance.';
+    return `${effect} PitSplit only records the payment, it moves no money.`;
+  }
 
   return (
     <ConfirmDialog {...dialogProps} {...labels}>
@@ -55,8 +58,7 @@ export function PaymentDialog({
         tone="highlight"
       />
       <BodyText tone="muted" align="center">
-        {effect}
-        {!possibleDuplicate && ' PitSplit only records the payment, it moves no money.'}
+        {describeEffect()}
       </BodyText>
     </ConfirmDialog>
   );

@@ -86,17 +86,17 @@ describe('the toast', () => {
     return messages;
   }
 
-  it('says recorded once the server has the payment', async () => {
+  it('reports an acknowledged payment as recorded', async () => {
     expect(await listToastMessages(buildSettlement())).toEqual(['Payment recorded.']);
   });
 
-  it('says saved on this phone while the server is unreachable', async () => {
+  it('reports an unsent payment as saved on the phone', async () => {
     expect(await listToastMessages(undefined)).toEqual([
       expect.stringContaining('saved on this phone'),
     ]);
   });
 
-  it('claims nothing for a refused payment', async () => {
+  it('is omitted for a refused payment', async () => {
     expect(await listToastMessages(buildErrorResponse(409, 'overpayment'))).toEqual([]);
   });
 });
@@ -146,7 +146,7 @@ describe('when the balance changes while the sheet is open', () => {
     expect(await screen.findByDisplayValue('9.00')).toBeOnTheScreen();
   });
 
-  it('says what the balance was', async () => {
+  it('shows the previous balance', async () => {
     const { syncLedger } = await openSheet();
     await syncLedger(buildLedgerOwing(900));
     expect(await screen.findByText(/Before, Bea owed you \$6\.00/)).toBeOnTheScreen();
@@ -160,7 +160,7 @@ describe('when the balance changes while the sheet is open', () => {
     expect(await screen.findByText(/^\$3\.00 stays open\. PitSplit/)).toBeOnTheScreen();
   });
 
-  it('withdraws an open confirmation', async () => {
+  it('closes an open confirmation', async () => {
     const { pressButtons, syncLedger } = await openSheet();
     await pressButtons('Mark paid');
     await syncLedger(buildLedgerOwing(900));

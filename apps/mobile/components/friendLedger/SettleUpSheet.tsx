@@ -31,7 +31,7 @@ import { PaymentDialog } from './PaymentDialog';
 
 const OUTCOME_MESSAGES = {
   applied: 'Payment recorded.',
-  pending: 'Payment saved on this phone, to be sent as soon as possible.',
+  pending: 'Payment saved on this phone. It will be sent automatically.',
   blocked: 'Payment on hold. It doesn’t count until an earlier change is fixed.',
 };
 

@@ -24,7 +24,7 @@ import { AmountHeadline } from './AmountHeadline';
 
 const OUTCOME_MESSAGES = {
   applied: 'Payment voided.',
-  pending: 'Void saved on this phone, to be sent as soon as possible.',
+  pending: 'Void saved on this phone. It will be sent automatically.',
   blocked: 'Void on hold. The payment counts until an earlier change is fixed.',
 };
 

@@ -8,6 +8,7 @@ import {
   buildLedgerEntry,
   buildParticipant,
   buildStoredTrip,
+  CAL,
 } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
 import { renderScreen } from '@/test/renderScreen';
@@ -38,8 +39,14 @@ it('shows each participant’s share instead of a debt', async () => {
   expect(otherRow).toHaveTextContent('BeaRider$6.00share');
 });
 
+it('shows who fronted a share that two drivers paid', async () => {
+  const drivers = [ACE, BEA].map((user) => buildParticipant(user, { isDriver: true }));
+  await renderTrip(buildStoredTrip({ participants: [...drivers, buildParticipant(CAL)] }));
+  expect(await screen.findByText(/Fronted: \$2\.00 by you and \$2\.00 by Bea/)).toBeOnTheScreen();
+});
+
 describe('the route preview', () => {
-  it('hands the route to the platform’s map', async () => {
+  it('passes the route to the platform’s map', async () => {
     const RouteMap = jest.fn(() => null);
     await renderTrip(buildStoredTrip({ polyline: ROUTE_POLYLINE }), { adapters: { RouteMap } });
     await screen.findByRole('img', { name: 'Map of the route' });

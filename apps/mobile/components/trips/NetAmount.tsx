@@ -14,7 +14,14 @@ export function NetAmount({ amount, tone, isCounted }: NetAmountProps) {
   if (isCounted) return <RowAmount value={amount} tone={tone} />;
   return (
     <>
-      <BodyText bold tone="muted" align="right" style={styles.struck}>
+      <BodyText
+        bold
+        tone="muted"
+        align="right"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.struck}
+      >
         {amount}
       </BodyText>
       <BodyText size={13} tone="muted" align="right">

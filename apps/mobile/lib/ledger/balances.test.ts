@@ -2,7 +2,7 @@ import { ACE, BEA, buildLedgerEntry, CAL } from '@/test/fixtures';
 import { sortLedgerEntries, sumBalancesByCurrency } from './balances';
 
 describe('sumBalancesByCurrency', () => {
-  it('keeps what is owed apart from what is owing', () => {
+  it('sums receivables separately from payables', () => {
     const entries = [
       buildLedgerEntry(BEA, { netCents: 600 }),
       buildLedgerEntry(CAL, { netCents: -250 }),

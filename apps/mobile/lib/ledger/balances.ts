@@ -27,7 +27,7 @@ export function describeBalance(netCents: number, { displayName }: UserSummary):
   return netCents > 0 ? `${displayName} owes you` : `You owe ${displayName}`;
 }
 
-/** Tells the user that a balance differs from `previous`, which was on screen a moment ago. */
+/** The notice for a balance that no longer equals `previous`, its value when Settle Up opened. */
 export function describeBalanceChange(
   previous: Balance,
   { displayName }: UserSummary,
