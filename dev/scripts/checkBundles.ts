@@ -1,33 +1,20 @@
-import { execSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
+import { exportBundles } from '../bundles/exportBundles';
 import { findBundleViolations } from '../bundles/findBundleViolations';
-import { MOBILE_DIRECTORY } from '../stack/paths';
+import { formatLicenseNotices, LICENSE_NOTICES_PATH } from '../bundles/licenseNotices';
 
-interface ExportMetadata {
-  fileMetadata: Record<'ios' | 'android', { bundle: string }>;
-}
+const bundles = exportBundles();
 
-const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
-
-function readOutputJson(fileName: string): unknown {
-  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
-}
-
-execSync('expo export --platform ios --platform android --source-maps', {
-  cwd: MOBILE_DIRECTORY,
-  stdio: 'inherit',
-});
-
-const { fileMetadata } = readOutputJson('metadata.json') as ExportMetadata;
-for (const platform of ['ios', 'android'] as const) {
-  const { bundle } = fileMetadata[platform];
-  const sizeBytes = statSync(path.join(OUTPUT_DIRECTORY, bundle)).size;
-  const { sources } = readOutputJson(`${bundle}.map`) as { sources: string[] };
+for (const { platform, sizeBytes, sources } of bundles) {
   console.log(`The ${platform} bundle has ${sizeBytes} bytes and ${sources.length} modules.`);
 
   for (const violation of findBundleViolations(sizeBytes, sources)) {
     console.error(`The ${platform} bundle ${violation}.`);
     process.exitCode = 1;
   }
+}
+
+if (readFileSync(LICENSE_NOTICES_PATH, 'utf8') !== formatLicenseNotices(bundles)) {
+  console.error(`${LICENSE_NOTICES_PATH} is stale. Run "npm run licenses" and commit the result.`);
+  process.exitCode = 1;
 }

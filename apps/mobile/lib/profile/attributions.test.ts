@@ -16,12 +16,12 @@ describe.each([
   const packageLicense = readFileSync(licensePath, 'utf8');
 
   it('has the copyright notice of its package', () => {
-    expect(font.notice).toBe(packageLicense.split(/\r?\n/)[0]);
+    expect(font.paragraphs[0]).toBe(packageLicense.split(/\r?\n/)[0]);
   });
 
   it('has the whole licence text of its package', () => {
     const licenseText = packageLicense.slice(packageLicense.indexOf('SIL OPEN FONT LICENSE'));
 
-    expect(font.licenseParagraphs.join(' ')).toBe(normalizeLayout(licenseText));
+    expect(font.paragraphs.slice(1).join(' ')).toBe(normalizeLayout(licenseText));
   });
 });

@@ -1,4 +1,5 @@
 import APACHE_LICENSE from '@/assets/licenses/apache-2.0.json';
+import LIBRARY_LICENSES from '@/assets/licenses/libraries.json';
 import OPEN_FONT_LICENSE from '@/assets/licenses/ofl-1.1.json';
 
 interface Attribution {
@@ -7,12 +8,11 @@ interface Attribution {
   url: string;
 }
 
-/** A font that the app bundles. Its licence requires the notice and the full text in each copy. */
-export interface BundledFont {
+/** A bundled work, whose licence requires the copyright notice and the full text in each copy. */
+export interface LicenseNotice {
   name: string;
   licenseName: string;
-  notice: string;
-  licenseParagraphs: string[];
+  paragraphs: string[];
 }
 
 export const MAP_ATTRIBUTIONS: Attribution[] = [
@@ -33,26 +33,32 @@ export const MAP_ATTRIBUTIONS: Attribution[] = [
   },
 ];
 
-export const BUNDLED_FONTS: BundledFont[] = [
+export const BUNDLED_FONTS: LicenseNotice[] = [
   {
     name: 'Press Start 2P',
     licenseName: 'SIL Open Font License 1.1',
-    notice:
+    paragraphs: [
       'Copyright 2012 The Press Start 2P Project Authors (cody@zone38.net), with Reserved Font Name "Press Start 2P".',
-    licenseParagraphs: OPEN_FONT_LICENSE,
+      ...OPEN_FONT_LICENSE,
+    ],
   },
   {
     name: 'Plus Jakarta Sans',
     licenseName: 'SIL Open Font License 1.1',
-    notice:
+    paragraphs: [
       'Copyright 2020 The Plus Jakarta Sans Project Authors (https://github.com/tokotype/PlusJakartaSans)',
-    licenseParagraphs: OPEN_FONT_LICENSE,
+      ...OPEN_FONT_LICENSE,
+    ],
   },
   {
     name: 'Material Design Icons',
     licenseName: 'Apache License 2.0',
-    notice:
+    paragraphs: [
       'By Pictogrammers (https://pictogrammers.com). PitSplit includes only the icons that it shows.',
-    licenseParagraphs: APACHE_LICENSE,
+      ...APACHE_LICENSE,
+    ],
   },
 ];
+
+/** Generated from the modules of both bundles by `npm run licenses`. */
+export const BUNDLED_LIBRARIES: LicenseNotice[] = LIBRARY_LICENSES;
