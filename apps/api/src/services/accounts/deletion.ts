@@ -16,11 +16,15 @@ import {
   userTotals,
   vehicles,
 } from '../../db/schema';
+import { splitIntoBatches } from '../batches';
 import { listWithContacts, resetHistories } from '../contacts';
 import type { Pair } from '../pairs';
 import { deleteSharedTrips } from '../trips/shared-trips';
 import { runWrite } from '../writes';
 import { revokeSessions } from './sessions';
+
+/** Keeps each statement far below the statement timeout, however long the history is. */
+const TRIPS_PER_STATEMENT = 500;
 
 async function eraseUsers(tx: Transaction, userId: string): Promise<void> {
   await tx
@@ -39,31 +43,22 @@ async function eraseUsers(tx: Transaction, userId: string): Promise<void> {
     .where(or(eq(users.id, userId), eq(users.guestOwnerId, userId)));
 }
 
-function selectTripIds(tx: Transaction, userId: string) {
-  return tx
-    .select({ tripId: tripParticipants.tripId })
-    .from(tripParticipants)
-    .where(eq(tripParticipants.userId, userId));
-}
-
-/** Call it after `eraseUsers`, so that the user no longer counts as an account. */
-async function deleteTripsWithoutAccounts(tx: Transaction, userId: string): Promise<void> {
+async function deleteTripsWithoutAccounts(tx: Transaction, tripIds: string[]): Promise<void> {
   const remainingAccounts = tx
     .select({ id: users.id })
     .from(tripParticipants)
     .innerJoin(users, eq(users.id, tripParticipants.userId))
     .where(and(eq(tripParticipants.tripId, trips.id), eq(users.kind, 'account')));
-  await tx
-    .delete(trips)
-    .where(and(inArray(trips.id, selectTripIds(tx, userId)), notExists(remainingAccounts)));
+  await tx.delete(trips).where(and(inArray(trips.id, tripIds), notExists(remainingAccounts)));
 }
 
 /** Keeps the distances and amounts, from which the other participants' balances are derived. */
-async function eraseCreatedTrips(tx: Transaction, userId: string): Promise<void> {
-  const isCreatedTrip = and(
-    inArray(trips.id, selectTripIds(tx, userId)),
-    eq(trips.creatorId, userId),
-  );
+async function eraseCreatedTrips(
+  tx: Transaction,
+  userId: string,
+  tripIds: string[],
+): Promise<void> {
+  const isCreatedTrip = and(inArray(trips.id, tripIds), eq(trips.creatorId, userId));
   const createdTripIds = tx.select({ id: trips.id }).from(trips).where(isCreatedTrip);
 
   await tx
@@ -83,6 +78,19 @@ async function eraseCreatedTrips(tx: Transaction, userId: string): Promise<void>
     })
     .where(inArray(tripParticipants.tripId, createdTripIds));
   await tx.delete(tripRevisions).where(inArray(tripRevisions.tripId, createdTripIds));
+}
+
+/** Call it after `eraseUsers`, so that the user no longer counts as an account. */
+async function eraseTrips(tx: Transaction, userId: string): Promise<void> {
+  const rows = await tx
+    .select({ tripId: tripParticipants.tripId })
+    .from(tripParticipants)
+    .where(eq(tripParticipants.userId, userId));
+  const allTripIds = rows.map(({ tripId }) => tripId);
+  for (const tripIds of splitIntoBatches(allTripIds, TRIPS_PER_STATEMENT)) {
+    await deleteTripsWithoutAccounts(tx, tripIds);
+    await eraseCreatedTrips(tx, userId, tripIds);
+  }
 }
 
 /** Deletes the ledger rows between one of `erasedIds` and a user who has no account either. */
@@ -134,8 +142,7 @@ export function deleteAccount(db: Database, userId: string): Promise<void> {
     await resetHistories(write);
     await revokeSessions(tx, userId);
     await eraseUsers(tx, userId);
-    await deleteTripsWithoutAccounts(tx, userId);
-    await eraseCreatedTrips(tx, userId);
+    await eraseTrips(tx, userId);
     await deleteLedgersWithoutAccounts(tx, erasedIds);
     await deleteSharedTrips(tx, userId);
     await deleteOwnRows(tx, userId);

@@ -2,6 +2,7 @@ import type { ChangedResource, ServerEventType } from '@pitsplit/shared';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { defineQuery, type Transaction } from '../../db/client';
 import { userFriends } from '../../db/schema';
+import { splitIntoBatches } from '../batches';
 
 export const EVENT_CHANNEL = 'pitsplit_events';
 
@@ -47,11 +48,9 @@ export async function publishToUsers(
   ids: string[],
   writer?: Notification['writer'],
 ): Promise<void> {
-  const payloads: string[] = [];
-  for (let start = 0; start < ids.length; start += IDS_PER_NOTIFICATION) {
-    const batchIds = ids.slice(start, start + IDS_PER_NOTIFICATION);
-    payloads.push(JSON.stringify({ type, ids: batchIds, writer } satisfies Notification));
-  }
+  const payloads = splitIntoBatches(ids, IDS_PER_NOTIFICATION).map((batchIds) =>
+    JSON.stringify({ type, ids: batchIds, writer } satisfies Notification),
+  );
   if (payloads.length > 0) await notify(tx).execute({ payloads });
 }
 
