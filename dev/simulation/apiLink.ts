@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Model } from './model';
-import type { Report } from './report';
+import type { RunReport } from './runReport';
+import { ServerAuditor } from './serverAuditor';
 
 export interface ApiRequest {
   userId: string;
@@ -21,11 +22,15 @@ export interface Reply {
 
 export type ApiLink = (request: ApiRequest) => Promise<Reply>;
 
+export const SNAPSHOT_TAG_PREFIX = 'snapshot:';
+
 const errorBodySchema = z.object({ code: z.string() });
+const recordSchema = z.object({ updatedAt: z.string().optional() });
+const ledgerSchema = z.looseObject({ appliedWriteIds: z.array(z.string()) });
 
 const EXPECTED_REFUSAL_CODES = [
+  'duplicate_guest_name',
   'former_friend_debt_increase',
-  'id_conflict',
   'newer_settlement',
   'not_found',
   'overpayment',
@@ -39,6 +44,12 @@ function parseErrorCode({ body }: Reply): string {
   return errorBodySchema.parse(JSON.parse(body)).code;
 }
 
+/** Zero for a reply that is not a trip. */
+function parseUpdatedAtMs({ body }: Reply): number {
+  const { updatedAt } = recordSchema.parse(JSON.parse(body || '{}'));
+  return updatedAt ? Date.parse(updatedAt) : 0;
+}
+
 async function fetchReply({ url, method, headers, body }: ApiRequest): Promise<Reply> {
   const response = await fetch(url, { method, headers, body });
   const contentType = response.headers.get('content-type') ?? '';
@@ -47,27 +58,25 @@ async function fetchReply({ url, method, headers, body }: ApiRequest): Promise<R
 
 /**
  * The fault-free last hop to the real API. Writes and ledger reads pass one at a time, so that the
- * model knows their order. Each ledger gains a `snapshotIndex`, which the app caches with it.
+ * model knows their order. Each ledger's `appliedWriteIds` gains a tag that names the model's
+ * snapshot, and that the app caches with it.
  */
-export function createApiLink(model: Model, report: Report): ApiLink {
+export function createApiLink(model: Model, runReport: RunReport): ApiLink {
   const runExclusively = pLimit(1);
+  const auditor = new ServerAuditor(model, runReport);
 
   async function deliverWrite(request: ApiRequest, writeId: string): Promise<Reply> {
     const reply = await fetchReply(request);
-    if (reply.status < 300) {
-      if (model.getWrite(writeId).appliedIndex !== null) report.incrementCount('server.replay');
-      model.applyWrite(writeId);
-    } else {
-      report.incrementCount(`refusal.${parseErrorCode(reply)}`);
-    }
+    if (reply.status < 300) auditor.auditAcceptance(writeId, parseUpdatedAtMs(reply));
+    else auditor.auditRefusal(writeId, parseErrorCode(reply));
     return reply;
   }
 
   async function readLedger(request: ApiRequest): Promise<Reply> {
     const reply = await fetchReply(request);
-    const snapshotIndex = model.takeSnapshot(request.userId);
-    const ledger = JSON.parse(reply.body) as object;
-    return { ...reply, body: JSON.stringify({ ...ledger, snapshotIndex }) };
+    const ledger = ledgerSchema.parse(JSON.parse(reply.body));
+    ledger.appliedWriteIds.push(SNAPSHOT_TAG_PREFIX + model.takeSnapshot(request.userId));
+    return { ...reply, body: JSON.stringify(ledger) };
   }
 
   function routeRequest(request: ApiRequest): Promise<Reply> {
@@ -77,13 +86,13 @@ export function createApiLink(model: Model, report: Report): ApiLink {
   }
 
   return async (request) => {
-    report.incrementCount('server.request');
+    runReport.incrementCount('server.request');
     const reply = await routeRequest(request).catch((error: unknown) => {
-      report.addViolation(`${request.method} ${request.url}: ${String(error)}`);
+      runReport.addViolation(`${request.method} ${request.url}: ${String(error)}`);
       throw error;
     });
     if (reply.status >= 300 && !EXPECTED_REFUSAL_CODES.includes(parseErrorCode(reply))) {
-      report.addViolation(`${request.method} ${request.url}: ${reply.status} ${reply.body}`);
+      runReport.addViolation(`${request.method} ${request.url}: ${reply.status} ${reply.body}`);
     }
     return reply;
   };

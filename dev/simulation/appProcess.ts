@@ -6,7 +6,7 @@ import type { FaultyNetwork } from './faultyNetwork';
 
 /**
  * One run of the app, from launch to kill, as its storage and its HTTP client see it. After the
- * kill, none of their calls has an effect or returns, so the app gets no chance to clean up.
+ * kill, none of their calls has an effect or returns, so the app runs no cleanup.
  */
 export class AppProcess {
   isKilled = false;

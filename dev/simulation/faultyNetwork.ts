@@ -1,15 +1,12 @@
 import type { ApiLink, ApiRequest, Reply } from './apiLink';
 import type { Random } from './random';
-import type { Report } from './report';
+import type { RunReport } from './runReport';
 
 const WRITE_FAULT_PROBABILITY = 0.2;
 const READ_FAULT_PROBABILITY = 0.02;
 const DELAYED_DELIVERY_PROBABILITY = 0.15;
-/** More than the app tolerates before it lets other writes pass. */
+/** Above the app's limit, after which other writes are sent first. */
 const REPEATED_ERROR_COUNT = 5;
-
-/** A sync succeeds without these reads. Losing most of them halves the run time. */
-const OPTIONAL_READ_PATH = /\/(badges|leaderboard|activity)\b/;
 
 const FAULT_WEIGHTS = {
   lostRequest: 3,
@@ -46,14 +43,13 @@ export class FaultyNetwork {
   constructor(
     private readonly deliverRequest: ApiLink,
     private readonly random: Random,
-    private readonly report: Report,
+    private readonly runReport: RunReport,
   ) {}
 
   /** Resolves to null when no reply arrives. */
   async sendRequest(request: ApiRequest): Promise<Reply | null> {
     if (this.isOffline) return null;
     if (!this.hasFaults) return this.deliverRequest(request);
-    if (OPTIONAL_READ_PATH.test(request.url) && this.random.drawBoolean(0.8)) return null;
 
     const { writeId = '' } = request;
     const remainingErrorCount = this.remainingErrorCounts.get(writeId);
@@ -65,11 +61,11 @@ export class FaultyNetwork {
     if (!this.random.drawBoolean(probability)) return this.deliverRequest(request);
 
     const fault = this.random.pickKey(FAULT_WEIGHTS);
-    this.report.incrementCount(`fault.${fault}`);
+    this.runReport.incrementCount(`fault.${fault}`);
     return this.injectFault(fault, request);
   }
 
-  /** Delivers each delayed request with `probability`. Nobody waits for its reply any more. */
+  /** Delivers each delayed request with `probability`. Its reply is discarded. */
   async deliverDelayedRequests(probability = DELAYED_DELIVERY_PROBABILITY): Promise<void> {
     const dueRequests = this.delayedRequests.filter(() => this.random.drawBoolean(probability));
     this.delayedRequests = this.delayedRequests.filter((request) => !dueRequests.includes(request));

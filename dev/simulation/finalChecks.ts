@@ -3,8 +3,8 @@ import { createApiClient } from '@/lib/api/createApiClient';
 import { getLedger } from '@/lib/api/generated';
 import type { Model } from './model';
 import type { Phone } from './phone';
-import { listShownEntries, listShownWrites, toBalances } from './phoneViews';
-import type { Report } from './report';
+import { listShownEntries, listShownTrips, listShownWrites, toBalances } from './phoneViews';
+import type { RunReport } from './runReport';
 
 /** Each record's label, or null once it is deleted or voided. Trips add their number of versions. */
 const RECORDS_QUERY = `
@@ -23,7 +23,7 @@ interface RecordRow {
 }
 
 /** The database holds exactly the model's records, and no trip was changed more or less often. */
-export async function checkStoredRecords(databaseUrl: string, model: Model, report: Report) {
+export async function checkStoredRecords(databaseUrl: string, model: Model, runReport: RunReport) {
   const client = new Client(databaseUrl);
   await client.connect();
   const { rows } = await client.query<RecordRow>(RECORDS_QUERY).finally(() => client.end());
@@ -31,53 +31,79 @@ export async function checkStoredRecords(databaseUrl: string, model: Model, repo
   const expectedLabels = [...model.changesByEntityId.keys()].map(
     (id) => [id, model.getVersion(id)?.label ?? null] as const,
   );
-  report.compareValues(
+  runReport.compareValues(
     'Stored labels',
     Object.fromEntries(rows.map(({ id, label }) => [id, label])),
     Object.fromEntries(expectedLabels),
   );
   const tripRows = rows.filter(({ versionCount }) => versionCount !== null);
-  report.compareValues(
+  runReport.compareValues(
     'Stored trip version counts',
     Object.fromEntries(tripRows.map(({ id, versionCount }) => [id, versionCount])),
     Object.fromEntries(tripRows.map(({ id }) => [id, model.listChanges(id).length])),
   );
-  report.incrementCount('check.storedRecord', rows.length);
+  runReport.incrementCount('check.storedRecord', rows.length);
 }
 
-export async function checkBalances(phone: Phone, model: Model, report: Report) {
+export async function checkBalances(phone: Phone, model: Model, runReport: RunReport) {
   const account = phone.getAccount();
   const expected = model.calculateBalances(account.userId);
   const { apiUrl, token } = account;
   const { data } = await getLedger({ client: createApiClient({ apiUrl, token }) });
-  report.compareValues(`Server balances of ${phone.name}`, toBalances(data.entries), expected);
+  runReport.compareValues(`Server balances of ${phone.name}`, toBalances(data.entries), expected);
   const shownBalances = toBalances(listShownEntries(account));
-  report.compareValues(`Shown balances of ${phone.name}`, shownBalances, expected);
-  report.incrementCount('check.finalBalance', Object.keys(expected).length);
+  runReport.compareValues(`Shown balances of ${phone.name}`, shownBalances, expected);
+  runReport.incrementCount('check.finalBalance', Object.keys(expected).length);
 }
 
-/** Each write is applied, or is shown as failed or on hold, or was withdrawn while so shown. */
-export function checkWriteOutcomes(phones: Phone[], model: Model, report: Report): void {
+/** The change feed has brought each cached trip to the model's version. */
+export function checkShownTrips(phone: Phone, model: Model, runReport: RunReport): void {
+  const account = phone.getAccount();
+  const trips = listShownTrips(account).filter(({ isUnsaved }) => !isUnsaved);
+  const getExpectedLabel = (id: string) => {
+    const version = model.getVersion(id);
+    return version?.userIds.includes(account.userId) ? version.label : null;
+  };
+  runReport.compareValues(
+    `Shown trips of ${phone.name}`,
+    Object.fromEntries(
+      trips.map((trip) => [trip.id, trip.status === 'active' ? trip.destLabel : null]),
+    ),
+    Object.fromEntries(trips.map(({ id }) => [id, getExpectedLabel(id)])),
+  );
+  runReport.incrementCount('check.shownTrip', trips.length);
+}
+
+/** Each write is applied, or is shown as failed or on hold, or was withdrawn. */
+export function checkWriteOutcomes(phones: Phone[], model: Model, runReport: RunReport): void {
   const shownWrites = new Map(
     phones.flatMap((phone) => listShownWrites(phone.getAccount())).map((item) => [item.id, item]),
   );
-  for (const [id, { appliedIndex, isWithdrawn, version, entityId }] of model.writes) {
+  for (const [id, { application, withdrawal, refusalCode, version }] of model.writes) {
     const shownWrite = shownWrites.get(id);
-    const isApplied = appliedIndex !== null;
+    const isApplied = application !== null;
     if (shownWrite) {
       const { kind, state } = shownWrite;
-      report.incrementCount(`outcome.${state}`);
+      runReport.incrementCount(`outcome.${state}`);
       if (state === 'pending' || isApplied) {
-        report.addViolation(`${kind} ${id} ends as ${state} with isApplied=${isApplied}`);
+        runReport.addViolation(`${kind} ${id} ends as ${state} with isApplied=${isApplied}`);
       }
-    } else if (isWithdrawn) {
-      report.incrementCount(isApplied ? 'outcome.withdrawnButApplied' : 'outcome.withdrawn');
     } else if (isApplied) {
-      report.incrementCount('outcome.applied');
-    } else if (version === null && !model.getVersion(entityId)) {
-      report.incrementCount('outcome.alreadyDeleted');
+      runReport.incrementCount('outcome.applied');
+    } else if (withdrawal) {
+      runReport.incrementCount(`outcome.withdrawn.${withdrawal}`);
+    } else if (version === null && refusalCode === 'not_found') {
+      runReport.incrementCount('outcome.alreadyDeleted');
     } else {
-      report.addViolation(`Write ${id} is neither applied nor shown`);
+      runReport.addViolation(`Write ${id} is neither applied nor shown`);
     }
+  }
+}
+
+/** Each operation changes a queue, so fewer comparisons mean that an auditor was not called. */
+export function checkComparisonCount(operationCount: number, runReport: RunReport): void {
+  const comparisonCount = runReport.counts['check.shownLedger'] ?? 0;
+  if (comparisonCount < operationCount) {
+    runReport.addViolation(`${comparisonCount} comparisons ran in ${operationCount} operations`);
   }
 }

@@ -1,22 +1,22 @@
+import type { Intent, Payment, Version } from './intent';
 import type { ReferenceDebt } from './referenceSplit';
 
-/** One version of a trip, settlement, vehicle, route or guest. Null once deleted or voided. */
-export type Version = { label: string; debts: ReferenceDebt[] } | null;
-
-/** What a user asked for, taken from their input and never from the queue or a request. */
-export interface Intent {
+export interface ModelWrite {
+  intent: Intent;
   version: Version;
-  /** The debts that the phone showed for the record when the user changed it. */
-  previousDebts: ReferenceDebt[];
-}
-
-export interface ModelWrite extends Intent {
   entityId: string;
   phoneName: string;
-  /** The write's index in the server's order, or null while it is unapplied. */
-  appliedIndex: number | null;
-  /** The user discarded it, or replaced it with a fix. */
-  isWithdrawn: boolean;
+  /** The phone's timestamp of a trip version. Zero for other records. */
+  updatedAtMs: number;
+  /** The number of applied writes that the phone had seen when the user made this one. */
+  seenCount: number;
+  /** The lowest `seenCount` of this write and of the pending payments that it follows. */
+  baseSeenCount: number;
+  /** Null while the write is unapplied. `index` is its position in the server's order. */
+  application: { index: number; storedUpdatedAtMs: number } | null;
+  refusalCode: string | null;
+  /** Why the write left its queue unapplied. */
+  withdrawal: 'afterRefusal' | 'beforeSending' | 'merged' | null;
 }
 
 /** One user's non-zero balances, keyed as "<other user's id> <currency>". Positive is owed to them. */
@@ -30,6 +30,17 @@ export function addDebts(balances: Balances, userId: string, debts: ReferenceDeb
     balances[key] = (balances[key] ?? 0) + (isCreditor ? sign : -sign) * amountCents;
     if (balances[key] === 0) delete balances[key];
   }
+}
+
+export function isAppliedBefore({ application }: ModelWrite, appliedCount: number): boolean {
+  return application !== null && application.index < appliedCount;
+}
+
+/** True when `write` is a payment between the same users as `payment`, in the same currency. */
+export function isPaymentOfSameBalance({ intent }: ModelWrite, payment: Payment): boolean {
+  if (intent.type !== 'payment' || intent.payment.currency !== payment.currency) return false;
+  const userIds = [intent.payment.fromUser, intent.payment.toUser];
+  return userIds.includes(payment.fromUser) && userIds.includes(payment.toUser);
 }
 
 /** The state that results from applying each accepted write once, in the server's order. */
@@ -51,13 +62,10 @@ export class Model {
     return write;
   }
 
-  /** Call for each success reply of the server. Only the first one for a write has an effect. */
-  applyWrite(writeId: string): void {
-    const write = this.getWrite(writeId);
-    if (write.appliedIndex !== null) return;
+  applyWrite(write: ModelWrite, storedUpdatedAtMs: number): void {
     const current = this.getVersion(write.entityId);
-    write.appliedIndex = this.appliedCount++;
-    // A deleted or voided record never comes back.
+    write.application = { index: this.appliedCount++, storedUpdatedAtMs };
+    // A deleted or voided record is never restored.
     if (current === null) return;
 
     for (const [userId, balances] of this.runningBalances) {
@@ -71,18 +79,43 @@ export class Model {
     return this.changesByEntityId.get(entityId) ?? [];
   }
 
-  /** The record after the first `appliedCount` writes, or undefined if it did not exist then. */
-  getVersion(entityId: string, appliedCount = this.appliedCount): Version | undefined {
-    return this.listChanges(entityId)
-      .filter((write) => isAppliedBefore(write, appliedCount))
-      .at(-1)?.version;
+  /** The record's last change among the first `appliedCount` writes. */
+  findLastChange(entityId: string, appliedCount = this.appliedCount): ModelWrite | undefined {
+    return this.listChanges(entityId).findLast((write) => isAppliedBefore(write, appliedCount));
+  }
+
+  /** Undefined if the record does not exist. */
+  getVersion(entityId: string): Version | undefined {
+    return this.findLastChange(entityId)?.version;
+  }
+
+  /** The last change of each record that is neither deleted nor voided. */
+  listLiveRecords(): ModelWrite[] {
+    return [...this.changesByEntityId.values()].flatMap((changes) => {
+      const lastChange = changes.at(-1);
+      return lastChange?.version ? [lastChange] : [];
+    });
+  }
+
+  /** True when a guest with the id `guestId` has had the name `label`. */
+  hasGuestName(guestId: string, label: string | undefined): boolean {
+    return this.listChanges(guestId).some(
+      ({ intent }) => intent.type === 'guest' && intent.label === label,
+    );
+  }
+
+  /** What `fromUser` owes `toUser` now. At least one of them has an account. */
+  getOwedCents({ fromUser, toUser, currency }: Payment): number {
+    const payeeBalances = this.runningBalances.get(toUser);
+    if (payeeBalances) return payeeBalances[`${fromUser} ${currency}`] ?? 0;
+    return -(this.runningBalances.get(fromUser)?.[`${toUser} ${currency}`] ?? 0);
   }
 
   /** Recomputes the user's balances from the final version of every record. */
   calculateBalances(userId: string): Balances {
     const balances: Balances = {};
-    for (const entityId of this.changesByEntityId.keys()) {
-      addDebts(balances, userId, this.getVersion(entityId)?.debts ?? [], 1);
+    for (const { version } of this.listLiveRecords()) {
+      addDebts(balances, userId, version?.debts ?? [], 1);
     }
     return balances;
   }
@@ -98,8 +131,4 @@ export class Model {
     if (!snapshot) throw new Error(`No snapshot has index ${index}`);
     return snapshot;
   }
-}
-
-export function isAppliedBefore({ appliedIndex }: ModelWrite, appliedCount: number): boolean {
-  return appliedIndex !== null && appliedIndex < appliedCount;
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { getLedgerQuery } from '@/lib/queries/ledger';
 import { openAccount, type Account, type Credentials } from '@/lib/session/account';
+import { getLedgerQuery } from '@/lib/sync/queries';
+import type { RefreshScope } from '@/lib/sync/refreshQueries';
 import { AppProcess } from './appProcess';
 import type { FaultyNetwork } from './faultyNetwork';
 import type { Model } from './model';
 import { PhoneAuditor, type UserAction } from './phoneAuditor';
-import type { Report } from './report';
+import type { RunReport } from './runReport';
 
 interface PhoneOptions {
   name: string;
@@ -13,7 +14,7 @@ interface PhoneOptions {
   credentials: Credentials;
   network: FaultyNetwork;
   model: Model;
-  report: Report;
+  runReport: RunReport;
 }
 
 export type Phone = Awaited<ReturnType<typeof startPhone>>;
@@ -25,10 +26,10 @@ export async function startPhone({
   credentials,
   network,
   model,
-  report,
+  runReport,
 }: PhoneOptions) {
   const storedValues = new Map<string, string>();
-  const auditor = new PhoneAuditor(name, model, report);
+  const auditor = new PhoneAuditor(name, model, runReport);
   const clock = { offsetMs: 0 };
 
   async function launchApp() {
@@ -41,9 +42,10 @@ export async function startPhone({
         createUuid: randomUUID,
         getNowMs: () => Date.now() + clock.offsetMs,
       },
-      () => report.addViolation(`${name}: the user was signed out`),
+      () => runReport.addViolation(`${name}: the user was signed out`),
     );
     account.client.setConfig({ adapter: appProcess.createAdapter(network, credentials.userId) });
+    account.engine.status.setState({ hasNetwork: !network.isOffline });
     return { appProcess, account };
   }
 
@@ -74,7 +76,7 @@ export async function startPhone({
 
   async function restartApp() {
     killApp();
-    report.incrementCount('fault.restart');
+    runReport.incrementCount('fault.restart');
     app = await launchApp();
     startAuditing(app);
     void app.account.engine.requestSync();
@@ -86,19 +88,29 @@ export async function startPhone({
     if (app.appProcess.isKilled) await restartApp();
   }
 
+  /** Resolves to false when the app was killed during `task`. */
   async function performAction(action: UserAction, task: Parameters<typeof runTask>[0]) {
     const { appProcess } = app;
-    const writeCount = model.writes.size;
-    const queueLength = app.account.queue.store.getState().writes.length;
+    const earlierWriteIds = app.account.queue.store.getState().writes.map(({ id }) => id);
+    const earlierWriteCount = model.writes.size;
     auditor.action = action;
     await runTask(task);
     auditor.action = null;
 
-    if (appProcess.isKilled) return report.incrementCount('fault.restartDuringAction');
+    if (appProcess.isKilled) {
+      runReport.incrementCount('fault.restartDuringAction');
+      return false;
+    }
     const hasEffect =
-      model.writes.size > writeCount ||
-      app.account.queue.store.getState().writes.length < queueLength;
-    if (action.intent && !hasEffect) report.addViolation(`${name}: an action queued no write`);
+      model.writes.size > earlierWriteCount ||
+      earlierWriteIds.some((id) => model.getWrite(id).withdrawal);
+    if (!hasEffect) runReport.addViolation(`${name}: an action did not change the queue`);
+    return true;
+  }
+
+  function setOffline(isOffline: boolean) {
+    network.isOffline = isOffline;
+    app.account.engine.status.setState({ hasNetwork: !isOffline });
   }
 
   return {
@@ -107,10 +119,12 @@ export async function startPhone({
     network,
     getAccount: () => app.account,
     performAction,
+    setOffline,
     killApp,
     restartApp,
     restartAppIfKilled: () => runTask(() => Promise.resolve()),
-    syncAccount: () => runTask((account) => account.engine.requestSync()),
+    syncAccount: (scope: RefreshScope) =>
+      runTask((account) => account.engine.requestPartialSync(scope)),
     scheduleKill: (storageBoundaryCount: number) => {
       app.appProcess.killCountdown = storageBoundaryCount;
     },

@@ -1,135 +1,188 @@
 import { isDeepStrictEqual } from 'node:util';
-import { z } from 'zod';
 import type { Account } from '@/lib/session/account';
 import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
-import {
-  addDebts,
-  isAppliedBefore,
-  type Balances,
-  type Intent,
-  type Model,
-  type ModelWrite,
-} from './model';
-import { getCachedLedger, listShownEntries, listShownWrites, toBalances } from './phoneViews';
-import { calculateReferenceDebts, type ReferenceDebt } from './referenceSplit';
-import type { Report } from './report';
-
-const taggedLedgerSchema = z.object({ snapshotIndex: z.number() });
+import { calculateExpectedBalances } from './expectedBalances';
+import { buildVersion, replaceGuest, type Intent } from './intent';
+import { isAppliedBefore, isPaymentOfSameBalance, type Model, type ModelWrite } from './model';
+import { getSnapshotIndex, listShownEntries, listShownWrites, toBalances } from './phoneViews';
+import type { RunReport } from './runReport';
 
 export interface UserAction {
   /** The record that the action concerns. A create has none yet. */
   entityId?: string;
-  /** Absent for a retry or a discard, which add no write. */
+  /** Absent for a discard, which adds no write. */
   intent?: Intent;
+}
+
+/** The users that a queued trip or payment names. */
+function listNamedUserIds({ payload: { entity } }: TrackedWrite): string[] {
+  if ('participants' in entity) return entity.participants.map(({ userId }) => userId);
+  return 'fromUser' in entity ? [entity.fromUser, entity.toUser] : [];
 }
 
 /** Checks one phone against the model at every change of its queue or its cached ledger. */
 export class PhoneAuditor {
-  /** The action in progress. Only it may add a write, or remove one that is unapplied. */
+  /** The action in progress. Only it may add a write, or withdraw one that is not a duplicate guest. */
   action: UserAction | null = null;
   private queuedWrites: TrackedWrite[] = [];
-  /** The applied writes that have left the queue. The cached ledger must include all of them. */
+  /** The newest applied write that has left the queue. The cached ledger must include it. */
   private latestPrunedIndex = -1;
+  /** The number of applied writes in the cached ledger, which a restart can lower. */
+  private cachedCount = 0;
+  private highestCachedCount = 0;
 
   constructor(
     private readonly phoneName: string,
     private readonly model: Model,
-    private readonly report: Report,
+    private readonly runReport: RunReport,
   ) {}
 
   auditAccount(account: Account): void {
+    const snapshotIndex = getSnapshotIndex(account);
+    this.cachedCount = this.model.getSnapshot(snapshotIndex).appliedCount;
+    this.highestCachedCount = Math.max(this.highestCachedCount, this.cachedCount);
+
     const writes = listShownWrites(account);
     const writeIds = new Set(writes.map(({ id }) => id));
-    for (const write of writes) if (!this.model.writes.has(write.id)) this.registerWrite(write);
-    for (const write of this.queuedWrites) if (!writeIds.has(write.id)) this.checkRemoval(write);
+    for (const write of writes) {
+      if (this.model.writes.has(write.id)) this.followGuestMerge(write);
+      else this.registerWrite(write);
+    }
+    const removedWrites = this.queuedWrites.filter(({ id }) => !writeIds.has(id));
     this.queuedWrites = writes;
-    this.checkShownBalances(account);
+    for (const write of removedWrites) this.checkRemoval(write);
+    for (const write of writes) this.checkState(write);
+    this.checkShownBalances(account, snapshotIndex);
   }
 
   private addViolation(message: string): void {
-    this.report.addViolation(`${this.phoneName}: ${message}`);
+    this.runReport.addViolation(`${this.describePhone()}: ${message}`);
   }
 
-  private registerWrite({ id, kind, payload }: TrackedWrite): void {
-    const intent = this.action?.intent;
-    if (!intent) return this.addViolation(`${kind} ${id} entered the queue without a user action`);
-    this.report.incrementCount(`write.${kind}`);
-    this.model.writes.set(id, {
-      ...intent,
-      entityId: payload.entity.id,
-      phoneName: this.phoneName,
-      appliedIndex: null,
-      isWithdrawn: false,
-    });
-  }
-
-  private checkRemoval({ id, kind, status, state }: TrackedWrite): void {
-    const write = this.model.getWrite(id);
-    if (state !== 'pending' && this.action?.entityId === write.entityId) {
-      write.isWithdrawn = true;
-    } else if (write.appliedIndex !== null) {
-      this.latestPrunedIndex = Math.max(this.latestPrunedIndex, write.appliedIndex);
-    } else if (write.version !== null || this.model.getVersion(write.entityId)) {
-      this.addViolation(`${kind} ${id} left the queue as ${status}, but was never applied`);
-    }
-  }
-
-  /** True when the record changed in a way that this phone's queue did not cause. */
-  private isChangedElsewhere({ entityId, version }: ModelWrite): boolean {
-    const changes = this.model.listChanges(entityId);
-    if (version === null && changes.at(-1)?.version === null) return true;
-    return changes.some((change) => change.phoneName !== this.phoneName || change.isWithdrawn);
-  }
-
-  /**
-   * The snapshot's balances with each pending write that it lacks. Null when a write replaces a
-   * version that is out of date, because the phone cannot know the result until it syncs.
-   */
-  private calculateExpectedBalances(userId: string, snapshotIndex: number): Balances | null {
-    const { appliedCount, ...snapshot } = this.model.getSnapshot(snapshotIndex);
-    if (this.latestPrunedIndex >= appliedCount) {
-      this.addViolation('a write left the queue before the cached ledger included it');
-    }
-
-    const balances = { ...snapshot.balances };
-    const pendingDebts = new Map<string, ReferenceDebt[]>();
-    for (const queuedWrite of this.queuedWrites) {
-      const write = this.model.getWrite(queuedWrite.id);
-      if (queuedWrite.state !== 'pending' || isAppliedBefore(write, appliedCount)) continue;
-      const { entityId, version, previousDebts } = write;
-      const replacedDebts =
-        pendingDebts.get(entityId) ?? this.model.getVersion(entityId, appliedCount)?.debts ?? [];
-      // A discard bases the next edit on an older version than the one that the user saw.
-      const baseDebts =
-        'previous' in queuedWrite.payload
-          ? calculateReferenceDebts(queuedWrite.payload.previous)
-          : previousDebts;
-      const isOutOfDate = [previousDebts, baseDebts].some(
-        (debts) => !isDeepStrictEqual(replacedDebts, debts),
-      );
-      if (isOutOfDate && this.isChangedElsewhere(write)) return null;
-      addDebts(balances, userId, replacedDebts, -1);
-      addDebts(balances, userId, version?.debts ?? [], 1);
-      pendingDebts.set(entityId, version?.debts ?? []);
-    }
-    return balances;
-  }
-
-  private checkShownBalances(account: Account): void {
-    const { snapshotIndex } = taggedLedgerSchema.parse(getCachedLedger(account));
-    const expected = this.calculateExpectedBalances(account.userId, snapshotIndex);
-    this.report.incrementCount(expected ? 'check.shownLedger' : 'check.skippedForConflict');
-    if (!expected) return;
-
-    const actual = toBalances(listShownEntries(account));
-    if (isDeepStrictEqual(actual, expected)) return;
+  private describePhone(): string {
     const queue = this.queuedWrites.map(
       ({ kind, payload, status }) => `${kind} ${payload.entity.id.slice(0, 8)} ${status}`,
     );
-    this.report.compareValues(
-      `${this.phoneName} with queue [${queue.join(', ')}]`,
-      actual,
-      expected,
+    return `${this.phoneName} with queue [${queue.join(', ')}]`;
+  }
+
+  private listModelWrites(state?: TrackedWrite['state']): ModelWrite[] {
+    return this.queuedWrites
+      .filter((write) => state === undefined || write.state === state)
+      .map(({ id }) => this.model.getWrite(id));
+  }
+
+  private registerWrite({ id, kind, payload: { entity } }: TrackedWrite): void {
+    const intent = this.action?.intent;
+    if (!intent) return this.addViolation(`${kind} ${id} entered the queue without a user action`);
+    const earlierPayments = this.listModelWrites('pending').filter(
+      (write) => intent.type === 'payment' && isPaymentOfSameBalance(write, intent.payment),
     );
+    this.runReport.incrementCount(`write.${kind}`);
+    this.model.writes.set(id, {
+      intent,
+      version: buildVersion(intent),
+      entityId: entity.id,
+      phoneName: this.phoneName,
+      updatedAtMs: 'updatedAt' in entity ? Date.parse(entity.updatedAt) : 0,
+      seenCount: this.highestCachedCount,
+      baseSeenCount: Math.min(this.cachedCount, ...earlierPayments.map((p) => p.baseSeenCount)),
+      application: null,
+      refusalCode: null,
+      withdrawal: null,
+    });
+  }
+
+  /** A queued write may change its users only from a refused duplicate to the guest of that name. */
+  private followGuestMerge(queuedWrite: TrackedWrite): void {
+    const write = this.model.getWrite(queuedWrite.id);
+    const expectedIds = write.version?.userIds ?? [];
+    const namedIds = listNamedUserIds(queuedWrite);
+    const duplicateId = expectedIds.find((id) => !namedIds.includes(id));
+    if (!duplicateId) return;
+
+    const guestId = namedIds.find((id) => !expectedIds.includes(id));
+    const create = this.listModelWrites().find(
+      ({ entityId, refusalCode }) =>
+        entityId === duplicateId && refusalCode === 'duplicate_guest_name',
+    );
+    if (!guestId || !this.model.hasGuestName(guestId, create?.version?.label)) {
+      return this.addViolation(`write ${queuedWrite.id} no longer names user ${duplicateId}`);
+    }
+    write.intent = replaceGuest(write.intent, duplicateId, guestId);
+    write.version = buildVersion(write.intent);
+    this.runReport.incrementCount('phone.writeMovedToGuest');
+  }
+
+  private findWithdrawal(write: ModelWrite, { state }: TrackedWrite): ModelWrite['withdrawal'] {
+    if (this.action?.entityId === write.entityId) {
+      if (state !== 'pending') return 'afterRefusal';
+      const { intent } = this.action;
+      const isRemoval = intent && buildVersion(intent) === null;
+      if (isRemoval && this.model.getVersion(write.entityId) === undefined) return 'beforeSending';
+    }
+    const isNamed = this.listModelWrites().some(({ version }) =>
+      version?.userIds.includes(write.entityId),
+    );
+    return write.refusalCode === 'duplicate_guest_name' && !isNamed ? 'merged' : null;
+  }
+
+  private checkRemoval(queuedWrite: TrackedWrite): void {
+    const { id, kind, status } = queuedWrite;
+    const write = this.model.getWrite(id);
+    if (write.application) {
+      if (status !== 'acknowledged') this.addViolation(`applied ${kind} ${id} left as ${status}`);
+      if (write.intent.type === 'garage') return;
+      this.latestPrunedIndex = Math.max(this.latestPrunedIndex, write.application.index);
+      return;
+    }
+    const isAlreadyDeleted = write.version === null && write.refusalCode === 'not_found';
+    if (isAlreadyDeleted) return;
+    write.withdrawal = this.findWithdrawal(write, queuedWrite);
+    if (!write.withdrawal) this.addViolation(`unapplied ${kind} ${id} left as ${status}`);
+  }
+
+  /** A write is held only behind a stopped write to its record, or a refused guest that it names. */
+  private checkState({ id, kind, sequence, state, payload }: TrackedWrite): void {
+    const { entityId, version, refusalCode } = this.model.getWrite(id);
+    if (state === 'failed') {
+      if (!refusalCode) this.addViolation(`${kind} ${id} is shown as failed without a refusal`);
+      return;
+    }
+    const previousParticipants = 'previous' in payload ? payload.previous.participants : [];
+    const userIds = [...(version?.userIds ?? []), ...previousParticipants.map((p) => p.userId)];
+    if ('counterparty' in payload) userIds.push(payload.counterparty.user.id);
+    const isHeld = this.queuedWrites.some((other) =>
+      other.payload.entity.id === entityId
+        ? other.sequence < sequence && other.state !== 'pending'
+        : other.kind === 'guest.create' &&
+          other.state === 'failed' &&
+          userIds.includes(other.payload.entity.id),
+    );
+    if (isHeld !== (state === 'blocked')) {
+      this.addViolation(`${kind} ${id} is ${state}, expected ${isHeld ? 'blocked' : 'pending'}`);
+    }
+  }
+
+  /** True when the cached ledger has another phone's change that the user had not seen. */
+  private hasConflict({ entityId, seenCount }: ModelWrite): boolean {
+    const change = this.model.findLastChange(entityId, this.cachedCount);
+    return !!change && change.phoneName !== this.phoneName && !isAppliedBefore(change, seenCount);
+  }
+
+  private checkShownBalances(account: Account, snapshotIndex: number): void {
+    if (this.latestPrunedIndex >= this.cachedCount) {
+      this.addViolation('a write left the queue before the cached ledger included it');
+    }
+    const writes = this.listModelWrites('pending');
+    const expected = calculateExpectedBalances(this.model, account.userId, snapshotIndex, writes);
+    const actual = toBalances(listShownEntries(account));
+    this.runReport.incrementCount('check.shownLedger');
+    for (const { id, kind, state } of this.queuedWrites) {
+      const isConflict = state === 'pending' && this.hasConflict(this.model.getWrite(id));
+      if (isConflict) this.runReport.incrementCount(`check.conflict.${kind}`);
+    }
+    if (isDeepStrictEqual(actual, expected)) return;
+    this.runReport.compareValues(this.describePhone(), actual, expected);
   }
 }

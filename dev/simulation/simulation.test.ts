@@ -1,11 +1,34 @@
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { runSimulation } from './runSimulation';
 
-test('applies each write once or shows it as failed, and every balance matches the model', async () => {
-  const { violations, counts } = await runSimulation({ operationCount: 400, seed: 1 });
+const OPERATION_COUNT = 600;
 
+let violations, counts;
+
+beforeAll(async () => {
+  ({ violations, counts } = await runSimulation({ operationCount: OPERATION_COUNT, seed: 1 }));
+}, 300_000);
+
+test('the app and the API agree with the model', () => {
   expect(violations).toEqual([]);
-  expect(counts['outcome.applied']).toBeGreaterThan(200);
-  expect(counts['outcome.withdrawn']).toBeGreaterThan(0);
-  expect(counts['server.replay']).toBeGreaterThan(0);
-}, 180_000);
+});
+
+test('the shown balances are compared at least once for each operation', () => {
+  expect(counts['check.shownLedger']).toBeGreaterThan(OPERATION_COUNT);
+});
+
+test('comparisons cover records that another phone has changed', () => {
+  expect(Object.keys(counts)).toContainEqual(
+    expect.stringMatching(/^check\.conflict\.(trip|settlement)/),
+  );
+});
+
+test.each([
+  'outcome.applied',
+  'outcome.withdrawn.afterRefusal',
+  'outcome.withdrawn.beforeSending',
+  'server.replay',
+  'server.repeatedRefusal',
+])('the run includes %s', (name) => {
+  expect(counts[name]).toBeGreaterThan(0);
+});

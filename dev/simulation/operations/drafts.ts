@@ -35,14 +35,20 @@ export function drawVehicleDraft({ random, label }: OperationContext): VehicleDr
   };
 }
 
-/** Now and then it includes someone who is not a friend, whom the server refuses. */
-function drawParticipants({ account, random }: OperationContext, isReturn: boolean) {
+/** With a low probability it includes a user who is not a friend, which the server refuses. */
+function drawParticipants(
+  { account, random }: OperationContext,
+  isReturn: boolean,
+  requiredUserId?: string,
+) {
   const entries = listShownEntries(account);
   const taggableEntries = entries.filter((entry) => entry.isFriend || entry.isOwnGuest);
   const candidates = random.drawBoolean(0.05) ? entries : taggableEntries;
+  const accounts = candidates.filter(({ kind }) => kind === 'account');
   const others = Array.from({ length: random.drawInteger(1, 4) }, () =>
-    random.pickItem(candidates),
+    random.pickItem(random.drawBoolean(0.5) ? candidates : accounts),
   );
+  others.push(...entries.filter(({ user }) => user.id === requiredUserId));
   const users = [
     { user: { id: account.userId, displayName: 'Me' }, kind: 'account' as const },
     ...new Set(others),
@@ -73,12 +79,12 @@ function drawCostOptions({ random }: OperationContext, participants: DraftPartic
   };
 }
 
-export function drawTripDraft(context: OperationContext): TripDraft {
+export function drawTripDraft(context: OperationContext, requiredUserId?: string): TripDraft {
   const { account, random, label } = context;
   const vehicle = random.pickItem([...listShownVehicles(account), null]);
   const route = random.pickItem([...listShownRoutes(account), null]);
   const isReturn = random.drawBoolean(0.5);
-  const participants = drawParticipants(context, isReturn);
+  const participants = drawParticipants(context, isReturn, requiredUserId);
   const currency = random.pickItem(CURRENCIES);
   // The server refuses a date this far ahead, which gives the user a failed write to fix.
   const offsetMs = random.drawBoolean(0.03) ? 72 * HOUR_MS : 0;

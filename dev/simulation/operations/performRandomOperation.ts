@@ -1,39 +1,57 @@
 import type { Operation, OperationContext } from './context';
-import { changeGuest, changeRoute, changeVehicle } from './recordOperations';
-import { discardStoppedWrite, fixFailedWrite, retryFailedWrite } from './resolutionOperations';
-import { settleBalance, settleOnBothSides, voidRecentSettlement } from './settlementOperations';
-import { deleteRecentTrip, editRecentTrip, logTrip, logTripAndUndo } from './tripOperations';
+import { changeRoute, changeVehicle } from './garageOperations';
+import { addGuestOnBothPhones, changeGuest } from './guestOperations';
+import { discardFailedWrite, fixFailedWrite, retryFailedWrite } from './resolutionOperations';
+import {
+  settleBalance,
+  settleOnBothSides,
+  voidPaymentOnBothPhones,
+  voidRecentPayment,
+} from './settlementOperations';
+import {
+  changeTripOnBothPhones,
+  deleteRecentTrip,
+  editRecentTrip,
+  logTrip,
+  logTripAndUndo,
+} from './tripOperations';
 
 const OPERATIONS = {
   logTrip,
   logTripAndUndo,
   editRecentTrip,
   deleteRecentTrip,
+  changeTripOnBothPhones,
   settleBalance,
   settleOnBothSides,
-  voidRecentSettlement,
+  voidRecentPayment,
+  voidPaymentOnBothPhones,
   changeVehicle,
   changeRoute,
   changeGuest,
+  addGuestOnBothPhones,
   fixFailedWrite,
   retryFailedWrite,
-  discardStoppedWrite,
+  discardFailedWrite,
 } satisfies Record<string, Operation>;
 
 const OPERATION_WEIGHTS: Record<keyof typeof OPERATIONS, number> = {
   logTrip: 20,
   logTripAndUndo: 4,
-  editRecentTrip: 16,
-  deleteRecentTrip: 4,
-  settleBalance: 8,
+  editRecentTrip: 14,
+  deleteRecentTrip: 3,
+  changeTripOnBothPhones: 10,
+  settleBalance: 10,
   settleOnBothSides: 5,
-  voidRecentSettlement: 8,
+  voidRecentPayment: 3,
+  voidPaymentOnBothPhones: 3,
   changeVehicle: 4,
   changeRoute: 4,
-  changeGuest: 3,
+  changeGuest: 2,
+  addGuestOnBothPhones: 3,
   fixFailedWrite: 20,
   retryFailedWrite: 6,
-  discardStoppedWrite: 20,
+  discardFailedWrite: 16,
 };
 
 /** Draws operations until one applies to what the phone shows. */
@@ -41,6 +59,6 @@ export async function performRandomOperation(context: OperationContext): Promise
   const name = context.random.pickKey(OPERATION_WEIGHTS);
   const completion = OPERATIONS[name](context);
   if (!completion) return performRandomOperation(context);
-  context.report.incrementCount(`operation.${name}`);
+  context.runReport.incrementCount(`operation.${name}`);
   await completion;
 }

@@ -1,31 +1,23 @@
-import type { Settlement } from '@/lib/api/generated';
+import type { CurrencyCode } from '@pitsplit/shared';
 import { recordSettlement, voidSettlement } from '@/lib/sync/resources/settlements';
-import type { Intent } from '../model';
-import type { Phone } from '../phone';
+import type { Payment } from '../intent';
 import { listShownEntries, listShownSettlements } from '../phoneViews';
-import type { Operation, OperationContext } from './context';
+import { continueOnPhone, findSecondPhone, type Operation, type OperationContext } from './context';
 
-type Payment = Pick<Settlement, 'fromUser' | 'toUser' | 'currency' | 'amountCents'>;
-
-/** A payment offsets a debt, so it counts as a debt in the opposite direction. */
-function listPaymentDebts({ fromUser, toUser, currency, amountCents }: Payment) {
-  return [{ debtorId: toUser, creditorId: fromUser, currency, amountCents }];
-}
-
-export function buildPaymentIntent(payment: Payment): Intent {
-  const version = { label: String(payment.amountCents), debts: listPaymentDebts(payment) };
-  return { version, previousDebts: [] };
-}
+const VOIDED_PAYMENT_WINDOW = 2;
 
 /** Does nothing unless `phone` shows that much as owed, as in the Settle Up form. */
-async function recordPayment(phone: Phone, payment: Payment): Promise<void> {
-  const { userId } = phone.getAccount();
+async function recordPayment(
+  { phone, account }: OperationContext,
+  payment: Payment & { currency: CurrencyCode },
+): Promise<void> {
+  const { userId } = account;
   const otherUserId = payment.toUser === userId ? payment.fromUser : payment.toUser;
-  const entry = listShownEntries(phone.getAccount()).find(({ user }) => user.id === otherUserId);
+  const entry = listShownEntries(account).find(({ user }) => user.id === otherUserId);
   const netCents =
     entry?.balances.find((item) => item.currency === payment.currency)?.netCents ?? 0;
   if (!entry || payment.amountCents > (payment.toUser === userId ? netCents : -netCents)) return;
-  await phone.performAction({ intent: buildPaymentIntent(payment) }, (account) =>
+  await phone.performAction({ intent: { type: 'payment', payment, isConfirmed: false } }, () =>
     recordSettlement(account, entry, payment),
   );
 }
@@ -48,30 +40,64 @@ function drawPayment({ account, random }: OperationContext, otherUserIds?: strin
 
 export const settleBalance: Operation = (context) => {
   const payment = drawPayment(context);
-  return payment && recordPayment(context.phone, payment);
+  return payment && recordPayment(context, payment);
 };
 
 export const settleOnBothSides: Operation = (context) => {
-  const { phone, phones, account } = context;
+  const { phones, account } = context;
   const otherPhone = context.random.pickItem(
     phones.filter((other) => other.getAccount().userId !== account.userId),
   );
   const payment = drawPayment(context, [otherPhone.getAccount().userId]);
   return (
     payment &&
-    recordPayment(phone, payment)
-      .then(otherPhone.restartAppIfKilled)
-      .then(() => recordPayment(otherPhone, payment))
+    recordPayment(context, payment)
+      .then(() => continueOnPhone(context, otherPhone))
+      .then((otherContext) => recordPayment(otherContext, payment))
   );
 };
 
-export const voidRecentSettlement: Operation = ({ phone, account, random }) => {
-  const entry = random.pickItem(listShownEntries(account));
-  const settlement = listShownSettlements(account, entry.user.id).find(({ voidedAt }) => !voidedAt);
-  if (!settlement) return null;
-  const previousDebts = settlement.isUnsaved ? [] : listPaymentDebts(settlement);
-  return phone.performAction(
-    { entityId: settlement.id, intent: { version: null, previousDebts } },
-    () => voidSettlement(account, settlement, entry),
+function listVoidablePayments({ account }: OperationContext) {
+  return listShownEntries(account).flatMap((entry) =>
+    listShownSettlements(account, entry.user.id)
+      .filter(({ voidedAt }) => !voidedAt)
+      .slice(0, VOIDED_PAYMENT_WINDOW)
+      .map((settlement) => ({ settlement, entry })),
   );
+}
+
+type ShownPayment = ReturnType<typeof listVoidablePayments>[number];
+
+function pickPayment(context: OperationContext): ShownPayment | null {
+  const payments = listVoidablePayments(context);
+  return payments.length > 0 ? context.random.pickItem(payments) : null;
+}
+
+function voidPayment({ phone }: OperationContext, { settlement, entry }: ShownPayment) {
+  return phone.performAction({ entityId: settlement.id, intent: { type: 'removal' } }, (account) =>
+    voidSettlement(account, settlement, entry),
+  );
+}
+
+export const voidRecentPayment: Operation = (context) => {
+  const payment = pickPayment(context);
+  return payment && voidPayment(context, payment);
+};
+
+/** The second void comes from the other party, or from the same account's other phone. */
+export const voidPaymentOnBothPhones: Operation = (context) => {
+  const payment = pickPayment(context);
+  if (!payment) return null;
+  const otherPhone =
+    context.phones.find((phone) => phone.getAccount().userId === payment.entry.user.id) ??
+    findSecondPhone(context);
+  if (!otherPhone) return null;
+
+  return voidPayment(context, payment).then(async () => {
+    const otherContext = await continueOnPhone(context, otherPhone);
+    const samePayment = listVoidablePayments(otherContext).find(
+      ({ settlement }) => settlement.id === payment.settlement.id,
+    );
+    if (samePayment) await voidPayment(otherContext, samePayment);
+  });
 };

@@ -1,53 +1,44 @@
-import type { Trip } from '@/lib/api/generated';
-import { createTrip, deleteTrip, updateTrip } from '@/lib/sync/resources/trips';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
-import type { TripDraft } from '@/lib/trips/buildTrip';
-import { listShownTrips } from '../phoneViews';
-import { calculateReferenceDebts } from '../referenceSplit';
-import type { Operation, OperationContext } from './context';
+import type { StoredTrip } from '@/lib/sync/records';
+import { createTrip, deleteTrip, updateTrip } from '@/lib/sync/resources/trips';
+import { listShownTrips, listShownWrites } from '../phoneViews';
+import { continueOnPhone, findSecondPhone, type Operation, type OperationContext } from './context';
 import { drawTripDraft } from './drafts';
 
 /** A small window makes one user's two phones edit the same trip. */
 const EDITED_TRIP_WINDOW = 4;
 
-function buildIntent(draft: TripDraft | null, previous?: Projected<Trip>) {
-  return {
-    version: draft && { label: draft.destLabel, debts: calculateReferenceDebts(draft) },
-    previousDebts: previous && !previous.isUnsaved ? calculateReferenceDebts(previous) : [],
-  };
-}
+type ShownTrip = Projected<StoredTrip>;
 
-export function listEditableTrips({ account }: OperationContext): Projected<Trip>[] {
+export function listEditableTrips({ account }: OperationContext): ShownTrip[] {
   return listShownTrips(account).filter(
     (trip) => trip.creatorId === account.userId && trip.status === 'active',
   );
 }
 
-function pickRecentTrip(context: OperationContext): Projected<Trip> | null {
-  const trips = listEditableTrips(context).slice(0, EDITED_TRIP_WINDOW);
-  return trips.length > 0 ? context.random.pickItem(trips) : null;
+function pickRecentTrip(context: OperationContext, trips = listEditableTrips(context)) {
+  return trips.length > 0 ? context.random.pickItem(trips.slice(0, EDITED_TRIP_WINDOW)) : null;
 }
 
-export function editTrip(context: OperationContext, trip: Projected<Trip>): Promise<void> {
+export function editTrip(context: OperationContext, trip: ShownTrip): Promise<boolean> {
   const draft = drawTripDraft(context);
   return context.phone.performAction(
-    { entityId: trip.id, intent: buildIntent(draft, trip) },
+    { entityId: trip.id, intent: { type: 'trip', draft } },
     (account) => updateTrip(account, trip, draft),
   );
 }
 
-function removeTrip({ phone }: OperationContext, trip: Projected<Trip>): Promise<void> {
-  return phone.performAction({ entityId: trip.id, intent: buildIntent(null, trip) }, (account) =>
+function removeTrip({ phone }: OperationContext, trip: ShownTrip): Promise<boolean> {
+  return phone.performAction({ entityId: trip.id, intent: { type: 'removal' } }, (account) =>
     deleteTrip(account, trip),
   );
 }
 
-export const logTrip = (context: OperationContext): Promise<void> => {
-  const draft = drawTripDraft(context);
-  return context.phone.performAction({ intent: buildIntent(draft) }, (account) =>
+export function logTrip(context: OperationContext, draft = drawTripDraft(context)) {
+  return context.phone.performAction({ intent: { type: 'trip', draft } }, (account) =>
     createTrip(account, draft),
   );
-};
+}
 
 export const editRecentTrip: Operation = (context) => {
   const trip = pickRecentTrip(context);
@@ -59,11 +50,40 @@ export const deleteRecentTrip: Operation = (context) => {
   return trip && removeTrip(context, trip);
 };
 
-/** Undo deletes the trip while its create is still on its way. */
+/** Both phones of one account edit or delete the same trip. */
+export const changeTripOnBothPhones: Operation = (context) => {
+  const secondPhone = findSecondPhone(context);
+  if (!secondPhone) return null;
+  const secondIds = listShownTrips(secondPhone.getAccount()).map(({ id }) => id);
+  const sharedTrips = listEditableTrips(context).filter(({ id }) => secondIds.includes(id));
+  const tripId = pickRecentTrip(context, sharedTrips)?.id;
+  if (!tripId) return null;
+
+  async function changeTrip(phoneContext: OperationContext) {
+    const trip = listEditableTrips(phoneContext).find(({ id }) => id === tripId);
+    if (trip) await (context.random.drawBoolean(0.6) ? editTrip : removeTrip)(phoneContext, trip);
+  }
+  return changeTrip(context)
+    .then(() => continueOnPhone(context, secondPhone))
+    .then(changeTrip);
+};
+
+/** Online, the undo races the create. Offline, the trip must leave the queue without being sent. */
 export const logTripAndUndo: Operation = async (context) => {
-  await logTrip(context);
-  const trip = listEditableTrips({ ...context, account: context.phone.getAccount() }).find(
-    ({ destLabel }) => destLabel === context.label,
+  const { phone, runReport } = context;
+  const { isOffline } = phone.network;
+  // A sync that started while the phone was online could still attempt the create.
+  if (isOffline) await phone.syncAccount('ledger');
+  const logContext = await continueOnPhone(context, phone);
+  await logTrip(logContext);
+  const undoContext = await continueOnPhone(context, phone);
+  const trip = listEditableTrips(undoContext).find(
+    ({ destLabel }) => destLabel === logContext.label,
   );
-  if (trip) await removeTrip(context, trip);
+  if (!trip || !(await removeTrip(undoContext, trip)) || !isOffline) return;
+
+  runReport.incrementCount('check.offlineUndo');
+  if (listShownWrites(phone.getAccount()).some(({ payload }) => payload.entity.id === trip.id)) {
+    runReport.addViolation(`${phone.name}: trip ${trip.id} is still queued after an offline undo`);
+  }
 };

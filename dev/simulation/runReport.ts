@@ -1,5 +1,5 @@
 /** What a run did, and each invariant that it found violated. */
-export class Report {
+export class RunReport {
   readonly counts: Record<string, number> = {};
   readonly violations: string[] = [];
 

@@ -1,8 +1,6 @@
-// Vehicles, saved routes and guests: the records that carry no debts.
-import { createGuest, renameGuest } from '@/lib/sync/resources/guests';
 import { createRoute, deleteRoute, renameRoute } from '@/lib/sync/resources/routes';
 import { deleteVehicle, saveVehicle } from '@/lib/sync/resources/vehicles';
-import { listShownEntries, listShownRoutes, listShownVehicles } from '../phoneViews';
+import { listShownRoutes, listShownVehicles } from '../phoneViews';
 import type { Operation, OperationContext } from './context';
 import { drawVehicleDraft, EMPTY_PATH } from './drafts';
 
@@ -11,20 +9,20 @@ const MAX_RECORD_COUNT = 4;
 interface RecordActions<Entity> {
   create: () => Promise<unknown>;
   update: (entity: Entity) => Promise<unknown>;
-  remove?: (entity: Entity) => Promise<unknown>;
+  remove: (entity: Entity) => Promise<unknown>;
 }
 
 function changeRecord<Entity extends { id: string }>(
   { phone, random, label }: OperationContext,
   entities: Entity[],
   { create, update, remove }: RecordActions<Entity>,
-): Promise<void> {
-  const intent = { version: { label, debts: [] }, previousDebts: [] };
+): Promise<boolean> {
+  const intent = { type: 'garage', label } as const;
   const entity = entities[random.drawInteger(0, MAX_RECORD_COUNT - 1)];
   if (!entity) return phone.performAction({ intent }, create);
   const entityId = entity.id;
-  if (remove && random.drawBoolean(0.4)) {
-    const removal = { ...intent, version: null };
+  if (random.drawBoolean(0.4)) {
+    const removal = { ...intent, label: null };
     return phone.performAction({ entityId, intent: removal }, () => remove(entity));
   }
   return phone.performAction({ entityId, intent }, () => update(entity));
@@ -47,14 +45,5 @@ export const changeRoute: Operation = (context) => {
     create: () => createRoute(account, draft),
     update: (route) => renameRoute(account, route, label),
     remove: (route) => deleteRoute(account, route),
-  });
-};
-
-export const changeGuest: Operation = (context) => {
-  const { account, label } = context;
-  const guests = listShownEntries(account).flatMap((entry) => (entry.isOwnGuest ? entry.user : []));
-  return changeRecord(context, guests, {
-    create: () => createGuest(account, label),
-    update: (guest) => renameGuest(account, guest.id, label),
   });
 };
