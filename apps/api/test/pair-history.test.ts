@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { getVisibleTrip } from '../src/services/trips/read';
 import { useTestApp } from './support/app';
 import { dumpDatabase } from './support/database';
 import {
@@ -90,4 +91,22 @@ describe("a pair's activity", () => {
     expectSuccess(await owner.delete(`/guests/${guest.id}`));
     expect((await owner.read(url)).isRemoved).toBe(true);
   });
+});
+
+test('a removed user sees the names of those who were removed with them', async () => {
+  const [creator, first, second, added] = await createFriends(app, 4);
+  const trip = await createTrip(creator, [first, second]);
+  await editTrip(creator, trip, { participants: buildParticipants([creator], [added]) });
+  const { participants } = await first.read(`/trips/${trip.id}`);
+  expect(participants.map(({ displayName }) => displayName)).toEqual(
+    [creator, first, second].map(({ displayName }) => displayName),
+  );
+});
+
+test('reading a trip loads only the users of the visible version', async () => {
+  const [creator, removed, added] = await createFriends(app, 3);
+  const trip = await createTrip(creator, [removed]);
+  await editTrip(creator, trip, { participants: buildParticipants([creator], [added]) });
+  const { users } = await getVisibleTrip(app.db, creator.id, trip.id);
+  expect([...users.keys()]).toEqual([creator.id, added.id]);
 });

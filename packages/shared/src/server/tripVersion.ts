@@ -41,20 +41,23 @@ export function buildVersion<Input extends TripRequest>(
 
 /** The reply for `viewerId`: names are added, and only the creator sees the vehicle and route ids. */
 export function presentTrip<TripVersion extends Version, Kind>(
-  { vehicleId, routeId, participants, ...fields }: TripVersion,
+  version: TripVersion,
   viewerId: string,
   users: ReadonlyMap<string, { displayName: string | null; kind: Kind }>,
   changeSequence = 0,
 ) {
-  const isCreator = fields.creatorId === viewerId;
+  const isCreator = version.creatorId === viewerId;
+  const unchangedFields: Omit<TripVersion, 'vehicleId' | 'routeId' | 'participants'> = version;
   return {
-    ...fields,
-    vehicleId: isCreator ? vehicleId : null,
-    routeId: isCreator ? routeId : null,
-    participants: participants.map((participant) => {
-      const user = users.get(participant.userId);
-      if (!user) throw new Error(`Participant ${participant.userId} was not loaded`);
-      return { ...participant, displayName: user.displayName ?? '', kind: user.kind };
+    ...unchangedFields,
+    vehicleId: isCreator ? version.vehicleId : null,
+    routeId: isCreator ? version.routeId : null,
+    participants: version.participants.map((participant) => {
+      const { userId, isDriver, isOneWay, shareCents, paidCents } = participant;
+      const user = users.get(userId);
+      if (!user) throw new Error(`Participant ${userId} was not loaded`);
+      const displayName = user.displayName ?? '';
+      return { userId, displayName, kind: user.kind, isDriver, isOneWay, shareCents, paidCents };
     }),
     changeSequence,
   };

@@ -11,6 +11,7 @@ import {
   sql,
   sum,
   type Column,
+  type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
 import { defineQuery, getOnlyRow, type Queryable } from '../../db/client';
@@ -43,20 +44,27 @@ function isPairWith(table: Record<keyof Pair, Column>, otherUserId: SQLWrapper) 
   );
 }
 
-/** Friends, own guests, and everyone else with an open balance. */
-function selectCounterparties(db: Queryable) {
-  const friendIds = sql`array${db
+function selectFriendIds(db: Queryable) {
+  return db
     .select({ id: userFriends.friendId })
     .from(userFriends)
-    .where(eq(userFriends.userId, USER_ID))}`;
-  const guestIds = sql`array${db
+    .where(eq(userFriends.userId, USER_ID));
+}
+
+/** Friends, own guests, and everyone else with an open balance. */
+function selectCounterpartyIds(db: Queryable) {
+  const guestIds = db
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.guestOwnerId, USER_ID), isNull(users.guestRemovedAt)))}`;
-  const unsettledIds = sql`array${db
+    .where(and(eq(users.guestOwnerId, USER_ID), isNull(users.guestRemovedAt)));
+  const unsettledIds = db
     .select({ id: userBalances.otherUserId })
     .from(userBalances)
-    .where(and(eq(userBalances.userId, USER_ID), ne(userBalances.netCents, 0)))}`;
+    .where(and(eq(userBalances.userId, USER_ID), ne(userBalances.netCents, 0)));
+  return selectFriendIds(db).unionAll(guestIds).unionAll(unsettledIds);
+}
+
+function selectCounterparties(db: Queryable, anyCounterpartyId: SQL) {
   const tripCount = db
     .select({ tripCount: pairTripCounts.tripCount })
     .from(pairTripCounts)
@@ -69,19 +77,15 @@ function selectCounterparties(db: Queryable) {
     kind,
     guestOwnerId,
     guestRemovedAt,
-    isFriend: sql<boolean>`${id} = any(${friendIds})`,
+    isFriend: sql<boolean>`${id} = any(array${selectFriendIds(db)})`,
     tripCount: sql<number>`coalesce(${tripCount}, 0)`,
   };
   return nestRows(fields, (selection) =>
-    db
-      .select(selection)
-      .from(users)
-      .where(eq(id, sql`any(${friendIds} || ${guestIds} || ${unsettledIds})`))
-      .orderBy(displayName, id),
+    db.select(selection).from(users).where(eq(id, anyCounterpartyId)).orderBy(displayName, id),
   );
 }
 
-function selectBalances(db: Queryable) {
+function selectBalances(db: Queryable, anyCounterpartyId: SQL) {
   const { otherUserId, currency, netCents } = userBalances;
   const lastSettlementId = db
     .select({ id: settlements.id })
@@ -99,7 +103,7 @@ function selectBalances(db: Queryable) {
     db
       .select(selection)
       .from(userBalances)
-      .where(eq(userBalances.userId, USER_ID))
+      .where(and(eq(userBalances.userId, USER_ID), eq(otherUserId, anyCounterpartyId)))
       .orderBy(currency),
   );
 }
@@ -115,19 +119,18 @@ function selectTotals(db: Queryable) {
     .as('totals');
 }
 
-function selectAppliedWriteIds(db: Queryable) {
+function selectAppliedWrites(db: Queryable) {
   const { userId, key, refusal } = idempotencyKeys;
-  return nestRows({ key }, (selection) =>
+  // A lookup for each id. With `key = any(...)` the planner can scan all of the user's keys.
+  const isApplied = db
+    .select({ isApplied: isNull(refusal) })
+    .from(idempotencyKeys)
+    .where(and(eq(userId, USER_ID), eq(key, sql`write_id`)));
+  return nestRows({ id: sql<string>`write_id` }, (selection) =>
     db
       .select(selection)
-      .from(idempotencyKeys)
-      .where(
-        and(
-          eq(userId, USER_ID),
-          eq(key, sql`any(${sql.placeholder('writeIds')})`),
-          isNull(refusal),
-        ),
-      ),
+      .from(sql`unnest(${sql.placeholder('writeIds')}::uuid[]) as write_id`)
+      .where(sql`${isApplied}`),
   );
 }
 
@@ -168,14 +171,17 @@ function selectRecentSettlements(db: Queryable) {
 
 // One statement, so that all of its parts come from the same snapshot.
 const selectSummary = defineQuery((db) => {
+  const counterpartyIds = db.$with('counterparty_ids').as(selectCounterpartyIds(db));
+  const anyCounterpartyId = sql`any(array(select * from ${counterpartyIds}))`;
   const totals = selectTotals(db);
   return db
+    .with(counterpartyIds)
     .select({
-      counterparties: selectCounterparties(db),
-      balances: selectBalances(db),
+      counterparties: selectCounterparties(db, anyCounterpartyId),
+      balances: selectBalances(db, anyCounterpartyId),
       tripCount: totals.tripCount,
       totalKm: totals.totalKm,
-      appliedWrites: selectAppliedWriteIds(db),
+      appliedWrites: selectAppliedWrites(db),
       recentSettlements: selectRecentSettlements(db),
       changeSequence: selectChangeSequence(db),
       historyResetSequence: users.historyResetSequence,
@@ -214,7 +220,7 @@ export async function loadSummary(
   return {
     entries,
     totals: { tripCount: row.tripCount, totalKm: row.totalKm },
-    appliedWriteIds: row.appliedWrites.map(({ key }) => key),
+    appliedWriteIds: [...new Set(row.appliedWrites.map(({ id }) => id))],
     recentSettlements: row.recentSettlements.map(toSettlement),
     changeSequence: row.changeSequence,
     historyResetSequence: row.historyResetSequence,

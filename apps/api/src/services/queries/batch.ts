@@ -9,11 +9,13 @@ export function defineSizedQuery<Query>(build: (db: Queryable, size: number) => 
     (queriesBySize[size] ??= defineQuery((source) => build(source, size)))(db);
 }
 
-/** Drizzle passes a placeholder's null to the column's encoder, which throws on it. */
-function createNullablePlaceholder(name: string, column: Column): SQL {
-  const mapToDriverValue = (value: unknown) =>
-    value === null ? null : column.mapToDriverValue(value);
-  return sql`${sql.param(sql.placeholder(name), { mapToDriverValue })}`;
+/** A parameter that takes `rows[index][key]` from the placeholder `rows`, encoded for `column`. */
+function createRowParameter(index: number, key: string, column: Column): SQL {
+  function mapToDriverValue(rows: unknown) {
+    const value = (rows as Record<string, unknown>[])[index]?.[key];
+    return value === null ? null : column.mapToDriverValue(value);
+  }
+  return sql`${sql.param(sql.placeholder('rows'), { mapToDriverValue })}`;
 }
 
 interface PreparableQuery {
@@ -29,11 +31,8 @@ export function defineInsert<Columns extends Record<string, Column>>(
   columns: Columns,
   build: (db: Queryable, placeholderRows: Record<keyof Columns, SQL>[]) => PreparableQuery,
 ) {
-  const columnEntries = Object.entries(columns);
   const createPlaceholderRow = (_: unknown, index: number) =>
-    Object.fromEntries(
-      columnEntries.map(([key, column]) => [key, createNullablePlaceholder(key + index, column)]),
-    ) as Record<keyof Columns, SQL>;
+    mapColumns(columns, (column, key) => createRowParameter(index, key, column));
   const insertRows = defineSizedQuery((db, rowCount) =>
     build(db, Array.from({ length: rowCount }, createPlaceholderRow)).prepare(
       `${name}_${rowCount}`,
@@ -41,12 +40,7 @@ export function defineInsert<Columns extends Record<string, Column>>(
   );
 
   return async (db: Queryable, rows: InferColumnsDataTypes<Columns>[], parameters = {}) => {
-    if (rows.length === 0) return;
-    const values: Record<string, unknown> = { ...parameters };
-    rows.forEach((row, index) => {
-      for (const [key] of columnEntries) values[key + index] = row[key];
-    });
-    await insertRows(db, rows.length).execute(values);
+    if (rows.length > 0) await insertRows(db, rows.length).execute({ ...parameters, rows });
   };
 }
 
@@ -55,9 +49,11 @@ export function getExcluded(column: Column): SQL {
   return sql`excluded.${sql.identifier(toSnakeCase(column.name))}`;
 }
 
-/** The `set` of `onConflictDoUpdate` that assigns `getValue(column)` to each of `columns`. */
-export function mapColumns(columns: Record<string, Column>, getValue: (column: Column) => SQL) {
-  return Object.fromEntries(
-    Object.entries(columns).map(([key, column]) => [key, getValue(column)]),
-  );
+/** An expression for each of `columns`, as `values` and `set` take them. */
+export function mapColumns<Columns extends Record<string, Column>>(
+  columns: Columns,
+  getValue: (column: Column, key: string) => SQL,
+) {
+  const entries = Object.entries(columns).map(([key, column]) => [key, getValue(column, key)]);
+  return Object.fromEntries(entries) as Record<keyof Columns, SQL>;
 }

@@ -1,6 +1,6 @@
 import { getLocalHour, getTotalKm } from '@pitsplit/shared';
 import { presentTrip, type Cursor } from '@pitsplit/shared/server';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
 import { tripParticipants, trips, users, type TripVersion } from '../../db/schema';
 import type { Trip } from '../../schemas/trips';
@@ -12,34 +12,47 @@ export interface VisibleTrip extends Cursor {
   version: TripVersion;
   /** The last write that changed `version`. */
   changeSequence: number;
-  /** Everyone who is or was on the trip. */
+  /** The participants of `version`. */
   users: ReadonlyMap<string, Pick<typeof users.$inferSelect, 'displayName' | 'kind'>>;
 }
 
 const selectTrips = defineQuery((db) => {
-  const { createHash, tripInstant, ...tripColumns } = getTableColumns(trips);
-  const participantColumns = {
-    userId: tripParticipants.userId,
-    isDriver: tripParticipants.isDriver,
-    isOneWay: tripParticipants.isOneWay,
-    shareCents: tripParticipants.shareCents,
-    paidCents: tripParticipants.paidCents,
-    removedVersion: tripParticipants.removedVersion,
-    changeSequence: tripParticipants.changeSequence,
-    displayName: users.displayName,
-    kind: users.kind,
-  };
-  const participants = nestRows(participantColumns, (selection) =>
-    db
-      .select(selection)
-      .from(tripParticipants)
-      .innerJoin(users, eq(users.id, tripParticipants.userId))
-      .where(eq(tripParticipants.tripId, trips.id))
-      .orderBy(tripParticipants.userId),
+  const { tripId, userId, removedVersion, changeSequence } = tripParticipants;
+  // The limit keeps this a lookup for each trip. A plain join could scan all of the viewer's trips.
+  const viewer = db
+    .select({ removedVersion, changeSequence })
+    .from(tripParticipants)
+    .where(and(eq(tripId, trips.id), eq(userId, sql.placeholder('viewerId'))))
+    .limit(1)
+    .as('viewer');
+
+  const isOnVisibleVersion = sql`case when ${viewer.removedVersion} is null
+    then ${removedVersion} is null
+    else ${viewer.removedVersion} -> 'participants' @> jsonb_build_array(jsonb_build_object('userId', ${userId}))
+  end`;
+  const { isDriver, isOneWay, shareCents, paidCents } = tripParticipants;
+  const { displayName, kind } = users;
+  const participants = nestRows(
+    { userId, isDriver, isOneWay, shareCents, paidCents, displayName, kind },
+    (selection) =>
+      db
+        .select(selection)
+        .from(tripParticipants)
+        .innerJoin(users, eq(users.id, userId))
+        .where(and(eq(tripId, trips.id), isOnVisibleVersion))
+        .orderBy(userId),
   );
+
+  const { createHash, tripInstant, ...tripColumns } = getTableColumns(trips);
   return db
-    .select({ ...tripColumns, participants })
+    .select({
+      ...tripColumns,
+      participants,
+      removedVersion: viewer.removedVersion,
+      changeSequence: viewer.changeSequence,
+    })
     .from(trips)
+    .crossJoinLateral(viewer)
     .where(eq(trips.id, sql`any(${sql.placeholder('tripIds')})`))
     .prepare('select_trips');
 });
@@ -48,20 +61,40 @@ type TripRow = Awaited<ReturnType<ReturnType<typeof selectTrips>['execute']>>[nu
 
 function toCurrentVersion(row: TripRow): TripVersion {
   return {
-    ...row,
+    id: row.id,
+    creatorId: row.creatorId,
+    originLabel: row.originLabel,
+    destLabel: row.destLabel,
+    originLat: row.originLat,
+    originLng: row.originLng,
+    destLat: row.destLat,
+    destLng: row.destLng,
+    polyline: row.polyline,
+    oneWayKm: row.oneWayKm,
+    isReturn: row.isReturn,
     totalKm: getTotalKm(row.oneWayKm, row.isReturn),
+    vehicleSnapshot: row.vehicleSnapshot,
+    price: row.price,
+    currency: row.currency,
+    tripAt: row.tripAt,
     tripAtLocalHour: getLocalHour(row.tripAt),
+    vehicleId: row.vehicleId,
+    routeId: row.routeId,
+    payerIds: row.payerIds,
+    extraCosts: row.extraCosts,
+    fuelCostOverrideCents: row.fuelCostOverrideCents,
+    fuelCostCents: row.fuelCostCents,
+    totalCost: row.totalCost,
+    participants: row.participants.map(({ userId, isDriver, isOneWay, shareCents, paidCents }) => ({
+      userId,
+      isDriver,
+      isOneWay,
+      shareCents,
+      paidCents,
+    })),
+    status: row.status,
     updatedAt: row.updatedAt.toISOString(),
     changedAt: row.changedAt?.toISOString() ?? null,
-    participants: row.participants
-      .filter(({ removedVersion }) => removedVersion === null)
-      .map(({ userId, isDriver, isOneWay, shareCents, paidCents }) => ({
-        userId,
-        isDriver,
-        isOneWay,
-        shareCents,
-        paidCents,
-      })),
   };
 }
 
@@ -75,19 +108,18 @@ export async function loadVisibleTrips(
   tripIds: string[],
 ): Promise<VisibleTrip[]> {
   if (tripIds.length === 0) return [];
-  const rows = await selectTrips(db).execute({ tripIds });
+  const rows = await selectTrips(db).execute({ viewerId, tripIds });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return tripIds.flatMap((id) => {
     const row = rowsById.get(id);
-    const viewer = row?.participants.find(({ userId }) => userId === viewerId);
-    if (!row || !viewer) return [];
-    const version = viewer.removedVersion ?? toCurrentVersion(row);
+    if (!row) return [];
+    const version = row.removedVersion ?? toCurrentVersion(row);
     return {
       id,
       instant: new Date(version.tripAt),
       viewerId,
       version,
-      changeSequence: viewer.changeSequence,
+      changeSequence: row.changeSequence,
       users: new Map(row.participants.map((user) => [user.userId, user])),
     };
   });
