@@ -5,16 +5,12 @@ import {
   eraseCache,
   getFriendCodeField,
   openProfile,
-  openSyncScreen,
   submitFriendCode,
   submitRecoveryCode,
 } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
-import { addSettlement } from '../support/ledger';
-import { logTrip } from '../support/logTrip';
-import { goOfflineAfterSync, recordPayment } from '../support/refusedWrites';
 import { expect, test } from '../support/test';
-import { addFriends, addTrip, addVehicle } from '../support/users';
+import { addFriends, addTrip } from '../support/users';
 
 const LONG_NAME = 'Maximiliana Wolf';
 
@@ -108,31 +104,6 @@ test('unknown link', async ({ createUser, openPhoneAs }) => {
   await page.goto('/nowhere');
   await expect(page.getByRole('button', { name: 'Back to start' })).toBeVisible();
   await captureScreen(page, 'not-found');
-});
-
-test('sync', async ({ createUser, openPhoneAs }) => {
-  const [ace, bea, payer] = [
-    await createUser('Ace'),
-    await createUser('Bea'),
-    await createUser(LONG_NAME),
-  ];
-  await addFriends(ace, bea, payer);
-  await addVehicle(ace);
-  await addTrip(ace, [payer], { fuelCostOverrideCents: 9_000_000 });
-  const page = await openPhoneAs(ace);
-  await goOfflineAfterSync(page, 'Bea');
-  await recordPayment(page, LONG_NAME, '12345.67');
-  await logTrip(page, { distance: '100', riders: ['Bea'] });
-  await recordPayment(page, 'Bea', '2');
-  await captureScreen(page, 'sync-notice-offline');
-  await openSyncScreen(page);
-  await captureScreen(page, 'sync-pending');
-
-  await addSettlement(payer, ace, 1_234_567);
-  await bea.callApi('DELETE', `/friends/${ace.id}`);
-  await page.context().setOffline(false);
-  await expect(page.getByText('ON HOLD').filter({ visible: true })).toBeVisible();
-  await captureScreen(page, 'sync-failed');
 });
 
 test('guest sheet', async ({ createUser, openPhoneAs }) => {
