@@ -17,7 +17,7 @@ import { DiscardWriteDialog } from './DiscardWriteDialog';
 export function WriteResolutionNotice({ write }: { write: PendingWrite }) {
   const account = useAccount();
   const entries = useLedger().ledger?.entries;
-  const { reason, fixes, canRetry } = findResolution(write, entries, useMoneyFormatter());
+  const { reason, advice, fixes, canRetry } = findResolution(write, entries, useMoneyFormatter());
   const [openOverlay, setOpenOverlay] = useState<'discard' | 'guest' | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const closeOverlay = () => setOpenOverlay(null);
@@ -57,7 +57,7 @@ export function WriteResolutionNotice({ write }: { write: PendingWrite }) {
 
   return (
     <>
-      <Notice kind="error" title="Not saved" message={reason} actions={actions} />
+      <Notice kind="error" title="Not saved" message={advice ? `${reason} ${advice}` : reason} actions={actions} />
       <DiscardWriteDialog
         write={write}
         visible={openOverlay === 'discard'}

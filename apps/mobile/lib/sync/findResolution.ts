@@ -21,9 +21,10 @@ export function findResolution(
   const code = write.failureCode;
   const {
     reason = describeErrorCode(code),
+    advice,
     fixes = [],
     canRetry = true,
   } = getResource(write).findResolution(write, { code, entries, formatAmount });
   if (FINAL_CODES.includes(code)) return { reason, fixes: [], canRetry: false };
-  return { reason, fixes, canRetry };
+  return { reason, advice, fixes, canRetry };
 }

@@ -1,37 +1,32 @@
 import { normalizeSearchText } from '@pitsplit/shared';
-import type { LedgerEntry } from '@/lib/api/generated';
+import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
 import { getEntityId, getResource, listAffectedUserIds, type PendingWrite } from './pendingWrite';
-import type { QueueChange, WriteQueue } from './writeQueue';
+import type { WriteQueue } from './writeQueue';
 
-/** Moves the writes that name a refused duplicate to the guest that exists, then drops the create. */
-function planMerge(
+/** The guest in `entries` that `create` duplicates, unless the queue shows them to be two people. */
+function findStoredGuest(
+  create: PendingWrite,
   writes: PendingWrite[],
-  createId: string,
   entries: readonly LedgerEntry[],
-): QueueChange {
-  const create = writes.find(({ id }) => id === createId);
-  if (create?.kind !== 'guest.create') return {};
+): UserSummary | undefined {
+  if (create.kind !== 'guest.create' || !writes.includes(create)) return undefined;
   const duplicate = create.payload.entity;
   const name = normalizeSearchText(duplicate.displayName);
   const guest = entries.find(
     ({ user, isOwnGuest }) => isOwnGuest && normalizeSearchText(user.displayName) === name,
   )?.user;
-  if (!guest) return {};
 
-  // A rename, or a trip with both guests, shows that they are two people. The user decides then.
-  const dependents = writes.filter((write) => listAffectedUserIds(write).includes(duplicate.id));
   const isRenamed = writes.some((write) => write !== create && getEntityId(write) === duplicate.id);
-  if (isRenamed || dependents.some((write) => listAffectedUserIds(write).includes(guest.id))) {
-    return {};
-  }
+  const hasSharedTrip = writes
+    .map(listAffectedUserIds)
+    .some((userIds) => guest && userIds.includes(guest.id) && userIds.includes(duplicate.id));
+  return isRenamed || hasSharedTrip ? undefined : guest;
+}
 
-  if (dependents.length === 0) return { remove: [create] };
-  return {
-    put: dependents.map((write) => ({
-      ...write,
-      ...getResource(write).replaceUser?.(write, duplicate.id, guest),
-    })),
-  };
+function replaceGuest(writes: PendingWrite[], duplicateId: string, guest: UserSummary) {
+  return writes
+    .filter((write) => listAffectedUserIds(write).includes(duplicateId))
+    .map((write) => ({ ...write, ...getResource(write).replaceUser?.(write, duplicateId, guest) }));
 }
 
 /** Makes one guest of a guest that this phone and another have both added. */
@@ -39,10 +34,20 @@ export async function mergeDuplicateGuests(
   queue: WriteQueue,
   entries: readonly LedgerEntry[],
 ): Promise<void> {
-  const { writes } = queue.store.getState();
-  for (const { id } of writes.filter((write) => write.failureCode === 'duplicate_guest_name')) {
-    // The create is dropped by a second change, so that a kill leaves no write without its guest.
-    await queue.applyChange((current) => planMerge(current, id, entries));
-    await queue.applyChange((current) => planMerge(current, id, entries));
+  const refusedCreates = queue.store
+    .getState()
+    .writes.filter((write) => write.failureCode === 'duplicate_guest_name');
+
+  for (const create of refusedCreates) {
+    const duplicateId = getEntityId(create);
+    await queue.applyChange((writes) => {
+      const guest = findStoredGuest(create, writes, entries);
+      return { put: guest && replaceGuest(writes, duplicateId, guest) };
+    });
+    // The create goes last, so that a kill leaves no write that names a guest who is in no queue.
+    await queue.applyChange((writes) => {
+      const isNamed = writes.some((write) => listAffectedUserIds(write).includes(duplicateId));
+      return { remove: findStoredGuest(create, writes, entries) && !isNamed ? [create] : [] };
+    });
   }
 }

@@ -37,7 +37,10 @@ export type WriteFix = { label: string } & (
 
 /** What the user can do about a failed write, besides discarding it. */
 export interface Resolution {
+  /** One sentence, which a toast also shows. */
   reason: string;
+  /** What the user needs to know in order to choose a fix. */
+  advice?: string;
   fixes: WriteFix[];
   canRetry: boolean;
 }

@@ -91,23 +91,23 @@ function findConflictResolution(
   const canRecord = canOverpay || amountCents <= owedCents;
 
   if (code === 'newer_settlement') {
-    const cause = `${describeErrorCode(code)} ${balance}`;
+    const resolution = { reason: describeErrorCode(code), canRetry: false };
     // Without an entry the newer settlement's id is unknown, so the server would refuse again.
-    if (!entry || !canRecord) return { reason: cause, fixes: [], canRetry: false };
+    if (!entry || !canRecord) return { ...resolution, advice: balance, fixes: [] };
     return {
-      reason: `${cause} Is this ${amount} a second payment? If it’s the same one, discard it.`,
+      ...resolution,
+      advice: `${balance} Is this ${amount} a second payment? If it’s the same one, discard it.`,
       fixes: [buildFix('It’s a second payment', amountCents)],
-      canRetry: false,
     };
   }
 
   const fixes = canRecord ? [buildFix('Record anyway', amountCents)] : [];
-  const advice = canRecord ? ` If the ${amount} really was paid, record it anyway.` : '';
   if (owedCents > 0 && owedCents < amountCents) {
     fixes.push(buildFix(`Record ${owedAmount}`, owedCents));
   }
   return {
-    reason: `The balance changed before this payment was saved. ${balance}${advice}`,
+    reason: 'The balance changed before this payment was saved.',
+ advice: canRecord ? `${balance} If the ${amount} really was paid, record it anyway.` : balance,
     fixes,
     canRetry: false,
   };
