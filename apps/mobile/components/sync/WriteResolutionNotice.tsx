@@ -57,7 +57,12 @@ export function WriteResolutionNotice({ write }: { write: PendingWrite }) {
 
   return (
     <>
-      <Notice kind="error" title="Not saved" message={advice ? `${reason} ${advice}` : reason} actions={actions} />
+      <Notice
+        kind="error"
+        title="Not saved"
+        message={advice ? `${reason} ${advice}` : reason}
+        actions={actions}
+      />
       <DiscardWriteDialog
         write={write}
         visible={openOverlay === 'discard'}

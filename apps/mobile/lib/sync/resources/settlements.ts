@@ -107,7 +107,7 @@ function findConflictResolution(
   }
   return {
     reason: 'The balance changed before this payment was saved.',
- advice: canRecord ? `${balance} If the ${amount} really was paid, record it anyway.` : balance,
+    advice: canRecord ? `${balance} If the ${amount} really was paid, record it anyway.` : balance,
     fixes,
     canRetry: false,
   };
