@@ -47,11 +47,10 @@ ALTER TABLE "settlements" ADD COLUMN "change_sequence" bigint DEFAULT 0 NOT NULL
 ALTER TABLE "trip_participants" ADD COLUMN "trip_instant" timestamp (3) with time zone;--> statement-breakpoint
 -- Building the trigram index again takes less time than updating it for every row.
 DROP INDEX "trip_participants_search_index";--> statement-breakpoint
+UPDATE trip_participants p SET trip_instant = t.trip_instant FROM trips t WHERE t.id = p.trip_id;--> statement-breakpoint
 -- A removed account's history has the time of the last version that it was on.
-UPDATE trip_participants p SET trip_instant = coalesce(
-	(SELECT h.trip_instant FROM trip_history h WHERE (h.trip_id, h.user_id, h.other_user_id) = (p.trip_id, p.user_id, p.user_id)),
-	(SELECT t.trip_instant FROM trips t WHERE t.id = p.trip_id)
-);--> statement-breakpoint
+UPDATE trip_participants p SET trip_instant = h.trip_instant FROM trip_history h
+WHERE h.user_id = h.other_user_id AND (h.trip_id, h.user_id) = (p.trip_id, p.user_id) AND p.removed_version IS NOT NULL;--> statement-breakpoint
 ALTER TABLE "trip_participants" ALTER COLUMN "trip_instant" SET NOT NULL;--> statement-breakpoint
 CREATE INDEX "trip_participants_search_index" ON "trip_participants" USING gin ((array[user_id]),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=64);--> statement-breakpoint
 UPDATE settlements SET paid_at = created_at;--> statement-breakpoint
