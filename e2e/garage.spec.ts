@@ -5,7 +5,7 @@ import { addVehicle } from './support/users';
 
 const listVehicles = async (user) => (await user.callApi('GET', '/vehicles')).vehicles;
 
-test('a vehicle is added, edited and deleted', async ({ createUser, openPhoneAs }) => {
+test('a vehicle is added in the units of the region', async ({ createUser, openPhoneAs }) => {
   const ace = await createUser('Ace', { currency: 'GBP' });
   const page = await openPhoneAs(ace, { locale: 'en-GB' });
   await openTab(page, 'Garage');
@@ -18,17 +18,31 @@ test('a vehicle is added, edited and deleted', async ({ createUser, openPhoneAs 
   await expect
     .poll(() => listVehicles(ace))
     .toMatchObject([{ fuelType: 'diesel', efficiencyUnit: 'MPG_UK', lastPriceCurrency: 'GBP' }]);
+});
 
-  await clickButton(page, /^Van/);
+test('a vehicle is edited', async ({ createUser, openPhoneAs }) => {
+  const ace = await createUser('Ace');
+  await addVehicle(ace);
+  const page = await openPhoneAs(ace, { locale: 'en-GB' });
+  await openTab(page, 'Garage');
+
+  await clickButton(page, /^Red Baron/);
   await selectRadio(page, 'Electric');
   await fillFields(page, { Nickname: 'Sparky', Efficiency: '4', 'Price per kWh': '' });
   await clickButton(page, 'Save ride');
   await expect
     .poll(() => listVehicles(ace))
     .toMatchObject([{ nickname: 'Sparky', efficiencyUnit: 'mi/kWh', lastPrice: null }]);
+});
 
-  await clickButton(page, /^Sparky/);
-  await clickButton(page, 'Delete Sparky');
+test('a vehicle is deleted', async ({ createUser, openPhoneAs }) => {
+  const ace = await createUser('Ace');
+  await addVehicle(ace);
+  const page = await openPhoneAs(ace);
+  await openTab(page, 'Garage');
+
+  await clickButton(page, /^Red Baron/);
+  await clickButton(page, 'Delete Red Baron');
   await clickButton(page, 'Delete');
   await expect(page.getByRole('heading', { name: 'EMPTY GARAGE — ADD A RIDE' })).toBeVisible();
   await expect.poll(() => listVehicles(ace)).toEqual([]);

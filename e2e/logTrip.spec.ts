@@ -12,6 +12,7 @@ import {
   selectRiders,
 } from './support/logTrip';
 import { restartOffline } from './support/restartOffline';
+import { addSavedRoute, getRepeatCard } from './support/savedRoutes';
 import { expect, test as baseTest } from './support/test';
 import { addFriends, addTrip, addVehicle, ELECTRIC_VEHICLE, type TestUser } from './support/users';
 
@@ -195,7 +196,11 @@ test('parking paid by a rider is split with the fuel', async ({ ace, bea, openPh
   await expectBalance(beaPhone, 'Ace', '$2.00', 'you owe');
 });
 
-test('an edit shows its effect, then moves both balances', async ({ ace, bea, openPhoneAs }) => {
+test('an edit moves the balance by the effect that Review shows', async ({
+  ace,
+  bea,
+  openPhoneAs,
+}) => {
   await addTrip(ace, [bea]);
   const [acePhone, beaPhone] = await Promise.all([openPhoneAs(ace), openPhoneAs(bea)]);
 
@@ -212,11 +217,7 @@ test('an edit shows its effect, then moves both balances', async ({ ace, bea, op
   await expectBalance(beaPhone, 'Ace', '$12.00', 'you owe');
 });
 
-test('a saved route repeats with one tap, and Undo takes it back', async ({
-  ace,
-  bea,
-  openPhoneAs,
-}) => {
+test('a route saved on Review repeats with one tap', async ({ ace, bea, openPhoneAs }) => {
   await addVehicle(ace);
   const [acePhone, beaPhone] = await Promise.all([openPhoneAs(ace), openPhoneAs(bea)]);
   await fillTrip(acePhone, { distance: '100', riders: ['Bea'] });
@@ -230,13 +231,21 @@ test('a saved route repeats with one tap, and Undo takes it back', async ({
 
   await acePhone.getByRole('button', { name: 'Repeat Office run' }).click();
   await expectBalance(beaPhone, 'Ace', '$12.00', 'you owe');
-  await clickButton(acePhone, 'Undo');
-
-  await expectBalance(acePhone, 'Bea', '$6.00', 'owes you');
-  await expectBalance(beaPhone, 'Ace', '$6.00', 'you owe');
 });
 
-test('a repeat whose vehicle has gone opens the pre-filled form', async ({
+test('Undo deletes a repeated trip', async ({ ace, bea, openPhoneAs }) => {
+  await addSavedRoute(ace, [bea], await addVehicle(ace));
+  const [acePhone, beaPhone] = await Promise.all([openPhoneAs(ace), openPhoneAs(bea)]);
+  await getRepeatCard(acePhone).click();
+  await expectBalance(beaPhone, 'Ace', '$6.00', 'you owe');
+
+  await clickButton(acePhone, 'Undo');
+
+  await expectBalance(acePhone, 'Bea', '$0.00', 'all square');
+  await expectBalance(beaPhone, 'Ace', '$0.00', 'all square');
+});
+
+test('a repeat whose vehicle was deleted opens the pre-filled form', async ({
   ace,
   bea,
   openPhoneAs,

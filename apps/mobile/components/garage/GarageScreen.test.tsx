@@ -26,7 +26,7 @@ test('a row lists the price of each currency', async () => {
       prices: [buildPriceRecord(), buildPriceRecord({ price: 4.9, currency: 'CAD' })],
     }),
   ]);
-  expect(await screen.findByText(/CAD\s4\.90 per litre \$1\.50 per litre/)).toBeOnTheScreen();
+  expect(await screen.findByText(/\$1\.50 per litre CAD\s4\.90 per litre/)).toBeOnTheScreen();
 });
 
 test('a row spells out the unit of the price', async () => {

@@ -58,18 +58,28 @@ test('each invalid field gets its own message', async () => {
   expect(screen.getByText('This can’t be negative.')).toBeOnTheScreen();
 });
 
-test('the unit of the region is first and selected', async () => {
+test('the unit of the region is listed first', async () => {
   await openForm('new', { regionCode: 'GB' });
   expect(screen.getAllByRole('radio', { name: /MPG|km/ })[0]).toBe(getRadio('UK MPG'));
+});
+
+test('the unit of the region is selected', async () => {
+  await openForm('new', { regionCode: 'GB' });
   expect(getRadio('UK MPG')).toBeChecked();
 });
 
-test('electric switches to the kWh units and the green preview', async () => {
+test('electric switches to the kWh units', async () => {
   const { user } = await openForm('new');
   await user.press(getRadio('Electric'));
 
   expect(getRadio('kWh/100km')).toBeChecked();
   expect(screen.getByLabelText('Price per kWh')).toBeOnTheScreen();
+});
+
+test('electric switches to the green preview', async () => {
+  const { user } = await openForm('new');
+  await user.press(getRadio('Electric'));
+
   expect(screen.getByText('EV mode')).toHaveStyle({ color: electricTheme.colors.primary });
 });
 
@@ -169,7 +179,7 @@ test('deleting needs a confirmation', async () => {
   expect(await screen.findByText('EMPTY GARAGE — ADD A RIDE')).toBeOnTheScreen();
 });
 
-test('an unknown id says that the vehicle is gone', async () => {
+test('an unknown id shows the not-found state', async () => {
   await openForm('unknown');
   expect(screen.getByText('Ride not found')).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { listRememberedPrices } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { SyncTag } from '@/components/sync/SyncTag';
@@ -11,6 +10,7 @@ import type { Vehicle } from '@/lib/api/generated';
 import { usePreferences } from '@/lib/queries/profile';
 import type { SyncState } from '@/lib/sync/projection/overlayWrites';
 import { spacing } from '@/lib/theme/tokens';
+import { listPrices } from '@/lib/vehicles/fuelFields';
 import { describePrice, describeVehicle } from '@/lib/vehicles/labels';
 import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
 
@@ -27,7 +27,7 @@ export function VehicleRow({ vehicle, onPress, isSelected }: VehicleRowProps) {
   const isLargeText = useIsLargeText();
   const spriteSize = useIsNarrowWindow() || isLargeText ? 64 : 96;
   const isRadio = isSelected !== undefined;
-  const prices = isRadio ? [] : listRememberedPrices(vehicle);
+  const prices = isRadio ? [] : listPrices(vehicle, currency);
 
   return (
     <Card flush tone={isSelected ? 'primary' : undefined}>

@@ -22,7 +22,7 @@ async function openFilledSheet() {
   return { user, pressButton, onSaved };
 }
 
-test('saving reports the new vehicle', async () => {
+test('saving calls onSaved with the new vehicle', async () => {
   const { pressButton, onSaved } = await openFilledSheet();
   await pressButton('Save ride');
   expect(onSaved.mock.calls).toMatchObject([[{ nickname: 'Van', efficiency: 9, lastPrice: null }]]);
@@ -38,7 +38,7 @@ test('the price can be in another currency', async () => {
   expect(onSaved.mock.calls).toMatchObject([[{ lastPrice: 310, lastPriceCurrency: 'ISK' }]]);
 });
 
-test('closing asks first, and can keep the typed text', async () => {
+test('"Keep editing" keeps the typed text', async () => {
   const { pressButton } = await openFilledSheet();
   await pressButton('Close');
   await pressButton('Keep editing');

@@ -3,17 +3,16 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useEffect, useState } from 'react';
 import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { navigateBack } from '@/components/ui/navigateBack';
-import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/toast';
-import { describeErrorCode } from '@/lib/api/errorMessages';
 import type { Trip } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
 import { updateTrip } from '@/lib/sync/resources/trips';
 import type { TripWrite } from '@/lib/sync/pendingWrite';
-import type { TripFormContext } from '@/lib/tripForm/context';
+import { listDroppedParticipants, type TripFormContext } from '@/lib/tripForm/context';
 import { createEditValues, hasChanges } from '@/lib/tripForm/initialValues';
 import { useTripForm } from '@/lib/tripForm/useTripForm';
 import type { TripDraft } from '@/lib/trips/buildTrip';
+import { RefusalNotice } from './RefusalNotice';
 import { TripFormSteps } from './TripFormSteps';
 
 interface EditTripFormProps {
@@ -53,20 +52,17 @@ export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFor
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
+  // The steps name the participants whom the form drops, which explains that refusal.
+  const isExplainedBySteps =
+    stoppedWrite?.failureCode === 'participant_not_friend' &&
+    listDroppedParticipants(context).length > 0;
+  const showsRefusal = stoppedWrite?.status === 'failed' && !isExplainedBySteps;
   return (
     <>
       <TripFormSteps
         form={form}
         title={title}
-        notice={
-          stoppedWrite?.status === 'failed' && (
-            <Notice
-              kind="error"
-              title="Not saved"
-              message={describeErrorCode(stoppedWrite.failureCode)}
-            />
-          )
-        }
+        notice={showsRefusal && <RefusalNotice write={stoppedWrite} />}
         confirmLabel="Save changes"
         onConfirm={saveChanges}
       />

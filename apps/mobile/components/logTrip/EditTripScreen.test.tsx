@@ -113,6 +113,15 @@ it('starts from the content of a failed edit', async () => {
   expect(screen.getByLabelText('Distance one way')).toHaveDisplayValue('77');
 });
 
+it('shows why an edit was refused', async () => {
+  await openEditor({
+    replies: { [`PATCH /trips/${TRIP.id}`]: buildErrorResponse(409, 'stale_edit') },
+    prepareAccount: (account) => updateTrip(account, TRIP, { ...TRIP, oneWayKm: 77 }),
+  });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Not saved./);
+});
+
 it('replaces a failed create with the fixed trip', async () => {
   const { user, account, api } = await openEditor({
     replies: {
@@ -158,7 +167,13 @@ describe('a create that was refused because of one of three participants', () =>
     expect(screen.getByText(/^Bea is no longer your friend or guest/)).toBeOnTheScreen();
   });
 
-  it('shows each share before and after', async () => {
+  it('does not show the refusal without a name', async () => {
+    await openRefusedTrip();
+
+    expect(screen.queryByText(/Someone/)).toBeNull();
+  });
+
+  it('shows the change of each share', async () => {
     await openRefusedTrip();
 
     expect(screen.getByTestId('share-changes')).toHaveTextContent(

@@ -95,7 +95,7 @@ describe('Vehicle step', () => {
     expect(screen.getByRole('heading', { name: 'New ride' })).toBeOnTheScreen();
   });
 
-  it('returns a restored draft to this step when its vehicle has gone', async () => {
+  it('returns a restored draft to this step when its vehicle was deleted', async () => {
     await renderLogTrip({
       draft: { step: 'review' },
       replies: { 'GET /vehicles': { vehicles: [] } },

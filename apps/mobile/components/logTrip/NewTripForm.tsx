@@ -89,7 +89,7 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
         onConfirm={resetForm}
         onCancel={() => setIsResetDialogOpen(false)}
       />
-      <TripCompleteOverlay trip={loggedTrip} onFinish={returnHome} />
+      <TripCompleteOverlay trip={loggedTrip} onClose={returnHome} />
     </>
   );
 }

@@ -105,23 +105,23 @@ interface TripCompleteOverlayProps {
   /** The trip that was just logged, or null while hidden. */
   trip: Trip | null;
   /** Called when the animation ends or the user skips it. */
-  onFinish: (trip: Trip) => void;
+  onClose: (trip: Trip) => void;
 }
 
-export function TripCompleteOverlay({ trip, onFinish }: TripCompleteOverlayProps) {
+export function TripCompleteOverlay({ trip, onClose }: TripCompleteOverlayProps) {
   useElectricTheme(trip?.vehicleSnapshot.fuelType === 'electric');
   useAnnouncement(trip ? TITLE : undefined);
 
-  function finish() {
-    if (trip) onFinish(trip);
+  function closeOverlay() {
+    if (trip) onClose(trip);
   }
 
-  const finishOnTimeout = useEffectEvent(finish);
+  const closeOnTimeout = useEffectEvent(closeOverlay);
   useEffect(() => {
     if (!trip) return;
     playSuccessHaptic();
     setTripCompleteVisible(true);
-    const timer = setTimeout(() => finishOnTimeout(), DISPLAY_DURATION_MS);
+    const timer = setTimeout(() => closeOnTimeout(), DISPLAY_DURATION_MS);
     return () => {
       clearTimeout(timer);
       setTripCompleteVisible(false);
@@ -129,8 +129,8 @@ export function TripCompleteOverlay({ trip, onFinish }: TripCompleteOverlayProps
   }, [trip]);
 
   return (
-    <Overlay visible={trip !== null} label={TITLE} placement="fullscreen" onClose={finish}>
-      {trip && <TripCompleteScene trip={trip} onSkip={finish} />}
+    <Overlay visible={trip !== null} label={TITLE} placement="fullscreen" onClose={closeOverlay}>
+      {trip && <TripCompleteScene trip={trip} onSkip={closeOverlay} />}
     </Overlay>
   );
 }

@@ -23,7 +23,7 @@ import { STEP_LABELS, StepBar } from './StepBar';
 import { useSubmitTrip } from './useSubmitTrip';
 import { VehicleStep } from './vehicle/VehicleStep';
 
-/** Confirm replaces "Next: Review" in the same position, so it must outlast a double tap. */
+/** Confirm replaces "Next: Review" in the same position, so it is disabled for the duration of a double tap. */
 const CONFIRM_DELAY_MS = 600;
 
 interface TripFormStepsProps {

@@ -79,7 +79,7 @@ it('logs a likely duplicate only after confirmation', async () => {
   expect(listWrites(account)).toHaveLength(1);
 });
 
-it('opens the form when the vehicle has gone', async () => {
+it('opens the form when the vehicle was deleted', async () => {
   const { user } = await renderSection({ 'GET /vehicles': { vehicles: [] } });
 
   await user.press(getButton(/Pick a ride first/));

@@ -19,7 +19,7 @@ const MAX_CARD_COUNT = 8;
 
 function RepeatTripList({ routes, context }: { routes: StoredRoute[]; context: TripFormContext }) {
   const formatAmount = useMoneyFormatter();
-  const { repeatRoute, duplicate, dismissDuplicate, loggedTrip, finishCelebration } =
+  const { repeatRoute, duplicate, dismissDuplicate, loggedTrip, closeCelebration } =
     useRepeatTrip(context);
 
   function openDuplicate() {
@@ -60,7 +60,7 @@ function RepeatTripList({ routes, context }: { routes: StoredRoute[]; context: T
       >
         <Button variant="outline" label="Open it" onPress={openDuplicate} />
       </ConfirmDialog>
-      <TripCompleteOverlay trip={loggedTrip} onFinish={finishCelebration} />
+      <TripCompleteOverlay trip={loggedTrip} onClose={closeCelebration} />
     </Section>
   );
 }

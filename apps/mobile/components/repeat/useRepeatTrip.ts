@@ -36,7 +36,7 @@ export function useRepeatTrip(context: TripFormContext) {
     showToast({ kind: 'info', message: 'Lap undone.' });
   }
 
-  function finishCelebration(trip: Trip) {
+  function closeCelebration(trip: Trip) {
     setLoggedTrip(null);
     showToast({
       message: 'Lap logged.',
@@ -48,5 +48,5 @@ export function useRepeatTrip(context: TripFormContext) {
   }
 
   const dismissDuplicate = () => setDuplicate(null);
-  return { repeatRoute, duplicate, dismissDuplicate, loggedTrip, finishCelebration };
+  return { repeatRoute, duplicate, dismissDuplicate, loggedTrip, closeCelebration };
 }

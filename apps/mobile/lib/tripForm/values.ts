@@ -16,7 +16,7 @@ export const endpointSchema = z.object({
   coordinates: z.object({ lat: z.number(), lng: z.number() }).nullable(),
 });
 
-/** A price that the user typed, or that the edited trip has. It outlasts a change of vehicle. */
+/** A price that the user typed, or that the edited trip has. A change of vehicle keeps it. */
 const enteredPriceSchema = z.object({
   vehicleId: z.string().nullable(),
   currency: zCurrencyCode,

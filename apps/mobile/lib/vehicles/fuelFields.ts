@@ -40,13 +40,15 @@ export function getRememberedPriceText(vehicle: Vehicle, currency: CurrencyCode)
   return remembered ? formatPlainPrice(remembered.price, currency) : '';
 }
 
-/** The vehicle's price in `defaultCurrency`, or else its newest one. */
-function findMainPrice(vehicle: Vehicle, defaultCurrency: CurrencyCode) {
-  return findRememberedPrice(vehicle, defaultCurrency) ?? listRememberedPrices(vehicle)[0];
+/** The vehicle's remembered prices: the one in `defaultCurrency`, then the others, newest first. */
+export function listPrices(vehicle: Vehicle, defaultCurrency: CurrencyCode) {
+  return listRememberedPrices(vehicle).sort(
+    (a, b) => Number(b.currency === defaultCurrency) - Number(a.currency === defaultCurrency),
+  );
 }
 
 export function getVehicleFuelFields(vehicle: Vehicle, defaultCurrency: CurrencyCode): FuelFields {
-  const currency = findMainPrice(vehicle, defaultCurrency)?.currency ?? defaultCurrency;
+  const currency = listPrices(vehicle, defaultCurrency)[0]?.currency ?? defaultCurrency;
   return {
     efficiency: String(vehicle.efficiency),
     efficiencyUnit: vehicle.efficiencyUnit,

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { UserAvatar } from '@/components/trips/UserAvatar';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowAmount } from '@/components/ui/RowAmount';
 import { Section } from '@/components/ui/Section';
 import type { Trip } from '@/lib/api/generated';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
@@ -17,22 +18,29 @@ interface ShareChangeListProps {
 export function ShareChangeList({ before, after, context }: ShareChangeListProps) {
   const formatAmount = useMoneyFormatter();
 
-  function describeNewShare(userId: string): string {
+  const participants = [...before.participants].sort(
+    (a, b) => Number(b.userId === context.userId) - Number(a.userId === context.userId),
+  );
+
+  function renderNewShare(userId: string) {
     const participant = after.participants.find((other) => other.userId === userId);
-    return participant ? formatAmount(participant.shareCents, after.currency) : 'Taken off';
+    if (!participant) return 'Taken off';
+    return (
+      <RowAmount value={formatAmount(participant.shareCents, after.currency)} tone="highlight" />
+    );
   }
 
   return (
     <Section title="New shares">
       <View testID="share-changes">
         <ListGroup>
-          {before.participants.map((participant) => (
+          {participants.map((participant) => (
             <ListRow
               key={participant.userId}
               leading={<UserAvatar userId={participant.userId} kind={participant.kind} />}
               title={getCandidateName(participant, context)}
               subtitle={`Was ${formatAmount(participant.shareCents, before.currency)}`}
-              trailing={describeNewShare(participant.userId)}
+              trailing={renderNewShare(participant.userId)}
             />
           ))}
         </ListGroup>

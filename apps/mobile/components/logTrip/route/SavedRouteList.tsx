@@ -13,7 +13,7 @@ import { getTripTitle } from '@/lib/trips/describeTrip';
 
 export function SavedRouteList({ form, onSelected }: { form: TripForm; onSelected: () => void }) {
   const { context, values } = form;
-  // The route outlasts the open state, so that the dialog keeps its text while it closes.
+  // The route is separate state, so that the dialog keeps its text while it closes.
   const [requestedRoute, setRequestedRoute] = useState<StoredRoute | null>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (context.routes.length === 0) {

@@ -79,8 +79,7 @@ export const routeResource: Resource<RouteOperation> = {
   describeWrite: ({ payload }) => ({ subject: payload.entity.name }),
 
   findResolution({ kind }, { code }) {
-    if (code === 'not_found')
-      return { reason: 'This route was deleted on another phone.', canRetry: false };
+    if (code === 'not_found') return { reason: 'This route was deleted on another phone.' };
     return { fixes: kind === 'route.delete' ? [] : [buildNavigationFix('/saved-routes')] };
   },
 

@@ -83,8 +83,7 @@ export const vehicleResource: Resource<z.output<typeof vehicleOperationSchema>> 
   describeWrite: ({ payload }) => ({ subject: payload.entity.nickname }),
 
   findResolution({ kind, payload }, { code }) {
-    if (code === 'not_found')
-      return { reason: 'This ride was deleted on another phone.', canRetry: false };
+    if (code === 'not_found') return { reason: 'This ride was deleted on another phone.' };
     const href = code === 'limit_reached' ? '/garage' : `/vehicles/${payload.entity.id}`;
     return { fixes: kind === 'vehicle.delete' ? [] : [buildNavigationFix(href)] };
   },
