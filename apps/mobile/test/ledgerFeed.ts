@@ -20,7 +20,7 @@ export function buildActivityPage(user, items = [], nextCursor = null) {
 }
 
 /** The ledger that screens show: the cached one with the queue applied. */
-export function getShownLedger(account) {
+function getShownLedger(account) {
   const ledger = account.queryClient.getQueryData(getLedgerQuery(account).queryKey);
   return projectLedger(ledger, trackWrites(listWrites(account)), account.userId);
 }

@@ -10,6 +10,7 @@ import {
   buildTripDraft,
 } from '@/test/fixtures';
 import { listWrites, openTestAccount } from '@/test/openTestAccount';
+import { getEntityId } from './pendingWrite';
 import { trackWrites } from './projection/trackWrites';
 import { createGuest } from './resources/guests';
 import { recordSettlement, voidSettlement } from './resources/settlements';
@@ -246,6 +247,18 @@ describe('a settlement that was queued on top of another', () => {
     await account.engine.requestSync();
 
     expect(api.listRequests('POST /settlements')[1].body.lastSettlementId).toBe(STORED_ID);
+  });
+
+  it('is sent before the fix of the other, which was chosen against it', async () => {
+    const [first, second] = listWrites(account);
+    api.isOffline = false;
+    api.replies['POST /settlements'] = ({ body }) =>
+      body.id === getEntityId(first) ? buildErrorResponse(409, 'overpayment') : undefined;
+    await account.engine.requestSync();
+
+    await account.submitWrite(first);
+
+    expect(listWrites(account).map(getEntityId)).toEqual([second, first].map(getEntityId));
   });
 
   it('names the stored settlement once the other is voided unsent', async () => {

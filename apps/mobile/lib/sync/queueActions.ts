@@ -13,8 +13,8 @@ import type { QueueChange, WriteQueue } from './writeQueue';
 /** Each action resolves once the queue is persisted, and rejects only if storage fails. */
 export interface QueueActions {
   /**
-   * Adds `operation` to the end of the queue. If an earlier write to the same record has failed or
-   * is held, the operation is the fix for it, and takes its position instead.
+   * Adds `operation` to the end of the queue. If earlier writes to the same record have failed or
+   * are held, the operation is their fix and replaces them.
    */
   submitWrite: (operation: WriteOperation) => Promise<void>;
   /** Sends a failed write again. It takes a new id, because the server remembers a refusal. */
@@ -81,11 +81,13 @@ export function createQueueActions(options: QueueActionOptions): QueueActions {
       const cancellation = isRemoval ? planCancellation(writes, entityId) : null;
       if (cancellation) return cancellation;
 
-      const [stoppedWrite, ...laterWrites] = listStoppedWrites(writes, entityId);
-      if (!stoppedWrite) return { put: [buildWrite(operation, nextSequence)] };
+      const stoppedWrites = listStoppedWrites(writes, entityId);
+      const [stoppedWrite, ...laterWrites] = stoppedWrites;
       const fix =
-        getResource(operation).replaceStoppedWrite?.(operation, stoppedWrite) ?? operation;
-      return { put: [buildWrite(fix, stoppedWrite.sequence)], remove: laterWrites };
+        stoppedWrite && getResource(operation).replaceStoppedWrite?.(operation, stoppedWrite);
+      return fix
+        ? { put: [buildWrite(fix, stoppedWrite.sequence)], remove: laterWrites }
+        : { put: [buildWrite(operation, nextSequence)], remove: stoppedWrites };
     });
 
   const findFailedWrite = (writes: PendingWrite[], writeId: string) =>

@@ -141,7 +141,7 @@ export const badgeSchema = z.object({
   isCelebrated: z.boolean(),
 });
 
-export const leaderboardEntrySchema = z.object({
+const leaderboardEntrySchema = z.object({
   user: userSummarySchema,
   totalKm: z.number(),
   driverKm: z.number(),

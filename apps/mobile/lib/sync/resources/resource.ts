@@ -82,7 +82,10 @@ export interface Resource<Operation> {
   detachWrite?(operation: Operation, abandoned: WriteOperation): Operation;
   /** Rewrites an unsent write to name `user` instead of `replacedUserId`. */
   replaceUser?(operation: Operation, replacedUserId: string, user: UserSummary): Operation;
-  /** The write that replaces `stopped`, a failed or held write to the same record. */
+  /**
+   * The write that takes the position of `stopped`, a failed or held write to the same record.
+   * Without this, a fix goes to the end of the queue, after the writes that its balance counts.
+   */
   replaceStoppedWrite?(operation: Operation, stopped: Operation): Operation;
 
   /** Adds the write's effect to the ledger. With `isApplied`, the balances include it already. */
