@@ -89,7 +89,7 @@ test('every operation with an id in its path has a case below', () => {
 });
 
 test.each(Object.entries(REQUESTS_BY_OPERATION))(
-  "%s refuses someone else's id",
+  "%s refuses another account's id",
   async (_operationId, [method, url, body]) => {
     const before = await dumpDatabase(app);
     expect((await outsider.send(method, url, body)).status).toBeOneOf([404, 409]);
@@ -98,7 +98,7 @@ test.each(Object.entries(REQUESTS_BY_OPERATION))(
 );
 
 test.each(Object.entries(REQUESTS_BY_OPERATION))(
-  '%s reveals nothing with a used idempotency key',
+  '%s returns no data as a replay',
   async (_operationId, [method, url, body]) => {
     const before = await dumpDatabase(app);
     expect((await outsider.send(method, url, body, usedKeyHeader)).status).toBeOneOf([204, 404]);
@@ -119,7 +119,7 @@ test.each([
   '/routes',
   '/leaderboard',
   '/export',
-])("list %# holds nothing of someone else's", async (url) => {
+])("list %# contains no other account's data", async (url) => {
   expect(JSON.stringify(await outsider.read(url))).not.toContain('Private');
 });
 

@@ -71,10 +71,10 @@ export function createNameSchema(maxLength: number) {
 }
 
 /** A check for `superRefine`, from one of the shared rules that return a message or null. */
-export function checkRule<Value>(findProblem: (value: Value) => string | null) {
+export function checkRule<Value>(validate: (value: Value) => string | null) {
   return (value: Value, context: z.RefinementCtx) => {
-    const problem = context.issues.length === 0 ? findProblem(value) : null;
-    if (problem !== null) context.addIssue(problem);
+    const message = context.issues.length === 0 ? validate(value) : null;
+    if (message !== null) context.addIssue(message);
   };
 }
 

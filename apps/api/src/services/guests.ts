@@ -25,7 +25,7 @@ function requireOwnGuest({ userId, lockedUsers, isReplay }: Write, guestId: stri
   return toUserSummary(guest);
 }
 
-/** Empty unless the guest is the owner's, so that a request cannot lock another account's contacts. */
+/** Empty unless `ownerId` owns the guest, so that a request cannot lock a stranger's contacts. */
 async function listGuestWithContacts(db: Queryable, ownerId: string, guestId: string) {
   const isOwnGuest = and(eq(users.id, guestId), eq(users.guestOwnerId, ownerId));
   return (await db.$count(users, isOwnGuest)) > 0 ? listWithContacts(db, [guestId]) : [];
