@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { useTestApp } from './support/app';
 import { getBalances, getLedgerEntry, readAllPages } from './support/fixtures';
+import { connectUser, useSecondInstance } from './support/instances';
 import { createOperationRunner } from './support/random-operations';
 import {
   filterTrips,
@@ -14,6 +15,7 @@ import {
 import { createFriends, createGuest } from './support/users';
 
 const app = await useTestApp();
+const secondInstance = await useSecondInstance(app);
 
 const EXPECTED_REFUSALS = ['overpayment', 'newer_settlement', 'trip_deleted'];
 const listUnexpected = (responses) =>
@@ -118,9 +120,12 @@ describe('after 400 seeded random writes', () => {
   });
 });
 
-test('concurrent mixed writes neither deadlock nor lose an update', async () => {
+test('concurrent writes on two instances neither deadlock nor lose an update', async () => {
   const { users, pairs } = await createGroup();
-  const { runOperation } = createOperationRunner(users, 1986);
+  const { runOperation } = createOperationRunner(
+    users.map((user, index) => (index % 2 ? connectUser(secondInstance, user) : user)),
+    1986,
+  );
   for (let round = 0; round < 12; round++) {
     expect(listUnexpected(await Promise.all(Array.from({ length: 24 }, runOperation)))).toEqual([]);
   }

@@ -56,6 +56,8 @@ async function createChecker(operation) {
     expect(response.statusCode, description).toBeLessThan(500);
     if (response.statusCode >= 400) {
       expect(ERROR_CODES, description).toContain(response.json().code);
+      // The stored refusal is the only row that a refused write may leave.
+      await queryRows(app, 'delete from idempotency_keys where refusal is not null');
       expect(await dumpDatabase(app), description).toBe(databaseDump);
     }
     // An accepted write uses up its id and key, and a wrong code counts toward a limit.
