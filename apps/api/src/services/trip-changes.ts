@@ -24,7 +24,7 @@ const selectChangedTripIds = defineQuery((db) =>
     )
     .orderBy(desc(tripParticipants.changedAt))
     .limit(TRIP_CHANGE_COUNT)
-    .prepare('select_changed_trip_ids'),
+    .prepare('select_trip_ids_changed_by_others'),
 );
 
 /** The amounts before each of the latest `EDIT_COUNT` edits of each trip, newest first. */
