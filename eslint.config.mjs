@@ -26,6 +26,10 @@ const ABOVE_SYNC_IMPORTS = forbidDirectories(
   ['(lib/)?(session|queries)'],
   'lib/sync imports no higher layer: api <- sync <- session <- queries.',
 );
+const ABOVE_SESSION_IMPORTS = forbidDirectories(
+  ['(lib/)?queries'],
+  'lib/session imports no higher layer: api <- sync <- session <- queries.',
+);
 const SCREEN_IMPORTS = {
   regex: 'Screen$',
   caseSensitive: true,
@@ -73,6 +77,10 @@ const COLOR_LITERALS = {
 const WEB_CHECKS = {
   selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
   message: 'Browser code belongs in dev/.',
+};
+const DAYJS_CALLS = {
+  selector: 'CallExpression[callee.name="dayjs"]',
+  message: 'Hermes caches the time zone of Date. Use toLocalTime from lib/dates.',
 };
 const EMPTY_CATCHES = {
   selector: [
@@ -140,6 +148,13 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', EMPTY_CATCHES, COLOR_LITERALS, WEB_CHECKS] },
   },
   {
+    files: ['apps/mobile/{app,components,lib}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'apps/mobile/lib/theme/**', 'apps/mobile/lib/dates.ts'],
+    rules: {
+      'no-restricted-syntax': ['error', EMPTY_CATCHES, COLOR_LITERALS, WEB_CHECKS, DAYJS_CALLS],
+    },
+  },
+  {
     // TypeScript's `lib` setting cannot exclude these.
     files: ['apps/mobile/**/*.{ts,tsx}', 'packages/shared/src/**/*.ts'],
     ignores: TEST_FILES,
@@ -186,6 +201,10 @@ export default defineConfig(
   restrictImports(['apps/mobile/lib/**/*.{ts,tsx}'], LIB_IMPORTS),
   restrictImports(['apps/mobile/lib/api/**/*.{ts,tsx}'], [...LIB_IMPORTS, ABOVE_API_IMPORTS]),
   restrictImports(['apps/mobile/lib/sync/**/*.{ts,tsx}'], [...LIB_IMPORTS, ABOVE_SYNC_IMPORTS]),
+  restrictImports(
+    ['apps/mobile/lib/session/**/*.{ts,tsx}'],
+    [...LIB_IMPORTS, ABOVE_SESSION_IMPORTS],
+  ),
   restrictImports(
     ['apps/mobile/lib/platform/native/**/*.{ts,tsx}'],
     [...MOBILE_IMPORTS, COMPONENT_IMPORTS],
