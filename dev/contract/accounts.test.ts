@@ -19,7 +19,7 @@ test.each([undefined, 'unknown'])('the token %s is unauthorized', async (token) 
   await expectRefusal(bindApi(token).getProfile(), 401, 'unauthorized');
 });
 
-test('a new account has default settings and no name', async () => {
+test('a new account has the default profile', async () => {
   expect(await (await createNamelessApi()).getProfile()).toMatchObject({
     displayName: null,
     inviteCode: null,
@@ -29,18 +29,27 @@ test('a new account has default settings and no name', async () => {
   });
 });
 
-test('the first name assigns an invite code, which a rename keeps', async () => {
+test('the first name assigns an invite code', async () => {
   const api = await createNamelessApi();
   const { inviteCode } = await api.updateProfile({ body: { displayName: 'Ace' } });
-  const body = { displayName: 'Zoë', distanceUnit: 'mi', currency: 'GBP' };
   expect(inviteCode).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
+});
+
+test('a profile update keeps the invite code', async () => {
+  const [{ api, inviteCode }] = await createFriends('Ace');
+  const body = { displayName: 'Zoë', distanceUnit: 'mi', currency: 'GBP' };
   expect(await api.updateProfile({ body })).toMatchObject({ ...body, inviteCode });
 });
 
-test('a name is trimmed and measured in code points', async () => {
+test('a name is trimmed', async () => {
   const api = await createNamelessApi();
-  const profile = await api.updateProfile({ body: { displayName: ` ${'🏁'.repeat(16)} ` } });
-  expect(profile.displayName).toBe('🏁'.repeat(16));
+  expect((await api.updateProfile({ body: { displayName: ' Ace ' } })).displayName).toBe('Ace');
+});
+
+test('an emoji counts as one character of a name', async () => {
+  const api = await createNamelessApi();
+  const displayName = '🏁'.repeat(16);
+  expect((await api.updateProfile({ body: { displayName } })).displayName).toBe(displayName);
 });
 
 test.each([' ', 'a'.repeat(17), 'A\u0000', 7])('the name %j is invalid', async (displayName) => {

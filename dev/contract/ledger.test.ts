@@ -24,7 +24,7 @@ async function listAppliedWriteIds(user, ...headerSets) {
   return (await user.api.getLedger({ query: { writeIds } })).appliedWriteIds;
 }
 
-test("the ledger lists friends by name, with the caller's totals", async () => {
+test('the ledger counts a trip', async () => {
   expect(await ace.api.getLedger()).toMatchObject({
     entries: [
       {
@@ -39,7 +39,7 @@ test("the ledger lists friends by name, with the caller's totals", async () => {
   });
 });
 
-test('currencies never cancel each other', async () => {
+test('balances are kept per currency', async () => {
   await logTrip(bea, [ace], { currency: 'CAD' });
   expect((await findEntry(ace, bea)).balances).toEqual([
     { currency: 'CAD', netCents: -600 },
@@ -102,6 +102,11 @@ test('a payment cannot exceed the debt in its direction and currency', async () 
   await expectRefusal(payDebt(bea, ace, 601), 409, 'overpayment');
   await expectRefusal(payDebt(ace, bea, 1), 409, 'overpayment');
   await expectRefusal(payDebt(bea, ace, 1, { currency: 'CAD' }), 409, 'overpayment');
+});
+
+test('allowOverpayment reverses the balance', async () => {
+  await payDebt(bea, ace, 900, { allowOverpayment: true });
+  expect(await getNetCents(ace, bea)).toBe(-300);
 });
 
 test('a payment to oneself is invalid', async () => {

@@ -67,7 +67,7 @@ test('a long night trip earns the driver and the rider their badges', async () =
   expect(await listBadgeKeys(bea, 'earnedAt')).toEqual(['iron_butt', 'ghost_rider']);
 });
 
-test('earned badges outlast a deleted trip, except Driving Hero', async () => {
+test('deleting a trip revokes only Driving Hero', async () => {
   const { id } = await logTrip(ace, [bea], { oneWayKm: 101 });
   await ace.api.deleteTrip({ path: { id } });
   expect(await listBadgeKeys(ace, 'earnedAt')).toEqual(['iron_butt']);

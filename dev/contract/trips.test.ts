@@ -20,14 +20,12 @@ beforeEach(async () => {
 });
 
 describe('creating', () => {
-  test('returns the split and keeps the local time', async () => {
+  test('returns the split', async () => {
     const trip = await ace.api.createTrip({ body: buildTrip(ace, [bea]) });
     expect(trip).toMatchObject({
       creatorId: ace.userId,
       totalKm: 100,
       totalCost: 1200,
-      tripAt: '2024-05-10T09:41:00+02:00',
-      tripAtLocalHour: 9,
       status: 'active',
       changedAt: null,
     });
@@ -39,6 +37,13 @@ describe('creating', () => {
       isOneWay: false,
       shareCents: 600,
       paidCents: 0,
+    });
+  });
+
+  test('keeps the local time', async () => {
+    expect(await ace.api.createTrip({ body: buildTrip(ace, [bea]) })).toMatchObject({
+      tripAt: '2024-05-10T09:41:00+02:00',
+      tripAtLocalHour: 9,
     });
   });
 
@@ -86,13 +91,13 @@ describe('creating', () => {
     );
   });
 
-  test('counts a repeat once, whatever the order of participants', async () => {
+  test('counts a repeat once, regardless of the order of participants', async () => {
     const trip = await logTrip(ace, [bea]);
     await ace.api.createTrip({ body: { ...trip, participants: trip.participants.toReversed() } });
     expect(await getNetCents(ace, bea)).toBe(600);
   });
 
-  test('does not revive a deleted trip', async () => {
+  test('does not restore a deleted trip', async () => {
     const body = await logTrip(ace, [bea]);
     await ace.api.deleteTrip({ path: { id: body.id } });
     expect((await ace.api.createTrip({ body })).status).toBe('deleted');

@@ -42,10 +42,14 @@ test('delayMs delays a reply beyond the timeout of a client', async () => {
   });
 });
 
-test('refusalCode refuses a write and leaves reads working', async () => {
+test('refusalCode refuses a write', async () => {
   await setSwitches({ refusalCode: 'database_unavailable' });
   const write = api.updateProfile({ client, body: { displayName: 'Bea' } });
   expect(await write.catch(parseApiError)).toEqual({ status: 503, code: 'database_unavailable' });
+});
+
+test('refusalCode does not affect reads', async () => {
+  await setSwitches({ refusalCode: 'database_unavailable' });
   expect((await api.getProfile({ client })).data.displayName).toBe('Ace');
 });
 

@@ -53,7 +53,7 @@ export function calculateBadgeStats(store: Store, userId: string): BadgeStats {
   };
 }
 
-/** Earned badges are stored, because they outlast the trips that earned them. */
+/** Earned badges are stored, because deleting a trip does not revoke them. */
 export function awardBadges(store: Store, user: User): void {
   for (const badgeKey of findEarnedBadges(calculateBadgeStats(store, user.id))) {
     if (user.badges.has(badgeKey)) continue;

@@ -18,13 +18,20 @@ beforeAll(async () => {
   group = await seedDemoGroup(apiUrl);
 });
 
-test('a recovery code opens a ledger with a guest and two currencies', async () => {
+test('a printed recovery code signs in as its user', async () => {
   const body = { recoveryCode: group.logins.ace.recoveryCode };
   const { data: session } = await api.recoverAccount({ client: createClient({}), body });
-  const { entries } = (await api.getLedger({ client: createClient(session) })).data;
+  expect((await api.getProfile({ client: createClient(session) })).data.displayName).toBe('Ace');
+});
 
+test('the ledger has two currencies', async () => {
+  const { entries } = (await api.getLedger({ client: createClient(group.logins.ace) })).data;
   const currencies = entries.flatMap(({ balances }) => balances.map(({ currency }) => currency));
   expect(new Set(currencies)).toEqual(new Set(['EUR', 'USD']));
+});
+
+test('the ledger has a guest', async () => {
+  const { entries } = (await api.getLedger({ client: createClient(group.logins.ace) })).data;
   expect(entries.filter(({ isOwnGuest }) => isOwnGuest)).toHaveLength(1);
 });
 

@@ -9,7 +9,7 @@ export function getBadgeCelebration(page: Page) {
 /** Closes a badge celebration whenever one would block an action or an assertion on `page`. */
 export async function skipBadgeCelebrations(page: Page) {
   await page.addLocatorHandler(getBadgeCelebration(page), async (dialog) => {
-    // The dialog also closes by itself, and evaluateAll does not wait for a button that has gone.
+    // The dialog also closes by itself, and evaluateAll does not wait for an unmounted button.
     await dialog
       .getByRole('button', { name: /^(Skip all|Continue)$/ })
       .evaluateAll((buttons: HTMLElement[]) => buttons.forEach((button) => button.click()));
