@@ -1,3 +1,5 @@
+import http from 'node:http';
+import { text } from 'node:stream/consumers';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Model } from './model';
@@ -38,6 +40,7 @@ const EXPECTED_REFUSAL_CODES = [
   'stale_edit',
   'trip_date_out_of_range',
   'trip_deleted',
+  'void_unavailable',
 ];
 
 function parseErrorCode({ body }: Reply): string {
@@ -50,10 +53,13 @@ function parseUpdatedAtMs({ body }: Reply): number {
   return updatedAt ? Date.parse(updatedAt) : 0;
 }
 
+/** Uses `node:http`, which takes a fraction of the CPU time of `fetch`. */
 async function fetchReply({ url, method, headers, body }: ApiRequest): Promise<Reply> {
-  const response = await fetch(url, { method, headers, body });
-  const contentType = response.headers.get('content-type') ?? '';
-  return { status: response.status, contentType, body: await response.text() };
+  const response = await new Promise<http.IncomingMessage>((resolve, reject) => {
+    http.request(url, { method, headers }, resolve).on('error', reject).end(body);
+  });
+  const contentType = response.headers['content-type'] ?? '';
+  return { status: response.statusCode ?? 0, contentType, body: await text(response) };
 }
 
 /**

@@ -5,6 +5,7 @@ export interface ModelWrite {
   intent: Intent;
   version: Version;
   entityId: string;
+  userId: string;
   phoneName: string;
   /** The phone's timestamp of a trip version. Zero for other records. */
   updatedAtMs: number;
@@ -13,7 +14,7 @@ export interface ModelWrite {
   /** The lowest `seenCount` of this write and of the pending payments that it follows. */
   baseSeenCount: number;
   /** Null while the write is unapplied. `index` is its position in the server's order. */
-  application: { index: number; storedUpdatedAtMs: number } | null;
+  application: { index: number; storedUpdatedAtMs: number; overpaidCents: number } | null;
   refusalCode: string | null;
   /** Why the write left its queue unapplied. */
   withdrawal: 'afterRefusal' | 'beforeSending' | 'merged' | null;
@@ -64,7 +65,11 @@ export class Model {
 
   applyWrite(write: ModelWrite, storedUpdatedAtMs: number): void {
     const current = this.getVersion(write.entityId);
-    write.application = { index: this.appliedCount++, storedUpdatedAtMs };
+    write.application = {
+      index: this.appliedCount++,
+      storedUpdatedAtMs,
+      overpaidCents: this.getOverpaidCents(write),
+    };
     // A deleted or voided record is never restored.
     if (current === null) return;
 
@@ -109,6 +114,13 @@ export class Model {
     const payeeBalances = this.runningBalances.get(toUser);
     if (payeeBalances) return payeeBalances[`${fromUser} ${currency}`] ?? 0;
     return -(this.runningBalances.get(fromUser)?.[`${toUser} ${currency}`] ?? 0);
+  }
+
+  /** The part of a payment that exceeds the current debt. Zero for any other write. */
+  getOverpaidCents({ intent }: ModelWrite): number {
+    if (intent.type !== 'payment') return 0;
+    const owedCents = Math.max(0, this.getOwedCents(intent.payment));
+    return Math.max(0, intent.payment.amountCents - owedCents);
   }
 
   /** Recomputes the user's balances from the final version of every record. */

@@ -46,7 +46,7 @@ export class PhoneAuditor {
     const writeIds = new Set(writes.map(({ id }) => id));
     for (const write of writes) {
       if (this.model.writes.has(write.id)) this.followGuestMerge(write);
-      else this.registerWrite(write);
+      else this.registerWrite(write, account.userId);
     }
     const removedWrites = this.queuedWrites.filter(({ id }) => !writeIds.has(id));
     this.queuedWrites = writes;
@@ -72,7 +72,7 @@ export class PhoneAuditor {
       .map(({ id }) => this.model.getWrite(id));
   }
 
-  private registerWrite({ id, kind, payload: { entity } }: TrackedWrite): void {
+  private registerWrite({ id, kind, payload: { entity } }: TrackedWrite, userId: string): void {
     const intent = this.action?.intent;
     if (!intent) return this.addViolation(`${kind} ${id} entered the queue without a user action`);
     const earlierPayments = this.listModelWrites('pending').filter(
@@ -83,6 +83,7 @@ export class PhoneAuditor {
       intent,
       version: buildVersion(intent),
       entityId: entity.id,
+      userId,
       phoneName: this.phoneName,
       updatedAtMs: 'updatedAt' in entity ? Date.parse(entity.updatedAt) : 0,
       seenCount: this.highestCachedCount,

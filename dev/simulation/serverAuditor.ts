@@ -56,6 +56,8 @@ export class ServerAuditor {
         return this.isDuplicateGuest(write);
       case 'overpayment':
         return this.isOverpayment(write);
+      case 'void_unavailable':
+        return this.isVoidOfRepaidOverpayment(write);
       case 'newer_settlement':
         return (
           intent.type === 'payment' && this.hasUnseenPayment(write, intent.payment, baseSeenCount)
@@ -70,11 +72,16 @@ export class ServerAuditor {
     return intent.type === 'trip' && updatedAtMs < (stored?.storedUpdatedAtMs ?? 0);
   }
 
-  private isOverpayment({ intent }: ModelWrite): boolean {
-    return (
-      intent.type === 'payment' &&
-      intent.payment.amountCents > this.model.getOwedCents(intent.payment)
-    );
+  private isOverpayment(write: ModelWrite): boolean {
+    return this.model.getOverpaidCents(write) > 0;
+  }
+
+  /** True when the payee voids an overpayment and no longer owes the excess. */
+  private isVoidOfRepaidOverpayment({ entityId, userId }: ModelWrite): boolean {
+    const { intent, application } = this.model.findLastChange(entityId) ?? {};
+    if (intent?.type !== 'payment' || !application?.overpaidCents) return false;
+    const payeeDebtCents = -this.model.getOwedCents(intent.payment);
+    return intent.payment.toUser === userId && payeeDebtCents < application.overpaidCents;
   }
 
   /** Only one account has two phones, so equal names always have the same owner. */

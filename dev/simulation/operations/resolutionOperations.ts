@@ -61,6 +61,8 @@ export const discardFailedWrite = defineResolution(async ({ phone, runReport }, 
   // A kill can prevent the discard, but must not leave only a part of it done.
   const [remainingWrite] = listRecordWrites();
   if (remainingWrite && remainingWrite.id !== write.id) {
-    runReport.addViolation(`${phone.name}: write ${remainingWrite.id} outlived a discard`);
+    runReport.addViolation(
+      `${phone.name}: write ${remainingWrite.id} is still queued after a discard`,
+    );
   }
 });
