@@ -39,7 +39,10 @@ export function buildVersion<Input extends TripRequest>(
   };
 }
 
-/** The reply for `viewerId`: names are added, and only the creator sees the vehicle and route ids. */
+/**
+ * The reply for `viewerId`: names are added, and only the creator sees the vehicle and route ids.
+ * A past version has no `changeSequence`.
+ */
 export function presentTrip<TripVersion extends Version, Kind>(
   version: TripVersion,
   viewerId: string,

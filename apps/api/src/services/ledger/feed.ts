@@ -1,10 +1,10 @@
-import { and, eq, gt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { defineQuery, runInTransaction, type Database, type Transaction } from '../../db/client';
 import { settlements, tripParticipants } from '../../db/schema';
 import type { Ledger, LedgerQuery, LedgerRecords } from '../../schemas/ledger';
 import { loadVisibleTrips, toTrip } from '../trips/select';
 import { toSettlement } from './settlements';
-import { loadSummary, type LedgerSummary } from './summary';
+import { IS_OWN_SETTLEMENT, loadSummary, type LedgerSummary } from './summary';
 
 /** With more changed records than this, the app reloads its lists instead. */
 const MAX_CHANGE_COUNT = 100;
@@ -12,7 +12,6 @@ const MAX_CHANGE_COUNT = 100;
 const NO_RECORDS: LedgerRecords = { trips: [], settlements: [] };
 
 const USER_ID = sql.placeholder('userId');
-const IS_OWN_SETTLEMENT = or(eq(settlements.userA, USER_ID), eq(settlements.userB, USER_ID));
 
 const selectChangedTripIds = defineQuery((db) =>
   db
@@ -29,21 +28,15 @@ const selectChangedTripIds = defineQuery((db) =>
     .prepare('select_changed_trip_ids'),
 );
 
-const selectChangedSettlements = defineQuery((db) => {
-  const isChanged = gt(settlements.changeSequence, sql.placeholder('since'));
-  return db
+const selectChangedSettlements = defineQuery((db) =>
+  db
     .select()
     .from(settlements)
-    .where(
-      or(
-        and(eq(settlements.userA, USER_ID), isChanged),
-        and(eq(settlements.userB, USER_ID), isChanged),
-      ),
-    )
+    .where(and(IS_OWN_SETTLEMENT, gt(settlements.changeSequence, sql.placeholder('since'))))
     .orderBy(settlements.changeSequence)
     .limit(MAX_CHANGE_COUNT + 1)
-    .prepare('select_changed_settlements');
-});
+    .prepare('select_changed_settlements'),
+);
 
 const selectOwnSettlements = defineQuery((db) =>
   db

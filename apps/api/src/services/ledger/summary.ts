@@ -37,6 +37,9 @@ const RECENT_SETTLEMENT_COUNT = 50;
 
 const USER_ID = sql`${sql.placeholder('userId')}::uuid`;
 
+/** The condition for the settlements of the placeholder `userId`. */
+export const IS_OWN_SETTLEMENT = or(eq(settlements.userA, USER_ID), eq(settlements.userB, USER_ID));
+
 function isPairWith(table: Record<keyof Pair, Column>, otherUserId: SQLWrapper) {
   return and(
     eq(table.userA, sql`least(${USER_ID}, ${otherUserId})`),
@@ -156,10 +159,8 @@ function selectRecentSettlements(db: Queryable) {
       .from(settlements)
       .where(
         and(
-          or(
-            and(eq(settlements.userA, USER_ID), isRecent),
-            and(eq(settlements.userB, USER_ID), isRecent),
-          ),
+          IS_OWN_SETTLEMENT,
+          isRecent,
           ne(settlements.createdBy, USER_ID),
           isNull(settlements.voidedAt),
         ),

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type Column } from 'drizzle-orm';
+import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { participantSets, sharedTrips, tripParticipants } from '../../db/schema';
 import type { TripQuery } from '../../schemas/trips';
@@ -33,14 +33,20 @@ export function isInKeyRange(instant: Column, id: Column) {
 /** The page indexes are ordered within one role, so each role is scanned by itself. */
 const ROLES = sql`unnest(${sql.placeholder('isDriverValues')}::boolean[]) as role (is_driver)`;
 
-/** The newest keys of all the user's trips. `limitName` is the placeholder of their number. */
-export function selectOwnKeys(db: Queryable, limitName: string) {
-  const { userId, isDriver, tripInstant, tripId } = tripParticipants;
-  const scan = db
+/** A lateral subquery: the user's newest keys in `table` for one row of ROLES. */
+function scanPageIndex(
+  db: Queryable,
+  table: typeof tripParticipants | typeof sharedTrips,
+  limitName: string,
+  condition?: SQL,
+) {
+  const { userId, isDriver, tripInstant, tripId } = table;
+  return db
     .select({ instant: tripInstant, id: tripId })
-    .from(tripParticipants)
+    .from(table)
     .where(
       and(
+        condition,
         eq(userId, sql.placeholder('userId')),
         eq(isDriver, sql`role.is_driver`),
         isInKeyRange(tripInstant, tripId),
@@ -49,6 +55,11 @@ export function selectOwnKeys(db: Queryable, limitName: string) {
     .orderBy(desc(tripInstant), desc(tripId))
     .limit(sql.placeholder(limitName))
     .as('scan');
+}
+
+/** The newest keys of all the user's trips. `limitName` is the placeholder of their number. */
+export function selectOwnKeys(db: Queryable, limitName: string) {
+  const scan = scanPageIndex(db, tripParticipants, limitName);
   return db
     .select({ instant: scan.instant, id: scan.id })
     .from(ROLES)
@@ -62,21 +73,8 @@ export function selectOwnKeys(db: Queryable, limitName: string) {
  * for one page, so its cost follows the number of those sets and not of either user's trips.
  */
 export function selectPairKeys(db: Queryable, limitName: string) {
-  const { participantSetId, userId, isDriver, tripInstant, tripId } = sharedTrips;
-  const scan = db
-    .select({ instant: tripInstant, id: tripId })
-    .from(sharedTrips)
-    .where(
-      and(
-        eq(participantSetId, participantSets.id),
-        eq(userId, sql.placeholder('userId')),
-        eq(isDriver, sql`role.is_driver`),
-        isInKeyRange(tripInstant, tripId),
-      ),
-    )
-    .orderBy(desc(tripInstant), desc(tripId))
-    .limit(sql.placeholder(limitName))
-    .as('scan');
+  const isInSet = eq(sharedTrips.participantSetId, participantSets.id);
+  const scan = scanPageIndex(db, sharedTrips, limitName, isInSet);
   return db
     .selectDistinct({ instant: scan.instant, id: scan.id })
     .from(participantSets)
