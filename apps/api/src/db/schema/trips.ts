@@ -66,7 +66,7 @@ export const trips = pgTable(
       .on(table.vehicleId, table.tripInstant)
       .where(sql`vehicle_id is not null`),
     index()
-      .on(table.routeId, table.tripInstant)
+      .on(table.routeId, table.tripInstant, table.id)
       .where(sql`route_id is not null`),
     check('trips_positive_rates', sql`one_way_km > 0 and price > 0`),
     check('trips_costs', sql`fuel_cost_cents between 0 and total_cost`),

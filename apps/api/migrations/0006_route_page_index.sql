@@ -1,0 +1,2 @@
+DROP INDEX "trips_route_id_trip_instant_index";--> statement-breakpoint
+CREATE INDEX "trips_route_id_trip_instant_id_index" ON "trips" USING btree ("route_id","trip_instant","id") WHERE route_id is not null;
