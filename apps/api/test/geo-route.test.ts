@@ -66,10 +66,16 @@ describe('GET /geo/route', () => {
     expectRefusal(response, 422, 'no_route');
   });
 
-  it('answers 502 for another error_code, and logs it', async () => {
+  it('answers 502 for another error_code', async () => {
     valhalla.setResponse(400, { error_code: 125 });
     const client = await createClient();
     expect((await client.get(ROUTE_URL)).status).toBe(502);
+  });
+
+  it('logs an unexpected error_code', async () => {
+    valhalla.setResponse(400, { error_code: 125 });
+    const client = await createClient();
+    await client.get(ROUTE_URL);
     expect(client.getLog()).toContain('error_code 125');
   });
 

@@ -18,14 +18,14 @@ export function DateTimeSheet({
   renderInput,
 }: DateTimeSheetProps) {
   const [selectedDate, setSelectedDate] = useState(value);
-  const confirm = () => onConfirm(clampDate(selectedDate, minimumDate, maximumDate));
+  const confirmDate = () => onConfirm(clampDate(selectedDate, minimumDate, maximumDate));
 
   return (
     <Sheet
       visible
       title="PICK A TIME"
       onClose={onCancel}
-      footer={<Button label="DONE" onPress={confirm} />}
+      footer={<Button label="DONE" onPress={confirmDate} />}
     >
       {renderInput(selectedDate, setSelectedDate)}
     </Sheet>

@@ -42,9 +42,13 @@ test('submits the transformed text', async () => {
   expect(await submitCode('k7qm2x')).toHaveBeenCalledWith({ code: 'K7QM2X' });
 });
 
-test('shows the error and keeps the typed text', async () => {
+test('shows the error', async () => {
   await submitCode('k7');
   expect(screen.getByRole('alert', { name: ERROR_MESSAGE })).toBeOnTheScreen();
+});
+
+test('keeps the typed text after an error', async () => {
+  await submitCode('k7');
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('K7');
 });
 

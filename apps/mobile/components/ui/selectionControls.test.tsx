@@ -56,7 +56,7 @@ describe('Disclosure', () => {
     expect(screen.getByText('Tolls')).toBeOnTheScreen();
   });
 
-  test('expands on an error and stays expanded after the correction', () => {
+  test('stays expanded after an error is corrected', () => {
     render(<Disclosure hasError>{content}</Disclosure>);
     screen.rerender(<Disclosure>{content}</Disclosure>);
     expect(screen.getByText('Tolls')).toBeOnTheScreen();

@@ -11,9 +11,9 @@ export function AndroidDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
-  const cancel = useEffectEvent(onCancel);
+  const cancelSelection = useEffectEvent(onCancel);
   // The time dialog has no minimum or maximum.
-  const confirm = useEffectEvent((date: Date) =>
+  const confirmDate = useEffectEvent((date: Date) =>
     onConfirm(clampDate(date, minimumDate, maximumDate)),
   );
   const getDateOptions = useEffectEvent(() => ({ value, minimumDate, maximumDate }));
@@ -26,7 +26,7 @@ export function AndroidDateTimePicker({
       options: { value: Date; minimumDate?: Date; maximumDate?: Date },
       onSelect: (date: Date) => void,
     ) {
-      function close(onClosed: () => void) {
+      function closeDialog(onClosed: () => void) {
         if (openMode !== mode) return;
         openMode = null;
         onClosed();
@@ -35,16 +35,18 @@ export function AndroidDateTimePicker({
       DateTimePickerAndroid.open({
         ...options,
         mode,
-        onValueChange: (_event, date) => close(() => onSelect(date)),
-        onDismiss: () => close(cancel),
+        onValueChange: (_event, date) => closeDialog(() => onSelect(date)),
+        onDismiss: () => closeDialog(cancelSelection),
         onError: (error) => {
           console.warn(`The ${mode} dialog failed to open`, error);
-          close(cancel);
+          closeDialog(cancelSelection);
         },
       });
     }
 
-    openDialog('date', getDateOptions(), (date) => openDialog('time', { value: date }, confirm));
+    openDialog('date', getDateOptions(), (date) =>
+      openDialog('time', { value: date }, confirmDate),
+    );
 
     return () => {
       if (openMode !== null) void DateTimePickerAndroid.dismiss(openMode);

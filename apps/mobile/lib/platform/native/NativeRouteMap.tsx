@@ -8,14 +8,14 @@ const STROKE_WIDTH = 4;
 
 /** Google Maps on Android. Apple Maps ignores it and follows `userInterfaceStyle`. */
 function createMapStyle(backgroundColor: string) {
-  const lighten = (lightness: number) => [{ color: backgroundColor }, { lightness }];
+  const createStylers = (lightness: number) => [{ color: backgroundColor }, { lightness }];
   return [
     { elementType: 'geometry', stylers: [{ color: backgroundColor }] },
     { elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
-    { elementType: 'labels.text.fill', stylers: lighten(70) },
+    { elementType: 'labels.text.fill', stylers: createStylers(70) },
     { elementType: 'labels.text.stroke', stylers: [{ color: backgroundColor }] },
-    { featureType: 'road', elementType: 'geometry', stylers: lighten(18) },
-    { featureType: 'water', elementType: 'geometry', stylers: lighten(-50) },
+    { featureType: 'road', elementType: 'geometry', stylers: createStylers(18) },
+    { featureType: 'water', elementType: 'geometry', stylers: createStylers(-50) },
   ];
 }
 
