@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, View } from 'react-native';
 
 import { ListRow } from './ListRow';
 
@@ -19,4 +19,11 @@ test.each([
 test('screen readers get the subtitle when accessibilityLabel replaces the text', () => {
   render(<ListRow title="Lou" subtitle="Guest" accessibilityLabel="Lou" onPress={jest.fn()} />);
   expect(screen.getByHintText('Guest')).toHaveAccessibleName('Lou');
+});
+
+test('at 200% text size, the subtitle is below the line of the leading element', () => {
+  setFontScale(2);
+  render(<ListRow leading={<View testID="sprite" />} title="Van" subtitle="IDR 15,250.50" />);
+  const leadingLine = screen.getByTestId('sprite').parent.parent;
+  expect(leadingLine).toHaveTextContent('Van');
 });

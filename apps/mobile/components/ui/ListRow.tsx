@@ -43,42 +43,65 @@ function ListRowContent({
   chevron,
 }: ListRowProps) {
   const isStacked = useIsLargeText();
+  const iconElement = icon && <Icon name={icon} size={24} tone={iconTone} />;
+  const chevronElement = chevron && <Icon name="chevron-right" size={20} tone="muted" />;
+  const titleElement = (
+    <View style={[styles.titleLine, isStacked && styles.fill]}>
+      <BodyText
+        bold
+        tone={titleTone}
+        numberOfLines={isStacked ? undefined : 2}
+        style={styles.title}
+      >
+        {title}
+      </BodyText>
+      {tag}
+    </View>
+  );
+  const subtitleElement = subtitle ? (
+    <BodyText size={13} tone="muted">
+      {subtitle}
+    </BodyText>
+  ) : null;
+  const trailingElement = trailing ? (
+    <View style={isStacked ? styles.stackedTrailing : styles.trailing}>
+      {typeof trailing === 'string' ? (
+        <BodyText size={13} tone="muted" align="right">
+          {trailing}
+        </BodyText>
+      ) : (
+        trailing
+      )}
+    </View>
+  ) : null;
+
+  // The subtitle gets the row's full width, so that an amount in it fits on one line.
+  if (isStacked) {
+    return (
+      <View style={styles.stack}>
+        <View style={styles.stackedHeader}>
+          {leading}
+          {iconElement}
+          {titleElement}
+          {chevronElement}
+        </View>
+        {subtitleElement}
+        {trailingElement}
+      </View>
+    );
+  }
   return (
     <>
       {leading}
-      {icon && <Icon name={icon} size={24} tone={iconTone} />}
-      <View style={isStacked ? styles.stackedColumns : styles.columns}>
-        <View style={!isStacked && styles.fill}>
-          <View style={styles.titleLine}>
-            <BodyText
-              bold
-              tone={titleTone}
-              numberOfLines={isStacked ? undefined : 2}
-              style={styles.title}
-            >
-              {title}
-            </BodyText>
-            {tag}
-          </View>
-          {subtitle ? (
-            <BodyText size={13} tone="muted">
-              {subtitle}
-            </BodyText>
-          ) : null}
+      {iconElement}
+      <View style={styles.columns}>
+        <View style={styles.fill}>
+          {titleElement}
+          {subtitleElement}
         </View>
-        {trailing ? (
-          <View style={isStacked ? styles.stackedTrailing : styles.trailing}>
-            {typeof trailing === 'string' ? (
-              <BodyText size={13} tone="muted" align="right">
-                {trailing}
-              </BodyText>
-            ) : (
-              trailing
-            )}
-          </View>
-        ) : null}
+        {trailingElement}
       </View>
-      {chevron && <Icon name="chevron-right" size={20} tone="muted" />}
+      {chevronElement}
     </>
   );
 }
@@ -125,7 +148,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stackedColumns: { flex: 1, gap: spacing.xs },
+  stack: { flex: 1, gap: spacing.xs },
+  stackedHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
