@@ -66,7 +66,7 @@ export function AttributionsScreen() {
           </ListGroupItem>
         )}
       />
-      <Sheet visible={openNotice !== null} title="License" onClose={() => setOpenNotice(null)}>
+      <Sheet visible={openNotice !== null} title="Licence" onClose={() => setOpenNotice(null)}>
         <BodyText bold size={17}>
           {openNotice?.name}
         </BodyText>

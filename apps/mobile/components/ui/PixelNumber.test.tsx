@@ -24,6 +24,10 @@ test('measures the upper-case text', () => {
   expect(getFittedFontSize('Straße', { availableWidth: 70 })).toBe(10);
 });
 
+test('measures a name in the body font by its narrower letters', () => {
+  expect(getFittedFontSize('Nguyễn', { availableWidth: 98 })).toBeCloseTo(20);
+});
+
 test('reserves more than 1 em for an emoji', () => {
   expect(getFittedFontSize('Jo🚗', { availableWidth: 34 })).toBeCloseTo(10);
 });

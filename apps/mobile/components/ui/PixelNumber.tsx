@@ -8,7 +8,7 @@ import {
 
 import {
   getMaxPixelFontScale,
-  measurePixelTextEm,
+  measureTextEm,
   normalizePixelText,
   PIXEL_LINE_HEIGHT_RATIO,
   selectDisplayFont,
@@ -41,11 +41,11 @@ export function PixelNumber({
   const [boxSize, handleLayout] = useLayoutSize();
 
   const text = normalizePixelText(children);
-  const { sizeRatio, isUpperCase } = selectDisplayFont(text, textProps.preserveCase);
-  const widthEm = Math.max(1, measurePixelTextEm(isUpperCase ? text.toUpperCase() : text));
+  const font = selectDisplayFont(text, textProps.preserveCase);
+  const widthEm = Math.max(1, measureTextEm(text, font));
   const maxScale = maxFontSizeMultiplier ?? getMaxPixelFontScale(size);
   const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
-  const preferredFontSize = size * sizeRatio * scale;
+  const preferredFontSize = size * font.sizeRatio * scale;
   const naturalWidth = Math.ceil(widthEm * preferredFontSize);
   const fontSize = Math.min(preferredFontSize, (boxSize?.width ?? naturalWidth) / widthEm);
   const lineHeight = Math.round(preferredFontSize * PIXEL_LINE_HEIGHT_RATIO);

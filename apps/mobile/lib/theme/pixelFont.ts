@@ -6,6 +6,8 @@ const PIXEL_GLYPH_PATTERN =
   /[\u0020-\u007e\u00a0-\u0148\u014a-\u0161\u0164-\u017f\u0192\u021a\u021b\u02bc\u0384-\u03ce\u0400-\u045f\u0490-\u049d\u2013-\u2015‘’‚“”„•…€₮₴₸₽←-↓▲▶▼◀★]/;
 const LETTER_PATTERN = /\p{L}/u;
 const SUPPLEMENTARY_OR_SYMBOL_PATTERN = /[\u2600-\u27bf\u{10000}-\u{10ffff}]/u;
+const NARROW_BODY_GLYPH_PATTERN = /[ a-ln-vx-z]/;
+const NARROW_BODY_WIDTH_EM = 0.7;
 const EMOJI_WIDTH_EM = 1.4;
 const FALLBACK_WIDTH_EM = 1.05;
 
@@ -41,14 +43,19 @@ export function normalizePixelText(text: string): string {
   return text.replace(/\u2212/g, '-').replace(/[\u2009\u202f]/g, '\u00a0');
 }
 
-function getGlyphWidthEm(character: string): number {
-  if (PIXEL_GLYPH_PATTERN.test(character)) return 1;
+function getGlyphWidthEm(character: string, isPixelFont: boolean): number {
+  if (isPixelFont && PIXEL_GLYPH_PATTERN.test(character)) return 1;
+  if (NARROW_BODY_GLYPH_PATTERN.test(character)) return NARROW_BODY_WIDTH_EM;
   return SUPPLEMENTARY_OR_SYMBOL_PATTERN.test(character) ? EMOJI_WIDTH_EM : FALLBACK_WIDTH_EM;
 }
 
-/** Returns an upper bound of the width of `text` in the pixel font, in em. */
-export function measurePixelTextEm(text: string): number {
-  return [...text].reduce((widthEm, character) => widthEm + getGlyphWidthEm(character), 0);
+/** Returns an upper bound of the width of `text` in `font`, in em. */
+export function measureTextEm(text: string, font: DisplayFont): number {
+  const isPixelFont = font.fontFamily === fonts.pixel;
+  return [...(font.isUpperCase ? text.toUpperCase() : text)].reduce(
+    (widthEm, character) => widthEm + getGlyphWidthEm(character, isPixelFont),
+    0,
+  );
 }
 
 /** Small text follows the system setting up to 200%; display sizes are already large. */
