@@ -57,10 +57,7 @@ test('a first run without the server offers a retry', async ({ openPhone }) => {
   await expect(phone.getByRole('heading', { name: 'Enter your name' })).toBeVisible();
 });
 
-test('a stored token reaches Home without the server, and is kept', async ({
-  createUser,
-  openPhoneAs,
-}) => {
+test('a stored token survives a launch without the server', async ({ createUser, openPhoneAs }) => {
   const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
   await addFriends(ace, bea);
   const phone = await openPhoneAs(ace);

@@ -1,42 +1,46 @@
+import type { Page } from '@playwright/test';
 import { clickButton, openSyncScreen } from './support/account';
 import { openTab } from './support/garage';
 import { addSettlement, getTripRows } from './support/ledger';
 import { expectBalance, logTrip } from './support/logTrip';
 import { goOfflineAfterSync, recordPayment } from './support/refusedWrites';
 import { expect, test } from './support/test';
-import { addFriends, addTrip, addVehicle } from './support/users';
+import { addFriends, addTrip, addVehicle, type TestUser } from './support/users';
 
-test('a refused trip blocks no other, and can be discarded', async ({
-  createUser,
-  openPhoneAs,
-}) => {
-  const [ace, bea, cal] = [
-    await createUser('Ace'),
-    await createUser('Bea'),
-    await createUser('Cal'),
-  ];
-  await addFriends(ace, bea, cal);
-  await addVehicle(ace);
-  const phone = await openPhoneAs(ace);
-  await goOfflineAfterSync(phone, 'Bea');
-  await logTrip(phone, { distance: '30', riders: ['Bea'] });
-  await logTrip(phone, { distance: '100', riders: ['Cal'] });
-  await bea.callApi('DELETE', `/friends/${ace.id}`);
+test.describe('a queued trip with a former friend', () => {
+  let phone: Page;
+  let cal: TestUser;
 
-  await phone.context().setOffline(false);
-  await expect(phone.getByRole('status')).toContainText('A change wasn’t saved.');
-  await expect(phone.getByText('1 change couldn’t be saved.')).toBeVisible();
-  await expect
-    .poll(() => cal.callApi('GET', '/ledger'))
-    .toMatchObject({ entries: [{ balances: [{ netCents: -600 }] }] });
+  test.beforeEach(async ({ createUser, openPhoneAs }) => {
+    const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
+    cal = await createUser('Cal');
+    await addFriends(ace, bea, cal);
+    await addVehicle(ace);
+    phone = await openPhoneAs(ace);
+    await goOfflineAfterSync(phone, 'Bea');
+    await logTrip(phone, { distance: '30', riders: ['Bea'] });
+    await logTrip(phone, { distance: '100', riders: ['Cal'] });
+    await bea.callApi('DELETE', `/friends/${ace.id}`);
+    await phone.context().setOffline(false);
+    await expect(phone.getByRole('status')).toContainText('A change wasn’t saved.');
+    await expect(phone.getByText('1 change couldn’t be saved.')).toBeVisible();
+  });
 
-  await phone.getByRole('button', { name: 'Review' }).first().click();
-  await expect(phone.getByTestId('unsent-write')).toContainText('no longer your friend');
-  await clickButton(phone, 'Discard');
-  await phone.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
-  await expect(phone.getByText('Everything is saved.')).toBeVisible();
-  await clickButton(phone, 'Back');
-  await expect(getTripRows(phone)).toHaveCount(1);
+  test('blocks no other trip', async () => {
+    await expect
+      .poll(() => cal.callApi('GET', '/ledger'))
+      .toMatchObject({ entries: [{ balances: [{ netCents: -600 }] }] });
+  });
+
+  test('can be discarded', async () => {
+    await phone.getByRole('button', { name: 'Review' }).first().click();
+    await expect(phone.getByTestId('unsent-write')).toContainText('Bea is no longer your friend');
+    await clickButton(phone, 'Discard');
+    await phone.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+    await expect(phone.getByText('Everything is saved.')).toBeVisible();
+    await clickButton(phone, 'Back');
+    await expect(getTripRows(phone)).toHaveCount(1);
+  });
 });
 
 test('a payment that both users recorded counts twice only when confirmed', async ({

@@ -27,13 +27,18 @@ test('health answers without a token', async () => {
   expect(await anonymous.read('/health')).toEqual({ status: 'ok' });
 });
 
-test('the first name assigns an invite code, and a later name keeps it', async () => {
+test('a new account has no invite code', async () => {
   const user = createClient(app, (await anonymous.post('/auth/anonymous')).body.token);
   expect(await user.read('/me')).toMatchObject({ displayName: null, inviteCode: null });
+});
 
-  const { inviteCode } = (await user.patch('/me', { displayName: 'Ace' })).body;
-  expect(inviteCode).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
-  expect((await user.patch('/me', { displayName: 'Bo' })).body.inviteCode).toBe(inviteCode);
+test('the first name assigns an invite code', async () => {
+  expect((await createUser(app)).inviteCode).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
+});
+
+test('a later name keeps the invite code', async () => {
+  const user = await createUser(app);
+  expect((await user.patch('/me', { displayName: 'Bo' })).body.inviteCode).toBe(user.inviteCode);
 });
 
 test.each(['Zoë', '李明', 'Ace 🏁', '🏁'.repeat(16)])(

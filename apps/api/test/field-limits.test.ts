@@ -36,10 +36,16 @@ const CASES = {
   pageSize: [1, (limit) => a.get(`/trips?limit=${limit}`)],
 };
 
-test.each(Object.keys(CASES))('%s is accepted, and the next value is refused', async (name) => {
+describe.each(Object.keys(CASES))('%s', (name) => {
   const [step, sendRequest] = CASES[name];
-  expectSuccess(await sendRequest(LIMITS[name]));
-  expectRefusal(await sendRequest(LIMITS[name] + step), 400, 'validation_failed');
+
+  test('accepts the limit', async () => {
+    expectSuccess(await sendRequest(LIMITS[name]));
+  });
+
+  test('refuses the next value', async () => {
+    expectRefusal(await sendRequest(LIMITS[name] + step), 400, 'validation_failed');
+  });
 });
 
 describe('trip dates', () => {

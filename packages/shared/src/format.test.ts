@@ -27,7 +27,7 @@ describe('formatPrice', () => {
 });
 
 describe('formatDistance', () => {
-  it('converts to the unit and joins it with a no-break space', () => {
+  it('formats kilometres as miles', () => {
     expect(formatDistance(2000, 'mi')).toBe('1,242.7\u00a0mi');
   });
 });

@@ -25,7 +25,7 @@ describe('getParticipantTotals', () => {
 });
 
 describe('rankEntries', () => {
-  it('gives equal scores the same rank and skips the next', () => {
+  it('uses standard competition ranking for ties', () => {
     const ranks = rankEntries([5, 9, 9], (score) => score).map(({ score, rank }) => [score, rank]);
 
     expect(ranks).toEqual([

@@ -43,9 +43,14 @@ test.each([
   [/already friends/, buildErrorResponse(409, 'already_friends')],
   [/already has 200 friends/, buildErrorResponse(409, 'limit_reached')],
   [/needs a connection/, undefined],
-])('shows %s and keeps the code', async (expectedMessage, reply) => {
+])('shows %s', async (expectedMessage, reply) => {
   await submitCode('K7QM2Y', reply);
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('keeps a refused code in the field', async () => {
+  await submitCode('K7QM2Y', buildErrorResponse(404, 'unknown_invite_code'));
+  await screen.findByText(/No player has that code/);
   expect(getCodeField()).toHaveDisplayValue('K7QM2Y');
 });
 

@@ -28,7 +28,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   trip_deleted: 'This lap has been deleted.',
   overpayment: 'That’s more than is owed now.',
   newer_settlement: 'Another payment between you was recorded first.',
-  void_unavailable: `A payment can be voided for ${LIMITS.settlementVoidDays} days, while both players have an account.`,
+  void_unavailable: `You can’t void this payment: it’s over ${LIMITS.settlementVoidDays} days old, the other player has left, or only they can void it.`,
   unsupported_route: 'This needs the real PitSplit server.',
   no_route: 'No road route found between these places.',
   geo_upstream_error: 'The map service hit a problem.',

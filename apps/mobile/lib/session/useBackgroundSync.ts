@@ -19,20 +19,20 @@ export function useBackgroundSync({ token, engine, queue }: Account): void {
     }
 
     // A socket rarely survives a network change or the background, and may not report that.
-    function reconnect() {
+    function restartEventStream() {
       closeEventStream?.();
       closeEventStream = openEventStream({ apiUrl, token, onChange: handleChange });
       void engine.requestSync();
     }
 
-    reconnect();
+    restartEventStream();
     const unsubscribeConnectivity = connectivity.subscribe((hasNetwork) => {
       if (hasNetwork === engine.status.getState().hasNetwork) return;
       engine.status.setState({ hasNetwork });
-      reconnect();
+      restartEventStream();
     });
     const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') reconnect();
+      if (state === 'active') restartEventStream();
     });
 
     return () => {

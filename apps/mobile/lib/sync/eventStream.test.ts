@@ -19,10 +19,13 @@ function completeHandshake() {
   onChange.mockClear();
 }
 
-it('sends the token in the first message and not in the URL', () => {
+it('connects to a URL without the token', () => {
+  expect(sockets[0].url).toBe('wss://api.test/events');
+});
+
+it('sends the token in the first message', () => {
   sockets[0].onopen();
 
-  expect(sockets[0].url).toBe('wss://api.test/events');
   expect(sockets[0].send).toHaveBeenCalledWith('{"type":"authenticate","token":"secret"}');
 });
 

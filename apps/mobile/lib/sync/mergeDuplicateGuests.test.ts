@@ -33,7 +33,7 @@ beforeEach(async () => {
   duplicate = await createGuest(account, 'zoe');
 });
 
-async function reconnect() {
+async function syncOnline() {
   api.isOffline = false;
   await account.engine.requestSync();
   await jest.advanceTimersByTimeAsync(0);
@@ -46,7 +46,7 @@ function logTripWith(...guests) {
 }
 
 it('drops the create of a guest that another phone has added', async () => {
-  await reconnect();
+  await syncOnline();
 
   expect(listWrites(account)).toEqual([]);
 });
@@ -54,7 +54,7 @@ it('drops the create of a guest that another phone has added', async () => {
 it('sends a queued trip with the stored guest', async () => {
   await logTripWith(duplicate);
 
-  await reconnect();
+  await syncOnline();
 
   expect(api.listRequests('POST /trips')).toMatchObject([
     { body: { participants: [{ userId: ACE.id }, { userId: STORED_GUEST.id }] } },
@@ -65,7 +65,7 @@ it('sends a queued settlement with the stored guest', async () => {
   const entry = buildLedgerEntry(duplicate, { ...GUEST_FIELDS, netCents: 600 });
   await recordSettlement(account, entry, { currency: 'USD', amountCents: 600 });
 
-  await reconnect();
+  await syncOnline();
 
   expect(api.listRequests('POST /settlements')).toMatchObject([
     { body: { fromUser: STORED_GUEST.id } },
@@ -78,7 +78,7 @@ it.each([
 ])('leaves the create failed when %s', async (_, queueWrite) => {
   await queueWrite();
 
-  await reconnect();
+  await syncOnline();
 
   expect(listWrites(account)[0]).toMatchObject({ kind: 'guest.create', status: 'failed' });
 });

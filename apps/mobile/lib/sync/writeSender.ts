@@ -10,7 +10,7 @@ import type { WriteQueue } from './writeQueue';
 /** After this many 500s for one write, the writes that do not depend on it may pass it. */
 const SERVER_ERROR_LIMIT = 3;
 
-/** Tells the API's reply from other JSON. No other field is read, so a newer server's cannot fail. */
+/** Distinguishes the API's reply from other JSON. No other field is read, so a newer server's cannot fail. */
 const recordReplySchema = z.object({ id: z.string() });
 
 /** Makes the API call for one write. The write's id lets the server recognise a retry. */

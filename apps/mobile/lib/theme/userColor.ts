@@ -27,7 +27,7 @@ export function getUserColor(userId: string): string {
   return USER_COLORS[hashUserId(userId) % USER_COLORS.length] ?? USER_COLORS[0];
 }
 
-/** Tells apart users with the same colour. The two list lengths are coprime, so every pair occurs. */
+/** Distinguishes users with the same colour. The two list lengths are coprime, so every pair occurs. */
 export function getUserStripeColor(userId: string): string {
   return STRIPE_COLORS[hashUserId(userId) % STRIPE_COLORS.length] ?? STRIPE_COLORS[0];
 }

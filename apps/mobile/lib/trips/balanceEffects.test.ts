@@ -19,7 +19,7 @@ describe('listBalanceEffects', () => {
     ]);
   });
 
-  it('includes added participants and pairs without the viewer', () => {
+  it('lists every pair whose balance an edit moves', () => {
     const participants = [
       buildParticipant(ACE),
       buildParticipant(BEA, { isDriver: true }),

@@ -43,7 +43,7 @@ it('projects an eastward route across the antimeridian to the right', () => {
 });
 
 describe('fitPoints', () => {
-  it('centres the points and keeps their aspect ratio', () => {
+  it('fits a square of points into the centre of a wide area', () => {
     expect(
       fitPoints(
         [
