@@ -49,15 +49,19 @@ test('pages neither skip nor repeat trips that have the same time', async () => 
   expect(listIds(found)).toEqual(listIds(created).sort().reverse());
 });
 
-test('an edit moves a trip to its new time and role', async () => {
+test('an edit moves a trip to its new time', async () => {
   const [driver, rider] = await createFriends(app, 2);
   const edited = await createTrip(driver, [rider], { tripAt: '2025-01-01T10:00:00Z' });
   const other = await createTrip(driver, [rider]);
-  await editTrip(driver, edited, {
-    tripAt: '2025-12-01T10:00:00Z',
-    participants: buildParticipants([rider], [driver]),
-  });
+  await editTrip(driver, edited, { tripAt: '2025-12-01T10:00:00Z' });
   expect(listIds((await rider.read('/trips')).trips)).toEqual([edited.id, other.id]);
+});
+
+test('an edit moves a trip to its new role', async () => {
+  const [driver, rider] = await createFriends(app, 2);
+  const edited = await createTrip(driver, [rider]);
+  await createTrip(driver, [rider]);
+  await editTrip(driver, edited, { participants: buildParticipants([rider], [driver]) });
   expect(listIds((await rider.read('/trips?role=driver')).trips)).toEqual([edited.id]);
 });
 
