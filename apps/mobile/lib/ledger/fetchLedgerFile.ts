@@ -8,7 +8,13 @@ const EXPORT_TIMEOUT_MS = 60_000;
 
 /** Downloads the CSV of the whole ledger, or of the ledger with `userId`. */
 export async function fetchLedgerFile(client: Client, userId?: string) {
-  const { data } = await exportLedger({ client, query: { userId }, timeout: EXPORT_TIMEOUT_MS });
+  const { data } = await exportLedger({
+    client,
+    query: { userId },
+    timeout: EXPORT_TIMEOUT_MS,
+    // The generated 'text' leaves a JSON error body unparsed. Without it, axios keeps CSV as text.
+    responseType: undefined,
+  });
   return {
     fileName: `pitsplit-${toLocalTime().format('YYYY-MM-DD')}.csv`,
     mimeType: 'text/csv',
