@@ -40,15 +40,15 @@ describe('on a warm start with a sheet open', () => {
   test('the sheet is hidden', async () => {
     await openNameSheet();
     await openLink(INVITE_URL);
-    expect(screen.getByLabelText('Player name', { includeHiddenElements: true })).not.toBeVisible();
+    expect(screen.queryByLabelText('Player name')).toBeNull();
   });
 
   test("the sheet's dialog is hidden", async () => {
     const user = await openNameSheet();
     await user.press(screen.getByRole('button', { name: 'Close' }));
-    const dialogTitle = screen.getByRole('heading');
+    const dialogTitle = screen.getByRole('heading').children.join('');
     await openLink(INVITE_URL);
-    expect(dialogTitle).not.toBeVisible();
+    expect(screen.queryByText(dialogTitle)).toBeNull();
   });
 
   test('Back restores the sheet with its typed text', async () => {
