@@ -157,7 +157,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
   trailing: { maxWidth: '48%', alignItems: 'flex-end' },
   stackedTrailing: { alignItems: 'flex-end' },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
