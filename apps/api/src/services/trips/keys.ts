@@ -7,6 +7,9 @@ import { IS_SET_OF_PAIR } from './shared-trips';
 
 // The queries that list the sort keys of a user's trips. `KeyFilter` fills their placeholders.
 
+/** A filter tests this many pages of the newest trips before it uses an index of its own. */
+const SCAN_PAGE_COUNT = 10;
+
 export type KeyFilter = ReturnType<typeof toKeyFilter>;
 
 /** `limit` is one above the page size. The extra key signals another page. */
@@ -20,6 +23,7 @@ export function toKeyFilter(userId: string, query: TripQuery) {
     beforeId: before.id,
     fromInstant: query.from ? new Date(query.from) : '-infinity',
     limit: query.limit + 1,
+    scanLimit: (query.limit + 1) * SCAN_PAGE_COUNT,
   };
 }
 

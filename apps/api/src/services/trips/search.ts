@@ -2,19 +2,10 @@ import { normalizeSearchText } from '@pitsplit/shared';
 import { compareNewestFirst, type Cursor } from '@pitsplit/shared/server';
 import { and, desc, eq, isNull, like, or, sql, type Column } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
-import {
-  participantSets,
-  savedRoutes,
-  sharedTrips,
-  tripParticipants,
-  trips,
-} from '../../db/schema';
+import { savedRoutes, tripParticipants, trips } from '../../db/schema';
 import { defineSizedQuery } from '../queries/batch';
 import { isInKeyRange, selectOwnKeys, selectPairKeys, type KeyFilter } from './keys';
-import { IS_SET_OF_PAIR } from './shared-trips';
-
-/** A search reads this many pages of the newest trips before it uses the trigram index. */
-const SCAN_PAGE_COUNT = 10;
+import { isTripOfPair } from './shared-trips';
 
 const ALL_PATTERNS = sql`all(${sql.placeholder('patterns')}::text[])`;
 
@@ -31,14 +22,12 @@ function isOwnRowOf(tripId: Column) {
 
 /** The role and pair conditions of `KeyFilter`, for one row of `tripParticipants`. */
 function matchRoleAndPair(db: Queryable) {
-  const isSharedWithOtherUser = db
-    .select({ isShared: sql`bool_or(${IS_SET_OF_PAIR})` })
-    .from(sharedTrips)
-    .innerJoin(participantSets, eq(participantSets.id, sharedTrips.participantSetId))
-    .where(eq(sharedTrips.tripId, tripParticipants.tripId));
   return and(
     eq(tripParticipants.isDriver, sql`any(${sql.placeholder('isDriverValues')})`),
-    or(sql`${sql.placeholder('otherUserId')}::uuid is null`, isSharedWithOtherUser),
+    or(
+      sql`${sql.placeholder('otherUserId')}::uuid is null`,
+      isTripOfPair(db, tripParticipants.tripId),
+    ),
   );
 }
 
@@ -87,8 +76,7 @@ const selectIndexedMatches = defineSizedQuery((db, wordCount) => {
 /** Frequent words fill a page from the newest trips. The index costs a lookup for every match. */
 async function searchLocations(db: Queryable, filter: KeyFilter, patterns: string[]) {
   const scanTrips = filter.otherUserId ? scanPairTrips : scanOwnTrips;
-  const scanLimit = filter.limit * SCAN_PAGE_COUNT;
-  const newestMatches = await scanTrips(db).execute({ ...filter, patterns, scanLimit });
+  const newestMatches = await scanTrips(db).execute({ ...filter, patterns });
   if (newestMatches.length === filter.limit) return newestMatches;
   return selectIndexedMatches(db, patterns.length).execute({ ...filter, patterns });
 }

@@ -8,9 +8,10 @@ import {
   inArray,
   notExists,
   sql,
+  type Column,
   type SQL,
 } from 'drizzle-orm';
-import type { Transaction } from '../../db/client';
+import type { Queryable, Transaction } from '../../db/client';
 import { participantSets, sharedTrips, type TripVersion } from '../../db/schema';
 import { defineInsert } from '../queries/batch';
 import type { Write } from '../writes';
@@ -24,6 +25,17 @@ function getParticipantSetId(sortedUserIds: string[]): string {
 /** The condition for the participant sets with both the placeholders `userId` and `otherUserId`. */
 export const IS_SET_OF_PAIR: SQL = sql`${participantSets.userIds}
   @> array[${sql.placeholder('userId')}, ${sql.placeholder('otherUserId')}]::uuid[]`;
+
+/** The condition that the users of `IS_SET_OF_PAIR` were on the trip `tripId` together. */
+export function isTripOfPair(db: Queryable, tripId: Column): SQL {
+  return sql`${db
+    .select({ isShared: sql`bool_or(${IS_SET_OF_PAIR})` })
+    .from(sharedTrips)
+    .innerJoin(participantSets, eq(participantSets.id, sharedTrips.participantSetId))
+    .where(
+      and(eq(sharedTrips.tripId, tripId), eq(sharedTrips.userId, sql.placeholder('userId'))),
+    )}`;
+}
 
 const insertSharedTrips = defineInsert(
   'insert_shared_trips',
