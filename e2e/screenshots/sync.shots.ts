@@ -77,6 +77,19 @@ test('discard with a held write', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'sync-discard-all');
 });
 
+test('a trip that changes while its form is open', async ({ createUser, openPhoneAs }) => {
+  const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
+  await addFriends(ace, bea);
+  const trip = await addTrip(ace, [bea]);
+  const page = await openPhoneAs(ace);
+  await getTripRows(page).click();
+  await clickButton(page, 'Edit lap');
+  await expect(page.getByRole('switch', { name: 'Return trip' })).toBeVisible();
+  await editTrip(ace, trip, { price: 2 });
+  await expect(page.getByText('Changed on another phone')).toBeVisible();
+  await captureScreen(page, 'edit-changed-elsewhere');
+});
+
 test('data of a newer release', async ({ createUser, openPhoneAs }) => {
   const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
   await addFriends(ace, bea);

@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
+import { showWriteOutcome } from '@/components/trips/showWriteOutcome';
 import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { navigateBack } from '@/components/ui/navigateBack';
-import { showToast } from '@/components/ui/toast';
 import type { Trip } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
 import { updateTrip } from '@/lib/sync/resources/trips';
@@ -12,8 +12,15 @@ import { listDroppedParticipants, type TripFormContext } from '@/lib/tripForm/co
 import { createEditValues, hasChanges } from '@/lib/tripForm/initialValues';
 import { useTripForm } from '@/lib/tripForm/useTripForm';
 import type { TripDraft } from '@/lib/trips/buildTrip';
+import { ConcurrentEditNotice } from './ConcurrentEditNotice';
 import { RefusalNotice } from './RefusalNotice';
 import { TripFormSteps } from './TripFormSteps';
+
+const OUTCOME_MESSAGES = {
+  applied: 'Lap updated.',
+  pending: 'Lap updated on this phone. The crew sees that once it has synced.',
+  blocked: 'Edit on hold. It counts once an earlier change is fixed.',
+};
 
 interface EditTripFormProps {
   title: string;
@@ -26,7 +33,10 @@ interface EditTripFormProps {
 export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFormProps) {
   const account = useAccount();
   const navigation = useNavigation();
-  const [initialValues] = useState(() => createEditValues(context.editedTrip ?? trip, context));
+  const [baseTrip, setBaseTrip] = useState(trip);
+  const [initialValues, setInitialValues] = useState(() =>
+    createEditValues(context.editedTrip ?? trip, context),
+  );
   const form = useTripForm(initialValues, context);
   const isChanged = hasChanges(form.values, initialValues);
   const [isSaved, setIsSaved] = useState(false);
@@ -42,9 +52,16 @@ export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFor
     if (isSaved) return;
     if (isChanged || stoppedWrite) {
       await updateTrip(account, trip, draft);
-      showToast({ message: 'Lap updated.' });
+      void showWriteOutcome(account, trip.id, OUTCOME_MESSAGES);
     }
     setIsSaved(true);
+  }
+
+  function restartFromCurrentTrip() {
+    const values = createEditValues(trip, context);
+    setBaseTrip(trip);
+    setInitialValues(values);
+    form.replaceValues(values);
   }
 
   function discardChanges() {
@@ -62,7 +79,18 @@ export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFor
       <TripFormSteps
         form={form}
         title={title}
-        notice={showsRefusal && <RefusalNotice write={stoppedWrite} />}
+        notice={
+          <>
+            {showsRefusal && <RefusalNotice write={stoppedWrite} />}
+            {!isSaved && (
+              <ConcurrentEditNotice
+                baseTrip={baseTrip}
+                currentTrip={trip}
+                onRestart={restartFromCurrentTrip}
+              />
+            )}
+          </>
+        }
         confirmLabel="Save changes"
         onConfirm={saveChanges}
       />

@@ -196,3 +196,33 @@ it('does not open someone else’s trip', async () => {
 
   expect(screen.getByText(/Only the player who logged/)).toBeOnTheScreen();
 });
+
+describe('when another phone changes the trip while the form is open', () => {
+  async function receiveNewerVersion() {
+    const view = await openEditor();
+    const newerTrip = buildStoredTrip({ ...TRIP, price: 2, changeSequence: 1 });
+    view.api.replies['GET /ledger'] = {
+      ...view.api.replies['GET /ledger'],
+      changeSequence: 1,
+      changes: { trips: [newerTrip], settlements: [] },
+    };
+    await act(() => view.account.engine.requestPartialSync('ledger'));
+    await advanceTime(10);
+    return view;
+  }
+
+  it('names what changed', async () => {
+    await receiveNewerVersion();
+
+    expect(screen.getByText(/has a newer version \(price, total cost/)).toBeOnTheScreen();
+  });
+
+  it('restarts from the newer version on request', async () => {
+    const { user } = await receiveNewerVersion();
+
+    await user.press(getButton('Edit the newer one'));
+    await user.press(getButton('Next: Ride'));
+
+    expect(screen.getByLabelText('Price per litre')).toHaveDisplayValue('2.00');
+  });
+});

@@ -1,11 +1,11 @@
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { usePendingWrites } from '@/lib/queries/usePendingWrites';
 import { getEntityId, isCreateWrite, type PendingWrite } from '@/lib/sync/pendingWrite';
 import { listStoppedWrites } from '@/lib/sync/queueActions';
 import { formatChangeCount } from '@/lib/sync/summarizeSync';
 import { WriteRow } from './WriteRow';
+import { useWriteFormat } from './useWriteFormat';
 
 interface DiscardWriteDialogProps {
   write: PendingWrite;
@@ -16,7 +16,7 @@ interface DiscardWriteDialogProps {
 
 /** Confirms the discarding of a failed write, and lists the held writes that go with it. */
 export function DiscardWriteDialog({ write, ...dialogProps }: DiscardWriteDialogProps) {
-  const formatAmount = useMoneyFormatter();
+  const format = useWriteFormat();
   const heldWrites = listStoppedWrites(usePendingWrites(), getEntityId(write)).filter(
     ({ id }) => id !== write.id,
   );
@@ -41,7 +41,7 @@ export function DiscardWriteDialog({ write, ...dialogProps }: DiscardWriteDialog
       {hasHeldWrites && (
         <ListGroup>
           {heldWrites.map((heldWrite) => (
-            <WriteRow key={heldWrite.id} write={heldWrite} formatAmount={formatAmount} />
+            <WriteRow key={heldWrite.id} write={heldWrite} format={format} />
           ))}
         </ListGroup>
       )}

@@ -11,6 +11,7 @@ import {
   buildSettlement,
   buildStoredTrip,
   buildTripDraft,
+  CAL,
 } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
 import { renderScreen } from '@/test/renderScreen';
@@ -105,6 +106,13 @@ test('records a payment anyway after the balance has moved', async () => {
     amountCents: 2000,
     allowOverpayment: true,
   });
+});
+
+test('distinguishes a payment’s counterparty from a friend of the same name', async () => {
+  const entries = [BEA, { ...CAL, displayName: 'Bea' }].map((user) => buildLedgerEntry(user));
+  const replies = { 'GET /ledger': buildLedger(entries) };
+  await renderScreen(SyncScreen, { replies, prepareAccount: queueSettlement });
+  expect(await screen.findByText(/^Bea #\d+ paid you/)).toBeOnTheScreen();
 });
 
 test('shows a stored write that cannot be read', async () => {

@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/Button';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
-import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useAccount } from '@/lib/session/AccountContext';
 import { useIsSyncing } from '@/lib/queries/useSyncStatus';
 import { useUnreadableWrites, useUnsentWrites } from '@/lib/queries/useUnsentWrites';
@@ -13,11 +12,12 @@ import { SyncStatusCard } from './SyncStatusCard';
 import { UnreadableWriteCard } from './UnreadableWriteCard';
 import { UnsentWriteCard } from './UnsentWriteCard';
 import { UpdateNotice } from './UpdateNotice';
+import { useWriteFormat } from './useWriteFormat';
 
 export function SyncScreen() {
   const { engine } = useAccount();
   const writes = useUnsentWrites();
-  const formatAmount = useMoneyFormatter();
+  const format = useWriteFormat();
   const isSyncing = useIsSyncing();
   const refreshControl = useRefreshControl(engine.requestSync);
   const unreadableWrites = useUnreadableWrites();
@@ -32,7 +32,7 @@ export function SyncScreen() {
       <FlatList
         data={writes}
         keyExtractor={(write) => write.id}
-        renderItem={({ item }) => <UnsentWriteCard write={item} formatAmount={formatAmount} />}
+        renderItem={({ item }) => <UnsentWriteCard write={item} format={format} />}
         ListHeaderComponent={
           <View style={styles.header}>
             <SyncStatusCard hasScene={writeCount === 0} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
-import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import type { WriteFormat } from '@/lib/sync/resources/resource';
 import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
 import { spacing } from '@/lib/theme/tokens';
 import { WriteResolutionNotice } from './WriteResolutionNotice';
@@ -9,13 +9,13 @@ import { WriteRow } from './WriteRow';
 
 interface UnsentWriteCardProps {
   write: TrackedWrite;
-  formatAmount: MoneyFormatter;
+  format: WriteFormat;
 }
 
-export function UnsentWriteCard({ write, formatAmount }: UnsentWriteCardProps) {
+export function UnsentWriteCard({ write, format }: UnsentWriteCardProps) {
   return (
     <Card flush testID="unsent-write">
-      <WriteRow write={write} formatAmount={formatAmount} />
+      <WriteRow write={write} format={format} />
       {write.state === 'failed' && (
         <View style={styles.detail}>
           <WriteResolutionNotice write={write} />

@@ -1,19 +1,19 @@
 import { ListRow } from '@/components/ui/ListRow';
 import { RowAmount } from '@/components/ui/RowAmount';
 import { formatDayAndTime, toLocalTime } from '@/lib/dates';
-import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import type { WriteFormat } from '@/lib/sync/resources/resource';
 import { getResource, getWriteKind } from '@/lib/sync/pendingWrite';
 import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
 import { SyncTag } from './SyncTag';
 
 interface WriteRowProps {
   write: TrackedWrite;
-  formatAmount: MoneyFormatter;
+  format: WriteFormat;
 }
 
-export function WriteRow({ write, formatAmount }: WriteRowProps) {
+export function WriteRow({ write, format }: WriteRowProps) {
   const resource = getResource(write);
-  const { subject, amount } = resource.describeWrite(write, formatAmount);
+  const { subject, amount } = resource.describeWrite(write, format);
   return (
     <ListRow
       icon={resource.icon}

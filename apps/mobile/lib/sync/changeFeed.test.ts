@@ -108,6 +108,18 @@ it('erases outdated locations from storage when the server resets the history', 
   expect(await AsyncStorage.getItem(getCacheKey(ACE.id))).not.toContain(trip.destLabel);
 });
 
+it('stores the ledger that a write builds on before it stores the write', async () => {
+  const newTrip = buildStoredTrip({ changeSequence: 2 });
+  api.replies['GET /vehicles'] = undefined;
+  await receiveLedger({ netCents: 1200, trips: [newTrip] });
+  api.isOffline = true;
+  await deleteTrip(account, newTrip);
+
+  const restartedAccount = await openTestAccount();
+
+  expect(getShownBalanceCents(restartedAccount)).toBe(600);
+});
+
 describe('a pending delete of a trip that another phone has deleted', () => {
   const replyWithDeletedTrip = ({ query }) =>
     buildFeedLedger({

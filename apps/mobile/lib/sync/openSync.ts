@@ -8,7 +8,7 @@ import { readLedger } from './ledgerReader';
 import { mergeDuplicateGuests } from './mergeDuplicateGuests';
 import { getLedgerQuery, type DataSource } from './queries';
 import { restoreQueryCache, saveQueryCache } from './queryCache';
-import { SKIPPED_ROW_COUNT_KEY } from './queryKeys';
+import { getQueryKey, SKIPPED_ROW_COUNT_KEY } from './queryKeys';
 import { createQueueActions, type QueueActions } from './queueActions';
 import { createDocumentSchemas, createListSchemaFactory } from './records';
 import { prefetchQueries, refreshQueries, type RefreshScope } from './refreshQueries';
@@ -51,10 +51,14 @@ export async function openSync(
 ): Promise<Sync> {
   let isClosed = false;
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  let savedLedger: unknown;
 
+  const getLedger = () => queryClient.getQueryData(getQueryKey('ledger'));
   const saveCache = coalesceCalls(async () => {
     clearTimeout(saveTimer);
+    const ledger = getLedger();
     if (!isClosed) await saveQueryCache(storage, userId, queryClient);
+    savedLedger = ledger;
   });
   const queryClient = createQueryClient(() => {
     clearTimeout(saveTimer);
@@ -66,10 +70,16 @@ export async function openSync(
     }),
   );
 
+  /** A write builds on the ledger that the user saw, so a restart must not restore an older one. */
+  async function saveChangedLedger() {
+    if (getLedger() !== savedLedger) await saveCache();
+  }
+
   const [queue] = await Promise.all([
-    loadWriteQueue(storage, userId),
+    loadWriteQueue(storage, userId, saveChangedLedger),
     restoreQueryCache(storage, userId, { queryClient, schemas }),
   ]);
+  savedLedger = getLedger();
 
   // Writes and ledger reads never overlap. See `readLedger`.
   const runExclusively = pLimit(1);

@@ -45,10 +45,14 @@ function sortBySequence<Write extends UnreadableWrite>(writes: Write[]): Write[]
   return [...writes].sort((a, b) => a.sequence - b.sequence);
 }
 
-/** Opens one account's queue. Each write has its own key, since Android caps one value at 2 MB. */
+/**
+ * Opens one account's queue. Each write has its own key, since Android caps one value at 2 MB.
+ * `beforeChange` runs first in each change, and its rejection cancels the change.
+ */
 export async function loadWriteQueue(
   storage: KeyValueStorage,
   userId: string,
+  beforeChange: () => Promise<void>,
 ): Promise<WriteQueue> {
   const keyPrefix = `${getAccountKeyPrefix(userId)}queue/`;
   const getKey = ({ sequence }: UnreadableWrite) => `${keyPrefix}${sequence}`;
@@ -89,7 +93,8 @@ export async function loadWriteQueue(
     }
   }
 
-  function applyChange(planChange: Parameters<WriteQueue['applyChange']>[0]) {
+  async function applyChange(planChange: Parameters<WriteQueue['applyChange']>[0]) {
+    await beforeChange();
     const { writes, unreadableWrites } = store.getState();
     const lastSequences = [writes, unreadableWrites].map((list) => list.at(-1)?.sequence ?? 0);
     return persistChange(planChange(writes, Math.max(...lastSequences) + 1));

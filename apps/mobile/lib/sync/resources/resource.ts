@@ -7,6 +7,11 @@ import type { LedgerDraft } from '../projection/LedgerDraft';
 
 export type AmountFormatter = (cents: number, currency: CurrencyCode) => string;
 
+export interface WriteFormat {
+  formatAmount: AmountFormatter;
+  getUserLabel: (user: UserSummary) => string;
+}
+
 /** What an action needs in order to queue a write. Every `Account` is one. */
 export interface WriteContext {
   userId: string;
@@ -65,10 +70,7 @@ export interface Resource<Operation> {
     operation: Operation,
   ): Promise<{ status?: number; data: unknown }>;
   /** `subject` is what the write concerns, in the user's wording: "Home → Lake". */
-  describeWrite(
-    operation: Operation,
-    formatAmount: AmountFormatter,
-  ): { subject: string; amount?: string };
+  describeWrite(operation: Operation, format: WriteFormat): { subject: string; amount?: string };
   /** Overrides the default for a refusal: the code's message, a retry and no fix. */
   findResolution(operation: Operation, refusal: Refusal): Partial<Resolution>;
 

@@ -129,9 +129,10 @@ export const settlementResource: Resource<SettlementOperation> = {
     });
   },
 
-  describeWrite({ payload: { entity, counterparty } }, formatAmount) {
-    const { id, displayName } = counterparty.user;
-    const subject = entity.fromUser === id ? `${displayName} paid you` : `You paid ${displayName}`;
+  describeWrite({ payload: { entity, counterparty } }, { formatAmount, getUserLabel }) {
+    const name = getUserLabel(counterparty.user);
+    const subject =
+      entity.fromUser === counterparty.user.id ? `${name} paid you` : `You paid ${name}`;
     return { subject, amount: formatAmount(entity.amountCents, entity.currency) };
   },
 

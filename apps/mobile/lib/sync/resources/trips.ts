@@ -108,7 +108,7 @@ export const tripResource: Resource<TripOperation> = {
     return api.deleteTrip({ ...request, path });
   },
 
-  describeWrite: ({ payload: { entity } }, formatAmount) => ({
+  describeWrite: ({ payload: { entity } }, { formatAmount }) => ({
     subject: getTripTitle(entity),
     amount: formatAmount(entity.totalCost, entity.currency),
   }),
