@@ -7,7 +7,7 @@ beforeAll(async () => {
   [ace, bea, cal] = await createFriends('Ace', 'Bea', 'Cal');
   trips = [
     await logTrip(ace, [bea], { tripAt: '2024-05-03T12:00:00Z' }),
-    await logTrip(ace, [cal], { tripAt: '2024-05-02T12:00:00Z' }),
+    await logTrip(ace, [cal], { tripAt: '2024-05-02T12:00:00Z', destLabel: 'Airport' }),
     await logTrip(ace, [bea], { tripAt: '2024-05-01T12:00:00Z' }),
   ];
   settlement = await payDebt(bea, ace, 100);
@@ -15,6 +15,15 @@ beforeAll(async () => {
 
 test('history lists trips newest first', async () => {
   expect(listIds((await ace.api.listTrips()).trips)).toEqual(listIds(trips));
+});
+
+test.each([
+  [{ q: 'airport' }, [1]],
+  [{ role: 'rider' }, []],
+  [{ to: '2024-05-02T12:00:00Z' }, [1, 2]],
+])('the filter %j selects the trips %j', async (query, indexes) => {
+  const page = await ace.api.listTrips({ query });
+  expect(listIds(page.trips)).toEqual(indexes.map((index) => trips[index].id));
 });
 
 test("a pair's activity lists its settlements and trips newest first", async () => {

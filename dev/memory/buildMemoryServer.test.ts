@@ -69,7 +69,6 @@ test.each([
   ['recoverAccount', { body: {} }],
   ['createGuest', { body: {} }],
   ['voidSettlement', { path: { id: randomUUID() } }],
-  ['listTrips', { query: { q: 'lake' } }],
 ])('%s is refused as unsupported', async (operationId, options) => {
   expect(await api[operationId]({ client, ...options }).catch(parseApiError)).toEqual({
     status: 400,

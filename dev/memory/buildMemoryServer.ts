@@ -4,7 +4,7 @@ import Fastify, { type FastifyError, type FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import openApiDocument from '../../apps/api/openapi.json';
 import { SERVER_LIMITS } from '../../apps/api/src/limits';
-import { createUnsupportedError, type Context } from './context';
+import type { Context } from './context';
 import { createEventHub, type EventHub } from './events';
 import { AUTHENTICATED_HANDLERS, PUBLIC_HANDLERS } from './operations';
 import { idSchema } from './schemas';
@@ -54,7 +54,7 @@ export async function buildMemoryServer() {
     if (publicHandler) return publicHandler(store);
     const handler = AUTHENTICATED_HANDLERS[operationId];
     if (handler) return handler(createContext(store, events, request));
-    throw createUnsupportedError(operationId);
+    throw new ApiError('unsupported_route', `${operationId} needs the real API: npm run dev`);
   }
 
   app.setErrorHandler((error: FastifyError, _request, reply) => {

@@ -1,5 +1,4 @@
 import type { ChangedResource } from '@pitsplit/shared';
-import { ApiError } from '@pitsplit/shared/server';
 import type { EventHub } from './events';
 import type { Store, User } from './store';
 
@@ -36,9 +35,4 @@ export function notifyOtherUsers({ user, events }: Context, userIds: Iterable<st
 /** Identifies the content of a create. A parsed body has its keys in the schema's order. */
 export function getCreateHash({ user }: Context, content: object): string {
   return JSON.stringify([user.id, content]);
-}
-
-export function createUnsupportedError(featureName: string): ApiError {
-  const message = `The in-memory server does not support ${featureName}. Use the API: npm run dev`;
-  return new ApiError('unsupported_route', message);
 }

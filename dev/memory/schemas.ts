@@ -59,6 +59,16 @@ export const settlementInputSchema = generated.zSettlementInput.refine(
   'fromUser and toUser must differ',
 );
 
+export const tripFilterSchema = z
+  .object({
+    userId: idSchema,
+    role: z.enum(['driver', 'rider']),
+    q: z.string(),
+    from: z.iso.datetime({ offset: true }),
+    to: z.iso.datetime({ offset: true }),
+  })
+  .partial();
+
 const idListSchema = z
   .string()
   .transform((ids) => (ids === '' ? [] : ids.split(',')))

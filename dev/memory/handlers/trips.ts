@@ -17,16 +17,11 @@ import {
   requireFound,
 } from '@pitsplit/shared/server';
 import type { Trip, TripPage } from '@/lib/api/generated';
-import {
-  applyOnce,
-  createUnsupportedError,
-  getCreateHash,
-  notifyOtherUsers,
-  type Context,
-} from '../context';
+import { createTripMatcher } from '@/lib/sync/projection/projectLists';
+import { applyOnce, getCreateHash, notifyOtherUsers, type Context } from '../context';
 import { listVisibleTrips } from '../history';
 import { findOwnedRow, listOwnedValues } from '../ownedRows';
-import { tripInputSchema } from '../schemas';
+import { tripFilterSchema, tripInputSchema } from '../schemas';
 import { awardBadges } from '../stats';
 import type { StoredTrip, TripVersion } from '../store';
 
@@ -84,12 +79,12 @@ export function getTrip(context: Context, tripId = context.pathId): Trip {
   );
 }
 
-/** The whole history as one page. */
+/** Every match as one page. */
 export function listTrips(context: Context): TripPage {
-  if (Object.keys(context.query ?? {}).some((name) => name !== 'limit')) {
-    throw createUnsupportedError('history filters');
-  }
-  return { trips: listVisibleTrips(context), nextCursor: null };
+  const { store, user, query } = context;
+  const routes = listOwnedValues(store.routes, user.id);
+  const isMatch = createTripMatcher(tripFilterSchema.parse(query), user.id, routes);
+  return { trips: listVisibleTrips(context).filter(isMatch), nextCursor: null };
 }
 
 export function createTrip(context: Context): Trip {
