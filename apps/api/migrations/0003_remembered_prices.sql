@@ -32,7 +32,8 @@ SELECT vehicle_id, currency, vehicle_snapshot->>'efficiencyUnit' AS efficiency_u
 FROM trips
 WHERE vehicle_id IS NOT NULL AND status = 'active';--> statement-breakpoint
 CREATE INDEX ON "migrated_prices" (vehicle_id, effective_at, typed_at, trip_id);--> statement-breakpoint
--- A last price that is not that of the newest trip stays in effect as a Garage price.
+-- A last price that is not that of the newest trip stays in effect as a Garage price,
+-- unless a deleted or future-dated trip left it and an active trip has a price to replace it.
 -- A vehicle without one has its prices cleared in every currency.
 INSERT INTO "migrated_prices"
 SELECT DISTINCT v.id, coalesce(v.last_price_currency, used.currency), v.efficiency_unit::text, v.last_price,
@@ -48,7 +49,12 @@ CROSS JOIN LATERAL (
 ) garage
 WHERE coalesce(v.last_price_currency, used.currency) IS NOT NULL
 	AND (v.last_price, v.last_price_currency, v.efficiency_unit::text)
-		IS DISTINCT FROM (newest.price, newest.currency, newest.efficiency_unit);--> statement-breakpoint
+		IS DISTINCT FROM (newest.price, newest.currency, newest.efficiency_unit)
+	AND (newest.price IS NULL OR NOT EXISTS (
+		SELECT FROM trips t
+		WHERE t.vehicle_id = v.id AND (t.price, t.currency) = (v.last_price, v.last_price_currency)
+			AND (t.status = 'deleted' OR t.trip_instant > t.updated_at + interval '1 minute')
+	));--> statement-breakpoint
 ALTER TABLE "migrated_prices" ALTER COLUMN efficiency_unit TYPE price_unit USING (
 	CASE
 		WHEN efficiency_unit = 'MPG' THEN 'per_gal'

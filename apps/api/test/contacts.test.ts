@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { pairTripCounts, users } from '../src/db/schema';
-import { MAX_CONTACT_COUNT } from '../src/services/trip-contacts';
+import { MAX_CONTACT_COUNT } from '../src/services/contacts';
 import { orderPair } from '../src/services/pairs';
 import { useTestApp } from './support/app';
 import { createSettlement, createTrip } from './support/fixtures';

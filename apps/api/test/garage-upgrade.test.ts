@@ -45,6 +45,24 @@ test('a last price that differs from the newest trip stays in effect', async () 
   expect(await getVehicle()).toMatchObject({ lastPrice: 1.95, lastPriceCurrency: 'USD' });
 });
 
+/** Adds a copy of the vehicle's trip at 15.00, with `changes`, which left that as the last price. */
+const addTripAt15 = (changes: string) => `
+  create temporary table copied as
+    select * from public.trips where price = 1.659 and vehicle_id is not null;
+  update copied set id = gen_random_uuid(), price = 15, changed_at = updated_at, ${changes};
+  insert into public.trips select * from copied;
+  insert into public.trip_participants (trip_id, user_id, is_driver, is_one_way, share_cents, paid_cents, search_text)
+    select id, creator_id, true, false, 0, 0, '' from copied;
+  ${setLastPrice('15', "'USD'")}`;
+
+test.each([
+  ['a deleted trip', "status = 'deleted'"],
+  ['an earlier future-dated trip', "updated_at = trip_instant - interval '1 day'"],
+])('a last price that %s left is replaced', async (_name, changes) => {
+  const { getVehicle } = await upgradeAfter(addTripAt15(changes));
+  expect((await getVehicle()).lastPrice).toBe(1.659);
+});
+
 test('a price that one in another currency had replaced is remembered again', async () => {
   const { getVehicle } = await upgradeAfter(setLastPrice('4.9', "'CAD'"));
   expect((await getVehicle()).prices).toMatchObject([

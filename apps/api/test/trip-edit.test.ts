@@ -109,6 +109,20 @@ describe('what participants see', () => {
       expect((await b.read(listUrl)).trips).toMatchObject([await b.read(url)]);
     });
 
+    test.each(['', '/revisions'])('gets no coordinates from the trip%s', async (suffix) => {
+      const { a, b, c, input, url } = await createSharedTrip();
+      const path = {
+        originLat: 47.1391,
+        originLng: 9.52,
+        destLat: 47.1,
+        destLng: 9.6,
+        polyline: 'abc',
+      };
+      await editTrip(a, input, path);
+      await editTrip(a, input, { ...path, participants: buildParticipants([a], [c]) });
+      expect(JSON.stringify(await b.read(url + suffix))).not.toMatch(/47\.1391|"abc"/);
+    });
+
     test('cannot find the trip by a newer label', async () => {
       const { b } = await removeRider();
       expect((await b.read('/trips?q=secret')).trips).toEqual([]);

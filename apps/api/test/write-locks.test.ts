@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, test, vi } from 'vitest';
 import { UserQueue } from '../src/services/user-queue';
 import { runWrite } from '../src/services/writes';
@@ -46,6 +47,21 @@ describe('UserQueue', () => {
       queue.runExclusively(['b'], async () => 'done'),
     ]);
     expect(results).toMatchObject([{ status: 'rejected' }, { value: 'done' }]);
+  });
+
+  test('runs a task with two users while each of them has a steady stream of tasks', async () => {
+    const queue = new UserQueue();
+    let remainingCount = 100;
+    async function runTasks(userId, durationMs) {
+      while (remainingCount-- > 0)
+        await queue.runExclusively([userId], () => setTimeout(durationMs));
+    }
+    const streams = [runTasks('a', 2), runTasks('a', 2), runTasks('b', 3), runTasks('b', 3)];
+
+    const remainingCountAtRun = await queue.runExclusively(['a', 'b'], async () => remainingCount);
+    await Promise.all(streams);
+
+    expect(remainingCountAtRun).toBeGreaterThan(50);
   });
 
   test('fails a waiting task when its blocker finds the database unavailable', async () => {

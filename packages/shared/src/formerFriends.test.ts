@@ -6,6 +6,7 @@ import { splitTrip } from './split';
 function buildTrip(drivers: string, riders: string, overrides = {}) {
   const input = {
     status: 'active',
+    tripAt: '2026-05-10T09:00:00+02:00',
     oneWayKm: 50,
     isReturn: true,
     vehicleSnapshot: { fuelType: 'gasoline', efficiency: 8, efficiencyUnit: 'L/100km' },
@@ -38,6 +39,12 @@ describe('findFormerFriendViolation, for a rider B', () => {
       buildTrip('A', 'BC', { oneWayKm: 5000, fuelCostOverrideCents: 0 }),
       'distance',
     ],
+    [
+      'another day of the month',
+      buildTrip('A', 'BC', { tripAt: '2026-05-11T09:00:00+02:00' }),
+      null,
+    ],
+    ['another month', buildTrip('A', 'BC', { tripAt: '2026-06-10T09:00:00+02:00' }), 'distance'],
     ['B as a driver at the same share', buildTrip('AB', 'C', { payerIds: ['A'] }), 'distance'],
   ])('classifies %s', (_description, after, expected) => {
     expect(findFormerFriendViolation('B', buildTrip('A', 'BC'), after)).toBe(expected);
@@ -47,6 +54,13 @@ describe('findFormerFriendViolation, for a rider B', () => {
 describe('findFormerFriendViolation, for a driver B', () => {
   it.each([
     ['a higher price', buildTrip('B', 'A', { price: 2 }), null],
+    [
+      'an electric vehicle at the same cost',
+      buildTrip('B', 'A', {
+        vehicleSnapshot: { fuelType: 'electric', efficiency: 8, efficiencyUnit: 'kWh/100km' },
+      }),
+      'distance',
+    ],
     ['a lower price', buildTrip('B', 'A', { price: 1 }), 'balance'],
     ['a deletion', buildTrip('B', 'A', { status: 'deleted' }), 'balance'],
     ['the removal of B', buildTrip('A', 'C'), 'balance'],

@@ -1,6 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { contactListSchema } from '../schemas/contacts';
-import { listContacts } from '../services/trip-contacts';
+import { listContacts } from '../services/contacts';
 
 export const contactRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(

@@ -1,27 +1,21 @@
-import { inArray } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
-import type { Queryable } from '../db/client';
-import { pairTripCounts, userFriends, users } from '../db/schema';
-import type { Write } from './writes';
+import { desc, eq, sql } from 'drizzle-orm';
+import type { Database } from '../db/client';
+import { pairTripCounts, users } from '../db/schema';
+import type { UserSummary } from '../schemas/common';
+import { matchAnyPair } from './pairs';
 
-/** `userIds` and everyone who can see their names: their friends and fellow participants. */
-export async function listWithContacts(db: Queryable, userIds: string[]): Promise<string[]> {
-  const { userA, userB } = pairTripCounts;
-  const contacts = await union(
-    db.select({ id: userA }).from(pairTripCounts).where(inArray(userB, userIds)),
-    db.select({ id: userB }).from(pairTripCounts).where(inArray(userA, userIds)),
-    db
-      .select({ id: userFriends.friendId })
-      .from(userFriends)
-      .where(inArray(userFriends.userId, userIds)),
-  );
-  return [...userIds, ...contacts.map(({ id }) => id)];
-}
+/** Above the limits of friends and guests together, so that former ones are listed too. */
+export const MAX_CONTACT_COUNT = 500;
 
-/** Makes the change feed of every locked user invalidate the lists that their apps have cached. */
-export async function resetHistories(write: Write): Promise<void> {
-  await write.tx
-    .update(users)
-    .set({ historyResetSequence: await write.getChangeSequence() })
-    .where(inArray(users.id, [...write.lockedUsers.keys()]));
+/** The users who have been on a trip with `userId`, friends or not. Most shared trips first. */
+export function listContacts(db: Database, userId: string): Promise<UserSummary[]> {
+  const { userA, userB, tripCount } = pairTripCounts;
+  const otherUserId = sql`case when ${userA} = ${userId} then ${userB} else ${userA} end`;
+  return db
+    .select({ id: users.id, displayName: sql<string>`coalesce(${users.displayName}, '')` })
+    .from(pairTripCounts)
+    .innerJoin(users, eq(users.id, otherUserId))
+    .where(matchAnyPair(pairTripCounts, userId))
+    .orderBy(desc(tripCount), users.id)
+    .limit(MAX_CONTACT_COUNT);
 }

@@ -8,12 +8,20 @@ import type { UserSummary } from '../schemas/common';
 import { findUserIdByCode } from './accounts/code-attempts';
 import { publishToUsers } from './events/publish';
 import { assertSettled } from './ledger/balances';
-import { matchPair, orderPair } from './pairs';
+import { matchPair, orderPair, type UserId } from './pairs';
 import { toUserSummary } from './users';
 import { assertWriterHasName, runWrite } from './writes';
 
 const createUnknownCodeError = () =>
   new ApiError('unknown_invite_code', 'No account has this code');
+
+/** A subquery. */
+export function selectFriendIds(db: Queryable, userId: UserId) {
+  return db
+    .select({ id: userFriends.friendId })
+    .from(userFriends)
+    .where(eq(userFriends.userId, userId));
+}
 
 export async function isFriendPair(
   db: Queryable,

@@ -6,7 +6,7 @@ import { users } from '../db/schema';
 import { ApiError, requireFound } from '../errors';
 import type { GuestInput } from '../schemas/accounts';
 import type { UserSummary } from '../schemas/common';
-import { listWithContacts, resetHistories } from './contacts';
+import { listWithContacts, resetHistories } from './history-reset';
 import { hashContent } from './hash';
 import { assertSettled } from './ledger/balances';
 import { toUserSummary } from './users';

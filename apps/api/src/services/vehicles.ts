@@ -77,8 +77,8 @@ async function getOwnVehicle({ tx, userId }: Write, id: string): Promise<Vehicle
 async function resolvePrice({ tx, userId }: Write, input: VehicleInput): Promise<VehicleInput> {
   if (input.lastPrice === null) return input;
   const lastPriceCurrency = input.lastPriceCurrency ?? (await getProfile(tx, userId)).currency;
-  const problem = validatePrice(input.lastPrice, lastPriceCurrency);
-  if (problem) throw new ApiError('validation_failed', `body/lastPrice: ${problem}`);
+  const message = validatePrice(input.lastPrice, lastPriceCurrency);
+  if (message) throw new ApiError('validation_failed', `body/lastPrice: ${message}`);
   return { ...input, lastPriceCurrency };
 }
 

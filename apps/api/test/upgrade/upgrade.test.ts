@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { ERASED_COORDINATES } from '@pitsplit/shared/server';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { buildTestApp } from '../support/app';
 import { createTestDatabase, dumpDatabase } from '../support/database';
@@ -8,10 +9,14 @@ import { createClient, expectRefusal, expectSuccess } from '../support/users';
 const readFixture = (name: string) =>
   readFileSync(new URL(`v1.0/${name}`, import.meta.url), 'utf8');
 
+/** Version 1.0 showed the coordinates of a trip to a user who was removed from it. */
+const eraseRemovedCoordinates = (_key, value) =>
+  value?.status === 'removed' ? { ...value, ...ERASED_COORDINATES } : value;
+
 const records = readFixture('exchanges.jsonl')
   .trim()
   .split('\n')
-  .map((line) => JSON.parse(line));
+  .map((line) => JSON.parse(line, eraseRemovedCoordinates));
 const listRecords = (kind: string) => records.filter((record) => record.kind === kind);
 
 /** The current app on a migrated copy of the fixture, with a client for each account by name. */

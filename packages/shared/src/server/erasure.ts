@@ -1,14 +1,13 @@
-// What remains of a deleted account in other users' histories.
-
 export const DELETED_USER_NAME = 'RETIRED PLAYER';
 
-/** Replaces the addresses and coordinates of the trips that the account created. */
-export const ERASED_PATH = {
-  originLabel: '',
-  destLabel: '',
+/** Replaces the coordinates of a trip for a user whom an edit has removed from it. */
+export const ERASED_COORDINATES = {
   originLat: null,
   originLng: null,
   destLat: null,
   destLng: null,
   polyline: null,
 };
+
+/** Replaces the addresses and coordinates of the trips that a deleted account created. */
+export const ERASED_PATH = { originLabel: '', destLabel: '', ...ERASED_COORDINATES };

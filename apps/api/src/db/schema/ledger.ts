@@ -14,7 +14,7 @@ import {
 import { cents, currencyCode, instant, writeSequence } from './columns';
 import { pairColumns, userReference } from './users';
 
-/** Every pair that has been on a trip together, with the number of their active trips. */
+/** Every pair that has shared a trip or an overpayment, with the number of their active trips. */
 export const pairTripCounts = pgTable(
   'pair_trip_counts',
   { ...pairColumns, tripCount: integer().notNull() },

@@ -44,7 +44,10 @@ async function lockCounter(tx: Transaction, { subjectHash }: Counter): Promise<v
     .from(sql`pg_advisory_xact_lock(hashtextextended(${subjectHash}, 0))`);
 }
 
-async function assertBelowLimit(tx: Transaction, { subjectHash, limit }: Counter): Promise<void> {
+async function assertAttemptAllowed(
+  tx: Transaction,
+  { subjectHash, limit }: Counter,
+): Promise<void> {
   const [row] = await tx
     .select()
     .from(codeAttempts)
@@ -83,7 +86,7 @@ export async function findUserIdByCode(
   return runInTransaction(db, async (tx) => {
     for (const counter of counters) {
       await lockCounter(tx, counter);
-      await assertBelowLimit(tx, counter);
+      await assertAttemptAllowed(tx, counter);
     }
     const [user] = await tx.select({ id: users.id }).from(users).where(hasCode);
     if (!user) await incrementCounters(tx, counters);

@@ -17,7 +17,7 @@ import {
   vehicles,
 } from '../../db/schema';
 import { splitIntoBatches } from '../batches';
-import { listWithContacts, resetHistories } from '../contacts';
+import { listWithContacts, resetHistories } from '../history-reset';
 import type { Pair } from '../pairs';
 import { deleteSharedTrips } from '../trips/shared-trips';
 import { runWrite } from '../writes';

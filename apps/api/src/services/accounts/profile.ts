@@ -10,7 +10,7 @@ import {
 } from '../../db/client';
 import { users } from '../../db/schema';
 import type { Profile, ProfileInput } from '../../schemas/accounts';
-import { listWithContacts, resetHistories } from '../contacts';
+import { listWithContacts, resetHistories } from '../history-reset';
 import { publishToUsers } from '../events/publish';
 import { assertWriterHasName, runWrite, type Write } from '../writes';
 

@@ -20,11 +20,11 @@ export interface Notification {
   writer?: { userId: string; idempotencyKey?: string; resource?: ChangedResource };
 }
 
-const notify = defineQuery((db) =>
+const sendNotifications = defineQuery((db) =>
   db
     .select({ result: sql`pg_notify(${EVENT_CHANNEL}, payload)` })
     .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`)
-    .prepare('notify'),
+    .prepare('send_notifications'),
 );
 
 const selectOtherFriendIds = defineQuery((db) => {
@@ -51,7 +51,7 @@ export async function publishToUsers(
   const payloads = splitIntoBatches(ids, IDS_PER_NOTIFICATION).map((batchIds) =>
     JSON.stringify({ type, ids: batchIds, writer } satisfies Notification),
   );
-  if (payloads.length > 0) await notify(tx).execute({ payloads });
+  if (payloads.length > 0) await sendNotifications(tx).execute({ payloads });
 }
 
 /** Publishes to the friends of `userIds`, except those users themselves. */

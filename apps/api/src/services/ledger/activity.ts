@@ -6,27 +6,36 @@ import { requireFound } from '../../errors';
 import type { ActivityItem, ActivityPage } from '../../schemas/ledger';
 import type { PageQuery } from '../../schemas/pagination';
 import { createCursorAfter } from '../pagination';
-import { orderPair } from '../pairs';
+import { matchPair } from '../pairs';
 import { listTripKeys } from '../trips/pages';
 import { loadVisibleTrips, toTrip } from '../trips/select';
 import { toUserSummary } from '../users';
 import { toSettlement } from './settlements';
 
-function isRowOfPair(table: typeof friendships | typeof pairTripCounts | typeof settlements) {
-  return and(eq(table.userA, sql.placeholder('userA')), eq(table.userB, sql.placeholder('userB')));
-}
+const USER_ID = sql.placeholder('userId');
+const OTHER_USER_ID = sql.placeholder('otherUserId');
 
 const selectCounterparty = defineQuery((db) => {
   const { id, displayName, kind, guestRemovedAt } = users;
   const isRelated = or(
-    eq(users.guestOwnerId, sql.placeholder('userId')),
-    exists(db.select().from(friendships).where(isRowOfPair(friendships))),
-    exists(db.select().from(pairTripCounts).where(isRowOfPair(pairTripCounts))),
+    eq(users.guestOwnerId, USER_ID),
+    exists(
+      db
+        .select()
+        .from(friendships)
+        .where(matchPair(friendships, USER_ID, OTHER_USER_ID)),
+    ),
+    exists(
+      db
+        .select()
+        .from(pairTripCounts)
+        .where(matchPair(pairTripCounts, USER_ID, OTHER_USER_ID)),
+    ),
   );
   return db
     .select({ id, displayName, kind, guestRemovedAt })
     .from(users)
-    .where(and(eq(id, sql.placeholder('otherUserId')), isRelated))
+    .where(and(eq(id, OTHER_USER_ID), isRelated))
     .prepare('select_counterparty');
 });
 
@@ -36,8 +45,7 @@ export async function getCounterparty(
   userId: string,
   otherUserId: string,
 ): Promise<Pick<ActivityPage, 'user' | 'kind' | 'isRemoved'>> {
-  const pair = orderPair(userId, otherUserId);
-  const [row] = await selectCounterparty(db).execute({ userId, otherUserId, ...pair });
+  const [row] = await selectCounterparty(db).execute({ userId, otherUserId });
   const user = requireFound(row, 'user');
   return { user: toUserSummary(user), kind: user.kind, isRemoved: user.guestRemovedAt !== null };
 }
@@ -48,7 +56,7 @@ const selectSettlementPage = defineQuery((db) => {
   return db
     .select()
     .from(settlements)
-    .where(and(isRowOfPair(settlements), isAfterCursor))
+    .where(and(matchPair(settlements, USER_ID, OTHER_USER_ID), isAfterCursor))
     .orderBy(desc(paidAt), desc(id))
     .limit(sql.placeholder('limit'))
     .prepare('select_settlement_page');
@@ -64,7 +72,8 @@ export async function listActivity(
   const counterparty = await getCounterparty(db, userId, otherUserId);
   const tripKeys = await listTripKeys(db, userId, { ...query, userId: otherUserId });
   const settlementRows = await selectSettlementPage(db).execute({
-    ...orderPair(userId, otherUserId),
+    userId,
+    otherUserId,
     ...(query.cursor ?? createCursorAfter()),
     limit: query.limit + 1,
   });

@@ -10,7 +10,8 @@ import { toTrip } from '../trips/select';
 import { UserQueue } from '../user-queue';
 import { getCounterparty } from './activity';
 import { buildSettlementRows, buildTripRows, CSV_HEADER, encodeRows, type CsvRow } from './csv';
-import { matchParty, toSettlement } from './settlements';
+import { matchAnyPair } from '../pairs';
+import { toSettlement } from './settlements';
 
 const TRIP_BATCH_SIZE = 50;
 
@@ -33,7 +34,7 @@ async function listSettlementRows(tx: Transaction, userId: string): Promise<CsvR
     .select({ settlement: settlements, otherUserName: users.displayName })
     .from(settlements)
     .innerJoin(users, and(isParty, ne(users.id, userId)))
-    .where(matchParty(userId));
+    .where(matchAnyPair(settlements, userId));
   return joined.flatMap(({ settlement, otherUserName }) =>
     buildSettlementRows(toSettlement(settlement), userId, otherUserName ?? ''),
   );

@@ -2,9 +2,10 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { defineQuery, runInTransaction, type Database, type Transaction } from '../../db/client';
 import { settlements, tripParticipants } from '../../db/schema';
 import type { Ledger, LedgerQuery, LedgerRecords } from '../../schemas/ledger';
+import { matchAnyPair } from '../pairs';
 import { loadVisibleTrips, toTrip } from '../trips/select';
 import { toSettlement } from './settlements';
-import { IS_OWN_SETTLEMENT, loadSummary, type LedgerSummary } from './summary';
+import { loadSummary, type LedgerSummary } from './summary';
 
 /** With more changed records than this, the app reloads its lists instead. */
 const MAX_CHANGE_COUNT = 100;
@@ -12,6 +13,7 @@ const MAX_CHANGE_COUNT = 100;
 const NO_RECORDS: LedgerRecords = { trips: [], settlements: [] };
 
 const USER_ID = sql.placeholder('userId');
+const IS_OWN_SETTLEMENT = matchAnyPair(settlements, USER_ID);
 
 const selectChangedTripIds = defineQuery((db) =>
   db

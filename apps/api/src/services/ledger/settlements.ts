@@ -1,13 +1,13 @@
 import { convertPaymentToDebt, isWithinVoidPeriod, LIMITS, type Payment } from '@pitsplit/shared';
 import { isSamePayment } from '@pitsplit/shared/server';
-import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 import { getOnlyRow, type Database, type Queryable, type Transaction } from '../../db/client';
 import { pairTripCounts, settlements } from '../../db/schema';
 import { ApiError, requireFound } from '../../errors';
 import type { Settlement, SettlementInput } from '../../schemas/settlements';
 import { isFriendPair } from '../friends';
 import { isActiveGuestOf } from '../guests';
-import { matchPair } from '../pairs';
+import { matchAnyPair, matchPair, orderPair } from '../pairs';
 import { runWrite, type Write, type Writer } from '../writes';
 import { getOwedCents } from './balances';
 import { moveBalances } from './movements';
@@ -24,15 +24,11 @@ export function toSettlement(settlementRow: SettlementRow): Settlement {
   };
 }
 
-export function matchParty(userId: string) {
-  return or(eq(settlements.userA, userId), eq(settlements.userB, userId));
-}
-
 async function getOwnSettlement(db: Queryable, userId: string, id: string): Promise<SettlementRow> {
   const [row] = await db
     .select()
     .from(settlements)
-    .where(and(eq(settlements.id, id), matchParty(userId)));
+    .where(and(eq(settlements.id, id), matchAnyPair(settlements, userId)));
   return requireFound(row, 'settlement');
 }
 
@@ -72,7 +68,7 @@ async function assertNoNewerSettlement(tx: Transaction, input: SettlementInput):
 async function isOverpaymentPermitted(write: Write, { fromUser, toUser }: Payment) {
   const { tx, userId, lockedUsers } = write;
   const otherUser = lockedUsers.get(userId === fromUser ? toUser : fromUser);
-  if (!otherUser) return false;
+  if (!otherUser || otherUser.guestRemovedAt) return false;
   if (isActiveGuestOf(otherUser, userId) || (await isFriendPair(tx, fromUser, toUser))) return true;
   const sharedTrips = matchPair(pairTripCounts, fromUser, toUser);
   return userId === toUser && (await tx.$count(pairTripCounts, sharedTrips)) > 0;
@@ -90,6 +86,20 @@ async function requireOverpaidCents(write: Write, input: SettlementInput): Promi
     (await isOverpaymentPermitted(write, input));
   if (!isAllowed) throw new ApiError('overpayment', `amountCents exceeds the ${owedCents} owed`);
   return overpaidCents;
+}
+
+/** An overpayment can open a balance with no trip. This row keeps the two users related after it. */
+async function insertPair(tx: Transaction, { fromUser, toUser }: Payment): Promise<void> {
+  await tx
+    .insert(pairTripCounts)
+    .values({ ...orderPair(fromUser, toUser), tripCount: 0 })
+    .onConflictDoNothing();
+}
+
+/** A wrong clock does not refuse a payment. A time outside the range of trips becomes `now`. */
+function resolvePaidAt(paidAt: string | undefined, now: Date): Date {
+  const date = new Date(paidAt ?? now);
+  return date < now && date.getUTCFullYear() >= LIMITS.earliestTripYear ? date : now;
 }
 
 export async function createSettlement(
@@ -114,8 +124,8 @@ export async function createSettlement(
 
     await assertNoNewerSettlement(tx, input);
     const overpaidCents = await requireOverpaidCents(write, input);
+    if (overpaidCents > 0) await insertPair(tx, input);
     const now = new Date();
-    const paidAt = input.paidAt === undefined ? now : new Date(input.paidAt);
     const rows = await tx
       .insert(settlements)
       .values({
@@ -125,7 +135,7 @@ export async function createSettlement(
         amountCents,
         overpaidCents,
         currency,
-        paidAt: paidAt < now ? paidAt : now,
+        paidAt: resolvePaidAt(input.paidAt, now),
         createdBy: userId,
         createdAt: now,
         changeSequence: await write.getChangeSequence(),

@@ -7,12 +7,9 @@ import {
   isNull,
   max,
   ne,
-  or,
   sql,
-  sum,
   type Column,
   type SQL,
-  type SQLWrapper,
 } from 'drizzle-orm';
 import { defineQuery, getOnlyRow, type Queryable } from '../../db/client';
 import {
@@ -22,13 +19,14 @@ import {
   settlements,
   tripParticipants,
   userBalances,
-  userFriends,
   users,
   userTotals,
 } from '../../db/schema';
 import type { Ledger } from '../../schemas/ledger';
-import type { Pair } from '../pairs';
+import { selectFriendIds } from '../friends';
+import { matchAnyPair, matchPair } from '../pairs';
 import { nestRows } from '../queries/nested';
+import { sumOrZero } from '../statistics/totals';
 import { toUserSummary } from '../users';
 import { toSettlement } from './settlements';
 
@@ -38,22 +36,6 @@ const RECENT_SETTLEMENT_COUNT = 50;
 const USER_ID = sql`${sql.placeholder('userId')}::uuid`;
 
 /** The condition for the settlements of the placeholder `userId`. */
-export const IS_OWN_SETTLEMENT = or(eq(settlements.userA, USER_ID), eq(settlements.userB, USER_ID));
-
-function isPairWith(table: Record<keyof Pair, Column>, otherUserId: SQLWrapper) {
-  return and(
-    eq(table.userA, sql`least(${USER_ID}, ${otherUserId})`),
-    eq(table.userB, sql`greatest(${USER_ID}, ${otherUserId})`),
-  );
-}
-
-function selectFriendIds(db: Queryable) {
-  return db
-    .select({ id: userFriends.friendId })
-    .from(userFriends)
-    .where(eq(userFriends.userId, USER_ID));
-}
-
 /** Friends, own guests, and everyone else with an open balance. */
 function selectCounterpartyIds(db: Queryable) {
   const guestIds = db
@@ -64,14 +46,14 @@ function selectCounterpartyIds(db: Queryable) {
     .select({ id: userBalances.otherUserId })
     .from(userBalances)
     .where(and(eq(userBalances.userId, USER_ID), ne(userBalances.netCents, 0)));
-  return selectFriendIds(db).unionAll(guestIds).unionAll(unsettledIds);
+  return selectFriendIds(db, USER_ID).unionAll(guestIds).unionAll(unsettledIds);
 }
 
 function selectCounterparties(db: Queryable, anyCounterpartyId: SQL) {
   const tripCount = db
     .select({ tripCount: pairTripCounts.tripCount })
     .from(pairTripCounts)
-    .where(isPairWith(pairTripCounts, users.id));
+    .where(matchPair(pairTripCounts, USER_ID, users.id));
 
   const { id, displayName, kind, guestOwnerId, guestRemovedAt } = users;
   const fields = {
@@ -80,7 +62,7 @@ function selectCounterparties(db: Queryable, anyCounterpartyId: SQL) {
     kind,
     guestOwnerId,
     guestRemovedAt,
-    isFriend: sql<boolean>`${id} = any(array${selectFriendIds(db)})`,
+    isFriend: sql<boolean>`${id} = any(array${selectFriendIds(db, USER_ID)})`,
     tripCount: sql<number>`coalesce(${tripCount}, 0)`,
   };
   return nestRows(fields, (selection) =>
@@ -93,7 +75,7 @@ function selectBalances(db: Queryable, anyCounterpartyId: SQL) {
   const lastSettlementId = db
     .select({ id: settlements.id })
     .from(settlements)
-    .where(and(isPairWith(settlements, otherUserId), eq(settlements.currency, currency)))
+    .where(and(matchPair(settlements, USER_ID, otherUserId), eq(settlements.currency, currency)))
     .orderBy(desc(settlements.sequence))
     .limit(1);
   const fields = {
@@ -114,8 +96,8 @@ function selectBalances(db: Queryable, anyCounterpartyId: SQL) {
 function selectTotals(db: Queryable) {
   return db
     .select({
-      tripCount: sql`coalesce(${sum(userTotals.tripCount)}, 0)`.mapWith(Number).as('trip_count'),
-      totalKm: sql`coalesce(${sum(userTotals.totalKm)}, 0)`.mapWith(Number).as('total_km'),
+      tripCount: sumOrZero(userTotals.tripCount).as('trip_count'),
+      totalKm: sumOrZero(userTotals.totalKm).as('total_km'),
     })
     .from(userTotals)
     .where(and(eq(userTotals.userId, USER_ID), eq(userTotals.period, ALL_TIME_PERIOD)))
@@ -159,7 +141,7 @@ function selectRecentSettlements(db: Queryable) {
       .from(settlements)
       .where(
         and(
-          IS_OWN_SETTLEMENT,
+          matchAnyPair(settlements, USER_ID),
           isRecent,
           ne(settlements.createdBy, USER_ID),
           isNull(settlements.voidedAt),

@@ -13,6 +13,7 @@ export function defineSizedQuery<Query>(build: (db: Queryable, size: number) => 
 function createRowParameter(index: number, key: string, column: Column): SQL {
   function mapToDriverValue(rows: unknown) {
     const value = (rows as Record<string, unknown>[])[index]?.[key];
+    if (value === undefined) throw new Error(`rows[${index}] has no value for "${key}"`);
     return value === null ? null : column.mapToDriverValue(value);
   }
   return sql`${sql.param(sql.placeholder('rows'), { mapToDriverValue })}`;

@@ -14,11 +14,11 @@ import {
   badges,
   savedRoutes,
   tripParticipants,
-  userFriends,
   userTotals,
   type TripVersion,
 } from '../../db/schema';
 import type { Badge } from '../../schemas/statistics';
+import { selectFriendIds } from '../friends';
 import { runWrite, type Write } from '../writes';
 import { sumOrZero } from './totals';
 
@@ -92,10 +92,7 @@ const selectBadgeStats = defineQuery((db) => {
 });
 
 const selectTopDrivingFriend = defineQuery((db) => {
-  const friendIds = db
-    .select({ id: userFriends.friendId })
-    .from(userFriends)
-    .where(eq(userFriends.userId, USER_ID));
+  const friendIds = selectFriendIds(db, USER_ID);
   return db
     .select({ driverKm: SUMMED_TOTALS.driverKm })
     .from(userTotals)
@@ -113,7 +110,7 @@ const selectStoredBadges = defineQuery((db) =>
 /**
  * Awards the permanent badges that the locked accounts earn through `version`, the trip as just
  * written. Call it after the totals and the route's trip count are updated. Earlier trips have
- * already awarded their own badges, so `version` and its route stand in for the all-time maxima.
+ * already awarded their own badges, so `version` and its route are checked instead of the all-time maxima.
  */
 export async function awardBadges({ tx, lockedUsers }: Write, version: TripVersion): Promise<void> {
   const countedIds = version.status === 'active' ? listParticipantIds(version) : [];

@@ -1,17 +1,15 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { defineQuery, getOnlyRow, type Database } from '../../db/client';
-import { ALL_TIME_PERIOD, userFriends, users, userTotals } from '../../db/schema';
+import { ALL_TIME_PERIOD, users, userTotals } from '../../db/schema';
 import type { Leaderboard } from '../../schemas/statistics';
+import { selectFriendIds } from '../friends';
 import { toUserSummary } from '../users';
 import { sumOrZero } from './totals';
 
 const selectRankedUsers = defineQuery((db) => {
   const viewer = alias(users, 'viewer');
-  const friendIds = db
-    .select({ id: userFriends.friendId })
-    .from(userFriends)
-    .where(eq(userFriends.userId, viewer.id));
+  const friendIds = selectFriendIds(db, viewer.id);
   const isViewerCurrency = eq(userTotals.currency, viewer.currency);
   const totals = db
     .select({

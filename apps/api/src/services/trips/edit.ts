@@ -9,7 +9,7 @@ import type { Trip, TripInput } from '../../schemas/trips';
 import { runWrite, type Write, type Writer } from '../writes';
 import { assertChangeAllowed, assertTripAllowed, loadTripContext } from './checks';
 import { applyTripEffects } from './effects';
-import { rememberTripChoices } from './last-used';
+import { rememberTripChoices } from './remembered-choices';
 import { markRemovedParticipants, saveParticipants } from './participants';
 import { getVisibleTrip } from './read';
 import { toTrip, type VisibleTrip } from './select';

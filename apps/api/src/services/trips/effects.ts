@@ -4,7 +4,7 @@ import { publishToFriends } from '../events/publish';
 import { awardBadges } from '../statistics/badges';
 import type { Write } from '../writes';
 import { updateAggregates } from './aggregates';
-import { rememberTripChoices } from './last-used';
+import { rememberTripChoices } from './remembered-choices';
 
 /** Updates everything that derives from a trip, once its new version is stored. */
 export async function applyTripEffects(

@@ -1,8 +1,8 @@
 import { listParticipantIds } from '@pitsplit/shared';
-import { presentTrip } from '@pitsplit/shared/server';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { ERASED_COORDINATES, presentTrip } from '@pitsplit/shared/server';
+import { and, desc, eq, isNotNull, lt, sql } from 'drizzle-orm';
 import { defineQuery, type Database } from '../../db/client';
-import { tripParticipants, tripRevisions, users } from '../../db/schema';
+import { tripParticipants, tripRevisions, users, type TripVersion } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { TripRevisionPage, TripRevisionQuery } from '../../schemas/trip-revisions';
 
@@ -10,7 +10,7 @@ type RevisionRow = typeof tripRevisions.$inferSelect;
 
 const selectParticipant = defineQuery((db) =>
   db
-    .select({ userId: tripParticipants.userId })
+    .select({ isRemoved: sql<boolean>`${isNotNull(tripParticipants.removedVersion)}` })
     .from(tripParticipants)
     .where(
       and(
@@ -64,7 +64,7 @@ export async function listTripRevisions(
   { cursor = Number.MAX_SAFE_INTEGER, limit }: TripRevisionQuery,
 ): Promise<TripRevisionPage> {
   const [participant] = await selectParticipant(db).execute({ tripId, viewerId });
-  requireFound(participant, 'trip');
+  const { isRemoved } = requireFound(participant, 'trip');
 
   const versionPattern = JSON.stringify({ participants: [{ userId: viewerId }] });
   // The extra row signals another page.
@@ -77,6 +77,8 @@ export async function listTripRevisions(
   const rows = candidates.slice(0, limit);
   const lastRow = rows.at(-1);
   const usersById = await loadUsersById(db, rows);
+  const presentVersion = (version: TripVersion) =>
+    presentTrip(isRemoved ? { ...version, ...ERASED_COORDINATES } : version, viewerId, usersById);
   const isAddition = ({ before }: RevisionRow) => !listParticipantIds(before).includes(viewerId);
 
   return {
@@ -85,8 +87,8 @@ export async function listTripRevisions(
       .map(({ before, after, createdAt }) => ({
         kind: after.status === 'deleted' ? 'deleted' : 'edited',
         createdAt: createdAt.toISOString(),
-        before: presentTrip(before, viewerId, usersById),
-        after: presentTrip(after, viewerId, usersById),
+        before: presentVersion(before),
+        after: presentVersion(after),
       })),
     additions: rows
       .filter(isAddition)

@@ -1,5 +1,5 @@
 import { getLocalHour, getTotalKm } from '@pitsplit/shared';
-import { presentTrip, type Cursor } from '@pitsplit/shared/server';
+import { ERASED_COORDINATES, presentTrip, type Cursor } from '@pitsplit/shared/server';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
 import { tripParticipants, trips, users, type TripVersion } from '../../db/schema';
@@ -8,7 +8,7 @@ import { nestRows } from '../queries/nested';
 
 export interface VisibleTrip extends Cursor {
   viewerId: string;
-  /** The current version, or the last one that the viewer was on. */
+  /** The current version, or the last one that the viewer was on, without its coordinates. */
   version: TripVersion;
   /** The last write that changed `version`. */
   changeSequence: number;
@@ -113,7 +113,9 @@ export async function loadVisibleTrips(
   return tripIds.flatMap((id) => {
     const row = rowsById.get(id);
     if (!row) return [];
-    const version = row.removedVersion ?? toCurrentVersion(row);
+    const version = row.removedVersion
+      ? { ...row.removedVersion, ...ERASED_COORDINATES }
+      : toCurrentVersion(row);
     return {
       id,
       instant: new Date(version.tripAt),
