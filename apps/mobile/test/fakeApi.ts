@@ -14,7 +14,6 @@ export function buildErrorResponse(status, code) {
 
 function buildDefaultReplies() {
   return {
-    'GET /health': { status: 'ok' },
     'GET /me': buildProfile(),
     'GET /ledger': buildLedger(),
     'GET /vehicles': { vehicles: [] },

@@ -34,6 +34,7 @@ export function buildContext({
     vehicles: [VEHICLE],
     routes: [],
     candidates: listCandidates({ userId: ACE.id, displayName: 'Ace' }, entries, previousTrip),
+    knownUsers: [],
     userLabels: buildUserLabels(ACE.id, entries, [previousTrip, editedTrip]),
     previousTrip,
     editedTrip,

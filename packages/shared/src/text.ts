@@ -72,3 +72,8 @@ export function splitSearchWords(query: string): string[] {
   const words = normalizeSearchText(query).split(/[\s,]+/);
   return [...new Set(words)].filter((word) => word !== '');
 }
+
+/** Ignores case but not accents, which distinguish names such as Hà and Hạ. */
+export function isSameName(name: string, otherName: string): boolean {
+  return name.normalize('NFC').toLowerCase() === otherName.normalize('NFC').toLowerCase();
+}

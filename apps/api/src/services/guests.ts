@@ -1,4 +1,4 @@
-import { LIMITS, normalizeSearchText } from '@pitsplit/shared';
+import { isSameName, LIMITS } from '@pitsplit/shared';
 import { assertBelowLimit, isRepeatedCreate } from '@pitsplit/shared/server';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database, Queryable } from '../db/client';
@@ -32,8 +32,7 @@ async function listGuestWithContacts(db: Queryable, ownerId: string, guestId: st
 }
 
 function assertNameUnused(guests: UserSummary[], displayName: string): void {
-  const name = normalizeSearchText(displayName);
-  const duplicate = guests.find((guest) => normalizeSearchText(guest.displayName) === name);
+  const duplicate = guests.find((guest) => isSameName(guest.displayName, displayName));
   if (duplicate) {
     throw new ApiError('duplicate_guest_name', `Guest ${duplicate.id} has the same displayName`);
   }

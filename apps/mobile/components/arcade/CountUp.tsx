@@ -19,7 +19,7 @@ interface CountUpProps extends Omit<PixelNumberProps, 'children'> {
 }
 
 /** A figure that counts to `value`. Screen readers always get the final value. */
-export function CountUp({ value, format, ...figureProps }: CountUpProps) {
+export function CountUp({ value, format, ...numberProps }: CountUpProps) {
   const isMotionReduced = useReducedMotion();
   const animatedValue = useSharedValue(0);
   const [displayedValue, setDisplayedValue] = useState(0);
@@ -36,7 +36,7 @@ export function CountUp({ value, format, ...figureProps }: CountUpProps) {
   }, [animatedValue, value]);
 
   return (
-    <PixelNumber aria-label={format(value)} {...figureProps}>
+    <PixelNumber aria-label={format(value)} {...numberProps}>
       {format(isMotionReduced ? value : displayedValue)}
     </PixelNumber>
   );

@@ -13,6 +13,7 @@ import type { LedgerEntry } from '@/lib/api/generated';
 import { parseTripAt, toLocalTime } from '@/lib/dates';
 import { useCounterpartyLedger } from '@/lib/ledger/useCounterpartyLedger';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
+import { getItemRecord } from '@/lib/sync/activityItems';
 import type { ProjectedActivityItem } from '@/lib/sync/projection/projectLists';
 import { BalanceCard } from './BalanceCard';
 import { CounterpartyMenu } from './CounterpartyMenu';
@@ -21,7 +22,7 @@ import { SettlementSheet } from './SettlementSheet';
 import { SettleUpSheet } from './SettleUpSheet';
 
 function getItemKey(item: ProjectedActivityItem): string {
-  return item.type === 'trip' ? item.trip.id : item.settlement.id;
+  return getItemRecord(item).id;
 }
 
 function getItemDate(item: ProjectedActivityItem) {

@@ -1,4 +1,4 @@
-import { LIMITS } from '@pitsplit/shared';
+import { isSameName, LIMITS } from '@pitsplit/shared';
 import { DisplayNameSheet } from '@/components/nameEntry/DisplayNameSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -22,11 +22,10 @@ export function GuestSheet({ visible, onClose, guest, onSaved }: GuestSheetProps
   const guestEntries = useLedger().ledger?.entries.filter((entry) => entry.isOwnGuest) ?? [];
   const isLimitReached = !guest && guestEntries.length >= LIMITS.guests;
 
-  // Two guests with one name could not be told apart, and would split one person's balance.
+  // Two guests with one name could not be distinguished, and would split one person's balance.
   function validateName(displayName: string) {
     const duplicate = guestEntries.find(
-      ({ user }) =>
-        user.id !== guest?.id && user.displayName.toLowerCase() === displayName.toLowerCase(),
+      ({ user }) => user.id !== guest?.id && isSameName(user.displayName, displayName),
     );
     return (
       duplicate &&

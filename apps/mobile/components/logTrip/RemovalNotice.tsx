@@ -12,7 +12,12 @@ const MESSAGES: Record<Removal, string> = {
 
 /** Names the removed participants if the phone still has all their names. */
 function describeRemoval({ values, context }: TripForm, removal: Removal): string {
-  const names = values.removedUserIds.flatMap((userId) => context.userLabels.get(userId) ?? []);
+  const names = values.removedUserIds.flatMap(
+    (id) =>
+      context.userLabels.get(id) ??
+      context.knownUsers.find(({ userId }) => userId === id)?.displayName ??
+      [],
+  );
   const hasAllNames = names.length > 0 && names.length === values.removedUserIds.length;
   if (removal !== 'participant' || !hasAllNames) return MESSAGES[removal];
   const reason =

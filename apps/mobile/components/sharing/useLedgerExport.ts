@@ -4,7 +4,7 @@ import { describeRequestError } from '@/lib/api/errorMessages';
 import { fetchLedgerFile } from '@/lib/ledger/fetchLedgerFile';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { useAccount } from '@/lib/session/AccountContext';
-import { listAffectedUserIds } from '@/lib/sync/pendingWrite';
+import { isBalanceWrite, listAffectedUserIds } from '@/lib/sync/pendingWrite';
 import { formatChangeCount } from '@/lib/sync/summarizeSync';
 import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
 
@@ -12,9 +12,9 @@ import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
 export function useLedgerExport(userId?: string) {
   const account = useAccount();
   const { sharing } = usePlatform();
-  const omittedWriteCount = useUnsentWrites().filter((write) =>
-    listAffectedUserIds(write).includes(userId ?? account.userId),
-  ).length;
+  const omittedWriteCount = useUnsentWrites()
+    .filter(isBalanceWrite)
+    .filter((write) => listAffectedUserIds(write).includes(userId ?? account.userId)).length;
 
   async function shareLedgerFile() {
     const file = await fetchLedgerFile(account.client, userId);

@@ -14,10 +14,7 @@ export interface ApiClientOptions {
 /** A captive portal answers any request with a 200 page, which must not pass for success. */
 function assertApiResponse(response: AxiosResponse): AxiosResponse {
   const contentType = String(response.headers['content-type']);
-  const isExpected =
-    response.config.method === 'delete'
-      ? response.status === 204
-      : response.status === 204 || /^(application\/json|text\/csv)/.test(contentType);
+  const isExpected = response.status === 204 || /^(application\/json|text\/csv)/.test(contentType);
   if (!isExpected) {
     throw new Error(`Response is not from the API: status ${response.status}, ${contentType}`);
   }

@@ -1,5 +1,6 @@
 import type { CurrencyCode } from '@pitsplit/shared';
 import type { LedgerEntry, Settlement } from '@/lib/api/generated';
+import { getLastSettlementId } from '@/lib/sync/resources/settlements';
 import { getBalanceCents } from './balances';
 
 /** A payment that awaits the user's confirmation. */
@@ -22,10 +23,6 @@ interface PaymentContext {
 }
 
 const DUPLICATE_WINDOW_MS = 24 * 60 * 60 * 1000;
-
-function getLastSettlementId(entry: LedgerEntry, currency: CurrencyCode): string | undefined {
-  return entry.lastSettlements.find((item) => item.currency === currency)?.settlementId;
-}
 
 /**
  * The possible duplicate is a recent settlement of the same amount and direction, or else one that

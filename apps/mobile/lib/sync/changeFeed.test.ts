@@ -1,9 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { installFakeApi } from '@/test/fakeApi';
-import { ACE, BEA, buildParticipant, buildSettlement, buildStoredTrip, CAL } from '@/test/fixtures';
-import { buildActivityPage, buildFeedLedger, getShownBalanceCents } from '@/test/ledgerFeed';
+import {
+  ACE,
+  BEA,
+  buildLeaderboardEntry,
+  buildParticipant,
+  buildSettlement,
+  buildStoredTrip,
+  CAL,
+} from '@/test/fixtures';
+import {
+  buildActivityPage,
+  buildFeedLedger,
+  getShownBalanceCents,
+  observeQuery,
+} from '@/test/ledgerFeed';
 import { openTestAccount } from '@/test/openTestAccount';
-import { getActivityQuery, getTripQuery, getTripsQuery } from './queries';
+import { getActivityQuery, getLeaderboardQuery, getTripQuery, getTripsQuery } from './queries';
 import { getCacheKey } from './queryCache';
 import { deleteTrip } from './resources/trips';
 
@@ -23,6 +36,7 @@ beforeEach(async () => {
   });
   account = await openTestAccount();
   await account.engine.requestSync();
+  await jest.advanceTimersByTimeAsync(0);
 });
 
 function receiveLedger(fields) {
@@ -60,6 +74,31 @@ it('leaves a trip that is older than the loaded pages to a later page', async ()
   });
 
   expect(listCachedTrips()).toEqual([trip]);
+});
+
+it('moves a trip of a later page to the first when its date is edited', async () => {
+  const oldTrip = buildStoredTrip({ tripAt: '2026-01-01T09:00:00+00:00', changeSequence: 1 });
+  api.replies['GET /trips'] = ({ query }) =>
+    query.cursor ? { trips: [oldTrip], nextCursor: null } : { trips: [trip], nextCursor: 'next' };
+  await account.queryClient.fetchInfiniteQuery({
+    ...getTripsQuery(account),
+    pages: 2,
+    staleTime: 0,
+  });
+  const movedTrip = { ...oldTrip, tripAt: '2027-01-06T09:00:00+00:00', changeSequence: 2 };
+
+  await receiveLedger({ trips: [movedTrip] });
+
+  expect(listCachedTrips()).toEqual([movedTrip, trip]);
+});
+
+it('drops the earlier version of a changed trip that it cannot read', async () => {
+  const unreadableTrip = { ...trip, currency: 'XTS', changeSequence: 2 };
+  api.replies['GET /trips'] = { trips: [unreadableTrip], nextCursor: null };
+
+  await receiveLedger({ trips: [unreadableTrip] });
+
+  expect(listCachedTrips()).toEqual([]);
 });
 
 it('adds a settlement to the activity with its user', async () => {
@@ -106,6 +145,25 @@ it('erases outdated locations from storage when the server resets the history', 
   await receiveLedger({ changes: null });
 
   expect(await AsyncStorage.getItem(getCacheKey(ACE.id))).not.toContain(trip.destLabel);
+});
+
+it('stores no list on screen whose refetch failed after a reset', async () => {
+  observeQuery(account, getActivityQuery(account, BEA.id));
+  api.replies['GET /trips'] = { trips: [], nextCursor: null };
+  api.replies[ACTIVITY_ROUTE] = undefined;
+
+  await receiveLedger({ changes: null });
+
+  expect(await AsyncStorage.getItem(getCacheKey(ACE.id))).not.toContain(trip.destLabel);
+});
+
+it('erases the names on a cached leaderboard after a reset', async () => {
+  const board = { currency: 'USD', entries: [buildLeaderboardEntry(CAL)] };
+  account.queryClient.setQueryData(getLeaderboardQuery(account, '2026-11').queryKey, board);
+
+  await receiveLedger({ changes: null });
+
+  expect(await AsyncStorage.getItem(getCacheKey(ACE.id))).not.toContain(CAL.displayName);
 });
 
 it('stores the ledger that a write builds on before it stores the write', async () => {

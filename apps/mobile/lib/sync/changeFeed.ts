@@ -1,4 +1,4 @@
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { getItemRecord, getItemTimeMs, isItemWithUser, toTripItem } from './activityItems';
 import { matchQueries, type QueryName } from './queryKeys';
 import type { ActivityItem, ActivityPage, RecordSet, StoredTrip, TripPage } from './records';
@@ -22,23 +22,30 @@ function isNewer(change: ActivityItem, item: ActivityItem): boolean {
   return changed.id === current.id && changed.changeSequence > current.changeSequence;
 }
 
-/** Replaces the changed items of `pages`, and adds each `addable` item that lies in their range. */
+/** Puts each changed item, and each new `addable` one, in the loaded page that covers its time. */
 function mergeItems(
   pages: ActivityItem[][],
   hasNextPage: boolean,
   changes: ActivityItem[],
   addable: ActivityItem[],
 ): ActivityItem[][] {
-  const loadedItems = pages.flat();
-  const loadedIds = new Set(loadedItems.map((item) => getItemRecord(item).id));
-  const oldestTimeMs = hasNextPage ? Math.min(...loadedItems.map(getItemTimeMs)) : -Infinity;
-  const addedItems = addable.filter(
-    (item) => !loadedIds.has(getItemRecord(item).id) && getItemTimeMs(item) >= oldestTimeMs,
+  const loadedById = new Map(pages.flat().map((item) => [getItemRecord(item).id, item]));
+  const updates = changes.filter((change) => {
+    const loaded = loadedById.get(getItemRecord(change).id);
+    return loaded ? isNewer(change, loaded) : addable.includes(change);
+  });
+  const updatedIds = new Set(updates.map((item) => getItemRecord(item).id));
+  const oldestTimesMs = pages.map((items, index) =>
+    hasNextPage || index < pages.length - 1 ? Math.min(...items.map(getItemTimeMs)) : -Infinity,
   );
+  const findPageIndex = (item: ActivityItem) =>
+    oldestTimesMs.findIndex((oldestTimeMs) => getItemTimeMs(item) >= oldestTimeMs);
+
   return pages.map((items, index) =>
-    [...(index === 0 ? addedItems : []), ...items]
-      .map((item) => changes.find((change) => isNewer(change, item)) ?? item)
-      .sort((a, b) => getItemTimeMs(b) - getItemTimeMs(a)),
+    [
+      ...updates.filter((item) => findPageIndex(item) === index),
+      ...items.filter((item) => !updatedIds.has(getItemRecord(item).id)),
+    ].sort((a, b) => getItemTimeMs(b) - getItemTimeMs(a)),
   );
 }
 
@@ -128,6 +135,15 @@ export function restartQueries(queryClient: QueryClient, names: readonly QueryNa
 
 /** For when the server cannot list the changes, or a name or a location has changed or been erased. */
 export function resetLists(queryClient: QueryClient): void {
-  queryClient.removeQueries({ ...matchQueries(LIST_QUERIES), type: 'inactive' });
-  restartQueries(queryClient, [...LIST_QUERIES, 'vehicles', 'routes']);
+  const names: QueryName[] = [...LIST_QUERIES, 'leaderboard'];
+  queryClient.removeQueries({ ...matchQueries(names), type: 'inactive' });
+  restartQueries(queryClient, [...names, 'vehicles', 'routes']);
+  for (const query of queryClient.getQueryCache().findAll(matchQueries(names))) {
+    query.setState({ dataUpdatedAt: 0 });
+  }
+}
+
+/** False for a list that is missing, or that stays on screen after a reset until it is refetched. */
+export function hasCurrentData(queryClient: QueryClient, queryKey: QueryKey): boolean {
+  return (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) > 0;
 }

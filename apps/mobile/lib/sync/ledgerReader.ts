@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getLedger } from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
 import { applyChanges, resetLists } from './changeFeed';
-import { getEntityId, isCreateWrite, listAffectedUserIds, type PendingWrite } from './pendingWrite';
+import { getEntityId, isBalanceWrite, isCreateWrite, type PendingWrite } from './pendingWrite';
 import { getQueryKey } from './queryKeys';
 import type { CachedLedger, DocumentSchemas } from './records';
 import type { WriteQueue } from './writeQueue';
@@ -20,10 +20,14 @@ function listWriteIds(writes: PendingWrite[], status: PendingWrite['status']): s
   return writes.filter((write) => write.status === status).map((write) => write.id);
 }
 
+function countRecords(records: { trips: unknown[]; settlements: unknown[] } | null): number {
+  return records ? records.trips.length + records.settlements.length : 0;
+}
+
 /** The records that move balances, that the server may have, and that `writes` change. */
 function listRecordIds(writes: PendingWrite[]): string[] {
   const recordIds = writes
-    .filter((write) => listAffectedUserIds(write).length > 0)
+    .filter(isBalanceWrite)
     .filter(
       (write) => !isCreateWrite(write) || ['attempted', 'acknowledged'].includes(write.status),
     )
@@ -55,7 +59,9 @@ export async function readLedger(options: LedgerReaderOptions): Promise<CachedLe
   const { changes, ...reply } = schemas.ledgerReply.parse(data);
   const appliedWriteIds = [...listWriteIds(writes, 'acknowledged'), ...reply.appliedWriteIds];
   const ledger = { ...reply, appliedWriteIds };
-  if (changes) applyChanges(queryClient, changes, userId);
+  // A changed record that this release cannot read would leave its earlier version in the lists.
+  if (changes && countRecords(changes) === countRecords(data.changes))
+    applyChanges(queryClient, changes, userId);
   else resetLists(queryClient);
   queryClient.setQueryData(queryKey, ledger);
   return ledger;

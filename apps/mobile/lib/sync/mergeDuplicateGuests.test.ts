@@ -1,15 +1,18 @@
+import { toUsualTrip } from '@pitsplit/shared';
 import { buildErrorResponse, installFakeApi } from '@/test/fakeApi';
 import {
   ACE,
   buildLedger,
   buildLedgerEntry,
   buildParticipant,
+  buildSavedRoute,
   buildSettlement,
   buildTripDraft,
   CAL,
 } from '@/test/fixtures';
 import { listWrites, openTestAccount } from '@/test/openTestAccount';
 import { createGuest, renameGuest } from './resources/guests';
+import { createRoute } from './resources/routes';
 import { recordSettlement } from './resources/settlements';
 import { createTrip } from './resources/trips';
 
@@ -30,7 +33,7 @@ beforeEach(async () => {
   });
   api.isOffline = true;
   account = await openTestAccount();
-  duplicate = await createGuest(account, 'zoe');
+  duplicate = await createGuest(account, 'zoë');
 });
 
 async function syncOnline() {
@@ -70,6 +73,17 @@ it('sends a queued settlement with the stored guest', async () => {
   expect(api.listRequests('POST /settlements')).toMatchObject([
     { body: { fromUser: STORED_GUEST.id } },
   ]);
+});
+
+it('sends a queued route with the stored guest in its usual trip', async () => {
+  const usualTrip = toUsualTrip(await logTripWith(duplicate));
+  await createRoute(account, buildSavedRoute({ usualTrip }));
+
+  await syncOnline();
+
+  expect(api.listRequests('POST /routes')[0].body.usualTrip.participants).toContainEqual(
+    expect.objectContaining({ userId: STORED_GUEST.id }),
+  );
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@pitsplit/shared';
+import { isSameName } from '@pitsplit/shared';
 import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
 import { getEntityId, getResource, listAffectedUserIds, type PendingWrite } from './pendingWrite';
 import type { WriteQueue } from './writeQueue';
@@ -11,9 +11,8 @@ function findStoredGuest(
 ): UserSummary | undefined {
   if (create.kind !== 'guest.create' || !writes.includes(create)) return undefined;
   const duplicate = create.payload.entity;
-  const name = normalizeSearchText(duplicate.displayName);
   const guest = entries.find(
-    ({ user, isOwnGuest }) => isOwnGuest && normalizeSearchText(user.displayName) === name,
+    ({ user, isOwnGuest }) => isOwnGuest && isSameName(user.displayName, duplicate.displayName),
   )?.user;
 
   const isRenamed = writes.some((write) => write !== create && getEntityId(write) === duplicate.id);

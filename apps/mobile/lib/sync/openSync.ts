@@ -1,17 +1,17 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
-import { getHealth } from '@/lib/api/generated';
+import { getProfile } from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
 import { coalesceCalls } from './coalesceCalls';
 import type { KeyValueStorage } from './keyValueStorage';
 import { readLedger } from './ledgerReader';
 import { mergeDuplicateGuests } from './mergeDuplicateGuests';
-import { getLedgerQuery, type DataSource } from './queries';
+import { getLedgerQuery, getRequestOptions, type DataSource } from './queries';
 import { restoreQueryCache, saveQueryCache } from './queryCache';
 import { getQueryKey, SKIPPED_ROW_COUNT_KEY } from './queryKeys';
 import { createQueueActions, type QueueActions } from './queueActions';
 import { createDocumentSchemas, createListSchemaFactory } from './records';
-import { prefetchQueries, refreshQueries, type RefreshScope } from './refreshQueries';
+import { prefetchActivity, refreshQueries, type RefreshScope } from './refreshQueries';
 import { createSyncEngine, type SyncEngine } from './syncEngine';
 import { loadWriteQueue, type WriteQueue } from './writeQueue';
 import { createWriteSender } from './writeSender';
@@ -97,10 +97,10 @@ export async function openSync(
 
   const engine = createSyncEngine({
     queue,
-    probeApi: () => getHealth({ client }),
+    probeApi: () => getProfile(getRequestOptions(source)),
     sendWrites: createWriteSender(client, queue, runExclusively),
     refreshCache,
-    prefetchCache: (scopes) => prefetchQueries(source, scopes),
+    prefetchCache: (signal) => prefetchActivity(source, signal),
   });
   const onChange = () => void engine.requestPartialSync();
   const actions = createQueueActions({ queue, createUuid, getNowMs, onChange });

@@ -54,11 +54,18 @@ export function isCreateWrite(operation: WriteOperation): boolean {
   return getWriteKind(operation).action === 'create';
 }
 
+/** True for a write of a record that has an effect on balances. */
+export function isBalanceWrite(operation: WriteOperation): boolean {
+  return (
+    getResource(operation).changedResource === 'ledger' && listAffectedUserIds(operation).length > 0
+  );
+}
+
 export function getEntityId(operation: WriteOperation): string {
   return operation.payload.entity.id;
 }
 
-/** The users whose balances the write can move. */
+/** The users whom the write names. */
 export function listAffectedUserIds(operation: WriteOperation): string[] {
   return getResource(operation).listAffectedUserIds?.(operation) ?? [];
 }

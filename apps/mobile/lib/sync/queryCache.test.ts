@@ -31,7 +31,7 @@ async function restartApp(changeJson = (json) => json) {
 const getCached = (query) => account.queryClient.getQueryData(query.queryKey);
 
 it('keeps data whose latest refetch failed', async () => {
-  await syncWith();
+  await syncWith({ 'GET /ledger': buildFeedLedger() });
   api.replies['GET /leaderboard'] = undefined;
   await account.engine.requestSync();
 

@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
+import { hasCurrentData } from './changeFeed';
 import { getAccountKeyPrefix, type KeyValueStorage } from './keyValueStorage';
 import { FIRST_PAGE_SIZE, RESTART_CURSOR } from './queries';
 import { matchQueries } from './queryKeys';
@@ -106,7 +107,9 @@ function selectQueriesToStore(queryClient: QueryClient): StoredQuery[] {
   let remainingLength = MAX_CACHE_LENGTH - getJsonLength({ version: 0, queries: [] });
 
   const listQueries = (name: StoredQueryName) =>
-    queryClient.getQueriesData(matchQueries([name])).filter(([, data]) => data !== undefined);
+    queryClient
+      .getQueriesData(matchQueries([name]))
+      .filter(([queryKey]) => hasCurrentData(queryClient, queryKey));
 
   function addQuery([queryKey, fullData]: [QueryKey, unknown], maxRowsLength: number) {
     const data = isList(fullData)
@@ -128,13 +131,19 @@ function selectQueriesToStore(queryClient: QueryClient): StoredQuery[] {
   return selected;
 }
 
-export function saveQueryCache(
+/** When storage refuses the cache, the older one is erased, so that no restart restores it. */
+export async function saveQueryCache(
   storage: KeyValueStorage,
   userId: string,
   queryClient: QueryClient,
 ): Promise<void> {
   const json = serializeStoredValue(CACHE_FORMAT, { queries: selectQueriesToStore(queryClient) });
-  return storage.setItem(getCacheKey(userId), json);
+  try {
+    await storage.setItem(getCacheKey(userId), json);
+  } catch (error) {
+    console.error(`Storage refused a cache of ${json.length} characters`, error);
+    await storage.multiRemove([getCacheKey(userId)]);
+  }
 }
 
 /** An unreadable cache or query is left out. The server has all of that data. */

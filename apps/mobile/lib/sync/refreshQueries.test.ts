@@ -17,12 +17,19 @@ beforeEach(async () => {
   account = await openTestAccount();
 });
 
+/** Runs a full sync, and the prefetch that follows it. */
+async function syncAll() {
+  await account.engine.requestSync();
+  await jest.advanceTimersByTimeAsync(0);
+}
+
 /** The requests that `scope` causes after a first, full sync. */
 async function listRoutesAfterChange(scope, ledger = buildFeedLedger()) {
-  await account.engine.requestSync();
+  await syncAll();
   api.requests.length = 0;
   api.replies['GET /ledger'] = ledger;
   await account.engine.requestPartialSync(scope);
+  await jest.advanceTimersByTimeAsync(0);
   return api.requests.map(({ route }) => route).sort();
 }
 
@@ -53,7 +60,7 @@ it.each([
 });
 
 it('repeats a scope whose refresh failed', async () => {
-  await account.engine.requestSync();
+  await syncAll();
   api.isOffline = true;
   await account.engine.requestPartialSync('vehicles');
   api.isOffline = false;
@@ -65,7 +72,7 @@ it('repeats a scope whose refresh failed', async () => {
 });
 
 it('keeps the size of the first page of trips after a restart', async () => {
-  await account.engine.requestSync();
+  await syncAll();
   const [{ query }] = api.listRequests('GET /trips');
   await account.close();
   await (await openTestAccount()).engine.requestSync();
@@ -74,17 +81,17 @@ it('keeps the size of the first page of trips after a restart', async () => {
 });
 
 it('fetches a user’s activity once', async () => {
-  await account.engine.requestSync();
-  await account.engine.requestSync();
+  await syncAll();
+  await syncAll();
 
   expect(api.listRequests(ACTIVITY_ROUTE)).toHaveLength(1);
 });
 
 it('fetches a user’s activity again after a failure', async () => {
   api.replies[ACTIVITY_ROUTE] = undefined;
-  await account.engine.requestSync();
+  await syncAll();
 
-  await account.engine.requestSync();
+  await syncAll();
 
   expect(api.listRequests(ACTIVITY_ROUTE)).toHaveLength(2);
 });

@@ -1,8 +1,9 @@
 import type { ChangedResource } from '@pitsplit/shared';
+import type { QueryKey } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import type { LedgerEntry } from '@/lib/api/generated';
 import { toLocalTime } from '@/lib/dates';
-import { LIST_QUERIES, restartQueries } from './changeFeed';
+import { hasCurrentData, LIST_QUERIES, restartQueries } from './changeFeed';
 import * as queries from './queries';
 import { matchQueries, SKIPPED_ROW_COUNT_KEY, type QueryName } from './queryKeys';
 
@@ -23,7 +24,22 @@ const OUTDATED_QUERIES: Record<RefreshScope, readonly QueryName[]> = {
 const LEDGER_SCOPES: RefreshScope[] = ['ledger', 'profile', 'all'];
 
 const MAX_OFFLINE_ACTIVITY_COUNT = 50;
-const PREFETCH_CONCURRENCY = 6;
+/** Below a phone's limit of connections to one host, so that a write finds a free one. */
+const PREFETCH_CONCURRENCY = 3;
+
+/** The badges and boards open offline. Off screen, only a full refresh replaces stale ones. */
+async function prefetchStatistics(source: queries.DataSource, isFullRefresh: boolean) {
+  const { queryClient } = source;
+  const isNeeded = ({ queryKey }: { queryKey: QueryKey }) =>
+    isFullRefresh || !hasCurrentData(queryClient, queryKey);
+  const months = [undefined, toLocalTime().format('YYYY-MM')];
+  const boards = months.map((month) => queries.getLeaderboardQuery(source, month));
+  const badges = queries.getBadgesQuery(source);
+  await Promise.all([
+    isNeeded(badges) && queryClient.prefetchQuery(badges),
+    ...boards.filter(isNeeded).map((board) => queryClient.prefetchQuery(board)),
+  ]);
+}
 
 /**
  * Refetches what `scopes` have outdated, of the data on screen and the data that pending writes
@@ -35,8 +51,8 @@ export async function refreshQueries(
 ): Promise<void> {
   const { queryClient } = source;
   const hasLedgerChanged = scopes.some((scope) => LEDGER_SCOPES.includes(scope));
-  const getSkippedRowCount = () => queryClient.getQueryData<number>(SKIPPED_ROW_COUNT_KEY) ?? 0;
-  const earlierSkippedRowCount = getSkippedRowCount();
+  const isFullRefresh = scopes.includes('all');
+  const earlierSkippedRowCount = queryClient.getQueryData<number>(SKIPPED_ROW_COUNT_KEY) ?? 0;
 
   const ledgerRead = hasLedgerChanged ? source.refreshLedger() : undefined;
   restartQueries(
@@ -44,7 +60,7 @@ export async function refreshQueries(
     scopes.flatMap((scope) => OUTDATED_QUERIES[scope]),
   );
   await ledgerRead;
-  if (scopes.includes('all')) {
+  if (isFullRefresh) {
     void queryClient.invalidateQueries({ ...matchQueries(LIST_QUERIES), refetchType: 'none' });
   }
 
@@ -60,9 +76,14 @@ export async function refreshQueries(
     queryClient.fetchQuery(queries.getRoutesQuery(source)),
     queryClient.fetchInfiniteQuery(queries.getTripsQuery(source)),
     queryClient.refetchQueries(staleOnScreen, { cancelRefetch: false }),
+    prefetchStatistics(source, isFullRefresh),
   ]);
-  if (scopes.includes('all') && earlierSkippedRowCount > 0) {
-    queryClient.setQueryData(SKIPPED_ROW_COUNT_KEY, getSkippedRowCount() - earlierSkippedRowCount);
+  if (isFullRefresh) {
+    // Only the rows that this refresh has skipped remain, so the count is 0 after an app update.
+    queryClient.setQueryData<number>(
+      SKIPPED_ROW_COUNT_KEY,
+      (count) => count && count - earlierSkippedRowCount,
+    );
   }
 }
 
@@ -75,27 +96,18 @@ function listOfflineEntries(entries: readonly LedgerEntry[]): LedgerEntry[] {
     .slice(0, MAX_OFFLINE_ACTIVITY_COUNT);
 }
 
-/** Fetches what must open offline and is not on screen. A failure is retried by the next sync. */
-export async function prefetchQueries(
-  source: queries.DataSource,
-  scopes: readonly RefreshScope[],
-): Promise<void> {
+/** Fetches the activity lists that must open offline. A failure is retried after the next sync. */
+export async function prefetchActivity(source: queries.DataSource, signal: AbortSignal) {
   const { queryClient } = source;
   const entries = queryClient.getQueryData(queries.getLedgerQuery(source).queryKey)?.entries ?? [];
   const limitConcurrency = pLimit(PREFETCH_CONCURRENCY);
-  const prefetches = listOfflineEntries(entries)
-    .map(({ user }) => queries.getActivityQuery(source, user.id))
-    .filter(({ queryKey }) => queryClient.getQueryData(queryKey) === undefined)
-    .map((query) => limitConcurrency(() => queryClient.prefetchInfiniteQuery(query)));
 
-  if (scopes.includes('all')) {
-    prefetches.push(
-      queryClient.prefetchQuery(queries.getBadgesQuery(source)),
-      queryClient.prefetchQuery(queries.getLeaderboardQuery(source)),
-      queryClient.prefetchQuery(
-        queries.getLeaderboardQuery(source, toLocalTime().format('YYYY-MM')),
-      ),
-    );
+  async function prefetchEntry({ user }: LedgerEntry) {
+    const query = queries.getActivityQuery(source, user.id);
+    if (signal.aborted || hasCurrentData(queryClient, query.queryKey)) return;
+    await queryClient.prefetchInfiniteQuery(query);
   }
-  await Promise.all(prefetches);
+  await Promise.all(
+    listOfflineEntries(entries).map((entry) => limitConcurrency(prefetchEntry, entry)),
+  );
 }

@@ -80,6 +80,8 @@ describe('the outcome of a write', () => {
 
   it.each([
     ['a 404', buildErrorResponse(404, 'not_found'), []],
+    ['a 200 with the record', buildStoredTrip(), []],
+    ['JSON of another shape', { status: 'ok' }, ['attempted']],
     ['a captive portal page', CAPTIVE_PORTAL_PAGE, ['attempted']],
   ])('after %s for a delete, leaves the expected writes', async (_, reply, expectedStatuses) => {
     const trip = buildStoredTrip();
@@ -236,6 +238,36 @@ describe('the shown balance', () => {
 
     expect(getShownBalanceCents(account)).toBe(600);
   });
+});
+
+it('sends a write while a prefetch is waiting', async () => {
+  api.replies['GET /ledger'] = buildLedger([buildLedgerEntry(BEA, { tripCount: 1 })]);
+  api.replies[`GET /ledger/${BEA.id}/activity`] = () => new Promise(() => undefined);
+  await account.engine.requestSync();
+
+  await logTrip();
+
+  expect(listSentLabels()).toContain('Lake');
+});
+
+it('sends a write when storage refuses the cache', async () => {
+  const logError = jest.spyOn(console, 'error').mockReturnValue();
+  const storage = {
+    ...AsyncStorage,
+    setItem: (key, value) =>
+      key.endsWith('/cache')
+        ? Promise.reject(new Error('too large'))
+        : AsyncStorage.setItem(key, value),
+  };
+  await account.close();
+  account = await openTestAccount({ storage });
+  api.replies['POST /trips'] = acceptTrip;
+  await account.engine.requestSync();
+
+  await logTrip();
+  logError.mockRestore();
+
+  expect(listStatuses()).toEqual([]);
 });
 
 describe('a write that storage refuses', () => {

@@ -32,8 +32,8 @@ interface SyncEngineOptions {
   sendWrites: (signal: AbortSignal) => Promise<void>;
   /** Refetches the outdated data and persists it. Rejects if either step fails. */
   refreshCache: (scopes: RefreshScope[]) => Promise<void>;
-  /** Runs last, once the queue has been pruned. */
-  prefetchCache: (scopes: RefreshScope[]) => Promise<void>;
+  /** Starts after each refresh. No sync waits for it, so it never delays a write. */
+  prefetchCache: (signal: AbortSignal) => Promise<void>;
 }
 
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
@@ -49,6 +49,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+  const runPrefetch = coalesceCalls(() => prefetchCache(signal));
   const findSendableWrite = () => findNextWrite(queue.store.getState().writes, new Set());
 
   /** Only a write that was never attempted can be cancelled, so none is attempted into an outage. */
@@ -77,7 +78,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     await queue.applyChange((writes) => ({
       remove: writes.filter((write) => write.status === 'acknowledged'),
     }));
-    await prefetchCache(scopes);
+    void runPrefetch();
   }
 
   function scheduleRetry() {

@@ -93,7 +93,7 @@ export async function loadWriteQueue(
     }
   }
 
-  async function applyChange(planChange: Parameters<WriteQueue['applyChange']>[0]) {
+  async function planAndPersistChange(planChange: Parameters<WriteQueue['applyChange']>[0]) {
     await beforeChange();
     const { writes, unreadableWrites } = store.getState();
     const lastSequences = [writes, unreadableWrites].map((list) => list.at(-1)?.sequence ?? 0);
@@ -112,7 +112,7 @@ export async function loadWriteQueue(
 
   return {
     store,
-    applyChange: (planChange) => runExclusively(applyChange, planChange),
+    applyChange: (planChange) => runExclusively(planAndPersistChange, planChange),
     listSettledWrites: () => runExclusively(() => store.getState().writes),
     discardUnreadableWrite: (write) => runExclusively(discardUnreadableWrite, write),
   };

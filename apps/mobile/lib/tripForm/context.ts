@@ -13,6 +13,8 @@ export interface Candidate {
   isFormer: boolean;
 }
 
+export type KnownUser = Omit<Candidate, 'isFormer'>;
+
 /** The account's data that the form's values refer to. */
 export interface TripFormContext {
   userId: string;
@@ -21,6 +23,8 @@ export interface TripFormContext {
   vehicles: Vehicle[];
   routes: StoredRoute[];
   candidates: Candidate[];
+  /** The users whom the phone has seen, candidates or not, in the ledger or on recent trips. */
+  knownUsers: KnownUser[];
   /** The display name of each user of the ledger and of the edited trip, by id. */
   userLabels: ReadonlyMap<string, string>;
   /** The version that an edit replaces in the balances. */

@@ -1,4 +1,5 @@
-import { findSnapshot, type TripFormContext } from './context';
+import { isSameName } from '@pitsplit/shared';
+import { findSnapshot, type KnownUser, type TripFormContext } from './context';
 import { removeParticipant } from './participantChanges';
 import { fillPriceText } from './priceChanges';
 import { fillDistanceText, parseManualDistanceKm } from './routeChanges';
@@ -22,6 +23,24 @@ function reconcileVehicle(values: TripFormValues, context: TripFormContext) {
   return isValid ? values : addRemoval({ ...values, vehicleId: null }, 'vehicle');
 }
 
+/** A guest who was merged with another phone's guest of the same name stays on the trip. */
+function reconcileGuests(values: TripFormValues, { candidates, knownUsers }: TripFormContext) {
+  const isOnTrip = (id: string) => values.participants.some(({ userId }) => userId === id);
+  const participants = values.participants.map((participant) => {
+    const isParticipant = ({ userId }: KnownUser) => userId === participant.userId;
+    const known = knownUsers.find(isParticipant);
+    if (known?.kind !== 'guest' || candidates.some(isParticipant)) return participant;
+    const guest = candidates.find(
+      ({ kind, displayName }) => kind === 'guest' && isSameName(displayName, known.displayName),
+    );
+    return guest && !isOnTrip(guest.userId)
+      ? { ...participant, userId: guest.userId }
+      : participant;
+  });
+  const isUnchanged = participants.every((item, index) => item === values.participants[index]);
+  return isUnchanged ? values : { ...values, participants };
+}
+
 function reconcileParticipants(values: TripFormValues, { candidates }: TripFormContext) {
   const userIds = values.participants
     .map(({ userId }) => userId)
@@ -39,6 +58,7 @@ const RECONCILERS = [
   reconcileRoute,
   reconcileVehicle,
   fillPriceText,
+  reconcileGuests,
   reconcileParticipants,
 ];
 

@@ -88,3 +88,11 @@ it('keeps the eight most recent locations, each once', async () => {
   const labels = (await loadRecentLocations(account)).map(({ label }) => label);
   expect(labels.join('')).toBe('CIHGFEDB');
 });
+
+it('replaces a truncated list of recent locations', async () => {
+  await AsyncStorage.setItem('account/user-1/recentLocations', '{"version":1,"da');
+
+  await addRecentLocation(account, LOCATION);
+
+  expect(await loadRecentLocations(account)).toEqual([LOCATION]);
+});

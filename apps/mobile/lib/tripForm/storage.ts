@@ -2,11 +2,9 @@ import { PRICE_UNITS } from '@pitsplit/shared';
 import { z } from 'zod';
 import type { Account } from '@/lib/session/account';
 import { getAccountKeyPrefix } from '@/lib/sync/keyValueStorage';
+import { parseStoredValue, serializeStoredValue, type StoredFormat } from '@/lib/sync/storedFormat';
 import { endpointSchema, tripFormSchema, type Endpoint, type TripFormValues } from './values';
 
-/** Raise it, and add a migration, when a change to `tripFormSchema` alters what is stored. */
-const DRAFT_FORMAT_VERSION = 2;
-const LOCATIONS_FORMAT_VERSION = 1;
 const MAX_RECENT_LOCATIONS = 8;
 const DRAFT_KEY = 'tripDraft';
 const RECENT_LOCATIONS_KEY = 'recentLocations';
@@ -24,41 +22,47 @@ const version1DraftSchema = tripFormSchema
     return { ...draft, enteredPrices, removedUserIds: [], shouldSetUsualTrip: false };
   });
 
-const storedDraftSchema = z.discriminatedUnion('version', [
-  z.object({ version: z.literal(1), data: version1DraftSchema }),
-  z.object({ version: z.literal(DRAFT_FORMAT_VERSION), data: tripFormSchema }),
-]);
+const DRAFT_FORMAT: StoredFormat<{ data: TripFormValues }> = {
+  schema: z.object({ data: tripFormSchema }),
+  migrations: [(stored) => z.object({ data: version1DraftSchema }).parse(stored)],
+};
 
-const storedLocationsSchema = z.object({
-  version: z.literal(LOCATIONS_FORMAT_VERSION),
-  data: z.array(endpointSchema),
-});
+const LOCATIONS_FORMAT: StoredFormat<{ data: Endpoint[] }> = {
+  schema: z.object({ data: z.array(endpointSchema) }),
+  migrations: [],
+};
 
-/** Resolves to null when nothing is stored, or when it is stored in an unknown format. */
+/** Resolves to null when nothing is stored, or when it is damaged or in an unknown format. */
 async function readItem<Data>(
   account: AccountStorage,
   key: string,
-  schema: z.ZodType<{ data: Data }>,
+  format: StoredFormat<{ data: Data }>,
 ) {
   const json = await account.storage.getItem(getAccountKeyPrefix(account.userId) + key);
-  return json === null ? null : (schema.safeParse(JSON.parse(json)).data?.data ?? null);
+  return json === null ? null : (parseStoredValue(format, json)?.data ?? null);
 }
 
-function writeItem(account: AccountStorage, key: string, item: { version: number; data: unknown }) {
-  return account.storage.setItem(getAccountKeyPrefix(account.userId) + key, JSON.stringify(item));
+function writeItem<Data>(
+  account: AccountStorage,
+  key: string,
+  format: StoredFormat<{ data: Data }>,
+  data: Data,
+) {
+  const json = serializeStoredValue(format, { data });
+  return account.storage.setItem(getAccountKeyPrefix(account.userId) + key, json);
 }
 
 export function loadDraft(account: AccountStorage): Promise<TripFormValues | null> {
-  return readItem(account, DRAFT_KEY, storedDraftSchema);
+  return readItem(account, DRAFT_KEY, DRAFT_FORMAT);
 }
 
 export function saveDraft(account: AccountStorage, values: TripFormValues): Promise<void> {
-  return writeItem(account, DRAFT_KEY, { version: DRAFT_FORMAT_VERSION, data: values });
+  return writeItem(account, DRAFT_KEY, DRAFT_FORMAT, values);
 }
 
 /** Most recent first. */
 export async function loadRecentLocations(account: AccountStorage): Promise<Endpoint[]> {
-  return (await readItem(account, RECENT_LOCATIONS_KEY, storedLocationsSchema)) ?? [];
+  return (await readItem(account, RECENT_LOCATIONS_KEY, LOCATIONS_FORMAT)) ?? [];
 }
 
 export async function addRecentLocation(
@@ -69,5 +73,5 @@ export async function addRecentLocation(
     ({ label }) => label !== location.label,
   );
   const data = [location, ...others].slice(0, MAX_RECENT_LOCATIONS);
-  await writeItem(account, RECENT_LOCATIONS_KEY, { version: LOCATIONS_FORMAT_VERSION, data });
+  await writeItem(account, RECENT_LOCATIONS_KEY, LOCATIONS_FORMAT, data);
 }

@@ -5,6 +5,7 @@ import { useProfile } from '@/lib/queries/profile';
 import { useRoutes } from '@/lib/queries/routes';
 import { useVehicles } from '@/lib/queries/vehicles';
 import { buildUserLabels, listCandidates, type TripFormContext } from './context';
+import { useKnownUsers } from './useKnownUsers';
 
 /** `context` is undefined until all of its data has loaded, from the cache or the server. */
 export function useTripFormContext(previousTrip: Trip | null = null, editedTrip = previousTrip) {
@@ -12,6 +13,7 @@ export function useTripFormContext(previousTrip: Trip | null = null, editedTrip 
   const { ledger, error: ledgerError } = useLedger();
   const { vehicles, error: vehiclesError } = useVehicles();
   const { routes, error: routesError } = useRoutes();
+  const knownUsers = useKnownUsers(ledger?.entries);
 
   const context = useMemo((): TripFormContext | undefined => {
     if (!profile || !ledger || !vehicles || !routes) return undefined;
@@ -23,11 +25,12 @@ export function useTripFormContext(previousTrip: Trip | null = null, editedTrip 
       vehicles,
       routes,
       candidates: listCandidates(self, ledger.entries, previousTrip),
+      knownUsers,
       userLabels: buildUserLabels(profile.id, ledger.entries, [previousTrip, editedTrip]),
       previousTrip,
       editedTrip,
     };
-  }, [profile, ledger, vehicles, routes, previousTrip, editedTrip]);
+  }, [profile, ledger, vehicles, routes, knownUsers, previousTrip, editedTrip]);
 
   return { context, error: profileError ?? ledgerError ?? vehiclesError ?? routesError };
 }

@@ -26,7 +26,7 @@ const enteredPriceSchema = z.object({
   typedAt: z.string().nullable(),
 });
 
-/** This is also the stored format of a draft: see `DRAFT_FORMAT_VERSION`. */
+/** This is also the stored format of a draft: a change needs a migration in `DRAFT_FORMAT`. */
 export const tripFormSchema = z.object({
   step: z.enum(STEPS),
   /** What the app removed from the form by itself. Each is explained on its step. */

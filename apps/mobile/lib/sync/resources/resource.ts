@@ -74,7 +74,7 @@ export interface Resource<Operation> {
   /** Overrides the default for a refusal: the code's message, a retry and no fix. */
   findResolution(operation: Operation, refusal: Refusal): Partial<Resolution>;
 
-  /** The users whose balances the write can move. It is held while the create of one has failed. */
+  /** The users whom the write names. It is held while the create of one has failed. */
   listAffectedUserIds?(operation: Operation): string[];
   /** Other records whose queued creates are sent first. Their failure does not hold the write. */
   listReferencedIds?(operation: Operation): (string | null)[];

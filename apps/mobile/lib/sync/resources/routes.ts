@@ -6,8 +6,7 @@ import { overlayWrites, type Projected } from '../projection/overlayWrites';
 import type { TrackedWrite } from '../projection/trackWrites';
 import { currencySchema, extraCostSchema, routePathSchema } from '../records';
 import { buildNavigationFix, createKindGuard, type Resource, type WriteContext } from './resource';
-import { isTripWrite } from './trips';
-import { projectLastUsedAt } from './vehicles';
+import { isTripWrite, projectLastUsedAt } from './trips';
 
 const usualTripSchema = z.object({
   vehicleId: z.string().nullable(),
@@ -81,6 +80,21 @@ export const routeResource: Resource<RouteOperation> = {
   findResolution({ kind }, { code }) {
     if (code === 'not_found') return { reason: 'This route was deleted on another phone.' };
     return { fixes: kind === 'route.delete' ? [] : [buildNavigationFix('/saved-routes')] };
+  },
+
+  listAffectedUserIds: ({ kind, payload: { entity } }) =>
+    kind === 'route.create' || kind === 'route.setUsualTrip'
+      ? (entity.usualTrip?.participants.map(({ userId }) => userId) ?? [])
+      : [],
+
+  replaceUser(operation, replacedUserId, { id: userId }) {
+    const { entity } = operation.payload;
+    if (!entity.usualTrip) return operation;
+    const participants = entity.usualTrip.participants.map((participant) =>
+      participant.userId === replacedUserId ? { ...participant, userId } : participant,
+    );
+    const usualTrip = { ...entity.usualTrip, participants };
+    return { ...operation, payload: { entity: { ...entity, usualTrip } } };
   },
 
   replaceStoppedWrite: (operation, stopped) =>

@@ -53,7 +53,7 @@ function applyOperation(current: StoredSettlement, operation: SettlementOperatio
   return { ...current, voidedAt, voidedBy };
 }
 
-function getLastSettlementId(entry: api.LedgerEntry, currency: CurrencyCode): string | null {
+export function getLastSettlementId(entry: api.LedgerEntry, currency: CurrencyCode): string | null {
   return entry.lastSettlements.find((item) => item.currency === currency)?.settlementId ?? null;
 }
 

@@ -178,6 +178,23 @@ export function projectTrips(
   return overlayWrites(trips, writes.filter(isTripWrite), applyOperation);
 }
 
+/** The later of `lastUsedAt` and the `tripAt` of each pending trip whose `field` is `id`. */
+export function projectLastUsedAt(
+  { id, lastUsedAt }: { id: string; lastUsedAt: string | null },
+  field: 'vehicleId' | 'routeId',
+  writes: readonly TrackedWrite[],
+): string | null {
+  return writes
+    .filter(isTripWrite)
+    .filter(({ state }) => state === 'pending')
+    .map(({ payload }) => payload.entity)
+    .filter((trip) => trip[field] === id && trip.status === 'active')
+    .reduce(
+      (latest, { tripAt }) => (latest && Date.parse(latest) > Date.parse(tripAt) ? latest : tripAt),
+      lastUsedAt,
+    );
+}
+
 export async function createTrip(context: WriteContext, draft: TripDraft): Promise<StoredTrip> {
   const entity = buildTrip(draft, {
     id: context.createUuid(),

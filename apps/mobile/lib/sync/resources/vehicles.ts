@@ -13,7 +13,7 @@ import { overlayWrites, type Projected } from '../projection/overlayWrites';
 import type { TrackedWrite } from '../projection/trackWrites';
 import { currencySchema, vehicleSnapshotSchema } from '../records';
 import { buildNavigationFix, createKindGuard, type Resource, type WriteContext } from './resource';
-import { isTripWrite } from './trips';
+import { isTripWrite, projectLastUsedAt } from './trips';
 
 const EPOCH = new Date(0).toISOString();
 
@@ -99,23 +99,6 @@ export const vehicleResource: Resource<z.output<typeof vehicleOperationSchema>> 
     };
   },
 };
-
-/** The later of `lastUsedAt` and the `tripAt` of each pending trip whose `field` is `id`. */
-export function projectLastUsedAt(
-  { id, lastUsedAt }: { id: string; lastUsedAt: string | null },
-  field: 'vehicleId' | 'routeId',
-  writes: readonly TrackedWrite[],
-): string | null {
-  return writes
-    .filter(isTripWrite)
-    .filter(({ state }) => state === 'pending')
-    .map(({ payload }) => payload.entity)
-    .filter((trip) => trip[field] === id && trip.status === 'active')
-    .reduce(
-      (latest, { tripAt }) => (latest && Date.parse(latest) > Date.parse(tripAt) ? latest : tripAt),
-      lastUsedAt,
-    );
-}
 
 /** Applying a write that the records already include leaves the remembered prices unchanged. */
 function applyWriteToPrices(vehicleId: string, prices: PriceRecord[], write: TrackedWrite) {
