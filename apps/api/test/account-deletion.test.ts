@@ -74,7 +74,7 @@ describe('a friend of the deleted account', () => {
 
   test("keeps the history, without the account's locations", async () => {
     const { a, b } = await createDeletedFriend();
-    expect((await b.read(`/ledger/${a.id}/activity`)).items).toMatchObject([
+    expect((await b.getBody(`/ledger/${a.id}/activity`)).items).toMatchObject([
       { settlement: { amountCents: 100 } },
       { trip: { totalCost: 2400, originLabel: '' } },
       { trip: { totalCost: 1200, originLabel: 'Vaduz' } },
@@ -83,7 +83,9 @@ describe('a friend of the deleted account', () => {
 
   test('keeps their totals', async () => {
     const { b } = await createDeletedFriend();
-    expect((await b.read('/leaderboard')).entries).toMatchObject([{ tripCount: 2, totalKm: 200 }]);
+    expect((await b.getBody('/leaderboard')).entries).toMatchObject([
+      { tripCount: 2, totalKm: 200 },
+    ]);
   });
 });
 
@@ -94,7 +96,7 @@ test('debts with a deleted account and its guest can still be marked paid', asyn
   await a.delete('/me');
   await createSettlement(a, b, 400);
   await createSettlement(guest, b, 400);
-  expect((await b.read('/ledger')).entries).toEqual([]);
+  expect((await b.getBody('/ledger')).entries).toEqual([]);
 });
 
 test('no name, address, coordinate or nickname remains in any table', async () => {
@@ -119,7 +121,10 @@ test('no name, address, coordinate or nickname remains in any table', async () =
   expectSuccess(await a.delete('/me'));
 
   expect(await dumpDatabase(app)).not.toMatch(/private|12\.3456789/i);
-  expect(await c.read(`/trips/${input.id}`)).toMatchObject({ status: 'removed', totalCost: 1200 });
+  expect(await c.getBody(`/trips/${input.id}`)).toMatchObject({
+    status: 'removed',
+    totalCost: 1200,
+  });
 });
 
 test('an account that shared nothing with another account leaves only its empty row', async () => {

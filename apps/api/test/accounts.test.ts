@@ -24,12 +24,12 @@ async function recoverAccount(recoveryCode) {
 }
 
 test('health answers without a token', async () => {
-  expect(await anonymous.read('/health')).toEqual({ status: 'ok' });
+  expect(await anonymous.getBody('/health')).toEqual({ status: 'ok' });
 });
 
 test('a new account has no invite code', async () => {
   const user = createClient(app, (await anonymous.post('/auth/anonymous')).body.token);
-  expect(await user.read('/me')).toMatchObject({ displayName: null, inviteCode: null });
+  expect(await user.getBody('/me')).toMatchObject({ displayName: null, inviteCode: null });
 });
 
 test('the first name assigns an invite code', async () => {
@@ -45,7 +45,7 @@ test.each(['Zoë', '李明', 'Ace 🏁', '🏁'.repeat(16)])(
   'the name %s is kept as typed, trimmed',
   async (name) => {
     const user = await createUser(app, ` ${name} `);
-    expect((await user.read('/me')).displayName).toBe(name);
+    expect((await user.getBody('/me')).displayName).toBe(name);
   },
 );
 
@@ -78,10 +78,10 @@ test('a recovered account has its friends, balances, vehicles and routes', async
 
   const secondDevice = await recoverAccount((await createRecoveryCode(a)).toLowerCase());
 
-  expect(await secondDevice.read('/me')).toMatchObject({ id: a.id, hasRecoveryCode: true });
+  expect(await secondDevice.getBody('/me')).toMatchObject({ id: a.id, hasRecoveryCode: true });
   expect(await getBalances(secondDevice, b)).toEqual({ USD: 600 });
-  expect(await secondDevice.read('/vehicles')).toEqual({ vehicles: [vehicle] });
-  expect(await secondDevice.read('/routes')).toEqual({ routes: [route] });
+  expect(await secondDevice.getBody('/vehicles')).toEqual({ vehicles: [vehicle] });
+  expect(await secondDevice.getBody('/routes')).toEqual({ routes: [route] });
 });
 
 test('a new recovery code replaces the old one', async () => {
@@ -100,7 +100,7 @@ test('deleting other sessions keeps only the calling one', async () => {
   const secondDevice = await recoverAccount(await createRecoveryCode(user));
   expectSuccess(await secondDevice.delete('/me/other-sessions'));
   expectRefusal(await user.get('/me'), 401, 'unauthorized');
-  expect((await secondDevice.read('/me')).id).toBe(user.id);
+  expect((await secondDevice.getBody('/me')).id).toBe(user.id);
 });
 
 test('a replaced invite code stops working', async () => {

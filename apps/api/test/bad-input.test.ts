@@ -119,5 +119,5 @@ test('the most expensive valid trip is stored exactly', async () => {
     tripAt: '2025-06-15T09:41:00+23:59',
   });
   expectSuccess(await a.post('/trips', input));
-  expect((await b.read(`/trips/${input.id}`)).totalCost).toBe(99_999_990_000);
+  expect((await b.getBody(`/trips/${input.id}`)).totalCost).toBe(99_999_990_000);
 });

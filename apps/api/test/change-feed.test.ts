@@ -10,8 +10,8 @@ const app = await useTestApp();
 
 const NO_RECORDS = { trips: [], settlements: [] };
 
-const getChangeSequence = async (user) => (await user.read('/ledger')).changeSequence;
-const getChanges = async (user, since) => (await user.read(`/ledger?since=${since}`)).changes;
+const getChangeSequence = async (user) => (await user.getBody('/ledger')).changeSequence;
+const getChanges = async (user, since) => (await user.getBody(`/ledger?since=${since}`)).changes;
 const listIds = (records) => records.map(({ id }) => id);
 
 /** A trip of `driver` and `rider`, and the rider's sequence after it. */
@@ -24,7 +24,7 @@ async function createScenario() {
 describe('changes', () => {
   test('are null without since', async () => {
     const { rider } = await createScenario();
-    expect((await rider.read('/ledger')).changes).toBeNull();
+    expect((await rider.getBody('/ledger')).changes).toBeNull();
   });
 
   test('are empty at the current sequence', async () => {
@@ -40,7 +40,7 @@ describe('changes', () => {
   test('hold a new trip as GET /trips/:id shows it', async () => {
     const { driver, rider, since } = await createScenario();
     const { id } = await createTrip(driver, [rider]);
-    expect((await getChanges(rider, since)).trips).toEqual([await rider.read(`/trips/${id}`)]);
+    expect((await getChanges(rider, since)).trips).toEqual([await rider.getBody(`/trips/${id}`)]);
   });
 
   test("omit other users' records", async () => {
@@ -122,7 +122,7 @@ describe('changes', () => {
     const ledgers = await Promise.all(
       Array.from({ length: 20 }, async () => {
         await createTrip(driver, [rider]);
-        return rider.read(`/ledger?since=${since}`);
+        return rider.getBody(`/ledger?since=${since}`);
       }),
     );
     for (const { entries, changes } of ledgers) {
@@ -151,7 +151,7 @@ describe('records', () => {
     const { driver, rider, trip } = await createScenario();
     const settlement = await createSettlement(rider, driver, 100);
     const edited = expectSuccess(await editTrip(driver, trip, { price: 2 }));
-    const { records } = await driver.read(`/ledger?recordIds=${trip.id},${settlement.id}`);
+    const { records } = await driver.getBody(`/ledger?recordIds=${trip.id},${settlement.id}`);
     expect(records).toEqual({ trips: [edited], settlements: [settlement] });
   });
 
@@ -159,7 +159,9 @@ describe('records', () => {
     const { driver, rider, other, trip } = await createScenario();
     const settlement = await createSettlement(rider, driver, 100);
     const recordIds = [trip.id, settlement.id, randomUUID()];
-    expect((await other.read(`/ledger?recordIds=${recordIds.join()}`)).records).toEqual(NO_RECORDS);
+    expect((await other.getBody(`/ledger?recordIds=${recordIds.join()}`)).records).toEqual(
+      NO_RECORDS,
+    );
   });
 });
 
@@ -168,7 +170,7 @@ describe('recentSettlements', () => {
     const { driver: recorder, rider: other } = await createScenario();
     return { recorder, other, settlement: await createSettlement(other, recorder, 100) };
   }
-  const listRecent = async (user) => (await user.read('/ledger')).recentSettlements;
+  const listRecent = async (user) => (await user.getBody('/ledger')).recentSettlements;
 
   test('hold what the other party recorded', async () => {
     const { other, settlement } = await createSettledPair();

@@ -81,7 +81,7 @@ describe('after 400 seeded random writes', () => {
   test.each(['', '2025-05', '2025-06'])(
     'leaderboard totals for month "%s" equal a recomputation',
     async (month) => {
-      const { entries } = await users[0].read(
+      const { entries } = await users[0].getBody(
         month ? `/leaderboard?month=${month}` : '/leaderboard',
       );
       const countedTrips = trips.filter(({ tripAt }) => tripAt.startsWith(month));
@@ -93,7 +93,7 @@ describe('after 400 seeded random writes', () => {
 
   test('badge progress equals a recomputation', async () => {
     for (const user of users) {
-      const { badges } = await user.read('/badges');
+      const { badges } = await user.getBody('/badges');
       const progressByKey = Object.fromEntries(
         badges.map(({ badgeKey, progress }) => [badgeKey, progress]),
       );
@@ -105,7 +105,7 @@ describe('after 400 seeded random writes', () => {
 
   test('CSV rows add up to each balance', async () => {
     for (const user of users) {
-      const rows = parse(await user.read('/export'), { bom: true, columns: true });
+      const rows = parse(await user.getBody('/export'), { bom: true, columns: true });
       for (const other of users.filter((candidate) => candidate !== user)) {
         const sums = {};
         for (const { Currency, 'Owed to you': amount } of rows.filter(
@@ -136,6 +136,6 @@ test('concurrent writes on two instances neither deadlock nor lose an update', a
       ({ status }) => status === 'active',
     );
     const { tripCount, totalKm } = recomputeLeaderboardEntry(trips, user.id);
-    expect((await user.read('/ledger')).totals).toEqual({ tripCount, totalKm });
+    expect((await user.getBody('/ledger')).totals).toEqual({ tripCount, totalKm });
   }
 });

@@ -10,7 +10,7 @@ import { createFriends, createUser, expectSuccess } from './support/users';
 const app = await useTestApp();
 
 async function listContactIds(user) {
-  return (await user.read('/contacts')).contacts.map(({ id }) => id);
+  return (await user.getBody('/contacts')).contacts.map(({ id }) => id);
 }
 
 test('a former friend with no balance is a contact', async () => {
@@ -18,7 +18,7 @@ test('a former friend with no balance is a contact', async () => {
   await createTrip(a, [b]);
   await createSettlement(b, a, 600);
   expectSuccess(await b.delete(`/friends/${a.id}`));
-  expect(await a.read('/contacts')).toEqual({
+  expect(await a.getBody('/contacts')).toEqual({
     contacts: [{ id: b.id, displayName: b.displayName }],
   });
 });

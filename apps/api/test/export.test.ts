@@ -7,10 +7,10 @@ import { createFriends, createGuest, createUser } from './support/users';
 const app = await useTestApp();
 
 const exportRows = async (user, query = '') =>
-  parse(await user.read(`/export${query}`), { bom: true, columns: true });
+  parse(await user.getBody(`/export${query}`), { bom: true, columns: true });
 
 test('the file starts with a byte order mark', async () => {
-  const csv = await (await createUser(app)).read('/export');
+  const csv = await (await createUser(app)).getBody('/export');
   expect(csv.startsWith('\ufeff')).toBe(true);
 });
 
@@ -70,7 +70,7 @@ test('userId limits the rows to one counterparty', async () => {
 });
 
 test('an account with no history exports only the header', async () => {
-  const csv = await (await createUser(app)).read('/export');
+  const csv = await (await createUser(app)).getBody('/export');
   expect(parse(csv, { bom: true })).toEqual([expect.arrayContaining(['Date', 'Owed to you'])]);
 });
 

@@ -64,7 +64,7 @@ describe('friends', () => {
     expectRefusal(await b.delete(`/friends/${a.id}`), 409, 'open_balance');
     await createSettlement(b, a, 600);
     expectSuccess(await b.delete(`/friends/${a.id}`));
-    expect((await a.read('/ledger')).entries).toEqual([]);
+    expect((await a.getBody('/ledger')).entries).toEqual([]);
   });
 });
 
@@ -85,7 +85,7 @@ describe('guests', () => {
   test('a guest is not ranked', async () => {
     const owner = await createUser(app);
     await createTrip(owner, [await createGuest(owner)]);
-    expect((await owner.read('/leaderboard')).entries).toHaveLength(1);
+    expect((await owner.getBody('/leaderboard')).entries).toHaveLength(1);
   });
 
   test.each([

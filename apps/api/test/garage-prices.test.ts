@@ -18,7 +18,7 @@ async function createScenario({ sendsTypedAt = true } = {}) {
     updatedAt: getInstant(hours ?? 0),
     priceTypedAt: sendsTypedAt ? (hours === null ? null : getInstant(hours)) : undefined,
   });
-  const getVehicle = async () => (await owner.read('/vehicles')).vehicles[0];
+  const getVehicle = async () => (await owner.getBody('/vehicles')).vehicles[0];
 
   return {
     owner,

@@ -22,7 +22,7 @@ async function upgradeAfter(changeSql = '') {
     await database.drop();
   });
   const ada = createClient(app, token);
-  const getVehicle = async () => (await ada.read('/vehicles')).vehicles[0];
+  const getVehicle = async () => (await ada.getBody('/vehicles')).vehicles[0];
   async function deletePricedTrip() {
     const { tripId } = (await getVehicle()).prices.find((record) => record.tripId);
     expectSuccess(await ada.delete(`/trips/${tripId}`));
@@ -86,7 +86,7 @@ test("a route's last trip becomes its usual trip, without the receipt total", as
   const { ada } = await upgradeAfter(
     `update public.saved_routes set last_trip = last_trip || '{"fuelCostOverrideCents": 4001}';`,
   );
-  const [{ usualTrip, lastTrip }] = (await ada.read('/routes')).routes;
+  const [{ usualTrip, lastTrip }] = (await ada.getBody('/routes')).routes;
   expect(usualTrip.extraCosts).toMatchObject([{ kind: 'parking', amountCents: 801 }]);
   expect(lastTrip).toEqual({ ...usualTrip, fuelCostOverrideCents: null });
 });

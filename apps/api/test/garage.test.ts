@@ -19,7 +19,7 @@ import {
 
 const app = await useTestApp();
 
-const getOnlyVehicle = async (user) => (await user.read('/vehicles')).vehicles[0];
+const getOnlyVehicle = async (user) => (await user.getBody('/vehicles')).vehicles[0];
 
 describe.each([
   { path: '/vehicles', field: 'vehicles', nameField: 'nickname', buildInput: buildVehicle },
@@ -38,7 +38,7 @@ describe.each([
     const { user, input } = await createRow();
     expectSuccess(await user.delete(`${path}/${input.id}`));
     expectSuccess(await user.post(path, input));
-    expect(await user.read(path)).toEqual({ [field]: [] });
+    expect(await user.getBody(path)).toEqual({ [field]: [] });
   });
 
   test('a repeated id with other content is a conflict', async () => {
@@ -111,14 +111,14 @@ describe('vehicles', () => {
     const [a, b] = await createFriends(app, 2);
     const [vehicle, route] = [await createVehicle(b), await createRoute(b)];
     const { id } = await createTrip(a, [b], { vehicleId: vehicle.id, routeId: route.id });
-    expect(await a.read(`/trips/${id}`)).toMatchObject({ vehicleId: null, routeId: null });
+    expect(await a.getBody(`/trips/${id}`)).toMatchObject({ vehicleId: null, routeId: null });
     expect(await getOnlyVehicle(b)).toEqual(vehicle);
-    expect(await b.read('/routes')).toEqual({ routes: [route] });
+    expect(await b.getBody('/routes')).toEqual({ routes: [route] });
   });
 });
 
 describe('saved routes', () => {
-  const getOnlyRoute = async (user) => (await user.read('/routes')).routes[0];
+  const getOnlyRoute = async (user) => (await user.getBody('/routes')).routes[0];
 
   function buildUsualTrip(driver, rider, overrides = {}) {
     return {
@@ -136,7 +136,7 @@ describe('saved routes', () => {
   }
 
   const setUsualTrip = (user, route, usualTrip, headers?) =>
-    user.send('PUT', `/routes/${route.id}/usual-trip`, usualTrip, headers);
+    user.sendRequest('PUT', `/routes/${route.id}/usual-trip`, usualTrip, headers);
 
   test('a route saved without a usual trip takes that of its first trip', async () => {
     const [a, b] = await createFriends(app, 2);
@@ -200,7 +200,7 @@ describe('saved routes', () => {
     const [a, b] = await createFriends(app, 2);
     const [used, unused] = [await createRoute(a), await createRoute(a)];
     await createTrip(a, [b], { routeId: used.id });
-    expect((await a.read('/routes')).routes).toMatchObject([
+    expect((await a.getBody('/routes')).routes).toMatchObject([
       { id: used.id, lastUsedAt: '2025-06-15T07:41:00.000Z' },
       { id: unused.id, lastUsedAt: null },
     ]);

@@ -19,9 +19,9 @@ async function createContacts() {
 
 /** True when, after `sendWrite`, the change feed makes `viewer` drop their cached lists. */
 async function isHistoryReset(viewer, sendWrite) {
-  const { changeSequence } = await viewer.read('/ledger');
+  const { changeSequence } = await viewer.getBody('/ledger');
   expectSuccess(await sendWrite());
-  return (await viewer.read(`/ledger?since=${changeSequence}`)).changes === null;
+  return (await viewer.getBody(`/ledger?since=${changeSequence}`)).changes === null;
 }
 
 describe.each([

@@ -54,7 +54,7 @@ test('an edit moves a trip to its new time', async () => {
   const edited = await createTrip(driver, [rider], { tripAt: '2025-01-01T10:00:00Z' });
   const other = await createTrip(driver, [rider]);
   await editTrip(driver, edited, { tripAt: '2025-12-01T10:00:00Z' });
-  expect(listIds((await rider.read('/trips')).trips)).toEqual([edited.id, other.id]);
+  expect(listIds((await rider.getBody('/trips')).trips)).toEqual([edited.id, other.id]);
 });
 
 test('an edit moves a trip to its new role', async () => {
@@ -62,7 +62,7 @@ test('an edit moves a trip to its new role', async () => {
   const edited = await createTrip(driver, [rider]);
   await createTrip(driver, [rider]);
   await editTrip(driver, edited, { participants: buildParticipants([rider], [driver]) });
-  expect(listIds((await rider.read('/trips?role=driver')).trips)).toEqual([edited.id]);
+  expect(listIds((await rider.getBody('/trips?role=driver')).trips)).toEqual([edited.id]);
 });
 
 test("activity pages merge a pair's trips and settlements, newest first", async () => {
@@ -103,6 +103,6 @@ describe('a search among more trips than it scans', async () => {
   });
 
   test("finds none of another user's trips", async () => {
-    expect((await rider.read('/trips?q=nord')).trips).toEqual([]);
+    expect((await rider.getBody('/trips?q=nord')).trips).toEqual([]);
   });
 });

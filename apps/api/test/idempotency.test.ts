@@ -104,7 +104,7 @@ describe('a refused write', () => {
     const [a, b] = await createFriends(app, 2);
     const header = createIdempotencyHeader();
     await a.post('/settlements', buildSettlement(b, a, 600), header);
-    const ledger = await a.read(`/ledger?writeIds=${header['idempotency-key']}`);
+    const ledger = await a.getBody(`/ledger?writeIds=${header['idempotency-key']}`);
     expect(ledger.appliedWriteIds).toEqual([]);
   });
 

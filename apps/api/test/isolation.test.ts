@@ -92,7 +92,7 @@ test.each(Object.entries(REQUESTS_BY_OPERATION))(
   "%s refuses another account's id",
   async (_operationId, [method, url, body]) => {
     const before = await dumpDatabase(app);
-    expect((await outsider.send(method, url, body)).status).toBeOneOf([404, 409]);
+    expect((await outsider.sendRequest(method, url, body)).status).toBeOneOf([404, 409]);
     expect(await dumpDatabase(app)).toBe(before);
   },
 );
@@ -101,7 +101,9 @@ test.each(Object.entries(REQUESTS_BY_OPERATION))(
   '%s returns no data as a replay',
   async (_operationId, [method, url, body]) => {
     const before = await dumpDatabase(app);
-    expect((await outsider.send(method, url, body, usedKeyHeader)).status).toBeOneOf([204, 404]);
+    expect((await outsider.sendRequest(method, url, body, usedKeyHeader)).status).toBeOneOf([
+      204, 404,
+    ]);
     expect(await dumpDatabase(app)).toBe(before);
   },
 );
@@ -120,13 +122,13 @@ test.each([
   '/leaderboard',
   '/export',
 ])("list %# contains no other account's data", async (url) => {
-  expect(JSON.stringify(await outsider.read(url))).not.toContain('Private');
+  expect(JSON.stringify(await outsider.getBody(url))).not.toContain('Private');
 });
 
 test('every operation that is not listed as public needs a token', async () => {
   const publicPaths = ['/health', '/auth/anonymous', '/auth/recover', '/auth/account-status'];
   for (const { path, method } of operations.filter(({ path }) => !publicPaths.includes(path))) {
     const url = path.replace(/\{\w+\}/, randomUUID());
-    expectRefusal(await createClient(app).send(method, url), 401, 'unauthorized');
+    expectRefusal(await createClient(app).sendRequest(method, url), 401, 'unauthorized');
   }
 });

@@ -87,9 +87,9 @@ describe("a pair's activity", () => {
     const owner = await createUser(app);
     const guest = await createGuest(owner);
     const url = `/ledger/${guest.id}/activity`;
-    expect((await owner.read(url)).isRemoved).toBe(false);
+    expect((await owner.getBody(url)).isRemoved).toBe(false);
     expectSuccess(await owner.delete(`/guests/${guest.id}`));
-    expect((await owner.read(url)).isRemoved).toBe(true);
+    expect((await owner.getBody(url)).isRemoved).toBe(true);
   });
 });
 
@@ -97,7 +97,7 @@ test('a removed user sees the names of those who were removed with them', async 
   const [creator, first, second, added] = await createFriends(app, 4);
   const trip = await createTrip(creator, [first, second]);
   await editTrip(creator, trip, { participants: buildParticipants([creator], [added]) });
-  const { participants } = await first.read(`/trips/${trip.id}`);
+  const { participants } = await first.getBody(`/trips/${trip.id}`);
   expect(participants.map(({ displayName }) => displayName)).toEqual(
     [creator, first, second].map(({ displayName }) => displayName),
   );

@@ -92,7 +92,7 @@ describe('allowOverpayment', () => {
     const [a, b] = await createFriends(app, 2);
     await createSettlement(b, a, 500, ALLOW_OVERPAYMENT);
     expectSuccess(await b.delete('/me'));
-    expect((await a.read(`/ledger/${b.id}/activity`)).items).toHaveLength(1);
+    expect((await a.getBody(`/ledger/${b.id}/activity`)).items).toHaveLength(1);
   });
 
   test('refuses a payment from a removed guest', async () => {

@@ -14,7 +14,7 @@ const ELECTRIC_SNAPSHOT = {
 };
 
 const getBadge = async (user, key) =>
-  (await user.read('/badges')).badges.find(({ badgeKey }) => badgeKey === key);
+  (await user.getBody('/badges')).badges.find(({ badgeKey }) => badgeKey === key);
 const hasBadge = async (user, key) => (await getBadge(user, key)).earnedAt !== null;
 const buildDistance = (oneWayKm) => ({ oneWayKm, isReturn: false });
 
@@ -23,7 +23,7 @@ describe('leaderboard', () => {
     const [a, b] = await createFriends(app, 2);
     await createTrip(a, [b]);
     await createTrip(b, [a], { currency: 'EUR', oneWayKm: 10 });
-    const { currency, entries } = await a.read('/leaderboard');
+    const { currency, entries } = await a.getBody('/leaderboard');
     return { currency, ownEntry: entries.find(({ user }) => user.id === a.id) };
   }
 
@@ -46,14 +46,14 @@ describe('leaderboard', () => {
   test("a trip's month is that of its own local date", async () => {
     const [a, b] = await createFriends(app, 2);
     await createTrip(a, [b], { tripAt: '2025-07-01T00:30:00+02:00' });
-    expect((await a.read('/leaderboard?month=2025-07')).entries[0].tripCount).toBe(1);
-    expect((await a.read('/leaderboard?month=2025-06')).entries[0].tripCount).toBe(0);
+    expect((await a.getBody('/leaderboard?month=2025-07')).entries[0].tripCount).toBe(1);
+    expect((await a.getBody('/leaderboard?month=2025-06')).entries[0].tripCount).toBe(0);
   });
 });
 
 describe('badge thresholds', () => {
   test('a new user has all ten badges locked', async () => {
-    expect((await (await createUser(app)).read('/badges')).badges).toEqual(
+    expect((await (await createUser(app)).getBody('/badges')).badges).toEqual(
       BADGE_KEYS.map((badgeKey) => ({
         badgeKey,
         earnedAt: null,
@@ -199,7 +199,7 @@ describe('badges over time', () => {
     const [a, b] = await createFriends(app, 2);
     await createTrip(a, [b], buildDistance(210));
     expectSuccess(await a.post('/badges/celebrations', { badgeKeys: BADGE_KEYS }));
-    const { badges } = await a.read('/badges');
+    const { badges } = await a.getBody('/badges');
     expect(badges.filter((badge) => badge.isCelebrated).map((badge) => badge.badgeKey)).toEqual([
       'driving_hero',
       'iron_butt',

@@ -48,7 +48,7 @@ test('the reply to a create equals a later read', async () => {
     extraCosts: [{ kind: 'ferry', amountCents: 99, payerId: a.id }],
   });
   const created = expectSuccess(await a.post('/trips', input));
-  expect(await a.read(`/trips/${input.id}`)).toEqual(created);
+  expect(await a.getBody(`/trips/${input.id}`)).toEqual(created);
 });
 
 test('a rider owes each of two drivers, who owe each other nothing', async () => {
@@ -141,8 +141,8 @@ test('a repeated id from another user is a conflict', async () => {
 test("only the creator sees the trip's vehicleId", async () => {
   const [a, b] = await createFriends(app, 2);
   const { id, vehicleId } = await createTrip(a, [b], { vehicleId: (await createVehicle(a)).id });
-  expect((await a.read(`/trips/${id}`)).vehicleId).toBe(vehicleId);
-  expect((await b.read(`/trips/${id}`)).vehicleId).toBeNull();
+  expect((await a.getBody(`/trips/${id}`)).vehicleId).toBe(vehicleId);
+  expect((await b.getBody(`/trips/${id}`)).vehicleId).toBeNull();
 });
 
 test("the ledger reports only the caller's writes that were applied", async () => {
@@ -152,8 +152,8 @@ test("the ledger reports only the caller's writes that were applied", async () =
   await a.post('/trips', buildTrip(a, [{ id: randomUUID() }]), refused);
 
   const url = `/ledger?writeIds=${applied['idempotency-key']},${refused['idempotency-key']}`;
-  expect((await a.read(url)).appliedWriteIds).toEqual([applied['idempotency-key']]);
-  expect((await b.read(url)).appliedWriteIds).toEqual([]);
+  expect((await a.getBody(url)).appliedWriteIds).toEqual([applied['idempotency-key']]);
+  expect((await b.getBody(url)).appliedWriteIds).toEqual([]);
 });
 
 test('an upper-case id means the same user', async () => {

@@ -53,7 +53,7 @@ describe('editing', () => {
   test('an edit that changes nothing leaves no revision', async () => {
     const { a, b, input, url } = await createSharedTrip();
     expectSuccess(await editTrip(a, input, { updatedAt: '2025-06-16T00:00:00Z' }));
-    expect((await b.read(`${url}/revisions`)).revisions).toEqual([]);
+    expect((await b.getBody(`${url}/revisions`)).revisions).toEqual([]);
   });
 
   test('a participant who is not the creator can neither edit nor delete', async () => {
@@ -68,7 +68,7 @@ describe('deleting', () => {
     const { a, b, url } = await createSharedTrip();
     (await Promise.all([a.delete(url), a.delete(url), a.delete(url)])).forEach(expectSuccess);
     expect(await getBalances(b, a)).toEqual({});
-    expect(await b.read(url)).toMatchObject({ status: 'deleted', totalCost: 1200 });
+    expect(await b.getBody(url)).toMatchObject({ status: 'deleted', totalCost: 1200 });
   });
 
   test('deleting a settled trip reverses the balance', async () => {
@@ -97,7 +97,7 @@ describe('what participants see', () => {
 
     test('reads the last version that they were on', async () => {
       const { a, b, url } = await removeRider();
-      expect(await b.read(url)).toMatchObject({
+      expect(await b.getBody(url)).toMatchObject({
         status: 'removed',
         destLabel: 'Malbun',
         participants: [{ userId: a.id }, { userId: b.id, shareCents: 600 }],
@@ -106,7 +106,7 @@ describe('what participants see', () => {
 
     test.each(['/trips', '/trip-changes'])('gets that version from %s', async (listUrl) => {
       const { b, url } = await removeRider();
-      expect((await b.read(listUrl)).trips).toMatchObject([await b.read(url)]);
+      expect((await b.getBody(listUrl)).trips).toMatchObject([await b.getBody(url)]);
     });
 
     test.each(['', '/revisions'])('gets no coordinates from the trip%s', async (suffix) => {
@@ -120,22 +120,22 @@ describe('what participants see', () => {
       };
       await editTrip(a, input, path);
       await editTrip(a, input, { ...path, participants: buildParticipants([a], [c]) });
-      expect(JSON.stringify(await b.read(url + suffix))).not.toMatch(/47\.1391|"abc"/);
+      expect(JSON.stringify(await b.getBody(url + suffix))).not.toMatch(/47\.1391|"abc"/);
     });
 
     test('cannot find the trip by a newer label', async () => {
       const { b } = await removeRider();
-      expect((await b.read('/trips?q=secret')).trips).toEqual([]);
+      expect((await b.getBody('/trips?q=secret')).trips).toEqual([]);
     });
 
     test('cannot find the trip by a newer participant', async () => {
       const { b, c } = await removeRider();
-      expect((await b.read(`/trips?userId=${c.id}`)).trips).toEqual([]);
+      expect((await b.getBody(`/trips?userId=${c.id}`)).trips).toEqual([]);
     });
 
     test('gets no revision for the removal', async () => {
       const { b, url } = await removeRider();
-      expect((await b.read(`${url}/revisions`)).revisions).toEqual([]);
+      expect((await b.getBody(`${url}/revisions`)).revisions).toEqual([]);
     });
 
     test('has no balance from the trip', async () => {
@@ -148,7 +148,7 @@ describe('what participants see', () => {
     const { a, b, c, input, url } = await createSharedTrip();
     await editTrip(a, input, { participants: buildParticipants([a], [c]) });
     await editTrip(a, input, { price: 3 });
-    expect(await b.read(url)).toMatchObject({ status: 'active', price: 3 });
+    expect(await b.getBody(url)).toMatchObject({ status: 'active', price: 3 });
   });
 });
 

@@ -26,7 +26,7 @@ async function createSharedTrip() {
 const listPrices = (revisions) => revisions.map(({ after }) => after.price);
 
 async function listEdits(user) {
-  const [trip] = (await user.read('/trip-changes')).trips;
+  const [trip] = (await user.getBody('/trip-changes')).trips;
   return trip.edits;
 }
 
@@ -35,7 +35,7 @@ describe('GET /trips/:id/revisions', () => {
     const { a, b, input, url, applyEdit } = await createSharedTrip();
     await applyEdit([b], { price: 3 });
     await a.delete(`/trips/${input.id}`);
-    expect((await b.read(url)).revisions).toMatchObject([
+    expect((await b.getBody(url)).revisions).toMatchObject([
       { kind: 'deleted', before: { status: 'active' }, after: { status: 'deleted' } },
       { kind: 'edited', before: { totalCost: 1200 }, after: { totalCost: 2400 } },
     ]);
@@ -44,7 +44,7 @@ describe('GET /trips/:id/revisions', () => {
   test('returns one page without parameters', async () => {
     const { b, url, applyPriceEdits } = await createSharedTrip();
     await applyPriceEdits([b], DEFAULT_PAGE_SIZE + 1);
-    expect((await b.read(url)).revisions).toHaveLength(DEFAULT_PAGE_SIZE);
+    expect((await b.getBody(url)).revisions).toHaveLength(DEFAULT_PAGE_SIZE);
   });
 
   test('pages through every revision once', async () => {
@@ -57,9 +57,9 @@ describe('GET /trips/:id/revisions', () => {
   test('does not shift the next page after a new edit', async () => {
     const { b, url, applyEdit, applyPriceEdits } = await createSharedTrip();
     await applyPriceEdits([b], 2);
-    const { nextCursor } = await b.read(`${url}?limit=1`);
+    const { nextCursor } = await b.getBody(`${url}?limit=1`);
     await applyEdit([b], { price: 9 });
-    expect(listPrices((await b.read(`${url}?cursor=${nextCursor}`)).revisions)).toEqual([1]);
+    expect(listPrices((await b.getBody(`${url}?cursor=${nextCursor}`)).revisions)).toEqual([1]);
   });
 
   test.each(['cursor=x', 'cursor=-1', `cursor=${'9'.repeat(30)}`, 'limit=101'])(
@@ -80,7 +80,7 @@ describe('GET /trips/:id/revisions', () => {
     const { b, c, url, applyEdit, applyPriceEdits } = await createSharedTrip();
     await applyPriceEdits([b], 2);
     const { changedAt } = await applyEdit([b, c]);
-    expect(await c.read(`${url}?limit=1`)).toEqual({
+    expect(await c.getBody(`${url}?limit=1`)).toEqual({
       revisions: [],
       additions: [{ createdAt: changedAt }],
       nextCursor: null,
@@ -90,27 +90,27 @@ describe('GET /trips/:id/revisions', () => {
   test('lists the edits after the one that added the caller', async () => {
     const { b, c, url, applyPriceEdits } = await createSharedTrip();
     await applyPriceEdits([b, c], 3);
-    expect(listPrices((await c.read(url)).revisions)).toEqual([3, 2]);
+    expect(listPrices((await c.getBody(url)).revisions)).toEqual([3, 2]);
   });
 
   test('fills a page past the edits that a removed caller may not read', async () => {
     const { b, c, url, applyEdit, applyPriceEdits } = await createSharedTrip();
     await applyEdit([b], { price: 9 });
     await applyPriceEdits([c], 3);
-    expect(listPrices((await b.read(`${url}?limit=1`)).revisions)).toEqual([9]);
+    expect(listPrices((await b.getBody(`${url}?limit=1`)).revisions)).toEqual([9]);
   });
 });
 
 describe('GET /trip-changes', () => {
   test('omits a trip that was not changed', async () => {
     const { b } = await createSharedTrip();
-    expect(await b.read('/trip-changes')).toEqual({ trips: [] });
+    expect(await b.getBody('/trip-changes')).toEqual({ trips: [] });
   });
 
   test("omits the caller's own changes", async () => {
     const { a, b, applyEdit } = await createSharedTrip();
     await applyEdit([b], { price: 3 });
-    expect(await a.read('/trip-changes')).toEqual({ trips: [] });
+    expect(await a.getBody('/trip-changes')).toEqual({ trips: [] });
   });
 
   test("returns the caller's figures before an edit", async () => {
@@ -140,7 +140,7 @@ describe('GET /trip-changes', () => {
     const { a, b, applyPriceEdits } = await createSharedTrip();
     await applyPriceEdits([b], 2);
     await editTrip(a, await createTrip(a, [b]), { price: 3 });
-    const { trips } = await b.read('/trip-changes');
+    const { trips } = await b.getBody('/trip-changes');
     expect(trips.map(({ edits }) => edits.length)).toEqual([1, 2]);
   });
 

@@ -88,7 +88,7 @@ export async function createRoute(owner, overrides = {}) {
 }
 
 export async function getLedgerEntry(user, other) {
-  return (await user.read('/ledger')).entries.find((entry) => entry.user.id === other.id);
+  return (await user.getBody('/ledger')).entries.find((entry) => entry.user.id === other.id);
 }
 
 /** What `other` owes `user`, by currency. */
@@ -99,10 +99,10 @@ export async function getBalances(user, other) {
 
 /** Follows `nextCursor` to the end. `url` must already have a query string. */
 export async function readAllPages(user, url: string, field: string) {
-  let page = await user.read(url);
+  let page = await user.getBody(url);
   const items = [...page[field]];
   while (page.nextCursor) {
-    page = await user.read(`${url}&cursor=${encodeURIComponent(page.nextCursor)}`);
+    page = await user.getBody(`${url}&cursor=${encodeURIComponent(page.nextCursor)}`);
     items.push(...page[field]);
   }
   return items;

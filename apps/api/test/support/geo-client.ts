@@ -17,7 +17,7 @@ export async function createGeoClient(environment: Record<string, string>) {
 
   return {
     app,
-    get: (url: string, headers = {}) => user.send('GET', url, undefined, headers),
+    get: (url: string, headers = {}) => user.sendRequest('GET', url, undefined, headers),
     getLog: () => logLines.join(''),
   };
 }

@@ -60,10 +60,10 @@ export function createOperationRunner(users, seed: number) {
   async function sendWrite(user, method, url, body, onAccepted) {
     const headers = createIdempotencyHeader();
     const shouldRepeat = isOneIn(5);
-    const response = await user.send(method, url, body, headers);
+    const response = await user.sendRequest(method, url, body, headers);
     if (response.status >= 300) return response;
     onAccepted();
-    return shouldRepeat ? user.send(method, url, body, headers) : response;
+    return shouldRepeat ? user.sendRequest(method, url, body, headers) : response;
   }
 
   function createTrip() {

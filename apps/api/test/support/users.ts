@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 
 /** Sends requests with `token`. Each resolves to `{status, body}`, with a JSON body parsed. */
 export function createClient(app, token?: string) {
-  async function send(method, url, payload?, headers = {}) {
+  async function sendRequest(method, url, payload?, headers = {}) {
     const authorization = token ? { authorization: `Bearer ${token}` } : {};
     const response = await app.inject({
       method,
@@ -15,13 +15,13 @@ export function createClient(app, token?: string) {
     return { status: response.statusCode, body: isJson ? response.json() : response.body };
   }
   return {
-    send,
-    post: (url, payload?, headers?) => send('POST', url, payload, headers),
-    patch: (url, payload, headers?) => send('PATCH', url, payload, headers),
-    delete: (url, headers?) => send('DELETE', url, undefined, headers),
-    get: (url) => send('GET', url),
+    sendRequest,
+    post: (url, payload?, headers?) => sendRequest('POST', url, payload, headers),
+    patch: (url, payload, headers?) => sendRequest('PATCH', url, payload, headers),
+    delete: (url, headers?) => sendRequest('DELETE', url, undefined, headers),
+    get: (url) => sendRequest('GET', url),
     /** The body of a GET that must succeed. */
-    read: async (url) => expectSuccess(await send('GET', url)),
+    getBody: async (url) => expectSuccess(await sendRequest('GET', url)),
   };
 }
 

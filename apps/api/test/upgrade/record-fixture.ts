@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 const [apiUrl] = process.argv.slice(2);
 const writes = [];
 
-async function send(user, { method = 'GET', url, body, idempotencyKey }) {
+async function sendRequest(user, { method = 'GET', url, body, idempotencyKey }) {
   const response = await fetch(`${apiUrl}${url}`, {
     method,
     headers: {
@@ -21,7 +21,7 @@ async function send(user, { method = 'GET', url, body, idempotencyKey }) {
 }
 
 async function sendOrThrow(user, request) {
-  const reply = await send(user, request);
+  const reply = await sendRequest(user, request);
   if (reply.status >= 300) throw new Error(`${request.url}: ${JSON.stringify(reply)}`);
   return reply.body;
 }
@@ -234,7 +234,7 @@ async function listReadUrls(user) {
 }
 
 async function printExchange(kind, user, request) {
-  const reply = await send(user, request);
+  const reply = await sendRequest(user, request);
   console.log(JSON.stringify({ kind, sender: user.displayName, request, reply }));
 }
 

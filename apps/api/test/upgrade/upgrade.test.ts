@@ -39,7 +39,7 @@ async function startUpgradedApp(registerCleanup = onTestFinished) {
 function resendRequest(users, { sender, request }) {
   const { method = 'GET', url, body, idempotencyKey } = request;
   const headers = idempotencyKey ? { 'idempotency-key': idempotencyKey } : {};
-  return users[sender].send(method, url, body, headers);
+  return users[sender].sendRequest(method, url, body, headers);
 }
 
 /** A reply may have gained fields. An error's message may have changed. */
@@ -110,7 +110,7 @@ describe('writes to version 1.0 records', () => {
     const { token } = expectSuccess(
       await createClient(app).post('/auth/recover', { recoveryCode }),
     );
-    expect(await createClient(app, token).read('/me')).toMatchObject({ id });
+    expect(await createClient(app, token).getBody('/me')).toMatchObject({ id });
   });
 
   test("an edit moves the balance by the share's change", async () => {
@@ -131,7 +131,7 @@ describe('writes to version 1.0 records', () => {
 
   test('a payment can follow a stored one', async () => {
     const { Ada, Ben } = (await startUpgradedApp()).users;
-    const { entries } = await Ada.read('/ledger');
+    const { entries } = await Ada.getBody('/ledger');
     const [{ settlementId }] = entries.find(({ user }) => user.id === Ben.id).lastSettlements;
     await createSettlement(Ada, Ben, 60, { currency: 'EUR', lastSettlementId: settlementId });
     expect(await getBalances(Ada, Ben)).toEqual({ USD: -241 });
@@ -140,7 +140,7 @@ describe('writes to version 1.0 records', () => {
   test("deleting every trip leaves only the payments and the deleted account's trip", async () => {
     const { Ada, Ben, Cleo, Dev, Eve } = (await startUpgradedApp()).users;
     for (const user of [Ada, Ben, Cleo]) {
-      const { trips } = await user.read('/trips');
+      const { trips } = await user.getBody('/trips');
       for (const { id } of trips.filter(({ creatorId }) => creatorId === user.id)) {
         expectSuccess(await user.delete(`/trips/${id}`));
       }
