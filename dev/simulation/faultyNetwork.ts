@@ -3,7 +3,7 @@ import type { Random } from './random';
 import type { RunReport } from './runReport';
 
 const WRITE_FAULT_PROBABILITY = 0.2;
-const READ_FAULT_PROBABILITY = 0.02;
+const READ_FAULT_PROBABILITY = 0.05;
 const DELAYED_DELIVERY_PROBABILITY = 0.15;
 /** Above the app's limit, after which other writes are sent first. */
 const REPEATED_ERROR_COUNT = 5;

@@ -13,6 +13,8 @@ export interface ModelWrite {
   seenCount: number;
   /** The lowest `seenCount` of this write and of the pending payments that it follows. */
   baseSeenCount: number;
+  /** True once the write names an existing guest instead of a refused duplicate. */
+  isMovedToGuest: boolean;
   /** Null while the write is unapplied. `index` is its position in the server's order. */
   application: { index: number; storedUpdatedAtMs: number; overpaidCents: number } | null;
   refusalCode: string | null;

@@ -88,6 +88,7 @@ export class PhoneAuditor {
       updatedAtMs: 'updatedAt' in entity ? Date.parse(entity.updatedAt) : 0,
       seenCount: this.highestCachedCount,
       baseSeenCount: Math.min(this.cachedCount, ...earlierPayments.map((p) => p.baseSeenCount)),
+      isMovedToGuest: false,
       application: null,
       refusalCode: null,
       withdrawal: null,
@@ -112,6 +113,7 @@ export class PhoneAuditor {
     }
     write.intent = replaceGuest(write.intent, duplicateId, guestId);
     write.version = buildVersion(write.intent);
+    write.isMovedToGuest = true;
     this.runReport.incrementCount('phone.writeMovedToGuest');
   }
 

@@ -33,8 +33,12 @@ export function getSnapshotIndex(account: Account): number {
   return Number(tag?.slice(SNAPSHOT_TAG_PREFIX.length));
 }
 
+export function getShownLedger(account: Account) {
+  return projectLedger(getCachedLedger(account), listShownWrites(account), account.userId);
+}
+
 export function listShownEntries(account: Account) {
-  return projectLedger(getCachedLedger(account), listShownWrites(account), account.userId).entries;
+  return getShownLedger(account).entries;
 }
 
 export function toBalances(entries: LedgerEntry[]): Balances {

@@ -1,4 +1,3 @@
-import type { Payment } from './intent';
 import { isAppliedBefore, isPaymentOfSameBalance, type Model, type ModelWrite } from './model';
 import type { RunReport } from './runReport';
 
@@ -38,13 +37,15 @@ export class ServerAuditor {
     if (this.isDuplicateGuest(write)) return 'a guest has the same name';
     if (intent.type !== 'payment') return null;
     if (this.isOverpayment(write) && !intent.isConfirmed) return 'it exceeds the balance';
-    const isUnaware = this.hasUnseenPayment(write, intent.payment, seenCount);
+    const isUnaware = this.listLaterPayments(write, seenCount).some(
+      (other) => other.phoneName !== write.phoneName,
+    );
     return isUnaware ? 'its phone had not seen an earlier payment' : null;
   }
 
   /** The model has no rule for the other codes, which depend on friendships and the date. */
   private isRefusalCorrect(write: ModelWrite, code: string): boolean {
-    const { intent, entityId, baseSeenCount } = write;
+    const { entityId, phoneName, baseSeenCount, isMovedToGuest } = write;
     switch (code) {
       case 'stale_edit':
         return this.isStale(write);
@@ -59,8 +60,9 @@ export class ServerAuditor {
       case 'void_unavailable':
         return this.isVoidOfRepaidOverpayment(write);
       case 'newer_settlement':
-        return (
-          intent.type === 'payment' && this.hasUnseenPayment(write, intent.payment, baseSeenCount)
+        // Payments to a guest and to their duplicate were made against separate balances.
+        return this.listLaterPayments(write, baseSeenCount).some(
+          (other) => other.phoneName !== phoneName || other.isMovedToGuest !== isMovedToGuest,
         );
       default:
         return true;
@@ -92,15 +94,12 @@ export class ServerAuditor {
       .some((record) => record.intent.type === 'guest' && record.intent.label === intent.label);
   }
 
-  /** True when another phone's unvoided payment of this balance is not among the first `seenCount`. */
-  private hasUnseenPayment({ phoneName }: ModelWrite, payment: Payment, seenCount: number) {
+  /** The unvoided payments of the same balance that are not among the first `seenCount` writes. */
+  private listLaterPayments({ intent }: ModelWrite, seenCount: number): ModelWrite[] {
+    if (intent.type !== 'payment') return [];
     return this.model
       .listLiveRecords()
-      .some(
-        (record) =>
-          isPaymentOfSameBalance(record, payment) &&
-          record.phoneName !== phoneName &&
-          !isAppliedBefore(record, seenCount),
-      );
+      .filter((record) => isPaymentOfSameBalance(record, intent.payment))
+      .filter((record) => !isAppliedBefore(record, seenCount));
   }
 }

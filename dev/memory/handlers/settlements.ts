@@ -34,7 +34,7 @@ export function createSettlement(context: Context): Settlement {
     if (existing) throw new ApiError('id_conflict', 'The id belongs to a different settlement');
     assertPayable(store, input);
 
-    const { lastSettlementId, allowOverpayment, paidAt, ...payment } = input;
+    const { lastSettlementId, ledgerSequence, allowOverpayment, paidAt, ...payment } = input;
     const createdAt = new Date().toISOString();
     store.settlements.set(input.id, {
       ...payment,

@@ -1,6 +1,6 @@
 import { findResolution } from '@/lib/sync/findResolution';
 import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
-import { listShownEntries, listShownWrites } from '../phoneViews';
+import { getShownLedger, listShownWrites } from '../phoneViews';
 import type { Operation, OperationContext } from './context';
 import { changeGuestName } from './guestOperations';
 import { editTrip, listEditableTrips } from './tripOperations';
@@ -18,7 +18,7 @@ function defineResolution(
     const failedWrites = listShownWrites(account).filter(({ state }) => state === 'failed');
     if (failedWrites.length === 0) return null;
     const write = random.pickItem(failedWrites);
-    return resolveWrite(context, write, findResolution(write, listShownEntries(account), String));
+    return resolveWrite(context, write, findResolution(write, getShownLedger(account), String));
   };
 }
 

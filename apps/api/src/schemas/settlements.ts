@@ -11,6 +11,11 @@ export const settlementInputSchema = defineComponent(
       amountCents: z.int().min(1),
       currency: currencySchema,
       lastSettlementId: idSchema.nullable().default(null),
+      ledgerSequence: z
+        .int()
+        .min(0)
+        .optional()
+        .describe('The changeSequence of the ledger that the user saw'),
       paidAt: instantSchema.optional().describe('Defaults to now, and is capped at now'),
       allowOverpayment: z.boolean().default(false),
     })

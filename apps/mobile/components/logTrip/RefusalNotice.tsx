@@ -6,6 +6,6 @@ import type { PendingWrite } from '@/lib/sync/pendingWrite';
 
 /** Why the server refused `write`, without the actions of the Sync screen. */
 export function RefusalNotice({ write }: { write: PendingWrite }) {
-  const { reason } = findResolution(write, useLedger().ledger?.entries, useMoneyFormatter());
+  const { reason } = findResolution(write, useLedger().ledger, useMoneyFormatter());
   return <Notice kind="error" title="Not saved" message={reason} />;
 }

@@ -12,7 +12,7 @@ import { findResolution } from '@/lib/sync/findResolution';
 export function FailedWriteToast() {
   const failedWrites = usePendingWrites().filter((write) => write.state === 'failed');
   const knownIdsRef = useRef(failedWrites.map(({ id }) => id));
-  const entries = useLedger().ledger?.entries;
+  const { ledger } = useLedger();
   const formatAmount = useMoneyFormatter();
   const isSyncing = useIsSyncing();
   const isOnSyncScreen = usePathname() === '/sync';
@@ -26,10 +26,10 @@ export function FailedWriteToast() {
     playErrorHaptic();
     showToast({
       kind: 'error',
-      message: `A change wasn’t saved. ${findResolution(write, entries, formatAmount).reason}`,
+      message: `A change wasn’t saved. ${findResolution(write, ledger, formatAmount).reason}`,
       actions: [{ label: 'Review', onPress: () => router.push('/sync') }],
     });
-  }, [failedWrites, entries, formatAmount, isSyncing, isOnSyncScreen]);
+  }, [failedWrites, ledger, formatAmount, isSyncing, isOnSyncScreen]);
 
   return null;
 }

@@ -16,8 +16,8 @@ import { DiscardWriteDialog } from './DiscardWriteDialog';
 /** The reason why `write` failed, with the actions that can resolve it. */
 export function WriteResolutionNotice({ write }: { write: PendingWrite }) {
   const account = useAccount();
-  const entries = useLedger().ledger?.entries;
-  const { reason, advice, fixes, canRetry } = findResolution(write, entries, useMoneyFormatter());
+  const { ledger } = useLedger();
+  const { reason, advice, fixes, canRetry } = findResolution(write, ledger, useMoneyFormatter());
   const [openOverlay, setOpenOverlay] = useState<'discard' | 'guest' | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const closeOverlay = () => setOpenOverlay(null);

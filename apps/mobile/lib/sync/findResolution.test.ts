@@ -18,7 +18,7 @@ function listSettlementFixes(failureCode, netCents, { isFriend = true, ...overri
   const write = { kind: 'settlement.create', payload, failureCode };
   const { fixes } = findResolution(
     write,
-    [buildLedgerEntry(BEA, { netCents, isFriend })],
+    { entries: [buildLedgerEntry(BEA, { netCents, isFriend })] },
     formatMoney,
   );
   return fixes.map(({ label, operation }) => ({
@@ -30,7 +30,7 @@ function listSettlementFixes(failureCode, netCents, { isFriend = true, ...overri
 
 function findWriteResolution(kind, failureCode, entity = buildStoredTrip({ id: 'id' })) {
   const write = { kind, failureCode, payload: { entity, previous: entity } };
-  return findResolution(write, [buildLedgerEntry(BEA)], formatMoney);
+  return findResolution(write, { entries: [buildLedgerEntry(BEA)] }, formatMoney);
 }
 
 const PAID_BY_ACE = { fromUser: ACE.id, toUser: BEA.id };
@@ -48,6 +48,14 @@ describe('newer_settlement', () => {
       ]);
     },
   );
+
+  test("offers a second payment with the ledger's sequence when the user has no entry", () => {
+    const entity = buildSettlement({ createdBy: ACE.id });
+    const payload = { entity, counterparty: { user: BEA, kind: 'account' } };
+    const write = { kind: 'settlement.create', payload, failureCode: 'newer_settlement' };
+    const { fixes } = findResolution(write, { entries: [], ledgerSequence: 7 }, formatMoney);
+    expect(fixes).toMatchObject([{ operation: { payload: { ledgerSequence: 7 } } }]);
+  });
 
   test('reads the balance in the direction of the payment', () => {
     expect(listSettlementFixes('newer_settlement', -3000, PAID_BY_ACE)).toMatchObject([

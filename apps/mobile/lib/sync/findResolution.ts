@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@pitsplit/shared';
 import { describeErrorCode } from '@/lib/api/errorMessages';
-import type { LedgerEntry } from '@/lib/api/generated';
 import { getResource, type PendingWrite } from './pendingWrite';
+import type { ProjectedLedger } from './projection/projectLedger';
 import type { AmountFormatter, Resolution } from './resources/resource';
 
 /** Refusals of a record that is gone or closed. Neither an edit nor a retry can succeed. */
@@ -12,10 +12,10 @@ const FINAL_CODES: (ErrorCode | null)[] = [
   'id_conflict',
 ];
 
-/** `entries` is the projected ledger, once loaded. It does not count the failed `write`. */
+/** `ledger` is the projected ledger, once loaded. It does not count the failed `write`. */
 export function findResolution(
   write: PendingWrite,
-  entries: readonly LedgerEntry[] | undefined,
+  ledger: ProjectedLedger | undefined,
   formatAmount: AmountFormatter,
 ): Resolution {
   const code = write.failureCode;
@@ -24,7 +24,12 @@ export function findResolution(
     advice,
     fixes = [],
     canRetry = true,
-  } = getResource(write).findResolution(write, { code, entries, formatAmount });
+  } = getResource(write).findResolution(write, {
+    code,
+    entries: ledger?.entries,
+    ledgerSequence: ledger?.ledgerSequence,
+    formatAmount,
+  });
   if (FINAL_CODES.includes(code)) return { reason, fixes: [], canRetry: false };
   return { reason, advice, fixes, canRetry };
 }

@@ -249,6 +249,17 @@ describe('a settlement that was queued on top of another', () => {
     expect(api.listRequests('POST /settlements')[1].body.lastSettlementId).toBe(STORED_ID);
   });
 
+  it('names the stored settlement if the other was refused before it was queued', async () => {
+    const [first] = listWrites(account);
+    api.isOffline = false;
+    api.replies['POST /settlements'] = buildErrorResponse(409, 'overpayment');
+    await account.engine.requestSync();
+
+    await settleAfter(getEntityId(first));
+
+    expect(listWrites(account).at(-1).payload.lastSettlementId).toBe(STORED_ID);
+  });
+
   it('is sent before the fix of the other, which was chosen against it', async () => {
     const [first, second] = listWrites(account);
     api.isOffline = false;

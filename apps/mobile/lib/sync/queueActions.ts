@@ -50,6 +50,16 @@ export function detachWrites(writes: PendingWrite[], abandoned: PendingWrite): P
   });
 }
 
+/** A write can be refused after the user has built `operation` on it, and before that is queued. */
+function detachFromFailedWrites(operation: WriteOperation, writes: PendingWrite[]): WriteOperation {
+  return writes
+    .filter((write) => write.status === 'failed')
+    .reduce(
+      (result, write) => getResource(result).detachWrite?.(result, write) ?? result,
+      operation,
+    );
+}
+
 /** Plans the removal of a record that the server has never accepted. Null if it may have. */
 function planCancellation(writes: PendingWrite[], entityId: string): QueueChange | null {
   const recordWrites = writes.filter((write) => getEntityId(write) === entityId);
@@ -87,7 +97,10 @@ export function createQueueActions(options: QueueActionOptions): QueueActions {
         stoppedWrite && getResource(operation).replaceStoppedWrite?.(operation, stoppedWrite);
       return fix
         ? { put: [buildWrite(fix, stoppedWrite.sequence)], remove: laterWrites }
-        : { put: [buildWrite(operation, nextSequence)], remove: stoppedWrites };
+        : {
+            put: [buildWrite(detachFromFailedWrites(operation, writes), nextSequence)],
+            remove: stoppedWrites,
+          };
     });
 
   const findFailedWrite = (writes: PendingWrite[], writeId: string) =>

@@ -34,7 +34,7 @@ async function getOwnSettlement(db: Queryable, userId: string, id: string): Prom
 
 /** Stops one payment from counting twice when both users record it. */
 async function assertNoNewerSettlement(tx: Transaction, input: SettlementInput): Promise<void> {
-  const { fromUser, toUser, currency, lastSettlementId } = input;
+  const { fromUser, toUser, currency, lastSettlementId, ledgerSequence = -1 } = input;
   const isSameBalance = and(
     matchPair(settlements, fromUser, toUser),
     eq(settlements.currency, currency),
@@ -52,6 +52,7 @@ async function assertNoNewerSettlement(tx: Transaction, input: SettlementInput):
       and(
         isSameBalance,
         gt(settlements.sequence, lastKnown?.sequence ?? 0),
+        gt(settlements.changeSequence, ledgerSequence),
         isNull(settlements.voidedAt),
       ),
     )

@@ -5,6 +5,8 @@ import type { CachedLedger, Counterparty, StoredSettlement, StoredTrip } from '.
 export interface ProjectedLedgerEntry extends LedgerEntry {
   /** True when a pending write involves this user. */
   isPending: boolean;
+  /** The `changeSequence` of the ledger that this entry is projected from. */
+  ledgerSequence?: number;
 }
 
 /** A copy of the server's ledger, to which each resource adds the effect of its pending writes. */

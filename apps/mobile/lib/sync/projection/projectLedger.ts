@@ -7,6 +7,7 @@ export type { ProjectedLedgerEntry };
 
 export interface ProjectedLedger extends Pick<CachedLedger, 'totals' | 'recentSettlements'> {
   entries: ProjectedLedgerEntry[];
+  ledgerSequence?: number;
 }
 
 /** The server's ledger plus each pending write that it does not include yet. */
@@ -21,8 +22,10 @@ export function projectLedger(
     if (write.state !== 'pending') continue;
     getResource(write).projectLedger?.(draft, write, appliedWriteIds.has(write.id));
   }
+  const ledgerSequence = ledger.changeSequence ?? undefined;
   return {
-    entries: [...draft.entriesByUserId.values()],
+    entries: [...draft.entriesByUserId.values()].map((entry) => ({ ...entry, ledgerSequence })),
+    ledgerSequence,
     totals: draft.totals,
     recentSettlements: ledger.recentSettlements.filter(
       ({ id }) => !draft.settlementsById.get(id)?.voidedAt,

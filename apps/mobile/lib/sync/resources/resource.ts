@@ -54,6 +54,7 @@ export interface Refusal {
   code: ErrorCode | null;
   /** The projected ledger, once loaded. It does not count the refused write. */
   entries: readonly LedgerEntry[] | undefined;
+  ledgerSequence: number | undefined;
   formatAmount: AmountFormatter;
 }
 

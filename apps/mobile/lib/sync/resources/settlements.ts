@@ -27,6 +27,8 @@ const createOperationSchema = z.object({
     lastSettlementId: z.string().nullable(),
     /** Absent when a release without this field has attempted the write. */
     paidAt: z.string().optional(),
+    /** Covers the settlements with a user whom the ledger does not list. */
+    ledgerSequence: z.number().optional(),
     allowOverpayment: z.boolean().optional(),
   }),
 });
@@ -60,7 +62,7 @@ export function getLastSettlementId(entry: api.LedgerEntry, currency: CurrencyCo
 /** A refused payment can be recorded again on top of the balance that the ledger has now. */
 function findConflictResolution(
   { payload }: CreateOperation,
-  { code, entries, formatAmount }: Refusal,
+  { code, entries, ledgerSequence, formatAmount }: Refusal,
 ): Resolution {
   const { entity, counterparty } = payload;
   const { amountCents, currency } = entity;
@@ -81,6 +83,7 @@ function findConflictResolution(
         counterparty,
         paidAt: entity.paidAt,
         lastSettlementId: entry ? getLastSettlementId(entry, currency) : payload.lastSettlementId,
+        ledgerSequence,
         allowOverpayment: fixCents > owedCents,
       },
     },
@@ -92,8 +95,7 @@ function findConflictResolution(
 
   if (code === 'newer_settlement') {
     const resolution = { reason: describeErrorCode(code), canRetry: false };
-    // Without an entry the newer settlement's id is unknown, so the server would refuse again.
-    if (!entry || !canRecord) return { ...resolution, advice: balance, fixes: [] };
+    if (!canRecord) return { ...resolution, advice: balance, fixes: [] };
     return {
       ...resolution,
       advice: `${balance} Is this ${amount} a second payment? If it’s the same one, discard it.`,
@@ -121,11 +123,11 @@ export const settlementResource: Resource<SettlementOperation> = {
   sendWrite(request, { kind, payload }) {
     const { id, fromUser, toUser, amountCents, currency } = payload.entity;
     if (kind === 'settlement.void') return api.voidSettlement({ ...request, path: { id } });
-    const { lastSettlementId, paidAt, allowOverpayment } = payload;
+    const { lastSettlementId, ledgerSequence, paidAt, allowOverpayment } = payload;
     const payment = { id, fromUser, toUser, amountCents, currency };
     return api.createSettlement({
       ...request,
-      body: { ...payment, lastSettlementId, paidAt, allowOverpayment },
+      body: { ...payment, lastSettlementId, ledgerSequence, paidAt, allowOverpayment },
     });
   },
 
@@ -201,10 +203,10 @@ export function projectSettlements(
  */
 export async function recordSettlement(
   context: WriteContext,
-  entry: api.LedgerEntry,
+  entry: api.LedgerEntry & { ledgerSequence?: number },
   { currency, amountCents }: { currency: CurrencyCode; amountCents: number },
 ): Promise<string> {
-  const { user, kind } = entry;
+  const { user, kind, ledgerSequence } = entry;
   const isOwed = entry.balances.some((item) => item.currency === currency && item.netCents > 0);
   const paidAt = new Date(context.getNowMs()).toISOString();
   const entity: StoredSettlement = {
@@ -223,7 +225,7 @@ export async function recordSettlement(
   const lastSettlementId = getLastSettlementId(entry, currency);
   await context.submitWrite({
     kind: 'settlement.create',
-    payload: { entity, counterparty: { user, kind }, lastSettlementId, paidAt },
+    payload: { entity, counterparty: { user, kind }, lastSettlementId, ledgerSequence, paidAt },
   });
   return entity.id;
 }
