@@ -3,7 +3,7 @@ import { buildPaymentRequest } from './paymentRequest';
 
 const CREATED_AT = '2027-01-01T00:00:00.000Z';
 const WINDOW_END_MS = Date.parse('2027-01-02T00:00:00.000Z');
-const ENTRY = buildLedgerEntry(BEA, { netCents: 2000 });
+const ENTRY = buildLedgerEntry(BEA, { netCents: 2000, ledgerSequence: 1 });
 
 function buildRecentSettlement(overrides = {}) {
   return buildSettlement({ amountCents: 1000, createdAt: CREATED_AT, ...overrides });
@@ -32,7 +32,11 @@ it.each([
 
 it('leaves an arrived settlement to the server when the question is about another', () => {
   const arrived = buildRecentSettlement({ amountCents: 100 });
-  const entry = { ...ENTRY, lastSettlements: [{ currency: 'USD', settlementId: arrived.id }] };
+  const entry = {
+    ...ENTRY,
+    ledgerSequence: 2,
+    lastSettlements: [{ currency: 'USD', settlementId: arrived.id }],
+  };
   const request = buildRequest([arrived, buildRecentSettlement()], { entry });
-  expect(request.entry.lastSettlements).toEqual([]);
+  expect(request.entry).toMatchObject({ lastSettlements: [], ledgerSequence: 1 });
 });

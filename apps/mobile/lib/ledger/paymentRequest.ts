@@ -1,12 +1,12 @@
 import type { CurrencyCode } from '@pitsplit/shared';
 import type { LedgerEntry, Settlement } from '@/lib/api/generated';
-import { getLastSettlementId } from '@/lib/sync/resources/settlements';
+import { getLastSettlementId, type SettlementBasis } from '@/lib/sync/resources/settlements';
 import { getBalanceCents } from './balances';
 
 /** A payment that awaits the user's confirmation. */
 export interface PaymentRequest {
   /** The balances when the user chose the amount, and the settlements that the user knows of. */
-  entry: LedgerEntry;
+  entry: SettlementBasis;
   currency: CurrencyCode;
   amountCents: number;
   /** The other user's settlement that may be this same payment. The confirmation asks about it. */
@@ -15,8 +15,8 @@ export interface PaymentRequest {
 
 interface PaymentContext {
   /** The entry when Settle Up opened. */
-  initialEntry: LedgerEntry;
-  entry: LedgerEntry;
+  initialEntry: SettlementBasis;
+  entry: SettlementBasis;
   /** The settlements that other users recorded in the last 24 hours, as of the last sync. */
   recentSettlements: readonly Settlement[];
   nowMs: number;
@@ -52,8 +52,13 @@ export function buildPaymentRequest(
 
   const possibleDuplicate = equalSettlement ?? arrivedSettlement;
   const isLastConfirmed = possibleDuplicate && possibleDuplicate.id === lastSettlementId;
-  const { lastSettlements } = isLastConfirmed ? entry : initialEntry;
-  return { entry: { ...entry, lastSettlements }, currency, amountCents, possibleDuplicate };
+  const { lastSettlements, ledgerSequence } = isLastConfirmed ? entry : initialEntry;
+  return {
+    entry: { ...entry, lastSettlements, ledgerSequence },
+    currency,
+    amountCents,
+    possibleDuplicate,
+  };
 }
 
 /** True while the balance is the one against which the user chose the amount. */

@@ -41,6 +41,9 @@ export const settlementOperationSchema = z.discriminatedUnion('kind', [
 type SettlementOperation = z.output<typeof settlementOperationSchema>;
 type CreateOperation = z.output<typeof createOperationSchema>;
 
+/** A ledger entry, with the `changeSequence` of the ledger in which the user saw it. */
+export type SettlementBasis = api.LedgerEntry & { ledgerSequence?: number };
+
 const KINDS = {
   'settlement.create': { action: 'create', label: 'Payment' },
   'settlement.void': { action: 'remove', label: 'Payment voided' },
@@ -203,7 +206,7 @@ export function projectSettlements(
  */
 export async function recordSettlement(
   context: WriteContext,
-  entry: api.LedgerEntry & { ledgerSequence?: number },
+  entry: SettlementBasis,
   { currency, amountCents }: { currency: CurrencyCode; amountCents: number },
 ): Promise<string> {
   const { user, kind, ledgerSequence } = entry;
