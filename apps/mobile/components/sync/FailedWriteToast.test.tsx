@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { useToastStore } from '@/components/ui/toast';
 import { createTrip } from '@/lib/sync/resources/trips';
 import { buildErrorResponse } from '@/test/fakeApi';
 import { buildTripDraft } from '@/test/fixtures';
@@ -21,4 +23,11 @@ test('links to the sync screen', async () => {
   const { user } = await submitRefusedTrip();
   await user.press(await screen.findByRole('button', { name: 'Review' }));
   expect(screen).toHavePathname('/sync');
+});
+
+test('is dismissed when the sync screen opens', async () => {
+  await submitRefusedTrip();
+  await screen.findByText(/wasn’t saved/);
+  await act(async () => router.push('/sync'));
+  expect(useToastStore.getState().toast).toBeNull();
 });

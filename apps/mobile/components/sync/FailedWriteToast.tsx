@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { showToast } from '@/components/ui/toast';
+import { dismissToast, showToast } from '@/components/ui/toast';
 import { playErrorHaptic } from '@/lib/haptics';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useLedger } from '@/lib/queries/ledger';
@@ -30,6 +30,11 @@ export function FailedWriteToast() {
       actions: [{ label: 'Review', onPress: () => router.push('/sync') }],
     });
   }, [failedWrites, ledger, formatAmount, isSyncing, isOnSyncScreen]);
+
+  // On a small screen the toast would cover the fixes that the sync screen offers.
+  useEffect(() => {
+    if (isOnSyncScreen) dismissToast();
+  }, [isOnSyncScreen]);
 
   return null;
 }

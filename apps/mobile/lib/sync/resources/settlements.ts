@@ -111,7 +111,7 @@ function findConflictResolution(
     fixes.push(buildFix(`Record ${owedAmount}`, owedCents));
   }
   return {
-    reason: 'The balance changed before this payment was saved.',
+    reason: 'The balance changed before this payment was sent.',
     advice: canRecord ? `${balance} If the ${amount} really was paid, record it anyway.` : balance,
     fixes,
     canRetry: false,
