@@ -11,7 +11,7 @@ import { expectBalance } from './support/logTrip';
 import { goOfflineAfterSync, recordPayment } from './support/refusedWrites';
 import { restartOffline } from './support/restartOffline';
 import { expect, test } from './support/test';
-import { addFriends, addTrip } from './support/users';
+import { addFriends, addTrip, type TestUser } from './support/users';
 
 const IDLE_DURATION_MS = 1500;
 
@@ -32,17 +32,26 @@ function recordApiRequests(page: Page) {
   };
 }
 
-test('a friend’s trip costs at most 3 requests with Ledger open', async ({
-  createUser,
-  openPhoneAs,
-}) => {
-  const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
-  await addFriends(ace, bea);
-  await addTrip(bea, [ace]);
-  const phone = await openPhoneAs(ace);
+/** Waits for the sync that shows a debt of 6.00 to Bea. Returns the page's `waitUntilIdle`. */
+async function waitForFirstSync(phone: Page) {
   const waitUntilIdle = recordApiRequests(phone);
   await expectBalance(phone, 'Bea', '$6.00', 'you owe');
   await waitUntilIdle();
+  return waitUntilIdle;
+}
+
+let ace: TestUser;
+let bea: TestUser;
+
+test.beforeEach(async ({ createUser }) => {
+  [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
+  await addFriends(ace, bea);
+});
+
+test('a friend’s trip costs at most 3 requests with Ledger open', async ({ openPhoneAs }) => {
+  await addTrip(bea, [ace]);
+  const phone = await openPhoneAs(ace);
+  const waitUntilIdle = await waitForFirstSync(phone);
 
   await addTrip(bea, [ace]);
   await expect(getTripRows(phone)).toHaveCount(2);
@@ -50,17 +59,10 @@ test('a friend’s trip costs at most 3 requests with Ledger open', async ({
   expect((await waitUntilIdle()).sort()).toEqual(['/api/badges', '/api/ledger']);
 });
 
-test('a friend’s back-dated trip opens offline in their ledger', async ({
-  createUser,
-  openPhoneAs,
-}) => {
-  const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
-  await addFriends(ace, bea);
+test('a friend’s back-dated trip opens offline in their ledger', async ({ openPhoneAs }) => {
   await addTrip(bea, [ace]);
   const phone = await openPhoneAs(ace);
-  const waitUntilIdle = recordApiRequests(phone);
-  await expectBalance(phone, 'Bea', '$6.00', 'you owe');
-  await waitUntilIdle();
+  const waitUntilIdle = await waitForFirstSync(phone);
   await addTrip(bea, [ace], { tripAt: '2025-03-01T09:00:00+01:00' });
   await expectBalance(phone, 'Bea', '$12.00', 'you owe');
   await waitUntilIdle();
@@ -73,11 +75,8 @@ test('a friend’s back-dated trip opens offline in their ledger', async ({
 });
 
 test('a pending delete of a trip that another phone deleted shows a zero balance', async ({
-  createUser,
   openPhoneAs,
 }) => {
-  const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
-  await addFriends(ace, bea);
   const trip = await addTrip(ace, [bea]);
   const phone = await openPhoneAs(ace);
   await goOfflineAfterSync(phone, 'Bea');
@@ -95,11 +94,8 @@ test('a pending delete of a trip that another phone deleted shows a zero balance
 });
 
 test('a payment made offline can be recorded after the balance has reversed', async ({
-  createUser,
   openPhoneAs,
 }) => {
-  const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
-  await addFriends(ace, bea);
   await addTrip(ace, [bea]);
   const phone = await openPhoneAs(ace);
   await goOfflineAfterSync(phone, 'Bea');
@@ -116,25 +112,23 @@ test('a payment made offline can be recorded after the balance has reversed', as
 });
 
 test('a guest that two phones added becomes one', async ({ createUser, openPhoneAs }) => {
-  const ace = await createUser('Ace');
-  const phone = await openPhoneAs(ace);
+  const owner = await createUser('Cal');
+  const phone = await openPhoneAs(owner);
   await clickButton(phone, 'No app? Add them as a guest');
   await phone.context().setOffline(true);
   await phone.getByRole('dialog').getByRole('textbox').fill('Gus');
   await clickButton(phone, 'Add guest');
-  await addGuest(ace, 'Gus');
+  await addGuest(owner, 'Gus');
 
   await phone.context().setOffline(false);
   await phone.goto('/sync');
   await expect(phone.getByText('Everything is saved.')).toBeVisible();
 
-  const { entries } = await ace.callApi<{ entries: unknown[] }>('GET', '/ledger');
+  const { entries } = await owner.callApi<{ entries: unknown[] }>('GET', '/ledger');
   expect(entries).toHaveLength(1);
 });
 
-test('a stopped API is not called offline', async ({ createUser, openPhoneAs }) => {
-  const [ace, bea] = [await createUser('Ace'), await createUser('Bea')];
-  await addFriends(ace, bea);
+test('a stopped API is not called offline', async ({ openPhoneAs }) => {
   const phone = await openPhoneAs(ace);
   await goOfflineAfterSync(phone, 'Bea');
   await blockApi(phone);
