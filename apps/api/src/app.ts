@@ -14,18 +14,24 @@ import { registerSchemaCompilers } from './plugins/schemas';
 import { registerSecurityHeaders } from './plugins/security-headers';
 import { registerConnectionDraining } from './plugins/shutdown';
 import { authRoutes } from './routes/auth';
+import { blockRoutes } from './routes/blocks';
+import { claimRoutes } from './routes/claims';
 import { contactRoutes } from './routes/contacts';
 import { eventRoutes } from './routes/events';
+import { expenseRoutes } from './routes/expenses';
 import { exportRoutes } from './routes/export';
 import { friendRoutes } from './routes/friends';
 import { geoRoutes } from './routes/geo';
+import { groupRoutes } from './routes/groups';
 import { guestRoutes } from './routes/guests';
 import { healthRoutes } from './routes/health';
+import { inviteRoutes } from './routes/invites';
 import { ledgerRoutes } from './routes/ledger';
 import { meRoutes } from './routes/me';
+import { notificationRoutes } from './routes/notifications';
 import { savedRouteRoutes } from './routes/saved-routes';
-import { statisticsRoutes } from './routes/statistics';
 import { settlementRoutes } from './routes/settlements';
+import { statisticsRoutes } from './routes/statistics';
 import { supportRoutes } from './routes/support';
 import { tripRevisionRoutes } from './routes/trip-revisions';
 import { tripRoutes } from './routes/trips';
@@ -51,6 +57,12 @@ const ROUTE_PLUGINS = [
   tripRoutes,
   tripRevisionRoutes,
   settlementRoutes,
+  groupRoutes,
+  expenseRoutes,
+  claimRoutes,
+  inviteRoutes,
+  blockRoutes,
+  notificationRoutes,
   ledgerRoutes,
   exportRoutes,
   statisticsRoutes,

@@ -3,6 +3,9 @@ import { acceptValue, rejectInput, type ParseResult } from './parseResult';
 /** 32 characters, so each carries 5 bits. I, O, 0 and 1 are left out because they look alike. */
 const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const INVITE_CODE_LENGTH = 6;
+export const JOIN_CODE_LENGTH = 8;
+/** 120 bits. */
+export const CLAIM_CODE_LENGTH = 24;
 /** 120 bits. */
 export const RECOVERY_CODE_LENGTH = 24;
 
@@ -29,6 +32,14 @@ function parseCode(text: string, expectedLength: number): ParseResult<string> {
 
 export function parseInviteCode(text: string): ParseResult<string> {
   return parseCode(text, INVITE_CODE_LENGTH);
+}
+
+export function parseJoinCode(text: string): ParseResult<string> {
+  return parseCode(text, JOIN_CODE_LENGTH);
+}
+
+export function parseClaimCode(text: string): ParseResult<string> {
+  return parseCode(text, CLAIM_CODE_LENGTH);
 }
 
 export function parseRecoveryCode(text: string): ParseResult<string> {
