@@ -38,8 +38,21 @@ export const users = pgTable(
     recoveryCodeHash: text(),
     distanceUnit: distanceUnit().notNull().default('km'),
     currency: currencyCode().notNull().default('USD'),
+    paymentDetails: text(),
+    /** The newest notification that the user has read. */
+    notificationsReadId: bigint({ mode: 'number' }).notNull().default(0),
+    /** A guest belongs either to an account or to a group. */
     guestOwnerId: userReference(),
+    guestGroupId: uuid(),
+    /** For a group's guest: the account's guest from which it was created. */
+    sourceGuestId: userReference(),
+    /** Also set by a claim. */
     guestRemovedAt: instant(),
+    /** The account that claimed this guest, to which later writes that name the guest apply. */
+    claimantId: userReference(),
+    /** Kept after the claim, so that the claimant can repeat a request whose reply was lost. */
+    claimCodeHash: text(),
+    claimCodeCreatorId: userReference(),
     createHash: text(),
     /** The last write that changed a name or erased a location in this user's history. */
     historyResetSequence: bigint({ mode: 'number' }).notNull().default(0),
@@ -56,7 +69,33 @@ export const users = pgTable(
     index()
       .on(table.guestOwnerId)
       .where(sql`guest_owner_id is not null`),
-    check('users_guest_has_owner', sql`(kind = 'guest') = (guest_owner_id is not null)`),
+    index()
+      .on(table.guestGroupId)
+      .where(sql`guest_group_id is not null`),
+    index()
+      .on(table.sourceGuestId)
+      .where(sql`source_guest_id is not null`),
+    uniqueIndex()
+      .on(table.claimCodeHash)
+      .where(sql`claim_code_hash is not null`),
+    check(
+      'users_guest_has_owner',
+      sql`num_nonnulls(guest_owner_id, guest_group_id) = (kind = 'guest')::integer`,
+    ),
+    check(
+      'users_source_of_group_guest',
+      sql`source_guest_id is null or guest_group_id is not null`,
+    ),
+    check('users_account_is_not_claimed', sql`claimant_id is null or kind <> 'account'`),
+    check('users_only_guests_have_claim_codes', sql`claim_code_hash is null or kind = 'guest'`),
+    check(
+      'users_claim_code_has_creator',
+      sql`(claim_code_hash is null) = (claim_code_creator_id is null)`,
+    ),
+    check(
+      'users_only_accounts_have_payment_details',
+      sql`payment_details is null or kind = 'account'`,
+    ),
     check('users_invite_code_format', sql`invite_code ~ '^[A-HJ-NP-Z2-9]{6}$'`),
     check(
       'users_only_accounts_have_codes',
