@@ -7,18 +7,21 @@ function formatChannel(value: number): string {
   return Math.round(value).toString(16).padStart(2, '0');
 }
 
-/** Moves each channel of a `#rrggbb` colour toward `targetChannel` by `ratio` (0 to 1). */
-function mixChannels(color: string, targetChannel: number, ratio: number): string {
-  const channels = parseChannels(color).map((value) => value + (targetChannel - value) * ratio);
+/** Moves each channel of the `#rrggbb` colour `from` toward `to` by `ratio` (0 to 1). */
+export function mixColors(from: string, to: string, ratio: number): string {
+  const targets = parseChannels(to);
+  const channels = parseChannels(from).map(
+    (value, index) => value + ((targets[index] ?? value) - value) * ratio,
+  );
   return `#${channels.map(formatChannel).join('')}`;
 }
 
 export function lightenColor(color: string, ratio: number): string {
-  return mixChannels(color, 255, ratio);
+  return mixColors(color, '#ffffff', ratio);
 }
 
 export function darkenColor(color: string, ratio: number): string {
-  return mixChannels(color, 0, ratio);
+  return mixColors(color, '#000000', ratio);
 }
 
 /** Appends an alpha channel (0 to 1) to a `#rrggbb` colour. */

@@ -31,6 +31,8 @@ export const defaultTheme = {
     sunTop: '#ffd84a',
     sunBottom: '#ff4f9a',
     mountain: '#1a0836',
+    rock: '#3b2577',
+    ridge: '#a98bff',
   },
 };
 
@@ -58,6 +60,8 @@ export const electricTheme: Theme = {
     sunTop: '#e4ff7a',
     sunBottom: '#3dff8f',
     mountain: '#042015',
+    rock: '#1b5c41',
+    ridge: '#8bffc4',
   },
 };
 
