@@ -72,15 +72,15 @@ async function incrementCounters(tx: Transaction, counters: Counter[]): Promise<
 }
 
 /**
- * Finds the user who `hasCode`, unless the caller has entered too many wrong codes. Attempts that
+ * Runs `findRecord`, unless the caller has entered too many wrong codes. Attempts that
  * share a counter are serialised, so simultaneous wrong codes cannot exceed its limit and
  * simultaneous correct codes never count toward it.
  */
-export async function findUserIdByCode(
+export async function findByCode<Result>(
   db: Database,
   attempt: Attempt,
-  hasCode: SQL,
-): Promise<string | undefined> {
+  findRecord: (tx: Transaction) => Promise<Result | undefined>,
+): Promise<Result | undefined> {
   const counters = listCounters(attempt);
   await deleteExpiredCounters(db);
   return runInTransaction(db, async (tx) => {
@@ -88,8 +88,19 @@ export async function findUserIdByCode(
       await lockCounter(tx, counter);
       await assertAttemptAllowed(tx, counter);
     }
+    const record = await findRecord(tx);
+    if (record === undefined) await incrementCounters(tx, counters);
+    return record;
+  });
+}
+
+export function findUserIdByCode(
+  db: Database,
+  attempt: Attempt,
+  hasCode: SQL,
+): Promise<string | undefined> {
+  return findByCode(db, attempt, async (tx) => {
     const [user] = await tx.select({ id: users.id }).from(users).where(hasCode);
-    if (!user) await incrementCounters(tx, counters);
     return user?.id;
   });
 }
