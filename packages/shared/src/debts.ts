@@ -1,5 +1,4 @@
 import { allocateCents } from './allocate';
-import type { CurrencyCode } from './currencies';
 import { sumNumbers } from './decimal';
 import { sortByUserId } from './split';
 
@@ -13,11 +12,6 @@ export interface ParticipantAmounts {
   userId: string;
   shareCents: number;
   paidCents: number;
-}
-
-export interface TripAmounts {
-  currency: CurrencyCode;
-  participants: readonly ParticipantAmounts[];
 }
 
 /**
@@ -57,18 +51,4 @@ export function getNetCents(debts: readonly Debt[], userId: string, otherUserId:
         .map((debt) => debt.amountCents),
     );
   return sumDebts(otherUserId, userId) - sumDebts(userId, otherUserId);
-}
-
-/** What the trip adds to the user's debts in `currency`. Negative when it leaves them in credit. */
-function getDebtCents(trip: TripAmounts, userId: string, currency: CurrencyCode): number {
-  const participant = trip.participants.find((candidate) => candidate.userId === userId);
-  if (!participant || trip.currency !== currency) return 0;
-  return participant.shareCents - participant.paidCents;
-}
-
-/** True when the edit from `previous` to `edited` raises the user's net debt in any currency. */
-export function isDebtRaised(userId: string, edited: TripAmounts, previous: TripAmounts): boolean {
-  return [previous.currency, edited.currency].some(
-    (currency) => getDebtCents(edited, userId, currency) > getDebtCents(previous, userId, currency),
-  );
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findFormerFriendViolation } from './formerFriends';
+import { findFormerFriendViolation, isDebtRaised } from './formerFriends';
 import { splitTrip } from './split';
 
 /** 100 km that cost 12.00 USD. Each character of `drivers` and `riders` is a userId. */
@@ -68,5 +68,23 @@ describe('findFormerFriendViolation, for a driver B', () => {
     ['the credit in another currency', buildTrip('B', 'A', { currency: 'EUR' }), 'balance'],
   ])('classifies %s', (_description, after, expected) => {
     expect(findFormerFriendViolation('B', buildTrip('B', 'A'), after)).toBe(expected);
+  });
+});
+
+describe('isDebtRaised', () => {
+  const buildAmounts = (shareCents, paidCents, currency = 'USD') => ({
+    currency,
+    participants: [{ userId: 'A', shareCents, paidCents }],
+  });
+
+  it.each([
+    ['an equal share', buildAmounts(600, 0), buildAmounts(600, 0), false],
+    ['a lower share', buildAmounts(600, 0), buildAmounts(599, 0), false],
+    ['a higher share', buildAmounts(600, 0), buildAmounts(601, 0), true],
+    ['a lower credit', buildAmounts(600, 1200), buildAmounts(600, 1199), true],
+    ['a debt in another currency', buildAmounts(600, 0), buildAmounts(1, 0, 'EUR'), true],
+    ['a credit in another currency', buildAmounts(600, 1200), buildAmounts(600, 1200, 'EUR'), true],
+  ])('judges an edit to %s', (_description, previous, edited, expected) => {
+    expect(isDebtRaised('A', edited, previous)).toBe(expected);
   });
 });

@@ -1,4 +1,13 @@
-import { calculateDebts, getNetCents, type ParticipantAmounts, type TripAmounts } from './debts';
+import type { CurrencyCode } from './currencies';
+import { getNetCents } from './debts';
+import {
+  getUserAmounts,
+  listGroupTripAmounts,
+  listTripAmounts,
+  listTripDebts,
+  type TripAmounts,
+} from './entryAmounts';
+import { listParticipantIds, type ParticipantInput } from './split';
 import { getParticipantTotals, type CountedTrip } from './totals';
 import { getLocalMonth } from './tripAt';
 
@@ -6,18 +15,28 @@ export interface ComparedTrip extends TripAmounts, CountedTrip {
   /** Only an `active` trip counts towards balances and distances. */
   status: string;
   tripAt: string;
-  participants: readonly (ParticipantAmounts & { isDriver: boolean; isOneWay: boolean })[];
+  participants: readonly (TripAmounts['participants'][number] & ParticipantInput)[];
 }
 
-function listCountedParticipants(trip: ComparedTrip): ComparedTrip['participants'] {
-  return trip.status === 'active' ? trip.participants : [];
+/** What the trip adds to the user's debts in `currency`. Negative when it leaves them in credit. */
+function getDebtCents(trip: TripAmounts, userId: string, currency: CurrencyCode): number {
+  if (trip.currency !== currency) return 0;
+  const { shareCents, paidCents } = getUserAmounts(listTripAmounts(trip), userId);
+  return shareCents - paidCents;
+}
+
+/** True when the edit from `previous` to `edited` raises the user's net debt in any currency. */
+export function isDebtRaised(userId: string, edited: TripAmounts, previous: TripAmounts): boolean {
+  return [previous.currency, edited.currency].some(
+    (currency) => getDebtCents(edited, userId, currency) > getDebtCents(previous, userId, currency),
+  );
 }
 
 function isAnyBalanceLowered(userId: string, before: ComparedTrip, after: ComparedTrip): boolean {
-  const otherIds = [...before.participants, ...after.participants].map((other) => other.userId);
+  const otherIds = [before.creatorId, ...[before, after].flatMap(listParticipantIds)];
   return [before.currency, after.currency].some((currency) => {
     const listDebts = (trip: ComparedTrip) =>
-      trip.currency === currency ? calculateDebts(listCountedParticipants(trip)) : [];
+      trip.currency === currency && trip.status === 'active' ? listTripDebts(trip) : [];
     const debtsBefore = listDebts(before);
     const debtsAfter = listDebts(after);
     return otherIds.some(
@@ -27,10 +46,25 @@ function isAnyBalanceLowered(userId: string, before: ComparedTrip, after: Compar
   });
 }
 
+function getGroupNetCents(trip: ComparedTrip, userId: string, groupId: string): number {
+  if (trip.groupId !== groupId || trip.status !== 'active') return 0;
+  const { shareCents, paidCents } = getUserAmounts(listGroupTripAmounts(trip), userId);
+  return paidCents - shareCents;
+}
+
+function isAnyGroupNetLowered(userId: string, before: ComparedTrip, after: ComparedTrip): boolean {
+  return [before.groupId, after.groupId].some(
+    (groupId) =>
+      groupId &&
+      getGroupNetCents(after, userId, groupId) < getGroupNetCents(before, userId, groupId),
+  );
+}
+
 const DISTANCE_FIELDS = ['totalKm', 'driverKm', 'electricDriverKm'] as const;
 
 function getCreditedTotals(userId: string, trip: ComparedTrip) {
-  const participant = listCountedParticipants(trip).find((other) => other.userId === userId);
+  if (trip.status !== 'active') return undefined;
+  const participant = trip.participants.find((other) => other.userId === userId);
   return participant && getParticipantTotals(trip, participant);
 }
 
@@ -45,7 +79,8 @@ function isDistanceRaised(userId: string, before: ComparedTrip, after: ComparedT
 /**
  * Why a trip may not change from `before` to `after` when `userId` is no longer its creator's
  * friend, or null if it may. `balance`: they would be worse off with some participant, in some
- * currency. `distance`: their total, driven or electric distance would grow in some month.
+ * currency, or in a group. `distance`: their total, driven or electric distance would grow in some
+ * month.
  */
 export function findFormerFriendViolation(
   userId: string,
@@ -53,5 +88,6 @@ export function findFormerFriendViolation(
   after: ComparedTrip,
 ): 'balance' | 'distance' | null {
   if (isAnyBalanceLowered(userId, before, after)) return 'balance';
+  if (isAnyGroupNetLowered(userId, before, after)) return 'balance';
   return isDistanceRaised(userId, before, after) ? 'distance' : null;
 }

@@ -1,3 +1,5 @@
+import { hasDeclined } from './entryAmounts';
+import { getParticipantKm, type ParticipantInput } from './split';
 import type { FuelType } from './units';
 
 /** A user's additive counters over their active trips. */
@@ -15,20 +17,36 @@ export interface CountedTrip {
   totalKm: number;
   vehicleSnapshot: { fuelType: FuelType };
   participants: readonly { isDriver: boolean }[];
+  declinedUserIds?: readonly string[];
+}
+
+export const EMPTY_TRIP_TOTALS: TripTotals = {
+  tripCount: 0,
+  driverTripCount: 0,
+  multiDriverTripCount: 0,
+  totalKm: 0,
+  driverKm: 0,
+  electricDriverKm: 0,
+};
+
+/** The participants for whom the trip counts: all but those who declined it. */
+export function listCountedParticipants<Participant extends { userId: string }>(trip: {
+  participants: readonly Participant[];
+  declinedUserIds?: readonly string[];
+}): Participant[] {
+  return trip.participants.filter(({ userId }) => !hasDeclined(trip, userId));
 }
 
 /** What one trip adds to the totals of one of its participants. */
-export function getParticipantTotals(
-  trip: CountedTrip,
-  participant: { isDriver: boolean; isOneWay: boolean },
-): TripTotals {
+export function getParticipantTotals(trip: CountedTrip, participant: ParticipantInput): TripTotals {
+  if (hasDeclined(trip, participant.userId)) return EMPTY_TRIP_TOTALS;
   const driverCount = trip.participants.filter(({ isDriver }) => isDriver).length;
   const driverKm = participant.isDriver ? trip.totalKm : 0;
   return {
     tripCount: 1,
     driverTripCount: participant.isDriver ? 1 : 0,
     multiDriverTripCount: driverCount > 1 ? 1 : 0,
-    totalKm: participant.isOneWay ? trip.oneWayKm : trip.totalKm,
+    totalKm: getParticipantKm(trip, participant),
     driverKm,
     electricDriverKm: trip.vehicleSnapshot.fuelType === 'electric' ? driverKm : 0,
   };

@@ -1,5 +1,6 @@
 import type { CurrencyCode } from './currencies';
-import { calculateDebts, type Debt, type TripAmounts } from './debts';
+import type { Debt } from './debts';
+import { listTripAmounts, listTripDebts, type TripAmounts } from './entryAmounts';
 
 /** The amounts of one version of a trip that concern one user. */
 export interface TripFigures {
@@ -10,16 +11,13 @@ export interface TripFigures {
   debts: Debt[];
 }
 
-/** Returns null when `userId` is not a participant. */
-export function getTripFigures(
-  { currency, participants }: TripAmounts,
-  userId: string,
-): TripFigures | null {
-  const participant = participants.find((candidate) => candidate.userId === userId);
-  if (!participant) return null;
-  const { shareCents, paidCents } = participant;
-  const debts = calculateDebts(participants).filter(
+/** Returns null when the trip has no amounts for `userId`. */
+export function getTripFigures(trip: TripAmounts, userId: string): TripFigures | null {
+  const amounts = listTripAmounts(trip).find((candidate) => candidate.userId === userId);
+  if (!amounts) return null;
+  const { shareCents, paidCents } = amounts;
+  const debts = listTripDebts(trip).filter(
     ({ debtorId, creditorId }) => debtorId === userId || creditorId === userId,
   );
-  return { currency, shareCents, paidCents, debts };
+  return { currency: trip.currency, shareCents, paidCents, debts };
 }

@@ -2,7 +2,13 @@ import { CURRENCIES, type CurrencyCode } from './currencies';
 import { hasAtMostDecimals } from './decimal';
 import { LIMITS, RATE_DECIMALS } from './limits';
 import type { SplitInput } from './split';
-import { EFFICIENCY_RULES, isUnitForFuelType, type EfficiencyUnit, type FuelType } from './units';
+import {
+  EFFICIENCY_RULES,
+  getTotalKm,
+  isUnitForFuelType,
+  type EfficiencyUnit,
+  type FuelType,
+} from './units';
 
 // Each validate… function returns an API error message, or null for valid input.
 
@@ -12,7 +18,16 @@ export interface VehicleSpecification {
   efficiencyUnit: EfficiencyUnit;
 }
 
-type TripRoles = Pick<SplitInput, 'participants' | 'payerIds' | 'extraCosts'>;
+interface TripRoles extends Pick<SplitInput, 'participants' | 'payerIds' | 'extraCosts'> {
+  groupId?: string | null;
+}
+
+interface ValidatedTrip extends SplitInput {
+  vehicleSnapshot: VehicleSpecification;
+  groupId?: string | null;
+  stops?: readonly unknown[];
+  legDistancesKm?: readonly number[] | null;
+}
 
 export function isDistanceInRange(oneWayKm: number): boolean {
   return oneWayKm >= LIMITS.minDistanceKm && oneWayKm <= LIMITS.maxDistanceKm;
@@ -47,8 +62,14 @@ export function validateVehicle(vehicle: VehicleSpecification): string | null {
   return null;
 }
 
-function validateParticipants({ participants }: TripRoles): string | null {
-  const { minParticipants, maxParticipants } = LIMITS;
+/** A trip in a group may have one participant, such as a driver who fetches the others. */
+export function getMinParticipantCount(groupId: string | null | undefined): number {
+  return groupId ? 1 : LIMITS.minParticipants;
+}
+
+function validateParticipants({ participants, groupId }: TripRoles): string | null {
+  const minParticipants = getMinParticipantCount(groupId);
+  const { maxParticipants } = LIMITS;
   if (participants.length < minParticipants || participants.length > maxParticipants) {
     return `participants must have ${minParticipants} to ${maxParticipants} items, received ${participants.length}`;
   }
@@ -61,10 +82,13 @@ function validateParticipants({ participants }: TripRoles): string | null {
   if (participants.some(({ isDriver, isOneWay }) => isDriver && isOneWay)) {
     return 'participants must not include one with both isDriver=true and isOneWay=true';
   }
+  if (participants.every(({ shareCount }) => shareCount === 0)) {
+    return 'participants must include one with a shareCount above 0';
+  }
   return null;
 }
 
-/** Everyone who drives or pays for something. A guest may do neither. */
+/** Everyone who drives or pays for something. */
 export function listDriverAndPayerIds(trip: TripRoles): string[] {
   return [
     ...trip.participants.filter(({ isDriver }) => isDriver).map(({ userId }) => userId),
@@ -89,16 +113,48 @@ export function validateRoles(trip: TripRoles): string | null {
   return validateParticipants(trip) ?? validatePayers(trip);
 }
 
-/** Checks the rules between a trip's fields. A trip that passes is safe to give to `splitTrip`. */
-export function validateTrip(
-  trip: SplitInput & { vehicleSnapshot: VehicleSpecification },
+/** Checks each `riddenKm` against the trip's distance. A driver covers all of it. */
+export function validateRiddenDistances(
+  trip: Pick<SplitInput, 'oneWayKm' | 'isReturn' | 'participants'>,
 ): string | null {
+  const totalKm = getTotalKm(trip.oneWayKm, trip.isReturn);
+  for (const { userId, isDriver, riddenKm = null } of trip.participants) {
+    if (riddenKm === null || riddenKm === totalKm) continue;
+    if (isDriver) return `riddenKm of driver ${userId} must be null or totalKm=${totalKm}`;
+    if (riddenKm <= 0 || riddenKm > totalKm) {
+      return `riddenKm must be above 0 and at most totalKm=${totalKm}, received ${riddenKm}`;
+    }
+  }
+  return null;
+}
+
+/** Checks that `legDistancesKm`, when present, has one leg to each stop and one to the destination. */
+export function validateLegs({
+  stops = [],
+  legDistancesKm,
+}: Pick<ValidatedTrip, 'stops' | 'legDistancesKm'>): string | null {
+  if (!legDistancesKm || legDistancesKm.length === stops.length + 1) return null;
+  return `legDistancesKm must have ${stops.length + 1} items, received ${legDistancesKm.length}`;
+}
+
+/** Whether a group allows a trip without a price depends on its stored `fuelSource`. */
+function validateTripPrice(trip: ValidatedTrip): string | null {
+  const { price, currency, groupId, fuelCostOverrideCents = null } = trip;
+  if (price !== null) return validatePrice(price, currency);
+  if (fuelCostOverrideCents !== null || groupId) return null;
+  return 'price must not be null without fuelCostOverrideCents';
+}
+
+/** Checks the rules between a trip's fields. A trip that passes is safe to give to `splitTrip`. */
+export function validateTrip(trip: ValidatedTrip): string | null {
   if (!isDistanceInRange(trip.oneWayKm)) {
     return `oneWayKm must be ${LIMITS.minDistanceKm} to ${LIMITS.maxDistanceKm}, received ${trip.oneWayKm}`;
   }
   return (
     validateVehicle(trip.vehicleSnapshot) ??
-    validatePrice(trip.price, trip.currency) ??
-    validateRoles(trip)
+    validateTripPrice(trip) ??
+    validateRoles(trip) ??
+    validateRiddenDistances(trip) ??
+    validateLegs(trip)
   );
 }

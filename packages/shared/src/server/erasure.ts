@@ -1,6 +1,7 @@
+import type { Stop } from '../stops';
+
 export const DELETED_USER_NAME = 'RETIRED PLAYER';
 
-/** Replaces the coordinates of a trip for a user whom an edit has removed from it. */
 export const ERASED_COORDINATES = {
   originLat: null,
   originLng: null,
@@ -9,5 +10,18 @@ export const ERASED_COORDINATES = {
   polyline: null,
 };
 
-/** Replaces the addresses and coordinates of the trips that a deleted account created. */
-export const ERASED_PATH = { originLabel: '', destLabel: '', ...ERASED_COORDINATES };
+/** A trip as a user sees it whom an edit has removed from it. */
+export function eraseCoordinates<Trip extends { stops: Stop[] }>(trip: Trip): Trip {
+  const stops = trip.stops.map(({ label }) => ({ label, lat: null, lng: null }));
+  return { ...trip, ...ERASED_COORDINATES, stops };
+}
+
+/** Replaces the addresses, coordinates and note of the trips that a deleted account created. */
+export const ERASED_PATH = {
+  originLabel: '',
+  destLabel: '',
+  ...ERASED_COORDINATES,
+  stops: [] as Stop[],
+  legDistancesKm: null,
+  note: null,
+};

@@ -1,23 +1,26 @@
-import { isDebtRaised, type TripAmounts } from '../debts';
-import { findFormerFriendViolation, type ComparedTrip } from '../formerFriends';
+import type { CurrencyCode } from '../currencies';
+import type { TripAmounts } from '../entryAmounts';
+import { findFormerFriendViolation, isDebtRaised, type ComparedTrip } from '../formerFriends';
 import { LIMITS } from '../limits';
-import { listParticipantIds } from '../split';
+import { listParticipantIds, needsConversion, type SplitInput } from '../split';
 import { isTripAtInRange } from '../tripAt';
 import { ApiError } from './apiError';
 
 // The rules of a trip that depend on the clock or on stored data.
 
-interface CheckedTrip extends TripAmounts {
-  creatorId: string;
+/** True when `previous` has the user, and is in the same group as `version` or both are in none. */
+function isRetained(userId: string, version: TripAmounts, previous: TripAmounts): boolean {
+  const isSameGroup = (previous.groupId ?? null) === (version.groupId ?? null);
+  return isSameGroup && listParticipantIds(previous).includes(userId);
 }
 
 /** A user who cannot be tagged may remain on an edited trip, unless their net debt increases. */
 function assertRetainedParticipantAllowed(
   userId: string,
-  version: CheckedTrip,
-  previous?: CheckedTrip,
+  version: TripAmounts,
+  previous?: TripAmounts,
 ): void {
-  if (!previous || !listParticipantIds(previous).includes(userId)) {
+  if (!previous || !isRetained(userId, version, previous)) {
     throw new ApiError(
       'participant_not_friend',
       `Participant ${userId} is neither a friend nor a guest of the creator`,
@@ -43,8 +46,8 @@ export function assertTripAtInRange(tripAt: string, nowMs: number): void {
 /** `taggableIds` are the creator's friends and guests. `previous` is the version being edited. */
 export function assertParticipantsAllowed(
   taggableIds: readonly string[],
-  version: CheckedTrip,
-  previous?: CheckedTrip,
+  version: TripAmounts,
+  previous?: TripAmounts,
 ): void {
   const participantIds = listParticipantIds(version);
   if (!participantIds.includes(version.creatorId)) {
@@ -54,6 +57,53 @@ export function assertParticipantsAllowed(
     const isTaggable = userId === version.creatorId || taggableIds.includes(userId);
     if (!isTaggable) assertRetainedParticipantAllowed(userId, version, previous);
   }
+}
+
+/**
+ * For a trip in a group. `taggableIds` are its active members, without those who have blocked the
+ * creator. Anyone else may only remain on a trip that was already in the group.
+ */
+export function assertGroupParticipantsAllowed(
+  taggableIds: readonly string[],
+  version: TripAmounts,
+  previous?: TripAmounts,
+): void {
+  for (const userId of listParticipantIds(version)) {
+    if (taggableIds.includes(userId)) continue;
+    if (previous && isRetained(userId, version, previous)) continue;
+    throw new ApiError('not_group_member', `Participant ${userId} is not a member of the group`);
+  }
+}
+
+/** `trip` is the result of `applyGroupRules`. */
+export function assertGroupCostComplete(
+  trip: SplitInput,
+  group: { currency: CurrencyCode; fuelSource: string },
+): void {
+  const { price, fuelCostOverrideCents = null, convertedTotalCents = null } = trip;
+  if (group.fuelSource === 'distance' && price === null && fuelCostOverrideCents === null) {
+    throw new ApiError(
+      'validation_failed',
+      'price must not be null without fuelCostOverrideCents in a group with fuelSource=distance',
+    );
+  }
+  if (convertedTotalCents === null && needsConversion(trip, group)) {
+    throw new ApiError(
+      'conversion_required',
+      `convertedTotalCents is required for ${trip.currency} in a group in ${group.currency}`,
+    );
+  }
+}
+
+/** Checks a decline by `userId`, or its undo. */
+export function assertDeclinable(trip: ComparedTrip, userId: string): void {
+  if (userId === trip.creatorId) {
+    throw new ApiError('validation_failed', 'The creator cannot decline the trip');
+  }
+  if (trip.status === 'removed' || !listParticipantIds(trip).includes(userId)) {
+    throw new ApiError('not_found', 'The caller is not a participant of the trip');
+  }
+  if (trip.status === 'deleted') throw new ApiError('trip_deleted', 'The trip has been deleted');
 }
 
 /**

@@ -1,5 +1,13 @@
 import { getLocalHour } from '../tripAt';
-import { sortByUserId, splitTrip, type ParticipantSplit, type SplitInput } from '../split';
+import {
+  listParticipantIds,
+  sortByUserId,
+  splitEditedTrip,
+  toParticipantSplit,
+  type ParticipantSplit,
+  type SplitInput,
+  type StoredSplit,
+} from '../split';
 
 // A version is a trip as a server stores it: the request, its split and the server's own fields.
 
@@ -20,19 +28,29 @@ type Version = ServerTripFields & { participants: ParticipantSplit[] };
 
 /** What a repeated create must equal. The participants' order and the edit times are not content. */
 export function getTripContent({ updatedAt, priceTypedAt, ...content }: TripRequest): object {
-  return { ...content, participants: sortByUserId(content.participants) };
+  // A default is not content either, so that the hash of a request without the field is unchanged.
+  const participants = sortByUserId(content.participants).map((participant) =>
+    participant.shareCount === 1 ? { ...participant, shareCount: undefined } : participant,
+  );
+  return { ...content, participants };
 }
 
-/** `updatedAt` is capped at `now`, so that a fast clock cannot block later edits. */
+/**
+ * `previous` is the version being edited, whose declines last while their users remain.
+ * `updatedAt` is capped at `now`, so that a fast clock cannot block later edits.
+ */
 export function buildVersion<Input extends TripRequest>(
   { participants, priceTypedAt, ...input }: Input,
   fields: ServerTripFields,
   now: Date,
+  previous?: SplitInput & StoredSplit & { declinedUserIds: string[] },
 ) {
+  const participantIds = listParticipantIds({ participants });
   return {
     ...input,
     ...fields,
-    ...splitTrip({ ...input, participants }),
+    ...splitEditedTrip({ ...input, participants }, previous),
+    declinedUserIds: previous?.declinedUserIds.filter((id) => participantIds.includes(id)) ?? [],
     tripAtLocalHour: getLocalHour(input.tripAt),
     status: 'active' as const,
     updatedAt: new Date(Math.min(Date.parse(input.updatedAt), now.getTime())).toISOString(),
@@ -41,7 +59,7 @@ export function buildVersion<Input extends TripRequest>(
 
 /**
  * The reply for `viewerId`: names are added, and only the creator sees the vehicle and route ids.
- * A past version has no `changeSequence`.
+ * `users` has the participants and the creator. A past version has no `changeSequence`.
  */
 export function presentTrip<TripVersion extends Version, Kind>(
   version: TripVersion,
@@ -49,19 +67,22 @@ export function presentTrip<TripVersion extends Version, Kind>(
   users: ReadonlyMap<string, { displayName: string | null; kind: Kind }>,
   changeSequence = 0,
 ) {
+  function getUser(userId: string) {
+    const user = users.get(userId);
+    if (!user) throw new Error(`User ${userId} was not loaded`);
+    return { displayName: user.displayName ?? '', kind: user.kind };
+  }
   const isCreator = version.creatorId === viewerId;
   const unchangedFields: Omit<TripVersion, 'vehicleId' | 'routeId' | 'participants'> = version;
   return {
     ...unchangedFields,
     vehicleId: isCreator ? version.vehicleId : null,
     routeId: isCreator ? version.routeId : null,
-    participants: version.participants.map((participant) => {
-      const { userId, isDriver, isOneWay, shareCents, paidCents } = participant;
-      const user = users.get(userId);
-      if (!user) throw new Error(`Participant ${userId} was not loaded`);
-      const displayName = user.displayName ?? '';
-      return { userId, displayName, kind: user.kind, isDriver, isOneWay, shareCents, paidCents };
-    }),
+    creatorName: getUser(version.creatorId).displayName,
+    participants: version.participants.map((participant) => ({
+      ...toParticipantSplit(participant),
+      ...getUser(participant.userId),
+    })),
     changeSequence,
   };
 }
