@@ -71,6 +71,18 @@ describe('the price of a trip', () => {
     expect(getPriceAfter(logTrip(buildTrip('home', 3.3, -2)), logTrip(foreignTrip))).toBe(3.3);
   });
 
+  test('stands after a later trip without a price', () => {
+    expect(getPriceAfter(logTrip(FIRST_TRIP), logTrip({ ...SECOND_TRIP, price: null }))).toBe(1.5);
+  });
+
+  test.each([{ price: null }, { vehicleId: null }])(
+    'is forgotten after an edit to %j',
+    (changes) => {
+      const steps = [logTrip(FIRST_TRIP), logTrip(SECOND_TRIP), editTrip(SECOND_TRIP, changes)];
+      expect(getPriceAfter(...steps)).toBe(1.5);
+    },
+  );
+
   test('is not remembered unless it was typed', () => {
     expect(getPriceAfter(logTrip(FIRST_TRIP), logTrip(SECOND_TRIP, null))).toBe(1.5);
   });
@@ -144,6 +156,18 @@ describe('a Garage price', () => {
   test('does not replace a price that was typed later', () => {
     expect(getPriceAfter(logTrip(FIRST_TRIP), saveInGarage(1.2, getInstant(-6)))).toBe(1.5);
   });
+
+  test('stands after a later trip without a price', () => {
+    expect(getPriceAfter(logTrip(FIRST_TRIP), logTrip({ ...SECOND_TRIP, price: null }))).toBe(1.5);
+  });
+
+  test.each([{ price: null }, { vehicleId: null }])(
+    'is forgotten after an edit to %j',
+    (changes) => {
+      const steps = [logTrip(FIRST_TRIP), logTrip(SECOND_TRIP), editTrip(SECOND_TRIP, changes)];
+      expect(getPriceAfter(...steps)).toBe(1.5);
+    },
+  );
 
   test('is not remembered unless it was typed', () => {
     expect(getPriceAfter(logTrip(FIRST_TRIP), saveInGarage(1.2, null))).toBe(1.5);

@@ -45,7 +45,8 @@ export interface PricedTrip {
   status: string;
   vehicleId: string | null;
   vehicleSnapshot: { efficiencyUnit: EfficiencyUnit };
-  price: number;
+  /** A trip without a price leaves no record, so the one before it still stands. */
+  price: number | null;
   currency: CurrencyCode;
   tripAt: string;
   updatedAt: string;
@@ -144,7 +145,7 @@ export function buildTripPriceRecord(
   nowMs: number,
 ): PriceRecord | undefined {
   const { after, priceTypedAt = inferPriceTypedAt(change) } = change;
-  if (after.status !== 'active') return undefined;
+  if (after.status !== 'active' || after.price === null) return undefined;
   const price = getTripPrice(after);
   const keptTypedAt = storedRecord && isSamePrice(storedRecord, price) && storedRecord.typedAt;
   const typedAt = priceTypedAt ? getEarlierInstant(priceTypedAt, nowMs) : keptTypedAt;

@@ -1,9 +1,15 @@
 import { expect, test } from 'vitest';
-import { applyTripToUsualTrip, isSameUsualTrip, toUsualTrip } from './usualTrip';
+import {
+  applyTripToUsualTrip,
+  isSameUsualTrip,
+  replaceUsualTripUser,
+  toUsualTrip,
+} from './usualTrip';
 
-const DRIVER = { userId: 'a', isDriver: true, isOneWay: false };
-const RIDER = { userId: 'b', isDriver: false, isOneWay: false };
+const DRIVER = { userId: 'a', isDriver: true, isOneWay: false, riddenKm: null, shareCount: 1 };
+const RIDER = { userId: 'b', isDriver: false, isOneWay: false, riddenKm: null, shareCount: 1 };
 const USUAL_TRIP = {
+  groupId: null,
   vehicleId: 'car',
   isReturn: true,
   currency: 'USD',
@@ -38,4 +44,36 @@ test('a later trip does not change the usual trip', () => {
 
 test('a trip on another route is ignored', () => {
   expect(applyTripToUsualTrip({ id: 'other', usualTrip: null }, TRIP)).toBeNull();
+});
+
+test('a usual trip stored without the newer options gets their defaults', () => {
+  const { groupId, ...stored } = USUAL_TRIP;
+  const participants = [
+    { userId: 'a', isDriver: true, isOneWay: false },
+    { userId: 'b', isDriver: false, isOneWay: false },
+  ];
+  expect(toUsualTrip({ ...stored, participants })).toEqual(USUAL_TRIP);
+});
+
+test.each([
+  { groupId: 'group' },
+  { participants: [DRIVER, { ...RIDER, riddenKm: 12 }] },
+  { participants: [DRIVER, { ...RIDER, shareCount: 2 }] },
+])('%j is a difference', (changes) => {
+  expect(isSameUsualTrip({ ...TRIP, ...changes }, USUAL_TRIP)).toBe(false);
+});
+
+test('a replaced user passes on their role and their payments', () => {
+  expect(replaceUsualTripUser(USUAL_TRIP, 'a', 'c')).toMatchObject({
+    participants: [RIDER, { ...DRIVER, userId: 'c' }],
+    payerIds: ['b', 'c'],
+    extraCosts: [{ payerId: 'c' }],
+  });
+});
+
+test('a rider who replaces the driver is listed once, as the driver', () => {
+  expect(replaceUsualTripUser(USUAL_TRIP, 'a', 'b')).toMatchObject({
+    participants: [{ ...DRIVER, userId: 'b' }],
+    payerIds: ['b'],
+  });
 });
