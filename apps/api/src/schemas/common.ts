@@ -37,6 +37,11 @@ export const userSummarySchema = defineComponent(
   z.object({ id: z.string(), displayName: z.string() }),
 );
 
+export const knownUserSchema = defineComponent(
+  'KnownUser',
+  z.object({ ...userSummarySchema.shape, kind: userKindSchema }),
+);
+
 /** A whole number in a reply. `z.int()` would put its bounds in the OpenAPI file. */
 export const integerSchema = z.number();
 
@@ -89,4 +94,5 @@ export const writeHeadersSchema = z.looseObject({ 'idempotency-key': idSchema.op
 export const NO_CONTENT = { 204: z.null().describe('No content') };
 
 export type UserKind = z.output<typeof userKindSchema>;
+export type KnownUser = z.output<typeof knownUserSchema>;
 export type UserSummary = z.output<typeof userSummarySchema>;

@@ -26,6 +26,7 @@ export interface LockedUser {
   kind: UserKind;
   displayName: string | null;
   guestOwnerId: string | null;
+  guestGroupId: string | null;
   guestRemovedAt: Date | null;
 }
 
@@ -56,6 +57,7 @@ const selectUsersForUpdate = defineQuery((db) =>
       kind: users.kind,
       displayName: users.displayName,
       guestOwnerId: users.guestOwnerId,
+      guestGroupId: users.guestGroupId,
       guestRemovedAt: users.guestRemovedAt,
     })
     .from(users)

@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { cents, currencyCode, instant, writeSequence } from './columns';
+import { groups } from './groups';
 import { pairColumns, userReference } from './users';
 
 /** Every pair that has shared a trip or an overpayment, with the number of their active trips. */
@@ -46,12 +47,17 @@ export const userBalances = pgView('user_balances', {
   sql`select user_a as user_id, user_b as other_user_id, currency, net_cents from balances union all select user_b, user_a, currency, -net_cents from balances`,
 );
 
+const IS_OUTSIDE_GROUPS = sql`group_id is null`;
+const IS_IN_GROUP = sql`group_id is not null`;
+
 export const settlements = pgTable(
   'settlements',
   {
     id: uuid().primaryKey(),
     /** Assigned while both users are locked, so it orders a pair's settlements exactly. */
     sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    /** A group's settlement moves its members' nets, and no balance. */
+    groupId: uuid().references(() => groups.id),
     fromUser: userReference().notNull(),
     toUser: userReference().notNull(),
     userA: uuid()
@@ -73,16 +79,18 @@ export const settlements = pgTable(
     changeSequence: writeSequence(),
   },
   (table) => [
-    index().on(table.userA, table.userB, table.currency, table.sequence),
-    index().on(table.userA, table.userB, table.paidAt, table.id),
-    index().on(table.userA, table.createdAt),
-    index().on(table.userB, table.createdAt),
-    index().on(table.userA, table.changeSequence),
-    index().on(table.userB, table.changeSequence),
+    index().on(table.userA, table.userB, table.currency, table.sequence).where(IS_OUTSIDE_GROUPS),
+    index().on(table.userA, table.userB, table.paidAt, table.id).where(IS_OUTSIDE_GROUPS),
+    index().on(table.userA, table.createdAt).where(IS_OUTSIDE_GROUPS),
+    index().on(table.userB, table.createdAt).where(IS_OUTSIDE_GROUPS),
+    index().on(table.userA, table.changeSequence).where(IS_OUTSIDE_GROUPS),
+    index().on(table.userB, table.changeSequence).where(IS_OUTSIDE_GROUPS),
+    index().on(table.groupId, table.userA, table.userB, table.sequence).where(IS_IN_GROUP),
+    index().on(table.groupId, table.paidAt, table.id).where(IS_IN_GROUP),
+    index().on(table.groupId, table.createdAt).where(IS_IN_GROUP),
+    index().on(table.groupId, table.changeSequence).where(IS_IN_GROUP),
     check('settlements_positive_amount', sql`amount_cents > 0`),
     check('settlements_two_users', sql`from_user <> to_user`),
-    check('settlements_created_by_party', sql`created_by in (from_user, to_user)`),
-    check('settlements_voided_by_party', sql`voided_by in (from_user, to_user)`),
     check('settlements_void_complete', sql`(voided_at is null) = (voided_by is null)`),
   ],
 );

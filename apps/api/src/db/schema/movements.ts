@@ -10,6 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { cents, currencyCode, instant } from './columns';
+import { groupMembers } from './groups';
 import { balances, settlements } from './ledger';
 import { trips } from './trips';
 import { userReference } from './users';
@@ -20,6 +21,14 @@ export const ledgerEventReason = pgEnum('ledger_event_reason', [
   'trip_deleted',
   'settlement_recorded',
   'settlement_voided',
+  'trip_declined',
+  'trip_undeclined',
+  'expense_created',
+  'expense_edited',
+  'expense_deleted',
+  'expense_declined',
+  'expense_undeclined',
+  'guest_claimed',
 ]);
 
 /** Who did what to which record. An event that changed no balance has no movements. */
@@ -32,6 +41,8 @@ export const ledgerEvents = pgTable(
     reason: ledgerEventReason().notNull(),
     tripId: uuid().references(() => trips.id, { onDelete: 'cascade' }),
     settlementId: uuid().references(() => settlements.id, { onDelete: 'cascade' }),
+    expenseId: uuid(),
+    guestId: userReference(),
     createdAt: instant().notNull().defaultNow(),
   },
   (table) => [
@@ -41,7 +52,13 @@ export const ledgerEvents = pgTable(
     index()
       .on(table.settlementId)
       .where(sql`settlement_id is not null`),
-    check('ledger_events_one_record', sql`num_nonnulls(trip_id, settlement_id) = 1`),
+    index()
+      .on(table.expenseId)
+      .where(sql`expense_id is not null`),
+    check(
+      'ledger_events_one_record',
+      sql`num_nonnulls(trip_id, settlement_id, expense_id, guest_id) = 1`,
+    ),
   ],
 );
 
@@ -66,5 +83,28 @@ export const balanceMovements = pgTable(
       foreignColumns: [balances.userA, balances.userB, balances.currency],
     }).onDelete('cascade'),
     check('balance_movements_nonzero', sql`net_cents <> 0`),
+  ],
+);
+
+/** What an event added to `groupMembers.netCents`. A net is the sum of its movements. */
+export const groupMovements = pgTable(
+  'group_movements',
+  {
+    eventId: bigint({ mode: 'number' })
+      .notNull()
+      .references(() => ledgerEvents.id, { onDelete: 'cascade' }),
+    groupId: uuid().notNull(),
+    userId: uuid().notNull(),
+    netCents: cents().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.userId, table.eventId] }),
+    index().on(table.eventId),
+    foreignKey({
+      name: 'group_movements_member_fk',
+      columns: [table.groupId, table.userId],
+      foreignColumns: [groupMembers.groupId, groupMembers.userId],
+    }).onDelete('cascade'),
+    check('group_movements_nonzero', sql`net_cents <> 0`),
   ],
 );

@@ -1,13 +1,12 @@
 import type { CurrencyCode, Debt } from '@pitsplit/shared';
 import { sql } from 'drizzle-orm';
 import { defineQuery } from '../../db/client';
-import { balanceMovements, balances, ledgerEvents } from '../../db/schema';
+import { balanceMovements, balances } from '../../db/schema';
 import { orderPair, type Pair } from '../pairs';
 import type { Write } from '../writes';
+import { createEventInsert, getEventValues, type MovementCause } from './events';
 
-export type MovementCause =
-  | { reason: 'trip_created' | 'trip_edited' | 'trip_deleted'; tripId: string }
-  | { reason: 'settlement_recorded' | 'settlement_voided'; settlementId: string };
+export type { MovementCause };
 
 export interface CurrencyDebt extends Debt {
   currency: CurrencyCode;
@@ -15,9 +14,12 @@ export interface CurrencyDebt extends Debt {
 
 type Movement = Omit<typeof balanceMovements.$inferInsert, 'eventId'>;
 
-/** A pair without an account has no ledger, because no one could read or settle it. */
+/** A pair has a ledger only while an account can read it, as a party or as a guest's owner. */
 export function hasLedger({ lockedUsers }: Write, { userA, userB }: Pair): boolean {
-  return [userA, userB].some((id) => lockedUsers.get(id)?.kind === 'account');
+  return [userA, userB].some((id) => {
+    const user = lockedUsers.get(id);
+    return user?.kind === 'account' || Boolean(user?.guestOwnerId);
+  });
 }
 
 /** One movement for each balance that `debts` change. */
@@ -38,17 +40,7 @@ const insertMovements = defineQuery((db) => {
     ${sql.placeholder('usersA')}::uuid[], ${sql.placeholder('usersB')}::uuid[],
     ${sql.placeholder('currencies')}::text[], ${sql.placeholder('netAmounts')}::bigint[]
   ) as movement`;
-  const event = db.$with('event').as(
-    db
-      .insert(ledgerEvents)
-      .values({
-        actorId: sql.placeholder('actorId'),
-        reason: sql.placeholder('reason'),
-        tripId: sql.placeholder('tripId'),
-        settlementId: sql.placeholder('settlementId'),
-      })
-      .returning({ id: ledgerEvents.id }),
-  );
+  const event = createEventInsert(db);
   const movedBalances = db.$with('moved_balances').as(
     db
       .insert(balances)
@@ -76,10 +68,7 @@ export async function moveBalances(
 ): Promise<void> {
   const movements = sumByBalance(debts).filter((pair) => hasLedger(write, pair));
   await insertMovements(write.tx).execute({
-    actorId: write.userId,
-    tripId: null,
-    settlementId: null,
-    ...cause,
+    ...getEventValues(write, cause),
     usersA: movements.map(({ userA }) => userA),
     usersB: movements.map(({ userB }) => userB),
     currencies: movements.map(({ currency }) => currency),

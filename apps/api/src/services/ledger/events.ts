@@ -1,0 +1,34 @@
+import { sql } from 'drizzle-orm';
+import type { Queryable } from '../../db/client';
+import { ledgerEvents } from '../../db/schema';
+import type { Write } from '../writes';
+
+type EntryAction = 'created' | 'edited' | 'deleted' | 'declined' | 'undeclined';
+
+export type MovementCause =
+  | { reason: `trip_${EntryAction}`; tripId: string }
+  | { reason: `expense_${EntryAction}`; expenseId: string }
+  | { reason: 'settlement_recorded' | 'settlement_voided'; settlementId: string }
+  | { reason: 'guest_claimed'; guestId: string };
+
+/** A common table expression that inserts an event. `getEventValues` fills its placeholders. */
+export function createEventInsert(db: Queryable) {
+  return db.$with('event').as(
+    db
+      .insert(ledgerEvents)
+      .values({
+        actorId: sql.placeholder('actorId'),
+        reason: sql.placeholder('reason'),
+        tripId: sql.placeholder('tripId'),
+        expenseId: sql.placeholder('expenseId'),
+        settlementId: sql.placeholder('settlementId'),
+        guestId: sql.placeholder('guestId'),
+      })
+      .returning({ id: ledgerEvents.id }),
+  );
+}
+
+export function getEventValues({ userId }: Write, cause: MovementCause) {
+  const records = { tripId: null, expenseId: null, settlementId: null, guestId: null };
+  return { actorId: userId, ...records, ...cause };
+}
