@@ -5,7 +5,11 @@ let extra, infoPlist, entitlements, manifest, androidStrings;
 beforeAll(() => {
   const output = execSync('npx expo config --type introspect --json', {
     cwd: __dirname,
-    env: { ...process.env, ANDROID_GOOGLE_MAPS_API_KEY: 'test-map-key' },
+    env: {
+      ...process.env,
+      ANDROID_GOOGLE_MAPS_API_KEY: 'test-map-key',
+      EXPO_PUBLIC_API_URL: 'https://api.example.com/',
+    },
     encoding: 'utf8',
   });
   const config = JSON.parse(output);
@@ -47,8 +51,23 @@ test('iOS has usage descriptions only for foreground location and the linked Cor
   ]);
 });
 
-test('iOS has no entitlement', () => {
-  expect(entitlements).toEqual({});
+test("iOS's only entitlement opens links on the API's host", () => {
+  expect(entitlements).toEqual({
+    'com.apple.developer.associated-domains': ['applinks:api.example.com'],
+  });
+});
+
+test("Android verifies invite links on the API's host", () => {
+  const filters = manifest.application[0].activity[0]['intent-filter'];
+  expect(filters.find(({ $ }) => $?.['android:autoVerify']).data).toEqual([
+    {
+      $: {
+        'android:scheme': 'https',
+        'android:host': 'api.example.com',
+        'android:pathPrefix': '/invite/',
+      },
+    },
+  ]);
 });
 
 test('iOS has no background mode', () => {

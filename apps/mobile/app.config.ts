@@ -5,6 +5,9 @@ const APPLICATION_ID = 'app.pitsplit';
 
 const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
 
+/** Both platforms verify links only for an https host on the default port, at the host's root. */
+const inviteLinkHost = /^https:\/\/([^/:]+)\/*$/.exec(process.env.EXPO_PUBLIC_API_URL ?? '')?.[1];
+
 const config: ExpoConfig = {
   name: 'PitSplit',
   slug: 'pitsplit',
@@ -17,6 +20,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: inviteLinkHost ? [`applinks:${inviteLinkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // Only a development server on the local network may use plain HTTP.
@@ -29,6 +33,16 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    intentFilters: inviteLinkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: inviteLinkHost, pathPrefix: '/invite/' },
+          },
+        ]
+      : undefined,
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -6,6 +6,14 @@ function parseTrustProxy(value: string): boolean | string {
 
 const engineUrlSchema = z.url({ protocol: /^https?$/ }).optional();
 
+const storeUrlSchema = z.url({ protocol: /^https$/ }).optional();
+
+const fingerprintListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((fingerprint) => fingerprint.trim().toUpperCase()))
+  .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'Expected SHA-256 as AA:BB:…')))
+  .optional();
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   HOST: z.string().default('127.0.0.1'),
@@ -19,6 +27,17 @@ const environmentSchema = z.object({
     .default('loopback'),
   OPERATOR_NAME: z.string().trim().min(1).optional(),
   SUPPORT_CONTACT: z.email().optional(),
+  APP_STORE_URL: storeUrlSchema,
+  PLAY_STORE_URL: storeUrlSchema,
+  APPLICATION_ID: z
+    .string()
+    .regex(/^[\w-]+(\.[\w-]+)+$/, 'Expected a reverse domain name')
+    .default('app.pitsplit'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'Expected 10 upper-case letters and digits')
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema,
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
 });
@@ -39,6 +58,11 @@ export function loadConfig(environment: Record<string, string | undefined>) {
     trustProxy: data.TRUST_PROXY,
     operatorName: data.OPERATOR_NAME,
     supportContact: data.SUPPORT_CONTACT,
+    appStoreUrl: data.APP_STORE_URL,
+    playStoreUrl: data.PLAY_STORE_URL,
+    applicationId: data.APPLICATION_ID,
+    appleTeamId: data.APPLE_TEAM_ID,
+    androidCertificateFingerprints: data.ANDROID_CERTIFICATE_FINGERPRINTS,
     rateLimitMultiplier: data.RATE_LIMIT_MULTIPLIER,
     logLevel: data.LOG_LEVEL,
   };

@@ -16,18 +16,37 @@ export function generateCode(length: number, getRandomIndex: (count: number) => 
   ).join('');
 }
 
-function parseCode(text: string, expectedLength: number): ParseResult<string> {
+function parseCodeCharacters(text: string): ParseResult<string> {
   const code = text
     .normalize('NFKC')
-    .replace(/[\s\u2010-\u2015-]/g, '')
+    .replace(/[\s\u2010-\u2015\p{Cf}-]/gu, '')
     .toUpperCase();
-  if (code === '') return rejectInput(`Enter the ${expectedLength}-character code.`);
   if (/[IO01]/.test(code)) return rejectInput('Codes never use I, O, 0 or 1. Check it again.');
   if (/[^A-Z2-9]/.test(code)) return rejectInput('Codes use only letters and the digits 2 to 9.');
-  if (code.length !== expectedLength) {
-    return rejectInput(`A code has ${expectedLength} characters. This has ${code.length}.`);
-  }
   return acceptValue(code);
+}
+
+function parseCode(text: string, expectedLength: number): ParseResult<string> {
+  const result = parseCodeCharacters(text);
+  if (!result.ok || result.value.length === expectedLength) return result;
+  return rejectInput(
+    result.value === ''
+      ? `Enter the ${expectedLength}-character code.`
+      : `A code has ${expectedLength} characters. This has ${result.value.length}.`,
+  );
+}
+
+/** A friend's, a group's or a claim code. Its length tells which. */
+export function parseAnyInviteCode(text: string): ParseResult<string> {
+  const result = parseCodeCharacters(text);
+  if (!result.ok) return result;
+  const { length } = result.value;
+  if ([INVITE_CODE_LENGTH, JOIN_CODE_LENGTH, CLAIM_CODE_LENGTH].includes(length)) return result;
+  return rejectInput(
+    length === 0
+      ? 'Enter a code, or paste an invite.'
+      : `A friend’s code has ${INVITE_CODE_LENGTH} characters, and a group’s has ${JOIN_CODE_LENGTH}. This has ${length}.`,
+  );
 }
 
 export function parseInviteCode(text: string): ParseResult<string> {

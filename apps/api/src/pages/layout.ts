@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { FastifyReply } from 'fastify';
 import type { Config } from '../config';
 import { html, type Html } from './html';
 import { STYLESHEET } from './stylesheet';
@@ -6,7 +7,7 @@ import { STYLESHEET } from './stylesheet';
 export type Operator = Pick<Config, 'operatorName' | 'supportContact'>;
 
 /** Allows the inline stylesheet and nothing else: no script, image, font or frame. */
-export const CONTENT_SECURITY_POLICY = [
+const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   `style-src 'sha256-${createHash('sha256').update(STYLESHEET).digest('base64')}'`,
   "base-uri 'none'",
@@ -40,8 +41,16 @@ function renderContactSection({ operatorName, supportContact }: Operator): Html 
   </section>`;
 }
 
-/** Links are relative, so that they also work when a proxy serves the API under a path prefix. */
-export function renderPage(title: string, content: Html, operator: Operator): string {
+/**
+ * Links are relative, so that they also work when a proxy serves the API under a path prefix.
+ * `rootPath` leads from the page to the API's root.
+ */
+export function renderPage(
+  title: string,
+  content: Html,
+  operator: Operator,
+  rootPath = '',
+): string {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -57,9 +66,16 @@ export function renderPage(title: string, content: Html, operator: Operator): st
           ${content} ${renderContactSection(operator)}
         </main>
         <footer>
-          <a href="privacy">Privacy policy</a>
-          <a href="account-deletion">Delete your account</a>
+          <a href="${rootPath}privacy">Privacy policy</a>
+          <a href="${rootPath}account-deletion">Delete your account</a>
         </footer>
       </body>
     </html>`.markup;
+}
+
+export function sendPage(reply: FastifyReply, page: string): FastifyReply {
+  return reply
+    .type('text/html; charset=utf-8')
+    .header('content-security-policy', CONTENT_SECURITY_POLICY)
+    .send(page);
 }

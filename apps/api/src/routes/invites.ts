@@ -1,3 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { inviteLinkRoutes } from './invite-links';
 
-export const inviteRoutes: FastifyPluginAsyncZod = async () => {};
+export const inviteRoutes: FastifyPluginAsyncZod = async (app) => {
+  await app.register(inviteLinkRoutes);
+};

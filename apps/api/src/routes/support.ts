@@ -1,6 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { ACCOUNT_DELETION_GUIDE } from '../pages/account-deletion';
-import { CONTENT_SECURITY_POLICY, renderPage } from '../pages/layout';
+import { renderPage, sendPage } from '../pages/layout';
 import { PRIVACY_POLICY } from '../pages/privacy-policy';
 import { PUBLIC_ROUTE } from '../plugins/authentication';
 import { supportSchema } from '../schemas/support';
@@ -23,10 +23,7 @@ export const supportRoutes: FastifyPluginAsyncZod = async (app) => {
     const page = renderPage(title, content, app.config);
     // The pages are for browsers, so the OpenAPI file and the app's generated client omit them.
     app.get(path, { schema: { ...PUBLIC_ROUTE, hide: true } }, (_request, reply) =>
-      reply
-        .type('text/html; charset=utf-8')
-        .header('content-security-policy', CONTENT_SECURITY_POLICY)
-        .send(page),
+      sendPage(reply, page),
     );
   }
 };

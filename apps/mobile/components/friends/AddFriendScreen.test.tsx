@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { buildInviteMessage } from '@/lib/invite/inviteLink';
 import { buildErrorResponse } from '@/test/fakeApi';
 import { BEA } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
@@ -17,7 +16,7 @@ async function submitCode(text, reply) {
   return view;
 }
 
-test.each(['k7q m2y', 'K7Q-M2Y', buildInviteMessage('K7QM2Y')])(
+test.each(['k7q m2y', 'K7Q-M2Y', 'https://api.example.com/invite/K7QM2Y'])(
   'sends %j as a code',
   async (text) => {
     const { api } = await submitCode(text, { user: BEA });
@@ -70,7 +69,7 @@ test('shares the code with its link', async () => {
   const { user, adapters } = await renderScreen(AddFriendScreen);
   await user.press(await screen.findByRole('button', { name: 'Share invite code' }));
   expect(adapters.sharing.shareText).toHaveBeenCalledWith(
-    expect.stringContaining('pitsplit://invite/K7QM2X'),
+    expect.stringMatching(/\nhttps?:\/\/.+\/invite\/K7QM2X$/),
   );
 });
 

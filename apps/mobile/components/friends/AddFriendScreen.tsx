@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import type { UserSummary } from '@/lib/api/generated';
+import { useProfile } from '@/lib/queries/profile';
 import { FriendCodeField } from './FriendCodeField';
 import { FriendJoinedScreen } from './FriendJoinedScreen';
 import { InviteCodePanel } from './InviteCodePanel';
@@ -13,6 +14,7 @@ import { useAddFriendForm } from './useAddFriendForm';
 export function AddFriendScreen() {
   const { code } = useLocalSearchParams<{ code?: string }>();
   const [addedFriend, setAddedFriend] = useState<UserSummary | null>(null);
+  const ownCode = useProfile().data?.inviteCode;
   const form = useAddFriendForm(setAddedFriend, code);
 
   function startOver() {
@@ -28,7 +30,7 @@ export function AddFriendScreen() {
     >
       <FriendCodeField form={form} />
       <InviteCodePanel />
-      <InviteQrCard />
+      {ownCode && <InviteQrCard code={ownCode} />}
     </Screen>
   );
 }

@@ -1,11 +1,9 @@
-import { InviteCodeTiles } from '@/components/arcade/InviteCodeTiles';
-import { CopyShareButtons } from '@/components/sharing/CopyShareButtons';
 import type { Action } from '@/components/ui/action';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SkeletonCard } from '@/components/ui/Skeleton';
 import { useProfile } from '@/lib/queries/profile';
-import { buildInviteMessage } from '@/lib/invite/inviteLink';
+import { ShareCodePanel } from './ShareCodePanel';
 
 function InviteCodeContent() {
   const { data: profile, isFetched } = useProfile();
@@ -18,14 +16,11 @@ function InviteCodeContent() {
     );
   }
   return (
-    <>
-      <InviteCodeTiles code={code} />
-      <CopyShareButtons
-        subject="invite code"
-        textToCopy={code}
-        textToShare={buildInviteMessage(code)}
-      />
-    </>
+    <ShareCodePanel
+      code={code}
+      subject="invite code"
+      invitation="Split fuel with me on PitSplit."
+    />
   );
 }
 

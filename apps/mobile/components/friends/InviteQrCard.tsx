@@ -2,18 +2,23 @@ import { StyleSheet } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { QrCode } from '@/components/ui/QrCode';
-import { useProfile } from '@/lib/queries/profile';
-import { buildInviteLink } from '@/lib/invite/inviteLink';
+import { useInviteLink } from '@/lib/invite/useInviteLink';
 import { spacing } from '@/lib/theme/tokens';
 
-export function InviteQrCard() {
-  const code = useProfile().data?.inviteCode;
-  if (!code) return null;
+interface InviteQrCardProps {
+  code: string;
+  caption?: string;
+}
+
+export function InviteQrCard({
+  code,
+  caption = 'Anyone can scan this with their phone’s camera.',
+}: InviteQrCardProps) {
   return (
     <Card glow style={styles.card}>
-      <QrCode value={buildInviteLink(code)} label="QR code of your invite" />
+      <QrCode value={useInviteLink(code)} label="QR code of the invite" />
       <BodyText size={13} tone="muted" align="center">
-        A friend with PitSplit can scan this with their phone’s camera.
+        {caption}
       </BodyText>
     </Card>
   );

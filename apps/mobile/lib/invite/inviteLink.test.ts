@@ -1,19 +1,21 @@
 import { buildInviteLink, buildInviteMessage, normalizeInviteInput } from './inviteLink';
 
-test.each([
-  ['a link', buildInviteLink('K7QM2X')],
-  ['a link in lower case', 'pitsplit://invite/k7qm2x'],
-  ['the whole message', buildInviteMessage('K7QM2X')],
-  ['the message without its link', buildInviteMessage('K7QM2X').split('\n')[0]],
-  ['the message without its line break', buildInviteMessage('K7QM2X').replace('\n', '')],
-])('reduces %s to the code', (_description, text) => {
-  expect(normalizeInviteInput(text)).toBe('K7QM2X');
+describe.each(['K7QM2X', 'K7QM2XAB', 'K7QM2XAB'.repeat(3)])('the code %s', (code) => {
+  const link = buildInviteLink('https://api.example.com', code);
+  const message = buildInviteMessage('Join Alps on PitSplit.', code, link);
+
+  test.each([
+    ['a link', link],
+    ['a link with a query string', `${link}?utm_source=chat`],
+    ['an app link in lower case', `pitsplit://invite/${code.toLowerCase()}`],
+    ['the whole message', message],
+    ['the message without its link', message.split('\n')[0]],
+    ['the message without its line break', message.replace('\n', '')],
+  ])('is extracted from %s', (_description, text) => {
+    expect(normalizeInviteInput(text)).toBe(code);
+  });
 });
 
 test('changes only the case of typed text', () => {
   expect(normalizeInviteInput('k7q-m2x ')).toBe('K7Q-M2X ');
-});
-
-test('does not truncate a longer code to six characters', () => {
-  expect(normalizeInviteInput('pitsplit://invite/K7QM2XY')).not.toBe('K7QM2X');
 });

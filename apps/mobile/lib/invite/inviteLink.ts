@@ -1,16 +1,17 @@
-const INVITE_LINK_PREFIX = 'pitsplit://invite/';
-const EMBEDDED_CODE_PATTERN = /(?:pitsplit:\/\/invite\/|invite code is\s+)([a-z0-9]{6})\b/i;
+const LINKED_CODE_PATTERN = /\/invite\/([a-z0-9]+)/i;
+const NAMED_CODE_PATTERN = /invite code is\s+([a-z0-9]+)/i;
 
-export function buildInviteLink(code: string): string {
-  return `${INVITE_LINK_PREFIX}${code}`;
+export function buildInviteLink(apiUrl: string, code: string): string {
+  return `${apiUrl}/invite/${code}`;
 }
 
-/** Names the code as well as the link, since some chat apps do not make app links tappable. */
-export function buildInviteMessage(code: string): string {
-  return `Split fuel with me on PitSplit. My invite code is ${code}\n${buildInviteLink(code)}`;
+/** Names the code as well as the link, for someone who types it into the app. */
+export function buildInviteMessage(invitation: string, code: string, link: string): string {
+  return `${invitation} The invite code is ${code}\n${link}`;
 }
 
 /** Upper-cases typed text, and reduces a pasted invite link or message to its code. */
 export function normalizeInviteInput(text: string): string {
-  return (EMBEDDED_CODE_PATTERN.exec(text)?.[1] ?? text).toUpperCase();
+  const match = LINKED_CODE_PATTERN.exec(text) ?? NAMED_CODE_PATTERN.exec(text);
+  return (match?.[1] ?? text).toUpperCase();
 }
