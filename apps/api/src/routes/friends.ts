@@ -2,7 +2,8 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { getClientAddress } from '../plugins/rate-limit';
 import { addedFriendSchema, friendInputSchema } from '../schemas/accounts';
 import { NO_CONTENT, userIdParamsSchema } from '../schemas/common';
-import { addFriend, removeFriend } from '../services/friends';
+import { addContactAsFriend, addFriend, removeFriend } from '../services/friends';
+import { CREATE_SCHEMA, getWriter } from './write-request';
 
 export const friendRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
@@ -16,6 +17,21 @@ export const friendRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async (request) => ({
       user: await addFriend(app.db, request.userId, request.body.code, getClientAddress(request)),
+    }),
+  );
+
+  app.post(
+    '/friends/:userId',
+    {
+      schema: {
+        ...CREATE_SCHEMA,
+        operationId: 'addContactAsFriend',
+        params: userIdParamsSchema,
+        response: { 200: addedFriendSchema },
+      },
+    },
+    async (request) => ({
+      user: await addContactAsFriend(app.db, getWriter(request), request.params.userId),
     }),
   );
 

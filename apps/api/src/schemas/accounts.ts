@@ -1,7 +1,8 @@
-import { parseInviteCode, parseRecoveryCode } from '@pitsplit/shared';
+import { LIMITS, parseInviteCode, parseRecoveryCode } from '@pitsplit/shared';
 import { z } from 'zod';
 import {
   createParsedSchema,
+  createTextSchema,
   currencySchema,
   defineComponent,
   displayNameSchema,
@@ -32,6 +33,7 @@ export const profileSchema = defineComponent(
     inviteCode: z.string().nullable(),
     distanceUnit: distanceUnitSchema,
     currency: currencySchema,
+    paymentDetails: z.string().nullable(),
     hasRecoveryCode: z.boolean(),
     createdAt: z.string(),
   }),
@@ -43,6 +45,11 @@ export const profileInputSchema = defineComponent(
     displayName: displayNameSchema.optional(),
     distanceUnit: distanceUnitSchema.optional(),
     currency: currencySchema.optional(),
+    /** Null or an empty text removes them. */
+    paymentDetails: createTextSchema(LIMITS.paymentDetailsLength)
+      .transform((text) => text || null)
+      .nullable()
+      .optional(),
   }),
 );
 

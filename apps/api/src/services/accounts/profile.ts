@@ -30,6 +30,7 @@ export async function getProfile(db: Queryable, userId: string): Promise<Profile
     inviteCode: user.inviteCode,
     distanceUnit: user.distanceUnit,
     currency: user.currency,
+    paymentDetails: user.paymentDetails,
     hasRecoveryCode: user.recoveryCodeHash !== null,
     createdAt: user.createdAt.toISOString(),
   };
@@ -52,7 +53,10 @@ async function publishRename(write: Write): Promise<void> {
 export function updateProfile(db: Database, userId: string, input: ProfileInput): Promise<Profile> {
   const { displayName } = input;
   const hasName = displayName !== undefined;
-  const otherUserIds = hasName ? (source: Queryable) => listWithContacts(source, [userId]) : [];
+  const isSeenByContacts = hasName || input.paymentDetails !== undefined;
+  const otherUserIds = isSeenByContacts
+    ? (source: Queryable) => listWithContacts(source, [userId])
+    : [];
 
   return runWrite(db, { userId, resource: 'profile' }, otherUserIds, async (write) => {
     const { tx, lockedUsers } = write;

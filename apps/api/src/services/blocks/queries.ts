@@ -36,6 +36,14 @@ export async function listBlockerIds(
   return rows.map(({ id }) => id);
 }
 
+export async function hasBlocked(
+  db: Queryable,
+  blockerId: string,
+  blockedId: string,
+): Promise<boolean> {
+  return (await listBlockerIds(db, blockedId, [blockerId])).length > 0;
+}
+
 /** Deletes the blocks by and against `userId`. */
 export async function eraseBlocks(tx: Transaction, userId: string): Promise<void> {
   await tx.delete(blocks).where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));

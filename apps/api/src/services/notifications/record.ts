@@ -6,11 +6,12 @@ import {
   type NotificationType,
   type Payment,
 } from '@pitsplit/shared';
-import { eq, max, not, sql } from 'drizzle-orm';
+import { eq, not, sql } from 'drizzle-orm';
 import { defineQuery, type Transaction } from '../../db/client';
 import { notifications } from '../../db/schema';
 import { matchBlock } from '../blocks/queries';
 import type { Write } from '../writes';
+import { selectLastNotificationId } from './read-position';
 
 interface NewNotification {
   userId: string;
@@ -23,14 +24,11 @@ interface NewNotification {
 const insertNotifications = defineQuery((db) => {
   const actorId = sql`${sql.placeholder('actorId')}::uuid`;
   const recipientId = sql`item."userId"`;
-  const lastId = db
-    .select({ id: max(notifications.id) })
-    .from(notifications)
-    .where(eq(notifications.userId, recipientId));
+  const lastId = selectLastNotificationId(db, recipientId);
   return db
     .insert(notifications)
     .select(
-      sql`select ${recipientId}, coalesce(${lastId}, 0) + 1, item.type, ${actorId},
+      sql`select ${recipientId}, ${lastId} + 1, item.type, ${actorId},
           item."subjectId", item."groupId", item.changes, clock_timestamp()
         from jsonb_to_recordset(${sql.placeholder('items')}::jsonb)
           as item("userId" uuid, type text, "subjectId" uuid, "groupId" uuid, changes jsonb)
