@@ -1,6 +1,7 @@
 import { allocateCents } from './allocate';
 import type { CurrencyCode } from './currencies';
 import { passDeclinedAmounts } from './entryAmounts';
+import type { GroupContribution } from './groups';
 import { sortByUserId } from './split';
 
 export const EXPENSE_KINDS = ['fuel', 'toll', 'parking', 'ferry', 'rental', 'other'] as const;
@@ -54,6 +55,11 @@ export interface ExpenseVersion extends ExpenseRequest {
   status: 'active' | 'deleted';
   changedAt: string | null;
 }
+
+type ExpenseAmounts = Pick<
+  ExpenseVersion,
+  'amountCents' | 'convertedTotalCents' | 'payerId' | 'shares' | 'creatorId' | 'declinedUserIds'
+>;
 
 /** Splits the absolute amount, and reverses each sign for a refund. `0 - cents` is never -0. */
 function allocateSignedCents(totalCents: number, weights: readonly number[]): number[] {
@@ -133,12 +139,7 @@ export function getExpenseTotalCents(expense: Omit<ExpenseSplitInput, 'shares'>)
 }
 
 /** What each user paid and owes, in the group's currency, after declines. It ignores `status`. */
-export function listExpenseAmounts(
-  expense: Pick<
-    ExpenseVersion,
-    'amountCents' | 'convertedTotalCents' | 'payerId' | 'shares' | 'creatorId' | 'declinedUserIds'
-  >,
-) {
+export function listExpenseAmounts(expense: ExpenseAmounts) {
   const amounts = listExpenseParticipantIds(expense).map((userId) => {
     const share = expense.shares.find((item) => item.userId === userId);
     return {
@@ -148,6 +149,11 @@ export function listExpenseAmounts(
     };
   });
   return passDeclinedAmounts(amounts, expense);
+}
+
+/** What an active expense adds to its group. */
+export function getExpenseContribution(expense: ExpenseAmounts): GroupContribution {
+  return { tripCount: 0, totalKm: 0, members: listExpenseAmounts(expense) };
 }
 
 /** Returns an API error message, or null for an input that is safe to give to `splitExpense`. */

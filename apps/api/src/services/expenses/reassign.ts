@@ -1,0 +1,52 @@
+import { reassignExpense, type ExpenseVersion } from '@pitsplit/shared';
+import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import { expenses } from '../../db/schema';
+import { requireFound } from '../../errors';
+import { splitIntoBatches } from '../batches';
+import { findGroup } from '../groups/access';
+import { getExcluded, mapColumns } from '../queries/batch';
+import type { Write } from '../writes';
+import { toExpenseRow, toExpenseVersion } from './rows';
+
+/** Keeps each statement far below the statement timeout, however long the history is. */
+const EXPENSES_PER_STATEMENT = 500;
+
+const isActive = ({ status }: ExpenseVersion) => status === 'active';
+
+async function saveReassignedVersions(write: Write, versions: ExpenseVersion[]): Promise<void> {
+  const changeSequence = await write.getChangeSequence();
+  const { id, createHash, ...columns } = getTableColumns(expenses);
+  await write.tx
+    .insert(expenses)
+    .values(versions.map((version) => toExpenseRow(version, changeSequence)))
+    .onConflictDoUpdate({ target: id, set: mapColumns(columns, getExcluded) });
+}
+
+/**
+ * Passes the guest's shares and payments in the group's expenses to the claimant, whose spend
+ * follows. The caller moves the nets. Revisions keep the guest's name, as it was at the time.
+ */
+export async function reassignGuestExpenses(
+  write: Write,
+  groupId: string,
+  guestId: string,
+  claimantId: string,
+): Promise<void> {
+  const { tx } = write;
+  const { currency } = requireFound(await findGroup(tx, groupId), 'group');
+  const hasShare = sql`${expenses.shares} @> ${JSON.stringify([{ userId: guestId }])}::jsonb`;
+  const idRows = await tx
+    .select({ id: expenses.id })
+    .from(expenses)
+    .where(and(eq(expenses.groupId, groupId), or(eq(expenses.payerId, guestId), hasShare)));
+  const allIds = idRows.map(({ id }) => id);
+
+  for (const ids of splitIntoBatches(allIds, EXPENSES_PER_STATEMENT)) {
+    const rows = await tx.select().from(expenses).where(inArray(expenses.id, ids));
+    const before = rows.map(toExpenseVersion);
+    const after = before.map((version) =>
+      reassignExpense(version, new Map([[guestId, claimantId]])),
+    );
+    await saveReassignedVersions(write, after);
+  }
+}
