@@ -10,6 +10,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
 jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ uses24hourClock: true }],
   getLocales: () => [
     { languageTag: 'cy-GB', regionCode: 'GB' },
     { languageTag: 'en-US', regionCode: 'US' },
@@ -41,6 +42,10 @@ test("reads the region of the device's first locale", () => {
 
 test("lists the device's languages in order of preference", () => {
   expect(createAdapters().languageTags).toEqual(['cy-GB', 'en-US']);
+});
+
+test("reads the device's clock setting", () => {
+  expect(createAdapters().uses24HourClock).toBe(true);
 });
 
 test("in development, takes the API's host from Metro's", () => {

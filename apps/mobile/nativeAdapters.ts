@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { IosDateTimePicker } from '@/components/platform/IosDateTimePicker';
 import type { PlatformAdapters } from '@/lib/platform/adapters';
@@ -24,6 +24,7 @@ export function createNativeAdapters(apiUrl: string | undefined): PlatformAdapte
     createUuid: randomUUID,
     regionCode: getLocales()[0].regionCode,
     languageTags: getLocales().map(({ languageTag }) => languageTag),
+    uses24HourClock: getCalendars()[0].uses24hourClock,
     location,
     sharing,
     setAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),

@@ -47,6 +47,7 @@ export const browserAdapters: PlatformAdapters = {
   createUuid: () => crypto.randomUUID(),
   regionCode: new Intl.Locale(navigator.language).region ?? null,
   languageTags: navigator.languages,
+  uses24HourClock: null,
   location,
   sharing: browserSharing,
   // A browser has no screen reader focus apart from the keyboard focus, which an input may hold.

@@ -1,9 +1,17 @@
+import { getRegionalFormat } from '@pitsplit/shared';
 import dayjs, { type Dayjs } from 'dayjs';
 import { getUtcOffsetMinutes } from './timeZone';
 
 // A `Dayjs` in this app is a clock time for display. Never convert one back to an instant.
 
 const MS_PER_MINUTE = 60_000;
+
+/** Month names stay in the app's language. The order of the fields is the region's. */
+const DATE_PATTERNS = {
+  DMY: { day: 'D MMM', dayWithYear: 'D MMM YYYY', weekday: 'ddd' },
+  MDY: { day: 'MMM D', dayWithYear: 'MMM D, YYYY', weekday: 'ddd,' },
+  YMD: { day: 'MMM D', dayWithYear: 'YYYY MMM D', weekday: 'ddd,' },
+};
 
 /** The date and time of an ISO 8601 string, without its offset. */
 function getClockText(isoText: string): string {
@@ -40,14 +48,51 @@ export function parseLocalTime(isoText: string): Date {
   return new Date(clockTimeMs - getUtcOffsetMinutes(estimateMs) * MS_PER_MINUTE);
 }
 
+function getDatePatterns() {
+  return DATE_PATTERNS[getRegionalFormat().dateOrder];
+}
+
+function formatUnbroken(date: Dayjs, pattern: string): string {
+  return date.format(pattern).replace(/ /g, '\u00a0');
+}
+
+/** 8 Jan 2027 */
+export function formatDate(date: Dayjs): string {
+  return formatUnbroken(date, getDatePatterns().dayWithYear);
+}
+
+/** 8 Jan, or 8 Jan 2025 for another year. */
+function formatShortDate(date: Dayjs): string {
+  return date.isSame(toLocalTime(), 'year')
+    ? formatUnbroken(date, getDatePatterns().day)
+    : formatDate(date);
+}
+
 /** Today, Yesterday, 8 Jan, or 8 Jan 2025 for another year. */
 export function formatDay(date: Dayjs): string {
   const today = toLocalTime();
   if (date.isSame(today, 'day')) return 'Today';
   if (date.isSame(today.subtract(1, 'day'), 'day')) return 'Yesterday';
-  return date.format(date.isSame(today, 'year') ? 'D\u00a0MMM' : 'D\u00a0MMM\u00a0YYYY');
+  return formatShortDate(date);
+}
+
+/** Fri 8 Jan */
+export function formatWeekdayDate(date: Dayjs): string {
+  return `${date.format(getDatePatterns().weekday)} ${formatShortDate(date)}`;
+}
+
+/** 4 Jan to 10 Jan, or one date when both are the same day. */
+export function formatDateRange(from: Dayjs, to: Dayjs): string {
+  return from.isSame(to, 'day')
+    ? formatShortDate(from)
+    : `${formatShortDate(from)} to ${formatShortDate(to)}`;
+}
+
+/** 15:05 or 3:05 PM */
+export function formatTime(date: Dayjs): string {
+  return formatUnbroken(date, getRegionalFormat().uses24HourClock ? 'H:mm' : 'h:mm A');
 }
 
 export function formatDayAndTime(date: Dayjs): string {
-  return `${formatDay(date)}, ${date.format('H:mm')}`;
+  return `${formatDay(date)}, ${formatTime(date)}`;
 }

@@ -30,6 +30,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}) {
     createUuid: () => randomUUID(),
     regionCode: null,
     languageTags: ['en-US'],
+    uses24HourClock: null,
     location: { getCurrentCoordinates: jest.fn().mockResolvedValue(null) },
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),

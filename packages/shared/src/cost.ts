@@ -1,10 +1,11 @@
-import { CURRENCIES, type CurrencyCode } from './currencies';
+import { CURRENCIES, PRICE_DECIMALS, type CurrencyCode } from './currencies';
 import { divideRoundingHalfUp, scaleToInteger } from './decimal';
 import { DISTANCE_DECIMALS, RATE_DECIMALS } from './limits';
 import { KM_PER_MILE, type EfficiencyUnit } from './units';
 
 const KM_SCALE = scaleToInteger(1, DISTANCE_DECIMALS);
 const RATE_SCALE = scaleToInteger(1, RATE_DECIMALS);
+const PRICE_SCALE = scaleToInteger(1, PRICE_DECIMALS);
 const SCALED_KM_PER_MILE = scaleToInteger(KM_PER_MILE, DISTANCE_DECIMALS);
 const LITRES_PER_UK_GALLON = { numerator: 454_609n, denominator: 100_000n };
 
@@ -54,9 +55,9 @@ export function calculateEnergyUsed(input: EnergyInput): number {
 /** Energy × price in the currency's minor unit, computed exactly and rounded half up once. */
 export function calculateFuelCostCents(input: FuelCostInput): number {
   const energy = getEnergyFraction(input);
-  const price = scaleToInteger(input.price, RATE_DECIMALS);
+  const price = scaleToInteger(input.price, PRICE_DECIMALS);
   const centsPerUnit = scaleToInteger(1, CURRENCIES[input.currency].minorDigits);
   return Number(
-    divideRoundingHalfUp(energy.numerator * price * centsPerUnit, energy.denominator * RATE_SCALE),
+    divideRoundingHalfUp(energy.numerator * price * centsPerUnit, energy.denominator * PRICE_SCALE),
   );
 }

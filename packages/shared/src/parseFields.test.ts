@@ -20,7 +20,7 @@ describe('parsePrice', () => {
   it.each([
     ['149.9', 'GBP', 'in pounds, not pence, such as 1.499'],
     ['0', 'USD', 'from 0.01 to 99.99'],
-    ['1.6599', 'USD', 'at most 3 decimal places'],
+    ['1.65999', 'USD', 'at most 4 decimal places'],
     ['', 'USD', 'Enter the price'],
     ['$', 'USD', 'Enter the price'],
   ])('rejects "%s" in %s', (text, currency, message) => {
@@ -49,7 +49,6 @@ describe('parseDistanceKm', () => {
     ['1.200', 'Type 1200 or 1.2.'],
     ['1.234', 'Type 1234 or 1.2340.'],
     ['1e3', 'no letters'],
-    ['30 mi', 'no letters'],
     ['1.2.3', 'only one decimal'],
     ['-4', 'negative'],
     ['4 5', 'space'],
@@ -94,7 +93,7 @@ describe('parseAmountCents', () => {
     ['12.345', 'USD', 'Type 12345 with no separator'],
     ['10.5', 'JPY', 'whole number'],
     ['0', 'USD', 'at least $0.01'],
-    ['10 €', 'CHF', 'Enter the amount in CHF'],
+    ['10 €', 'CHF', 'Enter the amount in Swiss francs'],
   ])('rejects "%s" in %s', (text, currency, message) => {
     expect(parseAmountCents(text, currency).message).toContain(message);
   });

@@ -1,101 +1,116 @@
-import { CURRENCIES, type CurrencyCode } from './currencies';
 import { roundToDecimals } from './decimal';
-import { formatMoney } from './format';
-import { DISTANCE_DECIMALS, LIMITS, RATE_DECIMALS } from './limits';
-import { parseNumber } from './parseNumber';
-import { acceptValue, rejectInput, type ParseResult } from './parseResult';
-import { convertToKm, EFFICIENCY_RULES, type DistanceUnit, type EfficiencyUnit } from './units';
-import { isDistanceInRange, isEfficiencyInRange, isPriceInRange } from './validate';
+import { formatEfficiency, formatNumber, formatPlainNumber, formatQuantity } from './format';
+import { DISTANCE_DECIMALS, RATE_DECIMALS } from './limits';
+import { normalizeNumberText, parseNumber } from './parseNumber';
+import { acceptValue, rejectInput, type InputChoice, type ParseResult } from './parseResult';
+import { isTypicalEfficiency } from './plausibility';
+import {
+  convertToKm,
+  EFFICIENCY_RULES,
+  EFFICIENCY_UNITS,
+  isElectricUnit,
+  KM_PER_MILE,
+  type DistanceUnit,
+  type EfficiencyUnit,
+} from './units';
+import { isDistanceInRange, isEfficiencyInRange } from './validate';
 
-const CURRENCY_SIGNS = Object.values(CURRENCIES)
-  .map((currency) => currency.symbol)
-  .filter((symbol) => !/[A-Za-z]/.test(symbol));
+export * from './parseMoney';
 
-const DISTANCE_RANGE_LABELS: Record<DistanceUnit, string> = {
-  km: '0.1 to 5,000 km',
-  mi: '0.07 to 3,106 mi',
+const DISTANCE_RANGES: Record<DistanceUnit, [min: number, max: number]> = {
+  km: [0.1, 5000],
+  mi: [0.07, 3106],
 };
 
-/** Removes the first of `labels` that `text` starts or ends with, ignoring case. */
-function stripLabel(text: string, labels: readonly string[]): string {
-  const trimmed = text.trim().toLowerCase();
-  for (const label of labels.map((item) => item.toLowerCase())) {
-    if (trimmed.startsWith(label)) return trimmed.slice(label.length);
-    if (trimmed.endsWith(label)) return trimmed.slice(0, -label.length);
-  }
-  return trimmed;
-}
+const DISTANCE_SUFFIXES: [DistanceUnit, RegExp][] = [
+  ['km', / ?(kms?|kilomet(re|er)s?)\.?$/i],
+  ['mi', / ?(mi|miles?)\.?$/i],
+];
 
-function stripCurrency(text: string, currency: CurrencyCode): string {
-  return stripLabel(text, [currency, CURRENCIES[currency].symbol, ...CURRENCY_SIGNS]);
-}
+const EFFICIENCY_SUFFIXES: Record<EfficiencyUnit, RegExp> = {
+  'L/100km': / ?l( ?\/ ?100( ?km)?)?$/i,
+  MPG: / ?(us )?mpg$/i,
+  MPG_UK: / ?(uk )?mpg$/i,
+  'km/L': / ?km ?[/p] ?l$/i,
+  'kWh/100km': / ?kwh( ?\/ ?100( ?km)?)?$/i,
+  'mi/kWh': / ?(m|mi|miles?) ?\/ ?kwh$/i,
+};
 
-/** Reads a one-way distance typed in `unit`, and returns it in km. */
-export function parseDistanceKm(text: string, unit: DistanceUnit): ParseResult<number> {
-  const result = parseNumber(stripLabel(text, [unit]), {
+/** The units of electric cars' dashboards that a vehicle does not store. */
+const DASHBOARD_UNITS = [
+  { label: 'Wh/km', suffix: / ?wh ?\/ ?km$/i, toKmPerKwh: (value: number) => 1000 / value },
+  {
+    label: 'Wh/mi',
+    suffix: / ?wh ?\/ ?(mi|mile)$/i,
+    toKmPerKwh: (value: number) => (1000 * KM_PER_MILE) / value,
+  },
+  { label: 'km/kWh', suffix: / ?km ?\/ ?kwh$/i, toKmPerKwh: (value: number) => value },
+];
+
+const CONVERTED_EFFICIENCY_DECIMALS = 2;
+
+/** Reads a one-way distance, and returns it in km. A typed unit overrides `fieldUnit`. */
+export function parseDistanceKm(rawText: string, fieldUnit: DistanceUnit): ParseResult<number> {
+  const text = normalizeNumberText(rawText);
+  const [unit = fieldUnit, suffix = ''] =
+    DISTANCE_SUFFIXES.find(([, pattern]) => pattern.test(text)) ?? [];
+  const [min, max] = DISTANCE_RANGES[unit];
+  const result = parseNumber(text.replace(suffix, ''), {
     decimals: DISTANCE_DECIMALS,
     isInRange: (distance) => isDistanceInRange(convertToKm(distance, unit)),
     emptyMessage: 'Enter the distance.',
-    getRangeMessage: () => `Enter a distance from ${DISTANCE_RANGE_LABELS[unit]}.`,
+    rejectOutOfRange: () =>
+      rejectInput(`Enter a distance from ${formatNumber(min, 2)} to ${formatNumber(max)} ${unit}.`),
+    createChoice: (distance) => {
+      const numberText = formatPlainNumber(distance, DISTANCE_DECIMALS);
+      const label = `${numberText} ${unit}`;
+      return { label, text: unit === fieldUnit ? numberText : label };
+    },
   });
   return result.ok ? acceptValue(convertToKm(result.value, unit)) : result;
 }
 
-export function parseEfficiency(text: string, unit: EfficiencyUnit): ParseResult<number> {
+function convertKmPerKwh(kmPerKwh: number, unit: EfficiencyUnit): number {
+  const efficiency = unit === 'mi/kWh' ? kmPerKwh / KM_PER_MILE : 100 / kmPerKwh;
+  return roundToDecimals(efficiency, CONVERTED_EFFICIENCY_DECIMALS);
+}
+
+/** The typical efficiencies in `unit` that `figure` would be in a dashboard's unit, such as Wh/km. */
+export function listEfficiencyChoices(figure: number, unit: EfficiencyUnit): InputChoice[] {
+  if (!isElectricUnit(unit)) return [];
+  return DASHBOARD_UNITS.flatMap(({ label, toKmPerKwh }) => {
+    const efficiency = convertKmPerKwh(toKmPerKwh(figure), unit);
+    if (!isTypicalEfficiency(efficiency, unit)) return [];
+    return {
+      label: `${formatQuantity(figure, label, RATE_DECIMALS)} is ${formatEfficiency(efficiency, unit)}`,
+      text: formatPlainNumber(efficiency, RATE_DECIMALS),
+    };
+  });
+}
+
+/** Reads an efficiency in `unit`. One typed with a dashboard's unit is converted. */
+export function parseEfficiency(rawText: string, unit: EfficiencyUnit): ParseResult<number> {
+  const text = normalizeNumberText(rawText);
   const { min, max, label } = EFFICIENCY_RULES[unit];
-  return parseNumber(stripLabel(text, [label]), {
+  const dashboardUnit = DASHBOARD_UNITS.find(
+    ({ suffix }) => isElectricUnit(unit) && suffix.test(text),
+  );
+  const convertFigure = (figure: number) =>
+    dashboardUnit ? convertKmPerKwh(dashboardUnit.toKmPerKwh(figure), unit) : figure;
+
+  const numberText = text.replace(dashboardUnit?.suffix ?? EFFICIENCY_SUFFIXES[unit], '');
+  if (EFFICIENCY_UNITS.some((other) => EFFICIENCY_SUFFIXES[other].test(numberText))) {
+    return rejectInput(`This field is in ${label}. Choose the unit that you mean.`);
+  }
+  const result = parseNumber(numberText, {
     decimals: RATE_DECIMALS,
-    isInRange: (efficiency) => isEfficiencyInRange(efficiency, unit),
+    isInRange: (figure) => isEfficiencyInRange(convertFigure(figure), unit),
     emptyMessage: 'Enter the efficiency.',
-    getRangeMessage: () => `Enter ${min} to ${max} ${label}.`,
+    rejectOutOfRange: (figure) =>
+      rejectInput(
+        `Enter ${formatNumber(min, 1)} to ${formatNumber(max)} ${label}.`,
+        listEfficiencyChoices(figure, unit),
+      ),
   });
-}
-
-function describePriceRange(price: number, currency: CurrencyCode): string {
-  const { maxPrice } = CURRENCIES[currency];
-  // Pumps in several countries show pence or cents per litre.
-  const priceInMajorUnits = roundToDecimals(price / 100, RATE_DECIMALS);
-  if (price > maxPrice && priceInMajorUnits < 10) {
-    const unitName = currency === 'GBP' ? 'pounds, not pence' : `${currency}, not cents`;
-    return `Enter the price in ${unitName}, such as ${priceInMajorUnits}.`;
-  }
-  return `Enter a price from ${LIMITS.minPrice} to ${maxPrice}.`;
-}
-
-/** Reads a price per litre, gallon or kWh. */
-export function parsePrice(text: string, currency: CurrencyCode): ParseResult<number> {
-  return parseNumber(stripCurrency(text, currency), {
-    decimals: RATE_DECIMALS,
-    isInRange: (price) => isPriceInRange(price, currency),
-    emptyMessage: 'Enter the price.',
-    getRangeMessage: (price) => describePriceRange(price, currency),
-  });
-}
-
-export interface AmountRange {
-  minCents?: number;
-  maxCents?: number;
-}
-
-/** Reads an amount of money, and returns it in the currency's minor unit. */
-export function parseAmountCents(
-  text: string,
-  currency: CurrencyCode,
-  { minCents = 1, maxCents = LIMITS.maxCostCents }: AmountRange = {},
-): ParseResult<number> {
-  const { minorDigits, symbol } = CURRENCIES[currency];
-  if (CURRENCY_SIGNS.some((sign) => !symbol.includes(sign) && text.includes(sign))) {
-    return rejectInput(`Enter the amount in ${currency}. Other currencies aren’t converted.`);
-  }
-  const centsPerUnit = 10 ** minorDigits;
-  const result = parseNumber(stripCurrency(text, currency), {
-    decimals: minorDigits,
-    isInRange: (amount) => amount >= minCents / centsPerUnit && amount <= maxCents / centsPerUnit,
-    emptyMessage: 'Enter the amount.',
-    getRangeMessage: (amount) =>
-      amount > maxCents / centsPerUnit
-        ? `The most you can enter is ${formatMoney(maxCents, currency)}.`
-        : `Enter at least ${formatMoney(minCents, currency)}.`,
-  });
-  return result.ok ? acceptValue(Math.round(result.value * centsPerUnit)) : result;
+  return result.ok ? acceptValue(convertFigure(result.value)) : result;
 }

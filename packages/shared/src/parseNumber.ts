@@ -1,90 +1,114 @@
-import { hasAtMostDecimals } from './decimal';
-import { acceptValue, rejectInput, type ParseResult } from './parseResult';
+import { toAsciiDigits } from './digits';
+import { formatPlainNumber } from './format';
+import { getRegionalFormat } from './locale';
+import { acceptValue, rejectInput, type InputChoice, type ParseResult } from './parseResult';
 
 export interface NumberRule {
   decimals: number;
   isInRange: (value: number) => boolean;
   emptyMessage: string;
-  getRangeMessage: (value: number) => string;
+  rejectOutOfRange: (value: number) => ParseResult<never>;
+  /**
+   * How to read "1,250" when 1.25 and 1250 are both in range: ask (the default), as 1250, or as
+   * 1.25 if that is the region's decimal mark.
+   */
+  ambiguity?: 'ask' | 'grouped' | 'regional';
+  createChoice?: (value: number) => InputChoice;
 }
 
-/** The code points of zero in the Arabic-Indic, Persian and Devanagari digits of phone keypads. */
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966];
+interface Reading {
+  value: number;
+  /** Trailing zeros do not count. */
+  decimalCount: number;
+}
 
 const DIGIT_GROUP_LENGTH = 3;
-const DECIMAL_NUMBER = /^(\d*)[.,]?(\d*)$/;
+const DECIMAL_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
 /** Digits in groups of three (or the Indian two), then an optional fraction after the other mark. */
 const GROUPED_NUMBER = /^([1-9]\d{0,2}(?=([., ']))(?:\2\d{2,3})*\2\d{3})(?:(?!\2)[.,](\d*))?$/;
 
-function normalizeDigits(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g, (digit) => {
-      const offsets = ZERO_CODE_POINTS.map((zero) => digit.charCodeAt(0) - zero);
-      return String(offsets.find((offset) => offset >= 0 && offset <= 9));
-    })
-    .replace(/\u066b/g, '.')
+/** Rewrites what keyboards and pasted text vary in: digits, widths, spaces, dashes, apostrophes. */
+export function normalizeNumberText(text: string): string {
+  return toAsciiDigits(text.replace(/[\u20a8\u2113\uff01-\uffe6]/g, (c) => c.normalize('NFKC')))
+    .replace(/\s+/g, ' ')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\u2019/g, "'")
+    .replace(/\u3002/g, '.')
     .trim();
 }
 
+function createReading(integerText = '', fractionText = ''): Reading {
+  return {
+    value: Number(`0${integerText.replace(/\D/g, '')}.${fractionText}0`),
+    decimalCount: fractionText.search(/[1-9]0*$/) + 1,
+  };
+}
+
 /** Each value that `text` can mean, the decimal reading first: "1,200" is 1.2 or 1200. */
-function listReadings(text: string): number[] {
-  const readings: number[] = [];
-  const decimal = DECIMAL_NUMBER.exec(text);
-  if (decimal && /\d/.test(text)) readings.push(Number(`0${decimal[1]}.${decimal[2]}0`));
+function listReadings(text: string): Reading[] {
+  const decimal = /\d/.test(text) ? DECIMAL_NUMBER.exec(text) : null;
   const grouped = GROUPED_NUMBER.exec(text);
-  if (grouped?.[1]) readings.push(Number(`${grouped[1].replace(/\D/g, '')}.${grouped[3] ?? ''}0`));
-  return readings;
+  return [
+    ...(decimal ? [createReading(decimal[1], decimal[2])] : []),
+    ...(grouped ? [createReading(grouped[1], grouped[3])] : []),
+  ];
 }
 
 function describeSyntaxError(text: string): string {
-  if (/^[-\u2212]/.test(text)) return 'This can’t be negative.';
+  if (text.startsWith('-')) return 'This can’t be negative.';
   if (/[^\d.,' ]/.test(text)) return 'Use digits only, with no letters or symbols.';
   if (!/\d/.test(text)) return 'Type at least one digit.';
   if (/\d[ ']+\d/.test(text)) return 'Remove the space between the digits.';
   return 'Use only one decimal point or comma.';
 }
 
-function describeDecimalsError(decimals: number): string {
-  return decimals === 0 ? 'Use a whole number.' : `Use at most ${decimals} decimal places.`;
+function acceptReading({ value, decimalCount }: Reading, rule: NumberRule): ParseResult<number> {
+  if (!rule.isInRange(value)) return rule.rejectOutOfRange(value);
+  if (decimalCount <= rule.decimals) return acceptValue(value);
+  return rejectInput(
+    rule.decimals === 0 ? 'Use a whole number.' : `Use at most ${rule.decimals} decimal places.`,
+  );
 }
 
-function describeAmbiguity(decimal: number, grouped: number, decimals: number): string {
-  if (!hasAtMostDecimals(decimal, decimals)) {
-    return `Type ${grouped} with no separator, or use at most ${decimals} decimal places.`;
+function askForReading(decimal: Reading, grouped: Reading, rule: NumberRule): ParseResult<never> {
+  const createChoice =
+    rule.createChoice ??
+    ((value: number) => {
+      const text = formatPlainNumber(value, DIGIT_GROUP_LENGTH);
+      return { label: text, text };
+    });
+  const groupedChoice = createChoice(grouped.value);
+  if (decimal.decimalCount > rule.decimals) {
+    return rejectInput(
+      `Type ${groupedChoice.text} with no separator, or use at most ${rule.decimals} decimal places.`,
+      [groupedChoice],
+    );
   }
-  // Three decimal places would be ambiguous again, so the suggestion gets a fourth.
-  const decimalText = hasAtMostDecimals(decimal, 2) ? String(decimal) : decimal.toFixed(4);
-  return `That could mean two things. Type ${grouped} or ${decimalText}.`;
+  const decimalChoice = createChoice(decimal.value);
+  return rejectInput(
+    `That could mean two things. Type ${groupedChoice.text} or ${decimalChoice.text}.`,
+    [groupedChoice, decimalChoice],
+  );
 }
 
-/** Reads a number with either decimal mark and optional digit grouping. It never guesses. */
-export function parseNumber(rawText: string, rule: NumberRule): ParseResult<number> {
-  const text = normalizeDigits(rawText);
+function resolveAmbiguity(text: string, decimal: Reading, grouped: Reading, rule: NumberRule) {
+  if (rule.ambiguity === 'regional' && text.includes(getRegionalFormat().decimalMark)) {
+    return acceptReading(decimal, rule);
+  }
+  if (!rule.isInRange(grouped.value)) {
+    // Where three decimals are invalid, "1,000" above the maximum is not read as 1.00.
+    return acceptReading(rule.decimals < DIGIT_GROUP_LENGTH ? grouped : decimal, rule);
+  }
+  return rule.ambiguity === 'grouped' || !rule.isInRange(decimal.value)
+    ? acceptReading(grouped, rule)
+    : askForReading(decimal, grouped, rule);
+}
+
+/** Reads normalised `text` with either decimal mark and optional digit grouping. */
+export function parseNumber(text: string, rule: NumberRule): ParseResult<number> {
   if (text === '') return rejectInput(rule.emptyMessage);
-
-  const allReadings = listReadings(text);
-  // Where only whole numbers are valid, the mark in "1,200" can only be digit grouping.
-  const readings = rule.decimals === 0 ? allReadings.slice(-1) : allReadings;
-  if (readings[0] === undefined) return rejectInput(describeSyntaxError(text));
-
-  const [value, otherValue] = readings.filter(rule.isInRange);
-  if (value === undefined) return rejectInput(rule.getRangeMessage(readings[0]));
-  if (otherValue !== undefined) {
-    return rejectInput(describeAmbiguity(value, otherValue, rule.decimals));
-  }
-  if (!hasAtMostDecimals(value, rule.decimals)) {
-    return rejectInput(describeDecimalsError(rule.decimals));
-  }
-  // Money has fewer than three decimal places, so "1,000" above the maximum is not read as 1.00.
-  const groupedReading = readings[1];
-  if (
-    rule.decimals < DIGIT_GROUP_LENGTH &&
-    groupedReading !== undefined &&
-    groupedReading !== value
-  ) {
-    return rejectInput(rule.getRangeMessage(groupedReading));
-  }
-  return acceptValue(value);
+  const [reading, groupedReading] = listReadings(text);
+  if (!reading) return rejectInput(describeSyntaxError(text));
+  if (groupedReading) return resolveAmbiguity(text, reading, groupedReading, rule);
+  return acceptReading(reading, rule);
 }

@@ -1,4 +1,5 @@
-import { CURRENCY_CODES, type CurrencyCode } from './currencies';
+import type { CurrencyCode } from './currencies';
+import { REGION_DATA } from './regionData.gen';
 import {
   EFFICIENCY_UNITS,
   isUnitForFuelType,
@@ -7,10 +8,8 @@ import {
   type FuelType,
 } from './units';
 
-const EURO_REGIONS =
-  'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT NL PT SI SK SM VA XK'.split(' ');
 const UK_REGIONS = ['GB', 'GG', 'IM', 'JE'];
-const US_REGIONS = ['US', 'PR', 'GU', 'VI'];
+const US_REGIONS = ['US', 'PR', 'GU', 'VI', 'AS', 'MP'];
 const KM_PER_LITRE_REGIONS = 'BR CL DK ID IN JP KE KR MX MY PH PK TH TW'.split(' ');
 
 export interface RegionDefaults {
@@ -18,19 +17,31 @@ export interface RegionDefaults {
   distanceUnit: DistanceUnit;
 }
 
-function getRegionCurrency(regionCode: string): CurrencyCode {
-  if (EURO_REGIONS.includes(regionCode)) return 'EUR';
-  if (UK_REGIONS.includes(regionCode)) return 'GBP';
-  if (regionCode === 'LI') return 'CHF';
-  // An ISO 4217 code starts with the ISO 3166 code of the country that issues it.
-  return CURRENCY_CODES.find((code) => code.slice(0, 2) === regionCode) ?? 'USD';
+interface Region {
+  name: string;
+  currency: CurrencyCode;
+  /** The national languages, most spoken first. */
+  languages: readonly string[];
+}
+
+const REGIONS: Record<string, Region> = REGION_DATA;
+
+export function findRegion(regionCode: string | null): Region | undefined {
+  return regionCode === null ? undefined : REGIONS[regionCode];
+}
+
+/** The English names of the regions whose default is `currency`. */
+export function listRegionNames(currency: CurrencyCode): string[] {
+  return Object.values(REGIONS)
+    .filter((region) => region.currency === currency)
+    .map(({ name }) => name);
 }
 
 /** The first profile settings for a phone in `regionCode` (ISO 3166 alpha-2, or null if unknown). */
 export function getRegionDefaults(regionCode: string | null): RegionDefaults {
   const region = regionCode ?? '';
   return {
-    currency: getRegionCurrency(region),
+    currency: findRegion(regionCode)?.currency ?? 'USD',
     distanceUnit: [...UK_REGIONS, ...US_REGIONS].includes(region) ? 'mi' : 'km',
   };
 }

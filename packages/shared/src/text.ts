@@ -1,4 +1,7 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { LIMITS } from './limits';
 import { acceptValue, rejectInput, type ParseResult } from './parseResult';
+import { DELETED_USER_NAME } from './server/erasure';
 
 /** Inclusive code point ranges that no stored text may contain. */
 const FORBIDDEN_RANGES = [
@@ -9,8 +12,12 @@ const FORBIDDEN_RANGES = [
   [0xd800, 0xdfff], // Lone surrogates
 ] as const;
 
-const INVISIBLE_TEXT =
-  /^(?:\s|\u034f|\u200d|[\ufe00-\ufe0f]|[\u00ad\u115f\u1160\u200b\u200c\u200e\u200f\u2060\u2800\u3164\uffa0])*$/;
+/** Spaces, direction marks, joiners, fillers, the blank Braille cell, and marks without a letter. */
+const INVISIBLE_CHARACTERS = /[\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800]/gu;
+
+/** One visible character can have any number of code points, so these bound the stored size. */
+const MAX_CODE_POINTS_PER_CHARACTER = 10;
+const MAX_CODE_POINTS = 500;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -23,12 +30,27 @@ export function hasForbiddenCharacter(text: string): boolean {
   });
 }
 
-/** Reads text that may be empty: trimmed, and otherwise kept as typed. */
+function isVisible(character: string): boolean {
+  return character.replace(INVISIBLE_CHARACTERS, '') !== '';
+}
+
+/** The characters that a user sees, from the first visible one to the last. */
+function listTrimmedCharacters(text: string): string[] {
+  const characters = [...splitGraphemes(text.trim())];
+  const visibility = characters.map(isVisible);
+  return characters.slice(visibility.indexOf(true), visibility.lastIndexOf(true) + 1);
+}
+
+/** Reads text that may be empty. It is kept as typed, without the invisible characters around it. */
 export function parseOptionalText(text: string, maxLength: number): ParseResult<string> {
-  const trimmed = text.trim();
-  const length = countCodePoints(trimmed);
-  if (length > maxLength) {
-    return rejectInput(`Use at most ${maxLength} characters. This has ${length}.`);
+  const characters = listTrimmedCharacters(text);
+  if (characters.length > maxLength) {
+    return rejectInput(`Use at most ${maxLength} characters. This has ${characters.length}.`);
+  }
+  const trimmed = characters.join('');
+  const maxCodePoints = Math.min(maxLength * MAX_CODE_POINTS_PER_CHARACTER, MAX_CODE_POINTS);
+  if (countCodePoints(trimmed) > maxCodePoints) {
+    return rejectInput('This is too long. Use fewer accents or combined emoji.');
   }
   if (hasForbiddenCharacter(trimmed)) {
     return rejectInput('Remove the line breaks, tabs or hidden control characters.');
@@ -36,10 +58,22 @@ export function parseOptionalText(text: string, maxLength: number): ParseResult<
   return acceptValue(trimmed);
 }
 
-/** Reads a display name, a vehicle nickname or a route name. */
+/** Reads the name of a vehicle, a route or a group. */
 export function parseName(text: string, maxLength: number): ParseResult<string> {
-  if (INVISIBLE_TEXT.test(text)) return rejectInput('Enter a name.');
-  return parseOptionalText(text, maxLength);
+  const result = parseOptionalText(text, maxLength);
+  return result.ok && result.value === '' ? rejectInput('Enter a name.') : result;
+}
+
+function foldName(name: string): string {
+  return name.normalize('NFKD').replace(INVISIBLE_CHARACTERS, '').toLowerCase();
+}
+
+/** Reads the name of a user or a guest, which must not look like that of a deleted account. */
+export function parseDisplayName(text: string): ParseResult<string> {
+  const result = parseName(text, LIMITS.displayNameLength);
+  return result.ok && foldName(result.value) === foldName(DELETED_USER_NAME)
+    ? rejectInput('That name is kept for deleted accounts. Choose another.')
+    : result;
 }
 
 /** Lower-case letters that NFKD does not decompose, and the apostrophes of phone keyboards. */

@@ -1,8 +1,8 @@
-import { LIMITS, parseName } from '@pitsplit/shared';
+import { parseDisplayName } from '@pitsplit/shared';
 import { z } from 'zod';
 import { createParsedField } from './createParsedField';
 
 /** The form that names a user or a guest. */
 export const displayNameSchema = z.object({
-  displayName: createParsedField((text) => parseName(text, LIMITS.displayNameLength)),
+  displayName: createParsedField(parseDisplayName),
 });

@@ -61,6 +61,8 @@ export interface PlatformAdapters {
   regionCode: string | null;
   /** BCP 47 tags of the device's languages, most preferred first. */
   languageTags: readonly string[];
+  /** The device's clock setting. `null` leaves it to the region. */
+  uses24HourClock: boolean | null;
   location: LocationProvider;
   sharing: Sharing;
   /** Moves the screen reader's focus to `view`, which must be `accessible`. */

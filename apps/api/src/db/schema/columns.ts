@@ -1,5 +1,5 @@
 import type { CurrencyCode } from '@pitsplit/shared';
-import { DISTANCE_DECIMALS, RATE_DECIMALS } from '@pitsplit/shared';
+import { DISTANCE_DECIMALS, PRICE_DECIMALS } from '@pitsplit/shared';
 import { bigint, doublePrecision, numeric, text, timestamp } from 'drizzle-orm/pg-core';
 
 /** Millisecond precision, so that a JavaScript Date in a page cursor loses nothing. */
@@ -9,7 +9,8 @@ export const cents = () => bigint({ mode: 'number' });
 export const writeSequence = () => bigint({ mode: 'number' }).notNull().default(0);
 export const kilometres = () =>
   numeric({ precision: 20, scale: DISTANCE_DECIMALS, mode: 'number' });
-export const rate = () => numeric({ precision: 9, scale: RATE_DECIMALS, mode: 'number' });
+/** A price or an efficiency. */
+export const rate = () => numeric({ precision: 12, scale: PRICE_DECIMALS, mode: 'number' });
 export const currencyCode = () => text().$type<CurrencyCode>();
 
 export const pathColumns = {
