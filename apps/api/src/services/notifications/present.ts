@@ -3,6 +3,7 @@ import type { Queryable } from '../../db/client';
 import { settlements, users, type notifications } from '../../db/schema';
 import type { KnownUser } from '../../schemas/common';
 import type { Notification } from '../../schemas/notifications';
+import { loadVisibleExpenses } from '../expenses/select';
 import { loadVisibleTrips } from '../trips/select';
 import { toUserSummary } from '../users';
 
@@ -51,6 +52,9 @@ export async function presentNotifications(
       .flatMap((row) => getReadableSubjectId(row) ?? []);
 
   const tripsById = indexById(await loadVisibleTrips(db, readerId, listSubjectIds('trip_')));
+  const expensesById = indexById(
+    await loadVisibleExpenses(db, readerId, listSubjectIds('expense_')),
+  );
   const settlementRows = await loadSettlements(db, listSubjectIds('settlement_'));
   const settlementsById = indexById(settlementRows);
   const usersById = indexById(
@@ -71,6 +75,7 @@ export async function presentNotifications(
     const { id, type, changes, groupId, groupName } = row;
     const subjectId = getReadableSubjectId(row);
     const trip = tripsById.get(subjectId);
+    const expense = expensesById.get(subjectId);
     const settlement = settlementsById.get(subjectId);
     return {
       id,
@@ -82,7 +87,14 @@ export async function presentNotifications(
       trip: trip
         ? { id: trip.id, creatorId: trip.version.creatorId, tripAt: trip.version.tripAt }
         : null,
-      expense: null,
+      expense: expense
+        ? {
+            id: expense.id,
+            creatorId: expense.creatorId,
+            title: expense.title,
+            spentAt: expense.spentAt,
+          }
+        : null,
       settlement: settlement
         ? {
             ...settlement,

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { useTextSharing } from '@/components/sharing/useTextSharing';
+import { BodyText } from '@/components/ui/BodyText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { spacing } from '@/lib/theme/tokens';
+
+interface PaymentDetailsRowProps {
+  userLabel: string;
+  paymentDetails: string | null | undefined;
+}
+
+/** How to pay a user, with Copy. Renders nothing when they have given no details. */
+export function PaymentDetailsRow({ userLabel, paymentDetails }: PaymentDetailsRowProps) {
+  const { copyText } = useTextSharing();
+  if (!paymentDetails) return null;
+  return (
+    <View style={styles.row}>
+      <Icon name="bank-outline" size={24} />
+      <View accessible style={styles.text}>
+        <BodyText size={13} tone="muted">
+          How to pay {userLabel}
+        </BodyText>
+        <BodyText bold>{paymentDetails}</BodyText>
+      </View>
+      <Button
+        variant="text"
+        label="Copy"
+        accessibilityLabel={`Copy how to pay ${userLabel}`}
+        onPress={() => copyText(paymentDetails, `Copied how to pay ${userLabel}.`)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});
