@@ -1,5 +1,5 @@
 import { allocateCents } from './allocate';
-import type { CurrencyCode } from './currencies';
+import { validateAmountCents, type CurrencyCode } from './currencies';
 import { passDeclinedAmounts } from './entryAmounts';
 import type { GroupContribution } from './groups';
 import { sortByUserId } from './split';
@@ -157,7 +157,9 @@ export function getExpenseContribution(expense: ExpenseAmounts): GroupContributi
 }
 
 /** Returns an API error message, or null for an input that is safe to give to `splitExpense`. */
-export function validateExpense(input: ExpenseSplitInput): string | null {
+export function validateExpense(
+  input: ExpenseSplitInput & { currency: CurrencyCode },
+): string | null {
   const { amountCents, convertedTotalCents = null, shares } = input;
   if (amountCents === 0) return 'amountCents must not be 0';
   if (convertedTotalCents !== null && Math.sign(convertedTotalCents) !== Math.sign(amountCents)) {
@@ -166,5 +168,6 @@ export function validateExpense(input: ExpenseSplitInput): string | null {
   if (new Set(shares.map(({ userId }) => userId)).size < shares.length) {
     return 'shares must not repeat a userId';
   }
-  return shares.some(({ weight }) => weight > 0) ? null : 'shares must include a weight above 0';
+  if (!shares.some(({ weight }) => weight > 0)) return 'shares must include a weight above 0';
+  return validateAmountCents('amountCents', amountCents, input.currency);
 }

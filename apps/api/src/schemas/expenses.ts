@@ -1,4 +1,10 @@
-import { EXPENSE_KINDS, LIMITS, SPLIT_MODES, validateExpense } from '@pitsplit/shared';
+import {
+  EXPENSE_KINDS,
+  LIMITS,
+  MAX_AMOUNT_CENTS,
+  SPLIT_MODES,
+  validateExpense,
+} from '@pitsplit/shared';
 import { z } from 'zod';
 import {
   checkRule,
@@ -16,7 +22,7 @@ const MAX_WEIGHT = 1_000_000_000_000;
 
 const expenseKindSchema = defineComponent('ExpenseKind', z.enum(EXPENSE_KINDS));
 const splitModeSchema = defineComponent('SplitMode', z.enum(SPLIT_MODES));
-const signedAmountSchema = z.int().min(-LIMITS.maxCostCents).max(LIMITS.maxCostCents);
+const signedAmountSchema = z.int().min(-MAX_AMOUNT_CENTS).max(MAX_AMOUNT_CENTS);
 
 export const expenseInputSchema = defineComponent(
   'ExpenseInput',

@@ -1,5 +1,5 @@
 import { reassignExpense, type ClaimantIds } from '../claims';
-import type { CurrencyCode } from '../currencies';
+import { validateAmountCents, type CurrencyCode } from '../currencies';
 import {
   buildExpenseVersion,
   listExpenseParticipantIds,
@@ -57,6 +57,12 @@ function assertRequestAllowed(request: ExpenseRequest, { group, now }: ExpenseCo
       `convertedTotalCents is required for ${currency} in a group in ${group.currency}`,
     );
   }
+  const message = validateAmountCents(
+    'convertedTotalCents',
+    convertedTotalCents ?? 0,
+    group.currency,
+  );
+  if (message !== null) throw new ApiError('validation_failed', message);
   if (!isTripAtInRange(spentAt, now.getTime())) {
     throw new ApiError(
       'trip_date_out_of_range',
