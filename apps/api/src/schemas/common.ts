@@ -5,6 +5,7 @@ import {
   ERROR_CODES,
   FUEL_TYPES,
   LIMITS,
+  parseDisplayName,
   parseName,
   parseOptionalText,
   type ParseResult,
@@ -83,7 +84,10 @@ export function checkRule<Value>(validate: (value: Value) => string | null) {
   };
 }
 
-export const displayNameSchema = createNameSchema(LIMITS.displayNameLength);
+export const displayNameSchema = createParsedSchema(parseDisplayName).meta({
+  minLength: 1,
+  maxLength: LIMITS.displayNameLength,
+});
 
 export const idParamsSchema = z.object({ id: idSchema });
 export const userIdParamsSchema = z.object({ userId: idSchema });

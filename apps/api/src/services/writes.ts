@@ -28,6 +28,7 @@ export interface LockedUser {
   guestOwnerId: string | null;
   guestGroupId: string | null;
   guestRemovedAt: Date | null;
+  claimantId: string | null;
 }
 
 export interface Write {
@@ -59,6 +60,7 @@ const selectUsersForUpdate = defineQuery((db) =>
       guestOwnerId: users.guestOwnerId,
       guestGroupId: users.guestGroupId,
       guestRemovedAt: users.guestRemovedAt,
+      claimantId: users.claimantId,
     })
     .from(users)
     .where(eq(users.id, sql`any(${sql.placeholder('userIds')})`))
@@ -81,6 +83,15 @@ async function lockUsers(tx: Transaction, writerId: string, userIds: string[]) {
     throw new ApiError('unauthorized', 'The account has been deleted');
   }
   return lockedUsers;
+}
+
+/** Maps each locked guest that has been claimed to its claimant, who is locked too. */
+export function getClaimantIds({ lockedUsers }: Pick<Write, 'lockedUsers'>): Map<string, string> {
+  return new Map(
+    [...lockedUsers.values()].flatMap(({ id, claimantId }) =>
+      claimantId ? [[id, claimantId]] : [],
+    ),
+  );
 }
 
 async function applyAndPublish<Result>(
@@ -119,12 +130,15 @@ async function commitWrite<Result>(
     writer.userId,
     ...(Array.isArray(otherUserIds) ? otherUserIds : await otherUserIds(source)),
   ];
+  let claimantIds: string[] = [];
   for (;;) {
-    const userIds = await listUserIds(db);
+    const userIds = [...(await listUserIds(db)), ...claimantIds];
     const attemptWrite = async (tx: Transaction) => {
       const lockedUsers = await lockUsers(tx, writer.userId, userIds);
-      // A concurrent write added a user. Locking them now would break the id order, so retry.
-      if ((await listUserIds(tx)).some((id) => !userIds.includes(id))) return undefined;
+      claimantIds = [...getClaimantIds({ lockedUsers }).values()];
+      const requiredIds = [...(await listUserIds(tx)), ...claimantIds];
+      // A claim or a concurrent write added a user. Locking them now would break the id order.
+      if (requiredIds.some((id) => !userIds.includes(id))) return undefined;
       return { result: await applyAndPublish(tx, writer, lockedUsers, apply) };
     };
     const outcome = await getUserQueue(db).runExclusively(userIds, () =>
@@ -135,8 +149,8 @@ async function commitWrite<Result>(
 }
 
 /**
- * Runs `apply` in a transaction that affects the writer and `otherUserIds`, and publishes
- * `ledger.changed` to them on commit.
+ * Runs `apply` in a transaction that affects the writer, `otherUserIds` and the claimants of any
+ * guests among them, and publishes `ledger.changed` to them on commit.
  *
  * A row that belongs to a user, or to a pair, changes only while those users are locked. All the
  * locks are taken here, in id order, so writes cannot deadlock on the rows that they then touch.
