@@ -21,7 +21,7 @@ export function matchMember(groupId: string | Column | SQL, userId: UserId) {
 
 /** The condition that `groupIdColumn` holds a group of which the user is an active member. */
 export function matchMemberGroups(groupIdColumn: Column | SQL, userId: UserId): SQL {
-  const groupIds = new QueryBuilder()
+  const groupIds = new QueryBuilder({ casing: 'snake_case' })
     .select({ id: groupMembers.groupId })
     .from(groupMembers)
     .where(and(eq(groupMembers.userId, userId), IS_ACTIVE_MEMBER));
