@@ -1,12 +1,6 @@
 import type { CurrencyCode } from './currencies';
 import { getNetCents } from './debts';
-import {
-  getUserAmounts,
-  listGroupTripAmounts,
-  listTripAmounts,
-  listTripDebts,
-  type TripAmounts,
-} from './entryAmounts';
+import { getUserAmounts, listTripAmounts, listTripDebts, type TripAmounts } from './entryAmounts';
 import { listParticipantIds, type ParticipantInput } from './split';
 import { getParticipantTotals, type CountedTrip } from './totals';
 import { getLocalMonth } from './tripAt';
@@ -46,20 +40,6 @@ function isAnyBalanceLowered(userId: string, before: ComparedTrip, after: Compar
   });
 }
 
-function getGroupNetCents(trip: ComparedTrip, userId: string, groupId: string): number {
-  if (trip.groupId !== groupId || trip.status !== 'active') return 0;
-  const { shareCents, paidCents } = getUserAmounts(listGroupTripAmounts(trip), userId);
-  return paidCents - shareCents;
-}
-
-function isAnyGroupNetLowered(userId: string, before: ComparedTrip, after: ComparedTrip): boolean {
-  return [before.groupId, after.groupId].some(
-    (groupId) =>
-      groupId &&
-      getGroupNetCents(after, userId, groupId) < getGroupNetCents(before, userId, groupId),
-  );
-}
-
 const DISTANCE_FIELDS = ['totalKm', 'driverKm', 'electricDriverKm'] as const;
 
 function getCreditedTotals(userId: string, trip: ComparedTrip) {
@@ -79,8 +59,7 @@ function isDistanceRaised(userId: string, before: ComparedTrip, after: ComparedT
 /**
  * Why a trip may not change from `before` to `after` when `userId` is no longer its creator's
  * friend, or null if it may. `balance`: they would be worse off with some participant, in some
- * currency, or in a group. `distance`: their total, driven or electric distance would grow in some
- * month.
+ * currency. `distance`: their total, driven or electric distance would grow in some month.
  */
 export function findFormerFriendViolation(
   userId: string,
@@ -88,6 +67,5 @@ export function findFormerFriendViolation(
   after: ComparedTrip,
 ): 'balance' | 'distance' | null {
   if (isAnyBalanceLowered(userId, before, after)) return 'balance';
-  if (isAnyGroupNetLowered(userId, before, after)) return 'balance';
   return isDistanceRaised(userId, before, after) ? 'distance' : null;
 }

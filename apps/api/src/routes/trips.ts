@@ -3,6 +3,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParamsSchema } from '../schemas/common';
 import { tripInputSchema, tripPageSchema, tripQuerySchema, tripSchema } from '../schemas/trips';
 import { createTrip } from '../services/trips/create';
+import { setTripDeclined } from '../services/trips/decline';
 import { deleteTrip, updateTrip } from '../services/trips/edit';
 import { listTrips } from '../services/trips/history';
 import { getTrip } from '../services/trips/read';
@@ -51,5 +52,19 @@ export const tripRoutes: FastifyPluginAsyncZod = async (app) => {
       await deleteTrip(app.db, getWriter(request), request.params.id);
       return reply.code(204).send(null);
     },
+  );
+
+  const declineSchema = { ...UPDATE_SCHEMA, response: { 200: tripSchema } };
+
+  app.post(
+    '/trips/:id/decline',
+    { schema: { ...declineSchema, operationId: 'declineTrip' } },
+    (request) => setTripDeclined(app.db, getWriter(request), request.params.id, true),
+  );
+
+  app.delete(
+    '/trips/:id/decline',
+    { schema: { ...declineSchema, operationId: 'undeclineTrip' } },
+    (request) => setTripDeclined(app.db, getWriter(request), request.params.id, false),
   );
 };

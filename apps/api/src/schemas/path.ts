@@ -1,6 +1,6 @@
 import { convertToKm, LIMITS } from '@pitsplit/shared';
 import { z } from 'zod';
-import { createTextSchema, latitudeSchema, longitudeSchema } from './common';
+import { createTextSchema, defineComponent, latitudeSchema, longitudeSchema } from './common';
 
 const labelSchema = createTextSchema(LIMITS.locationLabelLength);
 
@@ -30,9 +30,43 @@ export const pathInputShape = {
     .default(null),
 };
 
+const stopSchema = defineComponent(
+  'Stop',
+  z.object({ label: z.string(), lat: z.number().nullable(), lng: z.number().nullable() }),
+);
+
+/** The stops of a trip or a saved route. */
+export const stopsShape = {
+  stops: z.array(stopSchema),
+  legDistancesKm: z
+    .array(z.number())
+    .nullable()
+    .describe('One way: to each stop, and then to the destination'),
+};
+
+const stopInputSchema = z.object({
+  label: labelSchema,
+  lat: latitudeSchema.nullable().default(null),
+  lng: longitudeSchema.nullable().default(null),
+});
+
 /** Rounded to the stored decimals, so that a reply equals what a later read returns. */
-export const distanceKmSchema = z
-  .number()
-  .min(LIMITS.minDistanceKm)
-  .max(LIMITS.maxDistanceKm)
-  .overwrite((distanceKm) => convertToKm(distanceKm, 'km'));
+export function createDistanceSchema(minKm: number, maxKm: number) {
+  return z
+    .number()
+    .min(minKm)
+    .max(maxKm)
+    .overwrite((distanceKm) => convertToKm(distanceKm, 'km'));
+}
+
+/** A schema with these fields also checks `validateLegs`. */
+export const stopsInputShape = {
+  stops: z.array(stopInputSchema).max(LIMITS.stops).default([]),
+  legDistancesKm: z
+    .array(createDistanceSchema(0, LIMITS.maxDistanceKm))
+    .max(LIMITS.stops + 1)
+    .nullable()
+    .default(null),
+};
+
+export const distanceKmSchema = createDistanceSchema(LIMITS.minDistanceKm, LIMITS.maxDistanceKm);

@@ -1,42 +1,11 @@
 import { z } from 'zod';
-import { currencySchema, defineComponent, integerSchema } from './common';
+import { defineComponent } from './common';
 import { pageQuerySchema } from './pagination';
 import { tripSchema } from './trips';
 
-const tripFiguresSchema = defineComponent(
-  'TripFigures',
-  z.object({
-    currency: currencySchema,
-    shareCents: integerSchema,
-    paidCents: integerSchema,
-    debts: z
-      .array(z.object({ debtorId: z.string(), creditorId: z.string(), amountCents: integerSchema }))
-      .describe('The debts in which the caller is the debtor or the creditor'),
-  }),
-);
-
-const tripEditSchema = defineComponent(
-  'TripEdit',
-  z.object({
-    changedAt: z.string(),
-    before: tripFiguresSchema
-      .nullable()
-      .describe("The caller's figures before the edit. Null if the edit added the caller"),
-  }),
-);
-
-const changedTripSchema = defineComponent(
-  'ChangedTrip',
-  tripSchema.extend({
-    edits: z
-      .array(tripEditSchema)
-      .describe('The latest edits since the caller was added, newest first. Empty unless active'),
-  }),
-);
-
 export const changedTripListSchema = defineComponent(
   'ChangedTripList',
-  z.object({ trips: z.array(changedTripSchema) }),
+  z.object({ trips: z.array(tripSchema) }),
 );
 
 export const tripRevisionQuerySchema = pageQuerySchema.extend({
@@ -68,7 +37,5 @@ export const tripRevisionPageSchema = defineComponent(
   }),
 );
 
-export type TripEdit = z.output<typeof tripEditSchema>;
-export type ChangedTrip = z.output<typeof changedTripSchema>;
 export type TripRevisionQuery = z.output<typeof tripRevisionQuerySchema>;
 export type TripRevisionPage = z.output<typeof tripRevisionPageSchema>;

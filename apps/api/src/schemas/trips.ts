@@ -11,7 +11,14 @@ import {
   userKindSchema,
 } from './common';
 import { pageQuerySchema } from './pagination';
-import { distanceKmSchema, pathInputShape, pathShape } from './path';
+import {
+  createDistanceSchema,
+  distanceKmSchema,
+  pathInputShape,
+  pathShape,
+  stopsInputShape,
+  stopsShape,
+} from './path';
 import { vehicleSnapshotInputSchema, vehicleSnapshotSchema } from './vehicles';
 
 export const extraCostSchema = defineComponent(
@@ -28,10 +35,15 @@ const extraCostInputSchema = extraCostSchema.extend({
   payerId: idSchema,
 });
 
-const participantInputSchema = z.object({
+export const participantInputSchema = z.object({
   userId: idSchema,
   isDriver: z.boolean(),
   isOneWay: z.boolean().default(false),
+  riddenKm: createDistanceSchema(0, 2 * LIMITS.maxDistanceKm)
+    .nullable()
+    .default(null)
+    .describe("A rider's own total distance: above 0, and at most totalKm"),
+  shareCount: z.int().min(0).max(LIMITS.maxShareCount).default(1),
 });
 
 export const tripInputSchema = defineComponent(
@@ -43,19 +55,36 @@ export const tripInputSchema = defineComponent(
       oneWayKm: distanceKmSchema,
       isReturn: z.boolean(),
       vehicleSnapshot: vehicleSnapshotInputSchema,
-      price: z.number(),
+      price: z
+        .number()
+        .nullable()
+        .describe('May be null with fuelCostOverrideCents, or in a group that counts receipts'),
       currency: currencySchema,
       tripAt: instantSchema,
-      participants: z
-        .array(participantInputSchema)
-        .min(LIMITS.minParticipants)
-        .max(LIMITS.maxParticipants),
+      participants: z.array(participantInputSchema).min(1).max(LIMITS.maxParticipants),
       updatedAt: instantSchema,
       vehicleId: idSchema.nullable().default(null),
       routeId: idSchema.nullable().default(null),
       payerIds: z.array(idSchema).min(1).max(LIMITS.maxParticipants).nullable().default(null),
       extraCosts: z.array(extraCostInputSchema).max(LIMITS.extraCosts).default([]),
       fuelCostOverrideCents: z.int().min(0).max(LIMITS.maxCostCents).nullable().default(null),
+      ...stopsInputShape,
+      note: createTextSchema(LIMITS.noteLength)
+        .transform((note) => note || null)
+        .nullable()
+        .default(null),
+      groupId: idSchema.nullable().default(null),
+      convertedTotalCents: z
+        .int()
+        .min(0)
+        .max(LIMITS.maxCostCents)
+        .nullable()
+        .default(null)
+        .describe("The total in the group's currency, when the trip has another"),
+      vehicleOwnerId: idSchema
+        .nullable()
+        .default(null)
+        .describe("Whose vehicle the snapshot is. Null for the creator's"),
       priceTypedAt: instantSchema
         .nullable()
         .optional()
@@ -72,9 +101,18 @@ const tripParticipantSchema = defineComponent(
     kind: userKindSchema,
     isDriver: z.boolean(),
     isOneWay: z.boolean(),
+    riddenKm: z.number().nullable(),
+    shareCount: integerSchema,
     shareCents: integerSchema,
     paidCents: integerSchema,
+    convertedShareCents: integerSchema.nullable(),
+    convertedPaidCents: integerSchema.nullable(),
   }),
+);
+
+const debtSchema = defineComponent(
+  'Debt',
+  z.object({ debtorId: z.string(), creditorId: z.string(), amountCents: integerSchema }),
 );
 
 export const tripSchema = defineComponent(
@@ -82,12 +120,17 @@ export const tripSchema = defineComponent(
   z.object({
     id: z.string(),
     creatorId: z.string(),
+    creatorName: z.string(),
+    groupId: z.string().nullable(),
     ...pathShape,
+    ...stopsShape,
+    note: z.string().nullable(),
     oneWayKm: z.number(),
     isReturn: z.boolean(),
     totalKm: z.number(),
     vehicleSnapshot: vehicleSnapshotSchema,
-    price: z.number(),
+    vehicleOwnerId: z.string().nullable(),
+    price: z.number().nullable(),
     currency: currencySchema,
     tripAt: z.string(),
     tripAtLocalHour: integerSchema,
@@ -98,7 +141,15 @@ export const tripSchema = defineComponent(
     fuelCostOverrideCents: integerSchema.nullable(),
     fuelCostCents: integerSchema,
     totalCost: integerSchema,
-    participants: z.array(tripParticipantSchema),
+    convertedTotalCents: integerSchema.nullable(),
+    participants: z.array(tripParticipantSchema).describe('With their amounts before any decline'),
+    declinedUserIds: z
+      .array(z.string())
+      .describe('The participants whose share and payment pass to the creator'),
+    debts: z
+      .array(debtSchema)
+      .nullable()
+      .describe('The debts before any decline, once a claim has fixed them. Otherwise null'),
     status: z.enum(['active', 'deleted', 'removed']),
     updatedAt: z.string(),
     changedAt: z.string().nullable(),

@@ -8,6 +8,10 @@ import { ApiError } from './apiError';
 
 // The rules of a trip that depend on the clock or on stored data.
 
+function createNotMemberError(userId: string): ApiError {
+  return new ApiError('not_group_member', `User ${userId} is not a member of the group`);
+}
+
 /** True when `previous` has the user, and is in the same group as `version` or both are in none. */
 function isRetained(userId: string, version: TripAmounts, previous: TripAmounts): boolean {
   const isSameGroup = (previous.groupId ?? null) === (version.groupId ?? null);
@@ -53,6 +57,12 @@ export function assertParticipantsAllowed(
   if (!participantIds.includes(version.creatorId)) {
     throw new ApiError('validation_failed', 'participants must include the creator');
   }
+  if (participantIds.length < LIMITS.minParticipants) {
+    throw new ApiError(
+      'validation_failed',
+      'participants must include a user other than the creator',
+    );
+  }
   for (const userId of participantIds) {
     const isTaggable = userId === version.creatorId || taggableIds.includes(userId);
     if (!isTaggable) assertRetainedParticipantAllowed(userId, version, previous);
@@ -71,7 +81,7 @@ export function assertGroupParticipantsAllowed(
   for (const userId of listParticipantIds(version)) {
     if (taggableIds.includes(userId)) continue;
     if (previous && isRetained(userId, version, previous)) continue;
-    throw new ApiError('not_group_member', `Participant ${userId} is not a member of the group`);
+    throw createNotMemberError(userId);
   }
 }
 
@@ -124,6 +134,19 @@ export function assertFormerFriendsProtected(
       `The change ${effect} of participant ${userId}, who is no longer a friend`,
     );
   }
+}
+
+/**
+ * Checks an edit of a trip in a group against `blockerIds`, the participants who have blocked its
+ * creator. The refusal is the one for any other non-member, so it does not reveal the block.
+ */
+export function assertBlockersProtected(
+  blockerIds: readonly string[],
+  before: ComparedTrip,
+  after: ComparedTrip,
+): void {
+  const userId = blockerIds.find((id) => findFormerFriendViolation(id, before, after) !== null);
+  if (userId !== undefined) throw createNotMemberError(userId);
 }
 
 export function assertEditable(

@@ -1,3 +1,4 @@
+import { reassignTrip, type ClaimantIds } from '../claims';
 import { getLocalHour } from '../tripAt';
 import {
   listParticipantIds,
@@ -35,8 +36,18 @@ export function getTripContent({ updatedAt, priceTypedAt, ...content }: TripRequ
   return { ...content, participants };
 }
 
+/** A decline outlives an edit while its user stays on the trip. */
+function listRetainedDeclines(
+  trip: { participants: readonly { userId: string }[] },
+  previous: { declinedUserIds: string[] } | undefined,
+): string[] {
+  return listParticipantIds(trip)
+    .filter((id) => previous?.declinedUserIds.includes(id))
+    .sort();
+}
+
 /**
- * `previous` is the version being edited, whose declines last while their users remain.
+ * `previous` is the version being edited.
  * `updatedAt` is capped at `now`, so that a fast clock cannot block later edits.
  */
 export function buildVersion<Input extends TripRequest>(
@@ -45,16 +56,28 @@ export function buildVersion<Input extends TripRequest>(
   now: Date,
   previous?: SplitInput & StoredSplit & { declinedUserIds: string[] },
 ) {
-  const participantIds = listParticipantIds({ participants });
   return {
     ...input,
     ...fields,
     ...splitEditedTrip({ ...input, participants }, previous),
-    declinedUserIds: previous?.declinedUserIds.filter((id) => participantIds.includes(id)) ?? [],
+    declinedUserIds: listRetainedDeclines({ participants }, previous),
     tripAtLocalHour: getLocalHour(input.tripAt),
     status: 'active' as const,
     updatedAt: new Date(Math.min(Date.parse(input.updatedAt), now.getTime())).toISOString(),
   };
+}
+
+/**
+ * A write may name a guest who has been claimed since it was queued. It is split with the guest's
+ * id, as the phone previewed it, and then reassigned here.
+ */
+export function reassignVersion<TripVersion extends Parameters<typeof reassignTrip>[0]>(
+  version: TripVersion,
+  claimantIds: ClaimantIds,
+  previous?: { declinedUserIds: string[] },
+): TripVersion {
+  const reassigned = reassignTrip({ ...version, declinedUserIds: [] }, claimantIds);
+  return { ...reassigned, declinedUserIds: listRetainedDeclines(reassigned, previous) };
 }
 
 /**

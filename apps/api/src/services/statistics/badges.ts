@@ -3,7 +3,7 @@ import {
   findEarnedBadges,
   getBadgeProgress,
   isDrivingHero,
-  listParticipantIds,
+  listCountedParticipants,
   type BadgeKey,
   type BadgeStats,
 } from '@pitsplit/shared';
@@ -108,21 +108,25 @@ const selectStoredBadges = defineQuery((db) =>
 );
 
 /**
- * Awards the permanent badges that the locked accounts earn through `version`, the trip as just
+ * Awards the permanent badges that the accounts among `userIds` earn through `version`, the trip as just
  * written. Call it after the totals and the route's trip count are updated. Earlier trips have
  * already awarded their own badges, so `version` and its route are checked instead of the all-time maxima.
  */
-export async function awardBadges({ tx, lockedUsers }: Write, version: TripVersion): Promise<void> {
-  const countedIds = version.status === 'active' ? listParticipantIds(version) : [];
+export async function awardBadges(
+  { tx }: Write,
+  userIds: string[],
+  version: TripVersion,
+): Promise<void> {
+  const countedParticipants = version.status === 'active' ? listCountedParticipants(version) : [];
   const states = await selectAwardStates(tx).execute({
-    userIds: [...lockedUsers.keys()],
+    userIds,
     routeId: version.routeId,
   });
   const newBadges = states.flatMap(({ userId, storedKeys, ...totals }) => {
-    const isCounted = countedIds.includes(userId);
+    const isCounted = countedParticipants.some((participant) => participant.userId === userId);
     const stats: BadgeStats = {
       longestTripKm: isCounted ? version.totalKm : 0,
-      largestParticipantCount: isCounted ? countedIds.length : 0,
+      largestParticipantCount: isCounted ? version.participants.length : 0,
       ...totals,
     };
     return findEarnedBadges(stats)

@@ -1,22 +1,24 @@
 import {
-  calculateDebts,
+  EMPTY_TRIP_TOTALS,
   getLocalMonth,
   getParticipantTotals,
   isGhostRiderHour,
-  listParticipantIds,
+  listCountedParticipants,
+  listGroupTripAmounts,
+  type CurrencyCode,
 } from '@pitsplit/shared';
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
-import { defineQuery } from '../../db/client';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { defineQuery, getOnlyRow, type Queryable } from '../../db/client';
 import {
   ALL_TIME_PERIOD,
+  groups,
   pairTripCounts,
   savedRoutes,
-  userTotals,
   type TripVersion,
 } from '../../db/schema';
-import { hasLedger, moveBalances, type MovementCause } from '../ledger/movements';
+import { hasLedger } from '../ledger/movements';
 import type { Pair } from '../pairs';
-import { defineInsert, getExcluded, mapColumns } from '../queries/batch';
+import { addUserTotals } from '../statistics/totals';
 import type { Write } from '../writes';
 
 /** A version that starts to count (1) or stops counting (-1). */
@@ -25,13 +27,32 @@ interface SignedVersion {
   sign: 1 | -1;
 }
 
-function listDebts({ version: { participants, currency }, sign }: SignedVersion) {
-  return calculateDebts(participants).map(({ debtorId, creditorId, amountCents }) => ({
-    debtorId,
-    creditorId,
-    amountCents: sign * amountCents,
-    currency,
-  }));
+/** What replacing `before` with `after` changes. A deleted version counts for nothing. */
+export function listSignedVersions(
+  before: TripVersion | undefined,
+  after: TripVersion,
+): SignedVersion[] {
+  const versions: SignedVersion[] = [];
+  if (before?.status === 'active') versions.push({ version: before, sign: -1 });
+  if (after.status === 'active') versions.push({ version: after, sign: 1 });
+  return versions;
+}
+
+const selectGroupCurrency = defineQuery((db) =>
+  db
+    .select({ currency: groups.currency })
+    .from(groups)
+    .where(eq(groups.id, sql.placeholder('groupId')))
+    .prepare('select_trip_group_currency'),
+);
+
+/** The currency of `listGroupTripAmounts`: the trip's own, unless it is converted. */
+export async function getCountedCurrency(
+  db: Queryable,
+  { groupId, currency, convertedTotalCents }: TripVersion,
+): Promise<CurrencyCode> {
+  if (convertedTotalCents === null) return currency;
+  return getOnlyRow(await selectGroupCurrency(db).execute({ groupId })).currency;
 }
 
 const addPairTripCounts = defineQuery((db) =>
@@ -52,7 +73,8 @@ const addPairTripCounts = defineQuery((db) =>
 async function updatePairTripCounts(write: Write, versions: SignedVersion[]): Promise<void> {
   const countsByPair = new Map<string, Pair & { tripCount: number }>();
   for (const { version, sign } of versions) {
-    const userIds = listParticipantIds(version);
+    if (version.groupId !== null) continue;
+    const userIds = listCountedParticipants(version).map(({ userId }) => userId);
     for (const userA of userIds) {
       for (const userB of userIds.filter((id) => id > userA)) {
         const tripCount = (countsByPair.get(userA + userB)?.tripCount ?? 0) + sign;
@@ -71,36 +93,34 @@ async function updatePairTripCounts(write: Write, versions: SignedVersion[]): Pr
   });
 }
 
-const addUserTotals = defineInsert('add_user_totals', getTableColumns(userTotals), (db, rows) => {
-  const { userId, period, currency, ...counters } = getTableColumns(userTotals);
-  return db
-    .insert(userTotals)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [userId, period, currency],
-      set: mapColumns(counters, (column) => sql`${column} + ${getExcluded(column)}`),
-    });
-});
-
-/** Guests and deleted accounts are not ranked, so they have no totals. */
-function listTotalRows({ lockedUsers }: Write, { version, sign }: SignedVersion) {
+/**
+ * Guests and deleted accounts are not ranked, so they have no totals. A creator who is not on the
+ * trip spends the shares of those who declined it.
+ */
+function listTotalRows(
+  { lockedUsers }: Write,
+  { version, sign }: SignedVersion,
+  currency: CurrencyCode,
+) {
   const periods = [ALL_TIME_PERIOD, getLocalMonth(version.tripAt)];
-  return version.participants
+  return listGroupTripAmounts(version)
     .filter(({ userId }) => lockedUsers.get(userId)?.kind === 'account')
-    .flatMap((participant) => {
-      const totals = getParticipantTotals(version, participant);
+    .flatMap(({ userId, shareCents }) => {
+      const participant = version.participants.find((candidate) => candidate.userId === userId);
+      const totals = participant ? getParticipantTotals(version, participant) : EMPTY_TRIP_TOTALS;
+      const isGhostRide = isGhostRiderHour(version.tripAtLocalHour);
       return periods.map((period) => ({
-        userId: participant.userId,
+        userId,
         period,
-        currency: version.currency,
+        currency,
         tripCount: sign * totals.tripCount,
         driverTripCount: sign * totals.driverTripCount,
         multiDriverTripCount: sign * totals.multiDriverTripCount,
-        ghostRiderTripCount: isGhostRiderHour(version.tripAtLocalHour) ? sign : 0,
+        ghostRiderTripCount: isGhostRide ? sign * totals.tripCount : 0,
         totalKm: sign * totals.totalKm,
         driverKm: sign * totals.driverKm,
         electricDriverKm: sign * totals.electricDriverKm,
-        spendCents: sign * participant.shareCents,
+        spendCents: sign * shareCents,
       }));
     });
 }
@@ -113,25 +133,17 @@ const addRouteTripCount = defineQuery((db) =>
     .prepare('add_route_trip_count'),
 );
 
-function getCause(before: TripVersion | undefined, after: TripVersion): MovementCause {
-  if (!before) return { reason: 'trip_created', tripId: after.id };
-  return { reason: after.status === 'active' ? 'trip_edited' : 'trip_deleted', tripId: after.id };
-}
-
-/** Replaces `before` with `after` in the balances, the trip counts and the users' totals. */
+/** Replaces `before` with `after` in the trip counts and the users' totals. */
 export async function updateAggregates(
   write: Write,
   before: TripVersion | undefined,
   after: TripVersion,
 ): Promise<void> {
-  const versions: SignedVersion[] = [];
-  if (before) versions.push({ version: before, sign: -1 });
-  if (after.status === 'active') versions.push({ version: after, sign: 1 });
-
-  await moveBalances(write, getCause(before, after), versions.flatMap(listDebts));
+  const versions = listSignedVersions(before, after);
   await updatePairTripCounts(write, versions);
   for (const { version, sign } of versions) {
-    await addUserTotals(write.tx, listTotalRows(write, { version, sign }));
+    const currency = await getCountedCurrency(write.tx, version);
+    await addUserTotals(write.tx, listTotalRows(write, { version, sign }, currency));
     const { routeId } = version;
     if (routeId !== null) await addRouteTripCount(write.tx).execute({ routeId, sign });
   }

@@ -1,11 +1,16 @@
-import { listDriverAndPayerIds, listParticipantIds } from '@pitsplit/shared';
+import { applyGroupRules, listParticipantIds } from '@pitsplit/shared';
 import {
+  assertBlockersProtected,
   assertFormerFriendsProtected,
+  assertGroupCostComplete,
+  assertGroupParticipantsAllowed,
   assertParticipantsAllowed,
   assertTripAtInRange,
+  buildVersion,
+  reassignVersion,
 } from '@pitsplit/shared/server';
 import { and, eq, sql } from 'drizzle-orm';
-import { defineQuery, getOnlyRow } from '../../db/client';
+import { defineQuery, getOnlyRow, type Queryable } from '../../db/client';
 import {
   savedRoutes,
   trips,
@@ -14,10 +19,17 @@ import {
   vehicles,
   type TripVersion,
 } from '../../db/schema';
-import { ApiError } from '../../errors';
 import type { TripInput } from '../../schemas/trips';
+import { listBlockerIds } from '../blocks/queries';
+import {
+  createNotMemberError,
+  listGroupUserIds,
+  requireGroup,
+  type LockedGroup,
+} from '../groups/access';
 import { isActiveGuestOf } from '../guests';
-import type { Write } from '../writes';
+import { getClaimantIds, type Write } from '../writes';
+import type { VisibleTrip } from './select';
 
 const selectTripContext = defineQuery((db) => {
   const userId = sql.placeholder('userId');
@@ -59,33 +71,86 @@ export async function loadTripContext(
   return getOnlyRow(await selectTripContext(tx).execute(values));
 }
 
-/** The rules that depend on the clock or on stored data. `previous` is the version being edited. */
-export function assertTripAllowed(
-  { userId: creatorId, lockedUsers }: Write,
-  friendIds: string[],
-  version: TripVersion,
-  previous?: TripVersion,
-): void {
-  assertTripAtInRange(version.tripAt, Date.now());
-  const ownGuestIds = [...lockedUsers.values()]
-    .filter((user) => isActiveGuestOf(user, creatorId))
-    .map(({ id }) => id);
-  assertParticipantsAllowed([...friendIds, ...ownGuestIds], version, previous);
-  const guestId = listDriverAndPayerIds(version).find(
-    (id) => lockedUsers.get(id)?.kind === 'guest',
-  );
-  if (guestId) throw new ApiError('validation_failed', `Guest ${guestId} cannot drive or pay`);
+type TripContext = Awaited<ReturnType<typeof loadTripContext>>;
+
+/** The users to lock for a write of `trip`: its participants, and the members of its group. */
+export async function listLockedIds(
+  db: Queryable,
+  writerId: string,
+  trip: Pick<TripInput, 'groupId'> & { participants: { userId: string }[] },
+): Promise<string[]> {
+  const memberIds = trip.groupId === null ? [] : await listGroupUserIds(db, trip.groupId, writerId);
+  return [...listParticipantIds(trip), ...memberIds];
 }
 
-/** The rule that edits and deletions share. */
-export function assertChangeAllowed(
-  { userId: creatorId, lockedUsers }: Write,
-  friendIds: string[],
+/** A former member can still read the group's trips that they were on, but cannot change them. */
+export function assertGroupAccess({ version, viewerId, isGroupMember }: VisibleTrip): void {
+  if (version.groupId !== null && !isGroupMember) throw createNotMemberError(viewerId);
+}
+
+function listOwnGuestIds({ userId, lockedUsers }: Write): string[] {
+  return [...lockedUsers.values()]
+    .filter((user) => isActiveGuestOf(user, userId))
+    .map(({ id }) => id);
+}
+
+async function listTaggableMemberIds(write: Write, { memberIds }: LockedGroup): Promise<string[]> {
+  const blockerIds = await listBlockerIds(write.tx, write.userId, memberIds);
+  return memberIds.filter(
+    (id) => !blockerIds.includes(id) && write.lockedUsers.get(id)?.kind !== 'deleted',
+  );
+}
+
+/**
+ * The version that `input` stores, once it has passed the rules that depend on the clock or on
+ * stored data. `previous` is the version being edited.
+ */
+export async function buildCheckedVersion(
+  write: Write,
+  { friendIds, vehicleId, routeId }: TripContext,
+  input: TripInput,
+  previous?: TripVersion,
+): Promise<TripVersion> {
+  const creatorId = write.userId;
+  const group = input.groupId === null ? null : await requireGroup(write, input.groupId);
+  const vehicleOwnerId = input.vehicleOwnerId === creatorId ? null : input.vehicleOwnerId;
+  const request = applyGroupRules({ ...input, vehicleOwnerId }, group);
+  const fields = { creatorId, vehicleId, routeId, changedAt: previous?.changedAt ?? null };
+  const version = reassignVersion(
+    buildVersion(request, fields, new Date(), previous),
+    getClaimantIds(write),
+    previous,
+  );
+
+  assertTripAtInRange(version.tripAt, Date.now());
+  if (group === null) {
+    assertParticipantsAllowed([...friendIds, ...listOwnGuestIds(write)], version, previous);
+  } else {
+    assertGroupCostComplete(request, group);
+    assertGroupParticipantsAllowed(await listTaggableMemberIds(write, group), version, previous);
+  }
+  return version;
+}
+
+/**
+ * The rule that edits and deletions share: a change may not harm a former friend of the creator,
+ * or a member who has blocked them. `moveGroupNets` applies it to the nets of a group.
+ */
+export async function assertChangeAllowed(
+  { tx, userId: creatorId, lockedUsers }: Write,
+  { friendIds }: TripContext,
   before: TripVersion,
   after: TripVersion,
-): void {
-  const formerFriendIds = listParticipantIds(before).filter(
-    (id) => id !== creatorId && lockedUsers.get(id)?.kind === 'account' && !friendIds.includes(id),
+): Promise<void> {
+  const accountIds = listParticipantIds(before).filter(
+    (id) => id !== creatorId && lockedUsers.get(id)?.kind === 'account',
   );
+  if (before.groupId !== null) {
+    assertBlockersProtected(await listBlockerIds(tx, creatorId, accountIds), before, after);
+    return;
+  }
+  // Whoever moves into a group with the trip is a fellow member, and needs no friendship.
+  const memberIds = after.groupId === null ? [] : listParticipantIds(after);
+  const formerFriendIds = accountIds.filter((id) => ![...friendIds, ...memberIds].includes(id));
   assertFormerFriendsProtected(formerFriendIds, before, after);
 }

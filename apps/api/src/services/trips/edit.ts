@@ -1,46 +1,49 @@
 import { isDeepStrictEqual } from 'node:util';
-import { listParticipantIds } from '@pitsplit/shared';
-import { assertEditable, buildVersion, presentTrip } from '@pitsplit/shared/server';
-import { eq } from 'drizzle-orm';
+import { assertEditable, presentTrip } from '@pitsplit/shared/server';
 import type { Database, Queryable } from '../../db/client';
-import { tripRevisions, trips, type TripVersion } from '../../db/schema';
+import { tripRevisions, type TripVersion } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { Trip, TripInput } from '../../schemas/trips';
+import { markGroupChanged } from '../groups/nets';
 import { runWrite, type Write, type Writer } from '../writes';
-import { assertChangeAllowed, assertTripAllowed, loadTripContext } from './checks';
+import {
+  assertChangeAllowed,
+  assertGroupAccess,
+  buildCheckedVersion,
+  listLockedIds,
+  loadTripContext,
+} from './checks';
 import { applyTripEffects } from './effects';
-import { rememberTripChoices } from './remembered-choices';
-import { markRemovedParticipants, saveParticipants } from './participants';
+import { markRemovedParticipants } from './participants';
 import { getVisibleTrip } from './read';
+import { rememberTripChoices } from './remembered-choices';
 import { toTrip, type VisibleTrip } from './select';
 import { updateSharedTrip } from './shared-trips';
-import { toTripRow } from './version';
+import { saveVersion } from './version';
 
 async function getCreatedTrip(db: Queryable, userId: string, id: string): Promise<VisibleTrip> {
   const trip = await getVisibleTrip(db, userId, id);
-  const isCreator = trip.version.creatorId === userId;
-  return requireFound(isCreator ? trip : undefined, 'trip created by the caller');
+  const isEditable = trip.version.creatorId === userId && trip.version.status !== 'removed';
+  return requireFound(isEditable ? trip : undefined, 'trip created by the caller');
 }
 
-/** Runs `apply` on the stored trip, with its participants and `addedUserIds` locked. */
+/** Runs `apply` on the stored trip, with its users and those of `input` locked. */
 function runTripWrite<Result>(
   db: Database,
   writer: Writer,
-  { tripId, addedUserIds }: { tripId: string; addedUserIds: string[] },
+  { tripId, input }: { tripId: string; input?: TripInput },
   apply: (write: Write, trip: VisibleTrip) => Promise<Result>,
 ): Promise<Result> {
   async function listUserIds(source: Queryable) {
     const { version } = await getCreatedTrip(source, writer.userId, tripId);
-    return [...listParticipantIds(version), ...addedUserIds];
+    const storedIds = await listLockedIds(source, writer.userId, version);
+    return input
+      ? [...storedIds, ...(await listLockedIds(source, writer.userId, input))]
+      : storedIds;
   }
   return runWrite(db, writer, listUserIds, async (write) =>
     apply(write, await getCreatedTrip(write.tx, writer.userId, tripId)),
   );
-}
-
-async function saveVersion(write: Write, version: TripVersion): Promise<void> {
-  await write.tx.update(trips).set(toTripRow(version)).where(eq(trips.id, version.id));
-  await saveParticipants(write, version);
 }
 
 async function saveRevision(
@@ -55,47 +58,44 @@ async function saveRevision(
 }
 
 export function updateTrip(db: Database, writer: Writer, input: TripInput): Promise<Trip> {
-  const creatorId = writer.userId;
-  const { id: tripId, priceTypedAt } = input;
-  const addedUserIds = listParticipantIds(input);
-
-  return runTripWrite(db, writer, { tripId, addedUserIds }, async (write, trip) => {
+  return runTripWrite(db, writer, { tripId: input.id, input }, async (write, trip) => {
     if (write.isReplay) return toTrip(trip);
     const before = trip.version;
     assertEditable(before, input);
+    assertGroupAccess(trip);
 
-    const { friendIds, vehicleId, routeId } = await loadTripContext(write, input);
-    const now = new Date();
-    const fields = { creatorId, vehicleId, routeId, changedAt: before.changedAt };
-    let after: TripVersion = buildVersion(input, fields, now);
-    assertTripAllowed(write, friendIds, after, before);
-    assertChangeAllowed(write, friendIds, before, after);
+    const context = await loadTripContext(write, input);
+    let after = await buildCheckedVersion(write, context, input, before);
+    await assertChangeAllowed(write, context, before, after);
 
     if (isDeepStrictEqual({ ...before, updatedAt: after.updatedAt }, after)) {
       // An edit that changes nothing still supersedes older ones, but it is not a revision.
       await saveVersion(write, after);
-      await rememberTripChoices(write, { before, after, priceTypedAt });
+      if (after.groupId !== null) await markGroupChanged(write, after.groupId);
     } else {
+      const now = new Date();
       after = { ...after, changedAt: now.toISOString() };
       await saveRevision(write, before, after, now);
-      await updateSharedTrip(write, after);
-      await applyTripEffects(write, { before, after, priceTypedAt });
+      await updateSharedTrip(write, before, after);
+      await applyTripEffects(write, { action: 'edited', before, after });
     }
-    return presentTrip(after, creatorId, write.lockedUsers, await write.getChangeSequence());
+    await rememberTripChoices(write, { before, after, priceTypedAt: input.priceTypedAt });
+    return presentTrip(after, write.userId, write.lockedUsers, await write.getChangeSequence());
   });
 }
 
 export function deleteTrip(db: Database, writer: Writer, tripId: string): Promise<void> {
-  return runTripWrite(db, writer, { tripId, addedUserIds: [] }, async (write, trip) => {
+  return runTripWrite(db, writer, { tripId }, async (write, trip) => {
     const before = trip.version;
     if (write.isReplay || before.status === 'deleted') return write.markUnchanged();
+    assertGroupAccess(trip);
 
     const now = new Date();
     const after: TripVersion = { ...before, status: 'deleted', changedAt: now.toISOString() };
-    const { friendIds } = await loadTripContext(write, before);
-    assertChangeAllowed(write, friendIds, before, after);
+    await assertChangeAllowed(write, await loadTripContext(write, before), before, after);
 
     await saveRevision(write, before, after, now);
-    await applyTripEffects(write, { before, after });
+    await rememberTripChoices(write, { before, after });
+    await applyTripEffects(write, { action: 'deleted', before, after });
   });
 }

@@ -13,11 +13,12 @@ const SCAN_PAGE_COUNT = 10;
 export type KeyFilter = ReturnType<typeof toKeyFilter>;
 
 /** `limit` is one above the page size. The extra key signals another page. */
-export function toKeyFilter(userId: string, query: TripQuery) {
+export function toKeyFilter(userId: string, query: TripQuery, includesGroups: boolean) {
   const before = query.cursor ?? createCursorAfter(query.to);
   return {
     userId,
     otherUserId: query.userId ?? null,
+    includesGroups,
     isDriverValues: query.role ? [query.role === 'driver'] : [true, false],
     beforeInstant: before.instant,
     beforeId: before.id,

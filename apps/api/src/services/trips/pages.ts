@@ -2,6 +2,7 @@ import { splitSearchWords } from '@pitsplit/shared';
 import type { Cursor } from '@pitsplit/shared/server';
 import { desc, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
+import type { PageQuery } from '../../schemas/pagination';
 import type { TripQuery } from '../../schemas/trips';
 import { selectOwnKeys, selectPairKeys, toKeyFilter, type KeyFilter } from './keys';
 import { searchTripKeys } from './search';
@@ -30,10 +31,20 @@ async function listPairKeys(db: Queryable, filter: KeyFilter): Promise<Cursor[]>
 
 /** The keys of up to `limit + 1` trips, newest first. The extra one signals another page. */
 export function listTripKeys(db: Queryable, userId: string, query: TripQuery): Promise<Cursor[]> {
-  const filter = toKeyFilter(userId, query);
+  const filter = toKeyFilter(userId, query, true);
   const words = splitSearchWords(query.q ?? '');
   if (words.length > 0) return searchTripKeys(db, filter, words);
   return filter.otherUserId ? listPairKeys(db, filter) : selectOwnPage(db).execute(filter);
+}
+
+/** Like `listTripKeys`, for the trips that count towards the pair's balance: none of a group. */
+export function listPairTripKeys(
+  db: Queryable,
+  userId: string,
+  otherUserId: string,
+  query: PageQuery,
+): Promise<Cursor[]> {
+  return listPairKeys(db, toKeyFilter(userId, { ...query, userId: otherUserId }, false));
 }
 
 /** The trips of `listTripKeys`. */

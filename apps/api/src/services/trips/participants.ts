@@ -1,4 +1,4 @@
-import { listParticipantIds, normalizeSearchText } from '@pitsplit/shared';
+import { hasDeclined, listParticipantIds, normalizeSearchText } from '@pitsplit/shared';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { tripParticipants, type TripVersion } from '../../db/schema';
 import { defineInsert, getExcluded, mapColumns } from '../queries/batch';
@@ -16,22 +16,29 @@ const upsertParticipants = defineInsert(
   },
 );
 
+function getSearchText({ originLabel, stops, destLabel, note }: TripVersion): string {
+  const texts = [originLabel, ...stops.map(({ label }) => label), destLabel];
+  return normalizeSearchText([...texts, ...(note === null ? [] : [note])].join('\n'));
+}
+
 export async function saveParticipants(write: Write, version: TripVersion): Promise<void> {
   const changeSequence = await write.getChangeSequence();
-  const isCounted = version.status === 'active';
+  const isCounted = (userId: string) =>
+    version.status === 'active' && !hasDeclined(version, userId);
   const tripInstant = new Date(version.tripAt);
   const changedAt = version.changedAt === null ? null : new Date(version.changedAt);
-  const searchText = normalizeSearchText(`${version.originLabel}\n${version.destLabel}`);
+  const searchText = getSearchText(version);
   const rows = version.participants.map((participant) => ({
     ...participant,
     tripId: version.id,
+    groupId: version.groupId,
     removedVersion: null,
     searchText,
     tripInstant,
     changeSequence,
     changedAt: participant.userId === version.creatorId ? null : changedAt,
-    countedTotalKm: isCounted ? version.totalKm : null,
-    countedParticipantCount: isCounted ? version.participants.length : null,
+    countedTotalKm: isCounted(participant.userId) ? version.totalKm : null,
+    countedParticipantCount: isCounted(participant.userId) ? version.participants.length : null,
   }));
   await upsertParticipants(write.tx, rows);
 }

@@ -1,27 +1,13 @@
 import { listParticipantIds } from '@pitsplit/shared';
-import { ERASED_COORDINATES, presentTrip } from '@pitsplit/shared/server';
-import { and, desc, eq, isNotNull, lt, sql } from 'drizzle-orm';
+import { eraseCoordinates, presentTrip } from '@pitsplit/shared/server';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { defineQuery, type Database } from '../../db/client';
-import { tripParticipants, tripRevisions, users, type TripVersion } from '../../db/schema';
-import { requireFound } from '../../errors';
+import { tripRevisions, type TripVersion } from '../../db/schema';
 import type { TripRevisionPage, TripRevisionQuery } from '../../schemas/trip-revisions';
+import { getVisibleTrip } from './read';
+import { listTripUserIds, loadUsersById } from './select';
 
-type RevisionRow = typeof tripRevisions.$inferSelect;
-
-const selectParticipant = defineQuery((db) =>
-  db
-    .select({ isRemoved: sql<boolean>`${isNotNull(tripParticipants.removedVersion)}` })
-    .from(tripParticipants)
-    .where(
-      and(
-        eq(tripParticipants.tripId, sql.placeholder('tripId')),
-        eq(tripParticipants.userId, sql.placeholder('viewerId')),
-      ),
-    )
-    .prepare('select_revision_viewer'),
-);
-
-/** The revisions whose `after` contains the JSON `versionPattern`. */
+/** The revisions whose `after` contains one of the JSON `versionPatterns`. */
 const selectRevisions = defineQuery((db) =>
   db
     .select()
@@ -30,7 +16,7 @@ const selectRevisions = defineQuery((db) =>
       and(
         eq(tripRevisions.tripId, sql.placeholder('tripId')),
         lt(tripRevisions.sequence, sql.placeholder('cursor')),
-        sql`${tripRevisions.after} @> ${sql.placeholder('versionPattern')}::jsonb`,
+        sql`${tripRevisions.after} @> any(${sql.placeholder('versionPatterns')}::jsonb[])`,
       ),
     )
     .orderBy(desc(tripRevisions.sequence))
@@ -38,24 +24,10 @@ const selectRevisions = defineQuery((db) =>
     .prepare('select_revisions'),
 );
 
-const selectUsers = defineQuery((db) =>
-  db
-    .select({ id: users.id, displayName: users.displayName, kind: users.kind })
-    .from(users)
-    .where(eq(users.id, sql`any(${sql.placeholder('userIds')})`))
-    .prepare('select_revision_users'),
-);
-
-/** By id rather than by trip, so that a concurrent edit or deletion cannot omit a user. */
-async function loadUsersById(db: Database, rows: RevisionRow[]) {
-  const userIds = rows.flatMap(({ before, after }) => [before, after]).flatMap(listParticipantIds);
-  const userRows = await selectUsers(db).execute({ userIds: [...new Set(userIds)] });
-  return new Map(userRows.map((user) => [user.id, user]));
-}
-
 /**
- * One page of a trip's changes, newest first. A revision shows two versions, so the viewer must
- * have been on both. An edit that added the viewer is an addition, which has only its time.
+ * One page of a trip's changes, newest first. A revision shows two versions, so the viewer must be
+ * able to read both: they were on it, or it was in the group through which they read the trip. An
+ * edit that added the viewer to a trip that they could not read is an addition, with only its time.
  */
 export async function listTripRevisions(
   db: Database,
@@ -63,35 +35,41 @@ export async function listTripRevisions(
   tripId: string,
   { cursor = Number.MAX_SAFE_INTEGER, limit }: TripRevisionQuery,
 ): Promise<TripRevisionPage> {
-  const [participant] = await selectParticipant(db).execute({ tripId, viewerId });
-  const { isRemoved } = requireFound(participant, 'trip');
+  const { version: current, isGroupMember } = await getVisibleTrip(db, viewerId, tripId);
+  const patterns: object[] = [{ participants: [{ userId: viewerId }] }];
+  if (isGroupMember) patterns.push({ groupId: current.groupId });
+  const hasViewer = (version: TripVersion) => listParticipantIds(version).includes(viewerId);
+  const isReadable = (version: TripVersion) =>
+    hasViewer(version) || (isGroupMember && version.groupId === current.groupId);
 
-  const versionPattern = JSON.stringify({ participants: [{ userId: viewerId }] });
   // The extra row signals another page.
   const candidates = await selectRevisions(db).execute({
     tripId,
     cursor,
-    versionPattern,
+    versionPatterns: patterns.map((pattern) => JSON.stringify(pattern)),
     limit: limit + 1,
   });
   const rows = candidates.slice(0, limit);
   const lastRow = rows.at(-1);
-  const usersById = await loadUsersById(db, rows);
+  const readableRows = rows.filter(({ before }) => isReadable(before));
+  // By id rather than by trip, so that a concurrent edit or deletion cannot omit a user.
+  const usersById = await loadUsersById(
+    db,
+    readableRows.flatMap(({ before, after }) => [before, after]).flatMap(listTripUserIds),
+  );
+  const isRemoved = current.status === 'removed';
   const presentVersion = (version: TripVersion) =>
-    presentTrip(isRemoved ? { ...version, ...ERASED_COORDINATES } : version, viewerId, usersById);
-  const isAddition = ({ before }: RevisionRow) => !listParticipantIds(before).includes(viewerId);
+    presentTrip(isRemoved ? eraseCoordinates(version) : version, viewerId, usersById);
 
   return {
-    revisions: rows
-      .filter((row) => !isAddition(row))
-      .map(({ before, after, createdAt }) => ({
-        kind: after.status === 'deleted' ? 'deleted' : 'edited',
-        createdAt: createdAt.toISOString(),
-        before: presentVersion(before),
-        after: presentVersion(after),
-      })),
+    revisions: readableRows.map(({ before, after, createdAt }) => ({
+      kind: after.status === 'deleted' ? 'deleted' : 'edited',
+      createdAt: createdAt.toISOString(),
+      before: presentVersion(before),
+      after: presentVersion(after),
+    })),
     additions: rows
-      .filter(isAddition)
+      .filter(({ before, after }) => !isReadable(before) && hasViewer(after))
       .map(({ createdAt }) => ({ createdAt: createdAt.toISOString() })),
     nextCursor: lastRow && candidates.length > rows.length ? String(lastRow.sequence) : null,
   };

@@ -134,7 +134,7 @@ async function searchRoutes(db: Queryable, filter: KeyFilter, words: string[]) {
   });
 }
 
-/** The keys of the trips that have each of `words` in a location or in their route's name. */
+/** The keys of the trips that have each of `words` in a location, the note or their route's name. */
 export async function searchTripKeys(
   db: Queryable,
   filter: KeyFilter,

@@ -1,10 +1,13 @@
-import { getLocalHour, getTotalKm } from '@pitsplit/shared';
-import { ERASED_COORDINATES, presentTrip, type Cursor } from '@pitsplit/shared/server';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { getLocalHour, getTotalKm, listParticipantIds, toParticipantSplit } from '@pitsplit/shared';
+import { eraseCoordinates, presentTrip, type Cursor } from '@pitsplit/shared/server';
+import { and, eq, getTableColumns, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
 import { tripParticipants, trips, users, type TripVersion } from '../../db/schema';
 import type { Trip } from '../../schemas/trips';
+import { matchMemberGroups } from '../groups/access';
 import { nestRows } from '../queries/nested';
+
+type UsersById = ReadonlyMap<string, Pick<typeof users.$inferSelect, 'displayName' | 'kind'>>;
 
 export interface VisibleTrip extends Cursor {
   viewerId: string;
@@ -12,57 +15,84 @@ export interface VisibleTrip extends Cursor {
   version: TripVersion;
   /** The last write that changed `version`. */
   changeSequence: number;
-  /** The participants of `version`. */
-  users: ReadonlyMap<string, Pick<typeof users.$inferSelect, 'displayName' | 'kind'>>;
+  /** The viewer is an active member of the trip's group. */
+  isGroupMember: boolean;
+  /** The creator and the participants of `version`. */
+  users: UsersById;
 }
 
-const selectTrips = defineQuery((db) => {
-  const { tripId, userId, removedVersion, changeSequence } = tripParticipants;
-  // The limit keeps this a lookup for each trip. A plain join could scan all of the viewer's trips.
-  const viewer = db
-    .select({ removedVersion, changeSequence })
-    .from(tripParticipants)
-    .where(and(eq(tripId, trips.id), eq(userId, sql.placeholder('viewerId'))))
-    .limit(1)
-    .as('viewer');
+const IS_REQUESTED_TRIP = eq(trips.id, sql`any(${sql.placeholder('tripIds')})`);
 
-  const isOnVisibleVersion = sql`case when ${viewer.removedVersion} is null
-    then ${removedVersion} is null
-    else ${viewer.removedVersion} -> 'participants' @> jsonb_build_array(jsonb_build_object('userId', ${userId}))
-  end`;
-  const { isDriver, isOneWay, shareCents, paidCents } = tripParticipants;
-  const { displayName, kind } = users;
+function getCurrentFields(db: Queryable) {
+  const { userId, isDriver, isOneWay, riddenKm, shareCount } = tripParticipants;
+  const { shareCents, paidCents, convertedShareCents, convertedPaidCents } = tripParticipants;
+  const role = { userId, isDriver, isOneWay, riddenKm, shareCount };
+  const amounts = { shareCents, paidCents, convertedShareCents, convertedPaidCents };
   const participants = nestRows(
-    { userId, isDriver, isOneWay, shareCents, paidCents, displayName, kind },
+    { ...role, ...amounts, displayName: users.displayName, kind: users.kind },
     (selection) =>
       db
         .select(selection)
         .from(tripParticipants)
         .innerJoin(users, eq(users.id, userId))
-        .where(and(eq(tripId, trips.id), isOnVisibleVersion))
+        .where(and(eq(tripParticipants.tripId, trips.id), isNull(tripParticipants.removedVersion)))
         .orderBy(userId),
   );
-
   const { createHash, tripInstant, ...tripColumns } = getTableColumns(trips);
+  return { ...tripColumns, participants };
+}
+
+const selectCurrentTrips = defineQuery((db) =>
+  db
+    .select(getCurrentFields(db))
+    .from(trips)
+    .where(IS_REQUESTED_TRIP)
+    .prepare('select_current_trips'),
+);
+
+const selectVisibleTrips = defineQuery((db) => {
+  const viewerId = sql.placeholder('viewerId');
+  const { tripId, userId, removedVersion, changeSequence } = tripParticipants;
+  // The limit keeps this a lookup for each trip. A plain join could scan all of the viewer's trips.
+  const viewer = db
+    .select({ removedVersion, changeSequence })
+    .from(tripParticipants)
+    .where(and(eq(tripId, trips.id), eq(userId, viewerId)))
+    .limit(1)
+    .as('viewer');
+  const isGroupMember = sql<boolean>`${and(
+    isNotNull(trips.groupId),
+    matchMemberGroups(trips.groupId, viewerId),
+  )}`;
+
   return db
     .select({
-      ...tripColumns,
-      participants,
+      ...getCurrentFields(db),
+      isGroupMember,
       removedVersion: viewer.removedVersion,
-      changeSequence: viewer.changeSequence,
+      viewerChangeSequence: viewer.changeSequence,
     })
     .from(trips)
-    .crossJoinLateral(viewer)
-    .where(eq(trips.id, sql`any(${sql.placeholder('tripIds')})`))
-    .prepare('select_trips');
+    .leftJoinLateral(viewer, sql`true`)
+    .where(and(IS_REQUESTED_TRIP, or(isNotNull(viewer.changeSequence), isGroupMember)))
+    .prepare('select_visible_trips');
 });
 
-type TripRow = Awaited<ReturnType<ReturnType<typeof selectTrips>['execute']>>[number];
+const selectUsers = defineQuery((db) =>
+  db
+    .select({ userId: users.id, displayName: users.displayName, kind: users.kind })
+    .from(users)
+    .where(eq(users.id, sql`any(${sql.placeholder('userIds')})`))
+    .prepare('select_trip_users'),
+);
+
+type TripRow = Awaited<ReturnType<ReturnType<typeof selectCurrentTrips>['execute']>>[number];
 
 function toCurrentVersion(row: TripRow): TripVersion {
   return {
     id: row.id,
     creatorId: row.creatorId,
+    groupId: row.groupId,
     originLabel: row.originLabel,
     destLabel: row.destLabel,
     originLat: row.originLat,
@@ -70,10 +100,14 @@ function toCurrentVersion(row: TripRow): TripVersion {
     destLat: row.destLat,
     destLng: row.destLng,
     polyline: row.polyline,
+    stops: row.stops,
+    legDistancesKm: row.legDistancesKm,
+    note: row.note,
     oneWayKm: row.oneWayKm,
     isReturn: row.isReturn,
     totalKm: getTotalKm(row.oneWayKm, row.isReturn),
     vehicleSnapshot: row.vehicleSnapshot,
+    vehicleOwnerId: row.vehicleOwnerId,
     price: row.price,
     currency: row.currency,
     tripAt: row.tripAt,
@@ -85,22 +119,39 @@ function toCurrentVersion(row: TripRow): TripVersion {
     fuelCostOverrideCents: row.fuelCostOverrideCents,
     fuelCostCents: row.fuelCostCents,
     totalCost: row.totalCost,
-    participants: row.participants.map(({ userId, isDriver, isOneWay, shareCents, paidCents }) => ({
-      userId,
-      isDriver,
-      isOneWay,
-      shareCents,
-      paidCents,
-    })),
+    convertedTotalCents: row.convertedTotalCents,
+    participants: row.participants.map(toParticipantSplit),
+    declinedUserIds: row.declinedUserIds,
+    debts: row.debts,
     status: row.status,
     updatedAt: row.updatedAt.toISOString(),
     changedAt: row.changedAt?.toISOString() ?? null,
   };
 }
 
+/** The creator and the participants. */
+export function listTripUserIds(version: TripVersion): string[] {
+  return [version.creatorId, ...listParticipantIds(version)];
+}
+
+export async function loadUsersById(db: Queryable, userIds: string[]): Promise<UsersById> {
+  if (userIds.length === 0) return new Map();
+  const rows = await selectUsers(db).execute({ userIds: [...new Set(userIds)] });
+  return new Map(rows.map((user) => [user.userId, user]));
+}
+
+/** Checks no access. For a write that changes trips on behalf of no particular reader. */
+export async function loadCurrentVersions(
+  db: Queryable,
+  tripIds: string[],
+): Promise<TripVersion[]> {
+  return (await selectCurrentTrips(db).execute({ tripIds })).map(toCurrentVersion);
+}
+
 /**
- * The only way to read trips, so that it alone decides who sees which version. Keeps the order of
- * `tripIds`, and omits each trip that the viewer has never been on.
+ * The only way to read trips for a user, so that it alone decides who sees which version. Keeps the
+ * order of `tripIds`, and omits each trip that the viewer has never been on, unless it is in one of
+ * their groups.
  */
 export async function loadVisibleTrips(
   db: Queryable,
@@ -108,23 +159,27 @@ export async function loadVisibleTrips(
   tripIds: string[],
 ): Promise<VisibleTrip[]> {
   if (tripIds.length === 0) return [];
-  const rows = await selectTrips(db).execute({ viewerId, tripIds });
+  const rows = await selectVisibleTrips(db).execute({ viewerId, tripIds });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return tripIds.flatMap((id) => {
+  const visibleTrips = tripIds.flatMap((id) => {
     const row = rowsById.get(id);
     if (!row) return [];
-    const version = row.removedVersion
-      ? { ...row.removedVersion, ...ERASED_COORDINATES }
-      : toCurrentVersion(row);
-    return {
-      id,
-      instant: new Date(version.tripAt),
-      viewerId,
-      version,
-      changeSequence: row.changeSequence,
-      users: new Map(row.participants.map((user) => [user.userId, user])),
-    };
+    const { isGroupMember, removedVersion } = row;
+    const version =
+      removedVersion && !isGroupMember ? eraseCoordinates(removedVersion) : toCurrentVersion(row);
+    const changeSequence = isGroupMember ? row.changeSequence : (row.viewerChangeSequence ?? 0);
+    const instant = new Date(version.tripAt);
+    return { id, instant, viewerId, version, changeSequence, isGroupMember };
   });
+
+  const participants = rows.flatMap((row) => row.participants);
+  const participantsById: UsersById = new Map(participants.map((user) => [user.userId, user]));
+  // A removed version, or a creator who is not on the trip, can name other users.
+  const otherIds = visibleTrips
+    .flatMap(({ version }) => listTripUserIds(version))
+    .filter((userId) => !participantsById.has(userId));
+  const usersById = new Map([...participantsById, ...(await loadUsersById(db, otherIds))]);
+  return visibleTrips.map((trip) => ({ ...trip, users: usersById }));
 }
 
 export function toTrip(trip: VisibleTrip): Trip {

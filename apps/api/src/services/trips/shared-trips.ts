@@ -18,13 +18,18 @@ import type { Write } from '../writes';
 
 const UUID_HEX_LENGTH = 32;
 
-function getParticipantSetId(sortedUserIds: string[]): string {
-  return createHash('sha256').update(sortedUserIds.join()).digest('hex').slice(0, UUID_HEX_LENGTH);
+function getParticipantSetId(sortedUserIds: string[], isInGroup: boolean): string {
+  const key = (isInGroup ? [...sortedUserIds, 'group'] : sortedUserIds).join();
+  return createHash('sha256').update(key).digest('hex').slice(0, UUID_HEX_LENGTH);
 }
 
-/** The condition for the participant sets with both the placeholders `userId` and `otherUserId`. */
+/**
+ * The condition for the participant sets with both the placeholders `userId` and `otherUserId`.
+ * The sets of trips in groups match only if the placeholder `includesGroups` is true.
+ */
 export const IS_SET_OF_PAIR: SQL = sql`${participantSets.userIds}
-  @> array[${sql.placeholder('userId')}, ${sql.placeholder('otherUserId')}]::uuid[]`;
+  @> array[${sql.placeholder('userId')}, ${sql.placeholder('otherUserId')}]::uuid[]
+  and (${sql.placeholder('includesGroups')} or not ${participantSets.isInGroup})`;
 
 /** The condition that the users of `IS_SET_OF_PAIR` were on the trip `tripId` together. */
 export function isTripOfPair(db: Queryable, tripId: Column): SQL {
@@ -44,7 +49,11 @@ const insertSharedTrips = defineInsert(
     const participantSet = db.$with('participant_set').as(
       db
         .insert(participantSets)
-        .values({ id: sql.placeholder('participantSetId'), userIds: sql.placeholder('userIds') })
+        .values({
+          id: sql.placeholder('participantSetId'),
+          userIds: sql.placeholder('userIds'),
+          isInGroup: sql.placeholder('isInGroup'),
+        })
         .onConflictDoNothing(),
     );
     return db.with(participantSet).insert(sharedTrips).values(rows).onConflictDoNothing();
@@ -54,7 +63,8 @@ const insertSharedTrips = defineInsert(
 /** Lists the trip in the history of each pair of its participants. */
 export async function addSharedTrip(write: Write, version: TripVersion): Promise<void> {
   const userIds = listParticipantIds(version);
-  const participantSetId = getParticipantSetId(userIds);
+  const isInGroup = version.groupId !== null;
+  const participantSetId = getParticipantSetId(userIds, isInGroup);
   const tripInstant = new Date(version.tripAt);
   const rows = version.participants
     .filter(({ userId }) => write.lockedUsers.get(userId)?.kind === 'account')
@@ -65,11 +75,25 @@ export async function addSharedTrip(write: Write, version: TripVersion): Promise
       isDriver,
       tripInstant,
     }));
-  await insertSharedTrips(write.tx, rows, { participantSetId, userIds });
+  await insertSharedTrips(write.tx, rows, { participantSetId, userIds, isInGroup });
 }
 
-/** The trip stays in the histories of its earlier pairs, with each participant's new time and role. */
-export async function updateSharedTrip(write: Write, version: TripVersion): Promise<void> {
+/**
+ * The trip stays in the histories of its earlier pairs, with each participant's new time and role,
+ * unless it moves into a group: a pair's own history has no trips of groups.
+ */
+export async function updateSharedTrip(
+  write: Write,
+  before: TripVersion,
+  version: TripVersion,
+): Promise<void> {
+  const isParticipantRow = and(
+    eq(sharedTrips.tripId, version.id),
+    inArray(sharedTrips.userId, listParticipantIds(version)),
+  );
+  if (version.groupId !== null && version.groupId !== before.groupId) {
+    await write.tx.delete(sharedTrips).where(isParticipantRow);
+  }
   const driverIds = version.participants
     .filter(({ isDriver }) => isDriver)
     .map(({ userId }) => userId);
@@ -79,12 +103,7 @@ export async function updateSharedTrip(write: Write, version: TripVersion): Prom
       tripInstant: new Date(version.tripAt),
       isDriver: inArray(sharedTrips.userId, driverIds),
     })
-    .where(
-      and(
-        eq(sharedTrips.tripId, version.id),
-        inArray(sharedTrips.userId, listParticipantIds(version)),
-      ),
-    );
+    .where(isParticipantRow);
   await addSharedTrip(write, version);
 }
 
