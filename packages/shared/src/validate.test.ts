@@ -21,7 +21,7 @@ describe('validateTrip', () => {
   it.each([
     ['oneWayKm must be', { oneWayKm: 5000.1 }],
     ['price must be', { price: 100 }],
-    ['price must be', { price: 1.6591 }],
+    ['price must be', { price: 1.65912 }],
     ['efficiency must be', { vehicleSnapshot: { ...vehicleSnapshot, efficiency: 101 } }],
     ['does not apply', { vehicleSnapshot: { ...vehicleSnapshot, efficiencyUnit: 'mi/kWh' } }],
     ['2 to 20 items', { participants: [driver] }],

@@ -1,4 +1,4 @@
-import { CURRENCIES, type CurrencyCode } from './currencies';
+import { CURRENCIES, PRICE_DECIMALS, validateAmountCents, type CurrencyCode } from './currencies';
 import { hasAtMostDecimals } from './decimal';
 import { LIMITS, RATE_DECIMALS } from './limits';
 import type { SplitInput } from './split';
@@ -38,13 +38,13 @@ export function isEfficiencyInRange(efficiency: number, unit: EfficiencyUnit): b
 }
 
 export function isPriceInRange(price: number, currency: CurrencyCode): boolean {
-  return price >= LIMITS.minPrice && price <= CURRENCIES[currency].maxPrice;
+  return price >= CURRENCIES[currency].minPrice && price <= CURRENCIES[currency].maxPrice;
 }
 
 export function validatePrice(price: number, currency: CurrencyCode): string | null {
-  if (isPriceInRange(price, currency) && hasAtMostDecimals(price, RATE_DECIMALS)) return null;
-  const range = `${LIMITS.minPrice} to ${CURRENCIES[currency].maxPrice} ${currency}`;
-  return `price must be ${range} with at most ${RATE_DECIMALS} decimals, received ${price}`;
+  if (isPriceInRange(price, currency) && hasAtMostDecimals(price, PRICE_DECIMALS)) return null;
+  const range = `${CURRENCIES[currency].minPrice} to ${CURRENCIES[currency].maxPrice} ${currency}`;
+  return `price must be ${range} with at most ${PRICE_DECIMALS} decimals, received ${price}`;
 }
 
 export function validateVehicle(vehicle: VehicleSpecification): string | null {
@@ -145,6 +145,15 @@ function validateTripPrice(trip: ValidatedTrip): string | null {
   return 'price must not be null without fuelCostOverrideCents';
 }
 
+function validateTripAmounts(trip: ValidatedTrip): string | null {
+  const { currency, extraCosts = [], fuelCostOverrideCents } = trip;
+  const largestExtraCostCents = Math.max(0, ...extraCosts.map(({ amountCents }) => amountCents));
+  return (
+    validateAmountCents('amountCents', largestExtraCostCents, currency) ??
+    validateAmountCents('fuelCostOverrideCents', fuelCostOverrideCents ?? 0, currency)
+  );
+}
+
 /** Checks the rules between a trip's fields. A trip that passes is safe to give to `splitTrip`. */
 export function validateTrip(trip: ValidatedTrip): string | null {
   if (!isDistanceInRange(trip.oneWayKm)) {
@@ -153,6 +162,7 @@ export function validateTrip(trip: ValidatedTrip): string | null {
   return (
     validateVehicle(trip.vehicleSnapshot) ??
     validateTripPrice(trip) ??
+    validateTripAmounts(trip) ??
     validateRoles(trip) ??
     validateRiddenDistances(trip) ??
     validateLegs(trip)

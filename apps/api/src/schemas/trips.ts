@@ -1,4 +1,4 @@
-import { EXTRA_COST_KINDS, validateTrip, LIMITS } from '@pitsplit/shared';
+import { EXTRA_COST_KINDS, LIMITS, MAX_AMOUNT_CENTS, validateTrip } from '@pitsplit/shared';
 import { z } from 'zod';
 import {
   checkRule,
@@ -31,7 +31,7 @@ export const extraCostSchema = defineComponent(
 );
 
 const extraCostInputSchema = extraCostSchema.extend({
-  amountCents: z.int().min(1).max(LIMITS.maxCostCents),
+  amountCents: z.int().min(1).max(MAX_AMOUNT_CENTS),
   payerId: idSchema,
 });
 
@@ -67,7 +67,7 @@ export const tripInputSchema = defineComponent(
       routeId: idSchema.nullable().default(null),
       payerIds: z.array(idSchema).min(1).max(LIMITS.maxParticipants).nullable().default(null),
       extraCosts: z.array(extraCostInputSchema).max(LIMITS.extraCosts).default([]),
-      fuelCostOverrideCents: z.int().min(0).max(LIMITS.maxCostCents).nullable().default(null),
+      fuelCostOverrideCents: z.int().min(0).max(MAX_AMOUNT_CENTS).nullable().default(null),
       ...stopsInputShape,
       note: createTextSchema(LIMITS.noteLength)
         .transform((note) => note || null)
@@ -77,7 +77,7 @@ export const tripInputSchema = defineComponent(
       convertedTotalCents: z
         .int()
         .min(0)
-        .max(LIMITS.maxCostCents)
+        .max(MAX_AMOUNT_CENTS)
         .nullable()
         .default(null)
         .describe("The total in the group's currency, when the trip has another"),

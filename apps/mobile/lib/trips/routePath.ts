@@ -1,12 +1,22 @@
 import type { Trip } from '@/lib/api/generated';
 
-/** The end points and road geometry that trips and saved routes share. */
+/** The points and road geometry that trips and saved routes share. */
 export type RoutePath = Pick<
   Trip,
-  'originLabel' | 'originLat' | 'originLng' | 'destLabel' | 'destLat' | 'destLng' | 'polyline'
+  | 'originLabel'
+  | 'originLat'
+  | 'originLng'
+  | 'destLabel'
+  | 'destLat'
+  | 'destLng'
+  | 'polyline'
+  | 'stops'
+  | 'legDistancesKm'
 >;
 
 export function pickRoutePath(source: RoutePath): RoutePath {
-  const { originLabel, originLat, originLng, destLabel, destLat, destLng, polyline } = source;
-  return { originLabel, originLat, originLng, destLabel, destLat, destLng, polyline };
+  const { originLabel, originLat, originLng, destLabel, destLat, destLng } = source;
+  const { polyline, stops, legDistancesKm } = source;
+  const endPoints = { originLabel, originLat, originLng, destLabel, destLat, destLng };
+  return { ...endPoints, polyline, stops, legDistancesKm };
 }

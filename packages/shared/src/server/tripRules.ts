@@ -1,4 +1,4 @@
-import type { CurrencyCode } from '../currencies';
+import { validateAmountCents, type CurrencyCode } from '../currencies';
 import type { TripAmounts } from '../entryAmounts';
 import { findFormerFriendViolation, isDebtRaised, type ComparedTrip } from '../formerFriends';
 import { LIMITS } from '../limits';
@@ -97,6 +97,12 @@ export function assertGroupCostComplete(
       'price must not be null without fuelCostOverrideCents in a group with fuelSource=distance',
     );
   }
+  const message = validateAmountCents(
+    'convertedTotalCents',
+    convertedTotalCents ?? 0,
+    group.currency,
+  );
+  if (message !== null) throw new ApiError('validation_failed', message);
   if (convertedTotalCents === null && needsConversion(trip, group)) {
     throw new ApiError(
       'conversion_required',

@@ -28,7 +28,8 @@ import {
   type LockedGroup,
 } from '../groups/access';
 import { isActiveGuestOf } from '../guests';
-import { getClaimantIds, type Write } from '../writes';
+import { resolveClaimedIds } from '../claims/claimed-ids';
+import type { Write } from '../writes';
 import type { VisibleTrip } from './select';
 
 const selectTripContext = defineQuery((db) => {
@@ -118,7 +119,7 @@ export async function buildCheckedVersion(
   const fields = { creatorId, vehicleId, routeId, changedAt: previous?.changedAt ?? null };
   const version = reassignVersion(
     buildVersion(request, fields, new Date(), previous),
-    getClaimantIds(write),
+    await resolveClaimedIds(write.tx, listParticipantIds(input)),
     previous,
   );
 

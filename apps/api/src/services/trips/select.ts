@@ -2,9 +2,9 @@ import { getLocalHour, getTotalKm, listParticipantIds, toParticipantSplit } from
 import { eraseCoordinates, presentTrip, type Cursor } from '@pitsplit/shared/server';
 import { and, eq, getTableColumns, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
-import { tripParticipants, trips, users, type TripVersion } from '../../db/schema';
+import { groupMembers, tripParticipants, trips, users, type TripVersion } from '../../db/schema';
 import type { Trip } from '../../schemas/trips';
-import { matchMemberGroups } from '../groups/access';
+import { IS_ACTIVE_MEMBER, matchMember } from '../groups/access';
 import { nestRows } from '../queries/nested';
 
 type UsersById = ReadonlyMap<string, Pick<typeof users.$inferSelect, 'displayName' | 'kind'>>;
@@ -60,10 +60,11 @@ const selectVisibleTrips = defineQuery((db) => {
     .where(and(eq(tripId, trips.id), eq(userId, viewerId)))
     .limit(1)
     .as('viewer');
-  const isGroupMember = sql<boolean>`${and(
-    isNotNull(trips.groupId),
-    matchMemberGroups(trips.groupId, viewerId),
-  )}`;
+  const membership = db
+    .select({ userId: groupMembers.userId })
+    .from(groupMembers)
+    .where(and(matchMember(trips.groupId, viewerId), IS_ACTIVE_MEMBER));
+  const isGroupMember = sql<boolean>`(${trips.groupId} is not null and exists ${membership})`;
 
   return db
     .select({
