@@ -17,8 +17,8 @@ import {
   knownUserSchema,
 } from './common';
 
-/** Above the metres of the most and longest trips that an expense can name, at every share count. */
-const MAX_WEIGHT = 1_000_000_000_000;
+/** The largest weight is an exact amount. */
+const MAX_WEIGHT = MAX_AMOUNT_CENTS;
 
 const expenseKindSchema = defineComponent('ExpenseKind', z.enum(EXPENSE_KINDS));
 const splitModeSchema = defineComponent('SplitMode', z.enum(SPLIT_MODES));
