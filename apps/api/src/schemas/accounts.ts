@@ -65,11 +65,21 @@ export const addedFriendSchema = defineComponent(
 
 export const guestInputSchema = defineComponent(
   'GuestInput',
-  z.object({
-    id: idSchema,
-    displayName: displayNameSchema,
-    requireUniqueName: z.boolean().default(false),
-  }),
+  z
+    .object({
+      id: idSchema,
+      displayName: displayNameSchema,
+      requireUniqueName: z.boolean().default(false),
+      groupId: idSchema.nullable().default(null),
+      sourceGuestId: idSchema
+        .nullable()
+        .default(null)
+        .describe("With groupId: the caller's own guest who is the same person"),
+    })
+    .refine(
+      ({ groupId, sourceGuestId }) => sourceGuestId === null || groupId !== null,
+      'sourceGuestId requires groupId',
+    ),
 );
 
 export const guestNameInputSchema = defineComponent(
