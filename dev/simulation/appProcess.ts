@@ -32,6 +32,8 @@ export class AppProcess {
       getAllKeys: async () => [...values.keys()],
       multiGet: async (keys) => keys.map((key) => [key, readValue(key)] as const),
       setItem: (key, value) => runMutation(() => values.set(key, value)),
+      multiSet: (entries) =>
+        runMutation(() => entries.forEach(([key, value]) => values.set(key, value))),
       multiRemove: (keys) => runMutation(() => keys.forEach((key) => values.delete(key))),
     };
   }

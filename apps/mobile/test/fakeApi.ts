@@ -20,6 +20,7 @@ function buildDefaultReplies() {
     'GET /routes': { routes: [] },
     'GET /trips': { trips: [], nextCursor: null },
     'GET /trip-changes': { trips: [] },
+    'GET /notifications': { items: [], unreadCount: 0, nextCursor: null },
     'GET /badges': { badges: buildBadges() },
     'GET /leaderboard': { currency: 'USD', entries: [] },
   };

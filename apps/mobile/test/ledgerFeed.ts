@@ -6,11 +6,17 @@ import { BEA, buildLedger, buildLedgerEntry } from './fixtures';
 import { listWrites } from './openTestAccount';
 
 /** A reply to GET /ledger from a server that can list its changes. BEA owes `netCents`. */
-export function buildFeedLedger({ netCents = 0, trips = [], settlements = [], ...overrides } = {}) {
-  const sequences = [...trips, ...settlements].map((record) => record.changeSequence);
+export function buildFeedLedger({
+  netCents = 0,
+  trips = [],
+  expenses = [],
+  settlements = [],
+  ...overrides
+} = {}) {
+  const sequences = [...trips, ...expenses, ...settlements].map((record) => record.changeSequence);
   return buildLedger([buildLedgerEntry(BEA, { netCents, tripCount: 1 })], {
     changeSequence: Math.max(0, ...sequences),
-    changes: { trips, settlements },
+    changes: { trips, expenses, settlements },
     ...overrides,
   });
 }
@@ -20,7 +26,7 @@ export function buildActivityPage(user, items = [], nextCursor = null) {
 }
 
 /** The ledger that screens show: the cached one with the queue applied. */
-function getShownLedger(account) {
+export function getShownLedger(account) {
   const ledger = account.queryClient.getQueryData(getLedgerQuery(account).queryKey);
   return projectLedger(ledger, trackWrites(listWrites(account)), account.userId);
 }

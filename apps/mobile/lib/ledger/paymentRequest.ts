@@ -1,6 +1,7 @@
 import type { CurrencyCode } from '@pitsplit/shared';
 import type { LedgerEntry, Settlement } from '@/lib/api/generated';
-import { getLastSettlementId, type SettlementBasis } from '@/lib/sync/resources/settlements';
+import { getLastSettlementId } from '@/lib/sync/resources/settlementConflicts';
+import type { SettlementBasis } from '@/lib/sync/resources/settlements';
 import { getBalanceCents } from './balances';
 
 /** A payment that awaits the user's confirmation. */

@@ -4,6 +4,7 @@ import { useAccount } from '@/lib/session/AccountContext';
 import { projectActivity } from '@/lib/sync/projection/projectLists';
 import { getActivityQuery } from '@/lib/sync/queries';
 import type { Counterparty } from '@/lib/sync/records';
+import { useLedger } from './ledger';
 import { usePagination, useTrimPagesOnUnmount } from './pagination';
 import { usePendingWrites } from './usePendingWrites';
 
@@ -19,11 +20,14 @@ export function useActivity(userId: string) {
   const pagination = usePagination(query);
   useTrimPagesOnUnmount(options.queryKey);
 
+  const entry = useLedger().ledger?.entries.find(({ user }) => user.id === userId);
+  const isOwnGuest = entry?.isOwnGuest ?? false;
+  const viewerId = account.userId;
   const pages = query.data?.pages;
   const items = useMemo(() => {
     const loadedItems = pages?.flatMap((page) => page.items) ?? [];
-    return projectActivity(loadedItems, writes, userId);
-  }, [pages, writes, userId]);
+    return projectActivity(loadedItems, writes, { viewerId, userId, isOwnGuest });
+  }, [pages, writes, viewerId, userId, isOwnGuest]);
   const counterparty: Counterparty | undefined = pages?.[0];
 
   return {

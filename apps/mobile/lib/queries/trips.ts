@@ -13,7 +13,7 @@ import { usePagination, useTrimPagesOnUnmount } from './pagination';
 import { useRoutes } from './routes';
 import { usePendingWrites } from './usePendingWrites';
 
-function useProjectedTrips(pages: TripPage[] | undefined, isMatch?: (trip: StoredTrip) => boolean) {
+function useProjectedTrips(pages: TripPage[] | undefined, isMatch: (trip: StoredTrip) => boolean) {
   const writes = usePendingWrites();
   return useMemo(() => {
     const loadedTrips = pages?.flatMap((page) => page.trips);
@@ -23,12 +23,11 @@ function useProjectedTrips(pages: TripPage[] | undefined, isMatch?: (trip: Store
 
 /** The newest trips, pending ones included. They open offline. */
 export function useRecentTrips() {
+  const account = useAccount();
   // History shares this query. Selecting the first page keeps its later pages from causing renders.
-  const { data, error } = useInfiniteQuery({
-    ...getTripsQuery(useAccount()),
-    select: keepFirstPage,
-  });
-  return { trips: useProjectedTrips(data?.pages), error };
+  const { data, error } = useInfiniteQuery({ ...getTripsQuery(account), select: keepFirstPage });
+  const isOwnTrip = useMemo(() => createTripMatcher({}, account.userId), [account.userId]);
+  return { trips: useProjectedTrips(data?.pages, isOwnTrip), error };
 }
 
 /**

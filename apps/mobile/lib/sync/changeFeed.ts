@@ -1,12 +1,21 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
-import { getItemRecord, getItemTimeMs, isItemWithUser, toTripItem } from './activityItems';
+import {
+  getItemRecord,
+  getItemTimeMs,
+  hasParticipant,
+  isActivityItem,
+  sortNewestFirst,
+  toItems,
+  toRecordSet,
+  toTripItem,
+} from './listItems';
 import { matchQueries, type QueryName } from './queryKeys';
-import type { ActivityItem, ActivityPage, RecordSet, StoredTrip, TripPage } from './records';
+import type { CachedLedger, GroupEntry, GroupEntryPage, RecordSet, TripPage } from './records';
 
-// A ledger reply lists the trips and settlements that changed since the cached ledger. Applying them
+// A ledger reply lists the records that changed since the cached ledger. Applying them
 // keeps every cached list current with no request of its own.
 
-/** The queries that hold trips, settlements or the names of the users on them. */
+/** The queries that hold records, or the names of the users on them. */
 export const LIST_QUERIES: QueryName[] = [
   'trips',
   'filteredTrips',
@@ -14,38 +23,48 @@ export const LIST_QUERIES: QueryName[] = [
   'tripChanges',
   'tripRevisions',
   'activity',
+  'groupEntries',
+  'groupDefaults',
+  'expense',
+  'expenseRevisions',
+  'notifications',
+  'blocks',
   'contacts',
 ];
 
-function isNewer(change: ActivityItem, item: ActivityItem): boolean {
-  const [changed, current] = [getItemRecord(change), getItemRecord(item)];
+interface RecordVersion {
+  id: string;
+  changeSequence: number;
+}
+
+function isNewer(changed: RecordVersion, current: RecordVersion): boolean {
   return changed.id === current.id && changed.changeSequence > current.changeSequence;
 }
 
-/** Puts each changed item, and each new `addable` one, in the loaded page that covers its time. */
+/** Puts each changed item, and each new one that `isAddable` accepts, in the loaded page that covers its time. */
 function mergeItems(
-  pages: ActivityItem[][],
+  pages: GroupEntry[][],
   hasNextPage: boolean,
-  changes: ActivityItem[],
-  addable: ActivityItem[],
-): ActivityItem[][] {
+  changes: GroupEntry[],
+  isAddable: (item: GroupEntry) => boolean,
+): GroupEntry[][] {
   const loadedById = new Map(pages.flat().map((item) => [getItemRecord(item).id, item]));
   const updates = changes.filter((change) => {
     const loaded = loadedById.get(getItemRecord(change).id);
-    return loaded ? isNewer(change, loaded) : addable.includes(change);
+    return loaded ? isNewer(getItemRecord(change), getItemRecord(loaded)) : isAddable(change);
   });
   const updatedIds = new Set(updates.map((item) => getItemRecord(item).id));
   const oldestTimesMs = pages.map((items, index) =>
     hasNextPage || index < pages.length - 1 ? Math.min(...items.map(getItemTimeMs)) : -Infinity,
   );
-  const findPageIndex = (item: ActivityItem) =>
+  const findPageIndex = (item: GroupEntry) =>
     oldestTimesMs.findIndex((oldestTimeMs) => getItemTimeMs(item) >= oldestTimeMs);
 
   return pages.map((items, index) =>
-    [
+    sortNewestFirst([
       ...updates.filter((item) => findPageIndex(item) === index),
       ...items.filter((item) => !updatedIds.has(getItemRecord(item).id)),
-    ].sort((a, b) => getItemTimeMs(b) - getItemTimeMs(a)),
+    ]),
   );
 }
 
@@ -53,33 +72,38 @@ function hasNextPage({ pages }: InfiniteData<{ nextCursor: string | null }>): bo
   return pages.at(-1)?.nextCursor !== null;
 }
 
-function mergeIntoTrips(data: InfiniteData<TripPage>, trips: ActivityItem[]) {
+/** A group's trip that the user is not on is in its timeline only. */
+function mergeIntoTrips(data: InfiniteData<TripPage>, changes: GroupEntry[], userId: string) {
   const loadedPages = data.pages.map((page) => page.trips.map(toTripItem));
-  const merged = mergeItems(loadedPages, hasNextPage(data), trips, trips);
+  const isOwnTrip = (item: GroupEntry) => item.type === 'trip' && hasParticipant(item.trip, userId);
+  const merged = mergeItems(loadedPages, hasNextPage(data), changes, isOwnTrip);
   const pages = data.pages.map((page, index) => ({
     ...page,
-    trips: merged[index]?.flatMap((item) => (item.type === 'trip' ? [item.trip] : [])) ?? [],
+    trips: toRecordSet(merged[index] ?? []).trips,
   }));
   return { ...data, pages };
 }
 
-function mergeIntoActivity(data: InfiniteData<ActivityPage>, changes: ActivityItem[]) {
-  const userId = data.pages[0]?.user.id ?? '';
-  const addable = changes.filter((item) => isItemWithUser(item, userId));
+function mergeIntoItems(
+  data: InfiniteData<GroupEntryPage>,
+  changes: GroupEntry[],
+  isAddable: (item: GroupEntry) => boolean,
+) {
   const loadedPages = data.pages.map((page) => page.items);
-  const merged = mergeItems(loadedPages, hasNextPage(data), changes, addable);
+  const merged = mergeItems(loadedPages, hasNextPage(data), changes, isAddable);
   return { ...data, pages: data.pages.map((page, index) => ({ ...page, items: merged[index] })) };
 }
 
+/** `subjectId` is the first parameter of the query's key. */
 function updateQueries<Data>(
   queryClient: QueryClient,
   name: QueryName,
-  update: (data: Data) => unknown,
+  update: (data: Data, subjectId: string) => unknown,
 ): void {
   // setState, unlike setQueryData, leaves a stale query stale.
   const updateQuery = (query: Query) => {
     const data = queryClient.getQueryData<Data>(query.queryKey);
-    if (data !== undefined) query.setState({ data: update(data) });
+    if (data !== undefined) query.setState({ data: update(data, String(query.queryKey[2])) });
   };
   for (const query of queryClient.getQueryCache().findAll(matchQueries([name]))) {
     updateQuery(query);
@@ -89,40 +113,42 @@ function updateQueries<Data>(
   }
 }
 
-/** The queries that the server derives from `trips`, and that the phone cannot update itself. */
-function listDerivedQueries(trips: StoredTrip[], userId: string): QueryName[] {
-  const isOwn = (trip: StoredTrip) => trip.creatorId === userId;
+/** The queries that the server derives from the records, and that the phone cannot update itself. */
+function listDerivedQueries({ trips, expenses }: RecordSet, userId: string): QueryName[] {
   const names: QueryName[] = trips.length > 0 ? ['filteredTrips', 'contacts'] : [];
-  if (trips.some(isOwn)) names.push('vehicles', 'routes');
-  if (trips.some((trip) => !isOwn(trip) && trip.changedAt !== null)) names.push('tripChanges');
+  if (trips.some((trip) => trip.creatorId === userId)) names.push('vehicles', 'routes');
+  if (trips.some((trip) => trip.creatorId !== userId && trip.changedAt !== null))
+    names.push('tripChanges');
+  const isEditedInGroup = [...trips, ...expenses].some((item) => item.groupId && item.changedAt);
+  if (isEditedInGroup) names.push('groupDefaults');
   return names;
 }
 
 export function applyChanges(
   queryClient: QueryClient,
-  { trips, settlements }: RecordSet,
-  userId: string,
+  changes: RecordSet,
+  viewerId: string,
+  entries: CachedLedger['entries'],
 ): void {
-  const tripItems = trips.map(toTripItem);
-  const items = [
-    ...tripItems,
-    ...settlements.map((settlement) => ({ type: 'settlement' as const, settlement })),
-  ];
+  const items = toItems(changes);
   if (items.length === 0) return;
 
   updateQueries(queryClient, 'trips', (data: InfiniteData<TripPage>) =>
-    mergeIntoTrips(data, tripItems),
+    mergeIntoTrips(data, items, viewerId),
   );
-  updateQueries(queryClient, 'activity', (data: InfiniteData<ActivityPage>) =>
-    mergeIntoActivity(data, items),
+  updateQueries(queryClient, 'activity', (data: InfiniteData<GroupEntryPage>, userId) => {
+    const isOwnGuest = entries.some((entry) => entry.user.id === userId && entry.isOwnGuest);
+    const scope = { viewerId, userId, isOwnGuest };
+    return mergeIntoItems(data, items, (item) => isActivityItem(item, scope));
+  });
+  updateQueries(queryClient, 'groupEntries', (data: InfiniteData<GroupEntryPage>, groupId) =>
+    mergeIntoItems(data, items, (item) => getItemRecord(item).groupId === groupId),
   );
-  updateQueries(
-    queryClient,
-    'trip',
-    (current: StoredTrip) =>
-      trips.find((trip) => isNewer(toTripItem(trip), toTripItem(current))) ?? current,
-  );
-  restartQueries(queryClient, listDerivedQueries(trips, userId));
+  const findNewestVersion = (current: RecordVersion) =>
+    items.map(getItemRecord).find((record) => isNewer(record, current)) ?? current;
+  updateQueries(queryClient, 'trip', findNewestVersion);
+  updateQueries(queryClient, 'expense', findNewestVersion);
+  restartQueries(queryClient, listDerivedQueries(changes, viewerId));
 }
 
 /** Marks the queries stale, and refetches those on screen. Each reports its own error. */

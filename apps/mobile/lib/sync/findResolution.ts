@@ -8,6 +8,7 @@ import type { AmountFormatter, Resolution } from './resources/resource';
 const FINAL_CODES: (ErrorCode | null)[] = [
   'not_found',
   'trip_deleted',
+  'expense_deleted',
   'void_unavailable',
   'id_conflict',
 ];
@@ -27,6 +28,7 @@ export function findResolution(
   } = getResource(write).findResolution(write, {
     code,
     entries: ledger?.entries,
+    groups: ledger?.groups,
     ledgerSequence: ledger?.ledgerSequence,
     formatAmount,
   });

@@ -4,6 +4,7 @@ export interface KeyValueStorage {
   setItem: (key: string, value: string) => Promise<void>;
   getAllKeys: () => Promise<readonly string[]>;
   multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiSet: (entries: [string, string][]) => Promise<void>;
   multiRemove: (keys: readonly string[]) => Promise<void>;
 }
 

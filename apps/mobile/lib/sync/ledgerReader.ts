@@ -3,7 +3,13 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getLedger } from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
 import { applyChanges, resetLists } from './changeFeed';
-import { getEntityId, isBalanceWrite, isCreateWrite, type PendingWrite } from './pendingWrite';
+import {
+  getEntityId,
+  getResource,
+  isBalanceWrite,
+  isCreateWrite,
+  type PendingWrite,
+} from './pendingWrite';
 import { getQueryKey } from './queryKeys';
 import type { CachedLedger, DocumentSchemas } from './records';
 import type { WriteQueue } from './writeQueue';
@@ -20,8 +26,13 @@ function listWriteIds(writes: PendingWrite[], status: PendingWrite['status']): s
   return writes.filter((write) => write.status === status).map((write) => write.id);
 }
 
-function countRecords(records: { trips: unknown[]; settlements: unknown[] } | null): number {
-  return records ? records.trips.length + records.settlements.length : 0;
+function countRecords(records: Record<string, unknown[]> | null): number {
+  return Object.values(records ?? {}).flat().length;
+}
+
+function listGuestIds(writes: PendingWrite[]): string[] {
+  const guestIds = writes.flatMap((write) => getResource(write).listGuestIds?.(write) ?? []);
+  return [...new Set(guestIds)].slice(0, LIMITS.ledgerWriteIds);
 }
 
 /** The records that move balances, that the server may have, and that `writes` change. */
@@ -44,24 +55,28 @@ export async function readLedger(options: LedgerReaderOptions): Promise<CachedLe
   const queryKey = getQueryKey('ledger');
   const writes = await queue.listSettledWrites();
   const recordIds = listRecordIds(writes);
+  const guestIds = listGuestIds(writes);
   const attemptedIds = listWriteIds(writes, 'attempted').slice(0, LIMITS.ledgerWriteIds);
   const query = {
     writeIds: attemptedIds.join(',') || undefined,
     recordIds: recordIds.join(',') || undefined,
+    guestIds: guestIds.join(',') || undefined,
     since: queryClient.getQueryData<CachedLedger>(queryKey)?.changeSequence ?? undefined,
   };
   const { data } = await getLedger({ client, query, responseValidator: undefined });
 
-  // A write that was queued during the request needs its record's version in the same snapshot.
-  const currentRecordIds = listRecordIds(await queue.listSettledWrites());
-  if (currentRecordIds.some((id) => !recordIds.includes(id))) return readLedger(options);
+  // A write that was queued during the request needs its record and its guests in the same snapshot.
+  const currentWrites = await queue.listSettledWrites();
+  const neededIds = [...listRecordIds(currentWrites), ...listGuestIds(currentWrites)];
+  const requestedIds = [...recordIds, ...guestIds];
+  if (neededIds.some((id) => !requestedIds.includes(id))) return readLedger(options);
 
   const { changes, ...reply } = schemas.ledgerReply.parse(data);
   const appliedWriteIds = [...listWriteIds(writes, 'acknowledged'), ...reply.appliedWriteIds];
   const ledger = { ...reply, appliedWriteIds };
   // A changed record that this release cannot read would leave its earlier version in the lists.
   if (changes && countRecords(changes) === countRecords(data.changes))
-    applyChanges(queryClient, changes, userId);
+    applyChanges(queryClient, changes, userId, ledger.entries);
   else resetLists(queryClient);
   queryClient.setQueryData(queryKey, ledger);
   return ledger;

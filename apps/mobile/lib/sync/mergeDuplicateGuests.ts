@@ -1,19 +1,31 @@
 import { isSameName } from '@pitsplit/shared';
-import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
+import type { UserSummary } from '@/lib/api/generated';
 import { getEntityId, getResource, listAffectedUserIds, type PendingWrite } from './pendingWrite';
+import type { CachedLedger } from './records';
 import type { WriteQueue } from './writeQueue';
 
-/** The guest in `entries` that `create` duplicates, unless the queue shows them to be two people. */
+type GuestSource = Pick<CachedLedger, 'entries' | 'groups'>;
+
+/** The guests of a group, or without `groupId` the user's own. */
+function listGuests({ entries, groups }: GuestSource, groupId: string | undefined): UserSummary[] {
+  const members = groups.find(({ id }) => id === groupId)?.members ?? [];
+  const guests = groupId
+    ? members.filter(({ kind, isFormer }) => kind === 'guest' && !isFormer)
+    : entries.filter(({ isOwnGuest }) => isOwnGuest);
+  return guests.map(({ user }) => user);
+}
+
+/** The guest in `ledger` that `create` duplicates, unless the queue shows them to be two people. */
 function findStoredGuest(
   create: PendingWrite,
   writes: PendingWrite[],
-  entries: readonly LedgerEntry[],
+  ledger: GuestSource,
 ): UserSummary | undefined {
   if (create.kind !== 'guest.create' || !writes.includes(create)) return undefined;
   const duplicate = create.payload.entity;
-  const guest = entries.find(
-    ({ user, isOwnGuest }) => isOwnGuest && isSameName(user.displayName, duplicate.displayName),
-  )?.user;
+  const guest = listGuests(ledger, create.payload.groupId).find(({ displayName }) =>
+    isSameName(displayName, duplicate.displayName),
+  );
 
   const isRenamed = writes.some((write) => write !== create && getEntityId(write) === duplicate.id);
   const hasSharedTrip = writes
@@ -29,10 +41,7 @@ function replaceGuest(writes: PendingWrite[], duplicateId: string, guest: UserSu
 }
 
 /** Makes one guest of a guest that this phone and another have both added. */
-export async function mergeDuplicateGuests(
-  queue: WriteQueue,
-  entries: readonly LedgerEntry[],
-): Promise<void> {
+export async function mergeDuplicateGuests(queue: WriteQueue, ledger: GuestSource): Promise<void> {
   const refusedCreates = queue.store
     .getState()
     .writes.filter((write) => write.failureCode === 'duplicate_guest_name');
@@ -40,13 +49,13 @@ export async function mergeDuplicateGuests(
   for (const create of refusedCreates) {
     const duplicateId = getEntityId(create);
     await queue.applyChange((writes) => {
-      const guest = findStoredGuest(create, writes, entries);
+      const guest = findStoredGuest(create, writes, ledger);
       return { put: guest && replaceGuest(writes, duplicateId, guest) };
     });
     // The create goes last, so that a kill leaves no write that names a guest who is in no queue.
     await queue.applyChange((writes) => {
       const isNamed = writes.some((write) => listAffectedUserIds(write).includes(duplicateId));
-      return { remove: findStoredGuest(create, writes, entries) && !isNamed ? [create] : [] };
+      return { remove: findStoredGuest(create, writes, ledger) && !isNamed ? [create] : [] };
     });
   }
 }

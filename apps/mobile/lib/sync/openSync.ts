@@ -11,7 +11,8 @@ import { restoreQueryCache, saveQueryCache } from './queryCache';
 import { getQueryKey, SKIPPED_ROW_COUNT_KEY } from './queryKeys';
 import { createQueueActions, type QueueActions } from './queueActions';
 import { createDocumentSchemas, createListSchemaFactory } from './records';
-import { prefetchActivity, refreshQueries, type RefreshScope } from './refreshQueries';
+import { prefetchLists } from './prefetchLists';
+import { refreshQueries, type RefreshScope } from './refreshQueries';
 import { createSyncEngine, type SyncEngine } from './syncEngine';
 import { loadWriteQueue, type WriteQueue } from './writeQueue';
 import { createWriteSender } from './writeSender';
@@ -92,7 +93,7 @@ export async function openSync(
     await refreshQueries(source, scopes);
     await saveCache();
     const ledger = queryClient.getQueryData(getLedgerQuery(source).queryKey);
-    await mergeDuplicateGuests(queue, ledger?.entries ?? []);
+    if (ledger) await mergeDuplicateGuests(queue, ledger);
   }
 
   const engine = createSyncEngine({
@@ -100,7 +101,7 @@ export async function openSync(
     probeApi: () => getProfile(getRequestOptions(source)),
     sendWrites: createWriteSender(client, queue, runExclusively),
     refreshCache,
-    prefetchCache: (signal) => prefetchActivity(source, signal),
+    prefetchCache: (signal) => prefetchLists(source, signal),
   });
   const onChange = () => void engine.requestPartialSync();
   const actions = createQueueActions({ queue, createUuid, getNowMs, onChange });

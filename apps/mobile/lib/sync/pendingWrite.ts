@@ -29,6 +29,7 @@ export type WriteOperation = z.output<typeof writeOperationSchema>;
 export type WriteProgress = z.output<typeof writeProgressSchema>;
 export type PendingWrite = z.output<typeof pendingWriteSchema>;
 export type TripWrite = Extract<PendingWrite, { kind: `trip.${string}` }>;
+export type ExpenseWrite = Extract<PendingWrite, { kind: `expense.${string}` }>;
 
 const DEFINITIONS_BY_KIND = new Map(
   RESOURCES.flatMap((resource) =>
@@ -68,4 +69,10 @@ export function getEntityId(operation: WriteOperation): string {
 /** The users whom the write names. */
 export function listAffectedUserIds(operation: WriteOperation): string[] {
   return getResource(operation).listAffectedUserIds?.(operation) ?? [];
+}
+
+/** The users and the group that must exist before the write can be applied. */
+export function listRequiredIds(operation: WriteOperation): string[] {
+  const groupId = getResource(operation).getGroupId?.(operation);
+  return [...listAffectedUserIds(operation), ...(groupId ? [groupId] : [])];
 }

@@ -2,11 +2,12 @@ import { LIMITS } from '@pitsplit/shared';
 import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/react-query';
 import * as api from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
-import { getItemRecord } from './activityItems';
+import { getItemRecord } from './listItems';
 import type { TripFilter } from './projection/projectLists';
 import { getQueryKey } from './queryKeys';
 import {
   badgeSchema,
+  expenseSchema,
   profileSchema,
   tripSchema,
   type CachedLedger,
@@ -126,6 +127,19 @@ export function getTripQuery(source: DataSource, id: string) {
   });
 }
 
+export function getExpenseQuery(source: DataSource, id: string) {
+  return queryOptions({
+    queryKey: getQueryKey('expense', id),
+    gcTime: 0,
+    queryFn: async () => {
+      const { data } = await api.getExpense({ ...getRequestOptions(source), path: { id } });
+      const expense = expenseSchema.parse(data);
+      await waitForLedger(source, [expense]);
+      return expense;
+    },
+  });
+}
+
 export function getTripsQuery(source: DataSource, filter: TripFilter = {}) {
   const isFiltered = Object.values(filter).some(Boolean);
   return infiniteQueryOptions({
@@ -147,11 +161,38 @@ export function getActivityQuery(source: DataSource, userId: string) {
     ...CURSOR_PAGINATION,
     queryKey: getQueryKey('activity', userId),
     queryFn: async ({ pageParam: cursor }) => {
-      const request = { path: { userId }, query: getPageParameters(cursor) };
+      const query = { ...getPageParameters(cursor), includeGuestPayments: 'true' };
+      const request = { path: { userId }, query };
       const { data } = await api.listActivity({ ...getRequestOptions(source), ...request });
       const page = source.schemas.activityPage.parse(data);
       await waitForLedger(source, page.items.map(getItemRecord));
       return page;
+    },
+  });
+}
+
+/** Every page has the maximum size, so that a whole road trip opens offline. */
+export function getGroupEntriesQuery(source: DataSource, id: string) {
+  return infiniteQueryOptions({
+    ...CURSOR_PAGINATION,
+    queryKey: getQueryKey('groupEntries', id),
+    queryFn: async ({ pageParam: cursor }) => {
+      const query = { ...getPageParameters(cursor), limit: LIMITS.pageSize };
+      const request = { ...getRequestOptions(source), path: { id }, query };
+      const page = source.schemas.groupEntryPage.parse((await api.listGroupEntries(request)).data);
+      await waitForLedger(source, page.items.map(getItemRecord));
+      return page;
+    },
+  });
+}
+
+/** The ledger holds a group's members and figures. This holds what its forms pre-fill. */
+export function getGroupDefaultsQuery(source: DataSource, id: string) {
+  return queryOptions({
+    queryKey: getQueryKey('groupDefaults', id),
+    queryFn: async () => {
+      const { data } = await api.getGroup({ ...getRequestOptions(source), path: { id } });
+      return source.schemas.groupDefaults.parse(data);
     },
   });
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@pitsplit/shared';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { hasCurrentData } from './changeFeed';
@@ -9,8 +10,8 @@ import {
   changedTripSchema,
   profileSchema,
   supportSchema,
-  type ActivityPage,
   type DocumentSchemas,
+  type GroupEntryPage,
   type TripPage,
 } from './records';
 import { routeSchema } from './resources/routes';
@@ -30,7 +31,7 @@ type StoredQuery = z.output<typeof storedQuerySchema>;
 
 const CACHE_FORMAT = { schema: z.object({ queries: z.array(storedQuerySchema) }), migrations: [] };
 
-/** The queries that open offline, most important first. `activity` takes the space that is left. */
+/** The queries that open offline, most important first. Timelines and activity share the rest. */
 const STORED_QUERY_NAMES = [
   'skippedRowCount',
   'profile',
@@ -39,12 +40,13 @@ const STORED_QUERY_NAMES = [
   'vehicles',
   'routes',
   'trips',
+  'groupDefaults',
   'tripChanges',
   'badges',
   'leaderboard',
 ] as const;
 
-type StoredQueryName = (typeof STORED_QUERY_NAMES)[number] | 'activity';
+type StoredQueryName = (typeof STORED_QUERY_NAMES)[number] | 'groupEntries' | 'activity';
 
 function createFirstPageSchema(pageSchema: z.ZodType) {
   return z
@@ -64,6 +66,8 @@ function createDataSchemas(schemas: DocumentSchemas): Record<StoredQueryName, z.
     tripChanges: schemas.listOf(changedTripSchema),
     badges: schemas.listOf(badgeSchema),
     leaderboard: schemas.leaderboard,
+    groupDefaults: schemas.groupDefaults,
+    groupEntries: createFirstPageSchema(schemas.groupEntryPage),
     activity: createFirstPageSchema(schemas.activityPage),
   };
 }
@@ -80,28 +84,36 @@ function getJsonLength(value: unknown): number {
   return JSON.stringify(value).length;
 }
 
-/** The first rows that fit `maxLength`, and at least one. */
-function takeRows<Row>(rows: Row[], maxLength: number): Row[] {
+interface PageLimit {
+  maxLength: number;
+  maxRowCount: number;
+}
+
+/** The first rows that fit the limit, and at least one. */
+function takeRows<Row>(rows: Row[], { maxLength, maxRowCount }: PageLimit): Row[] {
   let length = 0;
-  return rows.slice(0, FIRST_PAGE_SIZE).filter((row, index) => {
+  return rows.slice(0, maxRowCount).filter((row, index) => {
     length += getJsonLength(row) + 1;
     return index === 0 || length <= maxLength;
   });
 }
 
-function shortenPage(page: TripPage | ActivityPage, maxLength: number): object {
+function shortenPage(page: TripPage | GroupEntryPage, limit: PageLimit): object {
   const [field, rows]: [string, unknown[]] =
     'trips' in page ? ['trips', page.trips] : ['items', page.items];
-  const keptRows = takeRows(rows, maxLength);
+  const keptRows = takeRows(rows, limit);
   if (keptRows.length === rows.length) return page;
   return { ...page, [field]: keptRows, nextCursor: RESTART_CURSOR };
 }
 
-function isList(data: unknown): data is InfiniteData<TripPage | ActivityPage> {
+function isList(data: unknown): data is InfiniteData<TripPage | GroupEntryPage> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
-/** The queries that fit `MAX_CACHE_LENGTH`. Each user's activity gets an equal part of the rest. */
+/**
+ * The queries that fit `MAX_CACHE_LENGTH`. The groups' timelines get equal parts of up to two thirds
+ * of the space that is left, and each user's activity an equal part of the rest.
+ */
 function selectQueriesToStore(queryClient: QueryClient): StoredQuery[] {
   const selected: StoredQuery[] = [];
   let remainingLength = MAX_CACHE_LENGTH - getJsonLength({ version: 0, queries: [] });
@@ -111,9 +123,14 @@ function selectQueriesToStore(queryClient: QueryClient): StoredQuery[] {
       .getQueriesData(matchQueries([name]))
       .filter(([queryKey]) => hasCurrentData(queryClient, queryKey));
 
-  function addQuery([queryKey, fullData]: [QueryKey, unknown], maxRowsLength: number) {
+  function addQuery(
+    [queryKey, fullData]: [QueryKey, unknown],
+    maxLength: number,
+    maxRowCount = FIRST_PAGE_SIZE,
+  ) {
+    const limit = { maxLength, maxRowCount };
     const data = isList(fullData)
-      ? { pages: fullData.pages.slice(0, 1).map((page) => shortenPage(page, maxRowsLength)) }
+      ? { pages: fullData.pages.slice(0, 1).map((page) => shortenPage(page, limit)) }
       : fullData;
     const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
     const query = { queryKey, data, updatedAt };
@@ -124,6 +141,9 @@ function selectQueriesToStore(queryClient: QueryClient): StoredQuery[] {
   }
 
   for (const query of STORED_QUERY_NAMES.flatMap(listQueries)) addQuery(query, remainingLength / 2);
+  const timelines = listQueries('groupEntries');
+  const timelineLength = (remainingLength * 2) / 3 / timelines.length;
+  for (const query of timelines) addQuery(query, timelineLength, LIMITS.pageSize);
   listQueries('activity').forEach((query, index, { length: queryCount }) => {
     // Two parts for the last one, so that it fits together with its key and counterparty.
     addQuery(query, remainingLength / (queryCount - index + 1));

@@ -17,6 +17,8 @@ export interface QueueActions {
    * are held, the operation is their fix and replaces them.
    */
   submitWrite: (operation: WriteOperation) => Promise<void>;
+  /** Adds the creates of several new records to the end of the queue, in one change. */
+  submitCreates: (operations: WriteOperation[]) => Promise<void>;
   /** Sends a failed write again. It takes a new id, because the server remembers a refusal. */
   retryWrite: (writeId: string) => Promise<void>;
   /** Drops a failed write, and the later writes to its record, which build on it. */
@@ -103,6 +105,11 @@ export function createQueueActions(options: QueueActionOptions): QueueActions {
           };
     });
 
+  const submitCreates = (operations: WriteOperation[]) =>
+    changeQueue((_writes, nextSequence) => ({
+      append: operations.map((operation, index) => buildWrite(operation, nextSequence + index)),
+    }));
+
   const findFailedWrite = (writes: PendingWrite[], writeId: string) =>
     writes.find((write) => write.id === writeId && write.status === 'failed');
 
@@ -120,5 +127,5 @@ export function createQueueActions(options: QueueActionOptions): QueueActions {
       return { put: detachWrites(writes, write), remove };
     });
 
-  return { submitWrite, retryWrite, discardWrite };
+  return { submitWrite, submitCreates, retryWrite, discardWrite };
 }

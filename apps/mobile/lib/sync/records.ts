@@ -3,8 +3,11 @@ import {
   CURRENCY_CODES,
   DISTANCE_UNITS,
   EFFICIENCY_UNITS,
+  EXPENSE_KINDS,
   EXTRA_COST_KINDS,
+  FUEL_SOURCES,
   FUEL_TYPES,
+  SPLIT_MODES,
 } from '@pitsplit/shared';
 import { z } from 'zod';
 
@@ -16,6 +19,11 @@ export const currencySchema = z.enum(CURRENCY_CODES);
 export const userSummarySchema = z.object({ id: z.string(), displayName: z.string() });
 const userKindSchema = z.enum(['account', 'guest', 'deleted']).catch('account');
 
+const knownUserSchema = userSummarySchema.extend({ kind: userKindSchema });
+const optionalStringSchema = z.string().nullable().default(null);
+const optionalNumberSchema = z.number().nullable().default(null);
+const idListSchema = z.array(z.string()).default([]);
+
 export const counterpartySchema = z.object({ user: userSummarySchema, kind: userKindSchema });
 
 export const profileSchema = z.object({
@@ -25,6 +33,7 @@ export const profileSchema = z.object({
   distanceUnit: z.enum(DISTANCE_UNITS).catch('km'),
   currency: currencySchema.catch('USD'),
   hasRecoveryCode: z.boolean(),
+  paymentDetails: optionalStringSchema,
   createdAt: z.string(),
 });
 
@@ -42,6 +51,10 @@ export const routePathSchema = z.object({
   destLat: z.number().nullable(),
   destLng: z.number().nullable(),
   polyline: z.string().nullable(),
+  stops: z
+    .array(z.object({ label: z.string(), lat: z.number().nullable(), lng: z.number().nullable() }))
+    .default([]),
+  legDistancesKm: z.array(z.number()).nullable().default(null),
 });
 
 export const vehicleSnapshotSchema = z.object({
@@ -60,14 +73,24 @@ export const extraCostSchema = z.object({
 /** Orders the versions of a record, and places each relative to a ledger. 0 until the server has it. */
 const changeSequenceSchema = z.number().default(0);
 
+const debtSchema = z.object({
+  debtorId: z.string(),
+  creditorId: z.string(),
+  amountCents: z.number(),
+});
+
 export const tripSchema = routePathSchema.extend({
   id: z.string(),
   creatorId: z.string(),
+  creatorName: z.string().default(''),
+  groupId: optionalStringSchema,
+  note: optionalStringSchema,
   oneWayKm: z.number(),
   isReturn: z.boolean(),
   totalKm: z.number(),
   vehicleSnapshot: vehicleSnapshotSchema,
-  price: z.number(),
+  vehicleOwnerId: optionalStringSchema,
+  price: z.number().nullable(),
   currency: currencySchema,
   tripAt: z.string(),
   tripAtLocalHour: z.number(),
@@ -78,6 +101,7 @@ export const tripSchema = routePathSchema.extend({
   fuelCostOverrideCents: z.number().nullable(),
   fuelCostCents: z.number(),
   totalCost: z.number(),
+  convertedTotalCents: optionalNumberSchema,
   participants: z.array(
     z.object({
       userId: z.string(),
@@ -85,10 +109,16 @@ export const tripSchema = routePathSchema.extend({
       kind: userKindSchema,
       isDriver: z.boolean(),
       isOneWay: z.boolean(),
+      riddenKm: optionalNumberSchema,
+      shareCount: z.number().default(1),
       shareCents: z.number(),
       paidCents: z.number(),
+      convertedShareCents: optionalNumberSchema,
+      convertedPaidCents: optionalNumberSchema,
     }),
   ),
+  declinedUserIds: idListSchema,
+  debts: z.array(debtSchema).nullable().default(null),
   status: z.enum(['active', 'deleted', 'removed']),
   updatedAt: z.string(),
   changedAt: z.string().nullable(),
@@ -99,9 +129,7 @@ const tripFiguresSchema = z.object({
   currency: currencySchema,
   shareCents: z.number(),
   paidCents: z.number(),
-  debts: z.array(
-    z.object({ debtorId: z.string(), creditorId: z.string(), amountCents: z.number() }),
-  ),
+  debts: z.array(debtSchema),
 });
 
 export const changedTripSchema = tripSchema.extend({
@@ -113,6 +141,7 @@ export const changedTripSchema = tripSchema.extend({
 export const settlementSchema = z
   .object({
     id: z.string(),
+    groupId: optionalStringSchema,
     fromUser: z.string(),
     toUser: z.string(),
     amountCents: z.number(),
@@ -122,6 +151,7 @@ export const settlementSchema = z
     paidAt: z.string().optional(),
     voidedAt: z.string().nullable(),
     voidedBy: z.string().nullable(),
+    users: z.array(knownUserSchema).default([]),
     changeSequence: changeSequenceSchema,
   })
   .transform((settlement) => ({
@@ -129,10 +159,92 @@ export const settlementSchema = z
     paidAt: settlement.paidAt ?? settlement.createdAt,
   }));
 
+export const expenseSchema = z.object({
+  id: z.string(),
+  groupId: z.string(),
+  creatorId: z.string(),
+  kind: z.enum(EXPENSE_KINDS).catch('other'),
+  title: z.string(),
+  amountCents: z.number(),
+  currency: currencySchema,
+  convertedTotalCents: z.number().nullable(),
+  payerId: z.string(),
+  splitMode: z.enum(SPLIT_MODES).catch('shares'),
+  tripIds: z.array(z.string()),
+  shares: z.array(
+    z.object({
+      userId: z.string(),
+      weight: z.number(),
+      shareCents: z.number(),
+      convertedShareCents: z.number().nullable(),
+    }),
+  ),
+  declinedUserIds: z.array(z.string()),
+  users: z.array(knownUserSchema),
+  spentAt: z.string(),
+  status: z.enum(['active', 'deleted']),
+  updatedAt: z.string(),
+  changedAt: z.string().nullable(),
+  changeSequence: changeSequenceSchema,
+});
+
 export const activityItemSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('trip'), trip: tripSchema }),
   z.object({ type: z.literal('settlement'), settlement: settlementSchema }),
 ]);
+
+const groupEntrySchema = z.discriminatedUnion('type', [
+  ...activityItemSchema.options,
+  z.object({ type: z.literal('expense'), expense: expenseSchema }),
+]);
+
+const groupMemberSchema = counterpartySchema.extend({
+  isFormer: z.boolean(),
+  sourceGuestId: z.string().nullable(),
+  paymentDetails: z.string().nullable(),
+  paidCents: z.number(),
+  shareCents: z.number(),
+  sentCents: z.number(),
+  receivedCents: z.number(),
+  netCents: z.number(),
+  driverTripCount: z.number(),
+});
+
+export const groupSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  currency: currencySchema,
+  fuelSource: z.enum(FUEL_SOURCES),
+  /** Null until the server has the group. */
+  joinCode: z.string().nullable(),
+  ownerId: z.string(),
+  isArchived: z.boolean(),
+  createdAt: z.string(),
+  changeSequence: changeSequenceSchema,
+  totalCents: z.number(),
+  tripCount: z.number(),
+  totalKm: z.number(),
+  firstEntryAt: z.string().nullable(),
+  lastEntryAt: z.string().nullable(),
+  netCents: z.number(),
+  members: z.array(groupMemberSchema),
+});
+
+const groupDriverSchema = z.object({
+  userId: z.string(),
+  vehicleOwnerId: z.string(),
+  vehicleSnapshot: vehicleSnapshotSchema,
+  price: z.number().nullable(),
+  currency: currencySchema,
+  tripAt: z.string(),
+});
+
+const groupRateSchema = z.object({
+  currency: currencySchema,
+  totalCents: z.number(),
+  convertedTotalCents: z.number(),
+  at: z.string(),
+});
 
 export const badgeSchema = z.object({
   badgeKey: z.enum(BADGE_KEYS),
@@ -165,26 +277,37 @@ export function createListSchemaFactory(onSkippedRow: () => void): ListSchemaFac
 }
 
 function createRecordSetSchema(listOf: ListSchemaFactory) {
-  return z.object({ trips: listOf(tripSchema), settlements: listOf(settlementSchema) });
+  return z.object({
+    trips: listOf(tripSchema),
+    expenses: listOf(expenseSchema).default([]),
+    settlements: listOf(settlementSchema),
+  });
 }
 
 /** The schemas of the documents that hold lists. */
 export function createDocumentSchemas(listOf: ListSchemaFactory) {
   const recordSet = createRecordSetSchema(listOf);
+  const balances = listOf(z.object({ currency: currencySchema, netCents: z.number() }));
   const ledgerEntry = counterpartySchema.extend({
     isFriend: z.boolean(),
     isOwnGuest: z.boolean(),
     tripCount: z.number(),
-    balances: listOf(z.object({ currency: currencySchema, netCents: z.number() })),
+    isBlocked: z.boolean().default(false),
+    paymentDetails: optionalStringSchema,
+    balances,
+    guestBalances: listOf(counterpartySchema.extend({ balances })).default([]),
     lastSettlements: listOf(z.object({ currency: currencySchema, settlementId: z.string() })),
   });
   const ledger = z.object({
     entries: listOf(ledgerEntry),
+    groups: listOf(groupSchema).default([]),
     totals: z.object({ tripCount: z.number(), totalKm: z.number() }),
     /** The queued writes that the balances include. */
     appliedWriteIds: z.array(z.string()),
     /** The versions that the balances include of the records that queued writes change. */
-    records: recordSet.default({ trips: [], settlements: [] }),
+    records: recordSet.default({ trips: [], expenses: [], settlements: [] }),
+    /** The claimed guests among those that queued writes name. */
+    claims: z.array(z.object({ guestId: z.string(), claimant: knownUserSchema })).default([]),
     recentSettlements: listOf(settlementSchema).default([]),
     /** The cached lists include every change up to this one. Null when that is unknown. */
     changeSequence: z.number().nullable().default(null),
@@ -201,6 +324,8 @@ export function createDocumentSchemas(listOf: ListSchemaFactory) {
       items: listOf(activityItemSchema),
       nextCursor,
     }),
+    groupEntryPage: z.object({ items: listOf(groupEntrySchema), nextCursor }),
+    groupDefaults: z.object({ drivers: listOf(groupDriverSchema), rates: listOf(groupRateSchema) }),
     leaderboard: z.union([
       z.object({ currency: currencySchema, entries: listOf(leaderboardEntrySchema) }),
       // Spend in an unknown currency cannot be shown. Distance and trips still can.
@@ -218,6 +343,12 @@ export type RecordSet = CachedLedger['records'];
 export type TripPage = z.output<DocumentSchemas['tripPage']>;
 export type ActivityPage = z.output<DocumentSchemas['activityPage']>;
 export type ActivityItem = z.output<typeof activityItemSchema>;
+export type GroupEntryPage = z.output<DocumentSchemas['groupEntryPage']>;
+export type GroupDefaults = z.output<DocumentSchemas['groupDefaults']>;
+/** A row of a group's timeline. Every `ActivityItem` is one too. */
+export type GroupEntry = z.output<typeof groupEntrySchema>;
+export type StoredGroup = z.output<typeof groupSchema>;
+export type StoredExpense = z.output<typeof expenseSchema>;
 export type Counterparty = z.output<typeof counterpartySchema>;
 export type StoredTrip = z.output<typeof tripSchema>;
 export type StoredSettlement = z.output<typeof settlementSchema>;

@@ -1,7 +1,5 @@
 import type { ChangedResource } from '@pitsplit/shared';
 import type { QueryKey } from '@tanstack/react-query';
-import pLimit from 'p-limit';
-import type { LedgerEntry } from '@/lib/api/generated';
 import { toLocalTime } from '@/lib/dates';
 import { hasCurrentData, LIST_QUERIES, restartQueries } from './changeFeed';
 import * as queries from './queries';
@@ -10,22 +8,18 @@ import { matchQueries, SKIPPED_ROW_COUNT_KEY, type QueryName } from './queryKeys
 /** What may have changed on the server. */
 export type RefreshScope = ChangedResource | 'leaderboard' | 'all';
 
-/** Trips and settlements need no entry: the ledger's reply carries their changes. */
+/** Trips, expenses and settlements need no entry: the ledger's reply carries their changes. */
 const OUTDATED_QUERIES: Record<RefreshScope, readonly QueryName[]> = {
-  ledger: ['badges', 'leaderboard'],
+  ledger: ['badges', 'leaderboard', 'notifications', 'blocks'],
   leaderboard: ['badges', 'leaderboard'],
   vehicles: ['vehicles'],
   routes: ['routes'],
-  profile: ['profile', 'leaderboard'],
+  profile: ['profile', 'leaderboard', 'notifications'],
   all: ['profile', 'vehicles', 'routes', 'badges', 'leaderboard', 'support'],
 };
 
 /** The ledger's reply also reports a change of the user's own name. */
 const LEDGER_SCOPES: RefreshScope[] = ['ledger', 'profile', 'all'];
-
-const MAX_OFFLINE_ACTIVITY_COUNT = 50;
-/** Below a phone's limit of connections to one host, so that a write finds a free one. */
-const PREFETCH_CONCURRENCY = 3;
 
 /** The badges and boards open offline. Off screen, only a full refresh replaces stale ones. */
 async function prefetchStatistics(source: queries.DataSource, isFullRefresh: boolean) {
@@ -85,29 +79,4 @@ export async function refreshQueries(
       (count) => count && count - earlierSkippedRowCount,
     );
   }
-}
-
-/** The users whose activity opens offline: those with an open balance, then by shared trips. */
-function listOfflineEntries(entries: readonly LedgerEntry[]): LedgerEntry[] {
-  const isOpen = (entry: LedgerEntry) => Number(entry.balances.length > 0);
-  return entries
-    .filter((entry) => entry.tripCount > 0 || entry.lastSettlements.length > 0)
-    .sort((a, b) => isOpen(b) - isOpen(a) || b.tripCount - a.tripCount)
-    .slice(0, MAX_OFFLINE_ACTIVITY_COUNT);
-}
-
-/** Fetches the activity lists that must open offline. A failure is retried after the next sync. */
-export async function prefetchActivity(source: queries.DataSource, signal: AbortSignal) {
-  const { queryClient } = source;
-  const entries = queryClient.getQueryData(queries.getLedgerQuery(source).queryKey)?.entries ?? [];
-  const limitConcurrency = pLimit(PREFETCH_CONCURRENCY);
-
-  async function prefetchEntry({ user }: LedgerEntry) {
-    const query = queries.getActivityQuery(source, user.id);
-    if (signal.aborted || hasCurrentData(queryClient, query.queryKey)) return;
-    await queryClient.prefetchInfiniteQuery(query);
-  }
-  await Promise.all(
-    listOfflineEntries(entries).map((entry) => limitConcurrency(prefetchEntry, entry)),
-  );
 }

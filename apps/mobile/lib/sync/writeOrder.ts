@@ -3,12 +3,13 @@ import {
   getResource,
   isCreateWrite,
   listAffectedUserIds,
+  listRequiredIds,
   type PendingWrite,
 } from './pendingWrite';
 
 /**
  * The ids of the writes that wait for the user: the failed ones, the later writes to their records,
- * and the writes that involve a user whose create has failed.
+ * and the writes that involve a user or a group whose create has failed.
  */
 export function findStoppedWriteIds(writes: readonly PendingWrite[]): Set<string> {
   const uncreatedIds = new Set(
@@ -19,7 +20,7 @@ export function findStoppedWriteIds(writes: readonly PendingWrite[]): Set<string
   for (const write of writes) {
     const isHeld =
       stoppedEntityIds.has(getEntityId(write)) ||
-      listAffectedUserIds(write).some((userId) => uncreatedIds.has(userId));
+      listRequiredIds(write).some((id) => uncreatedIds.has(id));
     if (write.status === 'failed' || (write.status === 'queued' && isHeld)) {
       stoppedEntityIds.add(getEntityId(write));
       stoppedWriteIds.add(write.id);
@@ -32,7 +33,7 @@ function createsReferencedRecord(candidate: PendingWrite, write: PendingWrite): 
   const referencedIds = getResource(write).listReferencedIds?.(write) ?? [];
   return (
     isCreateWrite(candidate) &&
-    [...listAffectedUserIds(write), ...referencedIds].includes(getEntityId(candidate))
+    [...listRequiredIds(write), ...referencedIds].includes(getEntityId(candidate))
   );
 }
 

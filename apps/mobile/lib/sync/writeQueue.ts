@@ -14,6 +14,8 @@ export interface QueueChange {
   /** Writes to add, or to store in place of the write that has the same `sequence`. */
   put?: PendingWrite[];
   remove?: PendingWrite[];
+  /** New writes that are stored in one storage transaction. */
+  append?: PendingWrite[];
 }
 
 interface QueueState {
@@ -80,7 +82,13 @@ export async function loadWriteQueue(
     }));
   }
 
-  async function persistChange({ put = [], remove = [] }: QueueChange) {
+  async function persistChange({ put = [], remove = [], append = [] }: QueueChange) {
+    if (append.length > 0) {
+      await storage.multiSet(
+        append.map((write) => [getKey(write), serializeStoredValue(QUEUE_FORMAT, { write })]),
+      );
+      publishChange([], append);
+    }
     const removedWriteIds = remove.length > 0 ? remove.map(({ id }) => id) : undefined;
     for (const write of put) {
       const json = serializeStoredValue(QUEUE_FORMAT, { write, removedWriteIds });

@@ -1,8 +1,13 @@
-import { getLocalHour, sortByUserId, splitTrip } from '@pitsplit/shared';
+import {
+  getLocalHour,
+  listParticipantIds,
+  splitEditedTrip,
+  type ParticipantInput,
+} from '@pitsplit/shared';
 import type { Trip, TripInput, TripParticipant } from '@/lib/api/generated';
 import { pickRoutePath, type RoutePath } from './routePath';
 
-export type DraftParticipant = Omit<TripParticipant, 'shareCents' | 'paidCents'>;
+export type DraftParticipant = ParticipantInput & Pick<TripParticipant, 'displayName' | 'kind'>;
 
 /** What the user chooses about a trip. Every `Trip` is also a valid draft. */
 export type TripDraft = RoutePath &
@@ -19,7 +24,10 @@ export type TripDraft = RoutePath &
     | 'payerIds'
     | 'extraCosts'
     | 'fuelCostOverrideCents'
-  > & {
+  > &
+  Partial<Pick<Trip, 'groupId' | 'convertedTotalCents' | 'note' | 'vehicleOwnerId'>> & {
+    /** Needed when the creator is not a participant. */
+    creatorName?: string;
     participants: DraftParticipant[];
     /** When the user typed `price`, or null if they did not touch it. */
     priceTypedAt?: string | null;
@@ -27,26 +35,32 @@ export type TripDraft = RoutePath &
 
 type TripIdentity = Pick<Trip, 'id' | 'creatorId' | 'updatedAt' | 'changedAt'>;
 
-/** The trip that the server will return for `draft`, with the same split. */
+/** The trip that the server will return for `draft`, with the same split. `previous` is the version that it edits. */
 export function buildTrip(
   draft: TripDraft,
   { id, creatorId, updatedAt, changedAt }: TripIdentity,
+  previous?: Trip,
 ): Trip {
-  const split = splitTrip(draft);
+  const split = splitEditedTrip(draft, previous);
   const { nickname, fuelType, efficiency, efficiencyUnit } = draft.vehicleSnapshot;
-  const participants = sortByUserId(draft.participants).flatMap(({ userId, displayName, kind }) =>
-    split.participants
-      .filter((amounts) => amounts.userId === userId)
-      .map((amounts) => ({ ...amounts, displayName, kind })),
+  const participants = split.participants.flatMap((amounts) =>
+    draft.participants
+      .filter(({ userId }) => userId === amounts.userId)
+      .map(({ displayName, kind }) => ({ ...amounts, displayName, kind })),
   );
+  const participantIds = listParticipantIds(draft);
+  const creator = participants.find(({ userId }) => userId === creatorId);
 
   return {
     id,
     creatorId,
+    creatorName: creator?.displayName ?? draft.creatorName ?? previous?.creatorName ?? '',
     updatedAt,
     changedAt,
     changeSequence: 0,
     ...pickRoutePath(draft),
+    stops: draft.stops ?? [],
+    legDistancesKm: draft.legDistancesKm ?? null,
     ...split,
     participants,
     oneWayKm: draft.oneWayKm,
@@ -61,13 +75,22 @@ export function buildTrip(
     payerIds: draft.payerIds,
     extraCosts: draft.extraCosts,
     fuelCostOverrideCents: draft.fuelCostOverrideCents,
+    groupId: draft.groupId ?? null,
+    convertedTotalCents: draft.convertedTotalCents ?? null,
+    note: draft.note ?? null,
+    vehicleOwnerId: draft.vehicleOwnerId ?? null,
+    declinedUserIds:
+      previous?.declinedUserIds.filter((userId) => participantIds.includes(userId)) ?? [],
     status: 'active',
   };
 }
 
+/** Omits each unused option, so that a write that an earlier release attempted keeps its body. */
 export function toTripInput(trip: Trip): TripInput {
   return {
     ...pickRoutePath(trip),
+    stops: trip.stops.length > 0 ? trip.stops : undefined,
+    legDistancesKm: trip.legDistancesKm ?? undefined,
     id: trip.id,
     oneWayKm: trip.oneWayKm,
     isReturn: trip.isReturn,
@@ -77,14 +100,20 @@ export function toTripInput(trip: Trip): TripInput {
     price: trip.price,
     currency: trip.currency,
     tripAt: trip.tripAt,
-    participants: trip.participants.map(({ userId, isDriver, isOneWay }) => ({
+    participants: trip.participants.map(({ userId, isDriver, isOneWay, riddenKm, shareCount }) => ({
       userId,
       isDriver,
       isOneWay,
+      riddenKm: riddenKm ?? undefined,
+      shareCount: shareCount === 1 ? undefined : shareCount,
     })),
     payerIds: trip.payerIds,
     extraCosts: trip.extraCosts,
     fuelCostOverrideCents: trip.fuelCostOverrideCents,
+    groupId: trip.groupId ?? undefined,
+    convertedTotalCents: trip.convertedTotalCents ?? undefined,
+    note: trip.note ?? undefined,
+    vehicleOwnerId: trip.vehicleOwnerId ?? undefined,
     updatedAt: trip.updatedAt,
   };
 }

@@ -1,6 +1,21 @@
 import { normalizeSearchText, splitSearchWords } from '@pitsplit/shared';
-import { getItemTimeMs, isItemWithUser } from '../activityItems';
-import type { ActivityItem, StoredSettlement, StoredTrip } from '../records';
+import {
+  getItemRecord,
+  hasParticipant,
+  isActivityItem,
+  sortNewestFirst,
+  toItems,
+  toRecordSet,
+  type ActivityScope,
+} from '../listItems';
+import type {
+  ActivityItem,
+  GroupEntry,
+  StoredExpense,
+  StoredSettlement,
+  StoredTrip,
+} from '../records';
+import { projectExpenses } from '../resources/expenses';
 import { projectSettlements } from '../resources/settlements';
 import { projectTrips } from '../resources/trips';
 import type { Projected } from './overlayWrites';
@@ -20,6 +35,9 @@ export type ProjectedActivityItem =
   | { type: 'trip'; trip: Projected<StoredTrip> }
   | { type: 'settlement'; settlement: Projected<StoredSettlement> };
 
+export type ProjectedGroupEntry =
+  ProjectedActivityItem | { type: 'expense'; expense: Projected<StoredExpense> };
+
 /** The server's filter, for the trips that it has not filtered. `routes` are the viewer's own. */
 export function createTripMatcher(
   { userId, role, q = '', from, to }: TripFilter,
@@ -37,7 +55,8 @@ export function createTripMatcher(
   return (trip: StoredTrip): boolean => {
     const isDriver = trip.participants.some((item) => item.userId === viewerId && item.isDriver);
     return (
-      (!userId || trip.participants.some((participant) => participant.userId === userId)) &&
+      hasParticipant(trip, viewerId) &&
+      (!userId || hasParticipant(trip, userId)) &&
       (!role || isDriver === (role === 'driver')) &&
       (words.length === 0 || containsEveryWord(trip)) &&
       (!from || Date.parse(trip.tripAt) >= Date.parse(from)) &&
@@ -50,30 +69,46 @@ export function createTripMatcher(
 export function projectTripList(
   trips: readonly StoredTrip[],
   writes: readonly TrackedWrite[],
-  isMatch: (trip: StoredTrip) => boolean = () => true,
+  isMatch: (trip: StoredTrip) => boolean,
 ): Projected<StoredTrip>[] {
   return projectTrips(trips, writes)
     .filter((trip) => trip.syncState === 'synced' || isMatch(trip))
     .sort((a, b) => Date.parse(b.tripAt) - Date.parse(a.tripAt));
 }
 
-/** The trips and settlements between the viewer and `userId`, queued ones included. Newest first. */
+/** The items with every queued record added and every queued change applied. Newest first. */
+function projectItems(
+  items: readonly GroupEntry[],
+  writes: readonly TrackedWrite[],
+): ProjectedGroupEntry[] {
+  const { trips, expenses, settlements } = toRecordSet(items);
+  const projectedItems = toItems({
+    trips: projectTrips(trips, writes),
+    expenses: projectExpenses(expenses, writes),
+    settlements: projectSettlements(settlements, writes),
+  });
+  return sortNewestFirst(projectedItems);
+}
+
+/** The trips and settlements with one user, queued ones included. Newest first. */
 export function projectActivity(
   items: readonly ActivityItem[],
   writes: readonly TrackedWrite[],
-  userId: string,
+  scope: ActivityScope,
 ): ProjectedActivityItem[] {
-  const trips = items.flatMap((item) => (item.type === 'trip' ? [item.trip] : []));
-  const settlements = items.flatMap((item) =>
-    item.type === 'settlement' ? [item.settlement] : [],
-  );
+  // The server also lists a trip from which an edit has removed the user.
+  const isListedTrip = (item: ProjectedGroupEntry) =>
+    item.type === 'trip' && item.trip.syncState === 'synced' && item.trip.groupId === null;
+  return projectItems(items, writes)
+    .filter((item) => item.type !== 'expense')
+    .filter((item) => isListedTrip(item) || isActivityItem(item, scope));
+}
 
-  return [
-    ...projectSettlements(settlements, writes)
-      .map((settlement) => ({ type: 'settlement' as const, settlement }))
-      .filter((item) => isItemWithUser(item, userId)),
-    ...projectTripList(trips, writes, (trip) => isItemWithUser({ type: 'trip', trip }, userId)).map(
-      (trip) => ({ type: 'trip' as const, trip }),
-    ),
-  ].sort((a, b) => getItemTimeMs(b) - getItemTimeMs(a));
+/** A group's trips, expenses and settlements, queued ones included. Newest first. */
+export function projectGroupEntries(
+  items: readonly GroupEntry[],
+  writes: readonly TrackedWrite[],
+  groupId: string,
+): ProjectedGroupEntry[] {
+  return projectItems(items, writes).filter((item) => getItemRecord(item).groupId === groupId);
 }

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { expenseOperationSchema, expenseResource } from './expenses';
+import { groupOperationSchema, groupResource } from './groups';
 import { guestOperationSchema, guestResource } from './guests';
 import type { Resource } from './resource';
 import { routeOperationSchema, routeResource } from './routes';
@@ -16,6 +18,8 @@ export const writeOperationSchema = z.discriminatedUnion('kind', [
   vehicleOperationSchema,
   routeOperationSchema,
   guestOperationSchema,
+  groupOperationSchema,
+  expenseOperationSchema,
 ]);
 
 export const RESOURCES: Resource<z.output<typeof writeOperationSchema>>[] = [
@@ -24,4 +28,6 @@ export const RESOURCES: Resource<z.output<typeof writeOperationSchema>>[] = [
   vehicleResource,
   routeResource,
   guestResource,
+  groupResource,
+  expenseResource,
 ];

@@ -1,13 +1,15 @@
 import type { ChangedResource, CurrencyCode, ErrorCode } from '@pitsplit/shared';
 import type glyphMap from '@/assets/icons.json';
 import type { Client } from '@/lib/api/generated/client';
-import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
+import type { UserSummary } from '@/lib/api/generated';
 import type { WriteOperation } from '../pendingWrite';
-import type { LedgerDraft } from '../projection/LedgerDraft';
+import type { ProjectedGroup } from '../projection/GroupDraft';
+import type { LedgerDraft, ProjectedLedgerEntry } from '../projection/LedgerDraft';
 
 export type AmountFormatter = (cents: number, currency: CurrencyCode) => string;
 
 export interface WriteFormat {
+  userId: string;
   formatAmount: AmountFormatter;
   getUserLabel: (user: UserSummary) => string;
 }
@@ -19,6 +21,7 @@ export interface WriteContext {
   getNowMs: () => number;
   /** Resolves once the write is persisted, and rejects only if storage fails. */
   submitWrite: (operation: WriteOperation) => Promise<void>;
+  submitCreates: (operations: WriteOperation[]) => Promise<void>;
 }
 
 /** The options of the generated client's call for one write. */
@@ -53,7 +56,8 @@ export interface Resolution {
 export interface Refusal {
   code: ErrorCode | null;
   /** The projected ledger, once loaded. It does not count the refused write. */
-  entries: readonly LedgerEntry[] | undefined;
+  entries: readonly ProjectedLedgerEntry[] | undefined;
+  groups: readonly ProjectedGroup[] | undefined;
   ledgerSequence: number | undefined;
   formatAmount: AmountFormatter;
 }
@@ -77,6 +81,10 @@ export interface Resource<Operation> {
 
   /** The users whom the write names. It is held while the create of one has failed. */
   listAffectedUserIds?(operation: Operation): string[];
+  /** The group that the write goes into. It is held while the create of that group has failed. */
+  getGroupId?(operation: Operation): string | null;
+  /** The guests whom the write names. One may be claimed before the write is applied. */
+  listGuestIds?(operation: Operation): string[];
   /** Other records whose queued creates are sent first. Their failure does not hold the write. */
   listReferencedIds?(operation: Operation): (string | null)[];
   /** True when the write may not pass `earlier`, a write to another record, until that is answered. */

@@ -1,25 +1,35 @@
-import { convertPaymentToDebt, getNetCents, type CurrencyCode } from '@pitsplit/shared';
+import {
+  convertPaymentToDebt,
+  getPaymentContribution,
+  type CurrencyCode,
+  type Payment,
+} from '@pitsplit/shared';
 import { z } from 'zod';
-import { describeErrorCode } from '@/lib/api/errorMessages';
 import * as api from '@/lib/api/generated';
+import type { ProjectedGroup } from '../projection/GroupDraft';
+import type { LedgerDraft, ProjectedLedgerEntry } from '../projection/LedgerDraft';
 import { overlayWrites, type Projected } from '../projection/overlayWrites';
 import type { TrackedWrite } from '../projection/trackWrites';
 import {
   counterpartySchema,
   settlementSchema,
+  type CachedLedger,
   type Counterparty,
   type StoredSettlement,
 } from '../records';
+import { listGuestIds } from './entries';
+import { createKindGuard, type Resource, type WriteContext } from './resource';
 import {
-  createKindGuard,
-  type Refusal,
-  type Resolution,
-  type Resource,
-  type WriteContext,
-  type WriteFix,
-} from './resource';
+  findConflictResolution,
+  findLastPendingId,
+  getLastSettlementId,
+} from './settlementConflicts';
 
-const payloadSchema = z.object({ entity: settlementSchema, counterparty: counterpartySchema });
+const payloadSchema = z.object({
+  entity: settlementSchema,
+  /** Absent for a payment in a group, or between a guest and a third party. `entity` names those. */
+  counterparty: counterpartySchema.optional(),
+});
 
 const createOperationSchema = z.object({
   kind: z.literal('settlement.create'),
@@ -39,7 +49,7 @@ export const settlementOperationSchema = z.discriminatedUnion('kind', [
 ]);
 
 type SettlementOperation = z.output<typeof settlementOperationSchema>;
-type CreateOperation = z.output<typeof createOperationSchema>;
+export type SettlementCreatePayload = z.output<typeof createOperationSchema>['payload'];
 
 /** A ledger entry, with the `changeSequence` of the ledger in which the user saw it. */
 export type SettlementBasis = api.LedgerEntry & { ledgerSequence?: number };
@@ -58,64 +68,44 @@ function applyOperation(current: StoredSettlement, operation: SettlementOperatio
   return { ...current, voidedAt, voidedBy };
 }
 
-export function getLastSettlementId(entry: api.LedgerEntry, currency: CurrencyCode): string | null {
-  return entry.lastSettlements.find((item) => item.currency === currency)?.settlementId ?? null;
+function listParties({ entity, counterparty }: SettlementOperation['payload']): api.KnownUser[] {
+  return counterparty ? [{ ...counterparty.user, kind: counterparty.kind }] : entity.users;
 }
 
-/** A refused payment can be recorded again on top of the balance that the ledger has now. */
-function findConflictResolution(
-  { payload }: CreateOperation,
-  { code, entries, ledgerSequence, formatAmount }: Refusal,
-): Resolution {
-  const { entity, counterparty } = payload;
-  const { amountCents, currency } = entity;
-  const entry = entries?.find(({ user }) => user.id === counterparty.user.id);
-  const netCents = entry?.balances.find((item) => item.currency === currency)?.netCents ?? 0;
-  const owedCents = Math.max(0, entity.fromUser === counterparty.user.id ? netCents : -netCents);
-  const amount = formatAmount(amountCents, currency);
-  const owedAmount = formatAmount(owedCents, currency);
-  const balance = `${owedCents === 0 ? 'Nothing' : owedAmount} is owed now.`;
-
-  const buildFix = (label: string, fixCents: number): WriteFix => ({
-    kind: 'resubmit',
-    label,
-    operation: {
-      kind: 'settlement.create',
-      payload: {
-        entity: { ...entity, amountCents: fixCents },
-        counterparty,
-        paidAt: entity.paidAt,
-        lastSettlementId: entry ? getLastSettlementId(entry, currency) : payload.lastSettlementId,
-        ledgerSequence,
-        allowOverpayment: fixCents > owedCents,
-      },
-    },
-  });
-
-  // The server puts a debt on the payment's recipient only if they are a friend, or record it.
-  const canOverpay = entry?.isFriend || entry?.isOwnGuest || entity.toUser === entity.createdBy;
-  const canRecord = canOverpay || amountCents <= owedCents;
-
-  if (code === 'newer_settlement') {
-    const resolution = { reason: describeErrorCode(code), canRetry: false };
-    if (!canRecord) return { ...resolution, advice: balance, fixes: [] };
-    return {
-      ...resolution,
-      advice: `${balance} Is this ${amount} a second payment? If it’s the same one, discard it.`,
-      fixes: [buildFix('It’s a second payment', amountCents)],
-    };
-  }
-
-  const fixes = canRecord ? [buildFix('Record anyway', amountCents)] : [];
-  if (owedCents > 0 && owedCents < amountCents) {
-    fixes.push(buildFix(`Record ${owedAmount}`, owedCents));
-  }
+/** The payment with each claimed guest replaced by their claimant, as the server stores it. */
+function resolveClaims(payload: SettlementOperation['payload'], claims: CachedLedger['claims']) {
+  const findClaimant = (id: string) => claims.find(({ guestId }) => guestId === id)?.claimant;
+  const { fromUser, toUser } = payload.entity;
   return {
-    reason: 'The balance changed before this payment was sent.',
-    advice: canRecord ? `${balance} If the ${amount} really was paid, record it anyway.` : balance,
-    fixes,
-    canRetry: false,
+    ...payload.entity,
+    fromUser: findClaimant(fromUser)?.id ?? fromUser,
+    toUser: findClaimant(toUser)?.id ?? toUser,
+    users: listParties(payload).map((user) => findClaimant(user.id) ?? user),
   };
+}
+
+/** Marks what the payment concerns as pending, and makes it the last that the phone knows. */
+function markPending(draft: LedgerDraft, settlement: StoredSettlement, isCreate: boolean) {
+  const { id, groupId, currency, fromUser, toUser, users } = settlement;
+  const createdSettlements = isCreate ? [settlement] : [];
+  if (groupId !== null) {
+    draft.getPendingGroup(groupId)?.pendingSettlements.push(...createdSettlements);
+    return;
+  }
+  const isOwnPayment = fromUser === draft.userId || toUser === draft.userId;
+  const otherParties = users.filter(
+    (user) => user.id !== draft.userId && [fromUser, toUser].includes(user.id),
+  );
+  for (const user of otherParties) {
+    if (isOwnPayment) {
+      const entry = draft.getPendingEntry(user);
+      const otherCurrencies = entry.lastSettlements.filter((item) => item.currency !== currency);
+      if (isCreate) entry.lastSettlements = [...otherCurrencies, { currency, settlementId: id }];
+    } else if (draft.entriesByUserId.get(user.id)?.isOwnGuest) {
+      const entry = draft.getPendingEntry(user);
+      entry.pendingSettlements = [...(entry.pendingSettlements ?? []), ...createdSettlements];
+    }
+  }
 }
 
 export const settlementResource: Resource<SettlementOperation> = {
@@ -128,26 +118,37 @@ export const settlementResource: Resource<SettlementOperation> = {
     if (kind === 'settlement.void') return api.voidSettlement({ ...request, path: { id } });
     const { lastSettlementId, ledgerSequence, paidAt, allowOverpayment } = payload;
     const payment = { id, fromUser, toUser, amountCents, currency };
+    const groupId = payload.entity.groupId ?? undefined;
     return api.createSettlement({
       ...request,
-      body: { ...payment, lastSettlementId, ledgerSequence, paidAt, allowOverpayment },
+      body: { ...payment, lastSettlementId, ledgerSequence, paidAt, allowOverpayment, groupId },
     });
   },
 
-  describeWrite({ payload: { entity, counterparty } }, { formatAmount, getUserLabel }) {
-    const name = getUserLabel(counterparty.user);
-    const subject =
-      entity.fromUser === counterparty.user.id ? `${name} paid you` : `You paid ${name}`;
-    return { subject, amount: formatAmount(entity.amountCents, entity.currency) };
+  describeWrite({ payload }, { userId, formatAmount, getUserLabel }) {
+    const { fromUser, toUser, amountCents, currency } = payload.entity;
+    const getName = (id: string) => {
+      const user = listParties(payload).find((party) => party.id === id);
+      return user ? getUserLabel(user) : 'Someone';
+    };
+    const payer = fromUser === userId ? 'You' : getName(fromUser);
+    const payee = toUser === userId ? 'you' : getName(toUser);
+    return { subject: `${payer} paid ${payee}`, amount: formatAmount(amountCents, currency) };
   },
 
   findResolution(operation, refusal) {
     const isConflict = refusal.code === 'newer_settlement' || refusal.code === 'overpayment';
     if (operation.kind !== 'settlement.create' || !isConflict) return {};
-    return refusal.entries ? findConflictResolution(operation, refusal) : { canRetry: false };
+    return refusal.entries
+      ? findConflictResolution(operation.payload, refusal)
+      : { canRetry: false };
   },
 
   listAffectedUserIds: ({ payload: { entity } }) => [entity.fromUser, entity.toUser],
+
+  listGuestIds: ({ payload }) => listGuestIds(listParties(payload)),
+
+  getGroupId: ({ payload }) => payload.entity.groupId,
 
   // The amount was chosen against a balance that counts the pair's earlier writes.
   mustFollow: ({ payload: { entity } }, earlierUserIds) =>
@@ -165,28 +166,39 @@ export const settlementResource: Resource<SettlementOperation> = {
   replaceUser(operation, replacedUserId, user) {
     const { entity, counterparty } = operation.payload;
     const replaceId = (id: string) => (id === replacedUserId ? user.id : id);
+    const users = entity.users.map((item) =>
+      item.id === replacedUserId ? { ...item, ...user } : item,
+    );
     const payload = {
       ...operation.payload,
-      entity: { ...entity, fromUser: replaceId(entity.fromUser), toUser: replaceId(entity.toUser) },
-      counterparty: { ...counterparty, user },
+      entity: {
+        ...entity,
+        fromUser: replaceId(entity.fromUser),
+        toUser: replaceId(entity.toUser),
+        users,
+      },
+      counterparty: counterparty && { ...counterparty, user },
     };
     return settlementOperationSchema.parse({ kind: operation.kind, payload });
   },
 
   projectLedger(draft, operation, isApplied) {
-    const { entity, counterparty } = operation.payload;
-    const { id, currency } = entity;
-    const entry = draft.getPendingEntry(counterparty);
+    const settlement = resolveClaims(operation.payload, draft.claims);
     const isCreate = operation.kind === 'settlement.create';
-    const current = draft.settlementsById.get(id);
-    if (isApplied || (current && applyOperation(current, operation) === current)) return;
+    const current = draft.settlementsById.get(settlement.id);
+    const isCounted = isApplied || (current && applyOperation(current, operation) === current);
+    markPending(draft, settlement, isCreate && !isCounted);
+    if (isCounted) return;
 
-    draft.settlementsById.set(id, entity);
-    const netCents = getNetCents([convertPaymentToDebt(entity)], draft.userId, entry.user.id);
-    draft.addToBalance(entry, currency, isCreate ? netCents : -netCents);
-    if (isCreate) {
-      const otherCurrencies = entry.lastSettlements.filter((item) => item.currency !== currency);
-      entry.lastSettlements = [...otherCurrencies, { currency, settlementId: id }];
+    draft.settlementsById.set(settlement.id, settlement);
+    const sign = isCreate ? 1 : -1;
+    if (settlement.groupId === null) {
+      draft.addDebts([convertPaymentToDebt(settlement)], settlement, sign);
+    } else {
+      const contribution = getPaymentContribution(settlement);
+      draft
+        .getPendingGroup(settlement.groupId)
+        ?.addContribution(contribution, settlement.users, sign);
     }
   },
 };
@@ -198,26 +210,18 @@ export function projectSettlements(
   return overlayWrites(settlements, writes.filter(isSettlementWrite), applyOperation);
 }
 
-/**
- * Records a payment towards the balance with `entry`, from whichever of the two owes it.
- * `entry` is the projected entry as the user saw it when they chose the amount: if the other user
- * has recorded a payment since, the server refuses this one and the user is asked.
- * Resolves with the settlement's id.
- */
-export async function recordSettlement(
+type NewSettlement = Payment & Pick<StoredSettlement, 'groupId' | 'currency' | 'users'>;
+
+/** Resolves with the settlement's id. */
+async function submitSettlement(
   context: WriteContext,
-  entry: SettlementBasis,
-  { currency, amountCents }: { currency: CurrencyCode; amountCents: number },
+  settlement: NewSettlement,
+  basis: Pick<SettlementCreatePayload, 'counterparty' | 'lastSettlementId' | 'ledgerSequence'>,
 ): Promise<string> {
-  const { user, kind, ledgerSequence } = entry;
-  const isOwed = entry.balances.some((item) => item.currency === currency && item.netCents > 0);
   const paidAt = new Date(context.getNowMs()).toISOString();
   const entity: StoredSettlement = {
+    ...settlement,
     id: context.createUuid(),
-    fromUser: isOwed ? user.id : context.userId,
-    toUser: isOwed ? context.userId : user.id,
-    amountCents,
-    currency,
     createdBy: context.userId,
     createdAt: paidAt,
     paidAt,
@@ -225,22 +229,87 @@ export async function recordSettlement(
     voidedBy: null,
     changeSequence: 0,
   };
-  const lastSettlementId = getLastSettlementId(entry, currency);
-  await context.submitWrite({
-    kind: 'settlement.create',
-    payload: { entity, counterparty: { user, kind }, lastSettlementId, ledgerSequence, paidAt },
-  });
+  await context.submitWrite({ kind: 'settlement.create', payload: { ...basis, entity, paidAt } });
   return entity.id;
 }
 
+/** Whoever owes pays. A positive `netCents` in `balances` is owed to `userId`. */
+function getDirection(
+  userId: string,
+  { user, balances }: Pick<api.LedgerEntry, 'user' | 'balances'>,
+  currency: CurrencyCode,
+) {
+  const isOwed = balances.some((item) => item.currency === currency && item.netCents > 0);
+  return isOwed ? { fromUser: user.id, toUser: userId } : { fromUser: userId, toUser: user.id };
+}
+
+const toKnownUser = ({ user, kind }: Counterparty): api.KnownUser => ({ ...user, kind });
+
+// Each of these takes the projected entry or group as the user saw it when they chose the amount. If
+// someone else has recorded a payment since, the server refuses this one and the user is asked.
+
+/** Records a payment towards the balance with `entry`, from whichever of the two owes it. */
+export function recordSettlement(
+  context: WriteContext,
+  entry: SettlementBasis,
+  { currency, amountCents }: { currency: CurrencyCode; amountCents: number },
+): Promise<string> {
+  const { user, kind, ledgerSequence } = entry;
+  const direction = getDirection(context.userId, entry, currency);
+  return submitSettlement(
+    context,
+    { ...direction, amountCents, currency, groupId: null, users: [toKnownUser(entry)] },
+    {
+      counterparty: { user, kind },
+      lastSettlementId: getLastSettlementId(entry, currency),
+      ledgerSequence,
+    },
+  );
+}
+
+/** Records a payment towards the balance of the user's own guest with `otherUserId`. */
+export function recordGuestPayment(
+  context: WriteContext,
+  guest: ProjectedLedgerEntry,
+  otherUserId: string,
+  { currency, amountCents }: { currency: CurrencyCode; amountCents: number },
+): Promise<string> {
+  const other = guest.guestBalances.find(({ user }) => user.id === otherUserId);
+  if (!other) throw new Error(`Guest ${guest.user.id} has no balance with user ${otherUserId}`);
+  const direction = getDirection(guest.user.id, other, currency);
+  const users = [guest, other].map(toKnownUser);
+  const settlement = { ...direction, amountCents, currency, groupId: null, users };
+  return submitSettlement(context, settlement, {
+    lastSettlementId: findLastPendingId(guest.pendingSettlements, settlement),
+    ledgerSequence: guest.ledgerSequence,
+  });
+}
+
+export function recordGroupPayment(
+  context: WriteContext,
+  group: ProjectedGroup,
+  { fromUser, toUser, amountCents }: Payment,
+): Promise<string> {
+  const users = group.members
+    .filter(({ user }) => [fromUser, toUser, context.userId].includes(user.id))
+    .map(toKnownUser);
+  const { id: groupId, currency, ledgerSequence } = group;
+  const settlement = { fromUser, toUser, amountCents, currency, groupId, users };
+  const lastSettlementId = findLastPendingId(group.pendingSettlements, settlement);
+  return submitSettlement(context, settlement, { lastSettlementId, ledgerSequence });
+}
+
+/** `counterparty` is the other party of a payment that the user made or received outside a group. */
 export function voidSettlement(
   context: WriteContext,
   settlement: StoredSettlement,
-  counterparty: Counterparty,
+  counterparty?: Counterparty,
 ): Promise<void> {
   const voidedAt = new Date(context.getNowMs()).toISOString();
+  const entity = { ...settlement, voidedAt, voidedBy: context.userId };
+  const isOwnPayment = [entity.fromUser, entity.toUser].includes(context.userId);
   return context.submitWrite({
     kind: 'settlement.void',
-    payload: { entity: { ...settlement, voidedAt, voidedBy: context.userId }, counterparty },
+    payload: { entity, counterparty: isOwnPayment ? counterparty : undefined },
   });
 }

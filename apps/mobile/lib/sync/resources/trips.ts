@@ -1,19 +1,27 @@
-import { calculateDebts, getNetCents, getParticipantTotals } from '@pitsplit/shared';
+import { listParticipantIds } from '@pitsplit/shared';
 import { z } from 'zod';
 import * as api from '@/lib/api/generated';
 import { buildTrip, toTripInput, type TripDraft } from '@/lib/trips/buildTrip';
-import { getTripTitle, joinNames } from '@/lib/trips/describeTrip';
-import type { LedgerDraft } from '../projection/LedgerDraft';
+import { getTripTitle } from '@/lib/trips/describeTrip';
 import { overlayWrites, type Projected } from '../projection/overlayWrites';
 import type { TrackedWrite } from '../projection/trackWrites';
-import { tripSchema, type StoredTrip } from '../records';
 import {
-  buildNavigationFix,
-  createKindGuard,
-  type Refusal,
-  type Resource,
-  type WriteContext,
-} from './resource';
+  addTripToLedger,
+  listParticipantUsers,
+  markTripPending,
+  resolveTripClaims,
+} from '../projection/tripEffect';
+import { tripSchema, type StoredTrip } from '../records';
+import { describeTripRefusal } from './describeTripRefusal';
+import {
+  applyEntryOperation,
+  buildDeclinePayload,
+  buildDeletePayload,
+  getEditTimes,
+  getPreviousVersion,
+  listGuestIds,
+} from './entries';
+import { buildNavigationFix, createKindGuard, type Resource, type WriteContext } from './resource';
 
 const payloadSchema = z.object({
   entity: tripSchema,
@@ -27,6 +35,10 @@ export const tripOperationSchema = z.discriminatedUnion('kind', [
     /** `previous` is the version that the user saw, which the ledger counted at that time. */
     payload: payloadSchema.extend({ previous: tripSchema }),
   }),
+  z.object({
+    kind: z.enum(['trip.decline', 'trip.undecline']),
+    payload: payloadSchema.extend({ previous: tripSchema, userId: z.string() }),
+  }),
 ]);
 
 type TripOperation = z.output<typeof tripOperationSchema>;
@@ -35,64 +47,18 @@ const KINDS = {
   'trip.create': { action: 'create', label: 'New lap' },
   'trip.update': { action: 'update', label: 'Lap edited' },
   'trip.delete': { action: 'remove', label: 'Lap deleted' },
+  'trip.decline': { action: 'update', label: 'Lap declined' },
+  'trip.undecline': { action: 'update', label: 'Decline taken back' },
 } as const;
 
 export const isTripWrite = createKindGuard(KINDS);
 
-function getPreviousVersion(operation: TripOperation): StoredTrip | undefined {
-  return operation.kind === 'trip.create' ? undefined : operation.payload.previous;
+function applyOperation(current: StoredTrip, operation: TripOperation) {
+  return applyEntryOperation(current, operation, (edited) => buildTrip(edited, edited, current));
 }
 
-/** The trip after the server has received `operation`, given that it holds `current`. */
-function applyOperation(current: StoredTrip, { kind, payload: { entity } }: TripOperation) {
-  if (kind === 'trip.create' || current.status !== 'active') return current;
-  if (kind === 'trip.delete') {
-    return { ...current, status: entity.status, changedAt: entity.changedAt };
-  }
-  return Date.parse(entity.updatedAt) < Date.parse(current.updatedAt) ? current : entity;
-}
-
-/** `multiplier` 1 adds the trip, -1 subtracts it, and 0 only marks its participants as pending. */
-function addTripToLedger(draft: LedgerDraft, trip: StoredTrip, multiplier: 1 | 0 | -1) {
-  if (trip.status !== 'active') return;
-  const debts = calculateDebts(trip.participants);
-  for (const participant of trip.participants) {
-    const { userId: id, displayName, kind } = participant;
-    if (id === draft.userId) {
-      draft.totals.tripCount += multiplier;
-      draft.totals.totalKm += multiplier * getParticipantTotals(trip, participant).totalKm;
-    } else {
-      const entry = draft.getPendingEntry({ user: { id, displayName }, kind });
-      entry.tripCount += multiplier;
-      draft.addToBalance(entry, trip.currency, multiplier * getNetCents(debts, draft.userId, id));
-    }
-  }
-}
-
-/** Names the people behind a refusal. Undefined when the ledger does not show who they are. */
-function describeUntaggableUsers(operation: TripOperation, { code, entries }: Refusal) {
-  const { creatorId, participants } = operation.payload.entity;
-  const previousParticipants = getPreviousVersion(operation)?.participants ?? [];
-  const isAdditionRefused = code === 'participant_not_friend';
-  const candidates = isAdditionRefused
-    ? participants.filter(({ userId }) => !previousParticipants.some((p) => p.userId === userId))
-    : previousParticipants;
-  const untaggable = candidates.filter(({ userId, kind }) => {
-    const entry = entries?.find(({ user }) => user.id === userId);
-    const isChecked = userId !== creatorId && (isAdditionRefused || kind === 'account');
-    return entries && isChecked && !entry?.isFriend && !entry?.isOwnGuest;
-  });
-  if (untaggable.length === 0) return undefined;
-
-  const names = joinNames(untaggable.map(({ displayName }) => displayName));
-  const relation = untaggable.every(({ kind }) => kind === 'guest') ? 'guest' : 'friend';
-  const fact =
-    untaggable.length === 1
-      ? `${names} is no longer your ${relation}`
-      : `${names} are no longer your ${relation}s`;
-  return isAdditionRefused
-    ? `${fact}, so this lap can’t include them.`
-    : `${fact}, so a change can’t leave them worse off or add to their distance.`;
+function listVersions(operation: TripOperation): StoredTrip[] {
+  return [operation.payload.entity, getPreviousVersion(operation) ?? []].flat();
 }
 
 export const tripResource: Resource<TripOperation> = {
@@ -103,9 +69,18 @@ export const tripResource: Resource<TripOperation> = {
   sendWrite(request, { kind, payload: { entity, priceTypedAt } }) {
     const path = { id: entity.id };
     const body = { ...toTripInput(entity), priceTypedAt };
-    if (kind === 'trip.create') return api.createTrip({ ...request, body });
-    if (kind === 'trip.update') return api.updateTrip({ ...request, path, body });
-    return api.deleteTrip({ ...request, path });
+    switch (kind) {
+      case 'trip.create':
+        return api.createTrip({ ...request, body });
+      case 'trip.update':
+        return api.updateTrip({ ...request, path, body });
+      case 'trip.delete':
+        return api.deleteTrip({ ...request, path });
+      case 'trip.decline':
+        return api.declineTrip({ ...request, path });
+      case 'trip.undecline':
+        return api.undeclineTrip({ ...request, path });
+    }
   },
 
   describeWrite: ({ payload: { entity } }, { formatAmount }) => ({
@@ -114,39 +89,44 @@ export const tripResource: Resource<TripOperation> = {
   }),
 
   findResolution(operation, refusal) {
-    const { code } = refusal;
-    const concernsUsers =
-      code === 'participant_not_friend' || code === 'former_friend_debt_increase';
-    const editHref = `/trips/${operation.payload.entity.id}/edit`;
+    const { kind, payload } = operation;
+    const isEditable = kind === 'trip.create' || kind === 'trip.update';
     return {
-      reason: concernsUsers ? describeUntaggableUsers(operation, refusal) : undefined,
-      fixes: operation.kind === 'trip.delete' ? [] : [buildNavigationFix(editHref)],
+      reason: describeTripRefusal(payload.entity, getPreviousVersion(operation), refusal),
+      fixes: isEditable ? [buildNavigationFix(`/trips/${payload.entity.id}/edit`)] : [],
       // A stale edit keeps its `updatedAt`, so the server would refuse it again.
-      canRetry: code !== 'stale_edit',
+      canRetry: refusal.code !== 'stale_edit',
     };
   },
 
-  listAffectedUserIds: (operation) =>
-    [operation.payload.entity, getPreviousVersion(operation)]
-      .flatMap((trip) => trip?.participants ?? [])
-      .map(({ userId }) => userId),
+  listAffectedUserIds: (operation) => listVersions(operation).flatMap(listParticipantIds),
+
+  listGuestIds: ({ payload }) => listGuestIds(listParticipantUsers(payload.entity)),
+
+  getGroupId: ({ payload }) => payload.entity.groupId,
 
   listReferencedIds: ({ payload: { entity } }) => [entity.vehicleId, entity.routeId],
 
   replaceUser(operation, replacedUserId, { id: userId, displayName }) {
+    const replaceId = (id: string) => (id === replacedUserId ? userId : id);
     const replaceInTrip = (trip: StoredTrip): StoredTrip => {
-      const participants = trip.participants.map((participant) =>
-        participant.userId === replacedUserId
-          ? { ...participant, userId, displayName }
-          : participant,
-      );
+      const draft = {
+        ...trip,
+        participants: trip.participants.map((participant) =>
+          participant.userId === replacedUserId
+            ? { ...participant, userId, displayName }
+            : participant,
+        ),
+        vehicleOwnerId: trip.vehicleOwnerId && replaceId(trip.vehicleOwnerId),
+        payerIds: trip.payerIds?.map(replaceId) ?? null,
+        extraCosts: trip.extraCosts.map((cost) => ({ ...cost, payerId: replaceId(cost.payerId) })),
+      };
       // The user ids decide who gets a remainder, so the trip is split again.
-      return { ...buildTrip({ ...trip, participants }, trip), status: trip.status };
+      return { ...buildTrip(draft, trip, trip), status: trip.status };
     };
-    const payload = { ...operation.payload, entity: replaceInTrip(operation.payload.entity) };
-    if (operation.kind === 'trip.create') return { kind: operation.kind, payload };
-    const previous = replaceInTrip(operation.payload.previous);
-    return { kind: operation.kind, payload: { ...payload, previous } };
+    const [entity, previous] = listVersions(operation).map(replaceInTrip);
+    const payload = { ...operation.payload, entity, previous };
+    return tripOperationSchema.parse({ kind: operation.kind, payload });
   },
 
   replaceStoppedWrite({ kind, payload }, stopped) {
@@ -158,16 +138,24 @@ export const tripResource: Resource<TripOperation> = {
       const entity = { ...payload.entity, changedAt: null };
       return { kind: 'trip.create', payload: { entity, priceTypedAt } };
     }
-    return { kind, payload: { ...payload, priceTypedAt, previous: stopped.payload.previous } };
+    const { previous } = stopped.payload;
+    return tripOperationSchema.parse({ kind, payload: { ...payload, priceTypedAt, previous } });
   },
 
   projectLedger(draft, operation, isApplied) {
     const { entity } = operation.payload;
-    const before = draft.tripsById.get(entity.id) ?? getPreviousVersion(operation);
-    const after = before ? applyOperation(before, operation) : entity;
-    if (before) addTripToLedger(draft, before, isApplied ? 0 : -1);
-    addTripToLedger(draft, after, isApplied ? 0 : 1);
-    if (!isApplied) draft.tripsById.set(entity.id, after);
+    const stored = draft.tripsById.get(entity.id) ?? getPreviousVersion(operation);
+    const before = stored && resolveTripClaims(stored, draft.claims);
+    const after = resolveTripClaims(
+      before ? applyOperation(before, operation) : entity,
+      draft.claims,
+    );
+    if (before) markTripPending(draft, before);
+    markTripPending(draft, after);
+    if (isApplied) return;
+    if (before) addTripToLedger(draft, before, -1);
+    addTripToLedger(draft, after, 1);
+    draft.tripsById.set(entity.id, after);
   },
 };
 
@@ -195,16 +183,30 @@ export function projectLastUsedAt(
     );
 }
 
-export async function createTrip(context: WriteContext, draft: TripDraft): Promise<StoredTrip> {
+function buildCreateOperation(context: WriteContext, draft: TripDraft) {
   const entity = buildTrip(draft, {
     id: context.createUuid(),
     creatorId: context.userId,
     updatedAt: new Date(context.getNowMs()).toISOString(),
     changedAt: null,
   });
-  const { priceTypedAt } = draft;
-  await context.submitWrite({ kind: 'trip.create', payload: { entity, priceTypedAt } });
-  return entity;
+  return { kind: 'trip.create' as const, payload: { entity, priceTypedAt: draft.priceTypedAt } };
+}
+
+export async function createTrip(context: WriteContext, draft: TripDraft): Promise<StoredTrip> {
+  const operation = buildCreateOperation(context, draft);
+  await context.submitWrite(operation);
+  return operation.payload.entity;
+}
+
+/** Queues all of the trips or, if storage fails, none. */
+export async function createTrips(
+  context: WriteContext,
+  drafts: readonly TripDraft[],
+): Promise<StoredTrip[]> {
+  const operations = drafts.map((draft) => buildCreateOperation(context, draft));
+  await context.submitCreates(operations);
+  return operations.map(({ payload }) => payload.entity);
 }
 
 /** `previous` is the trip as the screen shows it, with pending writes applied. */
@@ -213,22 +215,21 @@ export function updateTrip(
   previous: StoredTrip,
   draft: TripDraft,
 ): Promise<void> {
-  const nowMs = context.getNowMs();
-  // An edit must be newer than the version that it replaces, even when this phone's clock is behind.
-  const updatedAtMs = Math.max(nowMs, Date.parse(previous.updatedAt) + 1);
-  const entity = buildTrip(draft, {
-    ...previous,
-    updatedAt: new Date(updatedAtMs).toISOString(),
-    changedAt: new Date(nowMs).toISOString(),
-  });
+  const entity = buildTrip(draft, { ...previous, ...getEditTimes(context, previous) }, previous);
   const { priceTypedAt } = draft;
   return context.submitWrite({ kind: 'trip.update', payload: { entity, previous, priceTypedAt } });
 }
 
 export function deleteTrip(context: WriteContext, previous: StoredTrip): Promise<void> {
-  const changedAt = new Date(context.getNowMs()).toISOString();
-  return context.submitWrite({
-    kind: 'trip.delete',
-    payload: { entity: { ...previous, status: 'deleted', changedAt }, previous },
-  });
+  const payload = buildDeletePayload(context, previous);
+  return context.submitWrite({ kind: 'trip.delete', payload });
+}
+
+export function setTripDeclined(
+  context: WriteContext,
+  previous: StoredTrip,
+  isDeclined: boolean,
+): Promise<void> {
+  const payload = buildDeclinePayload(context, previous, isDeclined);
+  return context.submitWrite({ kind: isDeclined ? 'trip.decline' : 'trip.undecline', payload });
 }
