@@ -132,6 +132,9 @@ describe.each([
 
     await query.queryFn({ pageParam });
 
-    expect(api.listRequests(getActivityRoute(friends[0])).at(-1).query).toEqual({ limit: '100' });
+    expect(api.listRequests(getActivityRoute(friends[0])).at(-1).query).toEqual({
+      limit: '100',
+      includeGuestPayments: 'true',
+    });
   });
 });

@@ -8,6 +8,7 @@ import { matchQueries } from './queryKeys';
 import {
   badgeSchema,
   changedTripSchema,
+  omitDefaults,
   profileSchema,
   supportSchema,
   type DocumentSchemas,
@@ -90,20 +91,23 @@ interface PageLimit {
 }
 
 /** The first rows that fit the limit, and at least one. */
-function takeRows<Row>(rows: Row[], { maxLength, maxRowCount }: PageLimit): Row[] {
+function takeRows(rows: unknown[], { maxLength, maxRowCount }: PageLimit): unknown[] {
   let length = 0;
-  return rows.slice(0, maxRowCount).filter((row, index) => {
-    length += getJsonLength(row) + 1;
-    return index === 0 || length <= maxLength;
-  });
+  return rows
+    .slice(0, maxRowCount)
+    .map(omitDefaults)
+    .filter((row, index) => {
+      length += getJsonLength(row) + 1;
+      return index === 0 || length <= maxLength;
+    });
 }
 
 function shortenPage(page: TripPage | GroupEntryPage, limit: PageLimit): object {
   const [field, rows]: [string, unknown[]] =
     'trips' in page ? ['trips', page.trips] : ['items', page.items];
   const keptRows = takeRows(rows, limit);
-  if (keptRows.length === rows.length) return page;
-  return { ...page, [field]: keptRows, nextCursor: RESTART_CURSOR };
+  const nextCursor = keptRows.length === rows.length ? page.nextCursor : RESTART_CURSOR;
+  return { ...page, [field]: keptRows, nextCursor };
 }
 
 function isList(data: unknown): data is InfiniteData<TripPage | GroupEntryPage> {

@@ -167,7 +167,7 @@ export const expenseSchema = z.object({
   title: z.string(),
   amountCents: z.number(),
   currency: currencySchema,
-  convertedTotalCents: z.number().nullable(),
+  convertedTotalCents: optionalNumberSchema,
   payerId: z.string(),
   splitMode: z.enum(SPLIT_MODES).catch('shares'),
   tripIds: z.array(z.string()),
@@ -176,10 +176,10 @@ export const expenseSchema = z.object({
       userId: z.string(),
       weight: z.number(),
       shareCents: z.number(),
-      convertedShareCents: z.number().nullable(),
+      convertedShareCents: optionalNumberSchema,
     }),
   ),
-  declinedUserIds: z.array(z.string()),
+  declinedUserIds: idListSchema,
   users: z.array(knownUserSchema),
   spentAt: z.string(),
   status: z.enum(['active', 'deleted']),
@@ -187,6 +187,35 @@ export const expenseSchema = z.object({
   changedAt: z.string().nullable(),
   changeSequence: changeSequenceSchema,
 });
+
+/** The fields of a listed record that its schema restores when absent, each with its default as JSON. */
+const DEFAULT_JSON_BY_FIELD = new Map([
+  ...[
+    'groupId',
+    'note',
+    'vehicleOwnerId',
+    'legDistancesKm',
+    'riddenKm',
+    'debts',
+    'convertedTotalCents',
+    'convertedShareCents',
+    'convertedPaidCents',
+  ].map((field) => [field, 'null'] as const),
+  ['stops', '[]'],
+  ['declinedUserIds', '[]'],
+  ['shareCount', '1'],
+]);
+
+/** Most records use few options. Omitting the rest lets a third more of them fit the cache. */
+export function omitDefaults(record: unknown): unknown {
+  const isDefault = (field: string, value: unknown) =>
+    DEFAULT_JSON_BY_FIELD.has(field) && DEFAULT_JSON_BY_FIELD.get(field) === JSON.stringify(value);
+  return JSON.parse(
+    JSON.stringify(record, (field, value: unknown) =>
+      isDefault(field, value) ? undefined : value,
+    ),
+  );
+}
 
 export const activityItemSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('trip'), trip: tripSchema }),

@@ -69,7 +69,7 @@ export function createTripMatcher(
 export function projectTripList(
   trips: readonly StoredTrip[],
   writes: readonly TrackedWrite[],
-  isMatch: (trip: StoredTrip) => boolean,
+  isMatch: (trip: StoredTrip) => boolean = () => true,
 ): Projected<StoredTrip>[] {
   return projectTrips(trips, writes)
     .filter((trip) => trip.syncState === 'synced' || isMatch(trip))

@@ -96,7 +96,7 @@ describe('projectLedger for a record that another phone has changed', () => {
   /** BEA's entry, when the ledger counts only `trips` and `settlements`, for `netCents`. */
   function projectEntry(write, { netCents = 0, trips = [], settlements = [] }) {
     const entries = [buildLedgerEntry(BEA, { netCents })];
-    const ledger = buildLedger(entries, { records: { trips, settlements } });
+    const ledger = buildLedger(entries, { records: { trips, expenses: [], settlements } });
     return projectLedger(ledger, [write], ACE.id).entries[0];
   }
 
@@ -195,10 +195,9 @@ describe('projectActivity', () => {
       { type: 'trip', trip },
     ];
 
-    expect(projectActivity(items, [], BEA.id).map(({ type }) => type)).toEqual([
-      'trip',
-      'settlement',
-    ]);
+    expect(
+      projectActivity(items, [], { viewerId: ACE.id, userId: BEA.id }).map(({ type }) => type),
+    ).toEqual(['trip', 'settlement']);
   });
 
   it('leaves out a pending settlement with someone else', () => {

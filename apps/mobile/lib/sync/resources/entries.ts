@@ -13,16 +13,27 @@ interface Entry {
   declinedUserIds: string[];
 }
 
+interface CreateOperation<Version> {
+  kind: `${string}.create`;
+  payload: { entity: Version };
+}
+
 type EntryOperation<Version> =
-  | { kind: `${string}.create`; payload: { entity: Version } }
+  | CreateOperation<Version>
   | { kind: `${string}.${'update' | 'delete'}`; payload: { entity: Version; previous: Version } }
   | {
       kind: `${string}.${'decline' | 'undecline'}`;
       payload: { entity: Version; previous: Version; userId: string };
     };
 
-export function getPreviousVersion<Version>({ payload }: EntryOperation<Version>) {
-  return 'previous' in payload ? payload.previous : undefined;
+function isCreate<Version>(
+  operation: EntryOperation<Version>,
+): operation is CreateOperation<Version> {
+  return operation.kind.endsWith('.create');
+}
+
+export function getPreviousVersion<Version>(operation: EntryOperation<Version>) {
+  return isCreate(operation) ? undefined : operation.payload.previous;
 }
 
 function setDeclined<Version extends Entry>(entry: Version, userId: string, isDeclined: boolean) {
