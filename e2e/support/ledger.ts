@@ -29,7 +29,7 @@ export function getSettlementRows(page: Page) {
 
 /** Scrolls History or a friend ledger down until the trip to `destination` is mounted. */
 export async function scrollToTrip(page: Page, destination: string) {
-  const row = getTripRows(page).filter({ has: page.getByText(new RegExp(`→ ${destination}$`)) });
+  const row = getTripRows(page).filter({ has: page.getByText(new RegExp(`→ ${destination} ·`)) });
   await expect(async () => {
     await getVisibleByTestId(page, 'month-list').evaluate((list) => {
       list.scrollTop += list.clientHeight;

@@ -2,15 +2,16 @@ import { formatDistance } from '@pitsplit/shared';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
+import { RouteThumbnail } from '@/components/ui/RouteThumbnail';
+import { RowAmount } from '@/components/ui/RowAmount';
 import type { Trip } from '@/lib/api/generated';
 import { formatDay, parseTripAt } from '@/lib/dates';
 import { getBalanceTone } from '@/lib/ledger/balances';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { getTripNetCents, isTripCounted } from '@/lib/trips/balanceEffects';
-import { getTripTitle, listDriverNames } from '@/lib/trips/describeTrip';
-import { labelParticipants } from '@/lib/users/userLabels';
-import { NetAmount } from './NetAmount';
+import { getTripTitle } from '@/lib/trips/describeTrip';
+import { describeDrivers } from '@/lib/users/describeDrivers';
 import { TripTags } from './TripTags';
 
 interface TripRowProps {
@@ -18,38 +19,41 @@ interface TripRowProps {
   format: LedgerFormat;
   /** Limits the amount to the balance with this user. */
   otherUserId?: string;
+  /** Replaces the day and the drivers. */
+  title?: string;
+  /** Replaces the words below a counted amount. */
+  caption?: string;
 }
 
-export const TripRow = memo(function TripRow({ trip, format, otherUserId }: TripRowProps) {
-  const { viewerId, distanceUnit, formatAmount, getUserLabel } = format;
+export const TripRow = memo(function TripRow(props: TripRowProps) {
+  const { trip, format, otherUserId, title, caption } = props;
+  const { viewerId, distanceUnit, formatAmount } = format;
   const isOtherUserRemoved =
     otherUserId !== undefined && !trip.participants.some(({ userId }) => userId === otherUserId);
   const isCounted = isTripCounted(trip) && !isOtherUserRemoved;
-  const isDriver = trip.participants.some((item) => item.userId === viewerId && item.isDriver);
-  const roleTone = isDriver ? 'secondary' : 'primary';
   const netCents = getTripNetCents(trip, viewerId, otherUserId);
   const details = [
-    formatDay(parseTripAt(trip.tripAt)),
-    formatDistance(trip.totalKm, distanceUnit),
+    getTripTitle(trip),
     isOtherUserRemoved
       ? 'an edit took them off this lap'
-      : `${listDriverNames(labelParticipants(trip, viewerId, getUserLabel), viewerId)}\u00a0drove`,
+      : formatDistance(trip.totalKm, distanceUnit),
   ];
+  const groupCaption = trip.groupId ? 'in a group' : undefined;
 
   return (
     <ListRow
       testID="trip-row"
-      icon={isDriver ? 'steering' : 'seat-passenger'}
-      iconTone={isCounted ? roleTone : 'muted'}
-      title={getTripTitle(trip)}
+      leading={<RouteThumbnail trip={trip} isMuted={!isCounted} />}
+      title={title ?? `${formatDay(parseTripAt(trip.tripAt))} · ${describeDrivers(trip, format)}`}
       titleTone={isCounted ? 'text' : 'muted'}
       tag={<TripTags trip={trip} />}
       subtitle={details.join(' · ')}
       trailing={
-        <NetAmount
-          amount={formatAmount(netCents, trip.currency, { showSign: true })}
+        <RowAmount
+          value={formatAmount(netCents, trip.currency, { showSign: true })}
+          caption={isCounted ? (caption ?? groupCaption) : 'not counted'}
           tone={getBalanceTone(netCents)}
-          isCounted={isCounted}
+          isStruck={!isCounted}
         />
       }
       onPress={() => router.push(`/trips/${trip.id}`)}

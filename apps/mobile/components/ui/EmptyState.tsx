@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PixelScene, type SceneName } from '@/components/arcade/PixelScene';
 import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import type { Tone } from '@/lib/theme/themes';
@@ -17,6 +18,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   tone?: Tone;
+  /** Replaces the sunset. */
+  scene?: SceneName;
   /** Replaces the ghost vehicle on the road. */
   vehicle?: ReactNode;
   action?: Action & { loading?: boolean };
@@ -30,6 +33,7 @@ export function EmptyState({
   title,
   message,
   tone = 'highlight',
+  scene,
   vehicle,
   action,
   compact = false,
@@ -40,12 +44,16 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <Card flush glow={!compact}>
-        <SunsetScene
-          height={isSmall ? 130 : 220}
-          horizon={0.58}
-          hasPalms={!isSmall}
-          vehicle={vehicle ?? <VehicleSprite ghost size={isSmall ? 72 : 108} />}
-        />
+        {scene ? (
+          <PixelScene name={scene} />
+        ) : (
+          <SunsetScene
+            height={isSmall ? 130 : 220}
+            horizon={0.58}
+            hasPalms={!isSmall}
+            vehicle={vehicle ?? <VehicleSprite ghost size={isSmall ? 72 : 108} />}
+          />
+        )}
       </Card>
       <View style={styles.text}>
         <PixelText

@@ -9,14 +9,22 @@ import { Divider } from './Divider';
 interface ListGroupItemProps {
   isFirst: boolean;
   isLast: boolean;
+  isHighlighted?: boolean;
   children: ReactNode;
 }
 
 /** One slice of a `ListGroup`, for the rows of a virtualised list. */
-export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps) {
+export function ListGroupItem({ isFirst, isLast, isHighlighted, children }: ListGroupItemProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
+    <View
+      style={[
+        styles.item,
+        isFirst && styles.first,
+        isLast && styles.last,
+        isHighlighted && styles.highlighted,
+      ]}
+    >
       {!isFirst && <Divider inset />}
       {children}
     </View>
@@ -30,6 +38,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },
+  highlighted: { borderColor: colors.primary },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
 }));

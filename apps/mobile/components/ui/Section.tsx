@@ -27,7 +27,7 @@ export function Section({ title, action, detail, children }: SectionProps) {
           {title}
         </PixelText>
         {detail ? (
-          <BodyText size={13} bold tone="secondary">
+          <BodyText size={13} bold tone="muted">
             {detail}
           </BodyText>
         ) : null}

@@ -27,6 +27,9 @@ export function SegmentedControl<Value extends string>({
   preserveCase,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  // A filled tab would compete with the screen's filled button.
+  const selectedStyle = role === 'tab' ? styles.selectedTab : styles.selected;
+  const selectedTone = role === 'tab' ? 'text' : 'onPrimary';
 
   function selectValue(nextValue: Value) {
     if (nextValue === value) return;
@@ -49,11 +52,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => selectValue(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View style={[styles.segment, isSelected && selectedStyle]}>
               <PixelNumber
                 size={10}
                 align="center"
-                tone={isSelected ? 'onPrimary' : 'muted'}
+                tone={isSelected ? selectedTone : 'muted'}
                 preserveCase={preserveCase}
               >
                 {option.label}
@@ -79,4 +82,5 @@ const useStyles = createStyles(({ colors }) => ({
   target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: RADIUS - 3 },
   selected: { backgroundColor: colors.primary },
+  selectedTab: { backgroundColor: colors.surfaceRaised, boxShadow: `0 2px 0 ${colors.primary}` },
 }));

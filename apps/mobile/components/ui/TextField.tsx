@@ -35,7 +35,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** Android fills the selection with `selectionColor` as given, so an opaque colour hides the text. */
-function getSelectionColors(color: string): TextInputProps {
+export function getSelectionColors(color: string): TextInputProps {
   return Platform.OS === 'android'
     ? { selectionColor: applyAlpha(color, 0.35), cursorColor: color, selectionHandleColor: color }
     : { selectionColor: color };

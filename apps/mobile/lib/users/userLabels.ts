@@ -23,22 +23,54 @@ function getUniqueSuffix(userId: string, otherUserIds: readonly string[]): strin
   return getIdSuffix(userId, MAX_SUFFIX_LENGTH);
 }
 
-/**
- * A user whose name equals that of another of `users` is labelled "Sam #42". The number derives
- * from the id, so every screen and every phone shows the same one.
- */
-export function createUserLabeler(users: readonly UserSummary[]): UserLabeler {
+/** Returns a function that lists the ids of the other `users` with a user's name. */
+function createNameIndex(users: readonly UserSummary[]): (user: UserSummary) => string[] {
   const idsByName = new Map<string, string[]>();
   for (const { id, displayName } of users) {
     const name = normalizeSearchText(displayName);
     idsByName.set(name, [...(idsByName.get(name) ?? []), id]);
   }
+  return ({ id, displayName }) =>
+    idsByName.get(normalizeSearchText(displayName))?.filter((otherId) => otherId !== id) ?? [];
+}
 
-  return ({ id, displayName }) => {
-    const sameNameIds = idsByName.get(normalizeSearchText(displayName)) ?? [];
-    const otherUserIds = sameNameIds.filter((otherId) => otherId !== id);
-    if (otherUserIds.length === 0) return displayName;
-    return `${displayName} #${getUniqueSuffix(id, otherUserIds)}`;
+function formatLabel({ id, displayName }: UserSummary, namesakeIds: readonly string[]): string {
+  if (namesakeIds.length === 0) return displayName;
+  return `${displayName} #${getUniqueSuffix(id, namesakeIds)}`;
+}
+
+/**
+ * A user whose name equals that of another of `users` is labelled "Sam #42". The number derives
+ * from the id, so every screen and every phone shows the same one.
+ */
+export function createUserLabeler(users: readonly UserSummary[]): UserLabeler {
+  const findNamesakes = createNameIndex(users);
+  return (user) => formatLabel(user, findNamesakes(user));
+}
+
+/**
+ * Distinguishes a user from the namesakes among `users` and among the members of their `groups`.
+ * A member who is not one of `users` is a group guest, and is compared only within that group:
+ * it has the name of the guest that it was made from.
+ */
+export function createLedgerLabeler(
+  users: readonly UserSummary[],
+  groups: readonly (readonly UserSummary[])[],
+): UserLabeler {
+  const findNamesakes = createNameIndex(users);
+  const userIds = new Set(users.map(({ id }) => id));
+  const groupIndices = groups.map((members) => ({
+    memberIds: new Set(members.map(({ id }) => id)),
+    findMemberNamesakes: createNameIndex(members),
+  }));
+
+  return (user) => {
+    const ownGroups = groupIndices.filter(({ memberIds }) => memberIds.has(user.id));
+    const isGroupGuest = ownGroups.length > 0 && !userIds.has(user.id);
+    return formatLabel(user, [
+      ...(isGroupGuest ? [] : findNamesakes(user)),
+      ...ownGroups.flatMap(({ findMemberNamesakes }) => findMemberNamesakes(user)),
+    ]);
   };
 }
 
