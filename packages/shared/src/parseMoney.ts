@@ -54,9 +54,10 @@ function rejectPriceOutOfRange(price: number, currency: CurrencyCode, unit?: Pri
 
 function askAboutSubunit(price: number, currency: CurrencyCode, unit?: PriceUnit) {
   const likelyChoice = createPriceChoice(convertSubunitPrice(price, currency), currency, unit);
-  return rejectInput(`Did you mean ${likelyChoice.label}?`, [
+  const typedChoice = createPriceChoice(price, currency, unit);
+  return rejectInput(`${typedChoice.label} is very high. Is it ${likelyChoice.label}?`, [
     likelyChoice,
-    createPriceChoice(price, currency, unit),
+    typedChoice,
   ]);
 }
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { suggestEfficiencyUnit } from './plausibility';
+import { isPriceJump, suggestEfficiencyUnit } from './plausibility';
 import { getRegionDefaults, listEfficiencyUnits } from './regions';
 
 describe('getRegionDefaults', () => {
@@ -9,6 +9,15 @@ describe('getRegionDefaults', () => {
     ['DE', 'EUR', 'km'],
     ['LI', 'CHF', 'km'],
     ['JP', 'JPY', 'km'],
+    ['NP', 'NPR', 'km'],
+    ['KW', 'KWD', 'km'],
+    ['MA', 'MAD', 'km'],
+    ['AL', 'ALL', 'km'],
+    ['SN', 'XOF', 'km'],
+    ['EC', 'USD', 'km'],
+    ['BG', 'EUR', 'km'],
+    ['LS', 'LSL', 'km'],
+    ['419', 'USD', 'km'],
     [null, 'USD', 'km'],
   ])('gives %s the currency %s and the unit %s', (regionCode, currency, distanceUnit) => {
     expect(getRegionDefaults(regionCode)).toEqual({ currency, distanceUnit });
@@ -35,5 +44,18 @@ describe('suggestEfficiencyUnit', () => {
     [0.2, 'L/100km', 'DE', null],
   ])('for %d %s in %s suggests %s', (efficiency, unit, regionCode, expected) => {
     expect(suggestEfficiencyUnit(efficiency, unit, regionCode)).toBe(expected);
+  });
+});
+
+describe('isPriceJump', () => {
+  it.each([
+    [15, 1.5, true],
+    [0.15, 1.5, true],
+    [0.3001, 0.1, true],
+    [0.3, 0.1, false],
+    [0.1, 0.3, false],
+    [1.99, 1.5, false],
+  ])('for %d after %d is %s', (price, lastPrice, expected) => {
+    expect(isPriceJump(price, lastPrice)).toBe(expected);
   });
 });

@@ -64,6 +64,14 @@ export function parseName(text: string, maxLength: number): ParseResult<string> 
   return result.ok && result.value === '' ? rejectInput('Enter a name.') : result;
 }
 
+/** Reads a copy of a stored name, which may predate the rules on invisible characters. */
+export function parseStoredName(text: string, maxLength: number): ParseResult<string> {
+  const trimmed = text.trim();
+  const isStorable =
+    trimmed !== '' && countCodePoints(trimmed) <= maxLength && !hasForbiddenCharacter(trimmed);
+  return isStorable ? acceptValue(trimmed) : parseName(text, maxLength);
+}
+
 function foldName(name: string): string {
   return name.normalize('NFKD').replace(INVISIBLE_CHARACTERS, '').toLowerCase();
 }

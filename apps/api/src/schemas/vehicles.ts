@@ -1,8 +1,15 @@
-import { validateVehicle, LIMITS, PRICE_RECORD_LIMIT, PRICE_UNITS } from '@pitsplit/shared';
+import {
+  validateVehicle,
+  LIMITS,
+  parseStoredName,
+  PRICE_RECORD_LIMIT,
+  PRICE_UNITS,
+} from '@pitsplit/shared';
 import { z } from 'zod';
 import {
   checkRule,
   createNameSchema,
+  createParsedSchema,
   currencySchema,
   defineComponent,
   efficiencyUnitSchema,
@@ -22,7 +29,10 @@ export const vehicleSnapshotSchema = defineComponent(
 );
 
 export const vehicleSnapshotInputSchema = vehicleSnapshotSchema.extend({
-  nickname: createNameSchema(LIMITS.nicknameLength),
+  nickname: createParsedSchema((text) => parseStoredName(text, LIMITS.nicknameLength)).meta({
+    minLength: 1,
+    maxLength: LIMITS.nicknameLength,
+  }),
 });
 
 export const vehicleInputSchema = defineComponent(
@@ -30,7 +40,8 @@ export const vehicleInputSchema = defineComponent(
   z
     .object({
       id: idSchema,
-      ...vehicleSnapshotInputSchema.shape,
+      ...vehicleSnapshotSchema.shape,
+      nickname: createNameSchema(LIMITS.nicknameLength),
       lastPrice: z.number().nullable().default(null),
       lastPriceCurrency: currencySchema.nullable().default(null),
       priceTypedAt: instantSchema

@@ -49,3 +49,37 @@ test('nothing is saved', async () => {
   const { account } = await renderFilledCalculator();
   expect(listWrites(account)).toEqual([]);
 });
+
+describe('an electric car over 100 km', () => {
+  async function renderElectricCalculator(efficiency, price) {
+    const { user } = await renderScreen(CalculatorScreen);
+    await user.type(screen.getByLabelText('Distance'), '100');
+    await user.press(screen.getByRole('radio', { name: 'kWh/100km' }));
+    await user.type(screen.getByLabelText('Efficiency'), efficiency);
+    await user.type(screen.getByLabelText('Price per kWh'), price);
+    return user;
+  }
+
+  test('a price in cents gives no total until the question is answered', async () => {
+    await renderElectricCalculator('20', '28');
+    expect(screen.getByLabelText('Total: none yet')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['$0.28', '$5.60'],
+    ['$28.00', '$560.00'],
+  ])('one tap reads a price of 28 as %s', async (name, total) => {
+    const user = await renderElectricCalculator('20', '28');
+    await user.press(screen.getByRole('button', { name }));
+    expect(screen.getByLabelText(`Total: ${total}`)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['165', /165\sWh\/km is 16.5\s/, '$16.50'],
+    ['5', /5\skm\/kWh is 20\s/, '$20.00'],
+  ])("one tap converts the efficiency %s from a dashboard's unit", async (text, name, total) => {
+    const user = await renderElectricCalculator(text, '1');
+    await user.press(await screen.findByRole('button', { name }));
+    expect(screen.getByLabelText(`Total: ${total}`)).toBeOnTheScreen();
+  });
+});

@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isElectricUnit, listEfficiencyUnits } from '@pitsplit/shared';
+import { isElectricUnit, listEfficiencyUnits, parseDistanceKm } from '@pitsplit/shared';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PixelScene } from '@/components/arcade/PixelScene';
+import { FormInputChoices } from '@/components/fields/FormInputChoices';
 import { EfficiencyField } from '@/components/garage/EfficiencyField';
 import { PriceField } from '@/components/garage/PriceField';
-import { VehiclePreview } from '@/components/garage/VehiclePreview';
 import { BodyText } from '@/components/ui/BodyText';
+import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import type { Vehicle } from '@/lib/api/generated';
@@ -41,8 +43,7 @@ export function CalculatorScreen() {
       zodResolver(createCalculatorSchema(fields, distanceUnit))(fields, ...rest),
   });
   const values = useWatch({ control: form.control, compute: (fields: CalculatorValues) => fields });
-  const isElectric = isElectricUnit(values.efficiencyUnit);
-  useElectricTheme(isElectric);
+  useElectricTheme(isElectricUnit(values.efficiencyUnit));
 
   function fillFromVehicle(vehicle: Vehicle) {
     form.reset({ distance: values.distance, ...getVehicleFuelFields(vehicle, currency) });
@@ -62,7 +63,9 @@ export function CalculatorScreen() {
     >
       <FormProvider {...form}>
         {hasScene && (
-          <VehiclePreview glow={false} fuelType={isElectric ? 'electric' : 'gasoline'} />
+          <Card flush>
+            <PixelScene name="fuelStation" />
+          </Card>
         )}
         <VehicleShortcuts onSelect={fillFromVehicle} />
         <FormTextField
@@ -73,6 +76,7 @@ export function CalculatorScreen() {
           font="pixel"
           keyboardType="decimal-pad"
         />
+        <FormInputChoices name="distance" result={parseDistanceKm(values.distance, distanceUnit)} />
         <EfficiencyField units={units} />
         <PriceField />
         <PersonCountStepper value={personCount} onChange={setPersonCount} />

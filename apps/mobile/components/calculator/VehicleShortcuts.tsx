@@ -11,7 +11,7 @@ export function VehicleShortcuts({ onSelect }: { onSelect: (vehicle: Vehicle) =>
   if (vehicles.length === 0) return null;
 
   return (
-    <Section title="Start from a ride">
+    <Section title="Start from a car">
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"

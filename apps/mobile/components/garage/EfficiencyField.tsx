@@ -1,9 +1,18 @@
-import { EFFICIENCY_RULES, type EfficiencyUnit } from '@pitsplit/shared';
+import {
+  EFFICIENCY_RULES,
+  parseEfficiency,
+  rejectInput,
+  type EfficiencyUnit,
+} from '@pitsplit/shared';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FormInputChoices } from '@/components/fields/FormInputChoices';
+import { InputChoices } from '@/components/fields/InputChoices';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { useDebouncedValue } from '@/lib/forms/useDebouncedValue';
+import { useSetFieldText } from '@/lib/forms/useSetFieldText';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { spacing } from '@/lib/theme/tokens';
 import { getEfficiencyHint } from '@/lib/vehicles/efficiencyHint';
@@ -15,22 +24,34 @@ const HINT_DELAY_MS = 600;
 function EfficiencyHint() {
   const { regionCode } = usePlatform();
   const { efficiency, efficiencyUnit, setEfficiencyUnit } = useFuelFields();
+  const setText = useSetFieldText('efficiency');
   const debouncedText = useDebouncedValue(efficiency, HINT_DELAY_MS);
 
   const hint = getEfficiencyHint(efficiency, efficiencyUnit, regionCode);
   if (!hint || debouncedText !== efficiency) return null;
 
-  const { message, suggestedUnit } = hint;
+  const { message, suggestedUnit, choices } = hint;
   const switchAction = suggestedUnit && {
     label: `Use ${EFFICIENCY_RULES[suggestedUnit].label}`,
     onPress: () => setEfficiencyUnit(suggestedUnit),
   };
-  return <Notice kind="warning" message={message} actions={switchAction ? [switchAction] : []} />;
+  return (
+    <>
+      <Notice kind="warning" message={message} actions={switchAction ? [switchAction] : []} />
+      <InputChoices result={rejectInput(message, choices)} onChoose={setText} />
+    </>
+  );
+}
+
+interface EfficiencyFieldProps {
+  units: readonly EfficiencyUnit[];
+  /** Rendered under the units. */
+  children?: ReactNode;
 }
 
 /** The efficiency and its unit. Needs a `FormProvider` whose values include `FuelFields`. */
-export function EfficiencyField({ units }: { units: readonly EfficiencyUnit[] }) {
-  const { control, efficiencyUnit, setEfficiencyUnit } = useFuelFields();
+export function EfficiencyField({ units, children }: EfficiencyFieldProps) {
+  const { control, efficiency, efficiencyUnit, setEfficiencyUnit } = useFuelFields();
   return (
     <View style={styles.field}>
       <FormTextField
@@ -41,6 +62,7 @@ export function EfficiencyField({ units }: { units: readonly EfficiencyUnit[] })
         font="pixel"
         keyboardType="decimal-pad"
       />
+      <FormInputChoices name="efficiency" result={parseEfficiency(efficiency, efficiencyUnit)} />
       <RadioChips
         label="Unit"
         options={units.map((unit) => ({ value: unit, label: EFFICIENCY_RULES[unit].label }))}
@@ -48,6 +70,7 @@ export function EfficiencyField({ units }: { units: readonly EfficiencyUnit[] })
         onChange={setEfficiencyUnit}
       />
       <EfficiencyHint />
+      {children}
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import { CURRENCIES, getPriceUnit, type CurrencyCode } from '@pitsplit/shared';
+import { CURRENCIES, getPriceUnit, parsePrice, type CurrencyCode } from '@pitsplit/shared';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { FormInputChoices } from '@/components/fields/FormInputChoices';
 import { CurrencySheet } from '@/components/profile/CurrencySheet';
 import { BodyText } from '@/components/ui/BodyText';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -22,6 +23,7 @@ interface PriceFieldProps {
 export function PriceField({ hint, vehicle }: PriceFieldProps) {
   const { control, efficiencyUnit, price, currency, setCurrency } = useFuelFields();
   const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
+  const priceUnit = getPriceUnit(efficiencyUnit);
 
   function selectCurrency(nextCurrency: CurrencyCode) {
     const isUntouched = vehicle && price === getRememberedPriceText(vehicle, currency);
@@ -29,11 +31,11 @@ export function PriceField({ hint, vehicle }: PriceFieldProps) {
   }
 
   return (
-    <>
+    <View>
       <FormTextField
         control={control}
         name="price"
-        label={`Price ${PRICE_UNIT_LABELS[getPriceUnit(efficiencyUnit)]}`}
+        label={`Price ${PRICE_UNIT_LABELS[priceUnit]}`}
         hint={hint}
         prefix={CURRENCIES[currency].symbol}
         font="pixel"
@@ -51,13 +53,14 @@ export function PriceField({ hint, vehicle }: PriceFieldProps) {
           </Touchable>
         }
       />
+      <FormInputChoices name="price" result={parsePrice(price, currency, priceUnit)} />
       <CurrencySheet
         visible={isCurrencySheetVisible}
         value={currency}
         onSelect={selectCurrency}
         onClose={() => setIsCurrencySheetVisible(false)}
       />
-    </>
+    </View>
   );
 }
 

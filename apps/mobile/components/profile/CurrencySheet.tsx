@@ -1,9 +1,4 @@
-import {
-  CURRENCIES,
-  CURRENCY_CODES,
-  normalizeSearchText,
-  type CurrencyCode,
-} from '@pitsplit/shared';
+import { CURRENCIES, getRegionDefaults, type CurrencyCode } from '@pitsplit/shared';
 import { useState } from 'react';
 import { BodyText } from '@/components/ui/BodyText';
 import { Icon } from '@/components/ui/Icon';
@@ -12,17 +7,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { playSelectionHaptic } from '@/lib/haptics';
+import { usePlatform } from '@/lib/platform/PlatformProvider';
+import { searchCurrencies } from '@/lib/forms/searchCurrencies';
 
 interface CurrencyListProps {
   value: CurrencyCode;
+  regionCurrency: CurrencyCode;
   onSelect: (currency: CurrencyCode) => void;
-}
-
-function matchesQuery(currency: CurrencyCode, query: string): boolean {
-  const { name, symbol } = CURRENCIES[currency];
-  return normalizeSearchText(`${currency} ${name} ${symbol}`).includes(
-    normalizeSearchText(query.trim()),
-  );
 }
 
 function describeCode(currency: CurrencyCode): string {
@@ -30,18 +21,16 @@ function describeCode(currency: CurrencyCode): string {
   return symbol === currency ? currency : `${currency} · ${symbol}`;
 }
 
-function CurrencyList({ value, onSelect }: CurrencyListProps) {
+function CurrencyList({ value, regionCurrency, onSelect }: CurrencyListProps) {
   const [query, setQuery] = useState('');
-  const currencies = [value, ...CURRENCY_CODES.filter((currency) => currency !== value)].filter(
-    (currency) => matchesQuery(currency, query),
-  );
+  const currencies = searchCurrencies(query, [value, regionCurrency]);
 
   return (
     <>
       <TextField
         hideLabel
         label="Search currencies"
-        placeholder="Name or code"
+        placeholder="Name, country or code"
         icon="magnify"
         autoCorrect={false}
         value={query}
@@ -70,13 +59,15 @@ function CurrencyList({ value, onSelect }: CurrencyListProps) {
   );
 }
 
-interface CurrencySheetProps extends CurrencyListProps {
+interface CurrencySheetProps extends Pick<CurrencyListProps, 'value' | 'onSelect'> {
   visible: boolean;
   onClose: () => void;
 }
 
 /** A choice calls `onSelect`, then `onClose`. */
 export function CurrencySheet({ visible, value, onSelect, onClose }: CurrencySheetProps) {
+  const regionCurrency = getRegionDefaults(usePlatform().regionCode).currency;
+
   function selectCurrency(currency: CurrencyCode) {
     playSelectionHaptic();
     onSelect(currency);
@@ -85,7 +76,7 @@ export function CurrencySheet({ visible, value, onSelect, onClose }: CurrencyShe
 
   return (
     <Sheet visible={visible} title="Currency" onClose={onClose}>
-      <CurrencyList value={value} onSelect={selectCurrency} />
+      <CurrencyList value={value} regionCurrency={regionCurrency} onSelect={selectCurrency} />
     </Sheet>
   );
 }

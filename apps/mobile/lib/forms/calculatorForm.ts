@@ -3,6 +3,7 @@ import {
   allocateCents,
   calculateFuelCostCents,
   formatMoney,
+  getPriceUnit,
   parseDistanceKm,
   parsePrice,
   rejectInput,
@@ -29,7 +30,9 @@ export function createCalculatorSchema(values: CalculatorValues, distanceUnit: D
   return z.object({
     distance: createParsedField((text) => parseDistanceKm(text, distanceUnit)),
     ...createFuelFieldSchemas(values),
-    price: createParsedField((text) => parsePrice(text, values.currency)),
+    price: createParsedField((text) =>
+      parsePrice(text, values.currency, getPriceUnit(values.efficiencyUnit)),
+    ),
   });
 }
 

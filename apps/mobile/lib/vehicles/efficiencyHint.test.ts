@@ -12,5 +12,6 @@ test('a figure that is typical in no unit gets a hint without a suggestion', () 
   expect(getEfficiencyHint('0.5', 'L/100km', null)).toEqual({
     message: '0.5\u00a0L/100km is unusual for a car. Check the figure.',
     suggestedUnit: null,
+    choices: [],
   });
 });

@@ -2,14 +2,18 @@ import {
   EFFICIENCY_RULES,
   formatEfficiency,
   isTypicalEfficiency,
+  listEfficiencyChoices,
   parseEfficiency,
   suggestEfficiencyUnit,
   type EfficiencyUnit,
+  type InputChoice,
 } from '@pitsplit/shared';
 
 interface EfficiencyHint {
   message: string;
   suggestedUnit: EfficiencyUnit | null;
+  /** The figure converted from a dashboard's unit, such as km/kWh. */
+  choices: InputChoice[];
 }
 
 /** The hint for a valid but implausible efficiency, or null when `text` is invalid or typical. */
@@ -26,5 +30,5 @@ export function getEfficiencyHint(
     ? `Did you mean ${EFFICIENCY_RULES[suggestedUnit].label}?`
     : 'Check the figure.';
   const message = `${formatEfficiency(efficiency.value, unit)} is unusual for a car. ${advice}`;
-  return { message, suggestedUnit };
+  return { message, suggestedUnit, choices: listEfficiencyChoices(efficiency.value, unit) };
 }
