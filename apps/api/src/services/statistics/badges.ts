@@ -136,6 +136,13 @@ export async function awardBadges(
   if (newBadges.length > 0) await tx.insert(badges).values(newBadges);
 }
 
+/** Awards the permanent badges that the user's whole history earns, such as after a claim. */
+export async function awardAllTimeBadges({ tx }: Write, userId: string): Promise<void> {
+  const stats = getOnlyRow(await selectBadgeStats(tx).execute({ userId }));
+  const rows = findEarnedBadges(stats).map((badgeKey) => ({ userId, badgeKey }));
+  if (rows.length > 0) await tx.insert(badges).values(rows).onConflictDoNothing();
+}
+
 export async function listBadges(db: Queryable, userId: string): Promise<Badge[]> {
   const stats = getOnlyRow(await selectBadgeStats(db).execute({ userId }));
   const storedBadges = await selectStoredBadges(db).execute({ userId });

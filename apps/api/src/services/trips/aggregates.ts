@@ -8,21 +8,20 @@ import {
   type CurrencyCode,
 } from '@pitsplit/shared';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { defineQuery, getOnlyRow, type Queryable } from '../../db/client';
-import {
-  ALL_TIME_PERIOD,
-  groups,
-  pairTripCounts,
-  savedRoutes,
-  type TripVersion,
-} from '../../db/schema';
+import { defineQuery } from '../../db/client';
+import { ALL_TIME_PERIOD, pairTripCounts, savedRoutes, type TripVersion } from '../../db/schema';
+import { splitIntoBatches } from '../batches';
 import { hasLedger } from '../ledger/movements';
 import type { Pair } from '../pairs';
 import { addUserTotals } from '../statistics/totals';
 import type { Write } from '../writes';
+import type { GetCountedCurrency } from './currency';
+
+/** Each row count is a prepared statement of its own. A new trip's rows fit in one. */
+const TOTAL_ROWS_PER_STATEMENT = 40;
 
 /** A version that starts to count (1) or stops counting (-1). */
-interface SignedVersion {
+export interface SignedVersion {
   version: TripVersion;
   sign: 1 | -1;
 }
@@ -36,23 +35,6 @@ export function listSignedVersions(
   if (before?.status === 'active') versions.push({ version: before, sign: -1 });
   if (after.status === 'active') versions.push({ version: after, sign: 1 });
   return versions;
-}
-
-const selectGroupCurrency = defineQuery((db) =>
-  db
-    .select({ currency: groups.currency })
-    .from(groups)
-    .where(eq(groups.id, sql.placeholder('groupId')))
-    .prepare('select_trip_group_currency'),
-);
-
-/** The currency of `listGroupTripAmounts`: the trip's own, unless it is converted. */
-export async function getCountedCurrency(
-  db: Queryable,
-  { groupId, currency, convertedTotalCents }: TripVersion,
-): Promise<CurrencyCode> {
-  if (convertedTotalCents === null) return currency;
-  return getOnlyRow(await selectGroupCurrency(db).execute({ groupId })).currency;
 }
 
 const addPairTripCounts = defineQuery((db) =>
@@ -128,23 +110,52 @@ function listTotalRows(
 const addRouteTripCount = defineQuery((db) =>
   db
     .update(savedRoutes)
-    .set({ tripCount: sql`${savedRoutes.tripCount} + ${sql.placeholder('sign')}` })
+    .set({ tripCount: sql`${savedRoutes.tripCount} + ${sql.placeholder('tripCount')}` })
     .where(and(eq(savedRoutes.id, sql.placeholder('routeId')), isNull(savedRoutes.deletedAt)))
     .prepare('add_route_trip_count'),
 );
 
-/** Replaces `before` with `after` in the trip counts and the users' totals. */
+type TotalRow = ReturnType<typeof listTotalRows>[number];
+
+/** One row for each user, period and currency, because an upsert may touch a row only once. */
+function sumTotalRows(rows: TotalRow[]): TotalRow[] {
+  const sumsByKey = new Map<string, TotalRow>();
+  for (const row of rows) {
+    const { userId, period, currency, ...counters } = row;
+    const key = [userId, period, currency].join();
+    const sum = sumsByKey.get(key);
+    if (!sum) sumsByKey.set(key, row);
+    else
+      for (const name of Object.keys(counters) as (keyof typeof counters)[]) sum[name] += row[name];
+  }
+  return [...sumsByKey.values()];
+}
+
+async function updateRouteTripCounts({ tx }: Write, versions: SignedVersion[]): Promise<void> {
+  const countsByRoute = new Map<string, number>();
+  for (const {
+    version: { routeId },
+    sign,
+  } of versions) {
+    if (routeId !== null) countsByRoute.set(routeId, (countsByRoute.get(routeId) ?? 0) + sign);
+  }
+  for (const [routeId, tripCount] of countsByRoute) {
+    if (tripCount !== 0) await addRouteTripCount(tx).execute({ routeId, tripCount });
+  }
+}
+
+/** Adds `versions`, by their signs, to the trip counts and the users' totals. */
 export async function updateAggregates(
   write: Write,
-  before: TripVersion | undefined,
-  after: TripVersion,
+  versions: SignedVersion[],
+  getCurrency: GetCountedCurrency,
 ): Promise<void> {
-  const versions = listSignedVersions(before, after);
   await updatePairTripCounts(write, versions);
-  for (const { version, sign } of versions) {
-    const currency = await getCountedCurrency(write.tx, version);
-    await addUserTotals(write.tx, listTotalRows(write, { version, sign }, currency));
-    const { routeId } = version;
-    if (routeId !== null) await addRouteTripCount(write.tx).execute({ routeId, sign });
+  const totalRows = sumTotalRows(
+    versions.flatMap((signed) => listTotalRows(write, signed, getCurrency(signed.version))),
+  );
+  for (const rows of splitIntoBatches(totalRows, TOTAL_ROWS_PER_STATEMENT)) {
+    await addUserTotals(write.tx, rows);
   }
+  await updateRouteTripCounts(write, versions);
 }

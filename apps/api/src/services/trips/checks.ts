@@ -28,8 +28,7 @@ import {
   type LockedGroup,
 } from '../groups/access';
 import { isActiveGuestOf } from '../guests';
-import { resolveClaimedIds } from '../claims/claimed-ids';
-import type { Write } from '../writes';
+import { getClaimantIds, type Write } from '../writes';
 import type { VisibleTrip } from './select';
 
 const selectTripContext = defineQuery((db) => {
@@ -119,7 +118,7 @@ export async function buildCheckedVersion(
   const fields = { creatorId, vehicleId, routeId, changedAt: previous?.changedAt ?? null };
   const version = reassignVersion(
     buildVersion(request, fields, new Date(), previous),
-    await resolveClaimedIds(write.tx, listParticipantIds(input)),
+    getClaimantIds(write),
     previous,
   );
 

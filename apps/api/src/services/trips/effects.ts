@@ -8,7 +8,8 @@ import { moveBalances } from '../ledger/movements';
 import { recordEntryNotifications } from '../notifications/record';
 import { awardBadges } from '../statistics/badges';
 import type { Write } from '../writes';
-import { getCountedCurrency, listSignedVersions, updateAggregates } from './aggregates';
+import { listSignedVersions, updateAggregates } from './aggregates';
+import { loadCountedCurrencies, type GetCountedCurrency } from './currency';
 import { listTripUserIds } from './select';
 
 interface TripChange {
@@ -43,30 +44,36 @@ async function moveTripAmounts(write: Write, { action, before, after }: TripChan
   }
 }
 
-async function notifyParticipants(write: Write, { action, before, after }: TripChange) {
-  const toSnapshot = async (version: TripVersion) => ({
+function notifyParticipants(
+  write: Write,
+  { action, before, after }: TripChange,
+  getCurrency: GetCountedCurrency,
+): Promise<void> {
+  const toSnapshot = (version: TripVersion) => ({
     groupId: version.groupId,
-    currency: await getCountedCurrency(write.tx, version),
+    currency: getCurrency(version),
     amounts: listGroupTripAmounts(version),
   });
-  await recordEntryNotifications(write, {
+  return recordEntryNotifications(write, {
     entryType: 'trip',
     action,
     subjectId: after.id,
-    before: before && (await toSnapshot(before)),
-    after: after.status === 'active' ? await toSnapshot(after) : undefined,
+    before: before && toSnapshot(before),
+    after: after.status === 'active' ? toSnapshot(after) : undefined,
   });
 }
 
 /** Updates everything that other users derive from a trip, once its new version is stored. */
 export async function applyTripEffects(write: Write, change: TripChange): Promise<void> {
   const { before, after } = change;
-  const userIds = (before ? [before, after] : [after]).flatMap(listTripUserIds);
+  const versions = before ? [before, after] : [after];
+  const userIds = [...new Set(versions.flatMap(listTripUserIds))];
+  const getCurrency = await loadCountedCurrencies(write.tx, versions);
   await moveTripAmounts(write, change);
-  await updateAggregates(write, before, after);
+  await updateAggregates(write, listSignedVersions(before, after), getCurrency);
   await awardBadges(write, userIds, after);
-  await notifyParticipants(write, change);
+  await notifyParticipants(write, change, getCurrency);
   // The change feed cannot tell a member of a trip that they may no longer read.
   if (before?.groupId && before.groupId !== after.groupId) await resetHistories(write);
-  await publishToFriends(write.tx, 'leaderboard.changed', [...new Set(userIds)]);
+  await publishToFriends(write.tx, 'leaderboard.changed', userIds);
 }

@@ -3,10 +3,7 @@ import { and, eq, inArray, isNotNull, isNull, notExists, sql, type Column } from
 import { union } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../../db/client';
 import { tripParticipants, tripRevisions, trips, users } from '../../db/schema';
-import { splitIntoBatches } from '../batches';
-
-/** Keeps each statement far below the statement timeout, however long the history is. */
-const TRIPS_PER_STATEMENT = 500;
+import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
 
 const SNAPSHOT_WITHOUT_NICKNAME = sql`vehicle_snapshot || '{"nickname": ""}'`;
 
@@ -90,7 +87,7 @@ export async function eraseTrips(tx: Transaction, userId: string): Promise<void>
     tx.select({ id: trips.id }).from(trips).where(eq(trips.vehicleOwnerId, userId)),
   );
   const allTripIds = rows.map(({ id }) => id);
-  for (const tripIds of splitIntoBatches(allTripIds, TRIPS_PER_STATEMENT)) {
+  for (const tripIds of splitIntoBatches(allTripIds, ROWS_PER_STATEMENT)) {
     await deleteTripsWithoutAccounts(tx, tripIds);
     await eraseCreatedTrips(tx, userId, tripIds);
     await eraseLentVehicles(tx, userId, tripIds);

@@ -2,18 +2,18 @@ import { hasDeclined, listParticipantIds, normalizeSearchText } from '@pitsplit/
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { tripParticipants, type TripVersion } from '../../db/schema';
 import { defineInsert, getExcluded, mapColumns } from '../queries/batch';
+import { selectJsonRows } from '../queries/json-rows';
 import type { Write } from '../writes';
+
+function getReplacement() {
+  const { tripId, userId, ...columns } = getTableColumns(tripParticipants);
+  return { target: [tripId, userId], set: mapColumns(columns, getExcluded) };
+}
 
 const upsertParticipants = defineInsert(
   'upsert_participants',
   getTableColumns(tripParticipants),
-  (db, rows) => {
-    const { tripId, userId, ...columns } = getTableColumns(tripParticipants);
-    return db
-      .insert(tripParticipants)
-      .values(rows)
-      .onConflictDoUpdate({ target: [tripId, userId], set: mapColumns(columns, getExcluded) });
-  },
+  (db, rows) => db.insert(tripParticipants).values(rows).onConflictDoUpdate(getReplacement()),
 );
 
 function getSearchText({ originLabel, stops, destLabel, note }: TripVersion): string {
@@ -21,14 +21,13 @@ function getSearchText({ originLabel, stops, destLabel, note }: TripVersion): st
   return normalizeSearchText([...texts, ...(note === null ? [] : [note])].join('\n'));
 }
 
-export async function saveParticipants(write: Write, version: TripVersion): Promise<void> {
-  const changeSequence = await write.getChangeSequence();
+function toParticipantRows(version: TripVersion, changeSequence: number) {
   const isCounted = (userId: string) =>
     version.status === 'active' && !hasDeclined(version, userId);
   const tripInstant = new Date(version.tripAt);
   const changedAt = version.changedAt === null ? null : new Date(version.changedAt);
   const searchText = getSearchText(version);
-  const rows = version.participants.map((participant) => ({
+  return version.participants.map((participant) => ({
     ...participant,
     tripId: version.id,
     groupId: version.groupId,
@@ -40,7 +39,20 @@ export async function saveParticipants(write: Write, version: TripVersion): Prom
     countedTotalKm: isCounted(participant.userId) ? version.totalKm : null,
     countedParticipantCount: isCounted(participant.userId) ? version.participants.length : null,
   }));
-  await upsertParticipants(write.tx, rows);
+}
+
+export async function saveParticipants(write: Write, version: TripVersion): Promise<void> {
+  await upsertParticipants(write.tx, toParticipantRows(version, await write.getChangeSequence()));
+}
+
+/** `saveParticipants` for a batch of trips. */
+export async function saveParticipantBatch(write: Write, versions: TripVersion[]): Promise<void> {
+  const changeSequence = await write.getChangeSequence();
+  const rows = versions.flatMap((version) => toParticipantRows(version, changeSequence));
+  await write.tx
+    .insert(tripParticipants)
+    .select(selectJsonRows(tripParticipants, rows))
+    .onConflictDoUpdate(getReplacement());
 }
 
 /** The users whom `after` omits keep `before` in their history, and see no newer version. */

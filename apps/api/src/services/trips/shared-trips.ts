@@ -14,13 +14,17 @@ import {
 import type { Queryable, Transaction } from '../../db/client';
 import { participantSets, sharedTrips, type TripVersion } from '../../db/schema';
 import { defineInsert } from '../queries/batch';
+import { selectJsonRows } from '../queries/json-rows';
 import type { Write } from '../writes';
 
 const UUID_HEX_LENGTH = 32;
 
-function getParticipantSetId(sortedUserIds: string[], isInGroup: boolean): string {
-  const key = (isInGroup ? [...sortedUserIds, 'group'] : sortedUserIds).join();
-  return createHash('sha256').update(key).digest('hex').slice(0, UUID_HEX_LENGTH);
+function toParticipantSet(version: TripVersion) {
+  const userIds = listParticipantIds(version);
+  const isInGroup = version.groupId !== null;
+  const key = (isInGroup ? [...userIds, 'group'] : userIds).join();
+  const id = createHash('sha256').update(key).digest('hex').slice(0, UUID_HEX_LENGTH);
+  return { id, userIds, isInGroup };
 }
 
 /**
@@ -60,14 +64,10 @@ const insertSharedTrips = defineInsert(
   },
 );
 
-/** Lists the trip in the history of each pair of its participants. */
-export async function addSharedTrip(write: Write, version: TripVersion): Promise<void> {
-  const userIds = listParticipantIds(version);
-  const isInGroup = version.groupId !== null;
-  const participantSetId = getParticipantSetId(userIds, isInGroup);
+function toSharedTripRows({ lockedUsers }: Write, version: TripVersion, participantSetId: string) {
   const tripInstant = new Date(version.tripAt);
-  const rows = version.participants
-    .filter(({ userId }) => write.lockedUsers.get(userId)?.kind === 'account')
+  return version.participants
+    .filter(({ userId }) => lockedUsers.get(userId)?.kind === 'account')
     .map(({ userId, isDriver }) => ({
       tripId: version.id,
       userId,
@@ -75,7 +75,27 @@ export async function addSharedTrip(write: Write, version: TripVersion): Promise
       isDriver,
       tripInstant,
     }));
+}
+
+/** Lists the trip in the history of each pair of its participants. */
+export async function addSharedTrip(write: Write, version: TripVersion): Promise<void> {
+  const { id: participantSetId, userIds, isInGroup } = toParticipantSet(version);
+  const rows = toSharedTripRows(write, version, participantSetId);
   await insertSharedTrips(write.tx, rows, { participantSetId, userIds, isInGroup });
+}
+
+/** `addSharedTrip` for a batch of trips. */
+export async function addSharedTripBatch(write: Write, versions: TripVersion[]): Promise<void> {
+  const sets = versions.map(toParticipantSet);
+  const rows = versions.flatMap((version) =>
+    toSharedTripRows(write, version, toParticipantSet(version).id),
+  );
+  const { tx } = write;
+  await tx
+    .insert(participantSets)
+    .select(selectJsonRows(participantSets, sets))
+    .onConflictDoNothing();
+  await tx.insert(sharedTrips).select(selectJsonRows(sharedTrips, rows)).onConflictDoNothing();
 }
 
 /**
