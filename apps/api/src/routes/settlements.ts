@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { settlementInputSchema, settlementSchema } from '../schemas/settlements';
-import { createSettlement, voidSettlement } from '../services/ledger/settlements';
+import { createSettlement } from '../services/settlements/create';
+import { voidSettlement } from '../services/settlements/void';
 import { CREATE_SCHEMA, getWriter, UPDATE_SCHEMA } from './write-request';
 
 export const settlementRoutes: FastifyPluginAsyncZod = async (app) => {

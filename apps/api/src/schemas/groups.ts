@@ -10,6 +10,9 @@ import {
   userKindSchema,
   userSummarySchema,
 } from './common';
+import { expenseSchema } from './expenses';
+import { settlementSchema } from './settlements';
+import { tripSchema } from './trips';
 import { vehicleSnapshotSchema } from './vehicles';
 
 const fuelSourceSchema = defineComponent('FuelSource', z.enum(FUEL_SOURCES));
@@ -123,6 +126,22 @@ export const groupDetailSchema = defineComponent(
   }),
 );
 
+const groupEntrySchema = defineComponent(
+  'GroupEntry',
+  z.discriminatedUnion('type', [
+    z.object({ type: z.literal('trip'), trip: tripSchema }),
+    z.object({ type: z.literal('expense'), expense: expenseSchema }),
+    z.object({ type: z.literal('settlement'), settlement: settlementSchema }),
+  ]),
+);
+
+export const groupEntryPageSchema = defineComponent(
+  'GroupEntryPage',
+  z.object({ items: z.array(groupEntrySchema), nextCursor: z.string().nullable() }),
+);
+
+export type GroupEntry = z.output<typeof groupEntrySchema>;
+export type GroupEntryPage = z.output<typeof groupEntryPageSchema>;
 export type GroupInput = z.output<typeof groupInputSchema>;
 export type GroupUpdate = z.output<typeof groupUpdateSchema>;
 export type JoinInput = z.output<typeof joinInputSchema>;

@@ -5,9 +5,12 @@ import {
   defineComponent,
   idSchema,
   integerSchema,
+  knownUserSchema,
   userKindSchema,
   userSummarySchema,
 } from './common';
+import { expenseSchema } from './expenses';
+import { groupSchema } from './groups';
 import { settlementSchema } from './settlements';
 import { tripSchema } from './trips';
 
@@ -21,14 +24,21 @@ const createIdListSchema = (description: string) =>
 
 export const ledgerQuerySchema = z.object({
   writeIds: createIdListSchema('Comma-separated Idempotency-Key values'),
-  recordIds: createIdListSchema('Comma-separated ids of trips and settlements'),
+  recordIds: createIdListSchema('Comma-separated ids of trips, expenses and settlements'),
+  guestIds: createIdListSchema('Comma-separated ids of guests, for claims'),
   since: z.coerce.number().int().min(0).optional().describe("An earlier reply's changeSequence"),
 });
 
 const ledgerRecordsSchema = defineComponent(
   'LedgerRecords',
-  z.object({ trips: z.array(tripSchema), settlements: z.array(settlementSchema) }),
+  z.object({
+    trips: z.array(tripSchema),
+    expenses: z.array(expenseSchema),
+    settlements: z.array(settlementSchema),
+  }),
 );
+
+const balancesSchema = z.array(z.object({ currency: currencySchema, netCents: integerSchema }));
 
 const ledgerEntrySchema = defineComponent(
   'LedgerEntry',
@@ -38,7 +48,12 @@ const ledgerEntrySchema = defineComponent(
     isFriend: z.boolean(),
     isOwnGuest: z.boolean(),
     tripCount: integerSchema,
-    balances: z.array(z.object({ currency: currencySchema, netCents: integerSchema })),
+    isBlocked: z.boolean().describe('The caller has blocked this user'),
+    paymentDetails: z.string().nullable(),
+    balances: balancesSchema,
+    guestBalances: z
+      .array(z.object({ user: userSummarySchema, kind: userKindSchema, balances: balancesSchema }))
+      .describe("An own guest's open balances with everyone else. Positive when the guest is owed"),
     lastSettlements: z.array(z.object({ currency: currencySchema, settlementId: z.string() })),
   }),
 );
@@ -47,6 +62,7 @@ export const ledgerSchema = defineComponent(
   'Ledger',
   z.object({
     entries: z.array(ledgerEntrySchema),
+    groups: z.array(groupSchema),
     totals: z.object({ tripCount: integerSchema, totalKm: z.number() }),
     appliedWriteIds: z.array(z.string()),
     changeSequence: integerSchema,
@@ -54,6 +70,9 @@ export const ledgerSchema = defineComponent(
       .nullable()
       .describe('The records that changed after since. Null when cached lists must be dropped'),
     records: ledgerRecordsSchema,
+    claims: z
+      .array(z.object({ guestId: z.string(), claimant: knownUserSchema }))
+      .describe('Those of guestIds that have been claimed'),
     recentSettlements: z.array(settlementSchema),
   }),
 );

@@ -1,11 +1,19 @@
 import { z } from 'zod';
-import { currencySchema, defineComponent, idSchema, instantSchema, integerSchema } from './common';
+import {
+  currencySchema,
+  defineComponent,
+  idSchema,
+  instantSchema,
+  integerSchema,
+  knownUserSchema,
+} from './common';
 
 export const settlementInputSchema = defineComponent(
   'SettlementInput',
   z
     .object({
       id: idSchema,
+      groupId: idSchema.nullable().default(null),
       fromUser: idSchema,
       toUser: idSchema,
       amountCents: z.int().min(1),
@@ -26,9 +34,11 @@ export const settlementSchema = defineComponent(
   'Settlement',
   z.object({
     id: z.string(),
+    groupId: z.string().nullable(),
     fromUser: z.string(),
     toUser: z.string(),
     amountCents: integerSchema,
+    overpaidCents: integerSchema.describe("The part that exceeded the pair's debt. 0 in a group"),
     currency: currencySchema,
     paidAt: z.string(),
     createdBy: z.string(),
@@ -36,6 +46,7 @@ export const settlementSchema = defineComponent(
     voidedAt: z.string().nullable(),
     voidedBy: z.string().nullable(),
     changeSequence: integerSchema,
+    users: z.array(knownUserSchema).describe('The parties, the recorder and the voider'),
   }),
 );
 

@@ -1,7 +1,8 @@
 import { roundToDecimals } from '../decimal';
-import { hasDeclined, listGroupTripAmounts, type TripAmounts } from '../entryAmounts';
+import { listGroupTripAmounts, type TripAmounts } from '../entryAmounts';
 import { DISTANCE_DECIMALS } from '../limits';
 import type { Payment } from '../settlements';
+import { listCountedParticipants } from '../totals';
 
 export interface MemberFigures {
   paidCents: number;
@@ -48,8 +49,8 @@ interface GroupTrip extends TripAmounts {
 
 /** For an active trip. A deleted one contributes nothing. */
 export function getTripContribution(trip: GroupTrip): GroupContribution {
-  const drivers = trip.participants
-    .filter(({ userId, isDriver }) => isDriver && !hasDeclined(trip, userId))
+  const drivers = listCountedParticipants(trip)
+    .filter(({ isDriver }) => isDriver)
     .map(({ userId }) => ({ userId, driverTripCount: 1 }));
   const members = [...listGroupTripAmounts(trip), ...drivers];
   return { tripCount: 1, totalKm: trip.totalKm, members };

@@ -10,6 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { cents, currencyCode, instant } from './columns';
+import { expenses } from './expenses';
 import { groupMembers } from './groups';
 import { balances, settlements } from './ledger';
 import { trips } from './trips';
@@ -41,7 +42,7 @@ export const ledgerEvents = pgTable(
     reason: ledgerEventReason().notNull(),
     tripId: uuid().references(() => trips.id, { onDelete: 'cascade' }),
     settlementId: uuid().references(() => settlements.id, { onDelete: 'cascade' }),
-    expenseId: uuid(),
+    expenseId: uuid().references(() => expenses.id, { onDelete: 'cascade' }),
     guestId: userReference(),
     createdAt: instant().notNull().defaultNow(),
   },

@@ -1,113 +1,53 @@
-import { DELETED_USER_NAME, ERASED_PATH } from '@pitsplit/shared/server';
-import { and, eq, inArray, notExists, or, sql, type Column } from 'drizzle-orm';
+import { and, eq, inArray, ne, notExists, or, type Column } from 'drizzle-orm';
 import type { Database, Queryable, Transaction } from '../../db/client';
 import {
   badges,
   balances,
   friendships,
+  groupMembers,
   idempotencyKeys,
   pairTripCounts,
   savedRoutes,
   settlements,
-  tripParticipants,
-  tripRevisions,
-  trips,
   users,
   userTotals,
   vehicles,
 } from '../../db/schema';
-import { splitIntoBatches } from '../batches';
+import { eraseBlocks } from '../blocks/queries';
+import { eraseCreatedExpenses } from '../expenses/erasure';
+import { passOrEraseGroup } from '../groups/erasure';
 import { listWithContacts, resetHistories } from '../history-reset';
+import { IS_OUTSIDE_GROUPS } from '../ledger/settlements';
+import { eraseNotifications } from '../notifications/record';
 import type { Pair } from '../pairs';
+import { eraseTrips } from '../trips/erasure';
 import { deleteSharedTrips } from '../trips/shared-trips';
-import { runWrite } from '../writes';
+import { runWrite, type Write } from '../writes';
+import { eraseUsers } from './erased-users';
 import { revokeSessions } from './sessions';
 
-/** Keeps each statement far below the statement timeout, however long the history is. */
-const TRIPS_PER_STATEMENT = 500;
-
-async function eraseUsers(tx: Transaction, userId: string): Promise<void> {
-  await tx
-    .update(users)
-    .set({
-      kind: 'deleted',
-      displayName: DELETED_USER_NAME,
-      inviteCode: null,
-      recoveryCodeHash: null,
-      distanceUnit: sql`default`,
-      currency: sql`default`,
-      guestOwnerId: null,
-      guestRemovedAt: null,
-      createHash: null,
-    })
-    .where(or(eq(users.id, userId), eq(users.guestOwnerId, userId)));
-}
-
-async function deleteTripsWithoutAccounts(tx: Transaction, tripIds: string[]): Promise<void> {
-  const remainingAccounts = tx
-    .select({ id: users.id })
-    .from(tripParticipants)
-    .innerJoin(users, eq(users.id, tripParticipants.userId))
-    .where(and(eq(tripParticipants.tripId, trips.id), eq(users.kind, 'account')));
-  await tx.delete(trips).where(and(inArray(trips.id, tripIds), notExists(remainingAccounts)));
-}
-
-/** Keeps the distances and amounts, from which the other participants' balances are derived. */
-async function eraseCreatedTrips(
-  tx: Transaction,
-  userId: string,
-  tripIds: string[],
-): Promise<void> {
-  const isCreatedTrip = and(inArray(trips.id, tripIds), eq(trips.creatorId, userId));
-  const createdTripIds = tx.select({ id: trips.id }).from(trips).where(isCreatedTrip);
-
-  await tx
-    .update(trips)
-    .set({
-      ...ERASED_PATH,
-      vehicleSnapshot: sql`vehicle_snapshot || '{"nickname": ""}'`,
-      createHash: null,
-    })
-    .where(isCreatedTrip);
-  await tx
-    .update(tripParticipants)
-    .set({
-      searchText: '',
-      removedVersion: sql`jsonb_set(removed_version, '{vehicleSnapshot,nickname}', '""')
-        || ${JSON.stringify(ERASED_PATH)}::jsonb`,
-    })
-    .where(inArray(tripParticipants.tripId, createdTripIds));
-  await tx.delete(tripRevisions).where(inArray(tripRevisions.tripId, createdTripIds));
-}
-
-/** Call it after `eraseUsers`, so that the user no longer counts as an account. */
-async function eraseTrips(tx: Transaction, userId: string): Promise<void> {
-  const rows = await tx
-    .select({ tripId: tripParticipants.tripId })
-    .from(tripParticipants)
-    .where(eq(tripParticipants.userId, userId));
-  const allTripIds = rows.map(({ tripId }) => tripId);
-  for (const tripIds of splitIntoBatches(allTripIds, TRIPS_PER_STATEMENT)) {
-    await deleteTripsWithoutAccounts(tx, tripIds);
-    await eraseCreatedTrips(tx, userId, tripIds);
-  }
-}
-
-/** Deletes the ledger rows between one of `erasedIds` and a user who has no account either. */
+/** Deletes the ledger rows of `erasedIds` that no account can read, as a party or a guest's owner. */
 async function deleteLedgersWithoutAccounts(tx: Transaction, erasedIds: string[]): Promise<void> {
   const isOrphaned = ({ userA, userB }: Record<keyof Pair, Column>) => {
-    const remainingAccounts = tx
+    const remainingUsers = tx
       .select({ id: users.id })
       .from(users)
-      .where(and(or(eq(users.id, userA), eq(users.id, userB)), eq(users.kind, 'account')));
-    return and(
-      or(inArray(userA, erasedIds), inArray(userB, erasedIds)),
-      notExists(remainingAccounts),
-    );
+      .where(and(or(eq(users.id, userA), eq(users.id, userB)), ne(users.kind, 'deleted')));
+    return and(or(inArray(userA, erasedIds), inArray(userB, erasedIds)), notExists(remainingUsers));
   };
-  for (const table of [settlements, balances, pairTripCounts]) {
+  await tx.delete(settlements).where(and(IS_OUTSIDE_GROUPS, isOrphaned(settlements)));
+  for (const table of [balances, pairTripCounts]) {
     await tx.delete(table).where(isOrphaned(table));
   }
+}
+
+/** The user stays a member, with their net. */
+async function passOrEraseGroups(write: Write): Promise<void> {
+  const memberships = await write.tx
+    .select({ groupId: groupMembers.groupId })
+    .from(groupMembers)
+    .where(eq(groupMembers.userId, write.userId));
+  for (const { groupId } of memberships) await passOrEraseGroup(write, groupId);
 }
 
 async function deleteOwnRows(tx: Transaction, userId: string): Promise<void> {
@@ -141,10 +81,14 @@ export function deleteAccount(db: Database, userId: string): Promise<void> {
     const erasedIds = await listErasedIds(tx, userId);
     await resetHistories(write);
     await revokeSessions(tx, userId);
-    await eraseUsers(tx, userId);
+    await eraseUsers(tx, inArray(users.id, erasedIds));
+    await passOrEraseGroups(write);
     await eraseTrips(tx, userId);
+    await eraseCreatedExpenses(tx, userId);
     await deleteLedgersWithoutAccounts(tx, erasedIds);
     await deleteSharedTrips(tx, userId);
+    await eraseNotifications(tx, userId);
+    await eraseBlocks(tx, userId);
     await deleteOwnRows(tx, userId);
   });
 }

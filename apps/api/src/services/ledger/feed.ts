@@ -1,52 +1,52 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
-import { defineQuery, runInTransaction, type Database, type Transaction } from '../../db/client';
-import { settlements, tripParticipants } from '../../db/schema';
+import { and, gt, sql, eq, type Column, type SQL } from 'drizzle-orm';
+import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
+import {
+  defineQuery,
+  runInTransaction,
+  type Database,
+  type Queryable,
+  type Transaction,
+} from '../../db/client';
+import { expenses, settlements, tripParticipants, trips } from '../../db/schema';
 import type { Ledger, LedgerQuery, LedgerRecords } from '../../schemas/ledger';
-import { matchAnyPair } from '../pairs';
-import { loadVisibleTrips, toTrip } from '../trips/select';
-import { toSettlement } from './settlements';
+import { matchMemberGroups } from '../groups/access';
+import { ENTRY_TABLES } from '../groups/entries';
+import { listClaims } from './claimed-guests';
+import { loadRecords, type RecordKey } from './records';
+import { matchVisibleSettlements } from './settlements';
 import { loadSummary, type LedgerSummary } from './summary';
 
 /** With more changed records than this, the app reloads its lists instead. */
 const MAX_CHANGE_COUNT = 100;
 
-const NO_RECORDS: LedgerRecords = { trips: [], settlements: [] };
+const NO_RECORDS: LedgerRecords = { trips: [], expenses: [], settlements: [] };
 
 const USER_ID = sql.placeholder('userId');
-const IS_OWN_SETTLEMENT = matchAnyPair(settlements, USER_ID);
 
-const selectChangedTripIds = defineQuery((db) =>
-  db
-    .select({ id: tripParticipants.tripId })
-    .from(tripParticipants)
-    .where(
-      and(
-        eq(tripParticipants.userId, USER_ID),
-        gt(tripParticipants.changeSequence, sql.placeholder('since')),
-      ),
-    )
-    .orderBy(tripParticipants.changeSequence)
-    .limit(MAX_CHANGE_COUNT + 1)
-    .prepare('select_changed_trip_ids'),
-);
+function selectChangedKeysOf(
+  db: Queryable,
+  type: RecordKey['type'],
+  { id, changeSequence }: { id: PgColumn; changeSequence: Column },
+  isVisible: SQL | undefined,
+) {
+  return db
+    .select({ type: sql<RecordKey['type']>`${type}::text`, id: sql<string>`${id}` })
+    .from(id.table)
+    .where(and(isVisible, gt(changeSequence, sql.placeholder('since'))))
+    .orderBy(sql`${changeSequence}`)
+    .limit(MAX_CHANGE_COUNT + 1);
+}
 
-const selectChangedSettlements = defineQuery((db) =>
-  db
-    .select()
-    .from(settlements)
-    .where(and(IS_OWN_SETTLEMENT, gt(settlements.changeSequence, sql.placeholder('since'))))
-    .orderBy(settlements.changeSequence)
-    .limit(MAX_CHANGE_COUNT + 1)
-    .prepare('select_changed_settlements'),
-);
-
-const selectOwnSettlements = defineQuery((db) =>
-  db
-    .select()
-    .from(settlements)
-    .where(and(eq(settlements.id, sql`any(${sql.placeholder('ids')})`), IS_OWN_SETTLEMENT))
-    .prepare('select_own_settlements'),
-);
+/** A group's trip that the user is on is listed twice. */
+const selectChangedKeys = defineQuery((db) => {
+  const { tripId, userId, changeSequence } = tripParticipants;
+  return unionAll(
+    selectChangedKeysOf(db, 'trip', { id: tripId, changeSequence }, eq(userId, USER_ID)),
+    selectChangedKeysOf(db, 'trip', trips, matchMemberGroups(trips.groupId, USER_ID)),
+    selectChangedKeysOf(db, 'expense', expenses, matchMemberGroups(expenses.groupId, USER_ID)),
+    selectChangedKeysOf(db, 'settlement', settlements, matchVisibleSettlements(db, USER_ID)),
+  ).prepare('select_changed_keys');
+});
 
 /** Null when the changes after `since` cannot bring a client's cached lists up to date. */
 async function loadChanges(
@@ -58,35 +58,32 @@ async function loadChanges(
   if (since === undefined || since > changeSequence || since < historyResetSequence) return null;
   if (since === changeSequence) return NO_RECORDS;
 
-  const tripIds = (await selectChangedTripIds(tx).execute({ userId, since })).map(({ id }) => id);
-  const settlementRows = await selectChangedSettlements(tx).execute({ userId, since });
-  if (tripIds.length + settlementRows.length > MAX_CHANGE_COUNT) return null;
-  const trips = await loadVisibleTrips(tx, userId, tripIds);
-  return { trips: trips.map(toTrip), settlements: settlementRows.map(toSettlement) };
-}
-
-async function loadRecords(tx: Transaction, userId: string, ids: string[]): Promise<LedgerRecords> {
-  if (ids.length === 0) return NO_RECORDS;
-  const trips = await loadVisibleTrips(tx, userId, [...new Set(ids)]);
-  const settlementRows = await selectOwnSettlements(tx).execute({ userId, ids });
-  return { trips: trips.map(toTrip), settlements: settlementRows.map(toSettlement) };
+  const keys = await selectChangedKeys(tx).execute({ userId, since });
+  const changeCount = new Set(keys.map(({ type, id }) => type + id)).size;
+  return changeCount > MAX_CHANGE_COUNT ? null : loadRecords(tx, userId, keys);
 }
 
 /** The balances, and the records that they include, from one snapshot. */
 export async function getLedger(
   db: Database,
   userId: string,
-  { writeIds = [], recordIds = [], since }: LedgerQuery,
+  { writeIds = [], recordIds = [], guestIds = [], since }: LedgerQuery,
 ): Promise<Ledger> {
-  if (since === undefined && recordIds.length === 0) {
-    return { ...(await loadSummary(db, userId, writeIds)), changes: null, records: NO_RECORDS };
+  if (since === undefined && recordIds.length === 0 && guestIds.length === 0) {
+    const summary = await loadSummary(db, userId, writeIds);
+    return { ...summary, changes: null, records: NO_RECORDS, claims: [] };
   }
+  const recordKeys = ENTRY_TABLES.flatMap(({ type }) => recordIds.map((id) => ({ type, id })));
   return runInTransaction(
     db,
     async (tx) => {
       const summary = await loadSummary(tx, userId, writeIds);
-      const changes = await loadChanges(tx, userId, since, summary);
-      return { ...summary, changes, records: await loadRecords(tx, userId, recordIds) };
+      return {
+        ...summary,
+        changes: await loadChanges(tx, userId, since, summary),
+        records: await loadRecords(tx, userId, recordKeys),
+        claims: await listClaims(tx, userId, guestIds),
+      };
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );

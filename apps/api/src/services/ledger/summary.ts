@@ -1,19 +1,8 @@
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  gt,
-  isNull,
-  max,
-  ne,
-  sql,
-  type Column,
-  type SQL,
-} from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, max, ne, sql, type Column, type SQL } from 'drizzle-orm';
 import { defineQuery, getOnlyRow, type Queryable } from '../../db/client';
 import {
   ALL_TIME_PERIOD,
+  groups,
   idempotencyKeys,
   pairTripCounts,
   settlements,
@@ -23,19 +12,27 @@ import {
   userTotals,
 } from '../../db/schema';
 import type { Ledger } from '../../schemas/ledger';
+import { matchBlock } from '../blocks/queries';
 import { selectFriendIds } from '../friends';
-import { matchAnyPair, matchPair } from '../pairs';
+import { matchMemberGroups } from '../groups/access';
+import { getGroupFields, toGroups } from '../groups/select';
+import { matchPair } from '../pairs';
 import { nestRows } from '../queries/nested';
 import { sumOrZero } from '../statistics/totals';
 import { toUserSummary } from '../users';
-import { toSettlement } from './settlements';
+import {
+  getSettlementFields,
+  IS_OUTSIDE_GROUPS,
+  matchVisibleSettlements,
+  selectOwnPartyIds,
+  toSettlement,
+} from './settlements';
 
 const RECENT_SETTLEMENT_AGE_MS = 24 * 60 * 60 * 1000;
 const RECENT_SETTLEMENT_COUNT = 50;
 
 const USER_ID = sql`${sql.placeholder('userId')}::uuid`;
 
-/** The condition for the settlements of the placeholder `userId`. */
 /** Friends, own guests, and everyone else with an open balance. */
 function selectCounterpartyIds(db: Queryable) {
   const guestIds = db
@@ -55,13 +52,15 @@ function selectCounterparties(db: Queryable, anyCounterpartyId: SQL) {
     .from(pairTripCounts)
     .where(matchPair(pairTripCounts, USER_ID, users.id));
 
-  const { id, displayName, kind, guestOwnerId, guestRemovedAt } = users;
+  const { id, displayName, kind, guestOwnerId, guestRemovedAt, paymentDetails } = users;
   const fields = {
     id,
     displayName,
     kind,
     guestOwnerId,
     guestRemovedAt,
+    paymentDetails,
+    isBlocked: matchBlock(db, USER_ID, id),
     isFriend: sql<boolean>`${id} = any(array${selectFriendIds(db, USER_ID)})`,
     tripCount: sql<number>`coalesce(${tripCount}, 0)`,
   };
@@ -75,7 +74,13 @@ function selectBalances(db: Queryable, anyCounterpartyId: SQL) {
   const lastSettlementId = db
     .select({ id: settlements.id })
     .from(settlements)
-    .where(and(matchPair(settlements, USER_ID, otherUserId), eq(settlements.currency, currency)))
+    .where(
+      and(
+        IS_OUTSIDE_GROUPS,
+        matchPair(settlements, USER_ID, otherUserId),
+        eq(settlements.currency, currency),
+      ),
+    )
     .orderBy(desc(settlements.sequence))
     .limit(1);
   const fields = {
@@ -119,29 +124,39 @@ function selectAppliedWrites(db: Queryable) {
   );
 }
 
+/** Never goes down, because each write that hides a record from the user resets their history. */
 function selectChangeSequence(db: Queryable) {
-  const selectHighest = (table: typeof tripParticipants | typeof settlements, userId: Column) =>
+  const tripSequence = db
+    .select({ sequence: max(tripParticipants.changeSequence) })
+    .from(tripParticipants)
+    .where(eq(tripParticipants.userId, USER_ID));
+  const groupSequence = db
+    .select({ sequence: max(groups.changeSequence) })
+    .from(groups)
+    .where(matchMemberGroups(groups.id, USER_ID));
+  const selectPartySequence = (party: Column) =>
     db
-      .select({ sequence: max(table.changeSequence) })
-      .from(table)
-      .where(eq(userId, USER_ID));
+      .select({ sequence: max(settlements.changeSequence) })
+      .from(settlements)
+      .where(and(IS_OUTSIDE_GROUPS, eq(party, sql`party_id`)));
+  const settlementSequence = sql`(
+    select max(greatest(${selectPartySequence(settlements.userA)}, ${selectPartySequence(settlements.userB)}))
+    from unnest(${selectOwnPartyIds(db, USER_ID)}) as party_id
+  )`;
   return sql`greatest(
-    ${users.historyResetSequence},
-    ${selectHighest(tripParticipants, tripParticipants.userId)},
-    ${selectHighest(settlements, settlements.userA)},
-    ${selectHighest(settlements, settlements.userB)}
+    ${users.historyResetSequence}, ${tripSequence}, ${groupSequence}, ${settlementSequence}
   )`.mapWith(Number);
 }
 
 function selectRecentSettlements(db: Queryable) {
   const isRecent = gt(settlements.createdAt, sql`${sql.placeholder('recentAfter')}`);
-  return nestRows(getTableColumns(settlements), (selection) =>
+  return nestRows(getSettlementFields(db), (selection) =>
     db
       .select(selection)
       .from(settlements)
       .where(
         and(
-          matchAnyPair(settlements, USER_ID),
+          matchVisibleSettlements(db, USER_ID),
           isRecent,
           ne(settlements.createdBy, USER_ID),
           isNull(settlements.voidedAt),
@@ -162,6 +177,7 @@ const selectSummary = defineQuery((db) => {
     .select({
       counterparties: selectCounterparties(db, anyCounterpartyId),
       balances: selectBalances(db, anyCounterpartyId),
+      ...getGroupFields(db, USER_ID),
       tripCount: totals.tripCount,
       totalKm: totals.totalKm,
       appliedWrites: selectAppliedWrites(db),
@@ -175,7 +191,9 @@ const selectSummary = defineQuery((db) => {
     .prepare('select_ledger_summary');
 });
 
-export type LedgerSummary = Omit<Ledger, 'changes' | 'records'> & { historyResetSequence: number };
+export type LedgerSummary = Omit<Ledger, 'changes' | 'records' | 'claims'> & {
+  historyResetSequence: number;
+};
 
 export async function loadSummary(
   db: Queryable,
@@ -186,11 +204,18 @@ export async function loadSummary(
   const row = getOnlyRow(await selectSummary(db).execute({ userId, writeIds, recentAfter }));
   const entries = row.counterparties.map((user) => {
     const balances = row.balances.filter(({ otherUserId }) => otherUserId === user.id);
+    const canReadPaymentDetails =
+      user.isFriend ||
+      balances.some(({ netCents }) => netCents < 0) ||
+      row.members.some(({ id, isFormer }) => id === user.id && !isFormer);
     return {
       user: toUserSummary(user),
       kind: user.kind,
       isFriend: user.isFriend,
       isOwnGuest: user.guestOwnerId === userId && user.guestRemovedAt === null,
+      isBlocked: user.isBlocked,
+      paymentDetails: canReadPaymentDetails ? user.paymentDetails : null,
+      guestBalances: [],
       tripCount: user.tripCount,
       balances: balances
         .filter(({ netCents }) => netCents !== 0)
@@ -202,6 +227,7 @@ export async function loadSummary(
   });
   return {
     entries,
+    groups: toGroups(row),
     totals: { tripCount: row.tripCount, totalKm: row.totalKm },
     appliedWriteIds: [...new Set(row.appliedWrites.map(({ id }) => id))],
     recentSettlements: row.recentSettlements.map(toSettlement),

@@ -1,0 +1,1 @@
+ALTER TABLE "ledger_events" ADD CONSTRAINT "ledger_events_expense_id_expenses_id_fk" FOREIGN KEY ("expense_id") REFERENCES "public"."expenses"("id") ON DELETE cascade ON UPDATE no action;
