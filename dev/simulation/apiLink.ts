@@ -1,6 +1,6 @@
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
-import pLimit from 'p-limit';
+import type { Limit } from 'p-limit';
 import { z } from 'zod';
 import type { Model } from './model';
 import type { RunReport } from './runReport';
@@ -32,9 +32,12 @@ const ledgerSchema = z.looseObject({ appliedWriteIds: z.array(z.string()) });
 
 const EXPECTED_REFUSAL_CODES = [
   'duplicate_guest_name',
+  'expense_deleted',
   'former_friend_debt_increase',
+  'former_member_net_change',
   'newer_settlement',
   'not_found',
+  'not_group_member',
   'overpayment',
   'participant_not_friend',
   'stale_edit',
@@ -47,7 +50,7 @@ function parseErrorCode({ body }: Reply): string {
   return errorBodySchema.parse(JSON.parse(body)).code;
 }
 
-/** Zero for a reply that is not a trip. */
+/** Zero for a reply that is not a trip or an expense. */
 function parseUpdatedAtMs({ body }: Reply): number {
   const { updatedAt } = recordSchema.parse(JSON.parse(body || '{}'));
   return updatedAt ? Date.parse(updatedAt) : 0;
@@ -67,8 +70,7 @@ async function fetchReply({ url, method, headers, body }: ApiRequest): Promise<R
  * model knows their order. Each ledger's `appliedWriteIds` gains a tag that names the model's
  * snapshot, and that the app caches with it.
  */
-export function createApiLink(model: Model, runReport: RunReport): ApiLink {
-  const runExclusively = pLimit(1);
+export function createApiLink(model: Model, runReport: RunReport, runExclusively: Limit): ApiLink {
   const auditor = new ServerAuditor(model, runReport);
 
   async function deliverWrite(request: ApiRequest, writeId: string): Promise<Reply> {
@@ -81,7 +83,7 @@ export function createApiLink(model: Model, runReport: RunReport): ApiLink {
   async function readLedger(request: ApiRequest): Promise<Reply> {
     const reply = await fetchReply(request);
     const ledger = ledgerSchema.parse(JSON.parse(reply.body));
-    ledger.appliedWriteIds.push(SNAPSHOT_TAG_PREFIX + model.takeSnapshot(request.userId));
+    ledger.appliedWriteIds.push(SNAPSHOT_TAG_PREFIX + model.takeSnapshot());
     return { ...reply, body: JSON.stringify(ledger) };
   }
 

@@ -1,32 +1,42 @@
-import { addDebts, isAppliedBefore, type Balances, type Model, type ModelWrite } from './model';
-
-function getCurrentVersion(model: Model, entityId: string, appliedCount: number) {
-  const change = model.findLastChange(entityId, appliedCount);
-  return { version: change?.version, updatedAtMs: change?.application?.storedUpdatedAtMs ?? 0 };
-}
+import { addDebts, selectBalances, type ShownBalances } from './balances';
+import {
+  isAppliedBefore,
+  listNewViewerIds,
+  type Model,
+  type ModelWrite,
+  type RecordState,
+} from './model';
+import { applyIntent, listCountedDebts } from './version';
 
 /**
- * The balances of a snapshot, plus each of `pendingWrites` that it lacks. A write has no effect if
- * its record is deleted or voided, or has a newer version.
+ * The balances of a snapshot that `userId` sees, plus each of `pendingWrites` that it lacks. A write
+ * has no effect if its record is deleted or voided, or has a newer version.
  */
 export function calculateExpectedBalances(
   model: Model,
   userId: string,
   snapshotIndex: number,
   pendingWrites: ModelWrite[],
-): Balances {
-  const { appliedCount, ...snapshot } = model.getSnapshot(snapshotIndex);
-  const balances = { ...snapshot.balances };
-  const pendingVersions = new Map<string, ModelWrite>();
-  for (const write of pendingWrites) {
-    const { entityId, version, updatedAtMs } = write;
-    const current =
-      pendingVersions.get(entityId) ?? getCurrentVersion(model, entityId, appliedCount);
-    const isStale = version !== null && updatedAtMs < current.updatedAtMs;
-    if (isAppliedBefore(write, appliedCount) || current.version === null || isStale) continue;
-    addDebts(balances, userId, current.version?.debts ?? [], -1);
-    addDebts(balances, userId, version?.debts ?? [], 1);
-    pendingVersions.set(entityId, write);
+): ShownBalances {
+  const snapshot = model.getSnapshot(snapshotIndex);
+  const { appliedCount, claims } = snapshot;
+  const holderIds = [userId, ...(snapshot.holderIds.get(userId) ?? [])];
+  const pendingStates = new Map<string, Omit<RecordState, 'index'>>();
+  let { sheet } = snapshot;
+  for (const write of pendingWrites.filter((item) => !isAppliedBefore(item, appliedCount))) {
+    const { entityId } = write;
+    const current = pendingStates.get(entityId) ?? model.findState(entityId, appliedCount);
+    const storedAtMs = current?.updatedAtMs ?? 0;
+    if (write.version !== null && write.updatedAtMs < storedAtMs) continue;
+
+    const version = applyIntent(current?.version, write, claims);
+    sheet = addDebts(sheet, listCountedDebts(current?.version), -1);
+    sheet = addDebts(sheet, listCountedDebts(version), 1);
+    pendingStates.set(entityId, {
+      version,
+      updatedAtMs: write.version ? write.updatedAtMs : storedAtMs,
+    });
+    if (listNewViewerIds(write).includes(userId)) holderIds.push(entityId);
   }
-  return balances;
+  return selectBalances(sheet, holderIds);
 }

@@ -1,9 +1,19 @@
 import { Client } from 'pg';
 import { createApiClient } from '@/lib/api/createApiClient';
 import { getLedger } from '@/lib/api/generated';
+import { getItemRecord } from '@/lib/sync/listItems';
+import type { GroupEntry } from '@/lib/sync/records';
+import { selectBalances } from './balances';
+import { isRemoval } from './intent';
 import type { Model } from './model';
 import type { Phone } from './phone';
-import { listShownEntries, listShownTrips, listShownWrites, toBalances } from './phoneViews';
+import {
+  getShownLedger,
+  listShownGroupEntries,
+  listShownTrips,
+  listShownWrites,
+  toBalances,
+} from './phoneViews';
 import type { RunReport } from './runReport';
 
 /** Each record's label, or null once it is deleted or voided. Trips add their number of versions. */
@@ -14,6 +24,8 @@ const RECORDS_QUERY = `
   union all select id, case when voided_at is null then amount_cents::text end, null from settlements
   union all select id, case when deleted_at is null then nickname end, null from vehicles
   union all select id, case when deleted_at is null then name end, null from saved_routes
+  union all select id, case when status = 'active' then title end, null from expenses
+  union all select id, name, null from groups
   union all select id, display_name, null from users where kind = 'guest'`;
 
 interface RecordRow {
@@ -36,22 +48,25 @@ export async function checkStoredRecords(databaseUrl: string, model: Model, runR
     Object.fromEntries(rows.map(({ id, label }) => [id, label])),
     Object.fromEntries(expectedLabels),
   );
+  const countVersions = (id: string) =>
+    model.listChanges(id).filter(({ intent }) => intent.type !== 'decline').length;
   const tripRows = rows.filter(({ versionCount }) => versionCount !== null);
   runReport.compareValues(
     'Stored trip version counts',
     Object.fromEntries(tripRows.map(({ id, versionCount }) => [id, versionCount])),
-    Object.fromEntries(tripRows.map(({ id }) => [id, model.listChanges(id).length])),
+    Object.fromEntries(tripRows.map(({ id }) => [id, countVersions(id)])),
   );
   runReport.incrementCount('check.storedRecord', rows.length);
 }
 
 export async function checkBalances(phone: Phone, model: Model, runReport: RunReport) {
   const account = phone.getAccount();
-  const expected = model.calculateBalances(account.userId);
-  const { apiUrl, token } = account;
+  const { apiUrl, token, userId } = account;
+  const holderIds = [userId, ...(model.current.holderIds.get(userId) ?? [])];
+  const expected = selectBalances(model.calculateSheet(), holderIds);
   const { data } = await getLedger({ client: createApiClient({ apiUrl, token }) });
-  runReport.compareValues(`Server balances of ${phone.name}`, toBalances(data.entries), expected);
-  const shownBalances = toBalances(listShownEntries(account));
+  runReport.compareValues(`Server balances of ${phone.name}`, toBalances(data, userId), expected);
+  const shownBalances = toBalances(getShownLedger(account), userId);
   runReport.compareValues(`Shown balances of ${phone.name}`, shownBalances, expected);
   runReport.incrementCount('check.finalBalance', Object.keys(expected).length);
 }
@@ -62,7 +77,10 @@ export function checkShownTrips(phone: Phone, model: Model, runReport: RunReport
   const trips = listShownTrips(account).filter(({ isUnsaved }) => !isUnsaved);
   const getExpectedLabel = (id: string) => {
     const version = model.getVersion(id);
-    return version?.userIds.includes(account.userId) ? version.label : null;
+    const isInGroup = model.isMember(version?.groupId ?? '', account.userId);
+    return version && (isInGroup || version.userIds.includes(account.userId))
+      ? version.label
+      : null;
   };
   runReport.compareValues(
     `Shown trips of ${phone.name}`,
@@ -74,12 +92,36 @@ export function checkShownTrips(phone: Phone, model: Model, runReport: RunReport
   runReport.incrementCount('check.shownTrip', trips.length);
 }
 
+function getEntryLabel(entry: GroupEntry): string | null {
+  if (entry.type === 'settlement') {
+    return entry.settlement.voidedAt ? null : String(entry.settlement.amountCents);
+  }
+  if (entry.type === 'trip') return entry.trip.status === 'active' ? entry.trip.destLabel : null;
+  return entry.expense.status === 'active' ? entry.expense.title : null;
+}
+
+/** The change feed has brought each entry of a cached timeline to the model's version and group. */
+export function checkShownGroupEntries(phone: Phone, model: Model, runReport: RunReport): void {
+  const rows = listShownGroupEntries(phone.getAccount()).flatMap((entry) => {
+    const { id, groupId, changeSequence } = getItemRecord(entry);
+    const version = model.getVersion(id);
+    const expected = version?.groupId === groupId ? version.label : null;
+    return changeSequence === 0 ? [] : { id, actual: getEntryLabel(entry), expected };
+  });
+  runReport.compareValues(
+    `Shown group entries of ${phone.name}`,
+    Object.fromEntries(rows.map(({ id, actual }) => [id, actual])),
+    Object.fromEntries(rows.map(({ id, expected }) => [id, expected])),
+  );
+  runReport.incrementCount('check.shownGroupEntry', rows.length);
+}
+
 /** Each write is applied, or is shown as failed or on hold, or was withdrawn. */
 export function checkWriteOutcomes(phones: Phone[], model: Model, runReport: RunReport): void {
   const shownWrites = new Map(
     phones.flatMap((phone) => listShownWrites(phone.getAccount())).map((item) => [item.id, item]),
   );
-  for (const [id, { application, withdrawal, refusalCode, version }] of model.writes) {
+  for (const [id, { application, withdrawal, refusalCode, intent }] of model.writes) {
     const shownWrite = shownWrites.get(id);
     const isApplied = application !== null;
     if (shownWrite) {
@@ -92,7 +134,7 @@ export function checkWriteOutcomes(phones: Phone[], model: Model, runReport: Run
       runReport.incrementCount('outcome.applied');
     } else if (withdrawal) {
       runReport.incrementCount(`outcome.withdrawn.${withdrawal}`);
-    } else if (version === null && refusalCode === 'not_found') {
+    } else if (isRemoval(intent) && refusalCode === 'not_found') {
       runReport.incrementCount('outcome.alreadyDeleted');
     } else {
       runReport.addViolation(`Write ${id} is neither applied nor shown`);

@@ -1,49 +1,53 @@
-import type { Intent, Payment, Version } from './intent';
-import type { ReferenceDebt } from './referenceSplit';
+import { addDebts, getOwedCents, type BalanceSheet } from './balances';
+import type { Intent, Payment } from './intent';
+import { applyClaims, applyIntent, listCountedDebts, type Claims, type Version } from './version';
 
 export interface ModelWrite {
   intent: Intent;
-  version: Version;
+  /** The version that `intent` describes by itself, before claims. */
+  version: Version | null;
   entityId: string;
   userId: string;
   phoneName: string;
-  /** The phone's timestamp of a trip version. Zero for other records. */
+  /** The phone's timestamp of a trip or an expense. Zero for other records. */
   updatedAtMs: number;
-  /** The number of applied writes that the phone had seen when the user made this one. */
+  /** The number of applied changes that the phone had seen when the user made this write. */
   seenCount: number;
   /** The lowest `seenCount` of this write and of the pending payments that it follows. */
   baseSeenCount: number;
   /** True once the write names an existing guest instead of a refused duplicate. */
   isMovedToGuest: boolean;
   /** Null while the write is unapplied. `index` is its position in the server's order. */
-  application: { index: number; storedUpdatedAtMs: number; overpaidCents: number } | null;
+  application: { index: number; overpaidCents: number } | null;
   refusalCode: string | null;
   /** Why the write left its queue unapplied. */
   withdrawal: 'afterRefusal' | 'beforeSending' | 'merged' | null;
 }
 
-/** One user's non-zero balances, keyed as "<other user's id> <currency>". Positive is owed to them. */
-export type Balances = Record<string, number>;
+/** A record from the change at `index` on. `version` is null once it is deleted or voided. */
+export interface RecordState {
+  index: number;
+  version: Version | null;
+  updatedAtMs: number;
+}
 
-export function addDebts(balances: Balances, userId: string, debts: ReferenceDebt[], sign: 1 | -1) {
-  for (const { debtorId, creditorId, currency, amountCents } of debts) {
-    if (userId !== debtorId && userId !== creditorId) continue;
-    const isCreditor = userId === creditorId;
-    const key = `${isCreditor ? debtorId : creditorId} ${currency}`;
-    balances[key] = (balances[key] ?? 0) + (isCreditor ? sign : -sign) * amountCents;
-    if (balances[key] === 0) delete balances[key];
-  }
+/** The server after its first `appliedCount` changes. Each change replaces it. */
+export interface Snapshot {
+  appliedCount: number;
+  sheet: BalanceSheet;
+  claims: Claims;
+  /** The users and groups whose balances each account sees besides its own. */
+  holderIds: ReadonlyMap<string, readonly string[]>;
 }
 
 export function isAppliedBefore({ application }: ModelWrite, appliedCount: number): boolean {
   return application !== null && application.index < appliedCount;
 }
 
-/** True when `write` is a payment between the same users as `payment`, in the same currency. */
-export function isPaymentOfSameBalance({ intent }: ModelWrite, payment: Payment): boolean {
-  if (intent.type !== 'payment' || intent.payment.currency !== payment.currency) return false;
-  const userIds = [intent.payment.fromUser, intent.payment.toUser];
-  return userIds.includes(payment.fromUser) && userIds.includes(payment.toUser);
+/** The accounts that gain a guest or a group through `write`. */
+export function listNewViewerIds({ intent, userId }: ModelWrite): string[] {
+  if (intent.type === 'group') return [userId, ...intent.memberIds];
+  return intent.type === 'guest' && !intent.groupId ? [userId] : [];
 }
 
 /** The state that results from applying each accepted write once, in the server's order. */
@@ -51,13 +55,14 @@ export class Model {
   readonly writes = new Map<string, ModelWrite>();
   /** The writes that changed each record, oldest first. */
   readonly changesByEntityId = new Map<string, ModelWrite[]>();
-  private readonly runningBalances = new Map<string, Balances>();
-  private readonly snapshots: { appliedCount: number; balances: Balances }[] = [];
-  private appliedCount = 0;
-
-  constructor(userIds: string[]) {
-    for (const userId of userIds) this.runningBalances.set(userId, {});
-  }
+  private readonly statesByEntityId = new Map<string, RecordState[]>();
+  private readonly snapshots: Snapshot[] = [];
+  current: Snapshot = {
+    appliedCount: 0,
+    sheet: new Map(),
+    claims: new Map(),
+    holderIds: new Map(),
+  };
 
   getWrite(writeId: string): ModelWrite {
     const write = this.writes.get(writeId);
@@ -66,42 +71,63 @@ export class Model {
   }
 
   applyWrite(write: ModelWrite, storedUpdatedAtMs: number): void {
-    const current = this.getVersion(write.entityId);
-    write.application = {
-      index: this.appliedCount++,
-      storedUpdatedAtMs,
-      overpaidCents: this.getOverpaidCents(write),
-    };
-    // A deleted or voided record is never restored.
-    if (current === null) return;
-
-    for (const [userId, balances] of this.runningBalances) {
-      addDebts(balances, userId, current?.debts ?? [], -1);
-      addDebts(balances, userId, write.version?.debts ?? [], 1);
+    const { entityId } = write;
+    const { appliedCount: index, claims } = this.current;
+    const currentVersion = this.getVersion(entityId);
+    write.application = { index, overpaidCents: this.getOverpaidCents(write) };
+    if (currentVersion !== null) {
+      this.setVersion(entityId, applyIntent(currentVersion, write, claims), storedUpdatedAtMs);
+      this.changesByEntityId.set(entityId, [...this.listChanges(entityId), write]);
     }
-    this.changesByEntityId.set(write.entityId, [...this.listChanges(write.entityId), write]);
+    if (currentVersion === undefined) {
+      for (const userId of listNewViewerIds(write)) this.setVisibility(userId, entityId, true);
+    }
+    this.finishChange();
+  }
+
+  applyMembership(groupId: string, userId: string, isMember: boolean): void {
+    this.setVisibility(userId, groupId, isMember);
+    this.finishChange();
+  }
+
+  applyClaim(guestId: string, claimantId: string): void {
+    const claim = new Map([[guestId, claimantId]]);
+    for (const entityId of this.statesByEntityId.keys()) {
+      const { version, updatedAtMs = 0 } = this.findState(entityId) ?? {};
+      if (!version?.userIds.includes(guestId)) continue;
+      this.setVersion(entityId, applyClaims(version, claim), updatedAtMs);
+    }
+    this.current = { ...this.current, claims: new Map([...this.current.claims, ...claim]) };
+    this.finishChange();
+  }
+
+  isMember(groupId: string, userId: string): boolean {
+    return this.current.holderIds.get(userId)?.includes(groupId) ?? false;
   }
 
   listChanges(entityId: string): ModelWrite[] {
     return this.changesByEntityId.get(entityId) ?? [];
   }
 
-  /** The record's last change among the first `appliedCount` writes. */
-  findLastChange(entityId: string, appliedCount = this.appliedCount): ModelWrite | undefined {
+  /** The record's last write among the first `appliedCount` changes. */
+  findLastChange(entityId: string, appliedCount = Infinity): ModelWrite | undefined {
     return this.listChanges(entityId).findLast((write) => isAppliedBefore(write, appliedCount));
   }
 
-  /** Undefined if the record does not exist. */
-  getVersion(entityId: string): Version | undefined {
-    return this.findLastChange(entityId)?.version;
+  /** The record after the first `appliedCount` changes. Undefined if it did not exist. */
+  findState(entityId: string, appliedCount = Infinity): RecordState | undefined {
+    return this.statesByEntityId.get(entityId)?.findLast(({ index }) => index < appliedCount);
   }
 
-  /** The last change of each record that is neither deleted nor voided. */
+  getVersion(entityId: string): Version | null | undefined {
+    return this.findState(entityId)?.version;
+  }
+
+  /** The last write of each record that is neither deleted nor voided. */
   listLiveRecords(): ModelWrite[] {
-    return [...this.changesByEntityId.values()].flatMap((changes) => {
-      const lastChange = changes.at(-1);
-      return lastChange?.version ? [lastChange] : [];
-    });
+    return [...this.changesByEntityId].flatMap(([entityId, changes]) =>
+      this.getVersion(entityId) ? changes.slice(-1) : [],
+    );
   }
 
   /** True when a guest with the id `guestId` has had the name `label`. */
@@ -111,38 +137,68 @@ export class Model {
     );
   }
 
-  /** What `fromUser` owes `toUser` now. At least one of them has an account. */
-  getOwedCents({ fromUser, toUser, currency }: Payment): number {
-    const payeeBalances = this.runningBalances.get(toUser);
-    if (payeeBalances) return payeeBalances[`${fromUser} ${currency}`] ?? 0;
-    return -(this.runningBalances.get(fromUser)?.[`${toUser} ${currency}`] ?? 0);
+  /** `payment` with each claimed guest replaced by their claimant. */
+  resolvePayment(payment: Payment): Payment {
+    const resolveId = (id: string) => this.current.claims.get(id) ?? id;
+    return { ...payment, fromUser: resolveId(payment.fromUser), toUser: resolveId(payment.toUser) };
   }
 
-  /** The part of a payment that exceeds the current debt. Zero for any other write. */
+  /** True when `write` is a payment between the same users as `payment`, in the same ledger. */
+  isPaymentOfSameBalance({ intent }: ModelWrite, payment: Payment): boolean {
+    if (intent.type !== 'payment') return false;
+    const [a, b] = [intent.payment, payment].map((item) => {
+      const { fromUser, toUser, currency, groupId } = this.resolvePayment(item);
+      return [...[fromUser, toUser].sort(), currency, groupId].join();
+    });
+    return a === b;
+  }
+
+  /** What `fromUser` owes `toUser` now, outside groups. */
+  getOwedCents(payment: Payment): number {
+    const { fromUser: debtorId, toUser: creditorId, currency } = this.resolvePayment(payment);
+    return getOwedCents(this.current.sheet, { debtorId, creditorId, currency });
+  }
+
+  /** The part of a payment outside a group that exceeds the debt. Zero for any other write. */
   getOverpaidCents({ intent }: ModelWrite): number {
-    if (intent.type !== 'payment') return 0;
+    if (intent.type !== 'payment' || intent.payment.groupId) return 0;
     const owedCents = Math.max(0, this.getOwedCents(intent.payment));
     return Math.max(0, intent.payment.amountCents - owedCents);
   }
 
-  /** Recomputes the user's balances from the final version of every record. */
-  calculateBalances(userId: string): Balances {
-    const balances: Balances = {};
-    for (const { version } of this.listLiveRecords()) {
-      addDebts(balances, userId, version?.debts ?? [], 1);
-    }
-    return balances;
+  /** Recomputes every balance from the final version of every record. */
+  calculateSheet(): BalanceSheet {
+    const versions = [...this.statesByEntityId.keys()].map((id) => this.getVersion(id));
+    return addDebts(new Map(), versions.flatMap(listCountedDebts), 1);
   }
 
-  /** Stores the user's current balances, and returns the index for `getSnapshot`. */
-  takeSnapshot(userId: string): number {
-    const balances = { ...this.runningBalances.get(userId) };
-    return this.snapshots.push({ appliedCount: this.appliedCount, balances }) - 1;
+  /** Stores the current state, and returns the index for `getSnapshot`. */
+  takeSnapshot(): number {
+    return this.snapshots.push(this.current) - 1;
   }
 
-  getSnapshot(index: number) {
+  getSnapshot(index: number): Snapshot {
     const snapshot = this.snapshots[index];
     if (!snapshot) throw new Error(`No snapshot has index ${index}`);
     return snapshot;
+  }
+
+  private setVersion(entityId: string, version: Version | null, updatedAtMs: number): void {
+    const { sheet, appliedCount: index } = this.current;
+    const sheetWithout = addDebts(sheet, listCountedDebts(this.getVersion(entityId)), -1);
+    this.current = { ...this.current, sheet: addDebts(sheetWithout, listCountedDebts(version), 1) };
+    const states = this.statesByEntityId.get(entityId) ?? [];
+    this.statesByEntityId.set(entityId, [...states, { index, version, updatedAtMs }]);
+  }
+
+  private setVisibility(userId: string, holderId: string, isVisible: boolean): void {
+    const holderIds = new Map(this.current.holderIds);
+    const otherIds = holderIds.get(userId)?.filter((id) => id !== holderId) ?? [];
+    holderIds.set(userId, isVisible ? [...otherIds, holderId] : otherIds);
+    this.current = { ...this.current, holderIds };
+  }
+
+  private finishChange(): void {
+    this.current = { ...this.current, appliedCount: this.current.appliedCount + 1 };
   }
 }

@@ -2,10 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Account } from '@/lib/session/account';
 import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
 import { calculateExpectedBalances } from './expectedBalances';
-import { buildVersion, replaceGuest, type Intent } from './intent';
-import { isAppliedBefore, isPaymentOfSameBalance, type Model, type ModelWrite } from './model';
-import { getSnapshotIndex, listShownEntries, listShownWrites, toBalances } from './phoneViews';
+import { isRemoval, replaceGuest, type Intent } from './intent';
+import { isAppliedBefore, type Model, type ModelWrite } from './model';
+import { getShownLedger, getSnapshotIndex, listShownWrites, toBalances } from './phoneViews';
 import type { RunReport } from './runReport';
+import { buildVersion } from './version';
 
 export interface UserAction {
   /** The record that the action concerns. A create has none yet. */
@@ -14,8 +15,9 @@ export interface UserAction {
   intent?: Intent;
 }
 
-/** The users that a queued trip or payment names. */
-function listNamedUserIds({ payload: { entity } }: TrackedWrite): string[] {
+/** The users that a trip, an expense or a payment names. */
+function listNamedUserIds(entity: TrackedWrite['payload']['entity']): string[] {
+  if ('shares' in entity) return [entity.payerId, ...entity.shares.map(({ userId }) => userId)];
   if ('participants' in entity) return entity.participants.map(({ userId }) => userId);
   return 'fromUser' in entity ? [entity.fromUser, entity.toUser] : [];
 }
@@ -76,12 +78,13 @@ export class PhoneAuditor {
     const intent = this.action?.intent;
     if (!intent) return this.addViolation(`${kind} ${id} entered the queue without a user action`);
     const earlierPayments = this.listModelWrites('pending').filter(
-      (write) => intent.type === 'payment' && isPaymentOfSameBalance(write, intent.payment),
+      (write) =>
+        intent.type === 'payment' && this.model.isPaymentOfSameBalance(write, intent.payment),
     );
     this.runReport.incrementCount(`write.${kind}`);
     this.model.writes.set(id, {
       intent,
-      version: buildVersion(intent),
+      version: buildVersion(intent, userId),
       entityId: entity.id,
       userId,
       phoneName: this.phoneName,
@@ -99,7 +102,7 @@ export class PhoneAuditor {
   private followGuestMerge(queuedWrite: TrackedWrite): void {
     const write = this.model.getWrite(queuedWrite.id);
     const expectedIds = write.version?.userIds ?? [];
-    const namedIds = listNamedUserIds(queuedWrite);
+    const namedIds = listNamedUserIds(queuedWrite.payload.entity);
     const duplicateId = expectedIds.find((id) => !namedIds.includes(id));
     if (!duplicateId) return;
 
@@ -112,7 +115,7 @@ export class PhoneAuditor {
       return this.addViolation(`write ${queuedWrite.id} no longer names user ${duplicateId}`);
     }
     write.intent = replaceGuest(write.intent, duplicateId, guestId);
-    write.version = buildVersion(write.intent);
+    write.version = buildVersion(write.intent, write.userId);
     write.isMovedToGuest = true;
     this.runReport.incrementCount('phone.writeMovedToGuest');
   }
@@ -121,8 +124,8 @@ export class PhoneAuditor {
     if (this.action?.entityId === write.entityId) {
       if (state !== 'pending') return 'afterRefusal';
       const { intent } = this.action;
-      const isRemoval = intent && buildVersion(intent) === null;
-      if (isRemoval && this.model.getVersion(write.entityId) === undefined) return 'beforeSending';
+      const isUnstored = this.model.getVersion(write.entityId) === undefined;
+      if (intent && isRemoval(intent) && isUnstored) return 'beforeSending';
     }
     const isNamed = this.listModelWrites().some(({ version }) =>
       version?.userIds.includes(write.entityId),
@@ -139,28 +142,28 @@ export class PhoneAuditor {
       this.latestPrunedIndex = Math.max(this.latestPrunedIndex, write.application.index);
       return;
     }
-    const isAlreadyDeleted = write.version === null && write.refusalCode === 'not_found';
+    const isAlreadyDeleted = isRemoval(write.intent) && write.refusalCode === 'not_found';
     if (isAlreadyDeleted) return;
     write.withdrawal = this.findWithdrawal(write, queuedWrite);
     if (!write.withdrawal) this.addViolation(`unapplied ${kind} ${id} left as ${status}`);
   }
 
-  /** A write is held only behind a stopped write to its record, or a refused guest that it names. */
+  /** A write is held only behind a stopped write to its record, or a refused guest or group that it names. */
   private checkState({ id, kind, sequence, state, payload }: TrackedWrite): void {
     const { entityId, version, refusalCode } = this.model.getWrite(id);
     if (state === 'failed') {
       if (!refusalCode) this.addViolation(`${kind} ${id} is shown as failed without a refusal`);
       return;
     }
-    const previousParticipants = 'previous' in payload ? payload.previous.participants : [];
-    const userIds = [...(version?.userIds ?? []), ...previousParticipants.map((p) => p.userId)];
-    if ('counterparty' in payload) userIds.push(payload.counterparty.user.id);
+    const versions = 'previous' in payload ? [payload.entity, payload.previous] : [payload.entity];
+    const groupId = 'groupId' in payload.entity ? payload.entity.groupId : version?.groupId;
+    const namedIds = [...versions.flatMap(listNamedUserIds), groupId];
     const isHeld = this.queuedWrites.some((other) =>
       other.payload.entity.id === entityId
         ? other.sequence < sequence && other.state !== 'pending'
-        : other.kind === 'guest.create' &&
+        : ['guest.create', 'group.create'].includes(other.kind) &&
           other.state === 'failed' &&
-          userIds.includes(other.payload.entity.id),
+          namedIds.includes(other.payload.entity.id),
     );
     if (isHeld !== (state === 'blocked')) {
       this.addViolation(`${kind} ${id} is ${state}, expected ${isHeld ? 'blocked' : 'pending'}`);
@@ -179,7 +182,7 @@ export class PhoneAuditor {
     }
     const writes = this.listModelWrites('pending');
     const expected = calculateExpectedBalances(this.model, account.userId, snapshotIndex, writes);
-    const actual = toBalances(listShownEntries(account));
+    const actual = toBalances(getShownLedger(account), account.userId);
     this.runReport.incrementCount('check.shownLedger');
     for (const { id, kind, state } of this.queuedWrites) {
       const isConflict = state === 'pending' && this.hasConflict(this.model.getWrite(id));

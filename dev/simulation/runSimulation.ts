@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pLimit from 'p-limit';
 import { createApiProcess } from '../resilience/apiProcess';
 import { addFriendship, createUser, signInAgain } from '../resilience/users';
 import { dropDatabase, prepareDatabase } from '../stack/database';
@@ -8,6 +9,7 @@ import { FaultyNetwork } from './faultyNetwork';
 import {
   checkBalances,
   checkComparisonCount,
+  checkShownGroupEntries,
   checkShownTrips,
   checkStoredRecords,
   checkWriteOutcomes,
@@ -41,8 +43,9 @@ async function startPhones(apiUrl: string, random: Random, runReport: RunReport)
   for (const friend of [bea, dee]) await addFriendship(cal, friend);
 
   const users = [ace, await signInAgain(apiUrl, ace), bea, cal, dee];
-  const model = new Model(users.map(({ userId }) => userId));
-  const apiLink = createApiLink(model, runReport);
+  const model = new Model();
+  const runExclusively = pLimit(1);
+  const apiLink = createApiLink(model, runReport, runExclusively);
   const phones = await Promise.all(
     users.map(({ userId, token, displayName }, index) => {
       const networkRandom = createRandom(random.drawInteger(0, 2 ** 31 - 1));
@@ -58,7 +61,7 @@ async function startPhones(apiUrl: string, random: Random, runReport: RunReport)
       });
     }),
   );
-  return { phones, model };
+  return { phones, model, runExclusively };
 }
 
 async function injectPhoneFaults(phone: Phone, random: Random, runReport: RunReport) {
@@ -111,7 +114,7 @@ async function drainQueues(phones: Phone[]) {
 async function simulateUsers(apiUrl: string, databaseUrl: string, options: SimulationOptions) {
   const random = createRandom(options.seed);
   const runReport = new RunReport();
-  const { phones, model } = await startPhones(apiUrl, random, runReport);
+  const { phones, model, runExclusively } = await startPhones(apiUrl, random, runReport);
   for (const { network } of phones) network.hasFaults = true;
 
   try {
@@ -120,7 +123,8 @@ async function simulateUsers(apiUrl: string, databaseUrl: string, options: Simul
       await injectPhoneFaults(phone, random, runReport);
       const account = phone.getAccount();
       const label = `v${index}`;
-      await performRandomOperation({ phone, account, phones, model, random, runReport, label });
+      const context = { phone, account, phones, model, random, runReport, runExclusively, label };
+      await performRandomOperation(context);
       if (random.drawBoolean(0.15)) {
         await advanceSyncs(phone, phones, random);
         phone = random.pickItem(phones);
@@ -134,6 +138,7 @@ async function simulateUsers(apiUrl: string, databaseUrl: string, options: Simul
     for (const phone of phones) {
       await checkBalances(phone, model, runReport);
       checkShownTrips(phone, model, runReport);
+      checkShownGroupEntries(phone, model, runReport);
     }
     checkComparisonCount(options.operationCount, runReport);
     return runReport;

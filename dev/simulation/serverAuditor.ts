@@ -1,5 +1,7 @@
-import { isAppliedBefore, isPaymentOfSameBalance, type Model, type ModelWrite } from './model';
+import { addDebts } from './balances';
+import { isAppliedBefore, type Model, type ModelWrite } from './model';
 import type { RunReport } from './runReport';
+import { applyIntent, listCountedDebts } from './version';
 
 /** Checks each answer of the API to a write against the model, and records it there. */
 export class ServerAuditor {
@@ -33,7 +35,9 @@ export class ServerAuditor {
     const { intent, refusalCode, withdrawal, seenCount } = write;
     if (refusalCode) return `it had been refused with ${refusalCode}`;
     if (withdrawal) return `it had left the queue (${withdrawal})`;
-    if (this.isStale(write)) return 'the stored trip is newer';
+    if (this.isStale(write)) return 'the stored record is newer';
+    if (this.findNonMemberId(write)) return 'a user is not in its group';
+    if (this.movesFormerMemberNet(write)) return 'it moves the net of a former member';
     if (this.isDuplicateGuest(write)) return 'a guest has the same name';
     if (intent.type !== 'payment') return null;
     if (this.isOverpayment(write) && !intent.isConfirmed) return 'it exceeds the balance';
@@ -50,9 +54,14 @@ export class ServerAuditor {
       case 'stale_edit':
         return this.isStale(write);
       case 'trip_deleted':
+      case 'expense_deleted':
         return this.model.getVersion(entityId) === null;
       case 'not_found':
-        return !this.model.getVersion(entityId);
+        return !this.isReachable(write);
+      case 'not_group_member':
+        return this.findNonMemberId(write) !== undefined;
+      case 'former_member_net_change':
+        return this.movesFormerMemberNet(write);
       case 'duplicate_guest_name':
         return this.isDuplicateGuest(write);
       case 'overpayment':
@@ -70,8 +79,61 @@ export class ServerAuditor {
   }
 
   private isStale({ intent, entityId, updatedAtMs }: ModelWrite): boolean {
-    const stored = this.model.findLastChange(entityId)?.application;
-    return intent.type === 'trip' && updatedAtMs < (stored?.storedUpdatedAtMs ?? 0);
+    const isEdit = intent.type === 'trip' || intent.type === 'expense';
+    return isEdit && updatedAtMs < (this.model.findState(entityId)?.updatedAtMs ?? 0);
+  }
+
+  /** The groups that the record is in, before the write or after it. */
+  private listGroupIds({ entityId, version }: ModelWrite): string[] {
+    return [this.model.getVersion(entityId), version].flatMap((item) => item?.groupId ?? []);
+  }
+
+  /** False when the record, a group or a guest that the write needs is gone, or closed to its user. */
+  private isReachable(write: ModelWrite): boolean {
+    const { intent, entityId, userId } = write;
+    const current = this.model.getVersion(entityId);
+    if (!current || this.model.current.claims.has(entityId)) return false;
+    if (intent.type === 'decline' && !current.userIds.includes(userId)) return false;
+    return this.listGroupIds(write).every((groupId) => this.model.isMember(groupId, userId));
+  }
+
+  private isInGroup(groupId: string, id: string): boolean {
+    const userId = this.model.current.claims.get(id) ?? id;
+    return (
+      this.model.isMember(groupId, userId) || this.model.getVersion(userId)?.groupId === groupId
+    );
+  }
+
+  /** The writer, or a user whom the write adds to a record in a group, who is not in that group. */
+  private findNonMemberId(write: ModelWrite): string | undefined {
+    const { entityId, userId, version } = write;
+    const current = this.model.getVersion(entityId);
+    if (current === null) return undefined;
+    if (this.listGroupIds(write).some((id) => !this.model.isMember(id, userId))) return userId;
+    const groupId = version?.groupId;
+    if (!groupId) return undefined;
+    const retainedIds = current?.groupId === groupId ? current.userIds : [];
+    return version.userIds.find(
+      (id) =>
+        !retainedIds.includes(this.model.current.claims.get(id) ?? id) &&
+        !this.isInGroup(groupId, id),
+    );
+  }
+
+  private movesFormerMemberNet(write: ModelWrite): boolean {
+    if (write.intent.type === 'decline') return false;
+    const before = this.model.getVersion(write.entityId);
+    const after = applyIntent(before, write, this.model.current.claims);
+    const change = addDebts(
+      addDebts(new Map(), listCountedDebts(before), -1),
+      listCountedDebts(after),
+      1,
+    );
+    return this.listGroupIds(write).some((groupId) =>
+      Object.keys(change.get(groupId) ?? {}).some(
+        (key) => !this.isInGroup(groupId, key.split(' ')[0] ?? ''),
+      ),
+    );
   }
 
   private isOverpayment(write: ModelWrite): boolean {
@@ -86,11 +148,12 @@ export class ServerAuditor {
     return intent.payment.toUser === userId && payeeDebtCents < application.overpaidCents;
   }
 
-  /** Only one account has two phones, so equal names always have the same owner. */
+  /** Each name is drawn for one owner or one group. */
   private isDuplicateGuest({ intent, entityId }: ModelWrite): boolean {
     if (intent.type !== 'guest' || this.model.getVersion(entityId)) return false;
     return this.model
       .listLiveRecords()
+      .filter((record) => !this.model.current.claims.has(record.entityId))
       .some((record) => record.intent.type === 'guest' && record.intent.label === intent.label);
   }
 
@@ -99,7 +162,7 @@ export class ServerAuditor {
     if (intent.type !== 'payment') return [];
     return this.model
       .listLiveRecords()
-      .filter((record) => isPaymentOfSameBalance(record, intent.payment))
+      .filter((record) => this.model.isPaymentOfSameBalance(record, intent.payment))
       .filter((record) => !isAppliedBefore(record, seenCount));
   }
 }

@@ -28,6 +28,10 @@ test.each([
   'outcome.withdrawn.afterRefusal',
   'outcome.withdrawn.beforeSending',
   'server.replay',
+  'write.expense.create',
+  'write.trip.decline',
+  'online.claim',
+  'check.shownGroupEntry',
   'server.repeatedRefusal',
 ])('the run includes %s', (name) => {
   expect(counts[name]).toBeGreaterThan(0);

@@ -1,3 +1,4 @@
+import type { Limit } from 'p-limit';
 import type { Account } from '@/lib/session/account';
 import type { Model } from '../model';
 import type { Phone } from '../phone';
@@ -12,6 +13,8 @@ export interface OperationContext {
   model: Model;
   random: Random;
   runReport: RunReport;
+  /** Runs a task between two requests, so that the model knows its position in the server's order. */
+  runExclusively: Limit;
   /** Unique to the operation. It names the version that the operation writes. */
   label: string;
 }

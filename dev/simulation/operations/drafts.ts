@@ -1,11 +1,20 @@
 import type { CurrencyCode } from '@pitsplit/shared';
+import type { KnownUser } from '@/lib/api/generated';
+import type { StoredGroup } from '@/lib/sync/records';
+import type { ExpenseDraft } from '@/lib/sync/resources/expenses';
 import type { VehicleDraft } from '@/lib/sync/resources/vehicles';
 import type { DraftParticipant, TripDraft } from '@/lib/trips/buildTrip';
-import { listShownEntries, listShownRoutes, listShownVehicles } from '../phoneViews';
+import {
+  listShownEntries,
+  listShownGroups,
+  listShownRoutes,
+  listShownVehicles,
+} from '../phoneViews';
+import { calculateReferenceTotal } from '../referenceSplit';
 import type { OperationContext } from './context';
 
 const HOUR_MS = 3_600_000;
-const CURRENCIES: CurrencyCode[] = ['USD', 'USD', 'EUR', 'CAD', 'JPY'];
+export const CURRENCIES: CurrencyCode[] = ['USD', 'USD', 'EUR', 'KWD', 'JPY'];
 const ENGINES = [
   { fuelType: 'gasoline', efficiencyUnit: 'L/100km' },
   { fuelType: 'gasoline', efficiencyUnit: 'MPG' },
@@ -23,6 +32,8 @@ export const EMPTY_PATH = {
   destLat: null,
   destLng: null,
   polyline: null,
+  stops: [],
+  legDistancesKm: null,
 };
 
 export function drawVehicleDraft({ random, label }: OperationContext): VehicleDraft {
@@ -36,11 +47,10 @@ export function drawVehicleDraft({ random, label }: OperationContext): VehicleDr
 }
 
 /** With a low probability it includes a user who is not a friend, which the server refuses. */
-function drawParticipants(
+function drawPairUsers(
   { account, random }: OperationContext,
-  isReturn: boolean,
   requiredUserId?: string,
-) {
+): KnownUser[] {
   const entries = listShownEntries(account);
   const taggableEntries = entries.filter((entry) => entry.isFriend || entry.isOwnGuest);
   const candidates = random.drawBoolean(0.05) ? entries : taggableEntries;
@@ -49,22 +59,46 @@ function drawParticipants(
     random.pickItem(random.drawBoolean(0.5) ? candidates : accounts),
   );
   others.push(...entries.filter(({ user }) => user.id === requiredUserId));
-  const users = [
-    { user: { id: account.userId, displayName: 'Me' }, kind: 'account' as const },
-    ...new Set(others),
+  return [
+    { id: account.userId, displayName: 'Me', kind: 'account' },
+    ...[...new Set(others)].map(({ user, kind }) => ({ ...user, kind })),
   ];
-  const driver = random.pickItem(users.filter(({ kind }) => kind === 'account'));
+}
 
-  return users.map(({ user, kind }): DraftParticipant => {
-    const isDriver = user === driver.user || (kind === 'account' && random.drawBoolean(0.2));
-    const isOneWay = isReturn && !isDriver && random.drawBoolean(0.25);
-    return { userId: user.id, displayName: user.displayName, kind, isDriver, isOneWay };
+export function listMembers({ members }: StoredGroup): KnownUser[] {
+  return members.filter(({ isFormer }) => !isFormer).map(({ user, kind }) => ({ ...user, kind }));
+}
+
+/** The writer need not be among them. */
+function drawMembers({ random }: OperationContext, group: StoredGroup, requiredUserId?: string) {
+  const members = listMembers(group);
+  const drawn = Array.from({ length: random.drawInteger(1, 6) }, () => random.pickItem(members));
+  return [...new Set([...drawn, ...members.filter(({ id }) => id === requiredUserId)])];
+}
+
+function drawParticipants(
+  { random }: OperationContext,
+  users: KnownUser[],
+  { isReturn, oneWayKm }: { isReturn: boolean; oneWayKm: number },
+): DraftParticipant[] {
+  const [driver, sharer] = [random.pickItem(users), random.pickItem(users)];
+  return users.map((user) => {
+    const isDriver = user === driver || random.drawBoolean(0.15);
+    const isPartWay = !isDriver && random.drawBoolean(0.2);
+    return {
+      userId: user.id,
+      displayName: user.displayName,
+      kind: user.kind,
+      isDriver,
+      isOneWay: isReturn && !isDriver && !isPartWay && random.drawBoolean(0.25),
+      riddenKm: isPartWay ? random.drawInteger(100, Math.round(oneWayKm * 1000)) / 1000 : null,
+      shareCount: random.drawBoolean(0.2) ? random.drawInteger(user === sharer ? 1 : 0, 5) : 1,
+    };
   });
 }
 
-function drawCostOptions({ random }: OperationContext, participants: DraftParticipant[]) {
-  const accountIds = participants.filter(({ kind }) => kind === 'account').map((p) => p.userId);
-  const drawPayerId = () => random.pickItem(accountIds);
+function drawCostOptions({ random }: OperationContext, users: KnownUser[]) {
+  const drawPayerId = () => random.pickItem(users).id;
   const extraCostCount = random.drawBoolean(0.3) ? random.drawInteger(1, 3) : 0;
   return {
     payerIds: random.drawBoolean(0.25) ? [...new Set([drawPayerId(), drawPayerId()])] : null,
@@ -79,29 +113,80 @@ function drawCostOptions({ random }: OperationContext, participants: DraftPartic
   };
 }
 
-export function drawTripDraft(context: OperationContext, requiredUserId?: string): TripDraft {
-  const { account, random, label } = context;
-  const vehicle = random.pickItem([...listShownVehicles(account), null]);
-  const route = random.pickItem([...listShownRoutes(account), null]);
-  const isReturn = random.drawBoolean(0.5);
-  const participants = drawParticipants(context, isReturn, requiredUserId);
-  const currency = random.pickItem(CURRENCIES);
+/** Independent of the phone's clock, so that each new entry is among the cached ones. */
+function drawEntryTime({ random }: OperationContext): string {
   // The server refuses a date this far ahead, which gives the user a failed write to fix.
   const offsetMs = random.drawBoolean(0.03) ? 72 * HOUR_MS : 0;
+  return `${new Date(Date.now() + offsetMs).toISOString().slice(0, 19)}+00:00`;
+}
 
-  return {
-    ...EMPTY_PATH,
-    ...drawCostOptions(context, participants),
-    destLabel: label,
+function drawCurrency({ random }: OperationContext, group: StoredGroup | undefined): CurrencyCode {
+  return group && random.drawBoolean(0.6) ? group.currency : random.pickItem(CURRENCIES);
+}
+
+export function pickGroup({ account, random }: OperationContext): StoredGroup | undefined {
+  const groups = listShownGroups(account);
+  return groups.length > 0 ? random.pickItem(groups) : undefined;
+}
+
+interface TripOptions {
+  /** Null is outside any group. By default a third of the trips are in one. */
+  group?: StoredGroup | null;
+  requiredUserId?: string;
+}
+
+export function drawTripDraft(context: OperationContext, options: TripOptions = {}): TripDraft {
+  const { account, random, label } = context;
+  const { group = random.drawBoolean(0.35) ? pickGroup(context) : null, requiredUserId } = options;
+  const vehicle = random.pickItem([...listShownVehicles(account), null]);
+  const route = random.pickItem([...listShownRoutes(account), null]);
+  const users = group
+    ? drawMembers(context, group, requiredUserId)
+    : drawPairUsers(context, requiredUserId);
+  const currency = drawCurrency(context, group ?? undefined);
+  const distance = {
     oneWayKm: route?.distanceKm ?? random.drawInteger(100, 400_000) / 1000,
-    isReturn,
+    isReturn: random.drawBoolean(0.5),
+  };
+
+  const draft: TripDraft = {
+    ...EMPTY_PATH,
+    ...distance,
+    ...drawCostOptions(context, users),
+    groupId: group?.id ?? null,
+    destLabel: label,
     vehicleId: vehicle?.id ?? null,
     vehicleSnapshot: vehicle ?? drawVehicleDraft(context),
     routeId: route?.id ?? null,
-    price: random.drawInteger(200, 4000) / (currency === 'JPY' ? 10 : 1000),
+    price: random.drawInteger(2000, 40_000) / (currency === 'JPY' ? 100 : 10_000),
     currency,
-    // Independent of the phone's clock, so that each new trip is among the cached ones.
-    tripAt: `${new Date(Date.now() + offsetMs).toISOString().slice(0, 19)}+00:00`,
-    participants,
+    tripAt: drawEntryTime(context),
+    participants: drawParticipants(context, users, distance),
+    ...(group?.fuelSource === 'receipts' && { price: null, fuelCostOverrideCents: null }),
+  };
+  const isConverted = group && group.currency !== currency && calculateReferenceTotal(draft) > 0;
+  return { ...draft, convertedTotalCents: isConverted ? random.drawInteger(1, 30_000) : null };
+}
+
+export function drawExpenseDraft(context: OperationContext, group: StoredGroup): ExpenseDraft {
+  const { random, label } = context;
+  const currency = drawCurrency(context, group);
+  const sign = random.drawBoolean(0.15) ? -1 : 1;
+  const maxWeight = random.pickItem([1, 5, 900_000]);
+  const users = listMembers(group);
+  return {
+    groupId: group.id,
+    kind: group.fuelSource === 'receipts' ? random.pickItem(['fuel', 'ferry'] as const) : 'toll',
+    title: label,
+    amountCents: sign * random.drawInteger(1, 30_000),
+    currency,
+    convertedTotalCents: currency === group.currency ? null : sign * random.drawInteger(1, 30_000),
+    payerId: random.pickItem(users).id,
+    shares: drawMembers(context, group).map(({ id }) => ({
+      userId: id,
+      weight: random.drawInteger(1, maxWeight),
+    })),
+    spentAt: drawEntryTime(context),
+    users,
   };
 }

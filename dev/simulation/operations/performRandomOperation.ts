@@ -1,15 +1,26 @@
 import type { Operation, OperationContext } from './context';
 import { changeRoute, changeVehicle } from './garageOperations';
+import {
+  addExpense,
+  addGroup,
+  changeRecentExpense,
+  declineRecentExpense,
+  makeSuggestedPayment,
+  voidGroupPayment,
+} from './groupOperations';
 import { addGuestOnBothPhones, changeGuest } from './guestOperations';
+import { inviteToGroup, settleAndLeaveGroup, shareGuestClaim } from './membershipOperations';
 import { discardFailedWrite, fixFailedWrite, retryFailedWrite } from './resolutionOperations';
 import {
   settleBalance,
+  settleGuestBalance,
   settleOnBothSides,
   voidPaymentOnBothPhones,
   voidRecentPayment,
 } from './settlementOperations';
 import {
   changeTripOnBothPhones,
+  declineRecentTrip,
   deleteRecentTrip,
   editRecentTrip,
   logTrip,
@@ -30,6 +41,17 @@ const OPERATIONS = {
   changeRoute,
   changeGuest,
   addGuestOnBothPhones,
+  addGroup,
+  addExpense,
+  changeRecentExpense,
+  declineRecentExpense,
+  makeSuggestedPayment,
+  voidGroupPayment,
+  declineRecentTrip,
+  settleGuestBalance,
+  inviteToGroup,
+  settleAndLeaveGroup,
+  shareGuestClaim,
   fixFailedWrite,
   retryFailedWrite,
   discardFailedWrite,
@@ -47,8 +69,19 @@ const OPERATION_WEIGHTS: Record<keyof typeof OPERATIONS, number> = {
   voidPaymentOnBothPhones: 3,
   changeVehicle: 4,
   changeRoute: 4,
-  changeGuest: 2,
+  changeGuest: 4,
   addGuestOnBothPhones: 3,
+  addGroup: 4,
+  addExpense: 12,
+  changeRecentExpense: 8,
+  declineRecentExpense: 4,
+  makeSuggestedPayment: 7,
+  voidGroupPayment: 3,
+  declineRecentTrip: 6,
+  settleGuestBalance: 3,
+  inviteToGroup: 4,
+  settleAndLeaveGroup: 3,
+  shareGuestClaim: 3,
   fixFailedWrite: 20,
   retryFailedWrite: 6,
   discardFailedWrite: 16,

@@ -2,6 +2,7 @@ import { findResolution } from '@/lib/sync/findResolution';
 import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
 import { getShownLedger, listShownWrites } from '../phoneViews';
 import type { Operation, OperationContext } from './context';
+import { editExpense, listActiveExpenses } from './groupOperations';
 import { changeGuestName } from './guestOperations';
 import { editTrip, listEditableTrips } from './tripOperations';
 
@@ -25,11 +26,14 @@ function defineResolution(
 export const fixFailedWrite = defineResolution((context, write, { fixes }) => {
   if (fixes.length === 0) return null;
   const fix = context.random.pickItem(fixes);
-  const { entityId, intent } = context.model.getWrite(write.id);
-  if (fix.kind === 'renameGuest') return changeGuestName(context, entityId);
+  const { entityId, intent, version } = context.model.getWrite(write.id);
+  if (fix.kind === 'renameGuest')
+    return changeGuestName(context, entityId, version?.groupId ?? undefined);
   if (fix.kind === 'navigate') {
     const trip = listEditableTrips(context).find(({ id }) => id === entityId);
-    return trip ? editTrip(context, trip) : null;
+    if (trip) return editTrip(context, trip);
+    const expense = listActiveExpenses(context).find(({ id }) => id === entityId);
+    return expense ? editExpense(context, expense) : null;
   }
 
   if (intent.type !== 'payment') throw new Error(`${write.kind} offers the fix "${fix.label}"`);

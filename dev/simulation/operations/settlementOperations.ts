@@ -1,5 +1,9 @@
 import type { CurrencyCode } from '@pitsplit/shared';
-import { recordSettlement, voidSettlement } from '@/lib/sync/resources/settlements';
+import {
+  recordGuestPayment,
+  recordSettlement,
+  voidSettlement,
+} from '@/lib/sync/resources/settlements';
 import type { Payment } from '../intent';
 import { listShownEntries, listShownSettlements } from '../phoneViews';
 import { continueOnPhone, findSecondPhone, type Operation, type OperationContext } from './context';
@@ -43,6 +47,22 @@ export const settleBalance: Operation = (context) => {
   return payment && recordPayment(context, payment);
 };
 
+export const settleGuestBalance: Operation = ({ phone, account, random }) => {
+  const balances = listShownEntries(account).flatMap((guest) =>
+    guest.guestBalances.flatMap(({ user, balances }) =>
+      balances.map((balance) => ({ ...balance, guest, otherId: user.id })),
+    ),
+  );
+  if (balances.length === 0) return null;
+  const { guest, otherId, currency, netCents } = random.pickItem(balances);
+  const [fromUser, toUser] = netCents > 0 ? [otherId, guest.user.id] : [guest.user.id, otherId];
+  const amountCents = random.drawInteger(1, Math.abs(netCents));
+  const payment = { fromUser, toUser, currency, amountCents };
+  return phone.performAction({ intent: { type: 'payment', payment, isConfirmed: false } }, () =>
+    recordGuestPayment(account, guest, otherId, payment),
+  );
+};
+
 export const settleOnBothSides: Operation = (context) => {
   const { phones, account } = context;
   const otherPhone = context.random.pickItem(
@@ -59,7 +79,7 @@ export const settleOnBothSides: Operation = (context) => {
 
 function listVoidablePayments({ account }: OperationContext) {
   return listShownEntries(account).flatMap((entry) =>
-    listShownSettlements(account, entry.user.id)
+    listShownSettlements(account, entry)
       .filter(({ voidedAt }) => !voidedAt)
       .slice(0, VOIDED_PAYMENT_WINDOW)
       .map((settlement) => ({ settlement, entry })),

@@ -1,7 +1,13 @@
+import { hasParticipant } from '@/lib/sync/listItems';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import type { StoredTrip } from '@/lib/sync/records';
-import { createTrip, deleteTrip, updateTrip } from '@/lib/sync/resources/trips';
-import { listShownTrips, listShownWrites } from '../phoneViews';
+import { createTrip, deleteTrip, setTripDeclined, updateTrip } from '@/lib/sync/resources/trips';
+import {
+  listShownGroupEntries,
+  listShownGroups,
+  listShownTrips,
+  listShownWrites,
+} from '../phoneViews';
 import { continueOnPhone, findSecondPhone, type Operation, type OperationContext } from './context';
 import { drawTripDraft } from './drafts';
 
@@ -10,10 +16,19 @@ const EDITED_TRIP_WINDOW = 4;
 
 type ShownTrip = Projected<StoredTrip>;
 
-export function listEditableTrips({ account }: OperationContext): ShownTrip[] {
-  return listShownTrips(account).filter(
-    (trip) => trip.creatorId === account.userId && trip.status === 'active',
-  );
+/** The active trips in History and in the timelines, except those of a group that the user has left. */
+function listActiveTrips({ account }: OperationContext): ShownTrip[] {
+  const groupIds = [null, ...listShownGroups(account).map(({ id }) => id)];
+  const otherTrips = listShownGroupEntries(account)
+    .flatMap((entry) => (entry.type === 'trip' ? entry.trip : []))
+    .filter((trip) => !hasParticipant(trip, account.userId));
+  return [...listShownTrips(account), ...otherTrips]
+    .filter((trip) => trip.status === 'active' && groupIds.includes(trip.groupId))
+    .sort((a, b) => Date.parse(b.tripAt) - Date.parse(a.tripAt));
+}
+
+export function listEditableTrips(context: OperationContext): ShownTrip[] {
+  return listActiveTrips(context).filter(({ creatorId }) => creatorId === context.account.userId);
 }
 
 function pickRecentTrip(context: OperationContext, trips = listEditableTrips(context)) {
@@ -48,6 +63,20 @@ export const editRecentTrip: Operation = (context) => {
 export const deleteRecentTrip: Operation = (context) => {
   const trip = pickRecentTrip(context);
   return trip && removeTrip(context, trip);
+};
+
+export const declineRecentTrip: Operation = (context) => {
+  const { userId } = context.account;
+  const trips = listActiveTrips(context).filter(
+    (trip) => trip.creatorId !== userId && hasParticipant(trip, userId),
+  );
+  const trip = pickRecentTrip(context, trips);
+  if (!trip) return null;
+  const isDeclined = !trip.declinedUserIds.includes(userId);
+  return context.phone.performAction(
+    { entityId: trip.id, intent: { type: 'decline', isDeclined } },
+    (account) => setTripDeclined(account, trip, isDeclined),
+  );
 };
 
 /** Both phones of one account edit or delete the same trip. */
