@@ -20,7 +20,8 @@ function buildDefaultReplies() {
     'GET /routes': { routes: [] },
     'GET /trips': { trips: [], nextCursor: null },
     'GET /trip-changes': { trips: [] },
-    'GET /notifications': { items: [], unreadCount: 0, nextCursor: null },
+    'GET /notifications': { items: [], unreadCount: 0, readId: 0, nextCursor: null },
+    'GET /blocks': { users: [] },
     'GET /badges': { badges: buildBadges() },
     'GET /leaderboard': { currency: 'USD', entries: [] },
   };

@@ -164,6 +164,7 @@ export function buildSettlement({ createdAt = new Date().toISOString(), ...overr
     fromUser: BEA.id,
     toUser: ACE.id,
     amountCents: 600,
+    overpaidCents: 0,
     currency: 'USD',
     createdBy: BEA.id,
     createdAt,

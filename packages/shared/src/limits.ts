@@ -1,4 +1,4 @@
-/** Limits that the forms and the API both enforce. Text lengths are in code points. */
+/** Limits that the forms and the API both enforce. Text lengths are in visible characters. */
 export const LIMITS = {
   displayNameLength: 16,
   nicknameLength: 24,
@@ -26,7 +26,6 @@ export const LIMITS = {
   savedRoutes: 100,
   minDistanceKm: 0.1,
   maxDistanceKm: 5000,
-  minPrice: 0.01,
   /** Upper bound of one extra cost or one receipt total, in minor units. */
   maxCostCents: 1_000_000_000,
   earliestTripYear: 2000,
@@ -37,7 +36,7 @@ export const LIMITS = {
   pageSize: 100,
 } as const;
 
-/** Decimal places of prices and efficiencies. */
+/** Decimal places of efficiencies. */
 export const RATE_DECIMALS = 3;
 
 /** Decimal places of stored distances. */

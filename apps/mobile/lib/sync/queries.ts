@@ -39,7 +39,7 @@ export const CURSOR_PAGINATION = {
  * The first page is small, because it is persisted. Later pages have the maximum size, because a
  * refetch requests the loaded pages one after another.
  */
-function getPageParameters(cursor: string | undefined) {
+export function getPageParameters(cursor: string | undefined) {
   const isFirstPage = cursor !== RESTART_CURSOR && !cursor;
   return { cursor: cursor || undefined, limit: isFirstPage ? FIRST_PAGE_SIZE : LIMITS.pageSize };
 }

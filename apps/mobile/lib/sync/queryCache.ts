@@ -1,6 +1,7 @@
 import { LIMITS } from '@pitsplit/shared';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
+import { createNotificationPageSchema } from '@/lib/notifications/notificationSchema';
 import { hasCurrentData } from './changeFeed';
 import { getAccountKeyPrefix, type KeyValueStorage } from './keyValueStorage';
 import { FIRST_PAGE_SIZE, RESTART_CURSOR } from './queries';
@@ -11,6 +12,7 @@ import {
   omitDefaults,
   profileSchema,
   supportSchema,
+  userSummarySchema,
   type DocumentSchemas,
   type GroupEntryPage,
   type TripPage,
@@ -42,6 +44,8 @@ const STORED_QUERY_NAMES = [
   'routes',
   'trips',
   'groupDefaults',
+  'notifications',
+  'blocks',
   'tripChanges',
   'badges',
   'leaderboard',
@@ -67,6 +71,8 @@ function createDataSchemas(schemas: DocumentSchemas): Record<StoredQueryName, z.
     tripChanges: schemas.listOf(changedTripSchema),
     badges: schemas.listOf(badgeSchema),
     leaderboard: schemas.leaderboard,
+    notifications: createFirstPageSchema(createNotificationPageSchema(schemas.listOf)),
+    blocks: schemas.listOf(userSummarySchema),
     groupDefaults: schemas.groupDefaults,
     groupEntries: createFirstPageSchema(schemas.groupEntryPage),
     activity: createFirstPageSchema(schemas.activityPage),

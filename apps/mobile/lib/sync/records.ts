@@ -19,7 +19,7 @@ export const currencySchema = z.enum(CURRENCY_CODES);
 export const userSummarySchema = z.object({ id: z.string(), displayName: z.string() });
 const userKindSchema = z.enum(['account', 'guest', 'deleted']).catch('account');
 
-const knownUserSchema = userSummarySchema.extend({ kind: userKindSchema });
+export const knownUserSchema = userSummarySchema.extend({ kind: userKindSchema });
 const optionalStringSchema = z.string().nullable().default(null);
 const optionalNumberSchema = z.number().nullable().default(null);
 const idListSchema = z.array(z.string()).default([]);
@@ -145,6 +145,7 @@ export const settlementSchema = z
     fromUser: z.string(),
     toUser: z.string(),
     amountCents: z.number(),
+    overpaidCents: z.number().default(0),
     currency: currencySchema,
     createdBy: z.string(),
     createdAt: z.string(),

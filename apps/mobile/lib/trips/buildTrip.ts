@@ -59,8 +59,6 @@ export function buildTrip(
     changedAt,
     changeSequence: 0,
     ...pickRoutePath(draft),
-    stops: draft.stops ?? [],
-    legDistancesKm: draft.legDistancesKm ?? null,
     ...split,
     participants,
     oneWayKm: draft.oneWayKm,

@@ -222,6 +222,7 @@ async function submitSettlement(
   const entity: StoredSettlement = {
     ...settlement,
     id: context.createUuid(),
+    overpaidCents: 0,
     createdBy: context.userId,
     createdAt: paidAt,
     paidAt,
