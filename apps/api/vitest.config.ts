@@ -1,8 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  // packages/shared is linked as source, so its dependency would resolve from the root install.
-  resolve: { dedupe: ['unicode-segmenter'] },
   test: {
     // Each file opens a pool of its own, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,

@@ -1,4 +1,4 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { splitGraphemes } from './graphemes';
 import { LIMITS } from './limits';
 import { acceptValue, rejectInput, type ParseResult } from './parseResult';
 import { DELETED_USER_NAME } from './server/erasure';
@@ -36,7 +36,7 @@ function isVisible(character: string): boolean {
 
 /** The characters that a user sees, from the first visible one to the last. */
 function listTrimmedCharacters(text: string): string[] {
-  const characters = [...splitGraphemes(text.trim())];
+  const characters = splitGraphemes(text.trim());
   const visibility = characters.map(isVisible);
   return characters.slice(visibility.indexOf(true), visibility.lastIndexOf(true) + 1);
 }
