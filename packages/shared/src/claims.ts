@@ -1,6 +1,7 @@
 import { calculateDebts, type Debt } from './debts';
+import { reassignDebts } from './entryAmounts';
 import { LIMITS } from './limits';
-import { sortByUserId, type ExtraCost } from './split';
+import { getParticipantKm, sortByUserId, type ExtraCost } from './split';
 
 // A claim renames and merges rows but never splits again, so no third party's amount is rounded anew.
 
@@ -75,16 +76,6 @@ function transferRow<Row extends { userId: string }>(
   return sortByUserId([...otherRows, target ? merge(target, source) : { ...source, userId: toId }]);
 }
 
-function transferDebts(debts: readonly Debt[], transfer: Transfer): Debt[] {
-  return debts
-    .map(({ debtorId, creditorId, amountCents }) => ({
-      debtorId: mapUserId(debtorId, transfer),
-      creditorId: mapUserId(creditorId, transfer),
-      amountCents,
-    }))
-    .filter(({ debtorId, creditorId }) => debtorId !== creditorId);
-}
-
 function addAmounts(target: ClaimableParticipant, source: ClaimableParticipant) {
   return {
     ...target,
@@ -98,8 +89,8 @@ function addAmounts(target: ClaimableParticipant, source: ClaimableParticipant) 
 
 /** The role and distance of whichever participant drove or, failing that, rode further. */
 function selectRole(trip: ClaimableTrip, a: ClaimableParticipant, b: ClaimableParticipant) {
-  const getRank = ({ isDriver, isOneWay, riddenKm }: ClaimableParticipant) =>
-    isDriver ? Infinity : (riddenKm ?? (isOneWay ? trip.oneWayKm : trip.totalKm));
+  const getRank = (participant: ClaimableParticipant) =>
+    participant.isDriver ? Infinity : getParticipantKm(trip, participant);
   const { isDriver, isOneWay, riddenKm } = getRank(b) > getRank(a) ? b : a;
   return { isDriver, isOneWay, riddenKm };
 }
@@ -117,7 +108,7 @@ function transferTrip<Trip extends ClaimableTrip>(
     extraCosts: extraCosts.map((cost) => ({ ...cost, payerId: mapUserId(cost.payerId, transfer) })),
     participants: transferRow(participants, transfer, merge),
     declinedUserIds: trip.declinedUserIds.filter((id) => id !== transfer.fromId),
-    debts: debts && transferDebts(debts, transfer),
+    debts: debts && reassignDebts(debts, (id) => mapUserId(id, transfer)),
   };
 }
 
@@ -129,12 +120,15 @@ function releaseDeclinedTripAmounts<Trip extends ClaimableTrip>(
 ): Trip {
   if (!trip.declinedUserIds.includes(claimantId)) return trip;
   const released = transferTrip(trip, { fromId: claimantId, toId: trip.creatorId }, addAmounts);
-  if (released.participants.some(({ isDriver }) => isDriver)) return released;
-  // The claimant was the only driver, and a trip needs one.
+  // The creator never becomes a driver. A trip left without a driver gets the guest.
+  const driverIds = trip.participants
+    .filter(({ userId, isDriver }) => isDriver && userId !== claimantId)
+    .map(({ userId }) => userId);
+  if (driverIds.length === 0) driverIds.push(guestId);
   const participants = released.participants.map((participant) =>
-    participant.userId === guestId
+    driverIds.includes(participant.userId)
       ? { ...participant, isDriver: true, isOneWay: false, riddenKm: null }
-      : participant,
+      : { ...participant, isDriver: false },
   );
   return { ...released, participants };
 }

@@ -18,6 +18,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { USER_KINDS } from '../../schemas/common';
 import { currencyCode, instant } from './columns';
+import { groups } from './groups';
 
 export const userKind = pgEnum('user_kind', USER_KINDS);
 export const distanceUnit = pgEnum('distance_unit', DISTANCE_UNITS);
@@ -25,7 +26,10 @@ export const distanceUnit = pgEnum('distance_unit', DISTANCE_UNITS);
 /** Numbers the writes. A value is taken under the users' locks, so it follows their commit order. */
 export const changeSequence = pgSequence('change_sequence');
 
-export const userReference = () => uuid().references((): AnyPgColumn => users.id);
+/** A hoisted declaration, because this module and `groups` import each other. */
+export function userReference() {
+  return uuid().references((): AnyPgColumn => users.id);
+}
 
 /** Accounts and guests. A row is never deleted, because other users' history refers to it. */
 export const users = pgTable(
@@ -43,7 +47,7 @@ export const users = pgTable(
     notificationsReadId: bigint({ mode: 'number' }).notNull().default(0),
     /** A guest belongs either to an account or to a group. */
     guestOwnerId: userReference(),
-    guestGroupId: uuid(),
+    guestGroupId: uuid().references((): AnyPgColumn => groups.id),
     /** For a group's guest: the account's guest from which it was created. */
     sourceGuestId: userReference(),
     /** Also set by a claim. */

@@ -104,3 +104,8 @@ export function findUserIdByCode(
     return user?.id;
   });
 }
+
+/** Also the answer to a blocked user, who must not be able to tell the difference. */
+export function createUnknownCodeError(): ApiError {
+  return new ApiError('unknown_invite_code', 'No account, group or guest has this code');
+}

@@ -1,13 +1,22 @@
 import { compareNewestFirst, takePage } from '@pitsplit/shared/server';
-import { and, desc, eq, exists, or, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, isNull, ne, or, sql } from 'drizzle-orm';
 import { defineQuery, type Database, type Queryable } from '../../db/client';
-import { friendships, pairTripCounts, settlements, users } from '../../db/schema';
+import {
+  friendships,
+  groupMembers,
+  pairTripCounts,
+  settlements,
+  userBalances,
+  users,
+} from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { ActivityItem, ActivityPage } from '../../schemas/ledger';
 import type { PageQuery } from '../../schemas/pagination';
+import { matchBlock } from '../blocks/queries';
+import { matchMemberGroups } from '../groups/access';
 import { createCursorAfter } from '../pagination';
 import { matchPair } from '../pairs';
-import { listTripKeys } from '../trips/pages';
+import { listPairTripKeys } from '../trips/pages';
 import { loadVisibleTrips, toTrip } from '../trips/select';
 import { toUserSummary } from '../users';
 import { toSettlement } from './settlements';
@@ -16,63 +25,101 @@ const USER_ID = sql.placeholder('userId');
 const OTHER_USER_ID = sql.placeholder('otherUserId');
 
 const selectCounterparty = defineQuery((db) => {
-  const { id, displayName, kind, guestRemovedAt } = users;
+  const { id, displayName, kind, guestOwnerId, guestRemovedAt, claimantId } = users;
+  const hasPairRow = (table: typeof friendships | typeof pairTripCounts) =>
+    exists(
+      db
+        .select()
+        .from(table)
+        .where(matchPair(table, USER_ID, OTHER_USER_ID)),
+    );
+  const sharedGroups = db
+    .select()
+    .from(groupMembers)
+    .where(
+      and(eq(groupMembers.userId, OTHER_USER_ID), matchMemberGroups(groupMembers.groupId, USER_ID)),
+    );
   const isRelated = or(
-    eq(users.guestOwnerId, USER_ID),
-    exists(
-      db
-        .select()
-        .from(friendships)
-        .where(matchPair(friendships, USER_ID, OTHER_USER_ID)),
-    ),
-    exists(
-      db
-        .select()
-        .from(pairTripCounts)
-        .where(matchPair(pairTripCounts, USER_ID, OTHER_USER_ID)),
-    ),
+    eq(guestOwnerId, USER_ID),
+    hasPairRow(friendships),
+    hasPairRow(pairTripCounts),
+    exists(sharedGroups),
+    matchBlock(db, USER_ID, OTHER_USER_ID),
   );
   return db
-    .select({ id, displayName, kind, guestRemovedAt })
+    .select({ id, displayName, kind, guestOwnerId, guestRemovedAt })
     .from(users)
-    .where(and(eq(id, OTHER_USER_ID), isRelated))
+    .where(and(eq(id, OTHER_USER_ID), ne(id, USER_ID), isNull(claimantId), isRelated))
     .prepare('select_counterparty');
 });
 
-/** A friend, an own guest, or someone who has been on a trip with the user. Otherwise 404. */
+/**
+ * A friend, an own guest, a fellow member, a user whom `userId` has blocked, or someone who has been
+ * on a trip with them. Otherwise 404, as for a claimed guest.
+ */
 export async function getCounterparty(
   db: Queryable,
   userId: string,
   otherUserId: string,
-): Promise<Pick<ActivityPage, 'user' | 'kind' | 'isRemoved'>> {
+): Promise<Pick<ActivityPage, 'user' | 'kind' | 'isRemoved'> & { isOwnGuest: boolean }> {
   const [row] = await selectCounterparty(db).execute({ userId, otherUserId });
   const user = requireFound(row, 'user');
-  return { user: toUserSummary(user), kind: user.kind, isRemoved: user.guestRemovedAt !== null };
+  return {
+    user: toUserSummary(user),
+    kind: user.kind,
+    isRemoved: user.guestRemovedAt !== null,
+    isOwnGuest: user.guestOwnerId === userId,
+  };
 }
 
+/** The newest settlements of `otherUserId` with any of `partyIds`: one index scan for each party. */
 const selectSettlementPage = defineQuery((db) => {
-  const { paidAt, id } = settlements;
+  const { paidAt, id, groupId } = settlements;
+  const limit = sql.placeholder('limit');
   const isAfterCursor = sql`(${paidAt}, ${id}) < (${sql.placeholder('instant')}, ${sql.placeholder('id')})`;
+  const scan = db
+    .select({ paidAt, id })
+    .from(settlements)
+    .where(
+      and(matchPair(settlements, sql`party_id`, OTHER_USER_ID), isNull(groupId), isAfterCursor),
+    )
+    .orderBy(desc(paidAt), desc(id))
+    .limit(limit)
+    .as('scan');
+  const pageIds = db
+    .select({ id: scan.id })
+    .from(sql`unnest(${sql.placeholder('partyIds')}::uuid[]) as party_id`)
+    .crossJoinLateral(scan)
+    .orderBy(desc(scan.paidAt), desc(scan.id))
+    .limit(limit);
   return db
     .select()
     .from(settlements)
-    .where(and(matchPair(settlements, USER_ID, OTHER_USER_ID), isAfterCursor))
-    .orderBy(desc(paidAt), desc(id))
-    .limit(sql.placeholder('limit'))
+    .where(eq(id, sql`any(array${pageIds})`))
     .prepare('select_settlement_page');
 });
+
+/** Everyone with whom the guest has, or has had, a balance. */
+async function listGuestPartyIds(db: Queryable, guestId: string): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ id: userBalances.otherUserId })
+    .from(userBalances)
+    .where(eq(userBalances.userId, guestId));
+  return rows.map(({ id }) => id);
+}
 
 /** The pair's trips by `tripAt` and settlements by `paidAt`, newest first. */
 export async function listActivity(
   db: Database,
   userId: string,
   otherUserId: string,
-  query: PageQuery,
+  { includeGuestPayments, ...query }: PageQuery & { includeGuestPayments?: boolean },
 ): Promise<ActivityPage> {
-  const counterparty = await getCounterparty(db, userId, otherUserId);
-  const tripKeys = await listTripKeys(db, userId, { ...query, userId: otherUserId });
+  const { isOwnGuest, ...counterparty } = await getCounterparty(db, userId, otherUserId);
+  const tripKeys = await listPairTripKeys(db, userId, otherUserId, query);
   const settlementRows = await selectSettlementPage(db).execute({
-    userId,
+    partyIds:
+      isOwnGuest && includeGuestPayments ? await listGuestPartyIds(db, otherUserId) : [userId],
     otherUserId,
     ...(query.cursor ?? createCursorAfter()),
     limit: query.limit + 1,

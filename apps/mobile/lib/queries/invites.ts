@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+import { claimGuest, createClaimCode, joinGroup, previewInvite } from '@/lib/api/generated';
+import { useAccount } from '@/lib/session/AccountContext';
+
+/** A mutation, because a query is refetched, and the server counts each lookup of a wrong code. */
+export function usePreviewInvite() {
+  const { client } = useAccount();
+  return useMutation({
+    mutationFn: async (code: string) => (await previewInvite({ client, body: { code } })).data,
+  });
+}
+
+/** Stays pending until the ledger includes the group, so that its screen can open. */
+export function useJoinGroup() {
+  const { client, engine } = useAccount();
+  return useMutation({
+    mutationFn: async (body: { code: string; guestId: string | null }) =>
+      (await joinGroup({ client, body })).data,
+    onSuccess: () => engine.requestSync(),
+  });
+}
+
+/** Stays pending until the cache includes the guest's balances and history. */
+export function useClaimGuest() {
+  const { client, engine } = useAccount();
+  return useMutation({
+    mutationFn: async (code: string) => (await claimGuest({ client, body: { code } })).data,
+    onSuccess: () => engine.requestSync(),
+  });
+}
+
+export function useCreateClaimCode(guestId: string) {
+  const { client, engine } = useAccount();
+  return useMutation({
+    mutationFn: async () => {
+      // The guest may still be in the queue.
+      await engine.requestPartialSync();
+      return (await createClaimCode({ client, path: { id: guestId } })).data.code;
+    },
+  });
+}
