@@ -17,7 +17,7 @@ import { assertWriterHasName, runWrite, type Write, type Writer } from '../write
 import { assertClaimantAllowed, findGuestByClaimCode } from './codes';
 import { transferMemberFigures } from './members';
 import { transferBalances, transferContacts } from './pairs';
-import { reassignSettlements } from './settlements';
+import { reassignSettlements } from './reassign-settlements';
 import { reassignUsualTrips } from './usual-trips';
 
 /**
