@@ -18,14 +18,18 @@ const valhalla = await startStubUpstream();
 const createClient = () => createGeoClient({ VALHALLA_URL: valhalla.url });
 
 function setRoute(length: number, shape = SHAPE) {
-  valhalla.setResponse(200, { trip: { summary: { length }, legs: [{ shape }] } });
+  valhalla.setResponse(200, { trip: { legs: [{ summary: { length }, shape }] } });
 }
 
 describe('GET /geo/route', () => {
   it('returns the distance and the polyline', async () => {
     setRoute(13.266);
     const client = await createClient();
-    expect((await client.get(ROUTE_URL)).body).toEqual({ distanceKm: 13.266, polyline: SHAPE });
+    expect((await client.get(ROUTE_URL)).body).toEqual({
+      distanceKm: 13.266,
+      legDistancesKm: [13.266],
+      polyline: SHAPE,
+    });
   });
 
   it('sends search_cutoff with both locations', async () => {
@@ -83,6 +87,63 @@ describe('GET /geo/route', () => {
     valhalla.setResponse(200, {});
     const client = await createClient();
     expect((await client.get(ROUTE_URL)).body.code).toBe('geo_upstream_error');
+  });
+});
+
+describe('GET /geo/route with via', () => {
+  const POINTS: [number, number][] = [
+    [47.14, 9.52],
+    [47.17, 9.51],
+    [47.1, 9.61],
+  ];
+  const VIA_URL = `${ROUTE_URL}&via=47.17,9.51`;
+
+  function setLegs(...lengths: number[]) {
+    const legs = lengths.map((length, index) => ({
+      summary: { length },
+      shape: polyline.encode(POINTS.slice(index, index + 2), 6),
+    }));
+    valhalla.setResponse(200, { trip: { legs } });
+  }
+
+  it('returns the legs, their sum and their joined shapes', async () => {
+    setLegs(3.1, 16.2);
+    const client = await createClient();
+    expect((await client.get(VIA_URL)).body).toEqual({
+      distanceKm: 19.3,
+      legDistancesKm: [3.1, 16.2],
+      polyline: polyline.encode(POINTS, 6),
+    });
+  });
+
+  it('sends the points in order', async () => {
+    setLegs(1, 2, 3);
+    const client = await createClient();
+    await client.get(`${ROUTE_URL}&via=47.3,9.5&via=47.2,9.5`);
+    const { locations } = valhalla.getRequests()[0].body;
+    expect(locations.map(({ lat }) => lat)).toEqual([47.14, 47.3, 47.2, 47.1]);
+  });
+
+  it('does not answer from the cached route without the stop', async () => {
+    setRoute(13.266);
+    const client = await createClient();
+    await client.get(ROUTE_URL);
+    setLegs(3.1, 16.2);
+    expect((await client.get(VIA_URL)).body.distanceKm).toBe(19.3);
+  });
+
+  it.each([
+    ['nine stops', '&via=47.17,9.51'.repeat(9)],
+    ['a malformed stop', '&via=47.17'],
+  ])('answers 400 for %s', async (_description, parameters) => {
+    const client = await createClient();
+    expectRefusal(await client.get(ROUTE_URL + parameters), 400, 'validation_failed');
+  });
+
+  it('answers 502 when a leg is missing', async () => {
+    setLegs(3.1);
+    const client = await createClient();
+    expectRefusal(await client.get(VIA_URL), 502, 'geo_upstream_error');
   });
 });
 

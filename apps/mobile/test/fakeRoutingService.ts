@@ -5,7 +5,9 @@ export const FAKE_LOCATIONS = [
   { label: 'Silver Lake', lat: 45.423, lng: -29.6943 },
 ];
 
-const FAKE_ROUTE = { distanceKm: 106, polyline: '_sqytA~n`fx@_ibE_ibEovuRgfmK' };
+const DIRECT_DISTANCE_KM = 106;
+const STOP_LEG_DISTANCE_KM = 20;
+const FAKE_POLYLINE = '_sqytA~n`fx@_ibE_ibEovuRgfmK';
 
 /** Fixed results, as Jest mocks that a test can make fail. */
 export function createFakeRoutingService(): RoutingService {
@@ -14,6 +16,10 @@ export function createFakeRoutingService(): RoutingService {
       FAKE_LOCATIONS.filter(({ label }) => label.toLowerCase().includes(query.toLowerCase())),
     ),
     reverseGeocode: jest.fn().mockResolvedValue(FAKE_LOCATIONS[0]),
-    findRoute: jest.fn().mockResolvedValue(FAKE_ROUTE),
+    findRoute: jest.fn(async (_origin, _destination, via = []) => ({
+      distanceKm: DIRECT_DISTANCE_KM + via.length * STOP_LEG_DISTANCE_KM,
+      legDistancesKm: [...via.map(() => STOP_LEG_DISTANCE_KM), DIRECT_DISTANCE_KM],
+      polyline: FAKE_POLYLINE,
+    })),
   };
 }

@@ -25,6 +25,6 @@ export const geoRoutes: FastifyPluginAsyncZod = async (app) => {
   );
 
   app.get('/geo/route', { config, schema: findRouteSchema }, ({ query }) =>
-    findRoute(query.from, query.to),
+    findRoute([query.from, ...(query.via ?? []), query.to]),
   );
 };

@@ -12,6 +12,12 @@ const pointParameterSchema = z
   .pipe(z.tuple([decimalSchema.pipe(latitudeSchema), decimalSchema.pipe(longitudeSchema)]))
   .transform(([lat, lng]) => ({ lat, lng }));
 
+/** The query parser gives a string for a parameter that occurs once. */
+const viaParameterSchema = z.preprocess(
+  (parameter) => (typeof parameter === 'string' ? [parameter] : parameter),
+  z.array(pointParameterSchema).max(LIMITS.stops),
+);
+
 /** An invalid parameter passes through unchanged, for the number schema to reject. */
 function parseDecimalParameter(parameter: unknown): unknown {
   return decimalSchema.safeParse(parameter).data ?? parameter;
@@ -43,8 +49,21 @@ export const reverseGeocodeSchema = {
 
 export const findRouteSchema = {
   operationId: 'findRoute',
-  querystring: z.object({ from: pointParameterSchema, to: pointParameterSchema }),
+  querystring: z.object({
+    from: pointParameterSchema,
+    to: pointParameterSchema,
+    via: viaParameterSchema.optional(),
+  }),
   response: {
-    200: defineComponent('GeoRoute', z.object({ distanceKm: z.number(), polyline: z.string() })),
+    200: defineComponent(
+      'GeoRoute',
+      z.object({
+        distanceKm: z.number(),
+        legDistancesKm: z
+          .array(z.number())
+          .describe('To each via point, and then to the destination'),
+        polyline: z.string(),
+      }),
+    ),
   },
 };

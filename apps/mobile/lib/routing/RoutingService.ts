@@ -3,6 +3,8 @@ import type { Coordinates } from '@/lib/platform/adapters';
 
 export interface RoadRoute {
   distanceKm: number;
+  /** To each `via` point, and then to the destination. They sum to `distanceKm`. */
+  legDistancesKm: number[];
   /** An encoded polyline of precision 6. */
   polyline: string;
 }
@@ -12,5 +14,9 @@ export interface RoutingService {
   /** Prefers results close to `near`, when it is given. */
   searchLocations: (query: string, near?: Coordinates) => Promise<GeoLocation[]>;
   reverseGeocode: (coordinates: Coordinates) => Promise<GeoLocation>;
-  findRoute: (origin: Coordinates, destination: Coordinates) => Promise<RoadRoute>;
+  findRoute: (
+    origin: Coordinates,
+    destination: Coordinates,
+    via?: readonly Coordinates[],
+  ) => Promise<RoadRoute>;
 }

@@ -13,3 +13,19 @@ test.each([
   await sendRequest(createApiRoutingService(client, ['de-LI', 'en-GB']));
   expect(api.requests[0].headers).toHaveProperty('Accept-Language', 'de-LI,en-GB');
 });
+
+test('a route sends each stop as a via parameter, in order', async () => {
+  const api = installFakeApi({
+    'GET /geo/route': { distanceKm: 3, legDistancesKm: [1, 1, 1], polyline: '' },
+  });
+  const client = createApiClient({ apiUrl: 'http://api.test', token: 'token' });
+  const stops = [
+    { lat: 2, lng: 3 },
+    { lat: 1, lng: 3 },
+  ];
+  await createApiRoutingService(client).findRoute(LOCATION, LOCATION, stops);
+  expect(new URL(api.requests[0].url).searchParams.getAll('via')).toEqual([
+    '2.0000000,3.0000000',
+    '1.0000000,3.0000000',
+  ]);
+});

@@ -21,8 +21,12 @@ export function createApiRoutingService(
     async reverseGeocode({ lat, lng }) {
       return (await reverseGeocode({ client, headers, query: { lat, lng } })).data;
     },
-    async findRoute(origin, destination) {
-      const query = { from: formatCoordinates(origin), to: formatCoordinates(destination) };
+    async findRoute(origin, destination, via = []) {
+      const query = {
+        from: formatCoordinates(origin),
+        to: formatCoordinates(destination),
+        via: via.map(formatCoordinates),
+      };
       return (await findRoute({ client, query })).data;
     },
   };

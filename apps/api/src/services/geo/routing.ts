@@ -1,3 +1,4 @@
+import { sumLegDistances } from '@pitsplit/shared';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { ApiError } from '../../errors';
@@ -12,28 +13,31 @@ const ROUTE_CACHE_OPTIONS = { max: 1000, ttl: 24 * 60 * 60 * 1000 };
 
 interface RoadRoute {
   distanceKm: number;
+  legDistancesKm: number[];
   polyline: string;
 }
 
-const routeResponseSchema = z.object({
-  trip: z.object({
-    summary: z.object({ length: z.number().nonnegative() }),
-    legs: z.tuple([z.object({ shape: z.string() })]),
-  }),
+const legSchema = z.object({
+  summary: z.object({ length: z.number().nonnegative() }),
+  shape: z.string(),
 });
+
+function createRouteResponseSchema(legCount: number) {
+  return z.object({ trip: z.object({ legs: z.array(legSchema).length(legCount) }) });
+}
 
 const errorResponseSchema = z.object({ error_code: z.number() });
 
 async function fetchRoute(
   valhallaUrl: string | undefined,
-  from: Coordinates,
-  to: Coordinates,
+  points: Coordinates[],
 ): Promise<RoadRoute> {
   const response = await requestUpstream({ name: 'Valhalla', baseUrl: valhallaUrl }, '/route', {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({
-      locations: [from, to].map(({ lat, lng }) => ({
+      // A location's default type is `break`, which ends a leg and allows a U-turn.
+      locations: points.map(({ lat, lng }) => ({
         lat,
         lon: lng,
         search_cutoff: SEARCH_CUTOFF_METERS,
@@ -46,22 +50,29 @@ async function fetchRoute(
   if (response.status !== 200) {
     const { error_code: errorCode } = parseUpstreamResponse(response, 400, errorResponseSchema);
     throw NO_ROUTE_ERROR_CODES.includes(errorCode)
-      ? new ApiError('no_route', 'No road route connects the two points')
+      ? new ApiError('no_route', 'No road route connects the points')
       : new ApiError('geo_upstream_error', `Valhalla answered with error_code ${errorCode}`);
   }
-  const { summary, legs } = parseUpstreamResponse(response, 200, routeResponseSchema).trip;
-  return { distanceKm: summary.length, polyline: simplifyPolyline(legs[0].shape) };
+  const responseSchema = createRouteResponseSchema(points.length - 1);
+  const { legs } = parseUpstreamResponse(response, 200, responseSchema).trip;
+  const legDistancesKm = legs.map(({ summary }) => summary.length);
+  return {
+    // Valhalla rounds its own total separately, so that can differ from the sum of the legs.
+    distanceKm: sumLegDistances(legDistancesKm),
+    legDistancesKm,
+    polyline: simplifyPolyline(...legs.map(({ shape }) => shape)),
+  };
 }
 
-/** Returns a route look-up that caches its successes in memory. */
+/** Returns a look-up of the route through `points`, which caches its successes in memory. */
 export function createRouteFinder(valhallaUrl: string | undefined) {
   const cache = new LRUCache<string, RoadRoute>(ROUTE_CACHE_OPTIONS);
-  return async function findRoute(from: Coordinates, to: Coordinates): Promise<RoadRoute> {
+  return async function findRoute(points: Coordinates[]): Promise<RoadRoute> {
     // The key keeps the order of the points: the reverse direction can have another distance.
-    const cacheKey = [from.lat, from.lng, to.lat, to.lng].join();
+    const cacheKey = points.flatMap(({ lat, lng }) => [lat, lng]).join();
     const cachedRoute = cache.get(cacheKey);
     if (cachedRoute) return cachedRoute;
-    const route = await fetchRoute(valhallaUrl, from, to);
+    const route = await fetchRoute(valhallaUrl, points);
     cache.set(cacheKey, route);
     return route;
   };
