@@ -1,3 +1,4 @@
+import { listExpenseParticipantIds } from '@pitsplit/shared';
 import { getExpenseContent, isRepeatedCreate, presentExpense } from '@pitsplit/shared/server';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { defineQuery, type Database, type Queryable } from '../../db/client';
@@ -27,7 +28,10 @@ const insertExpenses = defineInsert('insert_expenses', getTableColumns(expenses)
 export function createExpense(db: Database, writer: Writer, input: ExpenseInput): Promise<Expense> {
   const creatorId = writer.userId;
   const createHash = hashContent(creatorId, getExpenseContent(input));
-  const listUserIds = (source: Queryable) => listGroupUserIds(source, input.groupId, creatorId);
+  const listUserIds = async (source: Queryable) => [
+    ...(await listGroupUserIds(source, input.groupId, creatorId)),
+    ...listExpenseParticipantIds(input),
+  ];
 
   return runWrite(db, writer, listUserIds, async (write) => {
     const group = await requireGroup(write, input.groupId);

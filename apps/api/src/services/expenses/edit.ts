@@ -1,5 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { hasDeclined, updateDeclinedUserIds, type ExpenseVersion } from '@pitsplit/shared';
+import {
+  hasDeclined,
+  listExpenseParticipantIds,
+  updateDeclinedUserIds,
+  type ExpenseVersion,
+} from '@pitsplit/shared';
 import {
   assertExpenseDeclinable,
   assertExpenseEditable,
@@ -18,11 +23,11 @@ import { applyExpenseEffects } from './effects';
 import { toExpenseRow, toExpenseVersion } from './rows';
 import { getExpense, getVisibleExpenseRow } from './select';
 
-/** Runs `apply` on the stored expense, with its users and its group's members locked. */
+/** Runs `apply` on the stored expense, with its users, its group's members and `addedUserIds` locked. */
 function runExpenseWrite<Result>(
   db: Database,
   writer: Writer,
-  expenseId: string,
+  { expenseId, addedUserIds = [] }: { expenseId: string; addedUserIds?: string[] },
   apply: (write: Write, group: LockedGroup, before: ExpenseVersion) => Promise<Result>,
 ): Promise<Result> {
   const loadVersion = async (source: Queryable) =>
@@ -31,7 +36,7 @@ function runExpenseWrite<Result>(
   async function listUserIds(source: Queryable) {
     const version = await loadVersion(source);
     const memberIds = await listGroupUserIds(source, version.groupId, writer.userId);
-    return [...memberIds, ...listExpenseUserIds(version)];
+    return [...memberIds, ...listExpenseUserIds(version), ...addedUserIds];
   }
 
   return runWrite(db, writer, listUserIds, async (write) => {
@@ -65,7 +70,8 @@ async function saveRevision(
 }
 
 export function updateExpense(db: Database, writer: Writer, input: ExpenseInput): Promise<Expense> {
-  return runExpenseWrite(db, writer, input.id, async (write, group, before) => {
+  const target = { expenseId: input.id, addedUserIds: listExpenseParticipantIds(input) };
+  return runExpenseWrite(db, writer, target, async (write, group, before) => {
     assertCreator(write, before);
     if (write.isReplay) return getExpense(write.tx, write.userId, input.id);
     assertExpenseEditable(before, input);
@@ -83,7 +89,7 @@ export function updateExpense(db: Database, writer: Writer, input: ExpenseInput)
 }
 
 export function deleteExpense(db: Database, writer: Writer, expenseId: string): Promise<void> {
-  return runExpenseWrite(db, writer, expenseId, async (write, group, before) => {
+  return runExpenseWrite(db, writer, { expenseId }, async (write, group, before) => {
     assertCreator(write, before);
     if (write.isReplay || before.status === 'deleted') return write.markUnchanged();
     await saveRevision(write, group, before, { ...before, status: 'deleted' });
@@ -97,7 +103,7 @@ export function setExpenseDeclined(
   expenseId: string,
   isDeclined: boolean,
 ): Promise<Expense> {
-  return runExpenseWrite(db, writer, expenseId, async (write, group, before) => {
+  return runExpenseWrite(db, writer, { expenseId }, async (write, group, before) => {
     const { tx, userId, isReplay } = write;
     if (!isReplay) assertExpenseDeclinable(before, userId);
     if (isReplay || hasDeclined(before, userId) === isDeclined) {

@@ -5,6 +5,7 @@ import type { LockedGroup } from '../groups/access';
 import { moveGroupNets } from '../groups/nets';
 import { recordEntryNotifications } from '../notifications/record';
 import type { Write } from '../writes';
+import { moveExpenseSpend } from './spend';
 
 interface ExpenseChange {
   action: 'created' | 'edited' | 'deleted' | 'declined' | 'undeclined';
@@ -33,6 +34,7 @@ export async function applyExpenseEffects(
     removed.map(getExpenseContribution),
     added.map(getExpenseContribution),
   );
+  await moveExpenseSpend(write, group.currency, removed, added);
   await recordEntryNotifications(write, {
     entryType: 'expense',
     action,

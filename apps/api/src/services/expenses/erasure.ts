@@ -1,10 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import { expenseRevisions, expenses } from '../../db/schema';
-import { splitIntoBatches } from '../batches';
-
-/** Keeps each statement far below the statement timeout, however long the history is. */
-const EXPENSES_PER_STATEMENT = 500;
+import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
 
 /** Erases the titles and revisions. Keeps the amounts, from which the groups' nets are derived. */
 export async function eraseCreatedExpenses(tx: Transaction, userId: string): Promise<void> {
@@ -13,7 +10,7 @@ export async function eraseCreatedExpenses(tx: Transaction, userId: string): Pro
     .from(expenses)
     .where(eq(expenses.creatorId, userId));
   const allIds = rows.map(({ id }) => id);
-  for (const ids of splitIntoBatches(allIds, EXPENSES_PER_STATEMENT)) {
+  for (const ids of splitIntoBatches(allIds, ROWS_PER_STATEMENT)) {
     await tx.update(expenses).set({ title: '', createHash: null }).where(inArray(expenses.id, ids));
     await tx.delete(expenseRevisions).where(inArray(expenseRevisions.expenseId, ids));
   }

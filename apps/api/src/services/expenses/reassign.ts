@@ -2,14 +2,12 @@ import { reassignExpense, type ExpenseVersion } from '@pitsplit/shared';
 import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 import { expenses } from '../../db/schema';
 import { requireFound } from '../../errors';
-import { splitIntoBatches } from '../batches';
+import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
 import { findGroup } from '../groups/access';
 import { getExcluded, mapColumns } from '../queries/batch';
 import type { Write } from '../writes';
 import { toExpenseRow, toExpenseVersion } from './rows';
-
-/** Keeps each statement far below the statement timeout, however long the history is. */
-const EXPENSES_PER_STATEMENT = 500;
+import { moveExpenseSpend } from './spend';
 
 const isActive = ({ status }: ExpenseVersion) => status === 'active';
 
@@ -41,12 +39,13 @@ export async function reassignGuestExpenses(
     .where(and(eq(expenses.groupId, groupId), or(eq(expenses.payerId, guestId), hasShare)));
   const allIds = idRows.map(({ id }) => id);
 
-  for (const ids of splitIntoBatches(allIds, EXPENSES_PER_STATEMENT)) {
+  for (const ids of splitIntoBatches(allIds, ROWS_PER_STATEMENT)) {
     const rows = await tx.select().from(expenses).where(inArray(expenses.id, ids));
     const before = rows.map(toExpenseVersion);
     const after = before.map((version) =>
       reassignExpense(version, new Map([[guestId, claimantId]])),
     );
     await saveReassignedVersions(write, after);
+    await moveExpenseSpend(write, currency, before.filter(isActive), after.filter(isActive));
   }
 }
