@@ -14,8 +14,6 @@ import {
 // Examples are in the format of the United States. A `formatPlain…` function writes the text of an
 // input, without a symbol or grouping, and its parser reads that text back as the same value.
 
-export * from './locale';
-
 const NO_BREAK_SPACE = '\u00a0';
 /** Three decimals that could also be a group of digits: 1.234. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;

@@ -6,7 +6,7 @@ const FLAG = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}`;
 const CONJUNCT = String.raw`[\u094d\u09cd\u0acd\u0b4d\u0c4d\u0d4d]\u200d?\p{L}`;
 const JOINED_EMOJI = String.raw`\u200d\p{Extended_Pictographic}`;
 /** Accents and vowel signs, skin tones, joiners, flag tags, Thai and Lao AM, and Hangul jamo. */
-const EXTENSION = String.raw`[\p{M}\p{Emoji_Modifier}\u200c\u200d\u{e0020}-\u{e007f}\u0e33\u0eb3\u1160-\u11ff]`;
+const EXTENSION = String.raw`[\p{M}\p{Emoji_Modifier}\p{Join_Control}\u{e0020}-\u{e007f}\u0e33\u0eb3\u1160-\u11ff]`;
 
 const GRAPHEME = new RegExp(`(?:${FLAG}|[^])(?:${CONJUNCT}|${JOINED_EMOJI}|${EXTENSION})*`, 'gu');
 

@@ -15,8 +15,6 @@ import {
 } from './units';
 import { isDistanceInRange, isEfficiencyInRange } from './validate';
 
-export * from './parseMoney';
-
 const DISTANCE_RANGES: Record<DistanceUnit, [min: number, max: number]> = {
   km: [0.1, 5000],
   mi: [0.07, 3106],
