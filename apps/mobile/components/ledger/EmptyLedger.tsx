@@ -21,7 +21,7 @@ export function EmptyLedger() {
   return (
     <EmptyState
       title="No player 2 yet"
-      message="Swap codes with a friend, then every trip you share splits itself."
+      message="Swap codes with a friend, then every lap you share splits itself."
       vehicle={
         <>
           <LabelledVehicle label="1P" />

@@ -7,7 +7,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowAmount } from '@/components/ui/RowAmount';
 import { Section } from '@/components/ui/Section';
 import { usePreferences } from '@/lib/queries/profile';
-import { describeBalanceDirection, getBalanceTone, sortLedgerEntries } from '@/lib/ledger/balances';
+import {
+  describeBalanceDirection,
+  getBalanceTone,
+  isEntryOpen,
+  sortLedgerEntries,
+  sumGuestBalances,
+} from '@/lib/ledger/balances';
 import { describeRelation, describeSharedTrips } from '@/lib/ledger/counterparties';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedLedgerEntry } from '@/lib/sync/projection/projectLedger';
@@ -25,14 +31,15 @@ export function EntryList({ entries, format }: EntryListProps) {
   const { currency: defaultCurrency } = usePreferences();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleEntries = sortLedgerEntries(entries).filter(
-    (entry, index) => isExpanded || index < COLLAPSED_ROW_COUNT || entry.balances.length > 0,
+    (entry, index) => isExpanded || index < COLLAPSED_ROW_COUNT || isEntryOpen(entry),
   );
   const expandAction = { label: `Show all ${entries.length}`, onPress: () => setIsExpanded(true) };
 
   function renderEntry(entry: ProjectedLedgerEntry) {
     const { user, kind, isFriend, tripCount, isPending } = entry;
-    const balances =
-      entry.balances.length > 0 ? entry.balances : [{ currency: defaultCurrency, netCents: 0 }];
+    const balances = isEntryOpen(entry)
+      ? entry.balances
+      : [{ currency: defaultCurrency, netCents: 0 }];
     return (
       <ListRow
         key={user.id}
@@ -43,14 +50,25 @@ export function EntryList({ entries, format }: EntryListProps) {
         subtitle={[describeRelation(kind, isFriend), describeSharedTrips(tripCount)]
           .filter(Boolean)
           .join(' · ')}
-        trailing={balances.map(({ currency, netCents }) => (
-          <RowAmount
-            key={currency}
-            value={formatAmount(Math.abs(netCents), currency)}
-            caption={describeBalanceDirection(netCents)}
-            tone={getBalanceTone(netCents)}
-          />
-        ))}
+        trailing={
+          <>
+            {balances.map(({ currency, netCents }) => (
+              <RowAmount
+                key={currency}
+                value={formatAmount(Math.abs(netCents), currency)}
+                caption={describeBalanceDirection(netCents)}
+                tone={getBalanceTone(netCents)}
+              />
+            ))}
+            {sumGuestBalances(entry, defaultCurrency).map(({ currency, cents, caption }) => (
+              <RowAmount
+                key={`${currency} ${caption}`}
+                value={formatAmount(cents, currency)}
+                caption={caption}
+              />
+            ))}
+          </>
+        }
         onPress={() => router.push(`/users/${user.id}`)}
       />
     );

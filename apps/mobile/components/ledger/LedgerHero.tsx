@@ -1,13 +1,13 @@
 import { formatDistance } from '@pitsplit/shared';
 import { View } from 'react-native';
-import { CountUp } from '@/components/arcade/CountUp';
+import { FigureColumns } from '@/components/arcade/FigureColumns';
 import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { SyncTag } from '@/components/sync/SyncTag';
 import { Card } from '@/components/ui/Card';
 import { PixelNumber } from '@/components/ui/PixelNumber';
 import { usePreferences } from '@/lib/queries/profile';
-import { sumBalancesByCurrency } from '@/lib/ledger/balances';
+import { listOpenBalances, sumBalancesByCurrency } from '@/lib/ledger/balances';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import type { ProjectedLedger } from '@/lib/sync/projection/projectLedger';
 import { createStyles } from '@/lib/theme/createStyles';
@@ -27,7 +27,7 @@ interface LedgerHeroProps {
 export function LedgerHero({ ledger, formatAmount }: LedgerHeroProps) {
   const styles = useStyles();
   const { currency: defaultCurrency, distanceUnit } = usePreferences();
-  const totals = sumBalancesByCurrency(ledger.entries, defaultCurrency);
+  const totals = sumBalancesByCurrency(listOpenBalances(ledger), defaultCurrency);
 
   return (
     <Card glow flush>
@@ -40,36 +40,19 @@ export function LedgerHero({ ledger, formatAmount }: LedgerHeroProps) {
             {formatDistance(ledger.totals.totalKm, distanceUnit, 0)}
           </PixelNumber>
         </View>
-        {ledger.entries.some(({ isPending }) => isPending) && (
+        {[...ledger.entries, ...ledger.groups].some(({ isPending }) => isPending) && (
           <View style={styles.syncTag}>
             <SyncTag state="pending" />
           </View>
         )}
       </SunsetScene>
-      <View style={styles.columns}>
-        {COLUMNS.map(({ field, label, tone, testID }, index) => (
-          <View
-            key={field}
-            accessible
-            testID={testID}
-            style={[styles.column, index > 0 && styles.divided]}
-          >
-            <PixelNumber size={10} tone="muted">
-              {label}
-            </PixelNumber>
-            {totals.map((total) => (
-              <CountUp
-                key={total.currency}
-                value={total[field]}
-                format={(cents) => formatAmount(cents, total.currency)}
-                size={totals.length > 1 ? 12 : 20}
-                tone={total[field] > 0 ? tone : 'muted'}
-                glow={total[field] > 0}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
+      <FigureColumns
+        formatAmount={formatAmount}
+        columns={COLUMNS.map(({ field, ...column }) => ({
+          ...column,
+          amounts: totals.map((total) => ({ currency: total.currency, cents: total[field] })),
+        }))}
+      />
     </Card>
   );
 }
@@ -93,7 +76,4 @@ const useStyles = createStyles(({ colors }) => ({
     bottom: spacing.sm,
     backgroundColor: colors.background,
   },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1, gap: spacing.xs, padding: spacing.md },
-  divided: { borderLeftWidth: 1, borderColor: colors.border },
 }));

@@ -3,47 +3,80 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Wordmark } from '@/components/arcade/Wordmark';
 import { GuestSheet } from '@/components/friends/GuestSheet';
+import { NewActivityRow } from '@/components/notifications/NewActivityRow';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { RecoveryReminder } from '@/components/recovery/RecoveryReminder';
 import { RepeatTripSection } from '@/components/repeat/RepeatTripSection';
 import { LoadError } from '@/components/sync/LoadError';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCard, SkeletonRows } from '@/components/ui/Skeleton';
+import { findCreationRestriction } from '@/lib/groups/restrictions';
+import { listOpenBalances } from '@/lib/ledger/balances';
 import { useLedger } from '@/lib/queries/ledger';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useAccount } from '@/lib/session/AccountContext';
 import type { ProjectedLedger } from '@/lib/sync/projection/projectLedger';
 import { spacing } from '@/lib/theme/tokens';
+import { AddGroupSheet } from './AddGroupSheet';
 import { EmptyLedger } from './EmptyLedger';
 import { EntryList } from './EntryList';
+import { FirstTripRow } from './FirstTripRow';
+import { GroupList } from './GroupList';
 import { LedgerHero } from './LedgerHero';
 import { RecentTrips } from './RecentTrips';
-import { TripChangeNotices } from './TripChangeNotices';
 
 function openAddFriend() {
   router.push('/add-friend');
 }
 
+function isLedgerEmpty({ entries, groups }: ProjectedLedger): boolean {
+  return entries.length === 0 && groups.length === 0;
+}
+
 function LedgerContent({ ledger }: { ledger: ProjectedLedger }) {
   const format = useLedgerFormat();
-  const { entries } = ledger;
-  const hasEntries = entries.length > 0;
+  const [isAddingGroup, setIsAddingGroup] = useState(false);
+  const { entries, groups } = ledger;
+  const isEmpty = isLedgerEmpty(ledger);
+  const openGroupSheet = () => setIsAddingGroup(true);
 
   return (
     <>
       <SyncNotice />
-      {hasEntries ? (
-        <LedgerHero ledger={ledger} formatAmount={format.formatAmount} />
-      ) : (
+      {isEmpty ? (
         <EmptyLedger />
+      ) : (
+        <LedgerHero ledger={ledger} formatAmount={format.formatAmount} />
       )}
-      <TripChangeNotices format={format} />
-      {hasEntries && <RepeatTripSection />}
-      {hasEntries && <EntryList entries={entries} format={format} />}
-      <RecoveryReminder hasBalance={entries.some(({ balances }) => balances.length > 0)} />
-      <RecentTrips format={format} canLogTrip={hasEntries} />
+      <NewActivityRow />
+      {!isEmpty && <RepeatTripSection />}
+      {groups.length > 0 && <GroupList groups={groups} format={format} onAdd={openGroupSheet} />}
+      {entries.length > 0 && <EntryList entries={entries} format={format} />}
+      <RecoveryReminder hasBalance={listOpenBalances(ledger).length > 0} />
+      <RecentTrips format={format} canLogTrip={entries.length > 0} />
+      {groups.length === 0 && (
+        <ListGroup>
+          {isEmpty && <FirstTripRow />}
+          <ListRow
+            chevron
+            icon="account-group-outline"
+            accessibilityLabel="Start or join a group"
+            title="Road trip or carpool?"
+            subtitle="Start or join a group"
+            onPress={openGroupSheet}
+          />
+        </ListGroup>
+      )}
+      <AddGroupSheet
+        visible={isAddingGroup}
+        restriction={findCreationRestriction(groups)}
+        onClose={() => setIsAddingGroup(false)}
+      />
     </>
   );
 }
@@ -60,6 +93,7 @@ export function LedgerScreen() {
       onRefresh={engine.requestSync}
       actions={
         <>
+          <NotificationBell />
           <IconButton
             icon="calculator"
             label="Quick calculator"
@@ -69,7 +103,8 @@ export function LedgerScreen() {
         </>
       }
       footer={
-        ledger?.entries.length === 0 && (
+        ledger &&
+        isLedgerEmpty(ledger) && (
           <View style={styles.emptyActions}>
             <Button label="Add a friend" onPress={openAddFriend} />
             <Button

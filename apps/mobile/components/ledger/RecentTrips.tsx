@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { LoadError } from '@/components/sync/LoadError';
 import { TripRow } from '@/components/trips/TripRow';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useRecentTrips } from '@/lib/queries/trips';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
+import { FirstTripRow } from './FirstTripRow';
 
 const RECENT_TRIP_COUNT = 5;
 const HISTORY_ACTION = { label: 'See all', onPress: () => router.push('/history') };
@@ -29,16 +29,7 @@ export function RecentTrips({ format, canLogTrip }: RecentTripsProps) {
         {trips.slice(0, RECENT_TRIP_COUNT).map((trip) => (
           <TripRow key={trip.id} trip={trip} format={format} />
         ))}
-        {!hasTrips && (
-          <ListRow
-            chevron
-            icon="flag-checkered"
-            iconTone="highlight"
-            title="Log your first lap"
-            subtitle="The cost splits itself."
-            onPress={() => router.navigate('/log')}
-          />
-        )}
+        {!hasTrips && <FirstTripRow />}
       </ListGroup>
     );
   }

@@ -1,10 +1,12 @@
 import { sumNumbers, type CurrencyCode } from '@pitsplit/shared';
-import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
+import type { Group, LedgerEntry, UserSummary } from '@/lib/api/generated';
 import type { Tone } from '@/lib/theme/themes';
 import type { MoneyFormatter } from './useMoneyFormatter';
 
 /** A positive `netCents` is owed to the viewer. */
 export type Balance = LedgerEntry['balances'][number];
+
+type BalanceHolder = Pick<LedgerEntry, 'balances'>;
 
 export interface CurrencyTotal {
   currency: CurrencyCode;
@@ -38,13 +40,30 @@ export function describeBalanceChange(
   return `This balance just changed. Before, ${previous.netCents === 0 ? 'you were all square' : debt}.`;
 }
 
-export function getBalanceCents(entry: LedgerEntry | undefined, currency: CurrencyCode): number {
+export function getBalanceCents(entry: BalanceHolder | undefined, currency: CurrencyCode): number {
   return entry?.balances.find((balance) => balance.currency === currency)?.netCents ?? 0;
+}
+
+/** The users and the groups with which the viewer has an open balance. */
+export function listOpenBalances(ledger: {
+  entries: readonly LedgerEntry[];
+  groups: readonly Pick<Group, 'currency' | 'netCents'>[];
+}): BalanceHolder[] {
+  const openGroups = ledger.groups.filter(({ netCents }) => netCents !== 0);
+  return [
+    ...ledger.entries.filter(({ balances }) => balances.length > 0),
+    ...openGroups.map(({ currency, netCents }) => ({ balances: [{ currency, netCents }] })),
+  ];
+}
+
+/** True while the viewer, or their guest in `entry`, has a balance to settle. */
+export function isEntryOpen({ balances, guestBalances }: LedgerEntry): boolean {
+  return balances.length > 0 || guestBalances.length > 0;
 }
 
 /** One total per currency with an open balance, `defaultCurrency` first, or a zero total if none. */
 export function sumBalancesByCurrency(
-  entries: readonly LedgerEntry[],
+  entries: readonly BalanceHolder[],
   defaultCurrency: CurrencyCode,
 ): CurrencyTotal[] {
   const currencies = [
@@ -67,8 +86,18 @@ export function sumBalancesByCurrency(
 export function sortLedgerEntries<Entry extends LedgerEntry>(entries: readonly Entry[]): Entry[] {
   return [...entries].sort(
     (a, b) =>
-      Number(b.balances.length > 0) - Number(a.balances.length > 0) ||
+      Number(isEntryOpen(b)) - Number(isEntryOpen(a)) ||
       b.tripCount - a.tripCount ||
       a.user.displayName.localeCompare(b.user.displayName),
   );
+}
+
+/** What an own guest has open with third parties, one item per currency and direction. */
+export function sumGuestBalances({ guestBalances }: LedgerEntry, defaultCurrency: CurrencyCode) {
+  return sumBalancesByCurrency(guestBalances, defaultCurrency)
+    .flatMap(({ currency, receivableCents, payableCents }) => [
+      { currency, cents: payableCents, caption: 'owes others' },
+      { currency, cents: receivableCents, caption: 'owed by others' },
+    ])
+    .filter(({ cents }) => cents > 0);
 }

@@ -1,15 +1,32 @@
 import { useMemo } from 'react';
-import type { UserSummary } from '@/lib/api/generated';
 import { useLedger } from '@/lib/queries/ledger';
-import { createUserLabeler, type UserLabeler } from './userLabels';
+import { useAccount } from '@/lib/session/AccountContext';
+import { createLedgerLabeler, type UserLabeler } from './userLabels';
+
+type LabelerArguments = Parameters<typeof createLedgerLabeler>;
 
 /**
- * Distinguishes the users with equal names among the ledger's entries.
+ * Distinguishes the users with equal names among the ledger's entries and groups.
  * It reads the whole ledger, so a list calls it once and passes the labeler to its rows.
  */
 export function useUserLabeler(): UserLabeler {
+  const { userId } = useAccount();
   const { ledger } = useLedger();
   // Memoized by value, so that a change of balance re-renders no memoized row.
-  const usersJson = JSON.stringify(ledger?.entries.map(({ user }) => user) ?? []);
-  return useMemo(() => createUserLabeler(JSON.parse(usersJson) as UserSummary[]), [usersJson]);
+  const argumentsJson = useMemo(() => {
+    const { entries = [], groups = [] } = ledger ?? {};
+    const memberLists = groups.map(({ members }) =>
+      members.filter(({ user }) => user.id !== userId),
+    );
+    const accounts = memberLists.flat().filter(({ kind }) => kind !== 'guest');
+    const labelerArguments: LabelerArguments = [
+      [...entries, ...accounts].map(({ user }) => user),
+      memberLists.map((members) => members.map(({ user }) => user)),
+    ];
+    return JSON.stringify(labelerArguments);
+  }, [ledger, userId]);
+  return useMemo(
+    () => createLedgerLabeler(...(JSON.parse(argumentsJson) as LabelerArguments)),
+    [argumentsJson],
+  );
 }

@@ -1,0 +1,60 @@
+import type { CurrencyCode } from '@pitsplit/shared';
+import { View } from 'react-native';
+
+import { PixelNumber } from '@/components/ui/PixelNumber';
+import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { createStyles } from '@/lib/theme/createStyles';
+import type { Tone } from '@/lib/theme/themes';
+import { spacing } from '@/lib/theme/tokens';
+
+import { CountUp } from './CountUp';
+
+interface FigureColumn {
+  label: string;
+  /** Applies to an amount other than zero. */
+  tone: Tone;
+  amounts: readonly { currency: CurrencyCode; cents: number }[];
+  testID: string;
+}
+
+interface FigureColumnsProps {
+  columns: readonly FigureColumn[];
+  formatAmount: MoneyFormatter;
+}
+
+/** Labelled amounts side by side, below the scene of a flush card. */
+export function FigureColumns({ columns, formatAmount }: FigureColumnsProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.columns}>
+      {columns.map(({ label, tone, amounts, testID }, index) => (
+        <View
+          key={testID}
+          accessible
+          testID={testID}
+          style={[styles.column, index > 0 && styles.divided]}
+        >
+          <PixelNumber size={10} tone="muted">
+            {label}
+          </PixelNumber>
+          {amounts.map(({ currency, cents }) => (
+            <CountUp
+              key={currency}
+              value={cents}
+              format={(value) => formatAmount(value, currency)}
+              size={amounts.length > 1 ? 12 : 20}
+              tone={cents === 0 ? 'muted' : tone}
+              glow={cents !== 0}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, gap: spacing.xs, padding: spacing.md },
+  divided: { borderLeftWidth: 1, borderColor: colors.border },
+}));

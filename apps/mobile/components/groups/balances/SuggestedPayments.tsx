@@ -1,0 +1,87 @@
+import type { Payment } from '@pitsplit/shared';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowAmount } from '@/components/ui/RowAmount';
+import { Section } from '@/components/ui/Section';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
+import { hasEntries } from '@/lib/groups/describeGroup';
+import { describeDuePayment, listSuggestedPayments } from '@/lib/groups/payments';
+import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
+import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
+import { GroupPaymentSheet } from '../GroupPaymentSheet';
+import { ExplanationSheet } from './ExplanationSheet';
+import { PaymentAvatars } from './PaymentAvatars';
+
+function describePaymentCount(count: number): string {
+  if (count === 0) return 'Nothing to settle';
+  return count === 1 ? '1 payment settles it' : `${count} payments settle it`;
+}
+
+interface SuggestedPaymentsProps {
+  group: ProjectedGroup;
+  format: LedgerFormat;
+}
+
+export function SuggestedPayments({ group, format }: SuggestedPaymentsProps) {
+  const isNarrow = useIsNarrowWindow();
+  const [isExplaining, setIsExplaining] = useState(false);
+  const [parties, setParties] = useState<Partial<Payment>>();
+  const payments = listSuggestedPayments(group, format.viewerId);
+  const explainAction = {
+    label: payments.length > 0 ? 'Why these?' : 'See the figures',
+    onPress: () => setIsExplaining(true),
+  };
+
+  return (
+    <>
+      {hasEntries(group) && (
+        <Section title={describePaymentCount(payments.length)} action={explainAction}>
+          <ListGroup>
+            {payments.map(({ fromUser, toUser, payer, payee, amountCents }) => (
+              <ListRow
+                key={`${fromUser} ${toUser}`}
+                testID="suggested-payment"
+                chevron={!isNarrow}
+                leading={<PaymentAvatars payer={payer} payee={payee} />}
+                title={describeDuePayment(payer.user, payee.user, format)}
+                trailing={<RowAmount value={format.formatAmount(amountCents, group.currency)} />}
+                onPress={() => setParties({ fromUser, toUser })}
+              />
+            ))}
+            {payments.length === 0 && (
+              <ListRow
+                icon="flag-checkered"
+                iconTone="highlight"
+                title="Everyone is all square"
+                subtitle="Done with this group? Archive it from the menu."
+              />
+            )}
+          </ListGroup>
+        </Section>
+      )}
+      {group.members.length > 1 && (
+        <Button
+          variant="text"
+          label={payments.length > 0 ? 'Record a different payment' : 'Record a payment'}
+          onPress={() => setParties({ fromUser: format.viewerId })}
+        />
+      )}
+      <ExplanationSheet
+        visible={isExplaining}
+        group={group}
+        format={format}
+        onClose={() => setIsExplaining(false)}
+      />
+      {parties && (
+        <GroupPaymentSheet
+          group={group}
+          initialPayment={parties}
+          isSuggestion={parties.toUser !== undefined}
+          onDismissed={() => setParties(undefined)}
+        />
+      )}
+    </>
+  );
+}
