@@ -7,7 +7,7 @@ import type { TestUser } from './users';
 const HOLD_DURATION_MS = 1600;
 
 /** Screens below the top of the stack stay in the DOM, hidden. */
-function getVisibleByTestId(page: Page, testId: string) {
+export function getVisibleByTestId(page: Page, testId: string) {
   return page.getByTestId(testId).filter({ visible: true });
 }
 
