@@ -23,10 +23,19 @@ export const ACCOUNT_DELETION_GUIDE = html`
 
   <h2>What is erased</h2>
   <ul>
-    <li>Your name, settings, invite code, recovery code and sign-ins.</li>
+    <li>Your name, payment details, settings, invite code, recovery code and sign-ins.</li>
     <li>Your friendships, garage, saved routes, scores and badges, and your guests’ names.</li>
-    <li>The places, route, ride name and earlier versions of every lap that you logged.</li>
-    <li>Every lap, payment and balance that no other player with an account is part of.</li>
+    <li>Your Activity, and the list of players you blocked.</li>
+    <li>
+      The places, stops, route, note, car name and earlier versions of every lap that you logged.
+    </li>
+    <li>The titles and earlier versions of the costs that you added.</li>
+    <li>
+      The name, code, guests’ names and cost titles of a group with no other account left in it.
+    </li>
+    <li>
+      Every lap, payment and balance outside groups that no other player with an account is part of.
+    </li>
     <li>Your data on your phone, and on your other phones when they next connect.</li>
   </ul>
 
@@ -36,8 +45,10 @@ export const ACCOUNT_DELETION_GUIDE = html`
     players has an account. They show <strong>${DELETED_USER_NAME}</strong> in place of your name.
   </p>
   <ul>
-    <li>The times, distances, fuel figures and amounts of the laps you shared.</li>
+    <li>The times, distances, fuel figures and amounts of the laps and costs you shared.</li>
     <li>Payments and balances with you, which can still be marked paid.</li>
+    <li>Your place in a group, with your balance there.</li>
+    <li>What you did, in other players’ Activity.</li>
     <li>Laps that other players logged, with their places.</li>
   </ul>
   <p>
