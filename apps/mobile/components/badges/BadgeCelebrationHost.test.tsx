@@ -9,6 +9,7 @@ import { renderScreen } from '@/test/renderScreen';
 import { BadgeCelebrationHost } from './BadgeCelebrationHost';
 
 const REPORT_ROUTE = 'POST /badges/celebrations';
+const LEDGER_DELAY_MS = 2500;
 const EARNED = { earnedAt: '2027-01-05T09:41:00.000Z' };
 const ONE_BADGE = { iron_butt: EARNED };
 const TWO_BADGES = { driving_hero: EARNED, iron_butt: EARNED };
@@ -17,11 +18,17 @@ const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(dura
 const queryCelebration = () => screen.queryByText('Badge unlocked');
 
 /** The report of a celebration fails as a lost connection does, unless a test sets its reply. */
-async function renderHost(badgeOverrides, Screen = BadgeCelebrationHost) {
-  const replies = { 'GET /badges': { badges: buildBadges(badgeOverrides) } };
-  const context = await renderScreen(Screen, { replies });
+async function mountHost(badgeOverrides, { Screen = BadgeCelebrationHost, ...options } = {}) {
+  const replies = { 'GET /badges': { badges: buildBadges(badgeOverrides) }, ...options.replies };
+  const context = await renderScreen(Screen, { ...options, replies });
   await advanceTime(100);
-  await advanceTime(500);
+  return context;
+}
+
+/** Mounts the host, and waits until it may celebrate. */
+async function renderHost(badgeOverrides, options?) {
+  const context = await mountHost(badgeOverrides, options);
+  await advanceTime(LEDGER_DELAY_MS);
   return context;
 }
 
@@ -82,17 +89,38 @@ test('a badge waits for the trip celebration', async () => {
   expect(queryCelebration()).toBeNull();
 
   act(() => setTripCompleteVisible(false));
+  await advanceTime(LEDGER_DELAY_MS);
+  expect(queryCelebration()).toBeOnTheScreen();
+});
+
+test('a badge leaves the Ledger uncovered at first', async () => {
+  await mountHost(ONE_BADGE);
+  await advanceTime(LEDGER_DELAY_MS - 500);
+  expect(queryCelebration()).toBeNull();
+
   await advanceTime(500);
   expect(queryCelebration()).toBeOnTheScreen();
 });
 
+test('a badge waits until the Ledger has loaded', async () => {
+  await renderHost(ONE_BADGE, { replies: { 'GET /ledger': undefined } });
+  expect(queryCelebration()).toBeNull();
+});
+
+test('a badge does not appear on the Leaderboard before the Ledger was shown', async () => {
+  await renderHost(ONE_BADGE, { route: 'leaderboard', url: '/leaderboard' });
+  expect(queryCelebration()).toBeNull();
+});
+
 test('a badge does not interrupt an open sheet', async () => {
-  await renderHost(ONE_BADGE, () => (
-    <>
-      <Sheet visible title="Settle up" onClose={jest.fn()} />
-      <BadgeCelebrationHost />
-    </>
-  ));
+  await renderHost(ONE_BADGE, {
+    Screen: () => (
+      <>
+        <Sheet visible title="Settle up" onClose={jest.fn()} />
+        <BadgeCelebrationHost />
+      </>
+    ),
+  });
   expect(queryCelebration()).toBeNull();
 });
 

@@ -1,17 +1,13 @@
 import type { BadgeKey } from '@pitsplit/shared';
-import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Overlay } from '@/components/ui/Overlay';
 import { useHasOpenOverlay } from '@/components/ui/overlayStore';
 import { showToast, useToastStore } from '@/components/ui/toast';
+import { useCelebrationDelayMs } from '@/lib/badges/useCelebrationDelayMs';
 import { useCelebrationQueue } from '@/lib/badges/useCelebrationQueue';
 import { useIsTripCompleteVisible } from '@/lib/trips/tripCompleteStore';
 import { BadgeCelebration } from './BadgeCelebration';
 
-/** Ledger and Leaderboard, which have no form to interrupt. */
-const CELEBRATION_PATHS = ['/', '/leaderboard'];
-/** Lets a screen transition or a closing overlay finish first. */
-const START_DELAY_MS = 300;
 const BADGE_DURATION_MS = 4000;
 
 /** A toast stays above overlays. Showing a copy restarts its timer, so its Undo outlasts them. */
@@ -24,20 +20,19 @@ function renewActionToast() {
 export function BadgeCelebrationHost() {
   const { queuedKeys, finishCelebrations } = useCelebrationQueue();
   const [badgeKey] = queuedKeys;
-  const pathname = usePathname();
+  const delayMs = useCelebrationDelayMs();
   const isTripCompleteVisible = useIsTripCompleteVisible();
   const hasOpenOverlay = useHasOpenOverlay();
   const [isVisible, setIsVisible] = useState(false);
 
-  const isAllowed =
-    badgeKey !== undefined && CELEBRATION_PATHS.includes(pathname) && !isTripCompleteVisible;
+  const isAllowed = badgeKey !== undefined && delayMs !== null && !isTripCompleteVisible;
   if (isVisible && !isAllowed) setIsVisible(false);
 
   useEffect(() => {
     if (!isAllowed || hasOpenOverlay) return;
-    const timer = setTimeout(() => setIsVisible(true), START_DELAY_MS);
+    const timer = setTimeout(() => setIsVisible(true), delayMs);
     return () => clearTimeout(timer);
-  }, [isAllowed, hasOpenOverlay]);
+  }, [isAllowed, hasOpenOverlay, delayMs]);
 
   function finishBadges(badgeKeys: BadgeKey[]) {
     finishCelebrations(badgeKeys);

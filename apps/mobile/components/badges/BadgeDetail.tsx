@@ -3,7 +3,7 @@ import { BadgeSprite } from '@/components/arcade/BadgeSprite';
 import { BodyText } from '@/components/ui/BodyText';
 import { Tag } from '@/components/ui/Tag';
 import type { Badge } from '@/lib/api/generated';
-import { toLocalTime } from '@/lib/dates';
+import { formatDate, toLocalTime } from '@/lib/dates';
 import { useLeaderboard } from '@/lib/queries/leaderboard';
 import { usePreferences } from '@/lib/queries/profile';
 import { describeBadgeCondition } from '@/lib/badges/describeBadge';
@@ -32,7 +32,7 @@ export function BadgeDetail({ badge }: { badge: Badge }) {
       <BodyText bold>{label}</BodyText>
       {earnedAt !== null && (
         <BodyText size={13} tone="muted">
-          Earned on {toLocalTime(earnedAt).format('D MMM YYYY')}
+          Earned on {formatDate(toLocalTime(earnedAt))}
         </BodyText>
       )}
     </View>
