@@ -1,11 +1,11 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { z } from 'zod';
-import { listTripChanges, listTripRevisions, type Trip } from '@/lib/api/generated';
+import { listTripRevisions, type Trip } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { CURSOR_PAGINATION, getRequestOptions } from '@/lib/sync/queries';
 import { getQueryKey } from '@/lib/sync/queryKeys';
-import { changedTripSchema, tripSchema } from '@/lib/sync/records';
+import { tripSchema } from '@/lib/sync/records';
 import { usePagination } from './pagination';
 
 /** The first page is short, because Trip Detail shows the participants below it. */
@@ -18,18 +18,6 @@ const revisionSchema = z.object({
   before: tripSchema,
   after: tripSchema,
 });
-
-/** The trips that someone else most recently edited or deleted, or removed the user from. */
-export function useTripChanges() {
-  const account = useAccount();
-  return useQuery({
-    queryKey: getQueryKey('tripChanges'),
-    queryFn: async () => {
-      const { data } = await listTripChanges(getRequestOptions(account));
-      return account.schemas.listOf(changedTripSchema).parse(data.trips);
-    },
-  });
-}
 
 /** A trip's revisions, a page at a time. Each version of the trip starts a new query. */
 export function useTripRevisions({ id, changedAt, status, syncState }: Projected<Trip>) {
