@@ -19,7 +19,7 @@ import { matchPair } from '../pairs';
 import { listPairTripKeys } from '../trips/pages';
 import { loadVisibleTrips, toTrip } from '../trips/select';
 import { toUserSummary } from '../users';
-import { toSettlement } from './settlements';
+import { getSettlementFields, IS_OUTSIDE_GROUPS, toSettlement } from './settlements';
 
 const USER_ID = sql.placeholder('userId');
 const OTHER_USER_ID = sql.placeholder('otherUserId');
@@ -74,14 +74,14 @@ export async function getCounterparty(
 
 /** The newest settlements of `otherUserId` with any of `partyIds`: one index scan for each party. */
 const selectSettlementPage = defineQuery((db) => {
-  const { paidAt, id, groupId } = settlements;
+  const { paidAt, id } = settlements;
   const limit = sql.placeholder('limit');
   const isAfterCursor = sql`(${paidAt}, ${id}) < (${sql.placeholder('instant')}, ${sql.placeholder('id')})`;
   const scan = db
     .select({ paidAt, id })
     .from(settlements)
     .where(
-      and(matchPair(settlements, sql`party_id`, OTHER_USER_ID), isNull(groupId), isAfterCursor),
+      and(matchPair(settlements, sql`party_id`, OTHER_USER_ID), IS_OUTSIDE_GROUPS, isAfterCursor),
     )
     .orderBy(desc(paidAt), desc(id))
     .limit(limit)
@@ -93,7 +93,7 @@ const selectSettlementPage = defineQuery((db) => {
     .orderBy(desc(scan.paidAt), desc(scan.id))
     .limit(limit);
   return db
-    .select()
+    .select(getSettlementFields(db))
     .from(settlements)
     .where(eq(id, sql`any(array${pageIds})`))
     .prepare('select_settlement_page');
