@@ -2,7 +2,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
 import type { UserSummary } from '@/lib/api/generated';
-import { FriendCodeField } from './FriendCodeField';
+import { InviteCodeField } from './InviteCodeField';
 import { InviteCodePanel } from './InviteCodePanel';
 import { useAddFriendForm } from './useAddFriendForm';
 
@@ -29,7 +29,12 @@ export function AddFriendSheet({ visible, onClose, onAdded }: AddFriendSheetProp
       onDismissed={form.clear}
       footer={<Button label="Add friend" loading={form.isSubmitting} onPress={form.submit} />}
     >
-      <FriendCodeField form={form} />
+      <InviteCodeField
+        control={form.control}
+        label="Friend’s code"
+        hint="Type their 6 characters, or paste their invite."
+        onSubmitEditing={form.isSubmitting ? undefined : form.submit}
+      />
       <InviteCodePanel />
     </Sheet>
   );

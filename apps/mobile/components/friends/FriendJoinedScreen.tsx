@@ -14,7 +14,7 @@ import { getUserColor } from '@/lib/theme/userColor';
 
 interface FriendJoinedScreenProps {
   friend: UserSummary;
-  onAddAnother: () => void;
+  onAddAnother?: () => void;
 }
 
 export function FriendJoinedScreen({ friend, onAddAnother }: FriendJoinedScreenProps) {
@@ -27,7 +27,9 @@ export function FriendJoinedScreen({ friend, onAddAnother }: FriendJoinedScreenP
       footer={
         <>
           <Button label="Done" onPress={navigateBack} />
-          <Button variant="text" label="Add another friend" onPress={onAddAnother} />
+          {onAddAnother && (
+            <Button variant="text" label="Add another friend" onPress={onAddAnother} />
+          )}
         </>
       }
     >

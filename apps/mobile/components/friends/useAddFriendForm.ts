@@ -1,28 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS, parseInviteCode } from '@pitsplit/shared';
+import { parseInviteCode } from '@pitsplit/shared';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { getErrorCode } from '@/lib/api/apiError';
-import { describeRequestError } from '@/lib/api/errorMessages';
-import { useAddFriend } from '@/lib/queries/friendInvites';
+import { useAddFriend } from '@/lib/queries/invites';
 import type { UserSummary } from '@/lib/api/generated';
 import { createParsedField } from '@/lib/forms/createParsedField';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
-import { normalizeInviteInput } from '@/lib/invite/inviteLink';
+import { describeInviteError } from '@/lib/invite/describeInviteError';
 
 const addFriendSchema = z.object({ code: createParsedField(parseInviteCode) });
 
-function describeRefusal(error: unknown): string {
-  return getErrorCode(error) === 'limit_reached'
-    ? `One of you already has ${LIMITS.friends} friends, the most allowed.`
-    : describeRequestError(error);
-}
-
-export function useAddFriendForm(onAdded: (user: UserSummary) => void, initialCode = '') {
+export function useAddFriendForm(onAdded: (user: UserSummary) => void) {
   const addFriend = useAddFriend();
   const { control, handleSubmit, setError, reset, formState } = useForm({
     resolver: zodResolver(addFriendSchema),
-    defaultValues: { code: normalizeInviteInput(initialCode) },
+    defaultValues: { code: '' },
   });
 
   const submit = handleSubmit(async ({ code }) => {
@@ -32,7 +24,7 @@ export function useAddFriendForm(onAdded: (user: UserSummary) => void, initialCo
       onAdded(user);
     } catch (error) {
       playErrorHaptic();
-      setError('code', { message: describeRefusal(error) }, { shouldFocus: true });
+      setError('code', { message: describeInviteError(error, code) }, { shouldFocus: true });
     }
   }, playErrorHaptic);
 
@@ -43,5 +35,3 @@ export function useAddFriendForm(onAdded: (user: UserSummary) => void, initialCo
     isSubmitting: formState.isSubmitting,
   };
 }
-
-export type AddFriendForm = ReturnType<typeof useAddFriendForm>;

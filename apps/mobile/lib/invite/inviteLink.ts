@@ -15,3 +15,9 @@ export function normalizeInviteInput(text: string): string {
   const match = LINKED_CODE_PATTERN.exec(text) ?? NAMED_CODE_PATTERN.exec(text);
   return (match?.[1] ?? text).toUpperCase();
 }
+
+/** False for a keystroke, and for several that the keyboard reports as one change. */
+export function isPastedText(previousText: string, text: string): boolean {
+  if (Math.abs(text.length - previousText.length) === 1) return false;
+  return previousText === '' || !(text.startsWith(previousText) || previousText.startsWith(text));
+}

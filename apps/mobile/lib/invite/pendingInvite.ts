@@ -7,7 +7,7 @@ const pendingInviteSchema = z.object({ code: z.string().nullable() });
 
 type PendingInvite = z.output<typeof pendingInviteSchema>;
 
-/** The code of an invite link, from its arrival until Add Friend opens with it. */
+/** The code of an invite link, from its arrival until its landing opens. */
 export const usePendingInviteStore = create(
   persist((): PendingInvite => ({ code: null }), {
     name: 'pitsplit.pendingInvite',

@@ -1,5 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { claimGuest, createClaimCode, joinGroup, previewInvite } from '@/lib/api/generated';
+import {
+  addFriend,
+  claimGuest,
+  createClaimCode,
+  joinGroup,
+  previewInvite,
+  type UserSummary,
+} from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
 
 /** A mutation, because a query is refetched, and the server counts each lookup of a wrong code. */
@@ -7,6 +14,15 @@ export function usePreviewInvite() {
   const { client } = useAccount();
   return useMutation({
     mutationFn: async (code: string) => (await previewInvite({ client, body: { code } })).data,
+  });
+}
+
+export function useAddFriend() {
+  const { client, engine } = useAccount();
+  return useMutation({
+    mutationFn: async (code: string): Promise<UserSummary> =>
+      (await addFriend({ client, body: { code } })).data.user,
+    onSuccess: () => void engine.requestPartialSync('ledger'),
   });
 }
 
@@ -29,10 +45,10 @@ export function useClaimGuest() {
   });
 }
 
-export function useCreateClaimCode(guestId: string) {
+export function useCreateClaimCode() {
   const { client, engine } = useAccount();
   return useMutation({
-    mutationFn: async () => {
+    mutationFn: async (guestId: string) => {
       // The guest may still be in the queue.
       await engine.requestPartialSync();
       return (await createClaimCode({ client, path: { id: guestId } })).data.code;

@@ -1,21 +1,20 @@
+import type { ComponentProps } from 'react';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { normalizeInviteInput } from '@/lib/invite/inviteLink';
 import { useConnectionState } from '@/lib/queries/useSyncStatus';
-import type { AddFriendForm } from './useAddFriendForm';
 
-export function FriendCodeField({ form }: { form: AddFriendForm }) {
+type InviteCodeFieldProps = Omit<ComponentProps<typeof FormTextField<{ code: string }>>, 'name'>;
+
+export function InviteCodeField(fieldProps: InviteCodeFieldProps) {
   const isOffline = useConnectionState() === 'offline';
   return (
     <>
       {isOffline && (
-        <Notice icon="cloud-off-outline" message="Offline. Adding a friend needs a connection." />
+        <Notice icon="cloud-off-outline" message="Offline. Using a code needs a connection." />
       )}
       <FormTextField
-        control={form.control}
         name="code"
-        label="Friend’s code"
-        hint="Type their 6 characters, or paste their invite."
         placeholder="------"
         font="pixel"
         autoCapitalize="characters"
@@ -23,7 +22,7 @@ export function FriendCodeField({ form }: { form: AddFriendForm }) {
         autoCorrect={false}
         returnKeyType="go"
         transformText={normalizeInviteInput}
-        onSubmitEditing={form.isSubmitting ? undefined : form.submit}
+        {...fieldProps}
       />
     </>
   );
