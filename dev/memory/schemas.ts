@@ -1,6 +1,7 @@
 import {
   convertToKm,
   LIMITS,
+  parseDisplayName,
   parseInviteCode,
   parseName,
   parseOptionalText,
@@ -26,10 +27,13 @@ const distanceKmSchema = generated.zTripInput.shape.oneWayKm.overwrite((distance
   convertToKm(distanceKm, 'km'),
 );
 
+/** This server has no groups, so a request can name none. */
+const noGroupShape = { groupId: z.null().default(null) };
+
 export const idSchema = z.guid().toLowerCase();
 
 export const profileInputSchema = generated.zProfileInput.extend({
-  displayName: createNameSchema(LIMITS.displayNameLength).optional(),
+  displayName: createParsedField(parseDisplayName).optional(),
 });
 
 export const friendInputSchema = generated.zFriendInput.extend({
@@ -49,15 +53,16 @@ export const routeInputSchema = generated.zSavedRouteInput.extend({
 });
 
 export const tripInputSchema = generated.zTripInput.extend({
+  ...noGroupShape,
   ...labelShape,
+  note: createTextSchema(LIMITS.noteLength).nullable().default(null),
   oneWayKm: distanceKmSchema,
   vehicleSnapshot: generated.zVehicleSnapshot.extend(nicknameShape),
 });
 
-export const settlementInputSchema = generated.zSettlementInput.refine(
-  ({ fromUser, toUser }) => fromUser !== toUser,
-  'fromUser and toUser must differ',
-);
+export const settlementInputSchema = generated.zSettlementInput
+  .extend(noGroupShape)
+  .refine(({ fromUser, toUser }) => fromUser !== toUser, 'fromUser and toUser must differ');
 
 export const tripFilterSchema = z
   .object({
@@ -97,6 +102,10 @@ const pointSchema = z
   .pipe(z.tuple([coordinatesSchema.shape.lat, coordinatesSchema.shape.lng]))
   .transform(([lat, lng]) => ({ lat, lng }));
 
-export const geoRouteQuerySchema = z.object({ from: pointSchema, to: pointSchema });
+export const geoRouteQuerySchema = z.object({
+  from: pointSchema,
+  via: z.preprocess((via) => [via ?? []].flat(), z.array(pointSchema).max(LIMITS.stops)),
+  to: pointSchema,
+});
 
 export const geoSearchQuerySchema = z.object({ q: createNameSchema(LIMITS.searchQueryLength) });

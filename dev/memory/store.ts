@@ -17,7 +17,7 @@ export interface User extends Profile {
   badges: Map<BadgeKey, { earnedAt: string; isCelebrated: boolean }>;
 }
 
-export type TripVersion = Omit<Trip, 'participants' | 'changeSequence'> & {
+export type TripVersion = Omit<Trip, 'participants' | 'creatorName' | 'changeSequence'> & {
   participants: ParticipantSplit[];
 };
 

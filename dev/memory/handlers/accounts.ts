@@ -17,6 +17,7 @@ export function createAnonymousAccount(store: Store): Session {
     distanceUnit: 'km',
     currency: 'USD',
     hasRecoveryCode: false,
+    paymentDetails: null,
     createdAt: new Date().toISOString(),
     friendIds: new Set(),
     writeIds: new Set(),

@@ -1,5 +1,5 @@
 import polyline from '@mapbox/polyline';
-import { normalizeSearchText, roundToDecimals } from '@pitsplit/shared';
+import { normalizeSearchText, roundToDecimals, sumLegDistances } from '@pitsplit/shared';
 import { ApiError } from '@pitsplit/shared/server';
 import type { GeoLocation, GeoRoute } from '@/lib/api/generated';
 import type { Context } from '../context';
@@ -43,16 +43,21 @@ export function reverseGeocode({ query }: Context): GeoLocation {
   return { label: findNearbyLocation(LOCATIONS, point)?.label ?? coordinateLabel, ...point };
 }
 
-/** A straight line between two of `CONNECTED_LOCATIONS`. */
+/** Straight lines between some of `CONNECTED_LOCATIONS`. */
 export function findRoute({ query }: Context): GeoRoute {
-  const { from, to } = geoRouteQuerySchema.parse(query);
-  if (![from, to].every((point) => findNearbyLocation(CONNECTED_LOCATIONS, point))) {
-    throw new ApiError('no_route', 'No road route connects the two points');
+  const { from, via, to } = geoRouteQuerySchema.parse(query);
+  const points = [from, ...via, to];
+  if (!points.every((point) => findNearbyLocation(CONNECTED_LOCATIONS, point))) {
+    throw new ApiError('no_route', 'No road route connects the points');
   }
+  const legDistancesKm = [...via, to].map((point, index) =>
+    roundToDecimals(calculateDistanceKm(points[index] ?? from, point), 3),
+  );
   return {
-    distanceKm: roundToDecimals(calculateDistanceKm(from, to), 3),
+    distanceKm: sumLegDistances(legDistancesKm),
+    legDistancesKm,
     polyline: polyline.encode(
-      [from, to].map(({ lat, lng }) => [lat, lng]),
+      points.map(({ lat, lng }) => [lat, lng]),
       POLYLINE_PRECISION,
     ),
   };

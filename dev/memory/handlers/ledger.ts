@@ -1,5 +1,5 @@
 import { requireFound } from '@pitsplit/shared/server';
-import type { ActivityPage, Ledger, LedgerEntry } from '@/lib/api/generated';
+import type { ActivityPage, Ledger, LedgerEntry, NotificationPage } from '@/lib/api/generated';
 import { listBalances, listPairSettlements, SORTED_CURRENCY_CODES } from '../balances';
 import type { Context } from '../context';
 import { listPairActivity, listVisibleTrips } from '../history';
@@ -14,6 +14,9 @@ function buildEntry({ store, user }: Context, otherUser: User): LedgerEntry {
     kind: otherUser.kind,
     isFriend: user.friendIds.has(otherUser.id),
     isOwnGuest: false,
+    isBlocked: false,
+    paymentDetails: user.friendIds.has(otherUser.id) ? otherUser.paymentDetails : null,
+    guestBalances: [],
     tripCount: listActiveTrips(store, user.id, otherUser.id).length,
     balances: listBalances(store, user.id, otherUser.id),
     lastSettlements: SORTED_CURRENCY_CODES.flatMap((currency) => {
@@ -33,6 +36,8 @@ export function getLedger(context: Context): Ledger {
       .map((otherUser) => buildEntry(context, otherUser))
       .filter(({ isFriend, balances }) => isFriend || balances.length > 0)
       .sort((a, b) => a.user.displayName.localeCompare(b.user.displayName)),
+    groups: [],
+    claims: [],
     totals: { tripCount, totalKm },
     appliedWriteIds: writeIds.filter((id) => user.writeIds.has(id)),
     // There is no change feed. `changes: null` makes the app refetch its lists.
@@ -40,6 +45,7 @@ export function getLedger(context: Context): Ledger {
     changes: null,
     records: {
       trips: listVisibleTrips(context).filter(({ id }) => recordIds.includes(id)),
+      expenses: [],
       // Without voiding, no pending write changes a stored settlement.
       settlements: [],
     },
@@ -60,4 +66,9 @@ export function listActivity(context: Context): ActivityPage {
     items,
     nextCursor: null,
   };
+}
+
+/** This server records no notifications. */
+export function listNotifications(): NotificationPage {
+  return { items: [], unreadCount: 0, readId: 0, nextCursor: null };
 }

@@ -4,11 +4,16 @@ import type { Settlement, SettlementInput } from '@/lib/api/generated';
 import { listBalances, listPairSettlements } from '../balances';
 import { applyOnce, notifyOtherUsers, type Context } from '../context';
 import { settlementInputSchema } from '../schemas';
-import type { Store } from '../store';
+import { toUserSummary, type Store } from '../store';
 
 function requireParty<Item extends Payment>({ user }: Context, payment: Item | undefined): Item {
   const isParty = user.id === payment?.fromUser || user.id === payment?.toUser;
   return requireFound(isParty ? payment : undefined, 'settlement of the caller');
+}
+
+function getOwedCents(store: Store, { fromUser, toUser, currency }: SettlementInput): number {
+  const balance = listBalances(store, toUser, fromUser).find((item) => item.currency === currency);
+  return Math.max(0, balance?.netCents ?? 0);
 }
 
 function assertPayable(store: Store, input: SettlementInput): void {
@@ -19,8 +24,7 @@ function assertPayable(store: Store, input: SettlementInput): void {
   if (newest && newest.id !== input.lastSettlementId) {
     throw new ApiError('newer_settlement', 'A settlement is newer than lastSettlementId');
   }
-  const balance = listBalances(store, toUser, fromUser).find((item) => item.currency === currency);
-  if (!input.allowOverpayment && input.amountCents > (balance?.netCents ?? 0)) {
+  if (!input.allowOverpayment && input.amountCents > getOwedCents(store, input)) {
     throw new ApiError('overpayment', 'amountCents exceeds the amount owed');
   }
 }
@@ -38,6 +42,10 @@ export function createSettlement(context: Context): Settlement {
     const createdAt = new Date().toISOString();
     store.settlements.set(input.id, {
       ...payment,
+      overpaidCents: Math.max(0, input.amountCents - getOwedCents(store, input)),
+      users: [...store.users.values()]
+        .filter(({ id }) => id === input.fromUser || id === input.toUser)
+        .map((party) => ({ ...toUserSummary(party), kind: party.kind })),
       createdBy: user.id,
       createdAt,
       paidAt: paidAt ?? createdAt,

@@ -43,7 +43,7 @@ function buildAllowedVersion(
     routeId: findOwnedRow(store.routes, user.id, input.routeId) ? input.routeId : null,
     changedAt: previous ? new Date().toISOString() : null,
   };
-  const version = buildVersion(input, fields, new Date());
+  const version = buildVersion(input, fields, new Date(), previous);
   assertTripAtInRange(version.tripAt, Date.now());
   assertParticipantsAllowed([...user.friendIds], version, previous);
   return version;
