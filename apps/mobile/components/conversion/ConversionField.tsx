@@ -1,4 +1,4 @@
-import { EXCHANGE_RATE_DECIMALS, formatMoney, formatNumber } from '@pitsplit/shared';
+import { formatMoney } from '@pitsplit/shared';
 import type { Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { InputChoices } from '@/components/fields/InputChoices';
@@ -8,12 +8,12 @@ import { RadioChips } from '@/components/ui/RadioChips';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import {
+  describeRate,
   getRateText,
   parseConversion,
   type ConversionContext,
   type ConversionValues,
 } from '@/lib/conversion/conversion';
-import { inferRate } from '@/lib/conversion/exchangeRate';
 import { spacing } from '@/lib/theme/tokens';
 
 const METHOD_OPTIONS = [
@@ -74,7 +74,7 @@ export function ConversionField({ values, context, onChange, error, ref }: Conve
           error={error}
           hint={
             totals
-              ? `1 ${currency} = ${formatNumber(inferRate(totals, context), EXCHANGE_RATE_DECIMALS)} ${groupCurrency}`
+              ? describeRate(totals, context)
               : `What the card statement shows in ${groupCurrency}.`
           }
           onChangeText={(chargedText) => onChange({ ...values, chargedText })}

@@ -3,6 +3,7 @@ import {
   CURRENCIES,
   EXCHANGE_RATE_DECIMALS,
   formatMoney,
+  formatNumber,
   formatPlainAmount,
   formatPlainNumber,
   parseAmountCents,
@@ -39,6 +40,12 @@ export const EMPTY_CONVERSION: ConversionValues = {
 
 function formatRateText(entry: ConvertedTotal, pair: CurrencyPair): string {
   return formatPlainNumber(inferRate(entry, pair), EXCHANGE_RATE_DECIMALS);
+}
+
+/** "1 CHF = 1.0635 EUR". */
+export function describeRate(entry: ConvertedTotal, pair: CurrencyPair): string {
+  const rateText = formatNumber(inferRate(entry, pair), EXCHANGE_RATE_DECIMALS);
+  return `1 ${pair.currency} = ${rateText} ${pair.groupCurrency}`;
 }
 
 /** The typed rate, or else that of the group's last entry in the currency. */
