@@ -1,7 +1,11 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { userIdParamsSchema } from '../schemas/common';
-import { activityPageSchema, ledgerQuerySchema, ledgerSchema } from '../schemas/ledger';
-import { pageQuerySchema } from '../schemas/pagination';
+import {
+  activityPageSchema,
+  activityQuerySchema,
+  ledgerQuerySchema,
+  ledgerSchema,
+} from '../schemas/ledger';
 import { listActivity } from '../services/ledger/activity';
 import { getLedger } from '../services/ledger/feed';
 
@@ -24,7 +28,7 @@ export const ledgerRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         operationId: 'listActivity',
         params: userIdParamsSchema,
-        querystring: pageQuerySchema,
+        querystring: activityQuerySchema,
         response: { 200: activityPageSchema },
       },
     },

@@ -1,5 +1,6 @@
 import { LIMITS } from '@pitsplit/shared';
 import { z } from 'zod';
+import { guestBalanceSchema } from './claims';
 import {
   currencySchema,
   defineComponent,
@@ -11,6 +12,7 @@ import {
 } from './common';
 import { expenseSchema } from './expenses';
 import { groupSchema } from './groups';
+import { pageQuerySchema } from './pagination';
 import { settlementSchema } from './settlements';
 import { tripSchema } from './trips';
 
@@ -38,8 +40,6 @@ const ledgerRecordsSchema = defineComponent(
   }),
 );
 
-const balancesSchema = z.array(z.object({ currency: currencySchema, netCents: integerSchema }));
-
 const ledgerEntrySchema = defineComponent(
   'LedgerEntry',
   z.object({
@@ -50,9 +50,9 @@ const ledgerEntrySchema = defineComponent(
     tripCount: integerSchema,
     isBlocked: z.boolean().describe('The caller has blocked this user'),
     paymentDetails: z.string().nullable(),
-    balances: balancesSchema,
+    balances: z.array(z.object({ currency: currencySchema, netCents: integerSchema })),
     guestBalances: z
-      .array(z.object({ user: userSummarySchema, kind: userKindSchema, balances: balancesSchema }))
+      .array(guestBalanceSchema)
       .describe("An own guest's open balances with everyone else. Positive when the guest is owed"),
     lastSettlements: z.array(z.object({ currency: currencySchema, settlementId: z.string() })),
   }),
@@ -76,6 +76,10 @@ export const ledgerSchema = defineComponent(
     recentSettlements: z.array(settlementSchema),
   }),
 );
+
+export const activityQuerySchema = pageQuerySchema.extend({
+  includeGuestPayments: z.stringbool().default(false),
+});
 
 const activityItemSchema = defineComponent(
   'ActivityItem',

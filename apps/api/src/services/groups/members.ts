@@ -3,7 +3,8 @@ import type { Database, Queryable, Transaction } from '../../db/client';
 import { groupMembers, groups } from '../../db/schema';
 import { ApiError } from '../../errors';
 import type { GroupDetail, JoinInput } from '../../schemas/groups';
-import { findByCode } from '../accounts/code-attempts';
+import { createUnknownCodeError, findByCode } from '../accounts/code-attempts';
+import { claimGroupGuest, listClaimUserIds } from '../claims/claim';
 import { isFriendPair } from '../friends';
 import { resetHistories } from '../history-reset';
 import { recordNotifications } from '../notifications/record';
@@ -13,7 +14,17 @@ import { getGroup } from './detail';
 import { passOrEraseGroup } from './erasure';
 import { addMember, endMembership } from './membership';
 
-const createUnknownCodeError = () => new ApiError('unknown_invite_code', 'No group has this code');
+/** The members, and those whom the claim of one of the group's guests concerns. */
+async function listJoinUserIds(db: Queryable, groupId: string, guestId: string | null) {
+  const memberIds = (await findGroup(db, groupId))?.memberIds ?? [];
+  const isGroupGuest = guestId !== null && memberIds.includes(guestId);
+  return isGroupGuest ? [...memberIds, ...(await listClaimUserIds(db, guestId))] : memberIds;
+}
+
+async function findGroupIdByCode(db: Queryable, code: string): Promise<string | undefined> {
+  const [group] = await db.select({ id: groups.id }).from(groups).where(eq(groups.joinCode, code));
+  return group?.id;
+}
 
 export async function joinGroup(
   db: Database,
@@ -22,51 +33,33 @@ export async function joinGroup(
   clientAddress: string,
 ): Promise<GroupDetail> {
   const { userId } = writer;
-  const groupId = await findByCode(
-    db,
-    { codeKind: 'invite', clientAddress, userId },
-    async (tx) => {
-      const [group] = await tx
-        .select({ id: groups.id })
-        .from(groups)
-        .where(eq(groups.joinCode, code));
-      return group?.id;
-    },
-  );
+  const attempt = { codeKind: 'invite', clientAddress, userId } as const;
+  const groupId = await findByCode(db, attempt, (tx) => findGroupIdByCode(tx, code));
   if (!groupId) throw createUnknownCodeError();
 
-  async function listUserIds(source: Queryable, id: string) {
-    const memberIds = (await findGroup(source, id))?.memberIds ?? [];
-    const isGroupGuest = guestId !== null && memberIds.includes(guestId);
-    return isGroupGuest ? memberIds : memberIds;
-  }
-  return runWrite(
-    db,
-    writer,
-    (source) => listUserIds(source, groupId),
-    async (write) => {
-      if (write.isReplay) return getGroup(write.tx, userId, groupId);
-      const group = await findGroup(write.tx, groupId);
-      if (group?.joinCode !== code) throw createUnknownCodeError();
-      assertWriterHasName(write);
+  const listUserIds = (source: Queryable) => listJoinUserIds(source, groupId, guestId);
+  return runWrite(db, writer, listUserIds, async (write) => {
+    if (write.isReplay) return getGroup(write.tx, userId, groupId);
+    const group = await findGroup(write.tx, groupId);
+    if (group?.joinCode !== code) throw createUnknownCodeError();
+    assertWriterHasName(write);
 
-      if (guestId !== null) {
-        throw new ApiError('not_found', 'No such guest');
-      } else if (await addMember(write, groupId, userId)) {
-        await resetHistories(write, [userId]);
-        const recipientIds = group.memberIds;
-        await recordNotifications(write, {
-          type: 'member_joined',
-          subjectId: userId,
-          groupId,
-          recipientIds,
-        });
-      } else {
-        write.markUnchanged();
-      }
-      return getGroup(write.tx, userId, groupId);
-    },
-  );
+    if (guestId !== null) {
+      await claimGroupGuest(write, groupId, guestId);
+    } else if (await addMember(write, groupId, userId)) {
+      await resetHistories(write, [userId]);
+      const recipientIds = group.memberIds;
+      await recordNotifications(write, {
+        type: 'member_joined',
+        subjectId: userId,
+        groupId,
+        recipientIds,
+      });
+    } else {
+      write.markUnchanged();
+    }
+    return getGroup(write.tx, userId, groupId);
+  });
 }
 
 /** A block ends the friendship, so this also stops a blocked writer. */

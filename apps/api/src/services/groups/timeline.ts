@@ -1,6 +1,6 @@
 import { compareNewestFirst, takePage, type Cursor } from '@pitsplit/shared/server';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { defineQuery, type Database } from '../../db/client';
+import { defineQuery, type Queryable } from '../../db/client';
 import type { GroupEntry, GroupEntryPage } from '../../schemas/groups';
 import type { PageQuery } from '../../schemas/pagination';
 import { loadRecords } from '../ledger/records';
@@ -29,7 +29,7 @@ const KEY_QUERIES = ENTRY_TABLES.map(({ type, table, instant }) => {
 
 /** The group's trips, expenses and settlements, newest first, deleted and voided ones included. */
 export async function listGroupEntries(
-  db: Database,
+  db: Queryable,
   userId: string,
   groupId: string,
   { cursor = createCursorAfter(), limit }: PageQuery,

@@ -20,6 +20,7 @@ import { matchPair } from '../pairs';
 import { nestRows } from '../queries/nested';
 import { sumOrZero } from '../statistics/totals';
 import { toUserSummary } from '../users';
+import { selectOwnGuestBalances, toGuestBalances } from './guest-balances';
 import {
   getSettlementFields,
   IS_OUTSIDE_GROUPS,
@@ -177,6 +178,7 @@ const selectSummary = defineQuery((db) => {
     .select({
       counterparties: selectCounterparties(db, anyCounterpartyId),
       balances: selectBalances(db, anyCounterpartyId),
+      guestBalances: selectOwnGuestBalances(db, USER_ID),
       ...getGroupFields(db, USER_ID),
       tripCount: totals.tripCount,
       totalKm: totals.totalKm,
@@ -215,7 +217,7 @@ export async function loadSummary(
       isOwnGuest: user.guestOwnerId === userId && user.guestRemovedAt === null,
       isBlocked: user.isBlocked,
       paymentDetails: canReadPaymentDetails ? user.paymentDetails : null,
-      guestBalances: [],
+      guestBalances: toGuestBalances(row.guestBalances, user.id),
       tripCount: user.tripCount,
       balances: balances
         .filter(({ netCents }) => netCents !== 0)
