@@ -47,7 +47,10 @@ export function EntryList({ entries, format }: EntryListProps) {
         leading={<UserAvatar userId={user.id} kind={kind} />}
         title={getUserLabel(user)}
         tag={isPending && <SyncTag state="pending" />}
-        subtitle={[describeRelation(kind, isFriend), describeSharedTrips(tripCount)]
+        subtitle={[
+          describeRelation(kind, isFriend, entry.isBlocked),
+          describeSharedTrips(tripCount),
+        ]
           .filter(Boolean)
           .join(' · ')}
         trailing={

@@ -1,18 +1,9 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
-import { GroupThumbnail } from '@/components/groups/GroupThumbnail';
-import { SyncTag } from '@/components/sync/SyncTag';
+import { GroupRow } from '@/components/groups/GroupRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowAmount } from '@/components/ui/RowAmount';
 import { Section } from '@/components/ui/Section';
-import {
-  describeOwnNet,
-  getGroupSyncState,
-  sortGroups,
-  summarizeGroup,
-} from '@/lib/groups/describeGroup';
-import { getBalanceTone } from '@/lib/ledger/balances';
+import { sortGroups } from '@/lib/groups/describeGroup';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 
@@ -28,23 +19,7 @@ export function GroupList({ groups, format, onAdd }: GroupListProps) {
   const archivedGroups = sortedGroups.filter(({ isArchived }) => isArchived);
 
   const renderGroup = (group: ProjectedGroup) => (
-    <ListRow
-      key={group.id}
-      testID="ledger-group"
-      leading={<GroupThumbnail fuelSource={group.fuelSource} />}
-      title={group.name}
-      titleTone={group.isArchived ? 'muted' : 'text'}
-      tag={<SyncTag state={getGroupSyncState(group)} />}
-      subtitle={summarizeGroup(group, format)}
-      trailing={
-        <RowAmount
-          value={format.formatAmount(Math.abs(group.netCents), group.currency)}
-          caption={describeOwnNet(group.netCents)}
-          tone={getBalanceTone(group.netCents)}
-        />
-      }
-      onPress={() => router.push(`/groups/${group.id}`)}
-    />
+    <GroupRow key={group.id} group={group} format={format} />
   );
 
   return (
