@@ -122,12 +122,13 @@ describe('saved routes', () => {
 
   function buildUsualTrip(driver, rider, overrides = {}) {
     return {
+      groupId: null,
       vehicleId: null,
       isReturn: true,
       currency: 'USD',
       participants: [
-        { userId: driver.id, isDriver: true, isOneWay: false },
-        { userId: rider.id, isDriver: false, isOneWay: false },
+        { userId: driver.id, isDriver: true, isOneWay: false, riddenKm: null, shareCount: 1 },
+        { userId: rider.id, isDriver: false, isOneWay: false, riddenKm: null, shareCount: 1 },
       ],
       payerIds: null,
       extraCosts: [],

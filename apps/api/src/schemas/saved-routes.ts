@@ -1,4 +1,4 @@
-import { LIMITS, validateRoles } from '@pitsplit/shared';
+import { LIMITS, validateLegs, validateRoles } from '@pitsplit/shared';
 import { z } from 'zod';
 import {
   checkRule,
@@ -8,31 +8,35 @@ import {
   idSchema,
   integerSchema,
 } from './common';
-import { distanceKmSchema, pathInputShape, pathShape } from './path';
+import { distanceKmSchema, pathInputShape, pathShape, stopsInputShape, stopsShape } from './path';
 import { extraCostSchema, tripInputSchema } from './trips';
 
 const routeNameSchema = createNameSchema(LIMITS.routeNameLength);
 
-const { vehicleId, isReturn, currency, participants, payerIds, extraCosts } = tripInputSchema.shape;
+const { vehicleId, isReturn, currency, participants, payerIds, extraCosts, groupId } =
+  tripInputSchema.shape;
 
 export const usualTripInputSchema = defineComponent(
   'UsualTripInput',
   z
-    .object({ vehicleId, isReturn, currency, participants, payerIds, extraCosts })
+    .object({ vehicleId, isReturn, currency, participants, payerIds, extraCosts, groupId })
     .superRefine(checkRule(validateRoles)),
 );
 
 export const savedRouteInputSchema = defineComponent(
   'SavedRouteInput',
-  z.object({
-    id: idSchema,
-    name: routeNameSchema,
-    ...pathInputShape,
-    distanceKm: distanceKmSchema,
-    usualTrip: usualTripInputSchema
-      .optional()
-      .describe('Defaults to that of the first trip logged on the route'),
-  }),
+  z
+    .object({
+      id: idSchema,
+      name: routeNameSchema,
+      ...pathInputShape,
+      distanceKm: distanceKmSchema,
+      usualTrip: usualTripInputSchema
+        .optional()
+        .describe('Defaults to that of the first trip logged on the route'),
+      ...stopsInputShape,
+    })
+    .superRefine(checkRule(validateLegs)),
 );
 
 export const routeNameInputSchema = defineComponent(
@@ -43,11 +47,18 @@ export const routeNameInputSchema = defineComponent(
 const usualTripSchema = defineComponent(
   'UsualTrip',
   z.object({
+    groupId: z.string().nullable(),
     vehicleId: z.string().nullable(),
     isReturn: z.boolean(),
     currency: currencySchema,
     participants: z.array(
-      z.object({ userId: z.string(), isDriver: z.boolean(), isOneWay: z.boolean() }),
+      z.object({
+        userId: z.string(),
+        isDriver: z.boolean(),
+        isOneWay: z.boolean(),
+        riddenKm: z.number().nullable(),
+        shareCount: integerSchema,
+      }),
     ),
     payerIds: z.array(z.string()).nullable(),
     extraCosts: z.array(extraCostSchema),
@@ -65,6 +76,7 @@ export const savedRouteSchema = defineComponent(
     id: z.string(),
     name: z.string(),
     ...pathShape,
+    ...stopsShape,
     distanceKm: z.number(),
     lastUsedAt: z.string().nullable(),
     usualTrip: usualTripSchema.nullable(),

@@ -1,4 +1,4 @@
-import { LIMITS, toLastTrip, type UsualTrip } from '@pitsplit/shared';
+import { LIMITS, toLastTrip, toUsualTrip, type UsualTrip } from '@pitsplit/shared';
 import { desc, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { defineQuery, type Database, type Queryable } from '../db/client';
 import { savedRoutes, trips } from '../db/schema';
@@ -39,7 +39,17 @@ const selectOwnRoute = defineQuery((db) =>
 
 function toSavedRoute(row: Awaited<ReturnType<typeof selectRouteRows>>[number]): SavedRoute {
   const lastUsedAt = row.lastUsedAt?.toISOString() ?? null;
-  return { ...row, lastUsedAt, lastTrip: toLastTrip(row.usualTrip) };
+  const usualTrip = row.usualTrip && toUsualTrip(row.usualTrip);
+  return { ...row, lastUsedAt, usualTrip, lastTrip: toLastTrip(usualTrip) };
+}
+
+/** Omits the default `shareCount`, so that the hash of a request without that field is unchanged. */
+function getRouteContent(input: SavedRouteInput): object {
+  if (!input.usualTrip) return input;
+  const participants = input.usualTrip.participants.map((participant) =>
+    participant.shareCount === 1 ? { ...participant, shareCount: undefined } : participant,
+  );
+  return { ...input, usualTrip: { ...input.usualTrip, participants } };
 }
 
 async function getOwnRoute({ tx, userId }: Write, id: string): Promise<SavedRoute> {
@@ -57,7 +67,7 @@ export function createRoute(
   input: SavedRouteInput,
 ): Promise<SavedRoute> {
   return runWrite(db, writer, [], async (write) => {
-    const createHash = hashContent(write.userId, input);
+    const createHash = hashContent(write.userId, getRouteContent(input));
     if (
       await isNewRow(write, savedRoutes, { id: input.id, createHash, limit: LIMITS.savedRoutes })
     ) {

@@ -1,4 +1,4 @@
-import { EFFICIENCY_UNITS, FUEL_TYPES, PRICE_UNITS, type UsualTrip } from '@pitsplit/shared';
+import { EFFICIENCY_UNITS, FUEL_TYPES, PRICE_UNITS, type UsualTripSource } from '@pitsplit/shared';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -15,6 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { currencyCode, instant, kilometres, pathColumns, rate } from './columns';
+import { stopColumns } from './stops';
 import { userReference } from './users';
 
 export const fuelType = pgEnum('fuel_type', FUEL_TYPES);
@@ -105,10 +106,12 @@ export const savedRoutes = pgTable(
     ...ownedColumns,
     name: text().notNull(),
     ...pathColumns,
+    ...stopColumns,
     distanceKm: kilometres().notNull(),
     /** Active trips on this route. */
     tripCount: integer().notNull().default(0),
-    usualTrip: jsonb().$type<UsualTrip>(),
+    /** Read through `toUsualTrip`, because a row may predate an option. */
+    usualTrip: jsonb().$type<UsualTripSource>(),
   },
   (table) => [
     index().on(table.ownerId),
