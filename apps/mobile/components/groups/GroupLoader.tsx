@@ -6,16 +6,24 @@ import { Screen } from '@/components/ui/Screen';
 import { useGroup } from '@/lib/queries/groups';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 
-/** Renders `children` for the group of the route's `id`, or else a loading, error or absent state. */
-export function GroupLoader({ children }: { children: (group: ProjectedGroup) => ReactNode }) {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { group, isLoading, error } = useGroup(id);
+interface GroupLoaderProps {
+  /** Defaults to the route's `id`. */
+  groupId?: string;
+  /** The screen's title while there is no group. */
+  title?: string;
+  children: (group: ProjectedGroup) => ReactNode;
+}
+
+/** Renders `children` for a group, or else a loading, error or absent state. */
+export function GroupLoader({ groupId, title = 'Group', children }: GroupLoaderProps) {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { group, isLoading, error } = useGroup(groupId ?? id ?? null);
   if (group) return children(group);
   if (isLoading || error) {
-    return <MissingRecordScreen title="Group" notFoundTitle="Group not found" error={error} />;
+    return <MissingRecordScreen title={title} notFoundTitle="Group not found" error={error} />;
   }
   return (
-    <Screen title="Group">
+    <Screen title={title}>
       <EmptyState
         scene="mountains"
         title="Not in this group"

@@ -2,6 +2,8 @@ import type { Payment } from '@pitsplit/shared';
 import { useState } from 'react';
 import { AmountHeadline } from '@/components/friendLedger/AmountHeadline';
 import { PaymentDetailsRow } from '@/components/friendLedger/PaymentDetailsRow';
+import { SecondPaymentDialog } from '@/components/settlements/SecondPaymentDialog';
+import { usePaymentRecording } from '@/components/settlements/usePaymentRecording';
 import { useTextSharing } from '@/components/sharing/useTextSharing';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
@@ -14,10 +16,9 @@ import { findPartyRestriction } from '@/lib/groups/restrictions';
 import { useGroupPaymentForm } from '@/lib/groups/useGroupPaymentForm';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
+import { recordGroupPayment } from '@/lib/sync/resources/settlements';
 import { MemberChips } from './payments/MemberChips';
 import { PaymentAmountField } from './payments/PaymentAmountField';
-import { SecondPaymentDialog } from './payments/SecondPaymentDialog';
-import { usePaymentRecording } from './payments/usePaymentRecording';
 
 interface GroupPaymentSheetProps {
   group: ProjectedGroup;
@@ -36,13 +37,18 @@ export function GroupPaymentSheet(props: GroupPaymentSheetProps) {
   const [isOpen, setIsOpen] = useState(true);
   const [initialCents] = useState(() => getSuggestedCents(props.group, initialPayment));
   const closeSheet = () => setIsOpen(false);
-  const recording = usePaymentRecording(props.group, () => {
-    closeSheet();
-    onRecorded?.();
+  const recording = usePaymentRecording({
+    basis: props.group,
+    groupId: props.group.id,
+    record: recordGroupPayment,
+    onRecorded: () => {
+      closeSheet();
+      onRecorded?.();
+    },
   });
 
   // The closing sheet must not present the user's own payment as a change of the suggestion.
-  const group = recording.submittedGroup ?? props.group;
+  const group = recording.submittedBasis ?? props.group;
   const form = useGroupPaymentForm(group, initialPayment);
   const { payer, payee, suggestedCents } = form;
   const formatCents = (cents: number) => format.formatAmount(cents, group.currency);
@@ -71,7 +77,7 @@ export function GroupPaymentSheet(props: GroupPaymentSheetProps) {
               <Button
                 label="Mark paid"
                 disabled={!canRecord}
-                loading={recording.submittedGroup !== undefined}
+                loading={recording.submittedBasis !== undefined}
                 onPress={submitPayment}
               />
             ) : (

@@ -1,7 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 import { createTrip } from '@/lib/sync/resources/trips';
 import { buildErrorResponse } from '@/test/fakeApi';
-import { BEA, buildLedger, buildLedgerEntry, buildTripDraft, CAL } from '@/test/fixtures';
+import {
+  ACE,
+  buildGroupMember,
+  BEA,
+  buildLedger,
+  buildLedgerEntry,
+  buildTripDraft,
+  CAL,
+} from '@/test/fixtures';
+import { buildGroupWithNets, GUS } from '@/test/renderGroup';
 import { renderScreen } from '@/test/renderScreen';
 import { LedgerScreen } from './LedgerScreen';
 
@@ -76,4 +85,61 @@ it('offers a retry when the ledger cannot be loaded', async () => {
     replies: { 'GET /ledger': buildErrorResponse(500, 'internal_error') },
   });
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+it('shows what an own guest owes someone else', async () => {
+  const guestBalances = [
+    { user: CAL, kind: 'account', balances: [{ currency: 'USD', netCents: -400 }] },
+  ];
+  await renderLedger([
+    buildLedgerEntry(BEA, { kind: 'guest', isFriend: false, isOwnGuest: true, guestBalances }),
+  ]);
+  const row = await screen.findByTestId('ledger-entry');
+  expect(row).toHaveTextContent(/\$4\.00owes others/);
+  expect(row).not.toHaveTextContent(/all square/);
+});
+
+describe('with a group', () => {
+  function renderGroups(groups, entries = []) {
+    return renderLedger([], { replies: { 'GET /ledger': buildLedger(entries, { groups }) } });
+  }
+
+  it('includes its net in the totals', async () => {
+    await renderGroups(
+      [buildGroupWithNets([500, -500])],
+      [buildLedgerEntry(BEA, { netCents: 1000 })],
+    );
+    const total = within(await screen.findByTestId('total-owed'));
+    expect(total.getByLabelText('$15.00')).toBeOnTheScreen();
+  });
+
+  it('lists it for a user with no friends', async () => {
+    await renderGroups([buildGroupWithNets([-500, 500])]);
+    expect(await screen.findByTestId('ledger-group')).toHaveTextContent(/Alps.*\$5\.00you owe/);
+    expect(screen.queryByText('No player 2 yet')).toBeNull();
+  });
+
+  it('keeps an archived one behind a row', async () => {
+    const { user } = await renderGroups([buildGroupWithNets([0], { isArchived: true })]);
+    const archiveRow = await screen.findByRole('button', { name: /Show 1 archived/ });
+    expect(screen.queryByTestId('ledger-group')).toBeNull();
+    await user.press(archiveRow);
+    expect(screen.getByTestId('ledger-group')).toBeOnTheScreen();
+  });
+
+  it('does not number a guest beside the group guest made from them', async () => {
+    const ownGuest = buildLedgerEntry(
+      { ...CAL, displayName: 'Gus' },
+      { kind: 'guest', isOwnGuest: true },
+    );
+    await renderGroups(
+      [
+        buildGroupWithNets([0, 0, 0, 0], {
+          members: [ACE, GUS].map((member) => buildGroupMember(member)),
+        }),
+      ],
+      [ownGuest],
+    );
+    expect(await screen.findByText('Gus')).toBeOnTheScreen();
+  });
 });

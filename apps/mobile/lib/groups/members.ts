@@ -16,16 +16,27 @@ export function sortMembersByNet(members: readonly GroupMember[], viewerId: stri
   return sortMembersByName(members, viewerId).sort((a, b) => b.netCents - a.netCents);
 }
 
+function compareUsers(a: UserSummary, b: UserSummary, viewerId: string): number {
+  return (
+    Number(b.id === viewerId) - Number(a.id === viewerId) ||
+    a.displayName.localeCompare(b.displayName)
+  );
+}
+
+/** The viewer first, then by name. */
+export function sortUsersByName<User extends UserSummary>(
+  users: readonly User[],
+  viewerId: string,
+): User[] {
+  return [...users].sort((a, b) => compareUsers(a, b, viewerId));
+}
+
 /** The viewer first, then by name. */
 export function sortMembersByName(
   members: readonly GroupMember[],
   viewerId: string,
 ): GroupMember[] {
-  return [...members].sort(
-    (a, b) =>
-      Number(b.user.id === viewerId) - Number(a.user.id === viewerId) ||
-      a.user.displayName.localeCompare(b.user.displayName),
-  );
+  return [...members].sort((a, b) => compareUsers(a.user, b.user, viewerId));
 }
 
 /** A user's name at the start of a sentence, where the viewer is "You". */

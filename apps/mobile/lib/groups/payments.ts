@@ -43,7 +43,7 @@ export function describeDuePayment(payer: UserSummary, payee: UserSummary, forma
 }
 
 interface DuplicateContext {
-  groupId: string;
+  groupId: string | null;
   /** The settlements that other users recorded in the last 24 hours, as of the last sync. */
   recentSettlements: readonly StoredSettlement[];
   /** The ids that `recentSettlements` had when the form opened. */
@@ -52,7 +52,7 @@ interface DuplicateContext {
 }
 
 /**
- * Another member's settlement between the same two users that may be `payment` itself: one that
+ * Another user's settlement between the same two users that may be `payment` itself: one that
  * arrived while the form was open, or else a recent one of the same amount and direction.
  */
 export function findPossibleDuplicate(

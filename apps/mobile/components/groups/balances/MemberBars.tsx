@@ -43,11 +43,12 @@ export function MemberBars({ group, format }: MemberBarsProps) {
     const { user, kind, netCents, isFormer } = member;
     const name = getSubjectName(user, format) + (isFormer ? ' (left)' : '');
     const amount = format.formatAmount(Math.abs(netCents), group.currency);
+    const netText = `${describeMemberNet(member, format.viewerId)} ${amount}`;
     return (
       <Touchable
         key={user.id}
         testID="member-balance"
-        aria-label={`${name}: ${describeMemberNet(member, format.viewerId)} ${amount}`}
+        aria-label={user.id === format.viewerId ? netText : `${name}: ${netText}`}
         style={[styles.row, isLargeText && styles.wrapped]}
         onPress={() => openMember(group.id, user.id)}
       >

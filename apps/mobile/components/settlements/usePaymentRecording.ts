@@ -7,29 +7,41 @@ import { findPossibleDuplicate } from '@/lib/groups/payments';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { PAYMENT_OUTCOME_MESSAGES } from '@/lib/ledger/settlements';
 import { useLedger } from '@/lib/queries/ledger';
+import type { Account } from '@/lib/session/account';
 import { useAccount } from '@/lib/session/AccountContext';
-import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 import type { StoredSettlement } from '@/lib/sync/records';
-import { recordGroupPayment } from '@/lib/sync/resources/settlements';
 
-interface PaymentRequest {
-  /** The group when the user submitted `payment`. The server refuses it after a later settlement. */
-  group: ProjectedGroup;
+interface PaymentRequest<Basis> {
+  basis: Basis;
   payment: Payment;
   possibleDuplicate: StoredSettlement | undefined;
 }
 
-/** Queues a payment in `group`, after a confirmation if another member may have recorded it. */
-export function usePaymentRecording(group: ProjectedGroup, onRecorded: () => void) {
+interface PaymentRecordingOptions<Basis> {
+  /** The balances that the user sees. The server refuses a payment if a settlement follows them. */
+  basis: Basis;
+  groupId: string | null;
+  /** Queues the payment, and resolves with its id. */
+  record: (account: Account, basis: Basis, payment: Payment) => Promise<string>;
+  onRecorded: () => void;
+}
+
+/** Queues a payment, after a confirmation if another user may have recorded it already. */
+export function usePaymentRecording<Basis>({
+  basis,
+  groupId,
+  record,
+  onRecorded,
+}: PaymentRecordingOptions<Basis>) {
   const account = useAccount();
   const recentSettlements = useLedger().ledger?.recentSettlements ?? [];
   const [initialSettlementIds] = useState(() => recentSettlements.map(({ id }) => id));
-  const [request, setRequest] = useState<PaymentRequest>();
+  const [request, setRequest] = useState<PaymentRequest<Basis>>();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const { mutate, isPending, isSuccess, isError } = useMutation({
-    mutationFn: (submitted: PaymentRequest) =>
-      recordGroupPayment(account, submitted.group, submitted.payment),
+    mutationFn: (submitted: PaymentRequest<Basis>) =>
+      record(account, submitted.basis, submitted.payment),
     onSuccess: (settlementId) => {
       playSuccessHaptic();
       onRecorded();
@@ -41,12 +53,12 @@ export function usePaymentRecording(group: ProjectedGroup, onRecorded: () => voi
   function requestPayment(payment: Payment) {
     if (isSubmitted) return;
     const possibleDuplicate = findPossibleDuplicate(payment, {
-      groupId: group.id,
+      groupId,
       recentSettlements,
       initialSettlementIds,
       nowMs: account.getNowMs(),
     });
-    const nextRequest = { group, payment, possibleDuplicate };
+    const nextRequest = { basis, payment, possibleDuplicate };
     setRequest(nextRequest);
     if (possibleDuplicate) setIsConfirming(true);
     else mutate(nextRequest);
@@ -64,7 +76,7 @@ export function usePaymentRecording(group: ProjectedGroup, onRecorded: () => voi
     isConfirming,
     possibleDuplicate: request?.possibleDuplicate,
     /** Set from the submission on, unless it fails. */
-    submittedGroup: isSubmitted ? request?.group : undefined,
+    submittedBasis: isSubmitted ? request?.basis : undefined,
     error: isError ? STORAGE_ERROR_MESSAGE : undefined,
   };
 }
