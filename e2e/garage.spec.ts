@@ -10,10 +10,10 @@ test('a vehicle is added in the units of the region', async ({ createUser, openP
   const page = await openPhoneAs(ace, { locale: 'en-GB' });
   await openTab(page, 'Garage');
 
-  await clickButton(page, 'Add a ride');
+  await clickButton(page, 'Add a car');
   await selectRadio(page, 'Diesel');
   await fillFields(page, { Nickname: 'Van', Efficiency: '45', 'Price per litre': '1,459' });
-  await clickButton(page, 'Save ride');
+  await clickButton(page, 'Save car');
   await expect(page.getByRole('button', { name: /^Van/ })).toContainText('£1.459 per litre');
   await expect
     .poll(() => listVehicles(ace))
@@ -29,7 +29,7 @@ test('a vehicle is edited', async ({ createUser, openPhoneAs }) => {
   await clickButton(page, /^Red Baron/);
   await selectRadio(page, 'Electric');
   await fillFields(page, { Nickname: 'Sparky', Efficiency: '4', 'Price per kWh': '' });
-  await clickButton(page, 'Save ride');
+  await clickButton(page, 'Save car');
   await expect
     .poll(() => listVehicles(ace))
     .toMatchObject([{ nickname: 'Sparky', efficiencyUnit: 'mi/kWh', lastPrice: null }]);

@@ -59,7 +59,7 @@ test('a trip takes its distance from location search and the routing engine', as
   await openLogTab(phone);
   await searchRoute(phone, 'Maple Harbor', 'Silver Lake');
   await expect(phone.getByTestId('total-distance')).toContainText('81.7');
-  await clickButton(phone, 'Next: Ride');
+  await clickButton(phone, 'Next: Car');
   await selectRiders(phone, ['Bea']);
   await clickButton(phone, 'Next: Review');
   await confirmTrip(phone);
@@ -88,7 +88,7 @@ test('check 5: an electric vehicle turns the interface green', async ({ ace, ope
 
   await openLogTab(phone);
   await enterDistance(phone, '50');
-  await clickButton(phone, 'Next: Ride');
+  await clickButton(phone, 'Next: Car');
   await expect(tabLabel).not.toHaveCSS('color', ELECTRIC_PRIMARY_COLOR);
   await phone.getByRole('radio', { name: 'Sparky' }).click();
 
@@ -103,7 +103,7 @@ test('check 6: the next trip starts from the last price', async ({ ace, openPhon
   const priceField = phone.getByRole('textbox', { name: 'Price per litre' });
   await openLogTab(phone);
   await enterDistance(phone, '50');
-  await clickButton(phone, 'Next: Ride');
+  await clickButton(phone, 'Next: Car');
   await priceField.fill('1.62');
   await selectRiders(phone, ['Bea']);
   await clickButton(phone, 'Next: Review');
@@ -111,7 +111,7 @@ test('check 6: the next trip starts from the last price', async ({ ace, openPhon
 
   await openLogTab(phone);
   await enterDistance(phone, '20');
-  await clickButton(phone, 'Next: Ride');
+  await clickButton(phone, 'Next: Car');
 
   await expect(priceField).toHaveValue('1.62');
 });
@@ -166,7 +166,7 @@ test('a half-filled form survives a restart while offline', async ({ ace, openPh
   const phone = await openPhoneAs(ace);
   await openLogTab(phone);
   await searchRoute(phone, 'Maple Harbor', 'Silver Lake');
-  await clickButton(phone, 'Next: Ride');
+  await clickButton(phone, 'Next: Car');
   await selectRiders(phone, ['Bea']);
   await waitForSavedCache(phone, 'Red Baron');
 

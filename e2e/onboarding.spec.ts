@@ -101,10 +101,9 @@ test('a new user logs a first trip with a guest', async ({ openPhone }) => {
   await clickButton(phone, 'Add guest');
 
   await enterDistance(phone, '100');
-  await clickButton(phone, 'Next: Ride');
+  await clickButton(phone, 'Next: Car');
   await fillFields(phone, { Nickname: 'Red Baron', Efficiency: '8', 'Price per litre': '1,50' });
-  await clickButton(phone, 'Save ride');
-  await clickButton(phone, 'Next: Crew');
+  await clickButton(phone, 'Save car');
   await clickButton(phone, 'Next: Review');
   await confirmTrip(phone);
 

@@ -72,7 +72,7 @@ test('a rename made offline does not overwrite a newer price', async ({ commute,
   await phone.getByRole('tab', { name: 'Garage' }).click();
   await clickButton(phone, /^Red Baron/);
   await phone.getByRole('textbox', { name: 'Nickname' }).fill('Van');
-  await clickButton(phone, 'Save ride');
+  await clickButton(phone, 'Save car');
   await phone.context().setOffline(false);
 
   await expect

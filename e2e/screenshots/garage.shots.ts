@@ -12,9 +12,9 @@ test('garage', async ({ createUser, openPhoneAs }) => {
   await expect(page.getByText('EMPTY GARAGE')).toBeVisible();
   await captureScreen(page, 'garage-empty');
 
-  await clickButton(page, 'Add a ride');
+  await clickButton(page, 'Add a car');
   await captureScreen(page, 'vehicle-new');
-  await clickButton(page, 'Save ride');
+  await clickButton(page, 'Save car');
   await captureScreen(page, 'vehicle-errors');
   await selectRadio(page, 'Electric');
   await fillFields(page, { Nickname: 'Volt', Efficiency: '4', 'Price per kWh': '0.28' });
@@ -45,7 +45,7 @@ test('garage', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'vehicle-delete');
   await clickButton(page, 'Cancel');
   await selectRadio(page, 'Hybrid');
-  await clickButton(page, 'Save ride');
+  await clickButton(page, 'Save car');
   await expect(page.getByText('PENDING', { exact: true })).toBeVisible();
   await captureScreen(page, 'garage-pending');
 });

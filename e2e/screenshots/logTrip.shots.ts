@@ -41,15 +41,15 @@ test('log trip for a new user', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'log-route-offline');
 
   await page.getByRole('textbox', { name: 'Distance one way' }).fill('42');
-  await clickButton(page, 'Next: Ride');
+  await clickButton(page, 'Next: Car');
   await captureScreen(page, 'log-vehicle-new');
   await clickButton(page, 'Close');
   await captureScreen(page, 'log-vehicle-empty');
 
-  await clickButton(page, 'Add a ride');
+  await clickButton(page, 'Add a car');
   await page.getByRole('textbox', { name: 'Nickname' }).fill('Red Baron');
   await page.getByRole('textbox', { name: 'Efficiency' }).fill('8');
-  await clickButton(page, 'Save ride');
+  await clickButton(page, 'Save car');
   await clickButton(page, 'More options');
   await page.getByRole('textbox', { name: 'Receipt total' }).fill('20');
   await clickButton(page, 'Enter the price');
@@ -110,7 +110,7 @@ test('log trip for a group', async ({ createUser, openPhoneAs }) => {
   await expect(page.getByText('by road')).toBeVisible();
   await captureScreen(page, 'log-route');
 
-  await clickButton(page, 'Next: Ride');
+  await clickButton(page, 'Next: Car');
   await page.getByRole('radio', { name: 'Sparky' }).click();
   await captureScreen(page, 'log-vehicle-electric');
   await page.getByRole('radio', { name: 'Red Baron' }).click();
@@ -143,13 +143,13 @@ test('edit and duplicate notice', async ({ createUser, openPhoneAs }) => {
 
   await openLogTab(page);
   await enterDistance(page, '100');
-  await clickButton(page, 'Next: Ride');
+  await clickButton(page, 'Next: Car');
   await selectRiders(page, ['Mika']);
   await clickButton(page, 'Next: Review');
   await captureScreen(page, 'log-review-duplicate');
 
   await page.goto(`/trips/${trip.id}/edit`);
-  await clickButton(page, 'Next: Ride');
+  await clickButton(page, 'Next: Car');
   await page.getByRole('textbox', { name: 'Price per litre' }).fill('1.8');
   await captureScreen(page, 'edit-vehicle');
   await clickButton(page, 'Step 4 of 4: Review');

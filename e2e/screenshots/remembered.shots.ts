@@ -30,7 +30,7 @@ test('saved route and remembered prices', async ({ createUser, openPhoneAs }) =>
   await captureScreen(page, 'garage-prices');
 
   await fillTrip(page, { distance: '10', riders: ['Jo'] });
-  await clickButton(page, 'Step 2 of 4: Ride');
+  await clickButton(page, 'Step 2 of 4: Car');
   await page.getByRole('radio', { name: 'Van' }).click();
   await captureScreen(page, 'log-vehicle-other-currency', page.getByText('Log it in CAD'));
   await page.getByRole('radio', { name: 'Red Baron' }).click();
@@ -52,7 +52,7 @@ test('saved route and remembered prices', async ({ createUser, openPhoneAs }) =>
   await captureScreen(page, 'log-route-distance-cleared');
 
   await page.goto(`/trips/${trip.id}/edit`);
-  await clickButton(page, 'Next: Ride');
+  await clickButton(page, 'Next: Car');
   await page.getByRole('radio', { name: 'Van' }).click();
   await captureScreen(page, 'edit-vehicle-other');
 });

@@ -48,7 +48,7 @@ interface TripOptions {
 export async function fillTrip(page: Page, { distance, isReturn, riders }: TripOptions) {
   await openLogTab(page);
   await enterDistance(page, distance, { isReturn });
-  await clickButton(page, 'Next: Ride');
+  await clickButton(page, 'Next: Car');
   await selectRiders(page, riders);
 }
 

@@ -1,5 +1,8 @@
-import { buildUserLabels, listCandidates } from '@/lib/tripForm/context';
+import { listContacts } from '@/lib/tripForm/candidates';
+import { buildUserLabels } from '@/lib/tripForm/context';
 import { createEmptyValues } from '@/lib/tripForm/initialValues';
+import { createParticipant } from '@/lib/tripForm/participantChanges';
+import { createUserLabeler } from '@/lib/users/userLabels';
 import { ACE, BEA, buildLedgerEntry, buildSavedRoute, buildVehicle, CAL } from './fixtures';
 
 /** By default a Garage price of 1.50 USD per litre. */
@@ -17,25 +20,30 @@ export const VEHICLE = buildPricedVehicle();
 export const FRIEND_ENTRIES = [buildLedgerEntry(BEA), buildLedgerEntry(CAL)];
 
 const PARTICIPANTS = [
-  { userId: ACE.id, isDriver: true, isOneWay: false },
-  { userId: BEA.id, isDriver: false, isOneWay: false },
+  { userId: ACE.id, isDriver: true, isOneWay: false, riddenKm: null, shareCount: 1 },
+  { userId: BEA.id, isDriver: false, isOneWay: false, riddenKm: null, shareCount: 1 },
 ];
 
 export function buildContext({
   entries = FRIEND_ENTRIES,
+  groups = [],
   previousTrip = null,
   editedTrip = previousTrip,
   ...overrides
 } = {}) {
+  const users = [...entries, ...groups.flatMap(({ members }) => members)].map(({ user }) => user);
+  const getUserLabel = createUserLabeler(entries.map(({ user }) => user));
   return {
     userId: ACE.id,
     distanceUnit: 'km',
     defaultCurrency: 'USD',
     vehicles: [VEHICLE],
     routes: [],
-    candidates: listCandidates({ userId: ACE.id, displayName: 'Ace' }, entries, previousTrip),
+    groups,
+    groupDefaults: null,
+    contacts: listContacts({ userId: ACE.id, displayName: 'Ace' }, entries),
     knownUsers: [],
-    userLabels: buildUserLabels(ACE.id, entries, [previousTrip, editedTrip]),
+    userLabels: buildUserLabels(ACE.id, users, [previousTrip, editedTrip], getUserLabel),
     previousTrip,
     editedTrip,
     ...overrides,
@@ -46,7 +54,12 @@ export const PRICE_TYPED_AT = '2026-01-01T00:00:00.000Z';
 
 /** A complete form: ACE drives BEA 100 km for 12.00 USD. A given `priceText` counts as typed. */
 export function buildValues({ priceText, ...overrides } = {}) {
-  const priceKey = { vehicleId: VEHICLE.id, currency: 'USD', priceUnit: 'per_L' };
+  const priceKey = {
+    vehicleId: VEHICLE.id,
+    snapshotKey: null,
+    currency: 'USD',
+    priceUnit: 'per_L',
+  };
   return {
     ...createEmptyValues(buildContext()),
     isManualDistance: true,
@@ -56,7 +69,7 @@ export function buildValues({ priceText, ...overrides } = {}) {
     priceText: priceText ?? '1.50',
     enteredPrices:
       priceText === undefined ? [] : [{ ...priceKey, text: priceText, typedAt: PRICE_TYPED_AT }],
-    participants: PARTICIPANTS,
+    participants: [createParticipant(ACE.id, true), createParticipant(BEA.id)],
     ...overrides,
   };
 }
@@ -66,6 +79,7 @@ export function buildUsedRoute(usualTripOverrides = {}) {
   return buildSavedRoute({
     lastUsedAt: '2027-01-05T09:41:00+00:00',
     usualTrip: {
+      groupId: null,
       vehicleId: VEHICLE.id,
       isReturn: true,
       currency: 'USD',

@@ -14,8 +14,8 @@ function MissingVehicleState() {
   if (!vehicles) return error ? <LoadError error={error} /> : <SkeletonRows />;
   return (
     <EmptyState
-      title="Ride not found"
-      message="This ride is no longer in your garage."
+      title="Car not found"
+      message="This car is no longer in your garage."
       action={{ label: 'Open garage', onPress: () => router.dismissTo('/garage') }}
     />
   );
@@ -32,7 +32,7 @@ export function EditVehicleScreen() {
   const vehicle = stoppedWrite?.payload.entity ?? listedVehicle ?? openedVehicle;
   if (vehicle) return <VehicleFormScreen key={id} vehicle={vehicle} />;
   return (
-    <Screen title="Edit ride">
+    <Screen title="Edit car">
       <MissingVehicleState />
     </Screen>
   );

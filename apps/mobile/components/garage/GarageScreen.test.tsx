@@ -16,7 +16,7 @@ const queueVehicle = (account) => saveVehicle(account, buildVehicle());
 test('an empty garage offers to add a vehicle', async () => {
   const { user } = await renderGarage([]);
   expect(await screen.findByText('EMPTY GARAGE — ADD A RIDE')).toBeOnTheScreen();
-  await user.press(screen.getByRole('button', { name: 'Add a ride' }));
+  await user.press(screen.getByRole('button', { name: 'Add a car' }));
   expect(screen).toHavePathname('/vehicles/new');
 });
 
@@ -49,7 +49,7 @@ test('a refused vehicle shows the reason', async () => {
 test('a full garage states the limit in place of the add button', async () => {
   await renderGarage(Array.from({ length: LIMITS.vehicles }, () => buildVehicle()));
   expect(await screen.findByText(/full at 50 rides/)).toBeOnTheScreen();
-  expect(screen.queryByText('Add a ride')).toBeNull();
+  expect(screen.queryByText('Add a car')).toBeNull();
 });
 
 test('a failed load offers a retry', async () => {

@@ -1,8 +1,7 @@
 import { LIMITS } from '@pitsplit/shared';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
-import { SunsetScene } from '@/components/arcade/SunsetScene';
-import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { PixelScene } from '@/components/arcade/PixelScene';
 import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
 import { FailedWriteNotice } from '@/components/sync/FailedWriteNotice';
 import { LoadError } from '@/components/sync/LoadError';
@@ -13,31 +12,31 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonCard, SkeletonRows } from '@/components/ui/Skeleton';
 import type { Vehicle } from '@/lib/api/generated';
+import { usePreferences } from '@/lib/queries/profile';
 import { useVehicles } from '@/lib/queries/vehicles';
 import { useAccount } from '@/lib/session/AccountContext';
-import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
+import { listPrices } from '@/lib/vehicles/fuelFields';
+import { describePrice } from '@/lib/vehicles/labels';
 import { VehicleLimitNotice } from './VehicleLimitNotice';
 import { VehicleRow } from './VehicleRow';
 
 const SCENE_HEIGHT = 130;
-const SCENE_VEHICLE_COUNT = 3;
 
 function VehicleList({ vehicles }: { vehicles: Vehicle[] }) {
+  const { currency } = usePreferences();
   return (
     <>
       <Card glow flush>
-        <SunsetScene
-          hasPalms
-          height={SCENE_HEIGHT}
-          vehicle={vehicles.slice(0, SCENE_VEHICLE_COUNT).map(({ id, fuelType }) => (
-            <VehicleSprite key={id} size={72} color={VEHICLE_COLORS[fuelType]} />
-          ))}
-        />
+        <PixelScene name="garage" height={SCENE_HEIGHT} />
       </Card>
-      <Section title="Your rides" detail={String(vehicles.length)}>
+      <Section title="Your cars" detail={String(vehicles.length)}>
         {vehicles.map((vehicle) => (
           <Fragment key={vehicle.id}>
-            <VehicleRow vehicle={vehicle} onPress={() => router.push(`/vehicles/${vehicle.id}`)} />
+            <VehicleRow
+              vehicle={vehicle}
+              details={listPrices(vehicle, currency).map((price) => describePrice(price, currency))}
+              onPress={() => router.push(`/vehicles/${vehicle.id}`)}
+            />
             <FailedWriteNotice entityId={vehicle.id} />
           </Fragment>
         ))}
@@ -80,7 +79,7 @@ export function GarageScreen() {
     (vehicles.length >= LIMITS.vehicles ? (
       <VehicleLimitNotice />
     ) : (
-      <Button label="Add a ride" icon="plus" onPress={() => router.push('/vehicles/new')} />
+      <Button label="Add a car" icon="plus" onPress={() => router.push('/vehicles/new')} />
     ));
 
   return (

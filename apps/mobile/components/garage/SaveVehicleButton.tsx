@@ -9,7 +9,7 @@ export function SaveVehicleButton({ form }: { form: VehicleForm }) {
     <>
       {isAtLimit && <VehicleLimitNotice />}
       {saveError ? <Notice kind="error" message={saveError} /> : null}
-      <Button label="Save ride" loading={isSaving} disabled={isAtLimit} onPress={() => submit()} />
+      <Button label="Save car" loading={isSaving} disabled={isAtLimit} onPress={() => submit()} />
     </>
   );
 }

@@ -17,6 +17,7 @@ import { getRememberedPriceText } from '@/lib/vehicles/fuelFields';
 import { FUEL_TYPE_LABELS, PRICE_UNIT_LABELS } from '@/lib/vehicles/labels';
 import { EfficiencyField } from './EfficiencyField';
 import { PriceField } from './PriceField';
+import { TypicalEfficiencyChips } from './TypicalEfficiencyChips';
 import { useFuelFields } from './useFuelFields';
 import type { VehicleForm } from './useVehicleForm';
 
@@ -60,7 +61,13 @@ function PriceUnitNotice({ vehicle }: { vehicle: Vehicle }) {
   );
 }
 
-export function VehicleFields({ form }: { form: VehicleForm }) {
+export function VehicleFields({
+  form,
+  hasPrice = true,
+}: {
+  form: VehicleForm;
+  hasPrice?: boolean;
+}) {
   const { regionCode } = usePlatform();
   return (
     <FormProvider {...form.methods}>
@@ -73,11 +80,14 @@ export function VehicleFields({ form }: { form: VehicleForm }) {
         autoCorrect={false}
       />
       <FuelTypeField form={form} />
+      <TypicalEfficiencyChips form={form} />
       <EfficiencyField units={listEfficiencyUnits(form.fuelType, regionCode)} />
-      <PriceField
-        vehicle={form.vehicle}
-        hint="Optional. A ride remembers its newest price in each currency."
-      />
+      {hasPrice && (
+        <PriceField
+          vehicle={form.vehicle}
+          hint="Optional. A car remembers its newest price in each currency."
+        />
+      )}
       {form.vehicle && <PriceUnitNotice vehicle={form.vehicle} />}
     </FormProvider>
   );

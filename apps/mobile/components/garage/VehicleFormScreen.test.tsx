@@ -31,7 +31,7 @@ test('saving queues the parsed values', async () => {
   await user.press(getRadio('Diesel'));
   await user.type(screen.getByLabelText('Efficiency'), '7,5');
   await user.type(screen.getByLabelText('Price per litre'), '1,659');
-  await user.press(getButton('Save ride'));
+  await user.press(getButton('Save car'));
 
   expect(listWrites(account)).toMatchObject([
     {
@@ -44,14 +44,14 @@ test('saving queues the parsed values', async () => {
 
 test('saving returns to the garage', async () => {
   const { user } = await openForm(VEHICLE.id);
-  await user.press(getButton('Save ride'));
+  await user.press(getButton('Save car'));
   expect(screen).toHavePathname('/');
 });
 
 test('each invalid field gets its own message', async () => {
   const { user } = await openForm('new');
   await user.type(screen.getByLabelText('Price per litre'), '-4');
-  await user.press(getButton('Save ride'));
+  await user.press(getButton('Save car'));
 
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   expect(screen.getByText('Enter the efficiency.')).toBeOnTheScreen();
@@ -102,7 +102,7 @@ test('a saved price under another price unit gets a warning', async () => {
 test('a rename does not send the price as typed', async () => {
   const { user, account } = await openForm(VEHICLE.id);
   await user.type(screen.getByLabelText('Nickname'), ' II');
-  await user.press(getButton('Save ride'));
+  await user.press(getButton('Save car'));
   expect(listWrites(account)).toMatchObject([{ payload: { priceTypedAt: null } }]);
 });
 
@@ -135,7 +135,7 @@ describe('after a storage failure', () => {
     const context = await openForm(VEHICLE.id);
     jest.spyOn(context.account.queue, 'applyChange').mockRejectedValueOnce(new Error('Disk full'));
     jest.spyOn(console, 'error').mockImplementationOnce(jest.fn());
-    await context.user.press(getButton('Save ride'));
+    await context.user.press(getButton('Save car'));
     return context;
   }
 
@@ -146,7 +146,7 @@ describe('after a storage failure', () => {
 
   test('the form can be saved again', async () => {
     const { user, account } = await failToSave();
-    await user.press(getButton('Save ride'));
+    await user.press(getButton('Save car'));
     expect(listWrites(account)).toHaveLength(1);
   });
 });
@@ -181,5 +181,5 @@ test('deleting needs a confirmation', async () => {
 
 test('an unknown id shows the not-found state', async () => {
   await openForm('unknown');
-  expect(screen.getByText('Ride not found')).toBeOnTheScreen();
+  expect(screen.getByText('Car not found')).toBeOnTheScreen();
 });

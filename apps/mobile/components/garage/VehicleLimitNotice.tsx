@@ -5,7 +5,7 @@ export function VehicleLimitNotice() {
   return (
     <Notice
       kind="warning"
-      message={`Your garage is full at ${LIMITS.vehicles} rides. Delete one to add another.`}
+      message={`Your garage is full at ${LIMITS.vehicles} cars. Delete one to add another.`}
     />
   );
 }

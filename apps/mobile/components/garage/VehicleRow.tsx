@@ -6,28 +6,26 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
-import type { Vehicle } from '@/lib/api/generated';
-import { usePreferences } from '@/lib/queries/profile';
+import type { VehicleSnapshot } from '@/lib/api/generated';
 import type { SyncState } from '@/lib/sync/projection/overlayWrites';
 import { spacing } from '@/lib/theme/tokens';
-import { listPrices } from '@/lib/vehicles/fuelFields';
-import { describePrice, describeVehicle } from '@/lib/vehicles/labels';
+import { describeVehicle } from '@/lib/vehicles/labels';
 import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
 
 interface VehicleRowProps {
-  vehicle: Vehicle & { syncState?: SyncState };
+  vehicle: VehicleSnapshot & { syncState?: SyncState };
+  /** The lines after the fuel type and the efficiency. */
+  details: string[];
   onPress: () => void;
-  /** When given, the row is a radio button. Otherwise it is a button that also shows the prices. */
+  /** When given, the row is a radio button. */
   isSelected?: boolean;
 }
 
 /** A vehicle in a card of its own. */
-export function VehicleRow({ vehicle, onPress, isSelected }: VehicleRowProps) {
-  const { currency } = usePreferences();
+export function VehicleRow({ vehicle, details, onPress, isSelected }: VehicleRowProps) {
   const isLargeText = useIsLargeText();
   const spriteSize = useIsNarrowWindow() || isLargeText ? 64 : 96;
   const isRadio = isSelected !== undefined;
-  const prices = isRadio ? [] : listPrices(vehicle, currency);
 
   return (
     <Card flush tone={isSelected ? 'primary' : undefined}>
@@ -41,10 +39,7 @@ export function VehicleRow({ vehicle, onPress, isSelected }: VehicleRowProps) {
         }
         title={vehicle.nickname}
         tag={vehicle.syncState && <SyncTag state={vehicle.syncState} />}
-        subtitle={[
-          describeVehicle(vehicle),
-          ...prices.map((price) => describePrice(price, currency)),
-        ].join('\n')}
+        subtitle={[describeVehicle(vehicle), ...details].join('\n')}
         trailing={isSelected && <Icon name="checkbox-marked" tone="primary" />}
         chevron={!isRadio}
         onPress={onPress}

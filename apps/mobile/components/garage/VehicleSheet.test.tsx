@@ -24,7 +24,7 @@ async function openFilledSheet() {
 
 test('saving calls onSaved with the new vehicle', async () => {
   const { pressButton, onSaved } = await openFilledSheet();
-  await pressButton('Save ride');
+  await pressButton('Save car');
   expect(onSaved.mock.calls).toMatchObject([[{ nickname: 'Van', efficiency: 9, lastPrice: null }]]);
 });
 
@@ -34,7 +34,7 @@ test('the price can be in another currency', async () => {
   await pressButton('Currency: US dollar');
   await user.type(screen.getByLabelText('Search currencies'), 'icelandic krona');
   await user.press(screen.getByRole('radio', { name: /Icelandic/ }));
-  await pressButton('Save ride');
+  await pressButton('Save car');
   expect(onSaved.mock.calls).toMatchObject([[{ lastPrice: 310, lastPriceCurrency: 'ISK' }]]);
 });
 
@@ -47,7 +47,7 @@ test('"Keep editing" keeps the typed text', async () => {
 
 test('the next opening starts with an empty form', async () => {
   const { pressButton } = await openFilledSheet();
-  await pressButton('Save ride');
+  await pressButton('Save car');
   await act(() => jest.advanceTimersByTimeAsync(500));
   await pressButton('Open');
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('');

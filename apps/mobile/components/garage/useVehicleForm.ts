@@ -18,11 +18,17 @@ import {
 
 export type VehicleForm = ReturnType<typeof useVehicleForm>;
 
+interface VehicleFormOptions {
+  initialCurrency?: CurrencyCode;
+  /** When given, it receives the valid fields, and no vehicle is saved. */
+  onDrafted?: (draft: VehicleDraft) => void;
+}
+
 /** The form that edits `vehicle`, or adds a vehicle without it. */
 export function useVehicleForm(
   vehicle: Vehicle | undefined,
   onSaved: (saved: Vehicle) => void,
-  initialCurrency?: CurrencyCode,
+  { initialCurrency, onDrafted }: VehicleFormOptions = {},
 ) {
   const account = useAccount();
   const { regionCode } = usePlatform();
@@ -57,8 +63,8 @@ export function useVehicleForm(
     fuelType,
     isDirty,
     isSaving,
-    isAtLimit: !vehicle && !isSaving && vehicles.length >= LIMITS.vehicles,
+    isAtLimit: !vehicle && !onDrafted && !isSaving && vehicles.length >= LIMITS.vehicles,
     saveError: errors.root?.message,
-    submit: methods.handleSubmit(saveDraft, playErrorHaptic),
+    submit: methods.handleSubmit(onDrafted ?? saveDraft, playErrorHaptic),
   };
 }

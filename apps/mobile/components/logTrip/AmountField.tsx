@@ -1,30 +1,30 @@
-import { CURRENCIES } from '@pitsplit/shared';
-import { FormTextField } from '@/components/ui/FormTextField';
-import type { TextFieldProps } from '@/components/ui/TextField';
+import type { ComponentProps } from 'react';
+import { useController } from 'react-hook-form';
+import { MoneyField } from '@/components/fields/MoneyField';
 import { getCurrency } from '@/lib/tripForm/context';
-import type { FieldName } from '@/lib/tripForm/problems';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 
 interface AmountFieldProps extends Pick<
-  TextFieldProps,
-  'label' | 'hint' | 'suffix' | 'onChangeText'
+  ComponentProps<typeof MoneyField>,
+  'label' | 'hint' | 'suffix' | 'autoFocus'
 > {
   form: TripForm;
-  name: FieldName;
+  name: 'receiptText' | `extraCosts.${number}.amountText`;
 }
 
-/** A price or an amount. A currency other than the profile's is shown by its code. */
+/** An amount of the form. A currency other than the profile's is shown by its code. */
 export function AmountField({ form, name, ...fieldProps }: AmountFieldProps) {
+  const { ref, value, onChange } = useController({ control: form.control, name }).field;
   const currency = getCurrency(form.values, form.context);
   return (
-    <FormTextField
+    <MoneyField
       {...fieldProps}
-      control={form.control}
-      name={name}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
       error={form.getError(name)}
-      prefix={currency === form.context.defaultCurrency ? CURRENCIES[currency].symbol : currency}
-      font="pixel"
-      keyboardType="decimal-pad"
+      currency={currency}
+      showCode={currency !== form.context.defaultCurrency}
     />
   );
 }

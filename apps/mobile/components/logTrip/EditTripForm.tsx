@@ -1,6 +1,5 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { showWriteOutcome } from '@/components/trips/showWriteOutcome';
 import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { navigateBack } from '@/components/ui/navigateBack';
@@ -8,7 +7,8 @@ import type { Trip } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
 import { updateTrip } from '@/lib/sync/resources/trips';
 import type { TripWrite } from '@/lib/sync/pendingWrite';
-import { listDroppedParticipants, type TripFormContext } from '@/lib/tripForm/context';
+import { listDroppedParticipants } from '@/lib/tripForm/candidates';
+import type { TripFormContext } from '@/lib/tripForm/context';
 import { createEditValues, hasChanges } from '@/lib/tripForm/initialValues';
 import { useTripForm } from '@/lib/tripForm/useTripForm';
 import type { TripDraft } from '@/lib/trips/buildTrip';
@@ -32,29 +32,21 @@ interface EditTripFormProps {
 
 export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFormProps) {
   const account = useAccount();
-  const navigation = useNavigation();
   const [baseTrip, setBaseTrip] = useState(trip);
   const [initialValues, setInitialValues] = useState(() =>
     createEditValues(context.editedTrip ?? trip, context),
   );
   const form = useTripForm(initialValues, context);
   const isChanged = hasChanges(form.values, initialValues);
-  const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(isChanged && !isSaved, ({ data }) => setBlockedAction(data.action));
-  // Leaves in an effect, after the render that lifts `usePreventRemove`.
-  useEffect(() => {
-    if (isSaved) navigateBack();
-  }, [isSaved]);
+  const { isLeaving, leaveScreen, dialogProps } = useLeaveGuard(isChanged);
 
   async function saveChanges(draft: TripDraft) {
-    if (isSaved) return;
+    if (isLeaving) return;
     if (isChanged || stoppedWrite) {
       await updateTrip(account, trip, draft);
       void showWriteOutcome(account, trip.id, OUTCOME_MESSAGES);
     }
-    setIsSaved(true);
+    leaveScreen();
   }
 
   function restartFromCurrentTrip() {
@@ -64,14 +56,10 @@ export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFor
     form.replaceValues(values);
   }
 
-  function discardChanges() {
-    setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
-  }
-
   // The steps name the participants whom the form drops, which explains that refusal.
   const isExplainedBySteps =
-    stoppedWrite?.failureCode === 'participant_not_friend' &&
+    (stoppedWrite?.failureCode === 'participant_not_friend' ||
+      stoppedWrite?.failureCode === 'not_group_member') &&
     listDroppedParticipants(context).length > 0;
   const showsRefusal = stoppedWrite?.status === 'failed' && !isExplainedBySteps;
   return (
@@ -82,7 +70,7 @@ export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFor
         notice={
           <>
             {showsRefusal && <RefusalNotice write={stoppedWrite} />}
-            {!isSaved && (
+            {!isLeaving && (
               <ConcurrentEditNotice
                 baseTrip={baseTrip}
                 currentTrip={trip}
@@ -93,12 +81,9 @@ export function EditTripForm({ title, trip, context, stoppedWrite }: EditTripFor
         }
         confirmLabel="Save changes"
         onConfirm={saveChanges}
+        onLeave={navigateBack}
       />
-      <DiscardChangesDialog
-        visible={blockedAction !== null}
-        onDiscard={discardChanges}
-        onKeep={() => setBlockedAction(null)}
-      />
+      <DiscardChangesDialog {...dialogProps} />
     </>
   );
 }

@@ -23,7 +23,7 @@ async function openEditor({ trip = TRIP, replies, prepareAccount } = {}) {
 }
 
 async function changePrice(user, priceText) {
-  await user.press(getButton('Next: Ride'));
+  await user.press(getButton('Next: Car'));
   await user.paste(screen.getByLabelText('Price per litre'), priceText);
   await openReview(user);
 }
@@ -59,7 +59,7 @@ it('restores the trip’s price and snapshot after another vehicle was selected'
     buildPricedVehicle({ price: 2 }, { nickname: 'Van' }),
   ];
   const { user } = await openEditor({ trip, replies: { 'GET /vehicles': { vehicles } } });
-  await user.press(getButton('Next: Ride'));
+  await user.press(getButton('Next: Car'));
 
   await user.press(screen.getByRole('radio', { name: /^Van/ }));
   await user.press(screen.getByRole('radio', { name: /As logged/ }));
@@ -70,7 +70,7 @@ it('restores the trip’s price and snapshot after another vehicle was selected'
 it('lists the trip’s vehicle once while it is unchanged', async () => {
   const { user } = await openEditor({ trip: buildStoredTrip({ vehicleId: VEHICLE.id }) });
 
-  await user.press(getButton('Next: Ride'));
+  await user.press(getButton('Next: Car'));
 
   expect(screen.getAllByRole('radio')).toHaveLength(1);
 });
@@ -221,7 +221,7 @@ describe('when another phone changes the trip while the form is open', () => {
     const { user } = await receiveNewerVersion();
 
     await user.press(getButton('Edit the newer one'));
-    await user.press(getButton('Next: Ride'));
+    await user.press(getButton('Next: Car'));
 
     expect(screen.getByLabelText('Price per litre')).toHaveDisplayValue('2.00');
   });

@@ -16,7 +16,7 @@ async function changeLedgerAfterSelecting(name, entries, nextEntries) {
   await advanceTime(10);
   await user.press(getButton('Type it in'));
   await user.paste(screen.getByLabelText('Distance one way'), '50');
-  await user.press(getButton('Next: Ride'));
+  await user.press(getButton('Next: Car'));
   await user.press(getButton('Next: Crew'));
   await user.press(screen.getByRole('checkbox', { name }));
 

@@ -58,7 +58,7 @@ describe('Vehicle step', () => {
 
   it('offers the currency of a price that was typed in the new vehicle sheet', async () => {
     const { user } = await renderLogTrip({ draft: { step: 'vehicle' } });
-    await user.press(getButton('Add a ride'));
+    await user.press(getButton('Add a car'));
     await user.type(screen.getByLabelText('Nickname'), 'Van');
     await user.type(screen.getByLabelText('Efficiency'), '9');
     await user.type(screen.getByLabelText(/^Price per/), '4.9');
@@ -66,7 +66,7 @@ describe('Vehicle step', () => {
     await user.type(screen.getByLabelText('Search currencies'), 'CAD');
     await user.press(screen.getByRole('radio', { name: /Canadian/ }));
     await advanceTime(500);
-    await user.press(getButton('Save ride'));
+    await user.press(getButton('Save car'));
     await advanceTime(500);
 
     expect(
@@ -79,7 +79,7 @@ describe('Vehicle step', () => {
   it('opens the new vehicle sheet in the currency of the trip', async () => {
     const { user } = await renderLogTrip({ draft: { step: 'vehicle', currency: 'EUR' } });
 
-    await user.press(getButton('Add a ride'));
+    await user.press(getButton('Add a car'));
 
     expect(getButton('Currency: Euro')).toBeOnTheScreen();
   });
@@ -90,9 +90,9 @@ describe('Vehicle step', () => {
       replies: { 'GET /vehicles': { vehicles: [] } },
     });
 
-    await user.press(getButton('Next: Ride'));
+    await user.press(getButton('Next: Car'));
 
-    expect(screen.getByRole('heading', { name: 'New ride' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'New car' })).toBeOnTheScreen();
   });
 
   it('returns a restored draft to this step when its vehicle was deleted', async () => {
@@ -102,7 +102,7 @@ describe('Vehicle step', () => {
     });
 
     expect(screen.getByText(/no longer in your garage/)).toBeOnTheScreen();
-    expect(getButton('Add a ride')).toBeOnTheScreen();
+    expect(getButton('Add a car')).toBeOnTheScreen();
   });
 });
 

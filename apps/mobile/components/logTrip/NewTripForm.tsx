@@ -15,7 +15,7 @@ import { useTripForm } from '@/lib/tripForm/useTripForm';
 import type { TripFormValues } from '@/lib/tripForm/values';
 import type { TripDraft } from '@/lib/trips/buildTrip';
 import { describeDuplicate, DUPLICATE_TITLE } from './describeDuplicate';
-import { RequestedRouteDialog } from './RequestedRouteDialog';
+import { RequestedPrefill } from './RequestedPrefill';
 import { TripCompleteOverlay } from './TripCompleteOverlay';
 import { TripFormSteps } from './TripFormSteps';
 import { useDraftPersistence } from './useDraftPersistence';
@@ -33,7 +33,13 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
   const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
   const reviewedTrip = form.step === 'review' ? form.parsed.trip : undefined;
   const duplicate = useDuplicateTrip(reviewedTrip, form.values.tripAt);
-  const { participantId } = useLocalSearchParams<{ participantId?: string }>();
+  const { participantId, groupId } = useLocalSearchParams<{
+    participantId?: string;
+    groupId?: string;
+  }>();
+  // The parameter is cleared once it has filled the form.
+  const [sourceGroupId, setSourceGroupId] = useState(groupId);
+  if (groupId && groupId !== sourceGroupId) setSourceGroupId(groupId);
   useParticipantRequest(form, participantId, () => router.setParams({ participantId: undefined }));
   useDraftPersistence(form.values);
 
@@ -47,9 +53,17 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
     resetForm();
   }
 
-  function returnHome() {
+  /** Opens Ledger, and on top of it the group if the form was opened from there. */
+  function leaveForm(tripGroupId: string | null) {
     setLoggedTrip(null);
+    setSourceGroupId(undefined);
     router.navigate('/');
+    if (tripGroupId === sourceGroupId) router.push(`/groups/${tripGroupId}`);
+  }
+
+  function returnToGroup() {
+    if (!isFormStarted(form.values)) resetForm();
+    leaveForm(form.values.groupId);
   }
 
   const duplicateNotice = duplicate && (
@@ -67,7 +81,7 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
         form={form}
         title={title}
         actions={
-          isFormStarted(form.values) && (
+          (isFormStarted(form.values) || form.values.groupId !== null) && (
             <IconButton
               icon="restart"
               label="Start over"
@@ -78,8 +92,9 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
         notice={form.step === 'route' ? <ConnectionNotice /> : duplicateNotice}
         confirmLabel={duplicate ? 'Log anyway' : 'Confirm lap'}
         onConfirm={logTrip}
+        onLeave={form.values.groupId === sourceGroupId ? returnToGroup : undefined}
       />
-      <RequestedRouteDialog form={form} />
+      <RequestedPrefill form={form} />
       <ConfirmDialog
         visible={isResetDialogOpen}
         danger
@@ -89,7 +104,7 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
         onConfirm={resetForm}
         onCancel={() => setIsResetDialogOpen(false)}
       />
-      <TripCompleteOverlay trip={loggedTrip} onClose={returnHome} />
+      <TripCompleteOverlay trip={loggedTrip} onClose={(trip) => leaveForm(trip.groupId)} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { STEPS, type Step } from '@/lib/tripForm/values';
 
 export const STEP_LABELS: Record<Step, string> = {
   route: 'Route',
-  vehicle: 'Ride',
+  vehicle: 'Car',
   participants: 'Crew',
   review: 'Review',
 };

@@ -1,26 +1,31 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
-import { VehicleSheet } from '@/components/garage/VehicleSheet';
+import { PriceJumpDialog } from '@/components/fields/PriceJumpDialog';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useDebouncedValue } from '@/lib/forms/useDebouncedValue';
 import { playErrorHaptic } from '@/lib/haptics';
 import type { RoadRoute } from '@/lib/routing/RoutingService';
 import { useElectricTheme } from '@/lib/theme/useElectricTheme';
-import { findSnapshot, getCurrency, isGarageEmpty } from '@/lib/tripForm/context';
+import { findSnapshot } from '@/lib/tripForm/context';
 import { useRoadLookup } from '@/lib/tripForm/geoQueries';
+import { isFormStarted } from '@/lib/tripForm/initialValues';
 import type { Problem } from '@/lib/tripForm/problems';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
-import { STEPS } from '@/lib/tripForm/values';
-import { selectVehicle } from '@/lib/tripForm/vehicleChanges';
+import { listVehicleChoices } from '@/lib/tripForm/vehicleChoices';
 import type { TripDraft } from '@/lib/trips/buildTrip';
 import { ParticipantsStep } from './participants/ParticipantsStep';
+import { RunningTotal } from './participants/RunningTotal';
+import { useFirstGuest } from './participants/useFirstGuest';
+import { RemovalNotice } from './RemovalNotice';
 import { ReviewStep } from './review/ReviewStep';
-import type { EndpointName } from './route/endpointText';
 import { LocationSheet } from './route/LocationSheet';
 import { RouteStep } from './route/RouteStep';
 import { STEP_LABELS, StepBar } from './StepBar';
+import { getStepNavigation } from './stepNavigation';
+import { useOpenSheet } from './useOpenSheet';
 import { useSubmitTrip } from './useSubmitTrip';
+import { NewVehicleSheet } from './vehicle/NewVehicleSheet';
 import { VehicleStep } from './vehicle/VehicleStep';
 
 /** Confirm replaces "Next: Review" in the same position, so it is disabled for the duration of a double tap. */
@@ -35,6 +40,8 @@ interface TripFormStepsProps {
   confirmLabel: string;
   /** Queues the trip. A rejection is shown as a storage error. */
   onConfirm: (draft: TripDraft) => Promise<void>;
+  /** Where Back leads from the step at which the form starts. */
+  onLeave?: () => void;
 }
 
 /** The four steps with their button, which names the missing input until the step is complete. */
@@ -45,13 +52,16 @@ export function TripFormSteps({
   notice,
   confirmLabel,
   onConfirm,
+  onLeave,
 }: TripFormStepsProps) {
   const { step, values, context, parsed } = form;
-  const [problem] = form.stepProblems;
-  const previousStep = STEPS[STEPS.indexOf(step) - 1];
-  const nextStep = STEPS[STEPS.indexOf(step) + 1];
-  const [openSheet, setOpenSheet] = useState<EndpointName | 'vehicle' | null>(null);
-  const { submitTrip, isSubmitting } = useSubmitTrip(form, onConfirm);
+  const firstGuest = useFirstGuest(form);
+  // A typed guest is created by the step's button, so the missing rider is no problem.
+  const [problem] = firstGuest.isTyped ? [] : form.stepProblems;
+  const { nextStep, onBack } = getStepNavigation(form, onLeave);
+  const [openSheet, setOpenSheet] = useOpenSheet(step === 'route' && !isFormStarted(values));
+  const { submitTrip, isSubmitting, priceQuestion } = useSubmitTrip(form, onConfirm);
+  const hasNoVehicle = listVehicleChoices(values, context).length === 0;
   const settledStep = useDebouncedValue(step, CONFIRM_DELAY_MS);
   useElectricTheme(findSnapshot(values, context)?.fuelType === 'electric');
 
@@ -74,18 +84,19 @@ export function TripFormSteps({
   function resolveProblem({ field }: Problem) {
     if (field === 'origin' || field === 'destination') return setOpenSheet(field);
     if (field === 'road') return form.startTypingDistance();
-    if (field === 'vehicleId' && isGarageEmpty(context)) return setOpenSheet('vehicle');
+    if (field === 'vehicleId' && hasNoVehicle) return setOpenSheet('vehicle');
     if (field === 'participants' && step === 'review') return form.openStep('participants');
-    if (field === 'participants') scrollToTop();
+    if (field === 'participants' || field === 'conversion') scrollToTop();
     playErrorHaptic();
     form.showErrors();
   }
 
   function continueForm() {
     if (problem) return resolveProblem(problem);
-    if (!nextStep) return void submitTrip();
+    if (!nextStep) return submitTrip();
+    if (firstGuest.isTyped) return firstGuest.addGuest(nextStep);
     form.openStep(nextStep);
-    if (nextStep === 'vehicle' && isGarageEmpty(context)) setOpenSheet('vehicle');
+    if (nextStep === 'vehicle' && hasNoVehicle) setOpenSheet('vehicle');
   }
 
   const nextLabel = nextStep ? `Next: ${STEP_LABELS[nextStep]}` : confirmLabel;
@@ -93,19 +104,23 @@ export function TripFormSteps({
     <Screen
       title={title}
       actions={actions}
-      onBack={previousStep && (() => form.openStep(previousStep))}
+      onBack={onBack}
       subheader={<StepBar form={form} />}
       scrollRef={scrollRef}
       footer={
-        <Button
-          label={problem?.prompt ?? nextLabel}
-          loading={isSubmitting || lookup.isFetching}
-          disabled={step === 'review' && settledStep !== 'review'}
-          onPress={continueForm}
-        />
+        <>
+          {step === 'participants' && <RunningTotal form={form} />}
+          <Button
+            label={problem?.prompt ?? nextLabel}
+            loading={isSubmitting || firstGuest.isAdding || lookup.isFetching}
+            disabled={step === 'review' && settledStep !== 'review'}
+            onPress={continueForm}
+          />
+        </>
       }
     >
       {notice}
+      <RemovalNotice form={form} removal="group" />
       {step === 'route' && (
         <RouteStep
           form={form}
@@ -117,7 +132,7 @@ export function TripFormSteps({
       {step === 'vehicle' && (
         <VehicleStep form={form} onAddVehicle={() => setOpenSheet('vehicle')} />
       )}
-      {step === 'participants' && <ParticipantsStep form={form} />}
+      {step === 'participants' && <ParticipantsStep form={form} firstGuest={firstGuest} />}
       {step === 'review' && parsed.trip && <ReviewStep form={form} trip={parsed.trip} />}
       {(['origin', 'destination'] as const).map((name) => (
         <LocationSheet
@@ -129,14 +144,13 @@ export function TripFormSteps({
           onSearchDestination={() => setOpenSheet('destination')}
         />
       ))}
-      <VehicleSheet
+      <NewVehicleSheet
+        form={form}
         visible={openSheet === 'vehicle'}
-        currency={getCurrency(values, context)}
+        nextStep={hasNoVehicle ? nextStep : undefined}
         onClose={closeSheet}
-        onSaved={(vehicle) =>
-          form.updateValues((current) => selectVehicle(current, vehicle, context))
-        }
       />
+      {priceQuestion && <PriceJumpDialog {...priceQuestion} />}
     </Screen>
   );
 }

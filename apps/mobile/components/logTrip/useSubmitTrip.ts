@@ -1,19 +1,25 @@
 import { toUsualTrip } from '@pitsplit/shared';
+import { useState } from 'react';
 import { showToast } from '@/components/ui/toast';
 import type { Trip } from '@/lib/api/generated';
 import { toTripAt } from '@/lib/dates';
 import { useAccount } from '@/lib/session/AccountContext';
 import { createRoute, setUsualTrip } from '@/lib/sync/resources/routes';
 import { findRouteWithOtherUsual } from '@/lib/tripForm/context';
-import { findEnteredPrice } from '@/lib/tripForm/priceChanges';
+import { findEnteredPrice, findPriceJump } from '@/lib/tripForm/priceChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import type { TripDraft } from '@/lib/trips/buildTrip';
 import { useQueuedWrite } from './useQueuedWrite';
 
-/** Saves the route or its usual trip if the user asked for that, then passes the trip to `saveTrip`. */
+/**
+ * Asks about an implausible price, saves the route or its usual trip if the user chose that, then
+ * passes the trip to `saveTrip`.
+ */
 export function useSubmitTrip(form: TripForm, saveTrip: (draft: TripDraft) => Promise<void>) {
   const account = useAccount();
   const { runWrite, isWriting } = useQueuedWrite();
+  const [isAskingPrice, setIsAskingPrice] = useState(false);
+  const priceJump = form.parsed.trip && findPriceJump(form.values, form.parsed.trip, form.context);
 
   async function saveRoute(trip: Trip, name: string): Promise<string> {
     const draft = { ...trip, name, distanceKm: trip.oneWayKm, usualTrip: toUsualTrip(trip) };
@@ -43,5 +49,24 @@ export function useSubmitTrip(form: TripForm, saveTrip: (draft: TripDraft) => Pr
     });
   }
 
-  return { submitTrip: () => runWrite(writeTrip), isSubmitting: isWriting };
+  function confirmPrice() {
+    setIsAskingPrice(false);
+    void runWrite(writeTrip);
+  }
+
+  function revisePrice() {
+    setIsAskingPrice(false);
+    form.reviseStep('vehicle');
+  }
+
+  return {
+    submitTrip: () => (priceJump ? setIsAskingPrice(true) : void runWrite(writeTrip)),
+    isSubmitting: isWriting,
+    priceQuestion: priceJump && {
+      ...priceJump,
+      visible: isAskingPrice,
+      onConfirm: confirmPrice,
+      onCancel: revisePrice,
+    },
+  };
 }

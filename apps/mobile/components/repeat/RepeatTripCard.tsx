@@ -3,34 +3,38 @@ import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { toTripAt } from '@/lib/dates';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { describeRepeat } from '@/lib/repeat/describeRepeat';
-import type { RepeatPlan } from '@/lib/repeat/planRepeat';
+import { planRepeat, type RepeatPlan } from '@/lib/repeat/planRepeat';
 import type { StoredRoute } from '@/lib/sync/resources/routes';
 import { spacing } from '@/lib/theme/tokens';
 import type { TripFormContext } from '@/lib/tripForm/context';
+import { useGroupContext } from '@/lib/tripForm/useGroupContext';
 
 interface RepeatTripCardProps {
   route: StoredRoute;
-  plan: RepeatPlan;
   context: TripFormContext;
   formatAmount: MoneyFormatter;
-  onPress: () => void;
+  /** Receives the plan as of the press. */
+  onPress: (plan: RepeatPlan) => void;
 }
 
 export function RepeatTripCard({
   route,
-  plan,
-  context,
+  context: accountContext,
   formatAmount,
   onPress,
 }: RepeatTripCardProps) {
   const isLargeText = useIsLargeText();
+  const context = useGroupContext(accountContext, route.usualTrip?.groupId ?? null);
+  const planNow = () => planRepeat({ route }, context, { tripAt: toTripAt(new Date()) });
+  const plan = planNow();
   const details = describeRepeat(route, plan, context, formatAmount);
   return (
     <Card
       accessibilityLabel={`Repeat ${route.name}: ${details.join(', ')}`}
-      onPress={onPress}
+      onPress={() => onPress(planNow())}
       style={styles.card}
     >
       <Icon name={'trip' in plan ? 'replay' : 'pencil-outline'} tone="highlight" />

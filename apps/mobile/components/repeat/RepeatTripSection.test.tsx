@@ -82,7 +82,7 @@ it('logs a likely duplicate only after confirmation', async () => {
 it('opens the form when the vehicle was deleted', async () => {
   const { user } = await renderSection({ 'GET /vehicles': { vehicles: [] } });
 
-  await user.press(getButton(/Pick a ride first/));
+  await user.press(getButton(/Pick a car first/));
 
   expect(screen).toHavePathnameWithParams(`/log?routeId=${ROUTE.id}`);
 });

@@ -5,9 +5,7 @@ import { TripCompleteOverlay } from '@/components/logTrip/TripCompleteOverlay';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Section } from '@/components/ui/Section';
-import { toTripAt } from '@/lib/dates';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
-import { planRepeat } from '@/lib/repeat/planRepeat';
 import type { StoredRoute } from '@/lib/sync/resources/routes';
 import { spacing } from '@/lib/theme/tokens';
 import type { TripFormContext } from '@/lib/tripForm/context';
@@ -19,8 +17,8 @@ const MAX_CARD_COUNT = 8;
 
 function RepeatTripList({ routes, context }: { routes: StoredRoute[]; context: TripFormContext }) {
   const formatAmount = useMoneyFormatter();
-  const { repeatRoute, duplicate, dismissDuplicate, loggedTrip, closeCelebration } =
-    useRepeatTrip(context);
+  const { repeatRoute, logTrip, duplicate, dismissDuplicate, loggedTrip, closeCelebration } =
+    useRepeatTrip();
 
   function openDuplicate() {
     dismissDuplicate();
@@ -39,10 +37,9 @@ function RepeatTripList({ routes, context }: { routes: StoredRoute[]; context: T
           <RepeatTripCard
             key={route.id}
             route={route}
-            plan={planRepeat(route, context, toTripAt(new Date()))}
             context={context}
             formatAmount={formatAmount}
-            onPress={() => repeatRoute(route)}
+            onPress={(plan) => repeatRoute(route, plan)}
           />
         ))}
       </ScrollView>
@@ -55,7 +52,7 @@ function RepeatTripList({ routes, context }: { routes: StoredRoute[]; context: T
             : undefined
         }
         confirmLabel="Log anyway"
-        onConfirm={() => duplicate && repeatRoute(duplicate.route, { allowDuplicate: true })}
+        onConfirm={() => duplicate && logTrip(duplicate.plannedTrip)}
         onCancel={dismissDuplicate}
       >
         <Button variant="outline" label="Open it" onPress={openDuplicate} />

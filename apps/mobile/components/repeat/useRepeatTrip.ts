@@ -4,31 +4,32 @@ import { useQueuedWrite } from '@/components/logTrip/useQueuedWrite';
 import { showToast } from '@/components/ui/toast';
 import type { Trip } from '@/lib/api/generated';
 import { useRecentTrips } from '@/lib/queries/trips';
-import { toTripAt } from '@/lib/dates';
-import { planRepeat } from '@/lib/repeat/planRepeat';
+import type { RepeatPlan } from '@/lib/repeat/planRepeat';
 import { useAccount } from '@/lib/session/AccountContext';
 import type { StoredRoute } from '@/lib/sync/resources/routes';
 import { createTrip, deleteTrip } from '@/lib/sync/resources/trips';
-import type { TripFormContext } from '@/lib/tripForm/context';
 import { findDuplicateTrip } from '@/lib/tripForm/duplicateTrip';
 
 /** The flow of a one-tap repeat: duplicate check, write, celebration, then Undo and Edit. */
-export function useRepeatTrip(context: TripFormContext) {
+export function useRepeatTrip() {
   const account = useAccount();
   const { trips } = useRecentTrips();
   const { runWrite } = useQueuedWrite();
   const [loggedTrip, setLoggedTrip] = useState<Trip | null>(null);
-  const [duplicate, setDuplicate] = useState<{ route: StoredRoute; trip: Trip } | null>(null);
+  const [duplicate, setDuplicate] = useState<{ plannedTrip: Trip; trip: Trip } | null>(null);
 
-  function repeatRoute(route: StoredRoute, { allowDuplicate = false } = {}) {
+  function logTrip(plannedTrip: Trip) {
     setDuplicate(null);
-    const plan = planRepeat(route, context, toTripAt(new Date()));
+    const draft = { ...plannedTrip, priceTypedAt: null };
+    void runWrite(async () => setLoggedTrip(await createTrip(account, draft)));
+  }
+
+  function repeatRoute(route: StoredRoute, plan: RepeatPlan) {
     if ('missing' in plan)
       return router.navigate({ pathname: '/log', params: { routeId: route.id } });
-    const trip = allowDuplicate ? undefined : findDuplicateTrip(plan.trip, trips);
-    if (trip) return setDuplicate({ route, trip });
-    const draft = { ...plan.trip, priceTypedAt: null };
-    void runWrite(async () => setLoggedTrip(await createTrip(account, draft)));
+    const trip = findDuplicateTrip(plan.trip, trips);
+    if (trip) setDuplicate({ plannedTrip: plan.trip, trip });
+    else logTrip(plan.trip);
   }
 
   async function undoTrip(trip: Trip) {
@@ -48,5 +49,5 @@ export function useRepeatTrip(context: TripFormContext) {
   }
 
   const dismissDuplicate = () => setDuplicate(null);
-  return { repeatRoute, duplicate, dismissDuplicate, loggedTrip, closeCelebration };
+  return { repeatRoute, logTrip, duplicate, dismissDuplicate, loggedTrip, closeCelebration };
 }

@@ -7,7 +7,7 @@ import { planRepeat } from './planRepeat';
 function describeWith(usualTripOverrides) {
   const route = buildUsedRoute(usualTripOverrides);
   const context = buildContext({ routes: [route] });
-  const plan = planRepeat(route, context, '2027-01-10T08:00:00+01:00');
+  const plan = planRepeat({ route }, context, { tripAt: '2027-01-10T08:00:00+01:00' });
   return describeRepeat(route, plan, context, formatMoney).map((line) => line.replace(/\s/g, ' '));
 }
 

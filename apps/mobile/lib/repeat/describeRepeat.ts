@@ -2,16 +2,18 @@ import { formatDistance, getTotalKm } from '@pitsplit/shared';
 import type { Trip } from '@/lib/api/generated';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import type { StoredRoute } from '@/lib/sync/resources/routes';
-import type { TripFormContext } from '@/lib/tripForm/context';
+import { findGroup, type TripFormContext } from '@/lib/tripForm/context';
+import { describeVehicleOwner } from '@/lib/tripForm/vehicleChoices';
 import { describeTripPrice } from '@/lib/trips/costLines';
 import { EXTRA_COST_LABELS, joinNames, listParticipantNames } from '@/lib/trips/describeTrip';
 import { labelParticipants } from '@/lib/users/userLabels';
 import type { RepeatPlan } from './planRepeat';
 
 const MISSING_MESSAGES = {
-  vehicle: 'Pick a ride first',
+  vehicle: 'Pick a car first',
   participant: 'Check the crew first',
   price: 'Enter the price first',
+  conversion: 'Check the rate first',
 };
 
 function describeExtraCosts(
@@ -33,13 +35,36 @@ function describeOtherPayers(trip: Trip, viewerId: string): string[] {
   return [`Paid by ${listParticipantNames(trip, viewerId, ({ paidCents }) => paidCents > 0)}`];
 }
 
+function describeGroupAndPrice(trip: Trip, context: TripFormContext): string[] {
+  const group = findGroup(trip, context);
+  const owner = trip.vehicleOwnerId && describeVehicleOwner(trip.vehicleOwnerId, context);
+  const showCode = trip.currency !== context.defaultCurrency;
+  return [
+    ...(group ? [[`In ${group.name}`, owner].filter(Boolean).join(' · ')] : []),
+    ...(trip.price === null ? [] : [`At ${describeTripPrice(trip, showCode)}`]),
+  ];
+}
+
+function describeParticipants(trip: Trip, viewerId: string): string[] {
+  const names = listParticipantNames(trip, viewerId, ({ userId }) => userId !== viewerId);
+  const isOnTrip = trip.participants.some(({ userId }) => userId === viewerId);
+  const isUneven = trip.participants.some(
+    ({ riddenKm, shareCount }) => riddenKm !== null || shareCount !== 1,
+  );
+  return [
+    ...(names ? [`${isOnTrip ? 'With' : 'For'} ${names}`] : []),
+    ...(isUneven ? ['Split by distance and shares'] : []),
+  ];
+}
+
 /** The lines of a route's card. They name everything that one tap would charge to someone. */
 export function describeRepeat(
   route: StoredRoute,
   plan: RepeatPlan,
-  { userId, distanceUnit, defaultCurrency, userLabels }: TripFormContext,
+  context: TripFormContext,
   formatAmount: MoneyFormatter,
 ): string[] {
+  const { userId, distanceUnit, userLabels } = context;
   if ('missing' in plan) {
     const totalKm = getTotalKm(route.distanceKm, route.usualTrip?.isReturn ?? false);
     return [formatDistance(totalKm, distanceUnit), MISSING_MESSAGES[plan.missing]];
@@ -51,8 +76,8 @@ export function describeRepeat(
   );
   return [
     `${formatDistance(trip.totalKm, distanceUnit)} · ${formatAmount(trip.totalCost, trip.currency)}`,
-    `At ${describeTripPrice(trip, trip.currency !== defaultCurrency)}`,
-    `With ${listParticipantNames(trip, userId, (participant) => participant.userId !== userId)}`,
+    ...describeGroupAndPrice(trip, context),
+    ...describeParticipants(trip, userId),
     ...describeExtraCosts(trip, formatAmount),
     ...describeOtherPayers(trip, userId),
   ];

@@ -5,7 +5,7 @@ import { planRepeat } from './planRepeat';
 const TRIP_AT = '2027-01-10T08:00:00+01:00';
 
 function planWith(contextOverrides, route = buildUsedRoute()) {
-  return planRepeat(route, buildContext({ routes: [route], ...contextOverrides }), TRIP_AT);
+  return planRepeat({ route }, buildContext({ routes: [route], ...contextOverrides }), { tripAt: TRIP_AT });
 }
 
 it('uses the given tripAt', () => {

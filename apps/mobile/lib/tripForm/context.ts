@@ -1,19 +1,22 @@
 import { isSameUsualTrip, type CurrencyCode, type DistanceUnit } from '@pitsplit/shared';
-import type { LedgerEntry, Trip, UserKind, Vehicle, VehicleSnapshot } from '@/lib/api/generated';
+import type { Trip, UserKind, UserSummary, Vehicle, VehicleSnapshot } from '@/lib/api/generated';
+import type { GroupDefaults, StoredGroup } from '@/lib/sync/records';
 import type { StoredRoute } from '@/lib/sync/resources/routes';
-import { createUserLabeler } from '@/lib/users/userLabels';
+import { labelParticipants, type UserLabeler } from '@/lib/users/userLabels';
 import type { TripFormValues } from './values';
 
-/** A user who can be put on the trip. */
-export interface Candidate {
+export interface KnownUser {
   userId: string;
   displayName: string;
   kind: UserKind;
-  /** On the trip being edited, but no longer a friend or guest of its creator. */
-  isFormer: boolean;
 }
 
-export type KnownUser = Omit<Candidate, 'isFormer'>;
+/** What a group's earlier entries suggest for its next trip. */
+interface GroupHistory extends GroupDefaults {
+  groupId: string;
+  /** Active trips, newest first. Undefined while they load. */
+  recentTrips: Trip[] | undefined;
+}
 
 /** The account's data that the form's values refer to. */
 export interface TripFormContext {
@@ -22,10 +25,14 @@ export interface TripFormContext {
   defaultCurrency: CurrencyCode;
   vehicles: Vehicle[];
   routes: StoredRoute[];
-  candidates: Candidate[];
-  /** The users whom the phone has seen, candidates or not, in the ledger or on recent trips. */
+  groups: StoredGroup[];
+  /** Those of one group at a time. `useGroupContext` adds them. */
+  groupDefaults: GroupHistory | null;
+  /** The user, then their friends and guests by name. */
+  contacts: KnownUser[];
+  /** The users whom the phone has seen, in the ledger or on recent trips. */
   knownUsers: KnownUser[];
-  /** The display name of each user of the ledger and of the edited trip, by id. */
+  /** The display name of each user of the ledger, the groups and the edited trip, by id. */
   userLabels: ReadonlyMap<string, string>;
   /** The version that an edit replaces in the balances. */
   previousTrip: Trip | null;
@@ -33,58 +40,50 @@ export interface TripFormContext {
   editedTrip: Trip | null;
 }
 
-/** The user, their friends and guests by name, then anyone else on `previousTrip`. */
-export function listCandidates(
-  self: Pick<Candidate, 'userId' | 'displayName'>,
-  entries: readonly LedgerEntry[],
-  previousTrip: Trip | null,
-): Candidate[] {
-  const others = entries
-    .filter((entry) => entry.isFriend || entry.isOwnGuest)
-    .map(({ user, kind }) => ({ userId: user.id, displayName: user.displayName, kind }))
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
-  const current = [{ ...self, kind: 'account' as const }, ...others];
-  const former = (previousTrip?.participants ?? [])
-    .filter(({ userId }) => !current.some((candidate) => candidate.userId === userId))
-    .map(({ userId, displayName, kind }) => ({ userId, displayName, kind, isFormer: true }));
-  return [...current.map((candidate) => ({ ...candidate, isFormer: false })), ...former];
-}
+export type GroupChoice = Pick<TripFormValues, 'groupId'>;
 
 export function buildUserLabels(
   viewerId: string,
-  entries: readonly LedgerEntry[],
+  users: readonly UserSummary[],
   trips: readonly (Trip | null)[],
+  getUserLabel: UserLabeler,
 ): Map<string, string> {
-  const participants = trips
-    .flatMap((trip) => trip?.participants ?? [])
-    .filter(({ userId }) => userId !== viewerId)
-    .map(({ userId, displayName }) => ({ id: userId, displayName }));
-  const users = [...participants, ...entries.map(({ user }) => user)];
-  const getUserLabel = createUserLabeler(users);
-  return new Map(users.map((user) => [user.id, getUserLabel(user)]));
-}
-
-/** The participants of the edited trip whom the form cannot keep. */
-export function listDroppedParticipants({ editedTrip, candidates }: TripFormContext) {
-  return (editedTrip?.participants ?? []).filter(
-    ({ userId }) => !candidates.some((candidate) => candidate.userId === userId),
+  const participants = trips.flatMap((trip) =>
+    trip ? labelParticipants(trip, viewerId, getUserLabel).participants : [],
   );
+  return new Map([
+    ...users.map((user) => [user.id, getUserLabel(user)] as const),
+    ...participants.map(({ userId, displayName }) => [userId, displayName] as const),
+  ]);
 }
 
-/** The form's participants with their names, in the order of `context.candidates`. */
-export function listParticipants(values: TripFormValues, context: TripFormContext) {
-  return context.candidates.flatMap((candidate) =>
-    values.participants
-      .filter(({ userId }) => userId === candidate.userId)
-      .map((participant) => ({ ...candidate, ...participant })),
+/** Undefined when the phone no longer has the user's name. */
+export function findUserName(userId: string, context: TripFormContext): string | undefined {
+  if (userId === context.userId) return 'You';
+  return (
+    context.userLabels.get(userId) ??
+    context.knownUsers.find((user) => user.userId === userId)?.displayName
   );
 }
 
 export function getCandidateName(
-  { userId, displayName }: Pick<Candidate, 'userId' | 'displayName'>,
+  { userId, displayName }: Pick<KnownUser, 'userId' | 'displayName'>,
   context: TripFormContext,
 ): string {
-  return userId === context.userId ? 'You' : (context.userLabels.get(userId) ?? displayName);
+  return findUserName(userId, context) ?? displayName;
+}
+
+export function findGroup({ groupId }: GroupChoice, { groups }: TripFormContext) {
+  return groups.find(({ id }) => id === groupId);
+}
+
+export function findGroupDefaults({ groupId }: GroupChoice, { groupDefaults }: TripFormContext) {
+  return groupDefaults?.groupId === groupId ? groupDefaults : undefined;
+}
+
+/** True in a group that counts its fuel by fill-ups, where a trip has no price. */
+export function isFuelByReceipts(choice: GroupChoice, context: TripFormContext): boolean {
+  return findGroup(choice, context)?.fuelSource === 'receipts';
 }
 
 /** The saved route of `trip`, if the trip differs from its usual one. */
@@ -105,11 +104,6 @@ export function findSnapshot(
   return values.keptSnapshot ?? findVehicle(values, context);
 }
 
-/** True when the form has no vehicle, and none to pick. */
-export function isGarageEmpty(context: TripFormContext): boolean {
-  return context.editedTrip === null && context.vehicles.length === 0;
-}
-
 export function getCurrency(values: TripFormValues, context: TripFormContext): CurrencyCode {
-  return values.currency ?? context.defaultCurrency;
+  return values.currency ?? findGroup(values, context)?.currency ?? context.defaultCurrency;
 }

@@ -6,6 +6,7 @@ import { useDebouncedValue } from '@/lib/forms/useDebouncedValue';
 import type { Coordinates } from '@/lib/platform/adapters';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { useAccount } from '@/lib/session/AccountContext';
+import { listRoutePoints } from './routeChanges';
 import type { Endpoint, TripFormValues } from './values';
 
 export const MIN_SEARCH_LENGTH = 3;
@@ -36,14 +37,16 @@ export function useLocationSearch(text: string, near: Coordinates | null) {
   return { locations: data, error, isSearching: query !== null && isPending, refetch };
 }
 
-/** Looks up the road from the form's origin to its destination, while the form needs one. */
-export function useRoadLookup({ origin, destination, road, isManualDistance }: TripFormValues) {
+/** Looks up the road through the form's points, while the form needs one. */
+export function useRoadLookup(values: TripFormValues) {
   const { routing } = useAccount();
-  const [start, end] =
-    road || isManualDistance ? [] : [origin.coordinates, destination.coordinates];
+  const points = listRoutePoints(values).map(({ coordinates }) => coordinates);
+  const needsRoad = !values.road && !values.isManualDistance && !points.includes(null);
+  const [start, ...via] = needsRoad ? points.filter((point) => point !== null) : [];
+  const end = via.pop();
   return useQuery({
-    queryKey: ['road', start, end],
-    queryFn: start && end ? () => routing.findRoute(start, end) : skipToken,
+    queryKey: ['road', start, via, end],
+    queryFn: start && end ? () => routing.findRoute(start, end, via) : skipToken,
     gcTime: 0,
   });
 }

@@ -1,34 +1,44 @@
 import {
+  findRiddenSpan,
   formatPlainAmount,
-  formatPlainPrice,
-  getPriceUnit,
   sortByUserId,
+  type ParticipantRole,
   type UsualTrip,
 } from '@pitsplit/shared';
 import type { Trip } from '@/lib/api/generated';
+import { createConversionValues, EMPTY_CONVERSION } from '@/lib/conversion/conversion';
 import type { StoredRoute } from '@/lib/sync/resources/routes';
 import type { RoutePath } from '@/lib/trips/routePath';
-import { listDroppedParticipants, type TripFormContext } from './context';
-import { findEnteredPrice } from './priceChanges';
+import { findGroup, findSnapshot, isFuelByReceipts, type TripFormContext } from './context';
+import { selectGroup } from './groupChanges';
+import { mapSpans } from './partialRides';
+import { createParticipant } from './participantChanges';
+import { findEnteredPrice, markPriceTyped } from './priceChanges';
 import { reconcileValues } from './reconcileValues';
-import { fillDistanceText, hasCoordinates } from './routeChanges';
+import { fillDistanceText, formatDistanceText, hasCoordinates } from './routeChanges';
 import {
   addRemoval,
   clearRemoval,
   EMPTY_ENDPOINT,
   tripFormSchema,
   type Endpoint,
+  type FormParticipant,
   type TripFormValues,
 } from './values';
+import { selectDefaultVehicle, selectLoggedVehicle } from './vehicleChanges';
 
 export function createEmptyValues({ userId, distanceUnit }: TripFormContext): TripFormValues {
   return {
     step: 'route',
+    returnsToReview: false,
     removals: [],
     removedUserIds: [],
+    groupId: null,
+    awaitsUsualParticipants: false,
     routeId: null,
     origin: EMPTY_ENDPOINT,
     destination: EMPTY_ENDPOINT,
+    stops: [],
     road: null,
     isManualDistance: false,
     distanceText: '',
@@ -37,14 +47,18 @@ export function createEmptyValues({ userId, distanceUnit }: TripFormContext): Tr
     isReturn: false,
     vehicleId: null,
     keptSnapshot: null,
+    vehicleOwnerId: null,
     currency: null,
     priceText: '',
     enteredPrices: [],
     receiptText: '',
-    participants: [{ userId, isDriver: true, isOneWay: false }],
+    conversion: EMPTY_CONVERSION,
+    participants: [createParticipant(userId, true)],
+    guestName: '',
     payerIds: null,
     extraCosts: [],
     tripAt: null,
+    note: '',
     shouldSaveRoute: false,
     routeName: '',
     shouldSetUsualTrip: false,
@@ -53,43 +67,58 @@ export function createEmptyValues({ userId, distanceUnit }: TripFormContext): Tr
 
 /** True once the form holds something that the user would have to enter again. */
 export function isFormStarted(values: TripFormValues): boolean {
-  const { origin, destination, distanceText, vehicleId, participants } = values;
-  return (
-    Boolean(origin.label || destination.label || distanceText || vehicleId) ||
-    participants.length > 1
-  );
+  const { origin, stops, destination, distanceText, vehicleId, participants } = values;
+  if (destination.label || distanceText || stops.length > 0) return true;
+  // A group fills in the start, the vehicle and the participants by itself.
+  return values.groupId === null && Boolean(origin.label || vehicleId || participants.length > 1);
 }
 
-function toEndpoint(label: string, lat: number | null, lng: number | null): Endpoint {
+export function toEndpoint(label: string, lat: number | null, lng: number | null): Endpoint {
   return { label, coordinates: lat === null || lng === null ? null : { lat, lng } };
 }
 
-function applyPath(values: TripFormValues, path: RoutePath, distanceKm: number): TripFormValues {
+export function applyPath(
+  values: TripFormValues,
+  path: RoutePath,
+  distanceKm: number,
+): TripFormValues {
+  const { polyline, legDistancesKm } = path;
   const next = {
-    ...clearRemoval(values, 'distance'),
+    ...clearRemoval(
+      mapSpans(values, () => null),
+      'distance',
+    ),
     origin: toEndpoint(path.originLabel, path.originLat, path.originLng),
+    stops: path.stops.map(({ label, lat, lng }) => toEndpoint(label, lat, lng)),
     destination: toEndpoint(path.destLabel, path.destLat, path.destLng),
   };
   if (!hasCoordinates(next)) {
     return fillDistanceText({ ...next, road: null, isManualDistance: true }, distanceKm);
   }
-  const road = { distanceKm, polyline: path.polyline };
+  const road = { distanceKm, polyline, legDistancesKm };
   return { ...next, road, isManualDistance: false, distanceText: '', exactDistanceKm: null };
 }
 
-function applyOptions(values: TripFormValues, source: UsualTrip): TripFormValues {
-  const { vehicleId, isReturn, currency, payerIds } = source;
+/** A ridden distance reopens between two of the form's points if it equals their distance. */
+function toFormParticipant(
+  { userId, isDriver, isOneWay, riddenKm, shareCount }: ParticipantRole,
+  { road, isReturn, distanceUnit }: TripFormValues,
+): FormParticipant {
+  const participant = { userId, isDriver, isOneWay, shareCount };
+  if (riddenKm === null) return { ...participant, partialRide: null };
+  const span = road?.legDistancesKm && findRiddenSpan(road.legDistancesKm, isReturn, riddenKm);
+  if (span) return { ...participant, partialRide: { kind: 'span', ...span } };
+  const text = formatDistanceText(riddenKm, distanceUnit);
+  return { ...participant, partialRide: { kind: 'distance', text, exactKm: riddenKm } };
+}
+
+/** Fills in the group, the participants and the options of `source`, after its path. */
+export function applyOptions(values: TripFormValues, source: UsualTrip): TripFormValues {
+  const { groupId, isReturn, currency, payerIds } = source;
+  const next = { ...values, groupId, awaitsUsualParticipants: false, isReturn, currency, payerIds };
   return {
-    ...values,
-    vehicleId,
-    isReturn,
-    currency,
-    payerIds,
-    participants: source.participants.map(({ userId, isDriver, isOneWay }) => ({
-      userId,
-      isDriver,
-      isOneWay,
-    })),
+    ...next,
+    participants: source.participants.map((participant) => toFormParticipant(participant, next)),
     extraCosts: source.extraCosts.map(({ kind, amountCents, payerId }) => ({
       kind,
       amountText: formatPlainAmount(amountCents, currency),
@@ -98,7 +127,7 @@ function applyOptions(values: TripFormValues, source: UsualTrip): TripFormValues
   };
 }
 
-/** Fills in the endpoints and the distance of a saved route, and nothing else. */
+/** Fills in the points and the distance of a saved route, and nothing else. */
 export function applyRoutePath(values: TripFormValues, route: StoredRoute): TripFormValues {
   return {
     ...applyPath(values, route, route.distanceKm),
@@ -108,28 +137,33 @@ export function applyRoutePath(values: TripFormValues, route: StoredRoute): Trip
   };
 }
 
-function applyUsualTrip(
-  values: TripFormValues,
-  { usualTrip }: StoredRoute,
-  context: TripFormContext,
-): TripFormValues {
-  if (!usualTrip) return values;
-  const next: TripFormValues = {
-    ...applyOptions(values, usualTrip),
-    removals: [],
-    removedUserIds: [],
-    receiptText: '',
-  };
-  return reconcileValues(next.vehicleId ? next : addRemoval(next, 'vehicle'), context);
-}
-
-/** Fills in a saved route with its usual vehicle, participants and options. */
+/** Fills in a saved route with its usual group, vehicle, participants and options. */
 export function applySavedRoute(
   values: TripFormValues,
   route: StoredRoute,
   context: TripFormContext,
 ): TripFormValues {
-  return applyUsualTrip(applyRoutePath(values, route), route, context);
+  const { usualTrip } = route;
+  if (!usualTrip) return applyRoutePath(values, route);
+  const usual: TripFormValues = {
+    ...applyOptions(applyRoutePath(values, route), usualTrip),
+    vehicleId: usualTrip.vehicleId,
+    keptSnapshot: null,
+    vehicleOwnerId: null,
+    removals: [],
+    removedUserIds: [],
+    receiptText: '',
+    conversion: EMPTY_CONVERSION,
+  };
+  // A route stores no vehicle of another member, so it takes the one that its driver last drove.
+  const next = usual.groupId ? selectDefaultVehicle(usual, context) : usual;
+  const hasLostVehicle = usual.groupId === null && usual.vehicleId === null;
+  // A route without a group is logged in the group that the user has chosen.
+  const groupId = usual.groupId ?? values.groupId;
+  return reconcileValues(
+    selectGroup(hasLostVehicle ? addRemoval(next, 'vehicle') : next, groupId, context),
+    context,
+  );
 }
 
 function serializeEntries({ participants, payerIds, extraCosts, receiptText }: TripFormValues) {
@@ -145,37 +179,53 @@ export function wouldReplaceEntries(
   if (!route.usualTrip) return false;
   const replacesPrice =
     findEnteredPrice(values, context) !== undefined &&
-    applyUsualTrip(values, route, context).priceText !== values.priceText;
+    applySavedRoute(values, route, context).priceText !== values.priceText;
   const prefilledForms = [
     createEmptyValues(context),
+    createGroupValues(values.groupId, context),
     ...context.routes.map((other) => createRouteValues(other, context)),
   ];
   return replacesPrice || !prefilledForms.map(serializeEntries).includes(serializeEntries(values));
+}
+
+/** The first step of a pre-filled form that could not be restored. */
+export function findIncompleteStep(values: TripFormValues, context: TripFormContext) {
+  const needsPrice = values.priceText === '' && !isFuelByReceipts(values, context);
+  if (needsPrice || !findSnapshot(values, context)) return 'vehicle';
+  return values.removals.includes('participant') ? 'participants' : undefined;
 }
 
 /** A new form for `route`, open at the first step that could not be restored. */
 export function createRouteValues(route: StoredRoute, context: TripFormContext): TripFormValues {
   const values = applySavedRoute(createEmptyValues(context), route, context);
   if (!route.usualTrip) return values;
-  if (values.priceText === '') return { ...values, step: 'vehicle' };
-  return values.removals.includes('participant') ? { ...values, step: 'participants' } : values;
+  return { ...values, step: findIncompleteStep(values, context) ?? 'route' };
+}
+
+/** A new form in `groupId`, with its usual participants. */
+export function createGroupValues(groupId: string | null, context: TripFormContext) {
+  return reconcileValues(selectGroup(createEmptyValues(context), groupId, context), context);
 }
 
 export function createEditValues(trip: Trip, context: TripFormContext): TripFormValues {
-  const { vehicleId, vehicleSnapshot, currency, fuelCostOverrideCents } = trip;
-  const priceText = formatPlainPrice(trip.price, currency);
-  const priceUnit = getPriceUnit(vehicleSnapshot.efficiencyUnit);
+  const { currency, fuelCostOverrideCents } = trip;
+  const values = applyOptions(applyPath(createEmptyValues(context), trip, trip.oneWayKm), trip);
+  const logged = selectLoggedVehicle(values, trip, context);
+  const isReceiptOnly = trip.price === null && fuelCostOverrideCents !== null;
+  const groupCurrency = findGroup(trip, context)?.currency ?? currency;
   return {
-    ...applyOptions(applyPath(createEmptyValues(context), trip, trip.oneWayKm), trip),
-    // Review shows what the loss of a participant does to the shares.
-    step: listDroppedParticipants(context).length > 0 ? 'review' : 'route',
+    ...(isReceiptOnly ? markPriceTyped({ ...logged, priceText: '' }, context, null) : logged),
+    conversion: createConversionValues(
+      { totalCents: trip.totalCost, convertedTotalCents: trip.convertedTotalCents },
+      { currency, groupCurrency },
+    ),
+    step: 'review',
+    returnsToReview: true,
     routeId: trip.routeId,
-    keptSnapshot: vehicleSnapshot,
-    priceText,
-    enteredPrices: [{ vehicleId, currency, priceUnit, text: priceText, typedAt: null }],
     receiptText:
       fuelCostOverrideCents === null ? '' : formatPlainAmount(fuelCostOverrideCents, currency),
     tripAt: trip.tripAt,
+    note: trip.note ?? '',
   };
 }
 

@@ -1,15 +1,22 @@
 import { LIMITS } from '@pitsplit/shared';
-import type { FormExtraCost, FormParticipant, TripFormValues } from './values';
+import type { FormExtraCost, FormParticipant, PartialRide, TripFormValues } from './values';
+
+/** A participant on the whole trip, with one share. */
+export function createParticipant(userId: string, isDriver = false): FormParticipant {
+  return { userId, isDriver, isOneWay: false, partialRide: null, shareCount: 1 };
+}
+
+export function hasParticipant({ participants }: TripFormValues, userId: string): boolean {
+  return participants.some((participant) => participant.userId === userId);
+}
 
 export function isTripFull(values: TripFormValues): boolean {
   return values.participants.length >= LIMITS.maxParticipants;
 }
 
 export function addParticipant(values: TripFormValues, userId: string): TripFormValues {
-  if (isTripFull(values) || values.participants.some((item) => item.userId === userId))
-    return values;
-  const participant = { userId, isDriver: false, isOneWay: false };
-  return { ...values, participants: [...values.participants, participant] };
+  if (isTripFull(values) || hasParticipant(values, userId)) return values;
+  return { ...values, participants: [...values.participants, createParticipant(userId)] };
 }
 
 /** An extra cost that the user paid is left without a payer, so that the form asks for one. */
@@ -25,6 +32,25 @@ export function removeParticipant(values: TripFormValues, userId: string): TripF
   };
 }
 
+/** Gives the role, the payments and the vehicle of `replacedUserId` to `userId`. */
+export function replaceParticipant(
+  values: TripFormValues,
+  replacedUserId: string,
+  userId: string,
+): TripFormValues {
+  const mapUserId = (id: string) => (id === replacedUserId ? userId : id);
+  return {
+    ...values,
+    participants: values.participants.map((item) => ({ ...item, userId: mapUserId(item.userId) })),
+    payerIds: values.payerIds?.map(mapUserId) ?? null,
+    extraCosts: values.extraCosts.map((cost) => ({
+      ...cost,
+      payerId: cost.payerId && mapUserId(cost.payerId),
+    })),
+    vehicleOwnerId: values.vehicleOwnerId && mapUserId(values.vehicleOwnerId),
+  };
+}
+
 function updateParticipant(
   values: TripFormValues,
   userId: string,
@@ -37,14 +63,30 @@ function updateParticipant(
 }
 
 export function setDriver(values: TripFormValues, userId: string, isDriver: boolean) {
-  return updateParticipant(values, userId, { isDriver, isOneWay: false });
+  return updateParticipant(values, userId, { isDriver, isOneWay: false, partialRide: null });
+}
+
+/** Puts `userId` on the trip as its only driver. Nothing changes if they cannot be added. */
+export function setOnlyDriver(values: TripFormValues, userId: string): TripFormValues {
+  const next = addParticipant(values, userId);
+  if (!hasParticipant(next, userId)) return values;
+  const participants = next.participants.map((item) => ({ ...item, isDriver: false }));
+  return setDriver({ ...next, participants }, userId, true);
 }
 
 export function setOneWay(values: TripFormValues, userId: string, isOneWay: boolean) {
-  return updateParticipant(values, userId, { isOneWay });
+  return updateParticipant(values, userId, { isOneWay, partialRide: null });
 }
 
-function listDriverIds(values: TripFormValues): string[] {
+export function setPartialRide(values: TripFormValues, userId: string, partialRide: PartialRide) {
+  return updateParticipant(values, userId, { isOneWay: false, partialRide });
+}
+
+export function setShareCount(values: TripFormValues, userId: string, shareCount: number) {
+  return updateParticipant(values, userId, { shareCount });
+}
+
+export function listDriverIds(values: TripFormValues): string[] {
   return values.participants.filter(({ isDriver }) => isDriver).map(({ userId }) => userId);
 }
 

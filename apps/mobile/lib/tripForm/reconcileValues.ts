@@ -1,15 +1,30 @@
-import { isSameName } from '@pitsplit/shared';
-import { findSnapshot, type KnownUser, type TripFormContext } from './context';
-import { removeParticipant } from './participantChanges';
+import { isSameName, parseDistanceKm } from '@pitsplit/shared';
+import { listCandidates } from './candidates';
+import { findGroup, findSnapshot, type KnownUser, type TripFormContext } from './context';
+import { fillUsualParticipants, selectGroup } from './groupChanges';
+import { hasParticipant, removeParticipant, replaceParticipant } from './participantChanges';
 import { fillPriceText } from './priceChanges';
-import { fillDistanceText, parseManualDistanceKm } from './routeChanges';
+import { fillDistanceText, formatDistanceText, parseManualDistanceKm } from './routeChanges';
 import { addRemoval, type TripFormValues } from './values';
 
 function reconcileDistanceUnit(values: TripFormValues, { distanceUnit }: TripFormContext) {
   if (values.distanceUnit === distanceUnit) return values;
+  const participants = values.participants.map((participant) => {
+    const { partialRide } = participant;
+    if (partialRide?.kind !== 'distance') return participant;
+    const typedKm = parseDistanceKm(partialRide.text, values.distanceUnit);
+    const exactKm = partialRide.exactKm ?? (typedKm.ok ? typedKm.value : null);
+    const text = exactKm === null ? '' : formatDistanceText(exactKm, distanceUnit);
+    return { ...participant, partialRide: { ...partialRide, text, exactKm } };
+  });
   const distanceKm = parseManualDistanceKm(values);
-  const next = { ...values, distanceUnit, distanceText: '' };
+  const next = { ...values, participants, distanceUnit, distanceText: '' };
   return distanceKm.ok ? fillDistanceText(next, distanceKm.value) : next;
+}
+
+function reconcileGroup(values: TripFormValues, context: TripFormContext) {
+  const isValid = values.groupId === null || findGroup(values, context);
+  return isValid ? values : addRemoval(selectGroup(values, null, context), 'group');
 }
 
 /** An edit keeps its route's id, because the trip still counts as one on that route. */
@@ -24,24 +39,23 @@ function reconcileVehicle(values: TripFormValues, context: TripFormContext) {
 }
 
 /** A guest who was merged with another phone's guest of the same name stays on the trip. */
-function reconcileGuests(values: TripFormValues, { candidates, knownUsers }: TripFormContext) {
-  const isOnTrip = (id: string) => values.participants.some(({ userId }) => userId === id);
-  const participants = values.participants.map((participant) => {
+function reconcileGuests(values: TripFormValues, context: TripFormContext) {
+  const candidates = listCandidates(values, context);
+  return values.participants.reduce((next, participant) => {
     const isParticipant = ({ userId }: KnownUser) => userId === participant.userId;
-    const known = knownUsers.find(isParticipant);
-    if (known?.kind !== 'guest' || candidates.some(isParticipant)) return participant;
+    const known = context.knownUsers.find(isParticipant);
+    if (known?.kind !== 'guest' || candidates.some(isParticipant)) return next;
     const guest = candidates.find(
       ({ kind, displayName }) => kind === 'guest' && isSameName(displayName, known.displayName),
     );
-    return guest && !isOnTrip(guest.userId)
-      ? { ...participant, userId: guest.userId }
-      : participant;
-  });
-  const isUnchanged = participants.every((item, index) => item === values.participants[index]);
-  return isUnchanged ? values : { ...values, participants };
+    return guest && !hasParticipant(next, guest.userId)
+      ? replaceParticipant(next, participant.userId, guest.userId)
+      : next;
+  }, values);
 }
 
-function reconcileParticipants(values: TripFormValues, { candidates }: TripFormContext) {
+function reconcileParticipants(values: TripFormValues, context: TripFormContext) {
+  const candidates = listCandidates(values, context);
   const userIds = values.participants
     .map(({ userId }) => userId)
     .filter((userId) => !candidates.some((candidate) => candidate.userId === userId));
@@ -55,6 +69,8 @@ function reconcileParticipants(values: TripFormValues, { candidates }: TripFormC
 
 const RECONCILERS = [
   reconcileDistanceUnit,
+  reconcileGroup,
+  fillUsualParticipants,
   reconcileRoute,
   reconcileVehicle,
   fillPriceText,

@@ -14,7 +14,7 @@ import {
 } from './initialValues';
 import { parseTripForm } from './parseTripForm';
 import { addParticipant } from './participantChanges';
-import { markDistanceTyped, setEndpoints, swapEndpoints } from './routeChanges';
+import { markDistanceTyped, setRoutePoints, swapEndpoints } from './routeChanges';
 
 const HOME = { label: 'Home', coordinates: null };
 const OFFICE = { label: 'Office', coordinates: null };
@@ -25,14 +25,14 @@ describe('a typed distance', () => {
   const values = buildValues({ origin: HOME, destination: OFFICE });
 
   it.each(['origin', 'destination'])('is cleared when the %s is replaced', (name) => {
-    expect(setEndpoints(values, { [name]: AIRPORT })).toMatchObject({
+    expect(setRoutePoints(values, { [name]: AIRPORT })).toMatchObject({
       distanceText: '',
       removals: ['distance'],
     });
   });
 
   it('stays when an empty endpoint is named', () => {
-    expect(setEndpoints(buildValues(), { destination: AIRPORT }).distanceText).toBe('100');
+    expect(setRoutePoints(buildValues(), { destination: AIRPORT }).distanceText).toBe('100');
   });
 
   it('stays when the endpoints are swapped', () => {

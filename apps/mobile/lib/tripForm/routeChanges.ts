@@ -1,23 +1,31 @@
 import {
   acceptValue,
   convertFromKm,
+  formatPlainNumber,
   isDistanceInRange,
   parseDistanceKm,
-  roundToDecimals,
+  type DistanceUnit,
   type ParseResult,
 } from '@pitsplit/shared';
+import { mapSpans } from './partialRides';
 import { addRemoval, clearRemoval, type Endpoint, type TripFormValues } from './values';
 
 /** Three decimals would read as digit grouping, as in 1.200. */
 const DISTANCE_TEXT_DECIMALS = 2;
 
-const ENDPOINT_NAMES = ['origin', 'destination'] as const;
+type RoutePoints = Pick<TripFormValues, 'origin' | 'stops' | 'destination'>;
 
-export function hasCoordinates({
-  origin,
-  destination,
-}: Pick<TripFormValues, 'origin' | 'destination'>): boolean {
-  return origin.coordinates !== null && destination.coordinates !== null;
+/** The origin, the stops and the destination, in order. */
+export function listRoutePoints({ origin, stops, destination }: RoutePoints): Endpoint[] {
+  return [origin, ...stops, destination];
+}
+
+export function hasCoordinates(points: RoutePoints): boolean {
+  return listRoutePoints(points).every(({ coordinates }) => coordinates !== null);
+}
+
+export function formatDistanceText(distanceKm: number, unit: DistanceUnit): string {
+  return formatPlainNumber(convertFromKm(distanceKm, unit), DISTANCE_TEXT_DECIMALS);
 }
 
 export function parseManualDistanceKm(values: TripFormValues): ParseResult<number> {
@@ -28,8 +36,7 @@ export function parseManualDistanceKm(values: TripFormValues): ParseResult<numbe
 
 /** Shows `distanceKm` in the distance field, and keeps its exact value until the user types. */
 export function fillDistanceText(values: TripFormValues, distanceKm: number): TripFormValues {
-  const distance = convertFromKm(distanceKm, values.distanceUnit);
-  const distanceText = String(roundToDecimals(distance, DISTANCE_TEXT_DECIMALS));
+  const distanceText = formatDistanceText(distanceKm, values.distanceUnit);
   return { ...values, distanceText, exactDistanceKm: distanceKm };
 }
 
@@ -53,26 +60,30 @@ export function isSameEndpoint(a: Endpoint, b: Endpoint): boolean {
 }
 
 /**
- * Drops the distance of the previous pair. A pair that has coordinates is looked up again. A typed
- * distance stays when the change only names an endpoint that was empty.
+ * Drops the distance of the previous points. Points that have coordinates are looked up again. A
+ * typed distance is kept while the user only names a point that had no name.
  */
-export function setEndpoints(
+export function setRoutePoints(
   values: TripFormValues,
-  changes: { origin?: Endpoint; destination?: Endpoint },
+  changes: Partial<RoutePoints>,
 ): TripFormValues {
   const next = { ...values, ...changes, road: null, routeId: null };
-  const changedNames = ENDPOINT_NAMES.filter((name) => !isSameEndpoint(values[name], next[name]));
-  if (changedNames.length === 0) return values;
+  const [points, nextPoints] = [listRoutePoints(values), listRoutePoints(next)];
+  const isResized = points.length !== nextPoints.length;
+  const changedPoints = points.filter(
+    (point, index) => !isSameEndpoint(point, nextPoints[index] ?? point),
+  );
+  if (!isResized && changedPoints.length === 0) return values;
 
   const withoutDistance = { ...next, distanceText: '', exactDistanceKm: null };
   if (hasCoordinates(next)) {
     return { ...clearRemoval(withoutDistance, 'distance'), isManualDistance: false };
   }
   if (values.isManualDistance) {
-    const isReplaced = changedNames.some((name) => values[name].label !== '');
+    const isReplaced = !isResized && changedPoints.some(({ label }) => label !== '');
     return isReplaced && values.distanceText ? addRemoval(withoutDistance, 'distance') : next;
   }
-  const hasTypedLabel = [next.origin, next.destination].some(
+  const hasTypedLabel = nextPoints.some(
     ({ label, coordinates }) => label !== '' && coordinates === null,
   );
   return { ...withoutDistance, isManualDistance: hasTypedLabel };
@@ -80,7 +91,14 @@ export function setEndpoints(
 
 /** Keeps a typed distance. A road is looked up again, because one-way streets can change it. */
 export function swapEndpoints(values: TripFormValues): TripFormValues {
-  const { origin, destination } = values;
-  if (isSameEndpoint(origin, destination)) return values;
-  return { ...values, origin: destination, destination: origin, road: null, routeId: null };
+  const { origin, stops, destination } = values;
+  if (isSameEndpoint(origin, destination) && stops.length < 2) return values;
+  return {
+    ...mapSpans(values, (pointIndex) => stops.length + 1 - pointIndex),
+    origin: destination,
+    stops: [...stops].reverse(),
+    destination: origin,
+    road: null,
+    routeId: null,
+  };
 }

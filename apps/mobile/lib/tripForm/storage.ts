@@ -18,7 +18,9 @@ const version1DraftSchema = tripFormSchema
   .transform(({ priceUnit, ...draft }): TripFormValues => {
     const { vehicleId, currency, priceText: text } = draft;
     const hasPrice = currency !== null && priceUnit !== null && text !== '';
-    const enteredPrices = hasPrice ? [{ vehicleId, currency, priceUnit, text, typedAt: null }] : [];
+    const enteredPrices = hasPrice
+      ? [{ vehicleId, snapshotKey: null, currency, priceUnit, text, typedAt: null }]
+      : [];
     return { ...draft, enteredPrices, removedUserIds: [], shouldSetUsualTrip: false };
   });
 

@@ -1,14 +1,16 @@
 import { useMemo, useState } from 'react';
-import type { LedgerEntry } from '@/lib/api/generated';
 import { useRecentTrips } from '@/lib/queries/trips';
+import type { ProjectedLedger } from '@/lib/sync/projection/projectLedger';
 import type { KnownUser } from './context';
 
-/** Everyone on a recent trip, and everyone whom `entries` has held since the first render. */
-export function useKnownUsers(entries: readonly LedgerEntry[] = []): KnownUser[] {
+/** Everyone on a recent trip, and everyone whom `ledger` has listed since the first render. */
+export function useKnownUsers(ledger: ProjectedLedger | undefined): KnownUser[] {
   const { trips } = useRecentTrips();
   const [seenUsers, setSeenUsers] = useState<KnownUser[]>([]);
-  const newUsers = entries
-    .filter(({ user }) => !seenUsers.some(({ userId }) => userId === user.id))
+  const seenIds = new Set(seenUsers.map(({ userId }) => userId));
+  const members = ledger?.groups.flatMap((group) => group.members) ?? [];
+  const newUsers = [...(ledger?.entries ?? []), ...members]
+    .filter(({ user }) => !seenIds.has(user.id))
     .map(({ user, kind }) => ({ userId: user.id, displayName: user.displayName, kind }));
   if (newUsers.length > 0) setSeenUsers([...seenUsers, ...newUsers]);
 

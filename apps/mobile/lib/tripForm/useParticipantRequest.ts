@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { listCandidates } from './candidates';
 import { addParticipant } from './participantChanges';
 import type { TripForm } from './useTripForm';
 
@@ -8,7 +9,8 @@ export function useParticipantRequest(
   userId: string | undefined,
   onAdded?: () => void,
 ): void {
-  const listedUserId = form.context.candidates.find((item) => item.userId === userId)?.userId;
+  const candidates = listCandidates(form.values, form.context);
+  const listedUserId = candidates.find((item) => item.userId === userId)?.userId;
 
   const addUser = useEffectEvent((addedUserId: string) => {
     form.updateValues((values) => addParticipant(values, addedUserId));

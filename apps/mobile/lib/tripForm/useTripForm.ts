@@ -6,6 +6,7 @@ import { parseTripForm } from './parseTripForm';
 import type { FieldName } from './problems';
 import { reconcileValues } from './reconcileValues';
 import { switchToManualDistance } from './routeChanges';
+import { useGroupContext } from './useGroupContext';
 import { STEPS, tripFormSchema, type Step, type TripFormValues } from './values';
 import { selectDefaultVehicle } from './vehicleChanges';
 
@@ -14,10 +15,11 @@ export type TripForm = ReturnType<typeof useTripForm>;
 const FIELD_NAMES = tripFormSchema.keyof().options;
 
 /** The state of the four steps, for a new trip and for an edit. */
-export function useTripForm(defaultValues: TripFormValues, context: TripFormContext) {
+export function useTripForm(defaultValues: TripFormValues, accountContext: TripFormContext) {
   const { control, getValues, setValue, setFocus } = useForm({ defaultValues });
   // Parsing copies the values, which react-hook-form mutates in place.
   const storedValues = useWatch({ control, compute: (current) => tripFormSchema.parse(current) });
+  const context = useGroupContext(accountContext, storedValues.groupId);
   const [stepWithErrorsShown, setStepWithErrorsShown] = useState<Step | null>(null);
 
   // Focus waits for the next commit, because the same update may mount the field.
@@ -68,6 +70,12 @@ export function useTripForm(defaultValues: TripFormValues, context: TripFormCont
     }));
   }
 
+  /** Opens `nextStep` for a change, after which its button returns to Review. */
+  function reviseStep(nextStep: Step) {
+    setValues({ returnsToReview: true });
+    openStep(nextStep);
+  }
+
   /** Shows the step's errors from now on, and focuses the first text field that has one. */
   function showErrors() {
     setStepWithErrorsShown(step);
@@ -96,6 +104,7 @@ export function useTripForm(defaultValues: TripFormValues, context: TripFormCont
     setValues,
     replaceValues,
     openStep,
+    reviseStep,
     showErrors,
     focusField,
     startTypingDistance,

@@ -2,10 +2,12 @@ import {
   CURRENCY_CODES,
   EFFICIENCY_UNITS,
   findRememberedPrice,
+  formatPlainNumber,
   formatPlainPrice,
   getDefaultEfficiencyUnit,
   listRememberedPrices,
   parseEfficiency,
+  RATE_DECIMALS,
   type CurrencyCode,
   type EfficiencyUnit,
 } from '@pitsplit/shared';
@@ -37,7 +39,7 @@ export function getEmptyFuelFields(regionCode: string | null, currency: Currency
 
 export function getRememberedPriceText(vehicle: Vehicle, currency: CurrencyCode): string {
   const remembered = findRememberedPrice(vehicle, currency);
-  return remembered ? formatPlainPrice(remembered.price, currency) : '';
+  return remembered ? formatPlainPrice(remembered.price, currency, remembered.priceUnit) : '';
 }
 
 /** The vehicle's remembered prices: the one in `defaultCurrency`, then the others, newest first. */
@@ -50,7 +52,7 @@ export function listPrices(vehicle: Vehicle, defaultCurrency: CurrencyCode) {
 export function getVehicleFuelFields(vehicle: Vehicle, defaultCurrency: CurrencyCode): FuelFields {
   const currency = listPrices(vehicle, defaultCurrency)[0]?.currency ?? defaultCurrency;
   return {
-    efficiency: String(vehicle.efficiency),
+    efficiency: formatPlainNumber(vehicle.efficiency, RATE_DECIMALS),
     efficiencyUnit: vehicle.efficiencyUnit,
     price: getRememberedPriceText(vehicle, currency),
     currency,

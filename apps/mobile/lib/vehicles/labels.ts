@@ -31,7 +31,7 @@ export function describeVehicle(
 
 /** $1.50 per litre. A currency other than `defaultCurrency` is shown by its code. */
 export function describePrice(
-  { price, currency, priceUnit }: RememberedPrice,
+  { price, currency, priceUnit }: Pick<RememberedPrice, 'price' | 'currency' | 'priceUnit'>,
   defaultCurrency: CurrencyCode,
 ): string {
   const showCode = currency !== defaultCurrency;

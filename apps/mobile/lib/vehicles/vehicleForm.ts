@@ -1,6 +1,7 @@
 import {
   acceptValue,
   FUEL_TYPES,
+  getPriceUnit,
   LIMITS,
   parseName,
   parsePrice,
@@ -43,7 +44,9 @@ export function createVehicleSchema(values: VehicleFormValues) {
       fuelType: z.enum(FUEL_TYPES),
       ...createFuelFieldSchemas(values),
       price: createParsedField<number | null>((text) =>
-        text.trim() === '' ? acceptValue(null) : parsePrice(text, values.currency),
+        text.trim() === ''
+          ? acceptValue(null)
+          : parsePrice(text, values.currency, getPriceUnit(values.efficiencyUnit)),
       ),
     })
     .transform(({ price, currency, ...fields }): VehicleDraft => ({

@@ -7,16 +7,19 @@ import { useParticipantRequest } from '@/lib/tripForm/useParticipantRequest';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { chipStyles } from './ParticipantChips';
 
-/** Adds a friend or a guest, and puts them on the trip as soon as the ledger lists them. */
+/** Adds a friend or a guest, who in a group joins it, and puts them on the trip once they are listed. */
 export function AddParticipantButtons({ form }: { form: TripForm }) {
   const [openSheet, setOpenSheet] = useState<'friend' | 'guest' | null>(null);
   const [addedUserId, setAddedUserId] = useState<string>();
   useParticipantRequest(form, addedUserId);
 
+  const { groupId } = form.values;
   const closeSheet = () => setOpenSheet(null);
   return (
     <View style={chipStyles.row}>
-      <Chip icon="account-plus" label="Add a friend" onPress={() => setOpenSheet('friend')} />
+      {groupId === null && (
+        <Chip icon="account-plus" label="Add a friend" onPress={() => setOpenSheet('friend')} />
+      )}
       <Chip icon="account-plus-outline" label="Add a guest" onPress={() => setOpenSheet('guest')} />
       <AddFriendSheet
         visible={openSheet === 'friend'}
@@ -25,6 +28,7 @@ export function AddParticipantButtons({ form }: { form: TripForm }) {
       />
       <GuestSheet
         visible={openSheet === 'guest'}
+        groupId={groupId ?? undefined}
         onClose={closeSheet}
         onSaved={({ id }) => setAddedUserId(id)}
       />

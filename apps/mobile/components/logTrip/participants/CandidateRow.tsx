@@ -2,7 +2,9 @@ import { UserAvatar } from '@/components/trips/UserAvatar';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Chip } from '@/components/ui/Chip';
 import { showToast } from '@/components/ui/toast';
-import { getCandidateName, type Candidate } from '@/lib/tripForm/context';
+import type { Candidate } from '@/lib/tripForm/candidates';
+import { getCandidateName } from '@/lib/tripForm/context';
+import { listPortionDetails } from '@/lib/tripForm/describePortion';
 import {
   addParticipant,
   isTripFull,
@@ -11,7 +13,8 @@ import {
 } from '@/lib/tripForm/participantChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 
-function describeCandidate({ kind, isFormer }: Candidate): string | undefined {
+function describeCandidate({ kind, isFormer }: Candidate, isInGroup: boolean) {
+  if (isFormer && isInGroup) return 'Left the group';
   if (isFormer) return kind === 'guest' ? 'Former guest' : 'No longer a friend';
   return kind === 'guest' ? 'Guest' : undefined;
 }
@@ -22,8 +25,14 @@ export function CandidateRow({ form, candidate }: { form: TripForm; candidate: C
   const name = getCandidateName(candidate, context);
   const participant = values.participants.find((item) => item.userId === userId);
 
+  const isInGroup = values.groupId !== null;
+  const details = [
+    describeCandidate(candidate, isInGroup),
+    ...(participant ? listPortionDetails(participant, values) : []),
+  ];
+
   function setIncluded(isIncluded: boolean) {
-    if (userId === context.userId) {
+    if (userId === context.userId && !isInGroup) {
       showToast({ kind: 'info', message: 'You’re always on the laps you log.' });
     } else {
       form.updateValues((current) =>
@@ -35,17 +44,16 @@ export function CandidateRow({ form, candidate }: { form: TripForm; candidate: C
   return (
     <CheckboxRow
       label={name}
-      subtitle={describeCandidate(candidate)}
+      subtitle={details.filter(Boolean).join(' · ')}
       leading={<UserAvatar userId={userId} kind={kind} size={28} />}
       value={participant !== undefined}
       disabled={!participant && isTripFull(values)}
       onValueChange={setIncluded}
       control={
-        participant &&
-        kind !== 'guest' && (
+        participant && (
           <Chip
-            label="Driver"
-            icon={participant.isDriver ? 'steering' : undefined}
+            label={participant.isDriver ? 'Driver' : 'Drove?'}
+            icon={participant.isDriver ? 'steering' : 'plus'}
             accessibilityLabel={`${name} drove`}
             selected={participant.isDriver}
             onPress={() =>

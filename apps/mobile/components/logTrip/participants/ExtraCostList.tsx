@@ -6,9 +6,11 @@ import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
-import type { Candidate } from '@/lib/tripForm/context';
+import { listParticipants } from '@/lib/tripForm/candidates';
 import {
   addExtraCost,
+  hasParticipant,
+  listDriverIds,
   removeExtraCost,
   setExtraCostPayer,
 } from '@/lib/tripForm/participantChanges';
@@ -17,11 +19,14 @@ import { EXTRA_COST_LABELS } from '@/lib/trips/describeTrip';
 import { AmountField } from '../AmountField';
 import { chipStyles, ParticipantChips } from './ParticipantChips';
 
-export function ExtraCostList({ form, payers }: { form: TripForm; payers: Candidate[] }) {
+export function ExtraCostList({ form }: { form: TripForm }) {
   const { values, context } = form;
+  const payers = listParticipants(values, context);
 
   function addCost(kind: ExtraCostKind) {
-    const cost = { kind, amountText: '', payerId: context.userId };
+    const [driverId = null] = listDriverIds(values);
+    const payerId = hasParticipant(values, context.userId) ? context.userId : driverId;
+    const cost = { kind, amountText: '', payerId };
     form.updateValues((current) => addExtraCost(current, cost));
     form.focusField(`extraCosts.${values.extraCosts.length}.amountText`);
   }

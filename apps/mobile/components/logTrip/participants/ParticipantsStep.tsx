@@ -1,40 +1,56 @@
 import { LIMITS } from '@pitsplit/shared';
 import { FieldError } from '@/components/ui/FieldError';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
+import { listCandidates } from '@/lib/tripForm/candidates';
 import { isTripFull } from '@/lib/tripForm/participantChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { RemovalNotice } from '../RemovalNotice';
+import { VehicleOffer } from '../vehicle/VehicleOffer';
 import { AddParticipantButtons } from './AddParticipantButtons';
 import { CandidateRow } from './CandidateRow';
 import { ParticipantOptions } from './ParticipantOptions';
 import { ParticipantScene } from './ParticipantScene';
+import type { FirstGuest } from './useFirstGuest';
 
-export function ParticipantsStep({ form }: { form: TripForm }) {
+export function ParticipantsStep({ form, firstGuest }: { form: TripForm; firstGuest: FirstGuest }) {
   const { values, context } = form;
   const isShortWindow = useIsShortWindow();
   return (
     <>
       <RemovalNotice form={form} removal="participant" />
+      <RemovalNotice form={form} removal="span" />
       {!isShortWindow && <ParticipantScene form={form} />}
       <Section title="Who rode?">
         <FieldError message={form.getError('participants')} />
         <ListGroup>
-          {context.candidates.map((candidate) => (
+          {listCandidates(values, context).map((candidate) => (
             <CandidateRow key={candidate.userId} form={form} candidate={candidate} />
           ))}
         </ListGroup>
-        {context.candidates.length === 1 && (
-          <Notice
-            title="No player 2 yet"
-            message="Add a friend by their code, or a guest by name if they don’t have the app."
+        {firstGuest.isAsked && (
+          <FormTextField
+            control={form.control}
+            name="guestName"
+            label="Who rode with you?"
+            hideLabel
+            icon="account-plus-outline"
+            placeholder="Who rode with you?"
+            hint="A first name is enough, and they don’t need the app. If they have it, add them as a friend."
+            error={firstGuest.error}
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="done"
+            onSubmitEditing={() => firstGuest.addGuest('participants')}
           />
         )}
         {isTripFull(values) && (
           <Notice message={`A lap holds up to ${LIMITS.maxParticipants} players.`} />
         )}
+        <VehicleOffer form={form} />
         <AddParticipantButtons form={form} />
       </Section>
       <ParticipantOptions form={form} />

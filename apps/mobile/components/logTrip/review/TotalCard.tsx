@@ -9,41 +9,53 @@ import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { describeTripPrice, type TripFormat } from '@/lib/trips/costLines';
 import { getTripTitle } from '@/lib/trips/describeTrip';
 import { useTripFormat } from '@/lib/trips/useTripFormat';
+import { describeShareRange } from './describeShareRange';
+
+function listFuelDetails(trip: Trip, { showCode }: TripFormat) {
+  const { efficiency, efficiencyUnit } = trip.vehicleSnapshot;
+  if (trip.fuelCostOverrideCents !== null) return ['receipt total'];
+  if (trip.price === null) return ['fuel by receipt'];
+  return [formatEfficiency(efficiency, efficiencyUnit), describeTripPrice(trip, showCode)];
+}
 
 /** 212 km · 8 L/100km · $1.62 per litre */
 function summarizeCost(trip: Trip, format: TripFormat): string {
-  const { efficiency, efficiencyUnit } = trip.vehicleSnapshot;
   const extrasCents = trip.totalCost - trip.fuelCostCents;
   return [
     formatDistance(trip.totalKm, format.distanceUnit),
-    ...(trip.fuelCostOverrideCents === null
-      ? [formatEfficiency(efficiency, efficiencyUnit), describeTripPrice(trip, format.showCode)]
-      : ['receipt total']),
+    ...listFuelDetails(trip, format),
     ...(extrasCents > 0 ? [`${formatMoney(extrasCents, trip.currency, format)}\u00a0extras`] : []),
   ].join(' · ');
 }
 
-export function TotalCard({ trip }: { trip: Trip }) {
+/** The headline is the cost, or the distance where the group's fill-ups will be split by it. */
+export function TotalCard({ trip, isFuelByReceipts }: { trip: Trip; isFuelByReceipts: boolean }) {
   const formatAmount = useMoneyFormatter();
   const format = useTripFormat(trip.currency);
-  const shares = trip.participants.map(({ shareCents }) => shareCents);
-  const shareRange = [...new Set([Math.min(...shares), Math.max(...shares)])]
-    .map((cents) => formatAmount(cents, trip.currency))
-    .join('-');
+  const hasCost = trip.totalCost > 0 || !isFuelByReceipts;
+  const summary = hasCost ? summarizeCost(trip, format) : 'Counts when the next fill-up is split';
 
   return (
     <Card glow testID="trip-total">
       <PixelText size={10} tone="muted" align="center">
-        Total cost
+        {hasCost ? 'Total cost' : 'Distance'}
       </PixelText>
-      <PixelNumber size={40} tone="highlight" glow align="center" preserveCase>
-        {formatAmount(trip.totalCost, trip.currency)}
+      <PixelNumber size={40} tone="highlight" glow align="center" preserveCase={hasCost}>
+        {hasCost
+          ? formatAmount(trip.totalCost, trip.currency)
+          : formatDistance(trip.totalKm, format.distanceUnit)}
       </PixelNumber>
       <BodyText size={13} tone="muted" align="center">
-        {`${getTripTitle(trip)}\n${summarizeCost(trip, format)}`}
+        {`${getTripTitle(trip)}\n${summary}`}
       </BodyText>
-      <Divider />
-      <PixelNumber size={14} align="center" preserveCase>{`${shareRange} EACH`}</PixelNumber>
+      {hasCost && (
+        <>
+          <Divider />
+          <PixelNumber size={14} align="center" preserveCase>
+            {`${describeShareRange(trip, formatAmount)} EACH`}
+          </PixelNumber>
+        </>
+      )}
     </Card>
   );
 }

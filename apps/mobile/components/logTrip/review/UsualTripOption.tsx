@@ -12,7 +12,7 @@ export function UsualTripOption({ form, trip }: { form: TripForm; trip: Trip }) 
     <Card flush>
       <CheckboxRow
         label="Make this the usual"
-        subtitle={`${route.name} repeats with this ride, crew and extra costs from now on.`}
+        subtitle={`${route.name} repeats with this car, crew and extra costs from now on.`}
         value={form.values.shouldSetUsualTrip}
         onValueChange={(shouldSetUsualTrip) => form.setValues({ shouldSetUsualTrip })}
       />

@@ -1,13 +1,20 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/lib/theme/tokens';
 import { useCurrentLocation } from '@/lib/tripForm/geoQueries';
-import { isSameEndpoint, setEndpoints } from '@/lib/tripForm/routeChanges';
+import { isSameEndpoint, setRoutePoints } from '@/lib/tripForm/routeChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import type { Endpoint } from '@/lib/tripForm/values';
 
-export function CurrentLocationButton({ form }: { form: TripForm }) {
+interface CurrentLocationButtonProps {
+  form: TripForm;
+  /** Shares the button's line. */
+  children: ReactNode;
+}
+
+export function CurrentLocationButton({ form, children }: CurrentLocationButtonProps) {
   const { mutate, reset, data, isPending, isError } = useCurrentLocation();
 
   /** The result is discarded if the user chooses a start or a saved route before it arrives. */
@@ -17,7 +24,7 @@ export function CurrentLocationButton({ form }: { form: TripForm }) {
       form.updateValues((values) => {
         const isUnchanged =
           isSameEndpoint(values.origin, requestedFrom) && values.routeId === routeId;
-        return origin && isUnchanged ? setEndpoints(values, { origin }) : values;
+        return origin && isUnchanged ? setRoutePoints(values, { origin }) : values;
       });
     mutate(undefined, { onSuccess: setOrigin });
   }
@@ -25,14 +32,16 @@ export function CurrentLocationButton({ form }: { form: TripForm }) {
   const cause = isError ? 'Your location couldn’t be found.' : 'Location access is off.';
   return (
     <>
-      <Button
-        variant="text"
-        icon="crosshairs-gps"
-        label="Use my location"
-        loading={isPending}
-        onPress={requestOrigin}
-        style={styles.button}
-      />
+      <View style={styles.row}>
+        <Button
+          variant="text"
+          icon="crosshairs-gps"
+          label="Use my location"
+          loading={isPending}
+          onPress={requestOrigin}
+        />
+        {children}
+      </View>
       {(isError || data === null) && (
         <Notice
           kind="warning"
@@ -45,5 +54,11 @@ export function CurrentLocationButton({ form }: { form: TripForm }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginVertical: -spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.md,
+  },
 });

@@ -1,5 +1,6 @@
-import { convertFromKm, formatDistance, getTotalKm } from '@pitsplit/shared';
+import { convertFromKm, formatDistance, formatNumber, getTotalKm } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
+import { InputChoices } from '@/components/fields/InputChoices';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,7 +10,11 @@ import { PixelNumber } from '@/components/ui/PixelNumber';
 import { PixelText } from '@/components/ui/PixelText';
 import { Toggle } from '@/components/ui/Toggle';
 import { spacing } from '@/lib/theme/tokens';
-import { hasCoordinates, markDistanceTyped } from '@/lib/tripForm/routeChanges';
+import {
+  hasCoordinates,
+  markDistanceTyped,
+  parseManualDistanceKm,
+} from '@/lib/tripForm/routeChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { MAP_CREDIT } from './endpointText';
 
@@ -43,7 +48,7 @@ export function DistanceCard({ form, isLookingUp }: DistanceCardProps) {
           glow={Boolean(totalDistance)}
           style={styles.number}
         >
-          {(totalDistance ?? 0).toFixed(1)}
+          {formatNumber(totalDistance ?? 0, 1, 1)}
         </PixelNumber>
         <PixelText tone="muted">{distanceUnit}</PixelText>
       </View>
@@ -79,6 +84,12 @@ export function DistanceCard({ form, isLookingUp }: DistanceCardProps) {
           error={form.getError('distanceText')}
           onChangeText={() => form.updateValues(markDistanceTyped)}
           style={styles.field}
+        />
+      )}
+      {isManualDistance && (
+        <InputChoices
+          result={parseManualDistanceKm(form.values)}
+          onChoose={(distanceText) => form.setValues({ distanceText })}
         />
       )}
       {!isManualDistance && road && (

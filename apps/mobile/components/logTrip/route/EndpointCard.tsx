@@ -1,73 +1,65 @@
-import { View } from 'react-native';
-import { BodyText } from '@/components/ui/BodyText';
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
-import { Touchable } from '@/components/ui/Touchable';
-import { createStyles } from '@/lib/theme/createStyles';
 import { spacing } from '@/lib/theme/tokens';
 import { swapEndpoints } from '@/lib/tripForm/routeChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { ENDPOINT_TEXT, type EndpointName } from './endpointText';
+import { RoutePointRow } from './RoutePointRow';
+import { StopRow } from './StopRow';
 
 interface EndpointCardProps {
   form: TripForm;
   onSearch: (name: EndpointName) => void;
 }
 
+/** The start, the stops and the destination. With stops, the rows need the card's whole width. */
 export function EndpointCard({ form, onSearch }: EndpointCardProps) {
-  const styles = useStyles();
-  const { origin, destination } = form.values;
-
-  function renderEndpoint(name: EndpointName) {
-    const { label } = form.values[name];
-    const { title, placeholder } = ENDPOINT_TEXT[name];
-    return (
-      <Touchable
-        aria-label={`${title}: ${label || placeholder}`}
-        onPress={() => onSearch(name)}
-        style={styles.endpoint}
-      >
-        <View style={[styles.marker, styles[name]]} />
-        <BodyText
-          bold={label !== ''}
-          tone={label ? 'text' : 'muted'}
-          numberOfLines={2}
-          style={styles.fill}
-        >
-          {label || placeholder}
-        </BodyText>
-      </Touchable>
-    );
-  }
+  const { origin, stops, destination } = form.values;
+  const hasStops = stops.length > 0;
+  const getRowProps = (name: EndpointName) => ({
+    ...ENDPOINT_TEXT[name],
+    kind: name,
+    label: form.values[name].label,
+    onPress: () => onSearch(name),
+  });
+  const swapButton = (
+    <IconButton
+      plain={hasStops}
+      icon="swap-vertical"
+      label="Swap start and destination"
+      disabled={!origin.label && !destination.label}
+      onPress={() => form.updateValues(swapEndpoints)}
+    />
+  );
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.fill}>
-        {renderEndpoint('origin')}
+    <Card style={[styles.card, hasStops && styles.cardWithStops]}>
+      <View style={styles.points}>
+        <RoutePointRow {...getRowProps('origin')}>{hasStops && swapButton}</RoutePointRow>
+        {stops.map((stop, stopIndex) => (
+          <Fragment key={stopIndex}>
+            <Divider />
+            <StopRow form={form} stop={stop} stopIndex={stopIndex} />
+          </Fragment>
+        ))}
         <Divider />
-        {renderEndpoint('destination')}
+        <RoutePointRow {...getRowProps('destination')} />
       </View>
-      <IconButton
-        icon="swap-vertical"
-        label="Swap start and destination"
-        disabled={!origin.label && !destination.label}
-        onPress={() => form.updateValues(swapEndpoints)}
-      />
+      {!hasStops && swapButton}
     </Card>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  fill: { flex: 1 },
-  endpoint: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  marker: { width: 11, height: 11 },
-  origin: { borderWidth: 2, borderColor: colors.secondary },
-  destination: { backgroundColor: colors.primary },
-}));
+  cardWithStops: { paddingRight: spacing.xs },
+  points: { flex: 1 },
+});

@@ -10,12 +10,14 @@ import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import type { Coordinates } from '@/lib/platform/adapters';
+import { useAccount } from '@/lib/session/AccountContext';
 import { spacing } from '@/lib/theme/tokens';
 import {
   describeLookupError,
   MIN_SEARCH_LENGTH,
   useLocationSearch,
 } from '@/lib/tripForm/geoQueries';
+import { addRecentLocation } from '@/lib/tripForm/storage';
 import { useRecentLocations } from '@/lib/tripForm/storedQueries';
 import { EMPTY_ENDPOINT, type Endpoint } from '@/lib/tripForm/values';
 import { MAP_CREDIT } from './endpointText';
@@ -27,6 +29,7 @@ interface LocationSearchProps {
 }
 
 export function LocationSearch({ current, near, onSelect }: LocationSearchProps) {
+  const account = useAccount();
   const [text, setText] = useState('');
   const { locations, error, isSearching, refetch } = useLocationSearch(text, near);
   const typedLabel = parseOptionalText(text, LIMITS.searchQueryLength);
@@ -40,6 +43,11 @@ export function LocationSearch({ current, near, onSelect }: LocationSearchProps)
         !recentLocations.some((recent) => JSON.stringify(recent) === JSON.stringify(result)),
     );
 
+  function selectLocation(endpoint: Endpoint) {
+    void addRecentLocation(account, endpoint).catch(console.error);
+    onSelect(endpoint);
+  }
+
   function renderLocations(title: string, icon: IconName, endpoints: Endpoint[]) {
     if (endpoints.length === 0) return null;
     return (
@@ -50,7 +58,7 @@ export function LocationSearch({ current, near, onSelect }: LocationSearchProps)
               key={index}
               icon={icon}
               title={endpoint.label}
-              onPress={() => onSelect(endpoint)}
+              onPress={() => selectLocation(endpoint)}
             />
           ))}
         </ListGroup>
@@ -96,7 +104,7 @@ export function LocationSearch({ current, near, onSelect }: LocationSearchProps)
             icon="pencil-outline"
             title={`Use “${typedLabel.value}”`}
             subtitle="As a name only. You type the distance."
-            onPress={() => onSelect({ label: typedLabel.value, coordinates: null })}
+            onPress={() => selectLocation({ label: typedLabel.value, coordinates: null })}
           />
         </ListGroup>
       )}

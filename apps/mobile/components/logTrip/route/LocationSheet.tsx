@@ -1,7 +1,5 @@
 import { Sheet } from '@/components/ui/Sheet';
-import { useAccount } from '@/lib/session/AccountContext';
-import { setEndpoints } from '@/lib/tripForm/routeChanges';
-import { addRecentLocation } from '@/lib/tripForm/storage';
+import { setRoutePoints } from '@/lib/tripForm/routeChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import type { Endpoint } from '@/lib/tripForm/values';
 import { ENDPOINT_TEXT, type EndpointName } from './endpointText';
@@ -23,12 +21,10 @@ export function LocationSheet({
   onClose,
   onSearchDestination,
 }: LocationSheetProps) {
-  const account = useAccount();
   const { origin, destination } = form.values;
 
   function selectEndpoint(endpoint: Endpoint) {
-    form.updateValues((values) => setEndpoints(values, { [name]: endpoint }));
-    if (endpoint.label) void addRecentLocation(account, endpoint).catch(console.error);
+    form.updateValues((values) => setRoutePoints(values, { [name]: endpoint }));
     const needsDestination = name === 'origin' && endpoint.coordinates && !destination.label;
     if (needsDestination) onSearchDestination();
     else onClose();

@@ -64,7 +64,7 @@ export function SavedRouteList({ form, onSelected }: { form: TripForm; onSelecte
         <ConfirmDialog
           visible={isDialogOpen}
           title="Use the usual?"
-          message={`“${requestedRoute.name}” has its usual ride, crew and costs. They would replace the ones you entered.`}
+          message={`“${requestedRoute.name}” has its usual car, crew and costs. They would replace the ones you entered.`}
           confirmLabel="Use the usual"
           onConfirm={() => applyRoute(requestedRoute, { withUsualTrip: true })}
           onCancel={() => setIsDialogOpen(false)}

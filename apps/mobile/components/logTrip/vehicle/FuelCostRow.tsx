@@ -1,6 +1,5 @@
 import {
   calculateEnergyUsed,
-  calculateFuelCostCents,
   formatDistance,
   formatQuantity,
   getPriceUnit,
@@ -20,15 +19,13 @@ import { ENERGY_UNIT_LABELS } from '@/lib/trips/costLines';
 export function FuelCostRow({ form, snapshot }: { form: TripForm; snapshot: VehicleSnapshot }) {
   const formatAmount = useMoneyFormatter();
   const { values, context } = form;
-  const { oneWayKm = 0, price, fuelCostOverrideCents } = form.parsed;
+  const { oneWayKm = 0, fuelCostCents } = form.parsed;
   const currency = getCurrency(values, context);
   const input = { ...snapshot, totalKm: getTotalKm(oneWayKm, values.isReturn) };
 
   const energyUnit = ENERGY_UNIT_LABELS[getPriceUnit(snapshot.efficiencyUnit)];
   const energy = formatQuantity(calculateEnergyUsed(input), energyUnit, 1);
-  const hasReceipt = fuelCostOverrideCents !== null;
-  const calculatedCents = price && calculateFuelCostCents({ ...input, price, currency });
-  const costCents = hasReceipt ? fuelCostOverrideCents : calculatedCents;
+  const hasReceipt = values.receiptText.trim() !== '';
 
   return (
     <View accessible testID="fuel-cost" style={styles.row}>
@@ -37,9 +34,9 @@ export function FuelCostRow({ form, snapshot }: { form: TripForm; snapshot: Vehi
           ? 'From the receipt'
           : `${formatDistance(input.totalKm, context.distanceUnit)} uses ${energy}`}
       </BodyText>
-      {costCents !== undefined && (
+      {fuelCostCents !== undefined && (
         <PixelNumber size={20} tone="primary" glow style={styles.cost}>
-          {formatAmount(costCents, currency)}
+          {formatAmount(fuelCostCents, currency)}
         </PixelNumber>
       )}
     </View>

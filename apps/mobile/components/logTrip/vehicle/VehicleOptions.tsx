@@ -7,13 +7,14 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { getCurrency } from '@/lib/tripForm/context';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { changeCurrency } from '@/lib/tripForm/vehicleChanges';
-import { AmountField } from '../AmountField';
+import { ReceiptField } from './ReceiptField';
 
 export function VehicleOptions({ form }: { form: TripForm }) {
   const { values, context } = form;
   const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);
   const currency = getCurrency(values, context);
-  const isUsed = values.receiptText !== '' || currency !== context.defaultCurrency;
+  const isUsed =
+    values.receiptText !== '' || currency !== getCurrency({ ...values, currency: null }, context);
 
   return (
     <Disclosure
@@ -21,12 +22,7 @@ export function VehicleOptions({ form }: { form: TripForm }) {
       defaultExpanded={isUsed}
       hasError={form.getError('receiptText') !== undefined}
     >
-      <AmountField
-        form={form}
-        name="receiptText"
-        label="Receipt total"
-        hint="Replaces the calculated cost. Enter 0 if it was free."
-      />
+      <ReceiptField form={form} />
       <ListGroup>
         <ValueRow
           icon="cash-multiple"

@@ -1,4 +1,4 @@
-import { applyTripToUsualTrip, type UsualTrip } from '@pitsplit/shared';
+import { applyTripToUsualTrip, replaceUsualTripUser, type UsualTrip } from '@pitsplit/shared';
 import { z } from 'zod';
 import * as api from '@/lib/api/generated';
 import { pickRoutePath, type RoutePath } from '@/lib/trips/routePath';
@@ -9,11 +9,18 @@ import { buildNavigationFix, createKindGuard, type Resource, type WriteContext }
 import { isTripWrite, projectLastUsedAt } from './trips';
 
 const usualTripSchema = z.object({
+  groupId: z.string().nullable().default(null),
   vehicleId: z.string().nullable(),
   isReturn: z.boolean(),
   currency: currencySchema,
   participants: z.array(
-    z.object({ userId: z.string(), isDriver: z.boolean(), isOneWay: z.boolean() }),
+    z.object({
+      userId: z.string(),
+      isDriver: z.boolean(),
+      isOneWay: z.boolean(),
+      riddenKm: z.number().nullable().default(null),
+      shareCount: z.number().default(1),
+    }),
   ),
   payerIds: z.array(z.string()).nullable(),
   extraCosts: z.array(extraCostSchema),
@@ -58,21 +65,46 @@ const KINDS = {
 
 const isRouteWrite = createKindGuard(KINDS);
 
+/** Omits each unused option, so that a write that an earlier release attempted keeps its body. */
+function toUsualTripInput(usualTrip: UsualTrip): api.UsualTripInput {
+  return {
+    ...usualTrip,
+    groupId: usualTrip.groupId ?? undefined,
+    participants: usualTrip.participants.map(({ riddenKm, shareCount, ...participant }) => ({
+      ...participant,
+      riddenKm: riddenKm ?? undefined,
+      shareCount: shareCount === 1 ? undefined : shareCount,
+    })),
+  };
+}
+
 export const routeResource: Resource<RouteOperation> = {
   kinds: KINDS,
   changedResource: 'routes',
   icon: 'map-marker-path',
 
   sendWrite(request, { kind, payload }) {
-    const { id, name, distanceKm, usualTrip } = payload.entity;
+    const { id, name, distanceKm, stops, legDistancesKm, usualTrip } = payload.entity;
     const path = { id };
     if (kind === 'route.delete') return api.deleteRoute({ ...request, path });
     if (kind === 'route.rename') return api.renameRoute({ ...request, path, body: { name } });
     if (kind === 'route.setUsualTrip') {
-      return api.setUsualTrip({ ...request, path, body: payload.entity.usualTrip });
+      return api.setUsualTrip({
+        ...request,
+        path,
+        body: toUsualTripInput(payload.entity.usualTrip),
+      });
     }
-    const body = { ...pickRoutePath(payload.entity), id, name, distanceKm };
-    return api.createRoute({ ...request, body: usualTrip ? { ...body, usualTrip } : body });
+    const body = {
+      ...pickRoutePath(payload.entity),
+      id,
+      name,
+      distanceKm,
+      stops: stops.length > 0 ? stops : undefined,
+      legDistancesKm: legDistancesKm ?? undefined,
+      usualTrip: usualTrip ? toUsualTripInput(usualTrip) : undefined,
+    };
+    return api.createRoute({ ...request, body });
   },
 
   describeWrite: ({ payload }) => ({ subject: payload.entity.name }),
@@ -90,10 +122,7 @@ export const routeResource: Resource<RouteOperation> = {
   replaceUser(operation, replacedUserId, { id: userId }) {
     const { entity } = operation.payload;
     if (!entity.usualTrip) return operation;
-    const participants = entity.usualTrip.participants.map((participant) =>
-      participant.userId === replacedUserId ? { ...participant, userId } : participant,
-    );
-    const usualTrip = { ...entity.usualTrip, participants };
+    const usualTrip = replaceUsualTripUser(entity.usualTrip, replacedUserId, userId);
     return { ...operation, payload: { entity: { ...entity, usualTrip } } };
   },
 

@@ -59,9 +59,9 @@ type Vehicle = z.output<typeof vehicleSchema>;
 export type VehicleDraft = Omit<Vehicle, 'id' | 'priceUnit' | 'prices' | 'lastUsedAt'>;
 
 const KINDS = {
-  'vehicle.create': { action: 'create', label: 'New ride' },
-  'vehicle.update': { action: 'update', label: 'Ride edited' },
-  'vehicle.delete': { action: 'remove', label: 'Ride deleted' },
+  'vehicle.create': { action: 'create', label: 'New car' },
+  'vehicle.update': { action: 'update', label: 'Car edited' },
+  'vehicle.delete': { action: 'remove', label: 'Car deleted' },
 } as const;
 
 export const isVehicleWrite = createKindGuard(KINDS);
@@ -83,7 +83,7 @@ export const vehicleResource: Resource<z.output<typeof vehicleOperationSchema>> 
   describeWrite: ({ payload }) => ({ subject: payload.entity.nickname }),
 
   findResolution({ kind, payload }, { code }) {
-    if (code === 'not_found') return { reason: 'This ride was deleted on another phone.' };
+    if (code === 'not_found') return { reason: 'This car was deleted on another phone.' };
     const href = code === 'limit_reached' ? '/garage' : `/vehicles/${payload.entity.id}`;
     return { fixes: kind === 'vehicle.delete' ? [] : [buildNavigationFix(href)] };
   },
