@@ -1,6 +1,7 @@
 import { NOTIFICATION_TYPES } from '@pitsplit/shared';
 import { z } from 'zod';
 import { currencySchema, defineComponent, integerSchema, knownUserSchema } from './common';
+import { expenseSchema } from './expenses';
 import { pageQuerySchema } from './pagination';
 
 export const balanceChangeSchema = defineComponent(
@@ -20,7 +21,13 @@ const notificationSchema = defineComponent(
     group: z.object({ id: z.string(), name: z.string() }).nullable(),
     trip: z.object({ id: z.string(), creatorId: z.string(), tripAt: z.string() }).nullable(),
     expense: z
-      .object({ id: z.string(), creatorId: z.string(), title: z.string(), spentAt: z.string() })
+      .object({
+        id: z.string(),
+        creatorId: z.string(),
+        kind: expenseSchema.shape.kind,
+        title: z.string(),
+        spentAt: z.string(),
+      })
       .nullable(),
     settlement: z
       .object({

@@ -4,8 +4,8 @@ import { AvatarSprite } from '@/components/arcade/AvatarSprite';
 import { SyncTag } from '@/components/sync/SyncTag';
 import { UserAvatar } from '@/components/trips/UserAvatar';
 import { BodyText } from '@/components/ui/BodyText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { PixelText } from '@/components/ui/PixelText';
 import { usePreferences } from '@/lib/queries/profile';
@@ -16,43 +16,50 @@ import type { Counterparty } from '@/lib/sync/records';
 import type { ProjectedLedgerEntry } from '@/lib/sync/projection/projectLedger';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
+import { PaymentDetailsRow } from './PaymentDetailsRow';
 
 interface BalanceCardProps {
   counterparty: Counterparty;
   entry: ProjectedLedgerEntry | undefined;
+  isBlocked: boolean;
+  paymentDetails: string | null;
   format: LedgerFormat;
-  onSettle: () => void;
 }
 
-/** Points from the debtor's helmet to the creditor's. The viewer is on the right. */
+/** Points from the debtor's helmet to the creditor's. The viewer is on the left. */
 function getDirectionIcon(balances: Balance[]): { name: IconName; tone: Tone } {
   const isOwed = balances.some(({ netCents }) => netCents > 0);
   const isOwing = balances.some(({ netCents }) => netCents < 0);
   if (isOwed && isOwing) return { name: 'swap-horizontal-bold', tone: 'highlight' };
-  if (isOwed) return { name: 'chevron-triple-right', tone: 'secondary' };
-  if (isOwing) return { name: 'chevron-triple-left', tone: 'primary' };
+  if (isOwed) return { name: 'chevron-triple-left', tone: 'secondary' };
+  if (isOwing) return { name: 'chevron-triple-right', tone: 'primary' };
   return { name: 'flag-checkered', tone: 'highlight' };
 }
 
-export function BalanceCard({ counterparty, entry, format, onSettle }: BalanceCardProps) {
+export function BalanceCard(props: BalanceCardProps) {
+  const { counterparty, entry, isBlocked, paymentDetails, format } = props;
   const { user, kind } = counterparty;
   const { currency: defaultCurrency } = usePreferences();
   const openBalances = entry?.balances ?? [];
   const isSettled = openBalances.length === 0;
   const balances = isSettled ? [{ currency: defaultCurrency, netCents: 0 }] : openBalances;
-  const relation = describeRelation(kind, entry?.isFriend ?? false);
+  const relation = describeRelation(kind, entry?.isFriend ?? false, isBlocked);
+  const userLabel = format.getUserLabel(user);
+  const isSettledWithViewerOnly = isSettled && Boolean(entry?.guestBalances.length);
 
   return (
     <Card glow style={styles.card}>
       <View style={styles.row}>
-        <UserAvatar userId={user.id} kind={kind} size={48} />
+        <AvatarSprite userId={format.viewerId} size={40} />
         <Icon {...getDirectionIcon(openBalances)} size={32} />
-        <AvatarSprite userId={format.viewerId} size={48} />
+        <UserAvatar userId={user.id} kind={kind} size={40} />
       </View>
       {balances.map(({ currency, netCents }) => (
         <View key={currency} accessible testID="balance-headline" style={styles.balance}>
           <PixelText size={10} tone="muted" align="center">
-            {describeBalance(netCents, { ...user, displayName: format.getUserLabel(user) })}
+            {isSettledWithViewerOnly
+              ? 'Square with you'
+              : describeBalance(netCents, { ...user, displayName: userLabel })}
           </PixelText>
           <CountUp
             value={Math.abs(netCents)}
@@ -74,7 +81,8 @@ export function BalanceCard({ counterparty, entry, format, onSettle }: BalanceCa
           {entry?.isPending && <SyncTag state="pending" />}
         </View>
       )}
-      {!isSettled && <Button label="Settle up" onPress={onSettle} />}
+      {paymentDetails && <Divider />}
+      <PaymentDetailsRow userLabel={userLabel} paymentDetails={paymentDetails} />
     </Card>
   );
 }

@@ -1,43 +1,57 @@
 import { useState } from 'react';
-import { useLedgerExport } from '@/components/sharing/useLedgerExport';
+import { BlockDialog } from '@/components/blocks/BlockDialog';
+import { ReportUserRow } from '@/components/blocks/ReportUserRow';
+import { UnblockDialog } from '@/components/blocks/UnblockDialog';
 import { GuestSheet } from '@/components/friends/GuestSheet';
+import { ShareClaimSheet } from '@/components/friends/ShareClaimSheet';
+import { useLedgerExport } from '@/components/sharing/useLedgerExport';
+import { useTextSharing } from '@/components/sharing/useTextSharing';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/toast';
 import { ValueRow } from '@/components/ui/ValueRow';
-import type { LedgerEntry, UserSummary } from '@/lib/api/generated';
-import { buildReminderText, findRemovalRestriction } from '@/lib/ledger/counterparties';
+import type { LedgerEntry } from '@/lib/api/generated';
+import { findRemovalRestriction } from '@/lib/ledger/counterparties';
+import { buildEntryReminder } from '@/lib/ledger/reminder';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
-import { usePlatform } from '@/lib/platform/PlatformProvider';
+import { useProfile } from '@/lib/queries/profile';
 import { usePendingWrites } from '@/lib/queries/usePendingWrites';
+import type { Counterparty } from '@/lib/sync/records';
 import { RemoveCounterpartyDialog } from './RemoveCounterpartyDialog';
 
 interface CounterpartyMenuProps {
-  user: UserSummary;
+  counterparty: Counterparty;
   entry: LedgerEntry | undefined;
+  isBlocked: boolean;
   format: LedgerFormat;
 }
 
+type OverlayName = 'menu' | 'rename' | 'claim' | 'remove' | 'block' | 'unblock';
+
 /** The header button of a friend ledger, and the overlays that it opens. */
-export function CounterpartyMenu({ user, entry, format }: CounterpartyMenuProps) {
-  const { formatAmount, getUserLabel } = format;
-  const { sharing } = usePlatform();
+export function CounterpartyMenu({
+  counterparty,
+  entry,
+  isBlocked,
+  format,
+}: CounterpartyMenuProps) {
+  const { user, kind } = counterparty;
+  const { formatAmount } = format;
+  const userLabel = format.getUserLabel(user);
+  const { shareText } = useTextSharing();
   const writes = usePendingWrites();
+  const paymentDetails = useProfile().data?.paymentDetails;
   const { exportLedger, isExporting } = useLedgerExport(user.id);
-  const [overlay, setOverlay] = useState<'menu' | 'rename' | 'remove' | null>(null);
+  const [overlay, setOverlay] = useState<OverlayName | null>(null);
   const closeOverlay = () => setOverlay(null);
 
-  const reminderText = entry?.kind === 'guest' ? buildReminderText(entry, formatAmount) : null;
+  const reminderText =
+    entry && kind !== 'deleted' && buildEntryReminder(entry, { paymentDetails, formatAmount });
   const removalRestriction = entry && findRemovalRestriction(entry, writes);
 
   function shareReminder(text: string) {
     closeOverlay();
-    sharing
-      .shareText(text)
-      .catch(() =>
-        showToast({ kind: 'error', message: 'The reminder couldn’t be shared. Try again.' }),
-      );
+    void shareText(text);
   }
 
   function startExport() {
@@ -48,7 +62,7 @@ export function CounterpartyMenu({ user, entry, format }: CounterpartyMenuProps)
   return (
     <>
       <IconButton icon="dots-horizontal" label="More actions" onPress={() => setOverlay('menu')} />
-      <Sheet visible={overlay === 'menu'} title={getUserLabel(user)} onClose={closeOverlay}>
+      <Sheet visible={overlay === 'menu'} title={userLabel} onClose={closeOverlay}>
         <ListGroup>
           {reminderText && (
             <ValueRow
@@ -56,6 +70,14 @@ export function CounterpartyMenu({ user, entry, format }: CounterpartyMenuProps)
               label="Share a reminder"
               subtitle="A message with the exact amount"
               onPress={() => shareReminder(reminderText)}
+            />
+          )}
+          {entry?.isOwnGuest && (
+            <ValueRow
+              icon="account-switch-outline"
+              label="Invite to take over"
+              subtitle="Their laps and balance move to their account"
+              onPress={() => setOverlay('claim')}
             />
           )}
           {entry?.isOwnGuest && (
@@ -81,16 +103,40 @@ export function CounterpartyMenu({ user, entry, format }: CounterpartyMenuProps)
               onPress={removalRestriction ? undefined : () => setOverlay('remove')}
             />
           )}
+          {kind === 'account' && (
+            <ValueRow
+              danger={!isBlocked}
+              icon={isBlocked ? 'account-check-outline' : 'account-cancel-outline'}
+              label={isBlocked ? 'Unblock' : 'Block'}
+              onPress={() => setOverlay(isBlocked ? 'unblock' : 'block')}
+            />
+          )}
+          {kind === 'account' && <ReportUserRow user={user} />}
         </ListGroup>
       </Sheet>
       {entry?.isOwnGuest && (
-        <GuestSheet visible={overlay === 'rename'} guest={user} onClose={closeOverlay} />
+        <>
+          <GuestSheet visible={overlay === 'rename'} guest={user} onClose={closeOverlay} />
+          <ShareClaimSheet visible={overlay === 'claim'} guest={user} onClose={closeOverlay} />
+        </>
       )}
+      <BlockDialog
+        visible={overlay === 'block'}
+        user={user}
+        format={format}
+        onClose={closeOverlay}
+      />
+      <UnblockDialog
+        visible={overlay === 'unblock'}
+        userId={user.id}
+        userLabel={userLabel}
+        onClose={closeOverlay}
+      />
       {entry && (
         <RemoveCounterpartyDialog
           visible={overlay === 'remove'}
           entry={entry}
-          userLabel={getUserLabel(user)}
+          userLabel={userLabel}
           onClose={closeOverlay}
         />
       )}

@@ -6,20 +6,26 @@ import { LoadError } from '@/components/sync/LoadError';
 import { MissingRecordScreen } from '@/components/trips/MissingRecordScreen';
 import { MonthList } from '@/components/trips/MonthList';
 import { TripRow } from '@/components/trips/TripRow';
+import { BodyText } from '@/components/ui/BodyText';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { LedgerEntry } from '@/lib/api/generated';
 import { parseTripAt, toLocalTime } from '@/lib/dates';
+import { findPairVoidRestriction, includeCounterparty } from '@/lib/ledger/settlements';
 import { useCounterpartyLedger } from '@/lib/ledger/useCounterpartyLedger';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
-import { getItemRecord } from '@/lib/sync/activityItems';
+import { useLedger } from '@/lib/queries/ledger';
+import { getItemRecord } from '@/lib/sync/listItems';
 import type { ProjectedActivityItem } from '@/lib/sync/projection/projectLists';
+import { AddAsFriendButton } from './AddAsFriendButton';
 import { BalanceCard } from './BalanceCard';
 import { CounterpartyMenu } from './CounterpartyMenu';
 import { SettlementRow } from './SettlementRow';
 import { SettlementSheet } from './SettlementSheet';
 import { SettleUpSheet } from './SettleUpSheet';
+import { SharedGroups } from './SharedGroups';
 
 function getItemKey(item: ProjectedActivityItem): string {
   return getItemRecord(item).id;
@@ -30,10 +36,16 @@ function getItemDate(item: ProjectedActivityItem) {
 }
 
 export function FriendLedgerScreen() {
-  const { id: userId } = useLocalSearchParams<{ id: string }>();
+  const { id: userId, settlementId } = useLocalSearchParams<{
+    id: string;
+    settlementId?: string;
+  }>();
   const {
     entry,
     counterparty,
+    sharedGroups,
+    paymentDetails,
+    isBlocked,
     isRemoved,
     items,
     pagination,
@@ -42,33 +54,44 @@ export function FriendLedgerScreen() {
     failedSettlementIds,
   } = useCounterpartyLedger(userId);
   const format = useLedgerFormat();
+  const { ledger } = useLedger();
   const [entryToSettle, setEntryToSettle] = useState<LedgerEntry>();
-  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const [selectedKey, setSelectedKey] = useState(settlementId ?? null);
 
   if (!counterparty) {
     return <MissingRecordScreen title="Player" notFoundTitle="Player not found" error={error} />;
   }
-  const { user } = counterparty;
+  const { user, kind } = counterparty;
   const userLabel = format.getUserLabel(user);
+  const isAddable = kind === 'account' && !entry?.isFriend && !isBlocked;
   const selectedItem = items.find((item) => getItemKey(item) === selectedKey);
+  const selectedSettlement =
+    selectedItem?.type === 'settlement' &&
+    includeCounterparty(selectedItem.settlement, counterparty);
 
-  function renderRow(item: ProjectedActivityItem) {
+  const renderRow = (item: ProjectedActivityItem) => {
     if (item.type === 'trip')
       return <TripRow trip={item.trip} format={format} otherUserId={userId} />;
     const onPress = () => setSelectedKey(getItemKey(item));
     return (
       <SettlementRow
-        settlement={item.settlement}
-        otherUser={{ ...user, displayName: userLabel }}
+        settlement={includeCounterparty(item.settlement, counterparty)}
         format={format}
         onPress={onPress}
       />
     );
-  }
+  };
 
   function renderStatus() {
     if (!isHistoryComplete) return error ? <LoadError compact error={error} /> : <SkeletonRows />;
-    if (items.length > 0) return null;
+    if (items.length > 0 || isBlocked) return null;
+    if (sharedGroups.length > 0) {
+      return (
+        <BodyText tone="muted" align="center">
+          Nothing between you two outside your groups.
+        </BodyText>
+      );
+    }
     return (
       <EmptyState
         compact
@@ -83,7 +106,19 @@ export function FriendLedgerScreen() {
     <Screen
       scroll={false}
       title={userLabel}
-      actions={<CounterpartyMenu user={user} entry={entry} format={format} />}
+      actions={
+        <CounterpartyMenu
+          counterparty={counterparty}
+          entry={entry}
+          isBlocked={isBlocked}
+          format={format}
+        />
+      }
+      footer={
+        Boolean(entry?.balances.length) && (
+          <Button label="Settle up" onPress={() => setEntryToSettle(entry)} />
+        )
+      }
     >
       <MonthList
         items={items}
@@ -101,9 +136,12 @@ export function FriendLedgerScreen() {
             <BalanceCard
               counterparty={counterparty}
               entry={entry}
+              isBlocked={isBlocked}
+              paymentDetails={paymentDetails}
               format={format}
-              onSettle={() => setEntryToSettle(entry)}
             />
+            {isAddable && <AddAsFriendButton userId={userId} userLabel={userLabel} />}
+            <SharedGroups groups={sharedGroups} format={format} />
           </>
         }
       />
@@ -114,12 +152,16 @@ export function FriendLedgerScreen() {
           onDismissed={() => setEntryToSettle(undefined)}
         />
       )}
-      {selectedItem?.type === 'settlement' && (
+      {selectedSettlement && (
         <SettlementSheet
           key={selectedKey}
-          settlement={selectedItem.settlement}
+          settlement={selectedSettlement}
           counterparty={counterparty}
-          isRemoved={isRemoved}
+          restriction={findPairVoidRestriction(selectedSettlement, {
+            viewerId: format.viewerId,
+            entries: ledger?.entries ?? [],
+            isRemoved,
+          })}
           format={format}
           onDismissed={() => setSelectedKey(null)}
         />

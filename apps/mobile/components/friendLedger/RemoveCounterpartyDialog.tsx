@@ -15,7 +15,7 @@ interface RemoveCounterpartyDialogProps {
 
 function describeRemovalError(error: unknown, { user, isOwnGuest }: LedgerEntry): string {
   return isOwnGuest && getErrorCode(error) === 'open_balance'
-    ? `${user.displayName} still has a balance open with another player, who needs to mark it paid first.`
+    ? `${user.displayName} still has a balance open with another player. Mark it paid first.`
     : describeRequestError(error);
 }
 
@@ -41,7 +41,7 @@ export function RemoveCounterpartyDialog({
       message={
         entry.isOwnGuest
           ? 'Your laps together stay in your history.'
-          : 'Your laps together stay in your history. You can add each other again with an invite code.'
+          : 'Your laps together stay in your history. You can add each other again later.'
       }
       confirmLabel="Remove"
       loading={removal.isPending}

@@ -57,6 +57,24 @@ describe('an overpayment', () => {
   });
 });
 
+it('offers to record the balance when the amount was rounded up', async () => {
+  const { account, pressButtons, enterAmount } = await renderFriendLedger({ netCents: -1873 });
+  await pressButtons('Settle up');
+  await enterAmount('20.00');
+  await pressButtons('Record $18.73', 'Yes, it’s paid');
+  expect(listWrites(account)).toMatchObject([{ payload: { entity: { amountCents: 1873 } } }]);
+});
+
+it.each([
+  ['shows how to pay a user whom the viewer owes', -600, 1],
+  ['leaves out how to pay a user who owes the viewer', 600, 0],
+])('%s', async (_title, netCents, expectedCount) => {
+  const { pressButtons } = await renderFriendLedger({ netCents, paymentDetails: 'IBAN LI21' });
+  await pressButtons('Settle up');
+  // The ledger behind the sheet is hidden from queries.
+  expect(screen.queryAllByText('IBAN LI21')).toHaveLength(expectedCount);
+});
+
 it('settles only the selected currency', async () => {
   const balances = [
     { currency: 'EUR', netCents: 100 },

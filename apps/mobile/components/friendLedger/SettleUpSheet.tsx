@@ -1,4 +1,3 @@
-import { CURRENCIES } from '@pitsplit/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showWriteOutcome } from '@/components/trips/showWriteOutcome';
@@ -6,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
 import type { LedgerEntry } from '@/lib/api/generated';
 import { playSuccessHaptic } from '@/lib/haptics';
@@ -21,19 +19,16 @@ import {
   isRequestCurrent,
   type PaymentRequest,
 } from '@/lib/ledger/paymentRequest';
+import { PAYMENT_OUTCOME_MESSAGES } from '@/lib/ledger/settlements';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useSettlementForm } from '@/lib/ledger/useSettlementForm';
 import { useLedger } from '@/lib/queries/ledger';
 import { useAccount } from '@/lib/session/AccountContext';
 import { recordSettlement } from '@/lib/sync/resources/settlements';
 import { AmountHeadline } from './AmountHeadline';
+import { PaymentDetailsRow } from './PaymentDetailsRow';
 import { PaymentDialog } from './PaymentDialog';
-
-const OUTCOME_MESSAGES = {
-  applied: 'Payment recorded.',
-  pending: 'Payment saved on this phone. It will be sent automatically.',
-  blocked: 'Payment on hold. It doesn’t count until an earlier change is fixed.',
-};
+import { SettlementAmountField } from './SettlementAmountField';
 
 interface SettleUpSheetProps {
   /** The entry when the sheet opened. The sheet displays the current one. */
@@ -57,7 +52,7 @@ export function SettleUpSheet({ initialEntry, format, onDismissed }: SettleUpShe
     onSuccess: (settlementId) => {
       playSuccessHaptic();
       setIsOpen(false);
-      void showWriteOutcome(account, settlementId, OUTCOME_MESSAGES);
+      void showWriteOutcome(account, settlementId, PAYMENT_OUTCOME_MESSAGES);
     },
   });
   const isSubmitted = recording.isPending || recording.isSuccess;
@@ -71,17 +66,24 @@ export function SettleUpSheet({ initialEntry, format, onDismissed }: SettleUpShe
   const entry = isSubmitted && request ? request.entry : currentEntry;
   const otherUser = { ...entry.user, displayName: getUserLabel(entry.user) };
   const form = useSettlementForm(entry);
-  const { currency, netCents, remainingCents } = form;
+  const { currency, netCents } = form;
   const initialCents = getBalanceCents(initialEntry, currency);
   if (isConfirming && request && !isRequestCurrent(request, entry)) setIsConfirming(false);
 
-  function requestConfirmation() {
-    const amountCents = form.validateAmount();
-    if (amountCents === null) return;
+  function requestConfirmation(amountCents: number) {
     const recentSettlements = ledger?.recentSettlements ?? [];
     const context = { initialEntry, entry, recentSettlements, nowMs: account.getNowMs() };
     setRequest(buildPaymentRequest(currency, amountCents, context));
     setIsConfirming(true);
+  }
+
+  function submitAmount() {
+    const amountCents = form.validateAmount();
+    if (amountCents !== null) requestConfirmation(amountCents);
+  }
+
+  function submitWholeBalance() {
+    requestConfirmation(Math.abs(netCents));
   }
 
   return (
@@ -95,7 +97,7 @@ export function SettleUpSheet({ initialEntry, format, onDismissed }: SettleUpShe
           netCents === 0 ? (
             <Button label="Done" onPress={() => setIsOpen(false)} />
           ) : (
-            <Button label="Mark paid" onPress={requestConfirmation} />
+            <Button label="Mark paid" onPress={submitAmount} />
           )
         }
       >
@@ -124,21 +126,17 @@ export function SettleUpSheet({ initialEntry, format, onDismissed }: SettleUpShe
           />
         )}
         {netCents !== 0 && (
-          <TextField
-            label="Amount paid"
-            value={form.amountText}
-            onChangeText={form.setAmountText}
-            error={form.amountError}
-            hint={
-              remainingCents
-                ? `${formatAmount(remainingCents, currency)} stays open.`
-                : 'Paying part of it? Change the amount.'
-            }
-            prefix={CURRENCIES[currency].symbol}
-            font="pixel"
-            keyboardType="decimal-pad"
-            selectTextOnFocus
-            onSubmitEditing={requestConfirmation}
+          <SettlementAmountField
+            form={form}
+            formatAmount={formatAmount}
+            onSubmit={submitAmount}
+            onSubmitWholeBalance={submitWholeBalance}
+          />
+        )}
+        {netCents < 0 && (
+          <PaymentDetailsRow
+            userLabel={otherUser.displayName}
+            paymentDetails={entry.paymentDetails}
           />
         )}
       </Sheet>

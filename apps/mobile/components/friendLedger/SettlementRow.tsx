@@ -1,13 +1,16 @@
+import type { ReactNode } from 'react';
 import { SyncTag } from '@/components/sync/SyncTag';
-import { NetAmount } from '@/components/trips/NetAmount';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowAmount } from '@/components/ui/RowAmount';
 import { Tag } from '@/components/ui/Tag';
-import type { Settlement, UserSummary } from '@/lib/api/generated';
+import type { Settlement } from '@/lib/api/generated';
 import { formatDay } from '@/lib/dates';
+import { getBalanceTone } from '@/lib/ledger/balances';
 import {
-  describePayment,
-  getSettlementNetCents,
+  describeSettlement,
   isSettlementCounted,
+  isSettlementParty,
   listSettlementEvents,
 } from '@/lib/ledger/settlements';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
@@ -15,22 +18,30 @@ import type { Projected } from '@/lib/sync/projection/overlayWrites';
 
 interface SettlementRowProps {
   settlement: Projected<Settlement>;
-  otherUser: UserSummary;
   format: LedgerFormat;
+  /** Replaces the amount. */
+  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function SettlementRow({ settlement, otherUser, format, onPress }: SettlementRowProps) {
+/** The amount is signed as it moves the viewer's balance, and plain for a payment between others. */
+export function SettlementRow({ settlement, format, trailing, onPress }: SettlementRowProps) {
   const { viewerId, formatAmount } = format;
+  const { amountCents, currency, toUser } = settlement;
   const isCounted = isSettlementCounted(settlement);
-  const netCents = getSettlementNetCents(settlement, viewerId, otherUser.id);
+  const isParty = isSettlementParty(settlement, viewerId);
+  const netCents = toUser === viewerId ? -amountCents : amountCents;
 
   return (
     <ListRow
       testID="settlement-row"
-      icon={isCounted ? 'check-decagram' : 'cancel'}
-      iconTone={isCounted ? 'highlight' : 'muted'}
-      title={describePayment(settlement.toUser === viewerId, otherUser)}
+      leading={
+        <IconTile
+          icon={isCounted ? 'check-decagram' : 'cancel'}
+          tone={isCounted ? 'secondary' : 'muted'}
+        />
+      }
+      title={describeSettlement(settlement, format)}
       titleTone={isCounted ? 'text' : 'muted'}
       tag={
         <>
@@ -38,13 +49,16 @@ export function SettlementRow({ settlement, otherUser, format, onPress }: Settle
           <SyncTag state={settlement.syncState} />
         </>
       }
-      subtitle={listSettlementEvents(settlement, otherUser, formatDay).join('\n')}
+      subtitle={listSettlementEvents(settlement, format, formatDay).join('\n')}
       trailing={
-        <NetAmount
-          amount={formatAmount(netCents, settlement.currency, { showSign: true })}
-          tone="highlight"
-          isCounted={isCounted}
-        />
+        trailing ?? (
+          <RowAmount
+            value={formatAmount(netCents, currency, { showSign: isParty })}
+            caption={isCounted ? undefined : 'not counted'}
+            tone={isParty ? getBalanceTone(netCents) : 'text'}
+            isStruck={!isCounted}
+          />
+        )
       }
       onPress={onPress}
     />

@@ -10,7 +10,7 @@ import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
 import type { Settlement } from '@/lib/api/generated';
 import { formatDayAndTime } from '@/lib/dates';
 import {
-  describePayment,
+  describeSettlement,
   findVoidRestriction,
   isSettlementCounted,
   listSettlementEvents,
@@ -30,9 +30,10 @@ const OUTCOME_MESSAGES = {
 
 interface SettlementSheetProps {
   settlement: Projected<Settlement>;
-  counterparty: Counterparty;
-  /** True for a guest whom their owner has removed. */
-  isRemoved: boolean;
+  /** The other party of the viewer's own payment outside a group. */
+  counterparty?: Counterparty;
+  /** The caller's reason not to offer a void, beyond those of `findVoidRestriction`. */
+  restriction?: string | null;
   format: LedgerFormat;
   onDismissed: () => void;
 }
@@ -41,7 +42,7 @@ interface SettlementSheetProps {
 export function SettlementSheet({
   settlement,
   counterparty,
-  isRemoved,
+  restriction: callerRestriction = null,
   format,
   onDismissed,
 }: SettlementSheetProps) {
@@ -56,10 +57,8 @@ export function SettlementSheet({
     },
   });
 
-  const { user, kind } = counterparty;
-  const otherUser = { ...user, displayName: format.getUserLabel(user) };
   const amount = format.formatAmount(settlement.amountCents, settlement.currency);
-  const restriction = findVoidRestriction(settlement, { kind, isRemoved }, account.getNowMs());
+  const restriction = findVoidRestriction(settlement, account.getNowMs()) ?? callerRestriction;
 
   return (
     <>
@@ -70,12 +69,12 @@ export function SettlementSheet({
         onDismissed={onDismissed}
       >
         <AmountHeadline
-          label={describePayment(settlement.toUser === account.userId, otherUser)}
+          label={describeSettlement(settlement, format)}
           amount={amount}
           tone={isSettlementCounted(settlement) ? 'highlight' : 'muted'}
         />
         <BodyText tone="muted" align="center">
-          {listSettlementEvents(settlement, otherUser, formatDayAndTime).join('\n')}
+          {listSettlementEvents(settlement, format, formatDayAndTime).join('\n')}
         </BodyText>
         {restriction ? (
           <Notice message={restriction} />

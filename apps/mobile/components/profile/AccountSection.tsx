@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { RecoveryCodeFlow } from '@/components/recovery/RecoveryCodeFlow';
 import { RestoreAccountSheet } from '@/components/recovery/RestoreAccountSheet';
@@ -5,6 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useDeleteOtherSessions } from '@/lib/queries/accountAccess';
+import { useBlockedUsers } from '@/lib/queries/blocks';
 import { useProfile } from '@/lib/queries/profile';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { RequestDialog } from './RequestDialog';
@@ -13,6 +15,7 @@ type DialogName = 'recovery' | 'restore' | 'signOut' | 'delete';
 
 export function AccountSection() {
   const { data: profile } = useProfile();
+  const { data: blockedUsers } = useBlockedUsers();
   const deleteOtherSessions = useDeleteOtherSessions();
   const [openDialog, setOpenDialog] = useState<DialogName | null>(null);
   const closeDialog = () => setOpenDialog(null);
@@ -20,6 +23,12 @@ export function AccountSection() {
   return (
     <Section title="Account">
       <ListGroup>
+        <ValueRow
+          icon="account-cancel-outline"
+          label="Blocked players"
+          value={blockedUsers && (blockedUsers.length > 0 ? String(blockedUsers.length) : 'None')}
+          onPress={() => router.push('/blocked-users')}
+        />
         <ValueRow
           icon="key-variant"
           label="Recovery code"

@@ -29,7 +29,7 @@ export function DataSection() {
         <ValueRow
           icon="file-export-outline"
           label="Export CSV"
-          subtitle={isExporting ? 'Preparing the file…' : 'Every lap and payment'}
+          subtitle={isExporting ? 'Preparing the file…' : 'Every lap, cost and payment'}
           disabled={isExporting}
           onPress={exportLedger}
         />

@@ -17,21 +17,30 @@ function OpenBalances() {
   const getUserLabel = useUserLabeler();
   if (!ledger) return <Notice kind="warning" message="Your balances haven’t loaded yet." />;
 
-  const balances = ledger.entries.flatMap(({ user, balances: userBalances }) =>
-    userBalances.map((balance) => ({ user, ...balance })),
+  const userBalances = ledger.entries.flatMap(({ user, balances }) =>
+    balances.map((balance) => ({
+      ...balance,
+      id: user.id,
+      label: getUserLabel(user),
+      creditCaption: 'owes you',
+    })),
   );
+  const groupBalances = ledger.groups
+    .filter(({ netCents }) => netCents !== 0)
+    .map((group) => ({ ...group, label: group.name, creditCaption: 'you get back' }));
+  const balances = [...userBalances, ...groupBalances];
   if (balances.length === 0) return null;
   return (
     <Section title="Open balances">
       <ListGroup>
-        {balances.map(({ user, currency, netCents }) => (
+        {balances.map(({ id, label, creditCaption, currency, netCents }) => (
           <ListRow
-            key={`${user.id}/${currency}`}
-            title={getUserLabel(user)}
+            key={`${id}/${currency}`}
+            title={label}
             trailing={
               <RowAmount
                 value={formatAmount(Math.abs(netCents), currency)}
-                caption={netCents > 0 ? 'owes you' : 'you owe'}
+                caption={netCents > 0 ? creditCaption : 'you owe'}
                 tone={netCents > 0 ? 'secondary' : 'primary'}
               />
             }
@@ -56,7 +65,7 @@ export function DeleteAccountDialog({
     <RequestDialog
       visible={visible}
       title="Delete account?"
-      message="This erases your name, codes, garage, routes and badges for good. Friends keep the laps and balances you shared, under RETIRED PLAYER."
+      message="This erases your name, codes, payment details, garage, routes and badges for good. Friends and groups keep the laps, costs and balances you shared, under RETIRED PLAYER."
       confirmLabel="Delete forever"
       holdToConfirm
       successMessage="Your account is deleted."

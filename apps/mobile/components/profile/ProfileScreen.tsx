@@ -8,6 +8,7 @@ import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
 import { InviteSection } from './InviteSection';
+import { PaymentSection } from './PaymentSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ProfileCard } from './ProfileCard';
 
@@ -19,6 +20,7 @@ function IdentitySections() {
       <ConnectionNotice />
       <ProfileCard profile={profile} />
       <InviteSection />
+      <PaymentSection paymentDetails={profile.paymentDetails} />
     </>
   );
 }

@@ -6,14 +6,14 @@ import { describeRequestError } from '@/lib/api/errorMessages';
 
 interface RequestDialogProps extends Pick<
   ComponentProps<typeof ConfirmDialog>,
-  'visible' | 'title' | 'message' | 'confirmLabel' | 'holdToConfirm' | 'children'
+  'visible' | 'title' | 'message' | 'confirmLabel' | 'danger' | 'holdToConfirm' | 'children'
 > {
   sendRequest: () => Promise<unknown>;
   successMessage: string;
   onClose: () => void;
 }
 
-/** Confirms a destructive request. It stays open with the cause if the request fails. */
+/** Confirms a request, by default a destructive one. It stays open with the cause if the request fails. */
 export function RequestDialog({
   sendRequest,
   successMessage,
@@ -30,8 +30,8 @@ export function RequestDialog({
 
   return (
     <ConfirmDialog
-      {...dialogProps}
       danger
+      {...dialogProps}
       loading={isPending}
       error={error ? describeRequestError(error) : undefined}
       onConfirm={() => mutate()}

@@ -1,10 +1,13 @@
 import type { LedgerEntry, UserKind } from '@/lib/api/generated';
 import { getEntityId, listAffectedUserIds, type PendingWrite } from '@/lib/sync/pendingWrite';
-import { joinNames } from '@/lib/trips/describeTrip';
-import type { MoneyFormatter } from './useMoneyFormatter';
 
 /** Null for a friend, and for a deleted account, whose name already says what it is. */
-export function describeRelation(kind: UserKind, isFriend: boolean): string | null {
+export function describeRelation(
+  kind: UserKind,
+  isFriend: boolean,
+  isBlocked = false,
+): string | null {
+  if (isBlocked) return 'Blocked';
   if (kind === 'guest') return 'Guest';
   return kind === 'account' && !isFriend ? 'Not a friend' : null;
 }
@@ -20,10 +23,11 @@ function isRefusedPayment({ kind, status }: PendingWrite): boolean {
 
 /** Why a friend or guest cannot be removed now, in the user's wording, or null if they can. */
 export function findRemovalRestriction(
-  { user, balances }: LedgerEntry,
+  { user, balances, guestBalances }: LedgerEntry,
   writes: readonly PendingWrite[],
 ): string | null {
   if (balances.length > 0) return 'Settle up first: a balance is still open.';
+  if (guestBalances.length > 0) return 'Settle up first: a balance with someone else is open.';
   // A refused payment is in no balance, and resolving it needs no friendship.
   const hasUnsentWrite = writes
     .filter((write) => !isRefusedPayment(write))
@@ -31,16 +35,4 @@ export function findRemovalRestriction(
       (write) => getEntityId(write) === user.id || listAffectedUserIds(write).includes(user.id),
     );
   return hasUnsentWrite ? `Changes with ${user.displayName} still have to sync.` : null;
-}
-
-/** A message that asks for everything that the user in `entry` owes, or null if that is nothing. */
-export function buildReminderText(
-  { user, balances }: LedgerEntry,
-  formatAmount: MoneyFormatter,
-): string | null {
-  const amounts = balances
-    .filter(({ netCents }) => netCents > 0)
-    .map(({ netCents, currency }) => formatAmount(netCents, currency));
-  if (amounts.length === 0) return null;
-  return `Hi ${user.displayName}, you owe me ${joinNames(amounts)} for our rides together. Thanks! (Split with PitSplit)`;
 }

@@ -8,7 +8,7 @@ import { getBalanceCents } from './balances';
  * The amount to pay towards one of the balances in `entry`, which may change while the form is
  * open. The amount equals the whole balance until the user types, and may never exceed it.
  */
-export function useSettlementForm(entry: LedgerEntry) {
+export function useSettlementForm(entry: Pick<LedgerEntry, 'balances'>) {
   const preferences = usePreferences();
   const [currency, setCurrency] = useState(entry.balances[0]?.currency ?? preferences.currency);
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -18,6 +18,7 @@ export function useSettlementForm(entry: LedgerEntry) {
   const maxCents = Math.abs(netCents);
   const amountText = typedText ?? formatPlainAmount(maxCents, currency);
   const amount = parseAmountCents(amountText, currency, { maxCents });
+  const uncappedAmount = parseAmountCents(amountText, currency);
 
   function selectCurrency(nextCurrency: CurrencyCode) {
     setCurrency(nextCurrency);
@@ -41,7 +42,13 @@ export function useSettlementForm(entry: LedgerEntry) {
     setAmountText: setTypedText,
     amountError: isErrorVisible && !amount.ok ? amount.message : undefined,
     validateAmount,
+    /** By how much the amount exceeds the balance, or 0. */
+    excessCents: uncappedAmount.ok ? Math.max(0, uncappedAmount.value - maxCents) : 0,
+    /** Makes the amount the whole balance again. */
+    resetAmount: () => setTypedText(null),
     /** What stays open after the amount, or null while that amount is invalid. */
     remainingCents: amount.ok ? maxCents - amount.value : null,
   };
 }
+
+export type SettlementForm = ReturnType<typeof useSettlementForm>;

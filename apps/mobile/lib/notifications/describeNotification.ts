@@ -1,6 +1,7 @@
 import type { EntryAction } from '@pitsplit/shared';
 import type { UserSummary } from '@/lib/api/generated';
 import { formatDay, parseTripAt, toLocalTime } from '@/lib/dates';
+import { getExpenseTitle } from '@/lib/expenses/describeExpense';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { StoredNotification } from './notificationSchema';
 
@@ -22,7 +23,8 @@ export function isOwnEntryDeclined(item: StoredNotification, viewerId: string): 
 function describeEntryAction(item: StoredNotification, action: EntryAction, viewerId: string) {
   const isTrip = item.type?.startsWith('trip_');
   const tripName = item.trip?.creatorId === viewerId ? 'your lap' : 'a lap';
-  const name = isTrip ? tripName : item.expense?.title || 'a cost';
+  const expenseName = item.expense ? getExpenseTitle(item.expense) : 'a cost';
+  const name = isTrip ? tripName : expenseName;
   const presence = isTrip ? `on ${name}` : `part of ${name}`;
   const descriptions: Record<EntryAction, string> = {
     created: isTrip ? `added you to ${name}` : `added ${name}`,

@@ -1,13 +1,14 @@
 import { NOTIFICATION_TYPES } from '@pitsplit/shared';
 import { z } from 'zod';
-import { currencySchema, userSummarySchema, type ListSchemaFactory } from '@/lib/sync/records';
+import {
+  currencySchema,
+  expenseSchema,
+  knownUserSchema,
+  type ListSchemaFactory,
+} from '@/lib/sync/records';
 
 // A stored format, as in lib/sync/records.ts. A value that only a newer release knows becomes
 // null, so that its item still shows who did something, and when.
-
-const userSchema = userSummarySchema.extend({
-  kind: z.enum(['account', 'guest', 'deleted']).catch('account'),
-});
 
 const toLenient = <Value>(schema: z.ZodType<Value>) => schema.nullable().catch(null);
 
@@ -16,22 +17,24 @@ const entrySchema = z.object({ id: z.string(), creatorId: z.string() });
 const notificationSchema = z.object({
   id: z.number(),
   createdAt: z.string(),
-  actor: userSchema,
+  actor: knownUserSchema,
   type: toLenient(z.enum(NOTIFICATION_TYPES)),
   changes: toLenient(z.array(z.object({ currency: currencySchema, netCents: z.number() }))),
   group: toLenient(z.object({ id: z.string(), name: z.string() })),
   trip: toLenient(entrySchema.extend({ tripAt: z.string() })),
-  expense: toLenient(entrySchema.extend({ title: z.string(), spentAt: z.string() })),
+  expense: toLenient(
+    entrySchema.extend({ kind: expenseSchema.shape.kind, title: z.string(), spentAt: z.string() }),
+  ),
   settlement: toLenient(
     z.object({
       id: z.string(),
-      fromUser: userSchema,
-      toUser: userSchema,
+      fromUser: knownUserSchema,
+      toUser: knownUserSchema,
       amountCents: z.number(),
       currency: currencySchema,
     }),
   ),
-  user: toLenient(userSchema),
+  user: toLenient(knownUserSchema),
 });
 
 export function createNotificationPageSchema(listOf: ListSchemaFactory) {

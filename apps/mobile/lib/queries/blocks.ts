@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import {
   blockUser,
   listBlockedUsers,
@@ -10,6 +10,7 @@ import { useAccount } from '@/lib/session/AccountContext';
 import { getRequestOptions } from '@/lib/sync/queries';
 import { getQueryKey } from '@/lib/sync/queryKeys';
 import { userSummarySchema } from '@/lib/sync/records';
+import { useLedger } from './ledger';
 
 /** Reversing thousands of trips takes longer than the default timeout allows. */
 const BLOCK_TIMEOUT_MS = 120_000;
@@ -27,11 +28,13 @@ export function useBlockedUsers() {
 }
 
 /** What blocking `userId` with `reverseEntries` would do. Each new ledger requests it again. */
-export function useBlockReversal(userId: string, ledgerSequence: number | null | undefined) {
+export function useBlockReversal(userId: string) {
+  const ledgerSequence = useLedger().ledger?.ledgerSequence;
   const { client } = useAccount();
   return useQuery({
     queryKey: ['blockReversal', userId, ledgerSequence],
     queryFn: async () => (await previewBlockReversal({ client, path: { userId } })).data,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }

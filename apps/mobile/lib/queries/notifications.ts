@@ -46,7 +46,11 @@ export function useNotifications() {
   useTrimPagesOnUnmount(options.queryKey);
 
   const pages = query.data?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  // A page that was shortened for storage is followed by the newest items again.
+  const items = useMemo(() => {
+    const loadedItems = pages?.flatMap((page) => page.items);
+    return loadedItems && [...new Map(loadedItems.map((item) => [item.id, item])).values()];
+  }, [pages]);
   const { error, dataUpdatedAt } = query;
   return { items, readId: pages?.[0]?.readId, dataUpdatedAt, error, pagination };
 }

@@ -11,7 +11,7 @@ import { matchPair } from '../pairs';
 import { toUserSummary } from '../users';
 import { runWrite, type Write, type Writer } from '../writes';
 import { hasBlocked } from './queries';
-import { listReversalUserIds } from './reversal';
+import { applyReversal, listReversalUserIds } from './reversal';
 
 /** The most recently blocked first. */
 export async function listBlockedUsers(db: Database, userId: string): Promise<UserSummary[]> {
@@ -48,6 +48,7 @@ export function blockUser(db: Database, writer: Writer, input: BlockInput): Prom
 
     await insertBlock(write, blockedId);
     await tx.delete(friendships).where(matchPair(friendships, userId, blockedId));
+    if (reverseEntries) await applyReversal(write, blockedId);
   });
 }
 

@@ -8,7 +8,7 @@ import {
   type CurrencyCode,
   type Debt,
 } from '@pitsplit/shared';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, arrayContains, eq, isNull, not } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import {
   settlements,
@@ -18,15 +18,16 @@ import {
   type TripVersion,
 } from '../../db/schema';
 import type { BlockReversal } from '../../schemas/blocks';
-import { splitIntoBatches } from '../batches';
+import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
 import { getCounterparty } from '../ledger/activity';
 import { matchAnyPair } from '../pairs';
+import { applyVoid } from '../settlements/void';
+import { applyDecline } from '../trips/decline';
 import { loadVisibleTrips } from '../trips/select';
+import type { Write } from '../writes';
 
 // A reversal removes what another user put on `userId` outside groups: it declines the trips that
 // they logged, and voids the settlements that they recorded.
-
-const TRIPS_PER_STATEMENT = 500;
 
 type SettlementRow = typeof settlements.$inferSelect;
 
@@ -45,10 +46,11 @@ async function loadDeclinableTrips(db: Queryable, userId: string, creatorId: str
         eq(trips.creatorId, creatorId),
         eq(trips.status, 'active'),
         isNull(trips.groupId),
+        not(arrayContains(trips.declinedUserIds, [userId])),
       ),
     );
   const versions: TripVersion[] = [];
-  for (const batch of splitIntoBatches(rows, TRIPS_PER_STATEMENT)) {
+  for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
     const tripIds = batch.map(({ id }) => id);
     versions.push(...(await loadVisibleTrips(db, userId, tripIds)).map(({ version }) => version));
   }
@@ -163,4 +165,10 @@ export async function listReversalUserIds(
   const { versions, settlementRows } = await planReversal(db, userId, otherUserId);
   const partyIds = settlementRows.flatMap(({ fromUser, toUser }) => [fromUser, toUser]);
   return [...new Set([...versions.flatMap(listParticipantIds), ...partyIds])];
+}
+
+export async function applyReversal(write: Write, otherUserId: string): Promise<void> {
+  const { versions, settlementRows } = await planReversal(write.tx, write.userId, otherUserId);
+  for (const version of versions) await applyDecline(write, version, true);
+  for (const { id } of settlementRows) await applyVoid(write, id);
 }

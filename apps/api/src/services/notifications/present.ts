@@ -91,6 +91,7 @@ export async function presentNotifications(
         ? {
             id: expense.id,
             creatorId: expense.creatorId,
+            kind: expense.kind,
             title: expense.title,
             spentAt: expense.spentAt,
           }

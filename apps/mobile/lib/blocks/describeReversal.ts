@@ -1,0 +1,32 @@
+import type { BlockReversal, UserSummary } from '@/lib/api/generated';
+import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { joinNames } from '@/lib/trips/describeTrip';
+
+function formatCount(count: number, noun: string): string {
+  return `${count}\u00a0${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Null when there is nothing to reverse. */
+export function describeReversal({ tripCount, settlementCount }: BlockReversal): string | null {
+  const actions = [
+    tripCount > 0 && `decline their ${formatCount(tripCount, 'lap')}`,
+    settlementCount > 0 && `void their ${formatCount(settlementCount, 'payment')}`,
+  ].filter((action) => action !== false);
+  return actions.length > 0 ? `Also ${joinNames(actions)}` : null;
+}
+
+export function describeReversalEffect(
+  { changes, remainingBalances }: BlockReversal,
+  { displayName }: UserSummary,
+  formatAmount: MoneyFormatter,
+): string {
+  const amounts = changes.map(({ netCents, currency }) =>
+    formatAmount(netCents, currency, { showSign: true }),
+  );
+  const debts = remainingBalances.map(({ netCents, currency }) => {
+    const amount = formatAmount(Math.abs(netCents), currency);
+    return netCents > 0 ? `${displayName} would owe you ${amount}` : `you’d owe ${amount}`;
+  });
+  const change = amounts.length > 0 ? `${joinNames(amounts)} for you` : 'No change for you';
+  return `${change}, and ${debts.length > 0 ? joinNames(debts) : 'you two would be all square'}.`;
+}
