@@ -1,5 +1,6 @@
 import { roundToDecimals, sumNumbers } from './decimal';
 import { DISTANCE_DECIMALS } from './limits';
+import { normalizeSearchText } from './text';
 import { getTotalKm } from './units';
 
 // A route's points are indexed from 0, the origin, through its stops to `legDistancesKm.length`,
@@ -14,6 +15,17 @@ export interface Stop {
 export interface RiddenSpan {
   fromIndex: number;
   toIndex: number;
+}
+
+/** The text of a trip that History searches: its places and its note, normalised. */
+export function getTripSearchText(trip: {
+  originLabel: string;
+  stops: readonly Stop[];
+  destLabel: string;
+  note: string | null;
+}): string {
+  const labels = [trip.originLabel, ...trip.stops.map(({ label }) => label), trip.destLabel];
+  return normalizeSearchText((trip.note === null ? labels : [...labels, trip.note]).join('\n'));
 }
 
 export function sumLegDistances(legDistancesKm: readonly number[]): number {

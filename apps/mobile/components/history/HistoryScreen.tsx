@@ -11,6 +11,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import type { Trip } from '@/lib/api/generated';
+import { useLedger } from '@/lib/queries/ledger';
 import { useTripHistory } from '@/lib/queries/trips';
 import { parseTripAt } from '@/lib/dates';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
@@ -41,6 +42,7 @@ export function HistoryScreen() {
   } = useHistoryFilter();
   const { trips, isPartial, error, pagination } = useTripHistory(filter);
   const format = useLedgerFormat();
+  const { ledger } = useLedger();
 
   function renderStatus() {
     if (!trips) return error ? <LoadError error={error} /> : <SkeletonRows rowCount={6} />;
@@ -94,7 +96,13 @@ export function HistoryScreen() {
         items={trips ?? []}
         getKey={(trip) => trip.id}
         getDate={getTripDate}
-        renderRow={(trip) => <TripRow trip={trip} format={format} />}
+        renderRow={(trip) => (
+          <TripRow
+            trip={trip}
+            format={format}
+            caption={ledger?.groups.find(({ id }) => id === trip.groupId)?.name}
+          />
+        )}
         pagination={pagination}
         status={renderStatus()}
         header={

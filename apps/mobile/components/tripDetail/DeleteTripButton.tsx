@@ -23,7 +23,7 @@ const OUTCOME_MESSAGES = {
 export function DeleteTripButton({ trip }: { trip: Trip }) {
   const account = useAccount();
   const { ledger } = useLedger();
-  const restriction = ledger && findDeleteRestriction(trip, ledger.entries);
+  const restriction = ledger && findDeleteRestriction(trip, ledger);
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: () => deleteTrip(account, trip),

@@ -3,6 +3,7 @@ import Svg, { Path, Polyline, Rect } from 'react-native-svg';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useTheme } from '@/lib/theme/useTheme';
 import { fitPoints, type Point, type Size } from '@/lib/trips/routeGeometry';
+import { STOP_MARKER_SIZE, StopMarker } from './StopMarker';
 
 const GRID_CELL_SIZE = 20;
 const ROUTE_PADDING = 28;
@@ -40,11 +41,18 @@ function Marker({ point, fill, stroke }: { point?: Point; fill: string; stroke: 
   );
 }
 
-/** Draws `points` as a glowing line on a grid that fills the parent. */
-export function NeonRoute({ points }: { points: readonly Point[] }) {
+interface NeonRouteProps {
+  points: readonly Point[];
+  /** In the units of `points`. */
+  stops: readonly Point[];
+}
+
+/** Draws `points` as a glowing line, with numbered `stops`, on a grid that fills the parent. */
+export function NeonRoute({ points, stops }: NeonRouteProps) {
   const { colors, scene } = useTheme();
   const [size, handleLayout] = useLayoutSize();
-  const route = size ? fitPoints(points, size, ROUTE_PADDING) : [];
+  const fittedPoints = size ? fitPoints([...points, ...stops], size, ROUTE_PADDING) : [];
+  const route = fittedPoints.slice(0, points.length);
   const routePoints = route.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');
 
   return (
@@ -70,6 +78,17 @@ export function NeonRoute({ points }: { points: readonly Point[] }) {
           <Marker point={route.at(-1)} fill={colors.primary} stroke={colors.primary} />
         </Svg>
       )}
+      {fittedPoints.slice(points.length).map(({ x, y }, index) => (
+        <StopMarker
+          key={index}
+          stopNumber={index + 1}
+          style={{
+            position: 'absolute',
+            left: x - STOP_MARKER_SIZE / 2,
+            top: y - STOP_MARKER_SIZE / 2,
+          }}
+        />
+      ))}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { SkeletonCard } from '@/components/ui/Skeleton';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import type { Trip } from '@/lib/api/generated';
 import { formatDayAndTime, toLocalTime } from '@/lib/dates';
+import { useLedger } from '@/lib/queries/ledger';
 import { useTripRevisions } from '@/lib/queries/tripRevisions';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import type { TripFormat } from '@/lib/trips/costLines';
@@ -17,6 +18,7 @@ import { RevisionCard } from './RevisionCard';
 /** What each edit changed and when, newest first. Renders nothing for an unchanged trip. */
 export function RevisionList({ trip, format }: { trip: Projected<Trip>; format: TripFormat }) {
   const { pages, error, isLoading, pagination } = useTripRevisions(trip);
+  const { ledger } = useLedger();
   const labelTrip = useTripLabeler();
   const timeline = pages && buildRevisionTimeline(pages);
   const isPending = trip.syncState === 'pending';
@@ -27,7 +29,12 @@ export function RevisionList({ trip, format }: { trip: Projected<Trip>; format: 
   function describeEntry(entry: TimelineEntry) {
     if (entry.kind === 'added') return { title: `${creatorName} added you to this lap` };
     if (entry.kind === 'deleted') return { title: `Deleted by ${creatorName}` };
-    const changes = diffTrips(labelTrip(entry.before), labelTrip(entry.after), format);
+    const changes = diffTrips(
+      labelTrip(entry.before),
+      labelTrip(entry.after),
+      format,
+      ledger?.groups ?? [],
+    );
     const note = changes.length === 0 ? 'no figures changed' : undefined;
     return { title: `Edited by ${creatorName}`, note, changes };
   }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
+import type { Stop } from '@/lib/api/generated';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { createStyles } from '@/lib/theme/createStyles';
 import { spacing } from '@/lib/theme/tokens';
@@ -8,12 +9,41 @@ import { useTheme } from '@/lib/theme/useTheme';
 import { decodeRoute, projectCoordinates, SCHEMATIC_TRACK } from '@/lib/trips/routeGeometry';
 import { NeonRoute } from './NeonRoute';
 
+interface RoutePreviewProps {
+  polyline: string | null;
+  stops?: readonly Stop[];
+}
+
 /** The platform's map, or the drawn route where there is none, or a schematic without a route. */
-export function RoutePreview({ polyline }: { polyline: string | null }) {
+export function RoutePreview({ polyline, stops = [] }: RoutePreviewProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { RouteMap } = usePlatform();
   const coordinates = useMemo(() => decodeRoute(polyline), [polyline]);
+  const stopCoordinates = stops.flatMap(({ lat, lng }) =>
+    lat === null || lng === null ? [] : { lat, lng },
+  );
+
+  function renderRoute() {
+    if (!coordinates) return <NeonRoute points={SCHEMATIC_TRACK} stops={[]} />;
+    if (RouteMap) {
+      return (
+        <RouteMap
+          coordinates={coordinates}
+          stops={stopCoordinates}
+          strokeColor={colors.secondary}
+          backgroundColor={colors.background}
+        />
+      );
+    }
+    const points = projectCoordinates([...coordinates, ...stopCoordinates]);
+    return (
+      <NeonRoute
+        points={points.slice(0, coordinates.length)}
+        stops={points.slice(coordinates.length)}
+      />
+    );
+  }
 
   return (
     <View>
@@ -23,15 +53,7 @@ export function RoutePreview({ polyline }: { polyline: string | null }) {
         aria-label={coordinates ? 'Map of the route' : 'Sketch of a track'}
         style={coordinates ? styles.map : styles.schematic}
       >
-        {coordinates && RouteMap ? (
-          <RouteMap
-            coordinates={coordinates}
-            strokeColor={colors.secondary}
-            backgroundColor={colors.background}
-          />
-        ) : (
-          <NeonRoute points={coordinates ? projectCoordinates(coordinates) : SCHEMATIC_TRACK} />
-        )}
+        {renderRoute()}
       </View>
       <BodyText size={13} tone="muted" align="right" style={styles.caption}>
         {coordinates ? '© OpenStreetMap contributors' : 'Distance typed in, so no map'}

@@ -3,43 +3,53 @@ import { BodyText } from '@/components/ui/BodyText';
 import type { Trip } from '@/lib/api/generated';
 import { createStyles } from '@/lib/theme/createStyles';
 import { spacing } from '@/lib/theme/tokens';
+import type { TripFormat } from '@/lib/trips/costLines';
+import { listRoutePoints } from '@/lib/trips/routePoints';
+import { STOP_MARKER_SIZE, StopMarker } from './StopMarker';
 
-const MARKER_SIZE = 12;
-const MARKER_OFFSET = 5;
+const END_MARKER_SIZE = 12;
 
-export function StopTimeline({ trip }: { trip: Trip }) {
+export function StopTimeline({ trip, format }: { trip: Trip; format: TripFormat }) {
   const styles = useStyles();
-  const origin = trip.originLabel || 'Start';
-  const destination = trip.destLabel || 'Finish';
+  const points = listRoutePoints(trip, format);
+  const lastIndex = points.length - 1;
+  const spokenPoints = points.map(({ label, detail }) => (detail ? `${label} (${detail})` : label));
+
+  function renderMarker(index: number) {
+    if (index === 0) return <View style={[styles.endMarker, styles.originMarker]} />;
+    if (index === lastIndex) return <View style={[styles.endMarker, styles.destinationMarker]} />;
+    return <StopMarker stopNumber={index} />;
+  }
 
   return (
-    <View accessible aria-label={`From ${origin} to ${destination}`}>
-      <View style={styles.stop}>
-        <View style={styles.track}>
-          <View style={[styles.marker, styles.originMarker]} />
-          <View style={styles.connector} />
+    <View accessible aria-label={`From ${spokenPoints.join(' to ')}`}>
+      {points.map(({ label, detail }, index) => (
+        <View key={index} style={styles.point}>
+          <View style={styles.track}>
+            {renderMarker(index)}
+            {index < lastIndex && <View style={styles.connector} />}
+          </View>
+          <View style={[styles.text, index < lastIndex && styles.spacedText]}>
+            <BodyText bold>{label}</BodyText>
+            {detail !== '' && (
+              <BodyText size={13} tone="muted">
+                {detail}
+              </BodyText>
+            )}
+          </View>
         </View>
-        <BodyText bold style={[styles.label, styles.originLabel]}>
-          {origin}
-        </BodyText>
-      </View>
-      <View style={styles.stop}>
-        <View style={[styles.marker, styles.destinationMarker]} />
-        <BodyText bold style={styles.label}>
-          {destination}
-        </BodyText>
-      </View>
+      ))}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  stop: { flexDirection: 'row', gap: spacing.md },
-  track: { alignItems: 'center', gap: MARKER_OFFSET },
-  marker: { width: MARKER_SIZE, height: MARKER_SIZE, marginTop: MARKER_OFFSET },
+  point: { flexDirection: 'row', gap: spacing.sm },
+  track: { width: STOP_MARKER_SIZE, alignItems: 'center' },
+  endMarker: { width: END_MARKER_SIZE, height: END_MARKER_SIZE, marginTop: 5 },
   originMarker: { borderWidth: 3, borderColor: colors.secondary },
   destinationMarker: { backgroundColor: colors.primary },
-  connector: { flex: 1, width: 2, backgroundColor: colors.inputBorder },
-  label: { flex: 1 },
-  originLabel: { paddingBottom: spacing.md },
+  connector: { flex: 1, width: 2, marginVertical: spacing.xs, backgroundColor: colors.inputBorder },
+  text: { flex: 1 },
+  spacedText: { paddingBottom: spacing.md },
 }));

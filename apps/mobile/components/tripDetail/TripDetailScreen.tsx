@@ -1,3 +1,4 @@
+import { listParticipantIds } from '@pitsplit/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
@@ -13,14 +14,17 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
 import type { Trip } from '@/lib/api/generated';
+import { useGroup } from '@/lib/queries/groups';
 import { useTrip } from '@/lib/queries/tripDetail';
 import { useAccount } from '@/lib/session/AccountContext';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { describeTripPrice } from '@/lib/trips/costLines';
+import { describeVehicleOwner } from '@/lib/trips/describeTrip';
 import { useTripFormat } from '@/lib/trips/useTripFormat';
 import { useTripLabeler } from '@/lib/users/useTripLabeler';
 import { describeVehicle } from '@/lib/vehicles/labels';
 import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
+import { DeclineTripButton } from './DeclineTripButton';
 import { DeleteTripButton } from './DeleteTripButton';
 import { RevisionList } from './RevisionList';
 import { TripStatusNotice } from './TripStatusNotice';
@@ -33,7 +37,12 @@ function TripDetail({ trip }: { trip: Projected<Trip> }) {
   const format = useTripFormat(trip.currency);
   const labeledTrip = useTripLabeler()(trip);
   const { vehicleSnapshot } = trip;
-  const canChange = trip.creatorId === userId && trip.status === 'active';
+  const { group } = useGroup(trip.groupId);
+  const isCreator = trip.creatorId === userId;
+  // A former member of the trip's group can only read it.
+  const isWritable = trip.status === 'active' && (trip.groupId === null || group !== undefined);
+  const canChange = isWritable && isCreator;
+  const canDecline = isWritable && !isCreator && listParticipantIds(trip).includes(userId);
 
   return (
     <Screen
@@ -56,6 +65,17 @@ function TripDetail({ trip }: { trip: Projected<Trip> }) {
       <FailedWriteNotice entityId={trip.id} />
       <TripStatusNotice trip={labeledTrip} viewerId={userId} />
       <TripSummaryCard trip={labeledTrip} format={format} />
+      {group && (
+        <ListGroup>
+          <ListRow
+            chevron
+            icon="account-group-outline"
+            title={group.name}
+            subtitle="Group"
+            onPress={() => router.navigate(`/groups/${group.id}`)}
+          />
+        </ListGroup>
+      )}
       <RevisionList trip={labeledTrip} format={format} />
       <Section title="Crew">
         <ParticipantList
@@ -63,13 +83,14 @@ function TripDetail({ trip }: { trip: Projected<Trip> }) {
           figure="share"
           onSelectUser={(id) => router.push(`/users/${id}`)}
         />
+        {canDecline && <DeclineTripButton trip={trip} />}
       </Section>
       <Section title="How it adds up">
         <Card>
           <CostBreakdown trip={trip} />
         </Card>
       </Section>
-      <Section title="Ride">
+      <Section title="Car">
         <ListGroup>
           <ListRow
             leading={
@@ -79,10 +100,12 @@ function TripDetail({ trip }: { trip: Projected<Trip> }) {
                 color={VEHICLE_COLORS[vehicleSnapshot.fuelType]}
               />
             }
-            title={vehicleSnapshot.nickname || 'Retired ride'}
-            subtitle={describeVehicle(vehicleSnapshot)}
+            title={vehicleSnapshot.nickname || 'Retired car'}
+            subtitle={`${describeVehicleOwner(labeledTrip, userId, group)}\n${describeVehicle(vehicleSnapshot)}`}
           />
-          <ValueRow label="Price" value={describeTripPrice(trip, format.showCode)} />
+          {trip.price !== null && (
+            <ValueRow label="Price" value={describeTripPrice(trip, format.showCode)} />
+          )}
         </ListGroup>
       </Section>
     </Screen>

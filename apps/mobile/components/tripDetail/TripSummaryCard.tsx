@@ -1,4 +1,4 @@
-import { formatDistance, formatMoney } from '@pitsplit/shared';
+import { formatDistance } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { TripTags } from '@/components/trips/TripTags';
 import { BodyText } from '@/components/ui/BodyText';
@@ -7,12 +7,15 @@ import { Divider } from '@/components/ui/Divider';
 import { PixelNumber } from '@/components/ui/PixelNumber';
 import type { Trip } from '@/lib/api/generated';
 import { formatDayAndTime, parseTripAt } from '@/lib/dates';
+import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { useGroup } from '@/lib/queries/groups';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
 import { isTripCounted } from '@/lib/trips/balanceEffects';
-import type { TripFormat } from '@/lib/trips/costLines';
+import { isFuelCountedByReceipts, type TripFormat } from '@/lib/trips/costLines';
 import { getParticipantName } from '@/lib/trips/describeTrip';
+import { useTripTitler } from '@/lib/trips/useTripTitler';
 import { RoutePreview } from './RoutePreview';
 import { StopTimeline } from './StopTimeline';
 
@@ -24,6 +27,17 @@ interface TripSummaryCardProps {
 export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
   const { viewerId, distanceUnit } = format;
   const isCounted = isTripCounted(trip);
+  const title = useTripTitler()(trip);
+  const formatAmount = useMoneyFormatter();
+  const { group } = useGroup(trip.groupId);
+  const hasPlaces = trip.originLabel !== '' || trip.destLabel !== '' || trip.stops.length > 0;
+
+  function describeTotal(): string {
+    if (group && trip.convertedTotalCents !== null) {
+      return `Counted as ${formatAmount(trip.convertedTotalCents, group.currency)}`;
+    }
+    return isFuelCountedByReceipts(trip) ? 'Cost without fuel' : 'Total cost';
+  }
 
   function renderFigure(value: string, caption: string, tone: Tone, align: 'left' | 'right') {
     return (
@@ -40,7 +54,7 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
 
   return (
     <Card flush glow={isCounted}>
-      <RoutePreview polyline={trip.polyline} />
+      <RoutePreview polyline={trip.polyline} stops={trip.stops} />
       <View style={styles.body}>
         <View style={styles.heading}>
           <BodyText size={13} tone="muted">
@@ -49,7 +63,12 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
           </BodyText>
           <TripTags trip={trip} />
         </View>
-        <StopTimeline trip={trip} />
+        {hasPlaces ? (
+          <StopTimeline trip={trip} format={format} />
+        ) : (
+          <BodyText bold>{title}</BodyText>
+        )}
+        {trip.note !== null && trip.note !== title && <BodyText>{trip.note}</BodyText>}
         <Divider />
         <View style={styles.figures}>
           {renderFigure(
@@ -59,8 +78,8 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
             'left',
           )}
           {renderFigure(
-            formatMoney(trip.totalCost, trip.currency, format),
-            'Total cost',
+            formatAmount(trip.totalCost, trip.currency),
+            describeTotal(),
             'highlight',
             'right',
           )}

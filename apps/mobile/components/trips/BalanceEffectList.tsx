@@ -1,15 +1,9 @@
-import { BodyText } from '@/components/ui/BodyText';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
-import { Tag } from '@/components/ui/Tag';
+import { Section } from '@/components/ui/Section';
 import type { Trip } from '@/lib/api/generated';
 import { useLedger } from '@/lib/queries/ledger';
-import { describeBalanceDirection, getBalanceCents } from '@/lib/ledger/balances';
-import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
-import { useAccount } from '@/lib/session/AccountContext';
-import { listBalanceEffects, type BalanceEffect } from '@/lib/trips/balanceEffects';
-import { useTripLabeler } from '@/lib/users/useTripLabeler';
-import { UserAvatar } from './UserAvatar';
+import { listCountedGroupAmounts } from '@/lib/trips/balanceEffects';
+import { GroupEffectList } from './GroupEffectList';
+import { PairEffectList } from './PairEffectList';
 
 interface BalanceEffectListProps {
   before: Trip;
@@ -17,57 +11,24 @@ interface BalanceEffectListProps {
   after: Trip | null;
 }
 
-/** How an edit or a deletion would move each balance. */
+/** How an edit, a deletion or a decline would move each balance, between pairs and in groups. */
 export function BalanceEffectList({ before, after }: BalanceEffectListProps) {
-  const { userId } = useAccount();
   const { ledger } = useLedger();
-  const formatAmount = useMoneyFormatter();
-  const labelTrip = useTripLabeler();
-  const effects = listBalanceEffects(labelTrip(before), after && labelTrip(after), userId);
+  const groupIds = (after ? [before, after] : [before]).map(({ groupId }) => groupId);
+  const groups = ledger?.groups.filter(({ id }) => groupIds.includes(id)) ?? [];
 
-  function describeViewerEffect({ other, currency, changeCents }: BalanceEffect) {
-    const entry = ledger?.entries.find(({ user }) => user.id === other.userId);
-    const currentCents = getBalanceCents(entry, currency);
-    const nextCents = currentCents + changeCents;
-    const describeBalance = (cents: number) =>
-      cents === 0
-        ? describeBalanceDirection(cents)
-        : `${describeBalanceDirection(cents)} ${formatAmount(Math.abs(cents), currency)}`;
-    return {
-      title: other.displayName,
-      subtitle: `Now: ${describeBalance(currentCents)}\nAfter: ${describeBalance(nextCents)}`,
-      tag: currentCents * nextCents < 0 ? <Tag label="REVERSES" /> : undefined,
-    };
-  }
-
-  // The viewer cannot read the balance between two other users, so only its change is shown.
-  function describeOtherEffect({ user, other, currency, changeCents }: BalanceEffect) {
-    const amount = formatAmount(Math.abs(changeCents), currency);
-    const beneficiary = changeCents > 0 ? user : other;
-    return {
-      title: `${other.displayName} and ${user.displayName}`,
-      subtitle: `Moves ${amount} in ${beneficiary.displayName}’s favour`,
-    };
-  }
-
-  if (effects.length === 0) {
-    return (
-      <BodyText tone="muted" align="center">
-        No balance changes.
-      </BodyText>
-    );
-  }
   return (
-    <ListGroup>
-      {effects.map((effect) => (
-        <ListRow
-          key={`${effect.user.userId}/${effect.other.userId}/${effect.currency}`}
-          leading={<UserAvatar userId={effect.other.userId} kind={effect.other.kind} />}
-          {...(ledger && effect.user.userId === userId
-            ? describeViewerEffect(effect)
-            : describeOtherEffect(effect))}
-        />
+    <>
+      {groupIds.includes(null) && <PairEffectList before={before} after={after} />}
+      {groups.map((group) => (
+        <Section key={group.id} title={`In ${group.name}`}>
+          <GroupEffectList
+            group={group}
+            before={listCountedGroupAmounts(before, group.id)}
+            after={listCountedGroupAmounts(after, group.id)}
+          />
+        </Section>
       ))}
-    </ListGroup>
+    </>
   );
 }

@@ -1,39 +1,65 @@
-import { formatMoney } from '@pitsplit/shared';
+import { EXCHANGE_RATE_DECIMALS, formatNumber, type CurrencyCode } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Divider } from '@/components/ui/Divider';
 import type { Trip } from '@/lib/api/generated';
+import { inferRate } from '@/lib/conversion/exchangeRate';
+import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { useGroup } from '@/lib/queries/groups';
 import { spacing } from '@/lib/theme/tokens';
-import { describeSplit, listCostLines, type CostLine } from '@/lib/trips/costLines';
+import { listCostLines, type CostLine } from '@/lib/trips/costLines';
+import { listSplitLines } from '@/lib/trips/splitLines';
 import { useTripFormat } from '@/lib/trips/useTripFormat';
 import { useTripLabeler } from '@/lib/users/useTripLabeler';
+
+function CostItem({ label, details, amount }: Omit<CostLine, 'amountCents'> & { amount: string }) {
+  return (
+    <View accessible>
+      <View style={styles.heading}>
+        <BodyText bold>{label}</BodyText>
+        <BodyText bold>{amount}</BodyText>
+      </View>
+      {details.map((detail, index) => (
+        <BodyText key={index} size={13} tone="muted">
+          {detail}
+        </BodyText>
+      ))}
+    </View>
+  );
+}
+
+function describeRate(trip: Trip, convertedTotalCents: number, groupCurrency: CurrencyCode) {
+  const { currency, totalCost: totalCents } = trip;
+  const rate = inferRate({ totalCents, convertedTotalCents }, { currency, groupCurrency });
+  return `1 ${currency} = ${formatNumber(rate, EXCHANGE_RATE_DECIMALS)} ${groupCurrency}`;
+}
 
 /** The itemised arithmetic of a trip's cost, for use inside a card. */
 export function CostBreakdown({ trip }: { trip: Trip }) {
   const format = useTripFormat(trip.currency);
-  const labelTrip = useTripLabeler();
-
-  function renderLine({ label, details, amountCents }: CostLine, index = -1) {
-    return (
-      <View key={index} accessible>
-        <View style={styles.heading}>
-          <BodyText bold>{label}</BodyText>
-          <BodyText bold>{formatMoney(amountCents, trip.currency, format)}</BodyText>
-        </View>
-        {details.map((detail) => (
-          <BodyText key={detail} size={13} tone="muted">
-            {detail}
-          </BodyText>
-        ))}
-      </View>
-    );
-  }
+  const formatAmount = useMoneyFormatter();
+  const labeledTrip = useTripLabeler()(trip);
+  const { group } = useGroup(trip.groupId);
+  const { currency, totalCost, convertedTotalCents } = trip;
 
   return (
     <View style={styles.lines}>
-      {listCostLines(labelTrip(trip), format).map(renderLine)}
+      {listCostLines(labeledTrip, format).map(({ amountCents, ...line }, index) => (
+        <CostItem key={index} {...line} amount={formatAmount(amountCents, currency)} />
+      ))}
       <Divider />
-      {renderLine({ label: 'Total', details: [describeSplit(trip)], amountCents: trip.totalCost })}
+      <CostItem
+        label="Total"
+        details={listSplitLines(labeledTrip, format)}
+        amount={formatAmount(totalCost, currency)}
+      />
+      {group && convertedTotalCents !== null && totalCost > 0 && (
+        <CostItem
+          label={`In ${group.currency}`}
+          details={[describeRate(trip, convertedTotalCents, group.currency)]}
+          amount={formatAmount(convertedTotalCents, group.currency)}
+        />
+      )}
     </View>
   );
 }

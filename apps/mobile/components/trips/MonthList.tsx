@@ -1,74 +1,15 @@
 import type { Dayjs } from 'dayjs';
-import { useMemo, type ReactNode } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
-import { ListGroupItem } from '@/components/ui/ListGroupItem';
-import { SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { useRefreshControl } from '@/components/ui/useRefreshControl';
-import type { Pagination } from '@/lib/queries/pagination';
+import { useMemo } from 'react';
 import { groupByMonth } from '@/lib/ledger/groupByMonth';
-import { useAccount } from '@/lib/session/AccountContext';
-import { spacing } from '@/lib/theme/tokens';
-import { NextPageStatus } from './NextPageStatus';
+import { SectionedList, type SectionedListProps } from './SectionedList';
 
-const INITIAL_ROW_COUNT = 14;
-/** In screen heights, the visible one included. */
-const RENDER_WINDOW_SIZE = 7;
-
-interface MonthListProps<Item> {
+interface MonthListProps<Item> extends Omit<SectionedListProps<Item>, 'sections' | 'testID'> {
   items: readonly Item[];
-  getKey: (item: Item) => string;
   getDate: (item: Item) => Dayjs;
-  renderRow: (item: Item) => ReactNode;
-  pagination: Pagination;
-  header: ReactNode;
-  /** A loading, empty or error state, shown below any rows. */
-  status: ReactNode;
 }
 
-/** A virtualised list, grouped by month, that loads its next page near the end. */
-export function MonthList<Item>(props: MonthListProps<Item>) {
-  const { items, getKey, getDate, renderRow, pagination, header, status } = props;
-  const refreshControl = useRefreshControl(useAccount().engine.requestSync);
+/** A `SectionedList` with a section for each month. */
+export function MonthList<Item>({ items, getDate, ...listProps }: MonthListProps<Item>) {
   const sections = useMemo(() => groupByMonth(items, getDate), [items, getDate]);
-
-  return (
-    <SectionList
-      testID="month-list"
-      sections={sections}
-      keyExtractor={getKey}
-      renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <Section title={section.title} />
-        </View>
-      )}
-      renderItem={({ item, index, section }) => (
-        <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-          {renderRow(item)}
-        </ListGroupItem>
-      )}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {status}
-          <NextPageStatus pagination={pagination} />
-        </View>
-      }
-      onEndReached={pagination.isNextPageError ? undefined : pagination.loadNextPage}
-      onEndReachedThreshold={1}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
-      stickySectionHeadersEnabled={false}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
-    />
-  );
+  return <SectionedList {...listProps} sections={sections} testID="month-list" />;
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.lg },
-  sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  footer: { gap: spacing.lg, paddingTop: spacing.lg },
-});

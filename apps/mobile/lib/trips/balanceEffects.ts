@@ -1,4 +1,13 @@
-import { calculateDebts, getNetCents, type CurrencyCode, type Debt } from '@pitsplit/shared';
+import {
+  getNetCents,
+  getUserAmounts,
+  listGroupTripAmounts,
+  listTripAmounts,
+  listTripDebts,
+  type CurrencyCode,
+  type Debt,
+  type ParticipantAmounts,
+} from '@pitsplit/shared';
 import type { Trip, TripParticipant } from '@/lib/api/generated';
 import { sortViewerFirst } from './describeTrip';
 
@@ -19,14 +28,27 @@ export function isTripCounted(trip: CountableTrip): boolean {
 
 function listCountedDebts(trip: CountableTrip | null, currency: CurrencyCode): Debt[] {
   const isCounted = trip !== null && trip.currency === currency && isTripCounted(trip);
-  return isCounted ? calculateDebts(trip.participants) : [];
+  return isCounted ? listTripDebts(trip) : [];
 }
 
 /** What a trip's figures owe the viewer: from `otherUserId` if given, otherwise from everyone. */
 export function getTripNetCents(trip: Trip, viewerId: string, otherUserId?: string): number {
-  if (otherUserId) return getNetCents(calculateDebts(trip.participants), viewerId, otherUserId);
-  const viewer = trip.participants.find(({ userId }) => userId === viewerId);
-  return viewer ? viewer.paidCents - viewer.shareCents : 0;
+  if (otherUserId) return getNetCents(listTripDebts(trip), viewerId, otherUserId);
+  return getAmountsNetCents(listTripAmounts(trip), viewerId);
+}
+
+/** What `amounts` add to the user's net. */
+export function getAmountsNetCents(amounts: readonly ParticipantAmounts[], userId: string): number {
+  const { paidCents, shareCents } = getUserAmounts(amounts, userId);
+  return paidCents - shareCents;
+}
+
+/** What the trip adds to the nets of `groupId`: nothing unless it is counted there. */
+export function listCountedGroupAmounts(
+  trip: CountableTrip | null,
+  groupId: string,
+): ParticipantAmounts[] {
+  return trip?.groupId === groupId && isTripCounted(trip) ? listGroupTripAmounts(trip) : [];
 }
 
 /**

@@ -32,8 +32,9 @@ export interface CostLine {
   amountCents: number;
 }
 
-/** $1.50 per litre */
+/** "$1.50 per litre", or an empty text for a trip without a price. */
 export function describeTripPrice(trip: Trip, showCode: boolean): string {
+  if (trip.price === null) return '';
   const priceUnit = getPriceUnit(trip.vehicleSnapshot.efficiencyUnit);
   return `${formatPrice(trip.price, trip.currency, { showCode })} ${PRICE_UNIT_LABELS[priceUnit]}`;
 }
@@ -52,14 +53,24 @@ function describeFuelCalculation(trip: Trip, { distanceUnit, showCode }: TripFor
   ];
 }
 
-/** The items that add up to a trip's `totalCost`. */
-export function listCostLines(trip: Trip, format: TripFormat): CostLine[] {
+/** True for a trip in a group that counts fuel from its fill-ups. */
+export function isFuelCountedByReceipts({ price, fuelCostOverrideCents }: Trip): boolean {
+  return price === null && fuelCostOverrideCents === null;
+}
+
+function describeFuel(trip: Trip, format: TripFormat): string[] {
+  if (isFuelCountedByReceipts(trip)) return ['Counted from the group’s fill-ups, not here'];
   const calculation =
     trip.fuelCostOverrideCents === null ? describeFuelCalculation(trip, format) : ['Receipt total'];
+  return [...calculation, `Paid by ${listFuelPayerNames(trip, format.viewerId)}`];
+}
+
+/** The items that add up to a trip's `totalCost`. */
+export function listCostLines(trip: Trip, format: TripFormat): CostLine[] {
   return [
     {
       label: trip.vehicleSnapshot.fuelType === 'electric' ? 'Charging' : 'Fuel',
-      details: [...calculation, `Paid by ${listFuelPayerNames(trip, format.viewerId)}`],
+      details: describeFuel(trip, format),
       amountCents: trip.fuelCostCents,
     },
     ...trip.extraCosts.map(({ kind, amountCents, payerId }) => ({
@@ -68,15 +79,4 @@ export function listCostLines(trip: Trip, format: TripFormat): CostLine[] {
       amountCents,
     })),
   ];
-}
-
-/** How the total becomes shares. */
-export function describeSplit({ participants }: Trip): string {
-  const oneWayCount = participants.filter(({ isOneWay }) => isOneWay).length;
-  const fullCount = participants.length - oneWayCount;
-  if (oneWayCount > 0 && fullCount > 0) {
-    return `Split into ${fullCount} full and ${oneWayCount} half ${oneWayCount === 1 ? 'share' : 'shares'}: one way pays half`;
-  }
-  const isExact = new Set(participants.map(({ shareCents }) => shareCents)).size === 1;
-  return `Split ${participants.length} ways${isExact ? '' : ', rounded so the shares add up'}`;
 }

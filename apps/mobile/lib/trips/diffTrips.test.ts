@@ -1,9 +1,17 @@
-import { ACE, BEA, buildParticipant, buildStoredTrip, CAL } from '@/test/fixtures';
+import {
+  ACE,
+  BEA,
+  buildGroup,
+  buildParticipant,
+  buildStoredTrip,
+  CAL,
+  GROUP_ID,
+} from '@/test/fixtures';
 import { diffTrips } from './diffTrips';
 
 function listChanges(overrides) {
   const format = { viewerId: BEA.id, distanceUnit: 'km', showCode: false };
-  return diffTrips(buildStoredTrip(), buildStoredTrip(overrides), format).map(
+  return diffTrips(buildStoredTrip(), buildStoredTrip(overrides), format, [buildGroup()]).map(
     ({ label, before, after }) => `${label}: ${before} > ${after}`.replace(/\s/g, ' '),
   );
 }
@@ -32,6 +40,25 @@ describe('diffTrips', () => {
   it('lists an added extra cost with its payer', () => {
     const extraCosts = [{ kind: 'toll', amountCents: 400, payerId: ACE.id }];
     expect(listChanges({ extraCosts })).toContain('Extra costs: none > Toll $4.00 by Ace');
+  });
+
+  const withRider = (options) => ({
+    participants: [buildParticipant(ACE, { isDriver: true }), buildParticipant(BEA, options)],
+  });
+
+  it.each([
+    ['Group: none > Alps', { groupId: GROUP_ID }],
+    ['Stops: none > Schaan', { stops: [{ label: 'Schaan, Liechtenstein', lat: 47, lng: 9 }] }],
+    ['Note: none > Ski day', { note: 'Ski day' }],
+    ['Whose car: Ace’s car > Cal’s car', { groupId: GROUP_ID, vehicleOwnerId: CAL.id }],
+    ['Part of the way: none > you 40 km', withRider({ riddenKm: 40 })],
+    ['Shares: none > you × 2', withRider({ shareCount: 2 })],
+    [
+      'In the group’s currency: none > USD 13.00',
+      { groupId: GROUP_ID, currency: 'CHF', convertedTotalCents: 1300 },
+    ],
+  ])('lists "%s"', (expected, overrides) => {
+    expect(listChanges(overrides)).toContain(expected);
   });
 
   it('lists an added participant', () => {

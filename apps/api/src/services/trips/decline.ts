@@ -1,8 +1,9 @@
 import { hasDeclined, updateDeclinedUserIds } from '@pitsplit/shared';
 import { assertDeclinable, presentTrip } from '@pitsplit/shared/server';
 import type { Database, Queryable } from '../../db/client';
+import type { TripVersion } from '../../db/schema';
 import type { Trip } from '../../schemas/trips';
-import { runWrite, type Writer } from '../writes';
+import { runWrite, type Write, type Writer } from '../writes';
 import { assertGroupAccess, listLockedIds } from './checks';
 import { applyTripEffects } from './effects';
 import { getVisibleTrip } from './read';
@@ -10,9 +11,25 @@ import { toTrip } from './select';
 import { saveVersion } from './version';
 
 /**
- * Declines the trip for the writer, or takes their decline back. It is not an edit: it leaves
+ * Stores the writer's decline of `before`, or takes it back. It is not an edit: it leaves
  * `updatedAt`, so it never makes the creator's queued edit stale.
  */
+export async function applyDecline(
+  write: Write,
+  before: TripVersion,
+  isDeclined: boolean,
+): Promise<TripVersion> {
+  const declinedUserIds = updateDeclinedUserIds(before.declinedUserIds, write.userId, isDeclined);
+  const after = { ...before, declinedUserIds };
+  await saveVersion(write, after);
+  await applyTripEffects(write, {
+    action: isDeclined ? 'declined' : 'undeclined',
+    before,
+    after,
+  });
+  return after;
+}
+
 export function setTripDeclined(
   db: Database,
   writer: Writer,
@@ -36,14 +53,7 @@ export function setTripDeclined(
     }
     assertGroupAccess(trip);
 
-    const declinedUserIds = updateDeclinedUserIds(before.declinedUserIds, userId, isDeclined);
-    const after = { ...before, declinedUserIds };
-    await saveVersion(write, after);
-    await applyTripEffects(write, {
-      action: isDeclined ? 'declined' : 'undeclined',
-      before,
-      after,
-    });
+    const after = await applyDecline(write, before, isDeclined);
     return presentTrip(after, userId, write.lockedUsers, await write.getChangeSequence());
   });
 }

@@ -1,4 +1,4 @@
-import { hasDeclined, listParticipantIds, normalizeSearchText } from '@pitsplit/shared';
+import { getTripSearchText, hasDeclined, listParticipantIds } from '@pitsplit/shared';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { tripParticipants, type TripVersion } from '../../db/schema';
 import { defineInsert, getExcluded, mapColumns } from '../queries/batch';
@@ -16,17 +16,12 @@ const upsertParticipants = defineInsert(
   (db, rows) => db.insert(tripParticipants).values(rows).onConflictDoUpdate(getReplacement()),
 );
 
-function getSearchText({ originLabel, stops, destLabel, note }: TripVersion): string {
-  const texts = [originLabel, ...stops.map(({ label }) => label), destLabel];
-  return normalizeSearchText([...texts, ...(note === null ? [] : [note])].join('\n'));
-}
-
 function toParticipantRows(version: TripVersion, changeSequence: number) {
   const isCounted = (userId: string) =>
     version.status === 'active' && !hasDeclined(version, userId);
   const tripInstant = new Date(version.tripAt);
   const changedAt = version.changedAt === null ? null : new Date(version.changedAt);
-  const searchText = getSearchText(version);
+  const searchText = getTripSearchText(version);
   return version.participants.map((participant) => ({
     ...participant,
     tripId: version.id,

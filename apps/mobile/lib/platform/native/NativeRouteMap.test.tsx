@@ -6,6 +6,7 @@ import { NativeRouteMap } from './NativeRouteMap';
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',
+  Marker: 'Marker',
   Polyline: 'Polyline',
 }));
 
@@ -18,7 +19,12 @@ function renderMap() {
   const animateToRegion = jest.fn();
   const { primary, surface } = defaultTheme.colors;
   render(
-    <NativeRouteMap coordinates={COORDINATES} strokeColor={primary} backgroundColor={surface} />,
+    <NativeRouteMap
+      coordinates={COORDINATES}
+      stops={[{ lat: 47.15, lng: 9.55 }]}
+      strokeColor={primary}
+      backgroundColor={surface}
+    />,
     {
       createNodeMock: () => ({ animateToRegion }),
     },
@@ -43,6 +49,14 @@ test('draws the route as a polyline', () => {
     { latitude: 47.1, longitude: 9.5 },
     { latitude: 47.2, longitude: 9.6 },
   ]);
+});
+
+test('marks each stop', () => {
+  renderMap();
+  expect(screen.root.findByType('Marker').props.coordinate).toEqual({
+    latitude: 47.15,
+    longitude: 9.55,
+  });
 });
 
 test('disables every gesture', () => {

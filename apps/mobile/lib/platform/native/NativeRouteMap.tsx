@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Polyline } from 'react-native-maps';
+import MapView, { Marker, Polyline } from 'react-native-maps';
 import type { RouteMapProps } from '../adapters';
 import { getBoundingRegion } from './mapRegion';
 
@@ -19,7 +19,12 @@ function createMapStyle(backgroundColor: string) {
   ];
 }
 
-export function NativeRouteMap({ coordinates, strokeColor, backgroundColor }: RouteMapProps) {
+export function NativeRouteMap({
+  coordinates,
+  stops,
+  strokeColor,
+  backgroundColor,
+}: RouteMapProps) {
   const mapRef = useRef<MapView>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const [hasLayout, setHasLayout] = useState(false);
@@ -50,6 +55,9 @@ export function NativeRouteMap({ coordinates, strokeColor, backgroundColor }: Ro
         strokeColor={strokeColor}
         strokeWidth={STROKE_WIDTH}
       />
+      {stops.map(({ lat, lng }, index) => (
+        <Marker key={index} coordinate={{ latitude: lat, longitude: lng }} pinColor={strokeColor} />
+      ))}
     </MapView>
   );
 }
