@@ -1,4 +1,4 @@
-import type { ReferenceDebt } from './referenceSplit';
+import { GROUP_CURRENCY, type ReferenceDebt } from './referenceSplit';
 
 /** Non-zero amounts that are owed to one user or group, keyed as "<debtor's id> <currency>". */
 type OwedAmounts = Readonly<Record<string, number>>;
@@ -15,7 +15,9 @@ export function addDebts(sheet: BalanceSheet, debts: ReferenceDebt[], sign: 1 | 
   }
   for (const { debtorId, creditorId, currency, amountCents } of debts) {
     if (debtorId === creditorId) continue;
-    addAmount(creditorId, `${debtorId} ${currency}`, sign * amountCents);
+    // A user sees their net in a group only as its member, so it is kept on the group's side alone.
+    if (currency !== GROUP_CURRENCY)
+      addAmount(creditorId, `${debtorId} ${currency}`, sign * amountCents);
     addAmount(debtorId, `${creditorId} ${currency}`, -sign * amountCents);
   }
   return result;

@@ -23,6 +23,7 @@ import { projectRoutes } from '@/lib/sync/resources/routes';
 import { projectVehicles } from '@/lib/sync/resources/vehicles';
 import { SNAPSHOT_TAG_PREFIX } from './apiLink';
 import type { ShownBalances } from './balances';
+import { GROUP_CURRENCY } from './referenceSplit';
 
 export function listShownWrites(account: Account) {
   return trackWrites(account.queue.store.getState().writes);
@@ -77,7 +78,7 @@ export function toBalances({ entries, groups }: LedgerFigures, userId: string): 
   const groupRows = groups.flatMap(({ id, members }) =>
     members
       .filter(({ netCents }) => netCents !== 0)
-      .map(({ user, netCents }) => [`${id} ${user.id} net`, -netCents] as const),
+      .map(({ user, netCents }) => [`${id} ${user.id} ${GROUP_CURRENCY}`, -netCents] as const),
   );
   const ownRows = entries.flatMap((entry) => listRows(userId, entry));
   return Object.fromEntries([...ownRows, ...guestRows, ...groupRows]);

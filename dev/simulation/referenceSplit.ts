@@ -112,8 +112,10 @@ function calculatePositions(trip: TripDraft) {
 }
 
 /** A group has one currency, so its debts need not name it. */
+export const GROUP_CURRENCY = 'net';
+
 export function buildGroupDebt(groupId: string, userId: string, netCents: number): ReferenceDebt {
-  return { debtorId: groupId, creditorId: userId, currency: 'net', amountCents: netCents };
+  return { debtorId: groupId, creditorId: userId, currency: GROUP_CURRENCY, amountCents: netCents };
 }
 
 export function calculateTripDebts(trip: TripDraft): ReferenceDebt[] {

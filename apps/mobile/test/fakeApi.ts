@@ -19,7 +19,6 @@ function buildDefaultReplies() {
     'GET /vehicles': { vehicles: [] },
     'GET /routes': { routes: [] },
     'GET /trips': { trips: [], nextCursor: null },
-    'GET /trip-changes': { trips: [] },
     'GET /notifications': { items: [], unreadCount: 0, readId: 0, nextCursor: null },
     'GET /blocks': { users: [] },
     'GET /badges': { badges: buildBadges() },

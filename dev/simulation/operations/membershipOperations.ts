@@ -6,6 +6,7 @@ import * as api from '@/lib/api/generated';
 import type { Account } from '@/lib/session/account';
 import { getOwedCents } from '../balances';
 import { listShownGroups } from '../phoneViews';
+import { GROUP_CURRENCY } from '../referenceSplit';
 import { continueOnPhone, type Operation, type OperationContext } from './context';
 import { listMembers, pickGroup } from './drafts';
 import { payInGroup } from './groupOperations';
@@ -42,18 +43,14 @@ async function requestLeave({ account, model, runReport }: OperationContext, gro
   // The last account to leave would erase the group.
   if (!model.isMember(groupId, userId) || otherMemberIds.length === 0) return;
 
-  const netCents = getOwedCents(model.current.sheet, {
-    debtorId: groupId,
-    creditorId: userId,
-    currency: 'net',
-  });
+  const debt = { debtorId: userId, creditorId: groupId, currency: GROUP_CURRENCY };
   const outcome = await api
     .removeGroupMember({ client: createClient(account), path: { id: groupId, userId } })
     .then(
       () => 'left',
       (error: unknown) => parseApiError(error)?.code ?? String(error),
     );
-  const expectedOutcome = netCents === 0 ? 'left' : 'open_balance';
+  const expectedOutcome = getOwedCents(model.current.sheet, debt) === 0 ? 'left' : 'open_balance';
   runReport.compareValues(`Leaving group ${groupId}`, { outcome }, { outcome: expectedOutcome });
   runReport.incrementCount(`online.leave.${outcome}`);
   if (outcome === 'left') model.applyMembership(groupId, userId, false);

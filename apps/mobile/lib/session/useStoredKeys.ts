@@ -2,7 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { getAccountKeyPrefix } from '@/lib/sync/keyValueStorage';
 import { useAccount } from './AccountContext';
 
-/** Well above the number of badges, and of trip changes that the server lists. */
+/** Well above the number of badges. */
 const MAX_KEY_COUNT = 50;
 const KEY_SEPARATOR = ',';
 

@@ -20,7 +20,6 @@ export const LIST_QUERIES: QueryName[] = [
   'trips',
   'filteredTrips',
   'trip',
-  'tripChanges',
   'tripRevisions',
   'activity',
   'groupEntries',
@@ -117,8 +116,6 @@ function updateQueries<Data>(
 function listDerivedQueries({ trips, expenses }: RecordSet, userId: string): QueryName[] {
   const names: QueryName[] = trips.length > 0 ? ['filteredTrips', 'contacts'] : [];
   if (trips.some((trip) => trip.creatorId === userId)) names.push('vehicles', 'routes');
-  if (trips.some((trip) => trip.creatorId !== userId && trip.changedAt !== null))
-    names.push('tripChanges');
   const isEditedInGroup = [...trips, ...expenses].some((item) => item.groupId && item.changedAt);
   if (isEditedInGroup) names.push('groupDefaults');
   return names;

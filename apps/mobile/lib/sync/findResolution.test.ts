@@ -127,7 +127,7 @@ test('offers no fix for an edit of a deleted trip', () => {
 
 test('offers only discarding for an edit of a vehicle that another phone deleted', () => {
   expect(findWriteResolution('vehicle.update', 'not_found', buildVehicle())).toEqual({
-    reason: 'This ride was deleted on another phone.',
+    reason: 'This car was deleted on another phone.',
     fixes: [],
     canRetry: false,
   });

@@ -8,7 +8,6 @@ import { FIRST_PAGE_SIZE, RESTART_CURSOR } from './queries';
 import { matchQueries } from './queryKeys';
 import {
   badgeSchema,
-  changedTripSchema,
   omitDefaults,
   profileSchema,
   supportSchema,
@@ -46,7 +45,6 @@ const STORED_QUERY_NAMES = [
   'groupDefaults',
   'notifications',
   'blocks',
-  'tripChanges',
   'badges',
   'leaderboard',
 ] as const;
@@ -68,7 +66,6 @@ function createDataSchemas(schemas: DocumentSchemas): Record<StoredQueryName, z.
     vehicles: schemas.listOf(vehicleSchema),
     routes: schemas.listOf(routeSchema),
     trips: createFirstPageSchema(schemas.tripPage),
-    tripChanges: schemas.listOf(changedTripSchema),
     badges: schemas.listOf(badgeSchema),
     leaderboard: schemas.leaderboard,
     notifications: createFirstPageSchema(createNotificationPageSchema(schemas.listOf)),

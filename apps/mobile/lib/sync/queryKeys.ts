@@ -11,7 +11,6 @@ export type QueryName =
   | 'trips'
   | 'filteredTrips'
   | 'trip'
-  | 'tripChanges'
   | 'tripRevisions'
   | 'activity'
   | 'groupEntries'

@@ -125,19 +125,6 @@ export const tripSchema = routePathSchema.extend({
   changeSequence: changeSequenceSchema,
 });
 
-const tripFiguresSchema = z.object({
-  currency: currencySchema,
-  shareCents: z.number(),
-  paidCents: z.number(),
-  debts: z.array(debtSchema),
-});
-
-export const changedTripSchema = tripSchema.extend({
-  edits: z
-    .array(z.object({ changedAt: z.string(), before: tripFiguresSchema.nullable() }))
-    .default([]),
-});
-
 export const settlementSchema = z
   .object({
     id: z.string(),

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { useCelebrationQueue } from '@/lib/badges/useCelebrationQueue';
-import { useUnseenTripChanges } from '@/lib/ledger/useUnseenTripChanges';
 import { useReminderDismissal } from '@/lib/recovery/useReminderDismissal';
 import { loadCredentials } from '@/lib/session/credentialStorage';
 import { setScanLinesEnabled } from '@/lib/theme/scanLines';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { ACE, buildStoredTrip } from '@/test/fixtures';
+import { ACE } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
 
 // These tests pin the keys and values that installed apps hold. A value without a version field
@@ -57,18 +56,5 @@ it('appends to the comma-separated celebrated badges', async () => {
 
   expect(await AsyncStorage.getItem(getAccountKey('celebratedBadges'))).toBe(
     'iron_butt,ghost_rider',
-  );
-});
-
-it('appends to the comma-separated dismissed trip changes', async () => {
-  const trip = { ...buildStoredTrip(), id: 'trip-2', changedAt: '2027-01-06T10:00:00.000Z' };
-  const hook = await renderStoredHook(useUnseenTripChanges, {
-    dismissedTripChanges: 'trip-1/2027-01-05T10:00:00.000Z',
-  });
-
-  await act(() => hook.dismissChange(trip));
-
-  expect(await AsyncStorage.getItem(getAccountKey('dismissedTripChanges'))).toBe(
-    'trip-1/2027-01-05T10:00:00.000Z,trip-2/2027-01-06T10:00:00.000Z',
   );
 });
