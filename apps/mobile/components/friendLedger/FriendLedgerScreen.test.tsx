@@ -49,7 +49,7 @@ describe('a settlement', () => {
     const settlement = buildSettlement({ paidAt: '2024-12-30T12:00:00.000Z' });
     await renderFriendLedger({}, { page: { items: [{ type: 'settlement', settlement }] } });
     expect(await screen.findByTestId('month-list')).toHaveTextContent(
-      /December 2024.*3[01] Dec 2024 · marked by Bea/,
+      /December 2024.*Dec 3[01], 2024 · marked by Bea/,
     );
   });
 
