@@ -1,6 +1,7 @@
 import { LIMITS } from '@pitsplit/shared';
 import { describe, expect, test } from 'vitest';
 import { WRONG_CODE_LIMITS } from '../../src/limits';
+import { ROWS_PER_STATEMENT } from '../../src/services/batches';
 import { useTestApp } from '../support/app';
 import { claimGuest, createClaimCode, sendClaim } from './requests';
 import { dumpDatabase, queryRows } from '../support/database';
@@ -182,6 +183,27 @@ test('a payment between the guest and the claimant disappears with their balance
   expect((await claimant.getBody('/ledger')).entries).toHaveLength(1);
   expectRefusal(await claimant.post(`/settlements/${settlement.id}/void`), 404, 'not_found');
 });
+
+test("a trip's earlier versions stay readable", async () => {
+  const [owner, rider] = await createFriends(app, 2);
+  const guest = await createGuest(owner);
+  const trip = await createTrip(owner, [rider, guest]);
+  expectSuccess(await editTrip(owner, trip, { participants: buildParticipants([owner], [guest]) }));
+  await claimGuest(await createUser(app), owner, guest);
+
+  expect((await rider.getBody(`/trips/${trip.id}`)).participants).toHaveLength(3);
+  expect((await owner.getBody(`/trips/${trip.id}/revisions`)).revisions).toHaveLength(1);
+});
+
+test('a history that takes several statements is claimed whole', async () => {
+  const { owner, claimant, guest } = await createIndebtedGuest();
+  for (let count = 0; count < ROWS_PER_STATEMENT; count++) await createTrip(owner, [guest]);
+  await claimGuest(claimant, owner, guest);
+  expect(await getLedgerEntry(claimant, owner)).toMatchObject({
+    tripCount: ROWS_PER_STATEMENT + 1,
+    balances: [{ netCents: -600 * (ROWS_PER_STATEMENT + 1) }],
+  });
+}, 60_000);
 
 test("the guest's balances with another guest and with a deleted account pass too", async () => {
   const [owner, driver] = await createFriends(app, 2);
