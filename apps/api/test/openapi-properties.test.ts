@@ -21,10 +21,10 @@ const app = await useTestApp({
 
 beforeEach(() => {
   // One reply that is valid for both engines.
-  upstream.setResponse(200, {
+  upstream.handler.mockImplementation(({ body }) => ({
     features: [],
-    trip: { summary: { length: 1 }, legs: [{ shape: '??' }] },
-  });
+    trip: { legs: body?.locations.slice(1).map(() => ({ summary: { length: 1 }, shape: '??' })) },
+  }));
 });
 
 const getField = (request, path) => path.reduce((parent, key) => parent?.[key], request);

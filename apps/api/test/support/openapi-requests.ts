@@ -10,6 +10,7 @@ import {
   createVehicle,
   getLedgerEntry,
 } from './fixtures';
+import { buildExpense, buildGroup, createExpense, createGroup, createGroupGuest } from './groups';
 import { addFriend, createFriends, createGuest, createUser, expectSuccess } from './users';
 
 // A valid request for each operation, as `{path, query, header, body}`, with its optional fields set.
@@ -21,19 +22,23 @@ const PATH_FIELDS = {
   destLng: 9.6,
   polyline: '_p~iF',
 };
+const STOP_FIELDS = { stops: [{ label: 'Schaan', lat: 47.2, lng: 9.5 }], legDistancesKm: [20, 30] };
 const PAGE_QUERY = { cursor: `2026-01-01T00:00:00.000Z_${randomUUID()}`, limit: 5 };
 
-/** Two friends with one trip, for which `friend` owes `user` more than any test settles. */
+/** Two friends with a group, and one trip outside it for which `friend` owes `user` more than any test settles. */
 export async function createScenario(app) {
   const [user, friend] = await createFriends(app, 2);
   const [vehicle, route] = [await createVehicle(user), await createRoute(user)];
   const trip = await createTrip(user, [friend], { fuelCostOverrideCents: 10_000_000 });
-  return { app, user, friend, vehicle, route, trip };
+  const group = await createGroup(user, [friend]);
+  return { app, user, friend, vehicle, route, trip, group };
 }
 
 function buildFullTrip({ user, friend, vehicle, route }) {
   return buildTrip(user, [friend], {
     ...PATH_FIELDS,
+    ...STOP_FIELDS,
+    note: 'Detour',
     vehicleId: vehicle.id,
     routeId: route.id,
     priceTypedAt: '2025-06-15T07:00:00Z',
@@ -60,6 +65,39 @@ function buildUsualTrip(scenario) {
   return { vehicleId, isReturn, currency, participants, payerIds, extraCosts };
 }
 
+function buildFullExpense({ user, friend, group, trip }) {
+  return buildExpense(group, user, [user, friend], 4000, {
+    currency: 'CHF',
+    convertedTotalCents: 4254,
+    splitMode: 'distance',
+    tripIds: [trip.id],
+  });
+}
+
+async function createFriend(app, user) {
+  const friend = await createUser(app);
+  await addFriend(user, friend);
+  return friend;
+}
+
+async function createOwnExpense({ user, friend, group }) {
+  return selectRow(await createExpense(group, user, [friend], 100));
+}
+
+async function createFriendExpense({ user, friend, group }) {
+  return selectRow(await createExpense(group, friend, [user], 100));
+}
+
+const createFriendTrip = async ({ user, friend }) => selectRow(await createTrip(friend, [user]));
+
+async function createClaimCode({ app }) {
+  const owner = await createUser(app);
+  const { id } = await createGuest(owner);
+  return { body: expectSuccess(await owner.post(`/guests/${id}/claim-code`)) };
+}
+
+const selectGroup = ({ group }) => selectRow(group);
+const selectFriend = ({ friend }) => ({ path: { userId: friend.id } });
 const selectRow = ({ id }) => ({ path: { id } });
 const authorizeAs = ({ token }) => ({ header: { authorization: `Bearer ${token}` } });
 
@@ -72,14 +110,28 @@ const REQUEST_BUILDERS = {
   confirmRecoveryCode: async ({ user }) => ({
     body: expectSuccess(await user.post('/me/recovery-code/pending')),
   }),
-  updateProfile: () => ({ body: { displayName: 'Zoë', distanceUnit: 'mi', currency: 'EUR' } }),
+  updateProfile: () => ({
+    body: { displayName: 'Zoë', distanceUnit: 'mi', currency: 'EUR', paymentDetails: 'IBAN' },
+  }),
   deleteAccount: async ({ app }) => authorizeAs(await createUser(app)),
   addFriend: async ({ app }) => ({ body: { code: (await createUser(app)).inviteCode } }),
-  async removeFriend({ app, user }) {
-    const other = await createUser(app);
-    await addFriend(user, other);
-    return { path: { userId: other.id } };
+  async addContactAsFriend({ app }) {
+    const [owner, member] = [await createUser(app), await createUser(app)];
+    await createGroup(owner, [member]);
+    return { ...authorizeAs(owner), path: { userId: member.id } };
   },
+  removeFriend: async ({ app, user }) => selectFriend({ friend: await createFriend(app, user) }),
+  blockUser: async ({ app, user }) => ({
+    body: { userId: (await createFriend(app, user)).id, reverseEntries: true },
+  }),
+  previewBlockReversal: selectFriend,
+  async unblockUser({ app, user }) {
+    const { id: userId } = await createFriend(app, user);
+    expectSuccess(await user.post('/blocks', { userId }));
+    return { path: { userId } };
+  },
+  listNotifications: () => ({ query: { cursor: '100', limit: 5 } }),
+  markNotificationsRead: () => ({ body: { readId: 1 } }),
 
   createGuest: () => ({ body: { id: randomUUID(), displayName: 'Gran' } }),
   renameGuest: async ({ user }) => ({
@@ -87,6 +139,52 @@ const REQUEST_BUILDERS = {
     body: { displayName: 'Nan' },
   }),
   deleteGuest: async ({ user }) => selectRow(await createGuest(user)),
+  createClaimCode: async ({ user }) => selectRow(await createGuest(user)),
+  claimGuest: createClaimCode,
+  previewInvite: createClaimCode,
+
+  async createGroup({ app }) {
+    const [owner, friend] = await createFriends(app, 2);
+    return { ...authorizeAs(owner), body: buildGroup({ memberIds: [friend.id] }) };
+  },
+  async joinGroup({ app }) {
+    const owner = await createUser(app);
+    const group = await createGroup(owner);
+    const { id: guestId } = await createGroupGuest(owner, group);
+    return { ...authorizeAs(await createUser(app)), body: { code: group.joinCode, guestId } };
+  },
+  getGroup: selectGroup,
+  updateGroup: ({ group }) => ({
+    ...selectRow(group),
+    body: { name: 'Coast', currency: 'EUR', fuelSource: 'receipts' },
+  }),
+  listGroupEntries: ({ group }) => ({ ...selectRow(group), query: PAGE_QUERY }),
+  replaceJoinCode: selectGroup,
+  addGroupMember: async ({ app, user, group }) => ({
+    ...selectRow(group),
+    body: { userId: (await createFriend(app, user)).id },
+  }),
+  async removeGroupMember({ app, friend }) {
+    const owner = await createUser(app);
+    const { id } = await createGroup(owner, [friend]);
+    return { ...authorizeAs(owner), path: { id, userId: friend.id } };
+  },
+  archiveGroup: selectGroup,
+  unarchiveGroup: selectGroup,
+
+  createExpense: (scenario) => ({ body: buildFullExpense(scenario) }),
+  getExpense: createOwnExpense,
+  async updateExpense(scenario) {
+    const { path } = await createOwnExpense(scenario);
+    return { path, body: { ...buildFullExpense(scenario), ...path } };
+  },
+  deleteExpense: createOwnExpense,
+  declineExpense: createFriendExpense,
+  undeclineExpense: createFriendExpense,
+  listExpenseRevisions: async (scenario) => ({
+    ...(await createOwnExpense(scenario)),
+    query: { cursor: '100', limit: 5 },
+  }),
 
   createVehicle: async ({ app }) => ({
     ...authorizeAs(await createUser(app)),
@@ -100,7 +198,12 @@ const REQUEST_BUILDERS = {
 
   createRoute: async (scenario) => ({
     ...authorizeAs(await createUser(scenario.app)),
-    body: buildRoute({ ...PATH_FIELDS, usualTrip: buildUsualTrip(scenario) }),
+    body: buildRoute({
+      ...PATH_FIELDS,
+      ...STOP_FIELDS,
+      distanceKm: 50,
+      usualTrip: buildUsualTrip(scenario),
+    }),
   }),
   renameRoute: ({ route }) => ({ ...selectRow(route), body: { name: 'School run' } }),
   setUsualTrip: (scenario) => ({ ...selectRow(scenario.route), body: buildUsualTrip(scenario) }),
@@ -124,6 +227,8 @@ const REQUEST_BUILDERS = {
     return { ...selectRow(trip), body: { ...buildFullTrip(scenario), id: trip.id } };
   },
   deleteTrip: async ({ user, friend }) => selectRow(await createTrip(user, [friend])),
+  declineTrip: createFriendTrip,
+  undeclineTrip: createFriendTrip,
 
   createSettlement: async (scenario) => ({
     body: buildSettlement(
@@ -151,7 +256,7 @@ const REQUEST_BUILDERS = {
 
   searchLocations: () => ({ query: { q: 'Vaduz', lat: 47.1, lng: 9.5 } }),
   reverseGeocode: () => ({ query: { lat: 47.1, lng: 9.5 } }),
-  findRoute: () => ({ query: { from: '47.1,9.5', to: '47.2,9.6' } }),
+  findRoute: () => ({ query: { from: '47.1,9.5', to: '47.2,9.6', via: ['47.1,9.6'] } }),
 };
 
 export async function buildValidRequest(operationId: string, scenario) {
@@ -182,8 +287,8 @@ const listDefinedEntries = (record) =>
 
 export function sendRequest(app, { method, urlTemplate }, { path, query, header, body }) {
   const pathname = urlTemplate.replace(/\{(\w+)\}/g, (_match, name) => encodeParameter(path[name]));
-  const search = listDefinedEntries(query).map(
-    ([name, value]) => `${name}=${encodeParameter(value)}`,
+  const search = listDefinedEntries(query).flatMap(([name, value]) =>
+    [value].flat().map((item) => `${name}=${encodeParameter(item)}`),
   );
   return app.inject({
     method,

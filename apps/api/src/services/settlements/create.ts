@@ -120,17 +120,16 @@ export function createSettlement(
   return runWrite(db, writer, listUserIds, async (write) => {
     const { tx } = write;
     const group = groupId ? await requireGroup(write, groupId) : null;
+    await assertCanRecord(write, group, request);
+    const input = replaceClaimedParties(write, request);
     const [existing] = await tx
       .select(getSettlementFields(tx))
       .from(settlements)
       .where(eq(settlements.id, id));
-    if (write.isReplay) return toSettlement(requireFound(existing, 'settlement'));
-
-    await assertCanRecord(write, group, request);
-    const input = replaceClaimedParties(write, request);
-    if (existing?.groupId === groupId && isSamePayment(existing, input)) {
+    const isRepeat = existing?.groupId === groupId && isSamePayment(existing, input);
+    if (write.isReplay || isRepeat) {
       write.markUnchanged();
-      return toSettlement(existing);
+      return toSettlement(requireFound(isRepeat ? existing : undefined, 'settlement'));
     }
     if (existing) throw new ApiError('id_conflict', 'The id belongs to a different settlement');
 
