@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { encodeRows } from '../src/services/ledger/csv';
-import { runExport } from '../src/services/ledger/export';
+import { encodeRows } from '../src/services/export/csv';
+import { runExport } from '../src/services/export/run';
 import { useTestApp } from './support/app';
 import { queryRows } from './support/database';
 import { createUser } from './support/users';
 
-vi.mock('../src/services/ledger/csv', { spy: true });
-vi.mock('../src/services/ledger/export', { spy: true });
+vi.mock('../src/services/export/csv', { spy: true });
+vi.mock('../src/services/export/run', { spy: true });
 
 const errorLines = [];
 const app = await useTestApp({ LOG_LEVEL: 'error' }, { write: (line) => errorLines.push(line) });

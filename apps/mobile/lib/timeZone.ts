@@ -34,3 +34,8 @@ export function getUtcOffsetMinutes(timeMs: number): number {
     (Number(hour) % 24) * 60 * MS_PER_MINUTE;
   return Math.round((clockTimeMs - timeMs) / MS_PER_MINUTE);
 }
+
+/** The IANA name of the system's current time zone. */
+export function getSystemTimeZone(): string {
+  return getSystemFormatter().resolvedOptions().timeZone;
+}

@@ -31,5 +31,6 @@ export * from './totals';
 export * from './tripAt';
 export * from './tripFigures';
 export * from './units';
+export * from './userLabels';
 export * from './usualTrip';
 export * from './validate';

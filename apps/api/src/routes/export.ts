@@ -3,8 +3,8 @@ import { finished, type Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { EXPORT_LIMITS, RATE_LIMITS, scaleRateLimit } from '../limits';
-import { csvStreamSchema, exportQuerySchema } from '../schemas/ledger';
-import { runExport } from '../services/ledger/export';
+import { csvStreamSchema, exportQuerySchema, type ExportQuery } from '../schemas/export';
+import { runExport } from '../services/export/run';
 
 /** Unlike `request.signal`, this also aborts if the client disconnected before the handler ran. */
 function createCloseSignal(response: ServerResponse): AbortSignal {
@@ -13,12 +13,17 @@ function createCloseSignal(response: ServerResponse): AbortSignal {
   return controller.signal;
 }
 
+function getFileName({ userId, groupId }: ExportQuery): string {
+  const subject = groupId ? `group-${groupId}` : userId ? `user-${userId}` : 'ledger';
+  return `pitsplit-${subject}-${new Date().toISOString().slice(0, 10)}.csv`;
+}
+
 /** Resolves when the download has completed, failed or timed out. */
-async function sendCsv(reply: FastifyReply, csv: Readable): Promise<void> {
+async function sendCsv(reply: FastifyReply, csv: Readable, fileName: string): Promise<void> {
   reply.raw.setTimeout(EXPORT_LIMITS.idleTimeoutMs, () => reply.raw.destroy());
   void reply
     .type('text/csv; charset=utf-8')
-    .header('content-disposition', 'attachment; filename="pitsplit.csv"')
+    .header('content-disposition', `attachment; filename="${fileName}"`)
     .send(csv);
   // Awaiting `reply` would never resume after a disconnect.
   await new Promise((resolve) => finished(reply.raw, resolve));
@@ -38,9 +43,9 @@ export const exportRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async ({ userId, query }, reply) => {
       const signal = createCloseSignal(reply.raw);
-      const request = { userId, otherUserId: query.userId, signal };
+      const request = { userId, query, signal };
       try {
-        await runExport(app.db, request, (csv) => sendCsv(reply, csv));
+        await runExport(app.db, request, (csv) => sendCsv(reply, csv, getFileName(query)));
       } catch (error) {
         // A cancellation has no client to answer, and is not a server failure.
         if (error !== signal.reason) throw error;

@@ -1,23 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
 import { showToast } from '@/components/ui/toast';
 import { describeRequestError } from '@/lib/api/errorMessages';
-import { fetchLedgerFile } from '@/lib/ledger/fetchLedgerFile';
+import { fetchLedgerFile, type ExportSubject } from '@/lib/ledger/fetchLedgerFile';
 import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { useAccount } from '@/lib/session/AccountContext';
-import { isBalanceWrite, listAffectedUserIds } from '@/lib/sync/pendingWrite';
+import { isBalanceWrite, listRequiredIds } from '@/lib/sync/pendingWrite';
 import { formatChangeCount } from '@/lib/sync/summarizeSync';
 import { useUnsentWrites } from '@/lib/queries/useUnsentWrites';
 
-/** Shares the ledger as a CSV file, limited to `userId` if given. Reports failures in a toast. */
-export function useLedgerExport(userId?: string) {
+/** Shares the ledger as a CSV file, limited to `subject` if given. Reports failures in a toast. */
+export function useLedgerExport(subject?: ExportSubject) {
   const account = useAccount();
   const { sharing } = usePlatform();
+  const subjectId = subject?.groupId ?? subject?.userId ?? account.userId;
   const omittedWriteCount = useUnsentWrites()
     .filter(isBalanceWrite)
-    .filter((write) => listAffectedUserIds(write).includes(userId ?? account.userId)).length;
+    .filter((write) => listRequiredIds(write).includes(subjectId)).length;
 
   async function shareLedgerFile() {
-    const file = await fetchLedgerFile(account.client, userId);
+    const file = await fetchLedgerFile(account.client, subject);
     try {
       await sharing.shareTextFile(file);
     } catch {

@@ -2,6 +2,7 @@ import type { DistanceUnit } from '@pitsplit/shared';
 import { useMemo } from 'react';
 import { usePreferences } from '@/lib/queries/profile';
 import { useAccount } from '@/lib/session/AccountContext';
+import { useTripTitler, type TripTitler } from '@/lib/trips/useTripTitler';
 import type { UserLabeler } from '@/lib/users/userLabels';
 import { useUserLabeler } from '@/lib/users/useUserLabeler';
 import { useMoneyFormatter, type MoneyFormatter } from './useMoneyFormatter';
@@ -12,6 +13,7 @@ export interface LedgerFormat {
   distanceUnit: DistanceUnit;
   formatAmount: MoneyFormatter;
   getUserLabel: UserLabeler;
+  getTripTitle: TripTitler;
 }
 
 export function useLedgerFormat(): LedgerFormat {
@@ -19,8 +21,9 @@ export function useLedgerFormat(): LedgerFormat {
   const { distanceUnit } = usePreferences();
   const formatAmount = useMoneyFormatter();
   const getUserLabel = useUserLabeler();
+  const getTripTitle = useTripTitler();
   return useMemo(
-    () => ({ viewerId, distanceUnit, formatAmount, getUserLabel }),
-    [viewerId, distanceUnit, formatAmount, getUserLabel],
+    () => ({ viewerId, distanceUnit, formatAmount, getUserLabel, getTripTitle }),
+    [viewerId, distanceUnit, formatAmount, getUserLabel, getTripTitle],
   );
 }

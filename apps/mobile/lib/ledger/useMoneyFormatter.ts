@@ -15,13 +15,15 @@ export type MoneyFormatter = (
   options?: { showSign?: boolean },
 ) => string;
 
-/** The profile's currency, and those of the user's balances and recent trips. */
+/** The profile's currency, and those of the user's balances, groups and recent trips. */
 export function useCurrenciesInUse(): CurrencyCode[] {
   const { currency } = usePreferences();
   const { ledger } = useLedger();
   const { trips } = useRecentTrips();
-  const balances = ledger?.entries.flatMap((entry) => entry.balances) ?? [];
-  const records = [{ currency }, ...balances, ...(trips ?? [])];
+  const balances = (ledger?.entries ?? [])
+    .flatMap((entry) => [entry, ...entry.guestBalances])
+    .flatMap((counterparty) => counterparty.balances);
+  const records = [{ currency }, ...balances, ...(ledger?.groups ?? []), ...(trips ?? [])];
   // Memoized by value, so that a refetch with the same currencies re-renders no memoized row.
   const joinedCodes = [...new Set(records.map((record) => record.currency))].sort().join();
   return useMemo(() => CURRENCY_CODES.filter((code) => joinedCodes.includes(code)), [joinedCodes]);
