@@ -39,6 +39,8 @@ export const TripRow = memo(function TripRow(props: TripRowProps) {
       : formatDistance(trip.totalKm, distanceUnit),
   ];
   const groupCaption = trip.groupId ? 'in a group' : undefined;
+  // A trip in a group that counts fuel by receipts usually has no cost of its own.
+  const hasAmount = !groupCaption || trip.totalCost > 0 || !isCounted;
 
   return (
     <ListRow
@@ -49,12 +51,16 @@ export const TripRow = memo(function TripRow(props: TripRowProps) {
       tag={<TripTags trip={trip} />}
       subtitle={details.join(' · ')}
       trailing={
-        <RowAmount
-          value={formatAmount(netCents, trip.currency, { showSign: true })}
-          caption={isCounted ? (caption ?? groupCaption) : 'not counted'}
-          tone={getBalanceTone(netCents)}
-          isStruck={!isCounted}
-        />
+        hasAmount ? (
+          <RowAmount
+            value={formatAmount(netCents, trip.currency, { showSign: true })}
+            caption={isCounted ? (caption ?? groupCaption) : 'not counted'}
+            tone={getBalanceTone(netCents)}
+            isStruck={!isCounted}
+          />
+        ) : (
+          groupCaption
+        )
       }
       onPress={() => router.push(`/trips/${trip.id}`)}
     />

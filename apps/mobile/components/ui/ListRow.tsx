@@ -12,7 +12,11 @@ import { useIsLargeText } from './useIsLargeText';
 export interface ListRowProps {
   title: string;
   titleTone?: Tone;
+  /** The most lines before the title is truncated. Defaults to 2. */
+  titleLineCount?: number;
   subtitle?: string;
+  /** The most lines before the subtitle is truncated. Unlimited by default. */
+  subtitleLineCount?: number;
   icon?: IconName;
   iconTone?: Tone;
   leading?: ReactNode;
@@ -34,7 +38,9 @@ export interface ListRowProps {
 function ListRowContent({
   title,
   titleTone,
+  titleLineCount = 2,
   subtitle,
+  subtitleLineCount,
   icon,
   iconTone,
   leading,
@@ -50,7 +56,7 @@ function ListRowContent({
       <BodyText
         bold
         tone={titleTone}
-        numberOfLines={isStacked ? undefined : 2}
+        numberOfLines={isStacked ? undefined : titleLineCount}
         style={styles.title}
       >
         {title}
@@ -59,7 +65,7 @@ function ListRowContent({
     </View>
   );
   const subtitleElement = subtitle ? (
-    <BodyText size={13} tone="muted">
+    <BodyText size={13} tone="muted" numberOfLines={subtitleLineCount}>
       {subtitle}
     </BodyText>
   ) : null;

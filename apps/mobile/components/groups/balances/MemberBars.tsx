@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { UserAvatar } from '@/components/trips/UserAvatar';
-import { AmountText } from '@/components/ui/AmountText';
+import { AmountText, getAmountSize } from '@/components/ui/AmountText';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -19,8 +19,14 @@ import { NetBar } from './NetBar';
 
 /** Beyond this many members, the rest are behind "Show all", so that the payments stay near. */
 const COLLAPSED_ROW_COUNT = 8;
-/** An upper estimate for a bold 15-point digit. Equal column widths keep the bars' axes in line. */
-const CHARACTER_WIDTH = 9.5;
+/** An upper estimate of a bold character's width in em. Equal columns keep the bars' axes in line. */
+const CHARACTER_WIDTH_EM = 0.62;
+const NAME_SIZE = 15;
+const MAX_NAME_WIDTH = 104;
+
+function getMaxLength(texts: readonly string[]): number {
+  return Math.max(...texts.map((text) => text.length));
+}
 
 interface MemberBarsProps {
   group: ProjectedGroup;
@@ -29,6 +35,7 @@ interface MemberBarsProps {
 
 export function MemberBars({ group, format }: MemberBarsProps) {
   const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const members = sortMembersByNet(group.members, format.viewerId);
   const visibleMembers = members.filter(
@@ -37,11 +44,19 @@ export function MemberBars({ group, format }: MemberBarsProps) {
   const formatNet = ({ netCents }: GroupMember) =>
     format.formatAmount(netCents, group.currency, { showSign: true });
   const maxCents = Math.max(...members.map(({ netCents }) => Math.abs(netCents)));
-  const amountWidth = CHARACTER_WIDTH * Math.max(...members.map((item) => formatNet(item).length));
+  const getName = ({ user, isFormer }: GroupMember) =>
+    getSubjectName(user, format) + (isFormer ? ' (left)' : '');
+  const amountLength = getMaxLength(members.map(formatNet));
+  const amountSize = getAmountSize(amountLength);
+  const amountWidth = amountLength * amountSize * CHARACTER_WIDTH_EM * fontScale;
+  const nameWidth = Math.min(
+    MAX_NAME_WIDTH,
+    (getMaxLength(members.map(getName)) + 1) * NAME_SIZE * CHARACTER_WIDTH_EM * fontScale,
+  );
 
   function renderMember(member: GroupMember) {
-    const { user, kind, netCents, isFormer } = member;
-    const name = getSubjectName(user, format) + (isFormer ? ' (left)' : '');
+    const { user, kind, netCents } = member;
+    const name = getName(member);
     const amount = format.formatAmount(Math.abs(netCents), group.currency);
     const netText = `${describeMemberNet(member, format.viewerId)} ${amount}`;
     return (
@@ -53,13 +68,21 @@ export function MemberBars({ group, format }: MemberBarsProps) {
         onPress={() => openMember(group.id, user.id)}
       >
         <UserAvatar userId={user.id} kind={kind} size={24} />
-        <BodyText bold numberOfLines={2} style={isLargeText ? styles.wideName : styles.name}>
+        <BodyText
+          bold
+          numberOfLines={2}
+          style={isLargeText ? styles.wideName : { width: nameWidth, flexShrink: 1 }}
+        >
           {name}
         </BodyText>
         <View style={styles.bar}>
           <NetBar netCents={netCents} maxCents={maxCents} />
         </View>
-        <AmountText tone={getBalanceTone(netCents)} style={!isLargeText && { width: amountWidth }}>
+        <AmountText
+          tone={getBalanceTone(netCents)}
+          size={amountSize}
+          style={!isLargeText && { width: amountWidth, flexShrink: 0 }}
+        >
           {formatNet(member)}
         </AmountText>
       </Touchable>
@@ -89,7 +112,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   wrapped: { flexWrap: 'wrap', paddingVertical: spacing.xs },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   wideName: { width: '85%' },
-  bar: { flexGrow: 2, flexBasis: 32, alignSelf: 'stretch' },
+  bar: { flexGrow: 1, minWidth: 32, alignSelf: 'stretch' },
 });

@@ -14,6 +14,9 @@ import { GroupPaymentSheet } from '../GroupPaymentSheet';
 import { ExplanationSheet } from './ExplanationSheet';
 import { PaymentAvatars } from './PaymentAvatars';
 
+/** The characters of a description and an amount that fit beside the avatars on a narrow phone. */
+const NARROW_ROW_LENGTH = 26;
+
 function describePaymentCount(count: number): string {
   if (count === 0) return 'Nothing to settle';
   return count === 1 ? '1 payment settles it' : `${count} payments settle it`;
@@ -28,7 +31,14 @@ export function SuggestedPayments({ group, format }: SuggestedPaymentsProps) {
   const isNarrow = useIsNarrowWindow();
   const [isExplaining, setIsExplaining] = useState(false);
   const [parties, setParties] = useState<Partial<Payment>>();
-  const payments = listSuggestedPayments(group, format.viewerId);
+  const payments = listSuggestedPayments(group, format.viewerId).map((payment) => ({
+    ...payment,
+    title: describeDuePayment(payment.payer.user, payment.payee.user, format),
+    amount: format.formatAmount(payment.amountCents, group.currency),
+  }));
+  const hasAvatars =
+    !isNarrow ||
+    payments.every(({ title, amount }) => title.length + amount.length <= NARROW_ROW_LENGTH);
   const explainAction = {
     label: payments.length > 0 ? 'Why these?' : 'See the figures',
     onPress: () => setIsExplaining(true),
@@ -39,14 +49,15 @@ export function SuggestedPayments({ group, format }: SuggestedPaymentsProps) {
       {hasEntries(group) && (
         <Section title={describePaymentCount(payments.length)} action={explainAction}>
           <ListGroup>
-            {payments.map(({ fromUser, toUser, payer, payee, amountCents }) => (
+            {payments.map(({ fromUser, toUser, payer, payee, title, amount }) => (
               <ListRow
                 key={`${fromUser} ${toUser}`}
                 testID="suggested-payment"
                 chevron={!isNarrow}
-                leading={<PaymentAvatars payer={payer} payee={payee} />}
-                title={describeDuePayment(payer.user, payee.user, format)}
-                trailing={<RowAmount value={format.formatAmount(amountCents, group.currency)} />}
+                leading={hasAvatars && <PaymentAvatars payer={payer} payee={payee} />}
+                title={title}
+                titleLineCount={4}
+                trailing={<RowAmount value={amount} />}
                 onPress={() => setParties({ fromUser, toUser })}
               />
             ))}

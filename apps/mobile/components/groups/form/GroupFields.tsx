@@ -70,7 +70,7 @@ export function GroupSettingsFields({ control }: GroupFieldProps) {
         <ValueRow
           icon="cash-multiple"
           label="Currency"
-          subtitle="Costs in other currencies are converted"
+          subtitle="Others are converted into it"
           value={currency.value}
           onPress={() => setIsChoosingCurrency(true)}
         />

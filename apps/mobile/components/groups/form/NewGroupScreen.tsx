@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/toast';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
+import { formatCount } from '@/lib/groups/describeGroup';
 import { groupFormSchema, type GroupFormValues } from '@/lib/groups/groupForm';
 import { createGroupGuest, type MemberCandidate } from '@/lib/groups/memberSelection';
 import { findCreationRestriction } from '@/lib/groups/restrictions';
@@ -74,7 +75,7 @@ export function NewGroupScreen() {
     >
       <GroupNameField control={control} />
       <GroupSettingsFields control={control} />
-      <Section title="Who’s in" detail={`${selection.length + 1} with you`}>
+      <Section title="Who’s in" detail={formatCount(selection.length + 1, 'person', 'people')}>
         <MemberPicker members={[]} value={selection} onChange={setSelection} />
         <BodyText size={13} tone="muted">
           Everyone else joins with one code, which you get next.

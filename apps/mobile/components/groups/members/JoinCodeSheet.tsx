@@ -28,7 +28,7 @@ export function JoinCodeSheet({ visible, group, onClose }: JoinCodeSheetProps) {
         {group.joinCode !== null && (
           <InviteQrCard
             code={group.joinCode}
-            caption="Anyone with this code can join and see every lap and cost."
+            caption="Anyone with it can join and see everything."
           />
         )}
         <ListGroup>

@@ -47,7 +47,7 @@ export function MemberActions({ group, member }: MemberActionsProps) {
           <ActionRow
             icon="account-outline"
             label="Open their page"
-            subtitle="Laps outside groups, friendship and blocking"
+            subtitle="Other laps, friendship, blocking"
             onPress={() => router.push(`/users/${user.id}`)}
           />
         )}

@@ -4,6 +4,7 @@ import { TripTags } from '@/components/trips/TripTags';
 import { ListRow } from '@/components/ui/ListRow';
 import { RouteThumbnail } from '@/components/ui/RouteThumbnail';
 import { RowAmount } from '@/components/ui/RowAmount';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { describeGroupTrip } from '@/lib/groups/describeEntry';
 import type { TimelineTrip } from '@/lib/groups/timeline';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
@@ -20,8 +21,10 @@ interface GroupTripRowProps {
 }
 
 export function GroupTripRow({ trip, group, format, trailing }: GroupTripRowProps) {
+  const isNarrow = useIsNarrowWindow();
   const isCounted = isTripCounted(trip);
   const { subtitle, figure, caption, hasCost } = describeGroupTrip(trip, group, format);
+  const countedCaption = hasCost || !isNarrow ? caption : undefined;
   return (
     <ListRow
       testID="trip-row"
@@ -34,7 +37,7 @@ export function GroupTripRow({ trip, group, format, trailing }: GroupTripRowProp
         trailing ?? (
           <RowAmount
             value={figure}
-            caption={isCounted ? caption : 'not counted'}
+            caption={isCounted ? countedCaption : 'not counted'}
             tone={hasCost ? 'text' : 'muted'}
             isStruck={!isCounted}
           />
