@@ -11,6 +11,7 @@ import {
   openFriendLedger,
   settleUp,
 } from '../support/ledger';
+import { getNotificationRows, openNotification } from '../support/notifications';
 import { addFriends, addTrip } from '../support/users';
 
 const REDUCED_MOTION = { reducedMotion: 'reduce' } as const;
@@ -39,7 +40,7 @@ test('settle up while the balance changes', async ({ ace, bea, openPhoneAs }) =>
   await captureScreen(page, 'settle-up-saved');
 });
 
-test('change notices and revisions', async ({ ace, bea, openPhoneAs }) => {
+test('revisions', async ({ ace, bea, openPhoneAs }) => {
   const guest = await addGuest(bea, 'Grandpa Lou');
   const editedTrip = await addTrip(bea, [ace], { destLabel: 'Airport' });
   for (const price of [1.6, 1.7, 1.8, 1.9]) await editTrip(bea, editedTrip, { price });
@@ -47,13 +48,11 @@ test('change notices and revisions', async ({ ace, bea, openPhoneAs }) => {
   const extraCosts = [{ kind: 'parking', amountCents: 900, payerId: ace.id }];
   await editTrip(bea, await addTrip(bea, [guest]), { participants, extraCosts });
   const page = await openPhoneAs(ace, REDUCED_MOTION);
-  await expect(page.getByText('added you to a lap')).toBeVisible();
-  await captureScreen(page, 'ledger-notices', page.getByText('See what changed'));
-  await clickButton(page, 'See the lap');
+  await openNotification(page, 'added you to a lap');
   await expect(page.getByTestId('trip-revision')).toBeVisible();
   await captureScreen(page, 'trip-detail-added', page.getByTestId('participant-row').last());
   await clickButton(page, 'Back');
-  await clickButton(page, 'See what changed');
+  await getNotificationRows(page).filter({ hasText: 'edited a lap' }).first().click();
   await expect(page.getByTestId('trip-revision')).toHaveCount(3);
   await captureScreen(page, 'trip-detail-load-older', page.getByText('Load older'));
 });

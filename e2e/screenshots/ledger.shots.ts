@@ -11,6 +11,7 @@ import {
   openFriendLedger,
   settleUp,
 } from '../support/ledger';
+import { getNotificationRows, openNotification } from '../support/notifications';
 import { restartOffline } from '../support/restartOffline';
 import { addRoutedTrip, findSampleRoute } from '../support/routedTrips';
 import { expect, test as baseTest } from '../support/test';
@@ -145,14 +146,15 @@ test('long names, large amounts and changed trips', async ({ createUser, openPho
   await friend.callApi('DELETE', `/trips/${(await addTrip(friend, [ace])).id}`);
   await editTrip(friend, await addTrip(friend, [ace]), { price: 1.659, oneWayKm: 64, destLabel });
   const page = await openPhoneAs(ace, REDUCED_MOTION);
-  await expect(page.getByRole('button', { name: 'See what changed' })).toBeVisible();
+  await expect(page.getByText('since you last looked')).toBeVisible();
   await captureScreen(page, 'ledger-long');
-  await clickButton(page, 'See what changed');
+  await openNotification(page, 'edited a lap');
   await expect(page.getByTestId('trip-revision')).toBeVisible();
   await captureScreen(page, 'trip-detail-edited');
   await clickButton(page, 'Back');
-  await clickButton(page, 'See the lap');
+  await getNotificationRows(page).filter({ hasText: 'deleted a lap' }).click();
   await captureScreen(page, 'trip-detail-deleted');
+  await clickButton(page, 'Back');
   await clickButton(page, 'Back');
   await openFriendLedger(page, LONG_NAME);
   await captureScreen(page, 'friend-ledger-long');

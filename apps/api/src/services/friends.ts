@@ -5,7 +5,7 @@ import type { Database, Queryable } from '../db/client';
 import { friendships, groupMembers, pairTripCounts, userFriends, users } from '../db/schema';
 import { ApiError, requireFound } from '../errors';
 import type { UserSummary } from '../schemas/common';
-import { findUserIdByCode } from './accounts/code-attempts';
+import { createUnknownCodeError, findUserIdByCode } from './accounts/code-attempts';
 import { hasBlocked } from './blocks/queries';
 import { publishToUsers } from './events/publish';
 import { matchMemberGroups } from './groups/access';
@@ -14,9 +14,6 @@ import { recordNotifications } from './notifications/record';
 import { matchPair, orderPair, type UserId } from './pairs';
 import { toUserSummary } from './users';
 import { assertWriterHasName, runWrite, type Write, type Writer } from './writes';
-
-const createUnknownCodeError = () =>
-  new ApiError('unknown_invite_code', 'No account has this code');
 
 /** A subquery. */
 export function selectFriendIds(db: Queryable, userId: UserId) {

@@ -70,6 +70,7 @@ export function BlockedUsersScreen() {
     if (users.length > 0) return <BlockedUserList users={users} />;
     return (
       <EmptyState
+        scene="garage"
         title="No one blocked"
         message="To block someone, open their ledger and choose Block in its menu."
         action={{ label: 'Go back', onPress: navigateBack }}

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { GuestBalances } from '@/components/friends/GuestBalances';
 import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
 import { FailedWriteNotice } from '@/components/sync/FailedWriteNotice';
 import { LoadError } from '@/components/sync/LoadError';
@@ -95,6 +96,7 @@ export function FriendLedgerScreen() {
     return (
       <EmptyState
         compact
+        scene="mountains"
         title="No laps together yet"
         message={`Put ${userLabel} in the crew of your next lap and it shows up here.`}
         action={{ label: 'Log a lap', onPress: () => router.dismissTo('/log') }}
@@ -141,6 +143,7 @@ export function FriendLedgerScreen() {
               format={format}
             />
             {isAddable && <AddAsFriendButton userId={userId} userLabel={userLabel} />}
+            {entry && <GuestBalances entry={entry} format={format} />}
             <SharedGroups groups={sharedGroups} format={format} />
           </>
         }

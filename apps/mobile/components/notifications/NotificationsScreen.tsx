@@ -30,6 +30,7 @@ export function NotificationsScreen() {
     if (sections.length > 0) return null;
     return (
       <EmptyState
+        scene="city"
         title="All quiet"
         message="When someone adds you to a lap or a cost, changes one or marks a payment, it shows up here."
         action={{ label: 'Back to Ledger', onPress: navigateBack }}
