@@ -35,6 +35,7 @@ it.each([
 
 it("asks for the region's decimal mark and the phone's time zone", async () => {
   setRegionalFormat({ regionCode: 'DE', languageTags: ['de-DE'] });
+  jest.useFakeTimers({ advanceTimers: true });
   setSystemTimeZone('Europe/Berlin');
   installFakeApi({
     'GET /export': ({ query }) =>

@@ -37,6 +37,8 @@ export interface Sharing {
 export interface RouteMapProps {
   /** At least one point. */
   coordinates: Coordinates[];
+  /** The stops between the route's ends, in order. */
+  stops: Coordinates[];
   strokeColor: string;
   backgroundColor: string;
 }

@@ -48,11 +48,11 @@ export function createCellFactory({ decimalMark, timeZone, distanceUnit }: CsvFo
 
   return {
     distanceHeader: `Distance (${distanceUnit})`,
-    createAmount(cents: number, currency: CurrencyCode): ValueCell {
+    createAmount: (cents: number, currency: CurrencyCode): ValueCell => {
       const { minorDigits } = CURRENCIES[currency];
       return createNumber((cents / 10 ** minorDigits).toFixed(minorDigits));
     },
-    createDistance(distanceKm: number): ValueCell {
+    createDistance: (distanceKm: number): ValueCell => {
       const distance = convertFromKm(distanceKm, distanceUnit);
       return createNumber(String(roundToDecimals(distance, DISTANCE_CELL_DECIMALS)));
     },
