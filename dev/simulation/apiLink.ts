@@ -31,6 +31,7 @@ const recordSchema = z.object({ updatedAt: z.string().optional() });
 const ledgerSchema = z.looseObject({ appliedWriteIds: z.array(z.string()) });
 
 const EXPECTED_REFUSAL_CODES = [
+  'already_applied',
   'duplicate_guest_name',
   'expense_deleted',
   'former_friend_debt_increase',

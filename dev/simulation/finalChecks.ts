@@ -40,9 +40,9 @@ export async function checkStoredRecords(databaseUrl: string, model: Model, runR
   await client.connect();
   const { rows } = await client.query<RecordRow>(RECORDS_QUERY).finally(() => client.end());
 
-  const expectedLabels = [...model.changesByEntityId.keys()].map(
-    (id) => [id, model.getVersion(id)?.label ?? null] as const,
-  );
+  const expectedLabels = [...model.changesByEntityId.keys()]
+    .filter((id) => !model.isPaymentToSelf(id))
+    .map((id) => [id, model.getVersion(id)?.label ?? null] as const);
   runReport.compareValues(
     'Stored labels',
     Object.fromEntries(rows.map(({ id, label }) => [id, label])),

@@ -75,7 +75,7 @@ export class Model {
     const { appliedCount: index, claims } = this.current;
     const currentVersion = this.getVersion(entityId);
     write.application = { index, overpaidCents: this.getOverpaidCents(write) };
-    if (currentVersion !== null) {
+    if (currentVersion !== null && !claims.has(entityId)) {
       this.setVersion(entityId, applyIntent(currentVersion, write, claims), storedUpdatedAtMs);
       this.changesByEntityId.set(entityId, [...this.listChanges(entityId), write]);
     }
@@ -141,6 +141,14 @@ export class Model {
   resolvePayment(payment: Payment): Payment {
     const resolveId = (id: string) => this.current.claims.get(id) ?? id;
     return { ...payment, fromUser: resolveId(payment.fromUser), toUser: resolveId(payment.toUser) };
+  }
+
+  /** True for a payment between a guest and their claimant, which the claim erases. */
+  isPaymentToSelf(entityId: string): boolean {
+    const intent = this.listChanges(entityId)[0]?.intent;
+    if (intent?.type !== 'payment') return false;
+    const { fromUser, toUser } = this.resolvePayment(intent.payment);
+    return fromUser === toUser;
   }
 
   /** True when `write` is a payment between the same users as `payment`, in the same ledger. */

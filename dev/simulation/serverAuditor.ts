@@ -22,6 +22,9 @@ export class ServerAuditor {
 
   auditRefusal(writeId: string, code: string): void {
     const write = this.model.getWrite(writeId);
+    if (write.application && code === 'already_applied') {
+      return this.runReport.incrementCount('server.replayOfUnreadableRecord');
+    }
     if (write.refusalCode === code) return this.runReport.incrementCount('server.repeatedRefusal');
 
     if (write.application || write.refusalCode || !this.isRefusalCorrect(write, code)) {
@@ -51,6 +54,8 @@ export class ServerAuditor {
   private isRefusalCorrect(write: ModelWrite, code: string): boolean {
     const { entityId, phoneName, baseSeenCount, isMovedToGuest } = write;
     switch (code) {
+      case 'already_applied':
+        return false;
       case 'stale_edit':
         return this.isStale(write);
       case 'trip_deleted':
@@ -92,7 +97,7 @@ export class ServerAuditor {
   private isReachable(write: ModelWrite): boolean {
     const { intent, entityId, userId } = write;
     const current = this.model.getVersion(entityId);
-    if (!current || this.model.current.claims.has(entityId)) return false;
+    if (!current || this.model.isPaymentToSelf(entityId)) return false;
     if (intent.type === 'decline' && !current.userIds.includes(userId)) return false;
     return this.listGroupIds(write).every((groupId) => this.model.isMember(groupId, userId));
   }

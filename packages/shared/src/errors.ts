@@ -12,6 +12,7 @@ export const ERROR_CODES = [
   'name_required',
   'limit_reached',
   'id_conflict',
+  'already_applied',
   'unknown_invite_code',
   'own_invite_code',
   'already_friends',

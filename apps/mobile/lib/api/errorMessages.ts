@@ -14,6 +14,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   name_required: 'Enter your name first.',
   limit_reached: 'That list is full. Remove something from it, then try again.',
   id_conflict: 'A different version of this was already saved.',
+  already_applied: 'This was already saved.',
   unknown_invite_code: 'No player has that code. Check it and try again.',
   own_invite_code: 'That’s your own code. Enter your friend’s.',
   already_friends: 'You’re already friends with that player.',

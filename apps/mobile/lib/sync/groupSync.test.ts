@@ -140,3 +140,12 @@ it('queues none of several trips when storage fails', async () => {
 
   expect(listWrites(account)).toEqual([]);
 });
+
+it('drops a write that was applied before the user left its group', async () => {
+  api.replies['POST /expenses'] = buildErrorResponse(409, 'already_applied');
+  await createExpense(account, buildExpenseDraft());
+
+  await syncAccount();
+
+  expect(listWrites(account)).toEqual([]);
+});

@@ -29,7 +29,8 @@ function getProgressAfterError(write: PendingWrite, error: unknown): Partial<Wri
   if (status === 500) return { serverErrorCount: write.serverErrorCount + 1 };
   if (status > 500 || status === 401 || status === 408 || status === 429) return {};
   const isAlreadyRemoved = code === 'not_found' && getWriteKind(write).action === 'remove';
-  return isAlreadyRemoved ? { status: 'acknowledged' } : { status: 'failed', failureCode: code };
+  const isDone = isAlreadyRemoved || code === 'already_applied';
+  return isDone ? { status: 'acknowledged' } : { status: 'failed', failureCode: code };
 }
 
 /**

@@ -13,6 +13,7 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   name_required: 409,
   limit_reached: 409,
   id_conflict: 409,
+  already_applied: 409,
   own_invite_code: 409,
   already_friends: 409,
   duplicate_guest_name: 409,
