@@ -1,4 +1,9 @@
-import { buildInviteLink, buildInviteMessage, normalizeInviteInput } from './inviteLink';
+import {
+  buildInviteLink,
+  buildInviteMessage,
+  isPastedText,
+  normalizeInviteInput,
+} from './inviteLink';
 
 describe.each(['K7QM2X', 'K7QM2XAB', 'K7QM2XAB'.repeat(3)])('the code %s', (code) => {
   const link = buildInviteLink('https://api.example.com', code);
@@ -18,4 +23,15 @@ describe.each(['K7QM2X', 'K7QM2XAB', 'K7QM2XAB'.repeat(3)])('the code %s', (code
 
 test('changes only the case of typed text', () => {
   expect(normalizeInviteInput('k7q-m2x ')).toBe('K7Q-M2X ');
+});
+
+test.each([
+  ['', 'K7QM2X', true],
+  ['ABCDEF', 'K7QM2X', true],
+  ['K7QM2', 'K7QM2X', false],
+  ['K7QM', 'K7QM2X', false],
+  ['K7QM2XAB', 'K7QM2X', false],
+  ['K7QZM2X', 'K7QM2X', false],
+])('the change from %j to %j is a paste: %s', (previousText, text, expected) => {
+  expect(isPastedText(previousText, text)).toBe(expected);
 });
