@@ -4,7 +4,6 @@ import {
   clickButton,
   createRecoveryCode,
   enterName,
-  getFriendCodeField,
   openProfile,
   requestAccountDeletion,
   submitRecoveryCode,
@@ -230,7 +229,7 @@ test('an invite link opened before Name Entry survives a restart', async ({
   await page.goto('/');
   await enterName(page, 'Ace');
 
-  await expect(getFriendCodeField(page)).toHaveValue(inviteCode);
+  await expect(page.getByText('Bea invites you')).toBeVisible();
 });
 
 test('an invite link opened on a first launch without a server survives a restart', async ({
@@ -249,21 +248,21 @@ test('an invite link opened on a first launch without a server survives a restar
   await page.goto('/');
   await enterName(page, 'Ace');
 
-  await expect(getFriendCodeField(page)).toHaveValue(inviteCode);
+  await expect(page.getByText('Bea invites you')).toBeVisible();
 });
 
-test('an invite link opens Add Friend once', async ({ createUser, openPhoneAs }) => {
+test('an invite link opens its landing once', async ({ createUser, openPhoneAs }) => {
   const { inviteCode } = await createUser('Bea');
   const page = await openPhoneAs(await createUser('Ace'));
   await page.goto(`/invite/${inviteCode}`);
-  await expect(getFriendCodeField(page)).toHaveValue(inviteCode);
+  await expect(page.getByText('Bea invites you')).toBeVisible();
 
   await clickButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Ledger' })).toBeVisible();
   await page.reload();
 
   await expect(page.getByRole('tab', { name: 'Ledger' })).toBeVisible();
-  await expect(getFriendCodeField(page)).toBeHidden();
+  await expect(page.getByText('Bea invites you')).toBeHidden();
 });
 
 for (const [linkName, heading] of [

@@ -52,7 +52,7 @@ test('a part payment leaves the rest on the list', async () => {
   await user.clear(screen.getByLabelText('Amount paid'));
   await user.type(screen.getByLabelText('Amount paid'), '1.50');
   await press(/^Mark paid$/);
-  expect(await screen.findByRole('button', { name: /Gran owes Bea.*€2\.50/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /€2\.50/ })).toHaveTextContent(/Gran owes Bea/);
 });
 
 test('asks before it repeats a payment that the creditor has recorded', async () => {

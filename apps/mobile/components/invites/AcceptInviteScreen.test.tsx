@@ -65,7 +65,9 @@ describe("a group's invite", () => {
   test("asks about the group's guests first, with their nets", async () => {
     const { press, listBodies } = await openInvite(JOIN_CODE, INVITE_WITH_GUEST, JOIN_REPLIES);
     await press('Join group');
-    expect(await screen.findByRole('radio', { name: /Gran.*\$12\.50.*owes/ })).not.toBeChecked();
+    expect(await screen.findByRole('radio', { name: /Gran/, checked: false })).toHaveTextContent(
+      /\$12\.50owes/,
+    );
     expect(listBodies('POST /groups/join')).toEqual([]);
   });
 

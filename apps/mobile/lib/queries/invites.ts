@@ -9,6 +9,9 @@ import {
 } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
 
+/** A claim rewrites the guest's whole history, which can outlast the default timeout. */
+const CLAIM_TIMEOUT_MS = 30_000;
+
 /** A mutation, because a query is refetched, and the server counts each lookup of a wrong code. */
 export function usePreviewInvite() {
   const { client } = useAccount();
@@ -31,7 +34,7 @@ export function useJoinGroup() {
   const { client, engine } = useAccount();
   return useMutation({
     mutationFn: async (body: { code: string; guestId: string | null }) =>
-      (await joinGroup({ client, body })).data,
+      (await joinGroup({ client, body, timeout: CLAIM_TIMEOUT_MS })).data,
     onSuccess: () => engine.requestSync(),
   });
 }
@@ -40,7 +43,8 @@ export function useJoinGroup() {
 export function useClaimGuest() {
   const { client, engine } = useAccount();
   return useMutation({
-    mutationFn: async (code: string) => (await claimGuest({ client, body: { code } })).data,
+    mutationFn: async (code: string) =>
+      (await claimGuest({ client, body: { code }, timeout: CLAIM_TIMEOUT_MS })).data,
     onSuccess: () => engine.requestSync(),
   });
 }
