@@ -51,7 +51,7 @@ a { color: var(--secondary); }
 .card h2 { margin-top: 8px; }
 .glow { border-color: var(--primary); box-shadow: 0 0 16px #ff3fa455; }
 .code { display: flex; flex-wrap: wrap; justify-content: center; gap: 4px; margin: 8px 0; color: var(--secondary); font: 700 1.5rem/2 ui-monospace, monospace; user-select: all; }
-.code span { flex: 1 0 1.1em; max-width: 2em; border: 1px solid var(--border); border-bottom: 3px solid var(--secondary); border-radius: 6px; background: var(--background); text-align: center; }
+.code span { flex: 1 0 0; max-width: 2em; border: 1px solid var(--border); border-bottom: 3px solid var(--secondary); border-radius: 6px; background: var(--background); text-align: center; }
 .code.long span { flex-basis: 30%; max-width: none; font-size: 1.125rem; letter-spacing: 0.1em; }
 .button { display: block; margin: 16px 0 12px; padding: 12px 16px; border: 1px solid var(--secondary); border-radius: 8px; font: 700 1rem/1.5 ui-monospace, monospace; letter-spacing: 0.06em; text-align: center; text-decoration: none; text-transform: uppercase; }
 .button.filled { border-color: var(--primary); background: var(--primary); box-shadow: 0 4px #8c235a; color: var(--background); }

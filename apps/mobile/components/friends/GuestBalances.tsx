@@ -35,7 +35,6 @@ export function GuestBalances({ entry, format }: GuestBalancesProps) {
             tone="highlight"
           />
         }
-        chevron
         onPress={() => setSelection({ otherUser: user, currency: balance.currency })}
       />
     ));

@@ -1,4 +1,8 @@
 import { BodyText } from '@/components/ui/BodyText';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { PixelText } from '@/components/ui/PixelText';
 import type { FriendInvite, GroupInvite, InvitePreview } from '@/lib/api/generated';
 import { formatCount } from '@/lib/groups/describeGroup';
@@ -19,19 +23,61 @@ function InviteHeadline({ title, caption }: { title: string; caption: string }) 
   );
 }
 
+interface InviteFact {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+}
+
+function InviteFacts({ facts }: { facts: InviteFact[] }) {
+  return (
+    <ListGroup>
+      {facts.map(({ icon, title, subtitle }) => (
+        <ListRow key={title} leading={<IconTile icon={icon} />} title={title} subtitle={subtitle} />
+      ))}
+    </ListGroup>
+  );
+}
+
+const FRIEND_FACTS: InviteFact[] = [
+  {
+    icon: 'flag-checkered',
+    title: 'Share laps',
+    subtitle: 'Either of you logs a drive, and its cost is split.',
+  },
+  { icon: 'scale-balance', title: 'One balance', subtitle: 'Both phones show who owes what.' },
+  { icon: 'trophy', title: 'Race each other', subtitle: 'Your distances meet on the leaderboard.' },
+];
+
+const GROUP_FACTS: InviteFact[] = [
+  {
+    icon: 'scale-balance',
+    title: 'One balance each',
+    subtitle: 'A few payments settle the whole group.',
+  },
+  {
+    icon: 'account-group-outline',
+    title: 'Open to the group',
+    subtitle: 'Everyone sees every lap, cost and payment.',
+  },
+];
+
 function FriendInviteDetails({ invite: { inviter, isFriend } }: { invite: FriendInvite }) {
   const name = inviter.displayName;
   return (
-    <InviteCard
-      scene="fuelStation"
-      inviter={inviter}
-      invitation={isFriend ? `You and ${name} are already friends` : `${name} invites you`}
-    >
-      <InviteHeadline
-        title={isFriend ? 'Ready to race' : 'Be player 2'}
-        caption="Friends can put each other on a lap, and both phones show who owes what."
-      />
-    </InviteCard>
+    <>
+      <InviteCard
+        scene="fuelStation"
+        inviter={inviter}
+        invitation={isFriend ? `You and ${name} are already friends` : `${name} invites you`}
+      >
+        <InviteHeadline
+          title={isFriend ? 'Ready to race' : 'Be player 2'}
+          caption="Split the cost of every drive."
+        />
+      </InviteCard>
+      <InviteFacts facts={FRIEND_FACTS} />
+    </>
   );
 }
 
@@ -47,14 +93,11 @@ function GroupInviteDetails({ invite: { inviter, group, isMember } }: { invite: 
           isMember ? 'You’re already in this group' : `${inviter.displayName} invites you to`
         }
       >
-        <InviteHeadline
-          title={group.name}
-          caption={`${label} · ${memberCount} · ${group.currency}`}
-        />
+        <InviteHeadline title={group.name} caption={`${memberCount} · ${group.currency}`} />
       </InviteCard>
-      <BodyText tone="muted" align="center">
-        {description} Everyone in the group sees all of its laps, costs and payments.
-      </BodyText>
+      <InviteFacts
+        facts={[{ icon: 'gas-station', title: label, subtitle: description }, ...GROUP_FACTS]}
+      />
     </>
   );
 }

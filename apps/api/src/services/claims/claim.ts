@@ -3,6 +3,7 @@ import { getOnlyRow, type Database, type Queryable } from '../../db/client';
 import { users } from '../../db/schema';
 import type { ClaimResult } from '../../schemas/claims';
 import { createUnknownCodeError, findByCode } from '../accounts/code-attempts';
+import { listBlockerIds } from '../blocks/queries';
 import { publishToFriends } from '../events/publish';
 import { reassignGuestExpenses } from '../expenses/reassign';
 import { insertFriendship } from '../friends';
@@ -79,10 +80,13 @@ async function replaceMember(write: Write, groupId: string, guest: GuestRow): Pr
 async function claimOwnedGuest(write: Write, ownerId: string, guest: GuestRow): Promise<void> {
   await assertClaimantAllowed(write.tx, write.userId, ownerId);
   await insertFriendship(write, ownerId);
+  // The owner arranged the claim, so those who blocked them are not told.
+  const contactIds = await listWithContacts(write.tx, [guest.id]);
+  const blockerIds = await listBlockerIds(write.tx, ownerId, contactIds);
   await recordNotifications(write, {
     type: 'guest_claimed',
     subjectId: guest.id,
-    recipientIds: [ownerId, ...(await listWithContacts(write.tx, [guest.id]))],
+    recipientIds: [ownerId, ...contactIds.filter((id) => !blockerIds.includes(id))],
   });
   await reassignHistory(write, guest.id);
   await reassignSettlements(write, guest);
@@ -135,5 +139,6 @@ export async function claimGroupGuest(
     .from(users)
     .where(and(eq(users.id, guestId), eq(users.guestGroupId, groupId)));
   if (guest?.claimantId !== write.userId) await claimGuest(write, requireActiveGuest(guest));
-  else if (await addMember(write, groupId, write.userId)) await resetHistories(write, [write.userId]);
+  else if (await addMember(write, groupId, write.userId))
+    await resetHistories(write, [write.userId]);
 }
