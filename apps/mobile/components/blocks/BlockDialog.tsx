@@ -26,7 +26,7 @@ export function BlockDialog({ visible, user, format, onClose }: BlockDialogProps
     <RequestDialog
       visible={visible}
       title={`Block ${userLabel}?`}
-      message="They can’t be your friend, put you on a lap or cost, or void your payments. They aren’t told."
+      message="They can’t add you, put you on a lap or cost, or void your payments, and they aren’t told about it."
       confirmLabel="Block"
       successMessage={`${userLabel} is blocked.`}
       sendRequest={() => blockUser.mutateAsync({ userId: user.id, reverseEntries })}

@@ -5,6 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/lib/theme/tokens';
 
+/** A longer text takes the full width, below the label and the button. */
+const MAX_INLINE_LENGTH = 40;
+
 interface PaymentDetailsRowProps {
   userLabel: string;
   paymentDetails: string | null | undefined;
@@ -14,21 +17,25 @@ interface PaymentDetailsRowProps {
 export function PaymentDetailsRow({ userLabel, paymentDetails }: PaymentDetailsRowProps) {
   const { copyText } = useTextSharing();
   if (!paymentDetails) return null;
+  const isLong = paymentDetails.length > MAX_INLINE_LENGTH;
   return (
-    <View style={styles.row}>
-      <Icon name="bank-outline" size={24} />
-      <View accessible style={styles.text}>
-        <BodyText size={13} tone="muted">
-          How to pay {userLabel}
-        </BodyText>
-        <BodyText bold>{paymentDetails}</BodyText>
+    <View>
+      <View style={styles.row}>
+        <Icon name="bank-outline" size={24} />
+        <View accessible style={styles.text}>
+          <BodyText size={13} tone="muted">
+            How to pay {userLabel}
+          </BodyText>
+          {!isLong && <BodyText bold>{paymentDetails}</BodyText>}
+        </View>
+        <Button
+          variant="text"
+          label="Copy"
+          accessibilityLabel={`Copy how to pay ${userLabel}`}
+          onPress={() => copyText(paymentDetails, `Copied how to pay ${userLabel}.`)}
+        />
       </View>
-      <Button
-        variant="text"
-        label="Copy"
-        accessibilityLabel={`Copy how to pay ${userLabel}`}
-        onPress={() => copyText(paymentDetails, `Copied how to pay ${userLabel}.`)}
-      />
+      {isLong && <BodyText size={13}>{paymentDetails}</BodyText>}
     </View>
   );
 }

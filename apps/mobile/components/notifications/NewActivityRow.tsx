@@ -22,6 +22,7 @@ export function NewActivityRow() {
         iconTone="highlight"
         title={`${unreadCount} new since you last looked`}
         subtitle={[...titles].slice(0, PREVIEW_COUNT).join(' · ')}
+        subtitleLineCount={2}
         onPress={() => router.push('/notifications')}
       />
     </ListGroup>

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { describeCurrentBalances } from '@/lib/notifications/currentBalances';
 import type { StoredNotification } from '@/lib/notifications/notificationSchema';
@@ -23,7 +24,11 @@ export function NotificationsScreen() {
   const format = useLedgerFormat();
   const nowMs = useAccount().getNowMs();
   const newItems = sections?.find(({ key }) => key === 'new')?.data ?? [];
-  const captionsById = ledger && describeCurrentBalances(newItems, ledger, format.formatAmount);
+  // A narrow row has no room for a caption beside its title.
+  const captionsById =
+    useIsNarrowWindow() || !ledger
+      ? undefined
+      : describeCurrentBalances(newItems, ledger, format.formatAmount);
 
   function renderStatus() {
     if (!sections) return error ? <LoadError error={error} /> : <SkeletonRows rowCount={5} />;
@@ -32,7 +37,7 @@ export function NotificationsScreen() {
       <EmptyState
         scene="city"
         title="All quiet"
-        message="When someone adds you to a lap or a cost, changes one or marks a payment, it shows up here."
+        message="Laps, costs and payments that other people add or change for you show up here."
         action={{ label: 'Back to Ledger', onPress: navigateBack }}
       />
     );
