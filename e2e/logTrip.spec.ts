@@ -206,10 +206,11 @@ test('an edit moves the balance by the effect that Review shows', async ({
 
   await acePhone.getByTestId('trip-row').click();
   await acePhone.getByRole('button', { name: /^Edit/ }).click();
+  await clickButton(acePhone, /^Route: /);
   await acePhone.getByRole('textbox', { name: 'Distance one way' }).fill('100');
+  await clickButton(acePhone, 'Next: Review');
   await clickButton(acePhone, 'Back');
   await clickButton(acePhone, 'Keep editing');
-  await clickButton(acePhone, 'Step 4 of 4: Review');
   await expect(acePhone.getByText('After: owes you $12.00')).toBeVisible();
   await clickButton(acePhone, 'Save changes');
 

@@ -52,7 +52,7 @@ test('saved route and remembered prices', async ({ createUser, openPhoneAs }) =>
   await captureScreen(page, 'log-route-distance-cleared');
 
   await page.goto(`/trips/${trip.id}/edit`);
-  await clickButton(page, 'Next: Car');
+  await clickButton(page, /^Your car: /);
   await page.getByRole('radio', { name: 'Van' }).click();
   await captureScreen(page, 'edit-vehicle-other');
 });

@@ -7,7 +7,11 @@ export function openLogTab(page: Page) {
 }
 
 /** The search sheet of `field` must be open. Choosing a start opens that of the destination. */
-export async function searchLocation(page: Page, field: 'Start' | 'Destination', label: string) {
+export async function searchLocation(
+  page: Page,
+  field: 'Start' | 'Destination' | 'Add a stop',
+  label: string,
+) {
   const sheet = page.getByRole('dialog', { name: field });
   await sheet.getByLabel('Search for a place').fill(label);
   await sheet.getByRole('button', { name: label, exact: true }).click();
@@ -17,6 +21,11 @@ export async function searchRoute(page: Page, originLabel: string, destLabel: st
   await clickButton(page, 'Choose a start');
   await searchLocation(page, 'Start', originLabel);
   await searchLocation(page, 'Destination', destLabel);
+}
+
+export async function addStop(page: Page, label: string) {
+  await clickButton(page, 'Add stop');
+  await searchLocation(page, 'Add a stop', label);
 }
 
 export async function enterDistance(page: Page, distance: string, { isReturn = false } = {}) {
@@ -31,11 +40,11 @@ export async function selectRiders(page: Page, names: string[]) {
   for (const name of names) await page.getByRole('checkbox', { name, exact: true }).click();
 }
 
-/** Confirms on the Review step, and waits until LAP COMPLETE has returned to Ledger by itself. */
-export async function confirmTrip(page: Page) {
+/** Confirms on the Review step, and waits until LAP COMPLETE has returned to `url` by itself. */
+export async function confirmTrip(page: Page, url = '/') {
   await clickButton(page, 'Confirm lap');
   await expect(page.getByRole('dialog', { name: 'LAP COMPLETE' })).toBeVisible();
-  await expect(page).toHaveURL('/');
+  await expect(page).toHaveURL(url);
 }
 
 interface TripOptions {
@@ -59,7 +68,12 @@ export async function logTrip(page: Page, options: TripOptions) {
 }
 
 /** Expects the Ledger row of `name` to show `amount` with `direction`, such as "owes you". */
-export function expectBalance(page: Page, name: string, amount: string, direction: string) {
+export function expectBalance(
+  page: Page,
+  name: string,
+  amount: string | RegExp,
+  direction: string,
+) {
   const row = getLedgerEntry(page, name);
   return expect(row.filter({ hasText: direction })).toContainText(amount);
 }

@@ -48,7 +48,7 @@ test('a refused vehicle shows the reason', async () => {
 
 test('a full garage states the limit in place of the add button', async () => {
   await renderGarage(Array.from({ length: LIMITS.vehicles }, () => buildVehicle()));
-  expect(await screen.findByText(/full at 50 rides/)).toBeOnTheScreen();
+  expect(await screen.findByText(/full at 50 cars/)).toBeOnTheScreen();
   expect(screen.queryByText('Add a car')).toBeNull();
 });
 

@@ -42,5 +42,5 @@ it('keeps a guest who was merged with another phone’s', async () => {
     [...friends, buildGuestEntry('stored')],
   );
 
-  expect(screen.getByRole('checkbox', { name: /^Gus/ })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Gus' })).toBeChecked();
 });

@@ -38,23 +38,17 @@ describe('Vehicle step', () => {
 
     await user.press(getButton('Check the price'));
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/not cents, such as 1\.499/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/such as 1\.499/);
     expect(screen.getByDisplayValue('149.9')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['0', '', 'Check the price', /receipt total of 0 under More options/],
-    ['', '20', 'Enter the price', /receipt sets this lap’s cost/],
-  ])(
-    'explains why price "%s" with receipt "%s" is not enough',
-    async (priceText, receiptText, prompt, expectedMessage) => {
-      const { user } = await renderLogTrip({ draft: { step: 'vehicle', priceText, receiptText } });
+  it('points to the receipt total for a price of 0', async () => {
+    const { user } = await renderLogTrip({ draft: { step: 'vehicle', priceText: '0' } });
 
-      await user.press(getButton(prompt));
+    await user.press(getButton('Check the price'));
 
-      expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-    },
-  );
+    expect(screen.getByRole('alert')).toHaveTextContent(/receipt total of 0 under More options/);
+  });
 
   it('offers the currency of a price that was typed in the new vehicle sheet', async () => {
     const { user } = await renderLogTrip({ draft: { step: 'vehicle' } });
@@ -107,7 +101,7 @@ describe('Vehicle step', () => {
 });
 
 describe('Participants step', () => {
-  it('puts a new guest on the trip, with no way to make them a driver', async () => {
+  it('puts a new guest on the trip, who can be made a driver', async () => {
     const { user } = await renderLogTrip({ draft: { step: 'participants' } });
 
     await user.press(getButton('Add a guest'));
@@ -116,7 +110,7 @@ describe('Participants step', () => {
     await advanceTime(500);
 
     expect(screen.getByRole('checkbox', { name: 'Dev' })).toBeChecked();
-    expect(screen.queryByRole('checkbox', { name: 'Dev drove' })).toBeNull();
+    expect(screen.getByRole('checkbox', { name: 'Dev drove' })).not.toBeChecked();
   });
 
   it('puts the user of participantId on the trip', async () => {

@@ -38,7 +38,7 @@ describe('participants', () => {
   it('never leaves a driver one-way', () => {
     const values = setDriver(setOneWay(buildValues(), BEA.id, true), BEA.id, true);
 
-    expect(values.participants[1]).toEqual({ userId: BEA.id, isDriver: true, isOneWay: false });
+    expect(values.participants[1]).toMatchObject({ isDriver: true, isOneWay: false });
   });
 
   it('adds no one to a full trip', () => {

@@ -81,7 +81,13 @@ describe('a saved route', () => {
     expect(wouldReplaceEntries(values, route, context)).toBe(false);
   });
 
-  const vanPrice = { vehicleId: van.id, currency: 'USD', priceUnit: 'per_L', text: '3' };
+  const vanPrice = {
+    vehicleId: van.id,
+    snapshotKey: null,
+    currency: 'USD',
+    priceUnit: 'per_L',
+    text: '3',
+  };
   it.each([
     ['a participant', addParticipant(emptyValues, CAL.id)],
     [

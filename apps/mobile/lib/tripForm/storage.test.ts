@@ -34,11 +34,33 @@ const VERSION_1_DRAFT = {
 
 const { priceUnit, ...UNCHANGED_FIELDS } = VERSION_1_DRAFT;
 const ENTERED_PRICE = { vehicleId: 'vehicle-1', currency: 'EUR', priceUnit, text: '1,659' };
-const DRAFT = {
+const VERSION_2_DRAFT = {
   ...UNCHANGED_FIELDS,
   removedUserIds: ['user-2'],
   enteredPrices: [{ ...ENTERED_PRICE, typedAt: '2027-01-05T08:00:00.000Z' }],
   shouldSetUsualTrip: true,
+};
+
+/** What a draft of either version has for the fields that were added since. */
+const ADDED_DEFAULTS = {
+  returnsToReview: false,
+  groupId: null,
+  awaitsUsualParticipants: false,
+  stops: [],
+  road: { ...VERSION_1_DRAFT.road, legDistancesKm: null },
+  vehicleOwnerId: null,
+  conversion: { method: 'rate', rateText: null, chargedText: '' },
+  participants: [{ ...VERSION_1_DRAFT.participants[0], partialRide: null, shareCount: 1 }],
+  guestName: '',
+  note: '',
+};
+
+const DRAFT = {
+  ...VERSION_2_DRAFT,
+  ...ADDED_DEFAULTS,
+  groupId: 'group-1',
+  stops: [LOCATION],
+  enteredPrices: [{ ...VERSION_2_DRAFT.enteredPrices[0], snapshotKey: null }],
 };
 
 afterEach(() => AsyncStorage.clear());
@@ -58,13 +80,20 @@ it.each([
   expect(await loadDraft(account)).toEqual(expectedDraft);
 });
 
+it('reads a version 2 draft that predates groups, stops and shares', async () => {
+  await AsyncStorage.setItem(DRAFT_KEY, JSON.stringify({ version: 2, data: VERSION_2_DRAFT }));
+
+  expect(await loadDraft(account)).toEqual({ ...DRAFT, ...ADDED_DEFAULTS });
+});
+
 it('migrates a version 1 draft, whose price does not count as typed', async () => {
   await AsyncStorage.setItem(DRAFT_KEY, JSON.stringify({ version: 1, data: VERSION_1_DRAFT }));
 
   expect(await loadDraft(account)).toEqual({
     ...UNCHANGED_FIELDS,
+    ...ADDED_DEFAULTS,
     removedUserIds: [],
-    enteredPrices: [{ ...ENTERED_PRICE, typedAt: null }],
+    enteredPrices: [{ ...ENTERED_PRICE, snapshotKey: null, typedAt: null }],
     shouldSetUsualTrip: false,
   });
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { loadDraft } from '@/lib/tripForm/storage';
 import { FAKE_LOCATIONS } from '@/test/fakeRoutingService';
-import { ACE, buildProfile, CAL } from '@/test/fixtures';
+import { ACE, BEA, buildProfile, CAL } from '@/test/fixtures';
 import { advanceTime, getButton, renderLogTrip } from '@/test/renderTripForm';
 import { buildUsedRoute } from '@/test/tripFormFixtures';
 
@@ -81,6 +81,7 @@ it('looks the road up again after a swap', async () => {
   expect(account.routing.findRoute).toHaveBeenLastCalledWith(
     getCoordinates(LAKE),
     getCoordinates(HARBOR),
+    [],
   );
   expect(screen.getByTestId('total-distance')).toHaveTextContent('99.0km');
 });
@@ -180,7 +181,10 @@ describe('selecting a saved route on a form with other participants', () => {
 
   it.each([
     ['Keep mine', { routeId: route.id, participants }],
-    ['Use the usual', { routeId: route.id, participants: route.usualTrip.participants }],
+    [
+      'Use the usual',
+      { routeId: route.id, participants: [{ userId: ACE.id }, { userId: BEA.id }] },
+    ],
     ['Cancel', { routeId: null, participants }],
   ])('asks first: "%s"', async (choice, expectedValues) => {
     const { user, account } = await renderLogTrip({
