@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { LogTripScreen } from '@/components/logTrip/LogTripScreen';
 import { saveDraft } from '@/lib/tripForm/storage';
 import { buildLedger } from './fixtures';
+import { listWrites } from './openTestAccount';
 import { renderScreen } from './renderScreen';
 import { buildValues, FRIEND_ENTRIES, VEHICLE } from './tripFormFixtures';
 
@@ -11,6 +12,10 @@ export function advanceTime(durationMs) {
 
 export function getButton(name) {
   return screen.getByRole('button', { name });
+}
+
+export function getLoggedTrip(account) {
+  return listWrites(account).at(-1).payload.entity;
 }
 
 /** Presses `name` to open the Review step, and waits until its button accepts presses. */

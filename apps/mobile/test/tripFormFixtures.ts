@@ -1,9 +1,20 @@
 import { listContacts } from '@/lib/tripForm/candidates';
 import { buildUserLabels } from '@/lib/tripForm/context';
 import { createEmptyValues } from '@/lib/tripForm/initialValues';
+import { parseTripForm } from '@/lib/tripForm/parseTripForm';
 import { createParticipant } from '@/lib/tripForm/participantChanges';
 import { createUserLabeler } from '@/lib/users/userLabels';
-import { ACE, BEA, buildLedgerEntry, buildSavedRoute, buildVehicle, CAL } from './fixtures';
+import {
+  ACE,
+  BEA,
+  buildGroup,
+  buildLedgerEntry,
+  buildParticipant,
+  buildSavedRoute,
+  buildStoredTrip,
+  buildVehicle,
+  CAL,
+} from './fixtures';
 
 /** By default a Garage price of 1.50 USD per litre. */
 export function buildPriceRecord({ typedAt = '2025-01-01T00:00:00.000Z', ...overrides } = {}) {
@@ -89,4 +100,40 @@ export function buildUsedRoute(usualTripOverrides = {}) {
       ...usualTripOverrides,
     },
   });
+}
+
+/** ACE, BEA and CAL, in USD. */
+export const CARPOOL = buildGroup({ name: 'Office pool', currency: 'USD', fuelSource: 'distance' });
+
+/** CAL's last trip as a driver in `CARPOOL`: 100 km in it cost 20.00 USD. */
+export const CAL_DRIVE = {
+  userId: CAL.id,
+  vehicleOwnerId: CAL.id,
+  vehicleSnapshot: {
+    nickname: 'Bus',
+    fuelType: 'diesel',
+    efficiency: 10,
+    efficiencyUnit: 'L/100km',
+  },
+  price: 2,
+  currency: 'USD',
+  tripAt: '2027-01-05T09:41:00+00:00',
+};
+
+/** The trip of `CAL_DRIVE`, which CAL logged, with ACE as the only rider. */
+export function buildGroupTrip(overrides = {}) {
+  const { vehicleSnapshot, price, tripAt } = CAL_DRIVE;
+  const participants = [buildParticipant(CAL, { isDriver: true }), buildParticipant(ACE)];
+  const trip = { groupId: CARPOOL.id, creatorId: CAL.id, oneWayKm: 100, isReturn: false };
+  return buildStoredTrip({ ...trip, vehicleSnapshot, price, tripAt, participants, ...overrides });
+}
+
+/** A context with `group` and its defaults, in which CAL has driven. */
+export function buildGroupContext({ group = CARPOOL, recentTrips = [], ...overrides } = {}) {
+  const groupDefaults = { groupId: group.id, drivers: [CAL_DRIVE], rates: [], recentTrips };
+  return buildContext({ groups: [group], groupDefaults, ...overrides });
+}
+
+export function parseValues(values, context = buildContext()) {
+  return parseTripForm(values, context, '2027-01-10T08:00:00+00:00');
 }

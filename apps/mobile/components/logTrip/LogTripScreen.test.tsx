@@ -13,10 +13,14 @@ import {
   CAL,
 } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
-import { advanceTime, getButton, openReview, renderLogTrip } from '@/test/renderTripForm';
+import {
+  advanceTime,
+  getButton,
+  getLoggedTrip,
+  openReview,
+  renderLogTrip,
+} from '@/test/renderTripForm';
 import { buildUsedRoute, PRICE_TYPED_AT, VEHICLE } from '@/test/tripFormFixtures';
-
-const getLoggedTrip = (account) => listWrites(account).at(-1).payload.entity;
 
 it('offers a retry when the garage has never loaded', async () => {
   await renderLogTrip({ replies: { 'GET /vehicles': undefined } });

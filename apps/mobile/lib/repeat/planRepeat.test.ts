@@ -1,11 +1,21 @@
-import { BEA, buildLedgerEntry, CAL } from '@/test/fixtures';
-import { buildContext, buildPricedVehicle, buildUsedRoute, VEHICLE } from '@/test/tripFormFixtures';
+import { ACE, BEA, buildLedgerEntry, buildParticipant, CAL } from '@/test/fixtures';
+import {
+  buildContext,
+  buildGroupContext,
+  buildGroupTrip,
+  buildPricedVehicle,
+  buildUsedRoute,
+  CARPOOL,
+  VEHICLE,
+} from '@/test/tripFormFixtures';
 import { planRepeat } from './planRepeat';
 
 const TRIP_AT = '2027-01-10T08:00:00+01:00';
 
 function planWith(contextOverrides, route = buildUsedRoute()) {
-  return planRepeat({ route }, buildContext({ routes: [route], ...contextOverrides }), { tripAt: TRIP_AT });
+  return planRepeat({ route }, buildContext({ routes: [route], ...contextOverrides }), {
+    tripAt: TRIP_AT,
+  });
 }
 
 it('uses the given tripAt', () => {
@@ -34,4 +44,48 @@ it.each([
   ['price', { vehicles: [{ ...VEHICLE, prices: [] }] }],
 ])('returns missing=%s', (missing, contextOverrides) => {
   expect(planWith(contextOverrides)).toEqual({ missing });
+});
+
+describe('in a group', () => {
+  const planInGroup = (source, options) =>
+    planRepeat(source, buildGroupContext(), { tripAt: TRIP_AT, ...options });
+  const route = buildUsedRoute({ groupId: CARPOOL.id });
+
+  it('prices a route that another member drives on their last vehicle', () => {
+    const participants = [buildParticipant(ACE), buildParticipant(CAL, { isDriver: true })];
+    const calRoute = buildUsedRoute({ groupId: CARPOOL.id, vehicleId: null, participants });
+
+    expect(planInGroup({ route: calRoute }).trip).toMatchObject({
+      groupId: CARPOOL.id,
+      vehicleOwnerId: CAL.id,
+      totalCost: 2000,
+    });
+  });
+
+  it('gives the vehicle and the driver’s costs to driverId', () => {
+    const extraCosts = [{ kind: 'toll', amountCents: 300, payerId: CAL.id }];
+
+    const { trip } = planInGroup({ trip: buildGroupTrip({ extraCosts }) }, { driverId: ACE.id });
+
+    expect(trip).toMatchObject({
+      vehicleId: VEHICLE.id,
+      participants: [{ isDriver: true, paidCents: 1500 }, { isDriver: false }],
+    });
+  });
+
+  it('has only driverId and riderIds on the trip', () => {
+    const { trip } = planInGroup({ route }, { driverId: CAL.id, riderIds: [BEA.id] });
+
+    expect(trip.participants).toMatchObject([{ userId: BEA.id }, { userId: CAL.id }]);
+  });
+
+  it('does not repeat a conversion unseen', () => {
+    const trip = buildGroupTrip({ currency: 'CHF', convertedTotalCents: 2127 });
+
+    expect(planInGroup({ trip })).toEqual({ missing: 'conversion' });
+  });
+
+  it('does not log a route outside the group that the user has left', () => {
+    expect(planWith({}, route)).toEqual({ missing: 'participant' });
+  });
 });

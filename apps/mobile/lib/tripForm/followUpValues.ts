@@ -34,9 +34,11 @@ export function createRepeatValues(trip: Trip, context: TripFormContext): TripFo
   return { ...values, step: findIncompleteStep(values, context) ?? 'review' };
 }
 
-/** The leg after `trip`: from its destination, with its vehicle and participants on all of it. */
+/** The leg after `trip`: from where it ended, with its vehicle and participants on all of it. */
 export function createContinuationValues(trip: Trip, context: TripFormContext): TripFormValues {
-  const origin = toEndpoint(trip.destLabel, trip.destLat, trip.destLng);
+  const origin = trip.isReturn
+    ? toEndpoint(trip.originLabel, trip.originLat, trip.originLng)
+    : toEndpoint(trip.destLabel, trip.destLat, trip.destLng);
   const nextLeg: Trip = {
     ...trip,
     // Without a price, nothing carries over that was in the trip's own currency.

@@ -1,7 +1,12 @@
 import { ACE, BEA, buildLedgerEntry, buildStoredTrip, CAL } from '@/test/fixtures';
-import { buildContext, buildPricedVehicle, buildValues, VEHICLE } from '@/test/tripFormFixtures';
+import {
+  buildContext,
+  buildPricedVehicle,
+  buildValues,
+  parseValues,
+  VEHICLE,
+} from '@/test/tripFormFixtures';
 import { createEditValues } from './initialValues';
-import { parseTripForm } from './parseTripForm';
 import {
   addParticipant,
   removeParticipant,
@@ -13,10 +18,6 @@ import { reconcileValues } from './reconcileValues';
 import { changeCurrency, selectVehicle } from './vehicleChanges';
 
 const PARKING = { kind: 'parking', amountText: '8', payerId: BEA.id };
-
-function parseValues(values, context = buildContext()) {
-  return parseTripForm(values, context, '2027-01-10T08:00:00+00:00');
-}
 
 const listPrompts = (values) => parseValues(values).problems.map(({ prompt }) => prompt);
 
@@ -69,6 +70,12 @@ describe('amounts', () => {
 
   it('accepts a receipt total of 0', () => {
     expect(parseValues(buildValues({ receiptText: '0' })).trip.totalCost).toBe(0);
+  });
+
+  it('needs no price beside a receipt total', () => {
+    const { trip } = parseValues(buildValues({ priceText: '', receiptText: '40' }));
+
+    expect(trip).toMatchObject({ price: null, totalCost: 4000 });
   });
 
   it('makes no trip from an unreadable receipt total', () => {
@@ -132,6 +139,16 @@ describe('editing', () => {
     expect({ ...trip, id: previousTrip.id, updatedAt: previousTrip.updatedAt }).toEqual(
       previousTrip,
     );
+  });
+
+  it('gives no price to a trip that has only a receipt total', () => {
+    const receipt = { vehicleId: VEHICLE.id, price: null, fuelCostOverrideCents: 4000 };
+    const previousTrip = buildStoredTrip(receipt);
+    const context = buildContext({ previousTrip });
+
+    const values = reconcileValues(createEditValues(previousTrip, context), context);
+
+    expect(parseValues(values, context).trip).toMatchObject(receipt);
   });
 
   it('takes the current efficiency only when the vehicle is picked again', () => {
