@@ -33,7 +33,7 @@ test('a first trip with a guest takes at most 14 taps from Name Entry', async ({
   });
 
   expect(tapCount).toBe(14);
-  // 50.7 mi at the estimated 31 MPG.
+  // Half of 5.07, for 50.7 mi at the estimated 31 MPG. The random user ids decide the odd cent.
   await expectBalance(phone, 'Gran', /\$2\.5[34]/, 'owes you');
 });
 

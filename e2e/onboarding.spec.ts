@@ -107,6 +107,6 @@ test('a new user logs a first trip with a guest', async ({ openPhone }) => {
   await clickButton(phone, 'Next: Review');
   await confirmTrip(phone);
 
-  await expectBalance(phone, 'Gran', '€6.00', 'owes you');
+  await expectBalance(phone, 'Gran', '6,00 €', 'owes you');
   await expect(getLedgerEntry(phone, 'Gran')).not.toContainText('PENDING');
 });

@@ -1,5 +1,5 @@
 import { formatEfficiency, formatPlainNumber, RATE_DECIMALS } from '@pitsplit/shared';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BodyText } from '@/components/ui/BodyText';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { Section } from '@/components/ui/Section';
@@ -18,31 +18,38 @@ const SIZE_TEXT: Record<VehicleSize, { label: string; nickname: string }> = {
   van: { label: 'Van', nickname: 'Van' },
 };
 
+const FILL_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
 const SIZE_OPTIONS = VEHICLE_SIZES.map((value) => ({ value, label: SIZE_TEXT[value].label }));
 
 /** Fills in an estimated efficiency, and a nickname unless the user has typed one. */
 export function TypicalEfficiencyChips({ form }: { form: VehicleForm }) {
   const { fuelType, methods } = form;
   const { efficiency, efficiencyUnit } = useFuelFields();
-  const [estimate, setEstimate] = useState<{ size: VehicleSize; text: string }>();
-  // Typing over the estimate makes the figure the user's own.
-  const size = estimate?.text === efficiency ? estimate.size : undefined;
+  const [chosenSize, setChosenSize] = useState<VehicleSize>();
+  const filledTextRef = useRef<string>(undefined);
   const getEstimate = (of: VehicleSize) => getTypicalEfficiency(of, fuelType, efficiencyUnit);
+  const getEstimateText = (of: VehicleSize) => formatPlainNumber(getEstimate(of), RATE_DECIMALS);
+  // Typing over the estimate makes the figure the user's own.
+  const size = chosenSize && efficiency === getEstimateText(chosenSize) ? chosenSize : undefined;
 
-  function fillEstimate(nextSize: VehicleSize) {
-    const text = formatPlainNumber(getEstimate(nextSize), RATE_DECIMALS);
-    const options = { shouldDirty: true, shouldValidate: true };
-    const nickname = methods.getValues('nickname').trim();
-    if (nickname === '' || (estimate && nickname === SIZE_TEXT[estimate.size].nickname))
-      methods.setValue('nickname', SIZE_TEXT[nextSize].nickname, options);
-    methods.setValue('efficiency', text, options);
-    setEstimate({ size: nextSize, text });
+  function fillEfficiency(of: VehicleSize) {
+    filledTextRef.current = getEstimateText(of);
+    methods.setValue('efficiency', filledTextRef.current, FILL_OPTIONS);
   }
 
-  const refillEstimate = useEffectEvent(() => size && fillEstimate(size));
-  useEffect(() => {
-    refillEstimate();
-  }, [fuelType, efficiencyUnit]);
+  function chooseSize(nextSize: VehicleSize) {
+    const nickname = methods.getValues('nickname').trim();
+    if (nickname === '' || (chosenSize && nickname === SIZE_TEXT[chosenSize].nickname))
+      methods.setValue('nickname', SIZE_TEXT[nextSize].nickname, FILL_OPTIONS);
+    fillEfficiency(nextSize);
+    setChosenSize(nextSize);
+  }
+
+  const refillEfficiency = useEffectEvent(() => {
+    if (chosenSize && efficiency === filledTextRef.current) fillEfficiency(chosenSize);
+  });
+  useEffect(() => refillEfficiency(), [fuelType, efficiencyUnit]);
 
   return (
     <Section title="Don’t know the efficiency?">
@@ -50,7 +57,7 @@ export function TypicalEfficiencyChips({ form }: { form: VehicleForm }) {
         label="Estimate by size"
         options={SIZE_OPTIONS}
         value={size ?? ''}
-        onChange={(value) => value && fillEstimate(value)}
+        onChange={(value) => value && chooseSize(value)}
       />
       <BodyText size={13} tone={size ? 'highlight' : 'muted'} aria-live="polite">
         {size

@@ -14,7 +14,7 @@ import { VehiclePreview } from './VehiclePreview';
 /** Edits `vehicle`, or adds a vehicle without it. */
 export function VehicleFormScreen({ vehicle }: { vehicle?: Vehicle }) {
   const account = useAccount();
-  const form = useVehicleForm(vehicle, () => leaveScreen());
+  const form = useVehicleForm(vehicle);
   const { leaveScreen, dialogProps } = useLeaveGuard(form.isDirty);
 
   return (
@@ -30,7 +30,7 @@ export function VehicleFormScreen({ vehicle }: { vehicle?: Vehicle }) {
           />
         )
       }
-      footer={<SaveVehicleButton form={form} />}
+      footer={<SaveVehicleButton form={form} onSaved={leaveScreen} />}
     >
       {vehicle && <FailedWriteNotice entityId={vehicle.id} />}
       <VehiclePreview fuelType={form.fuelType} />

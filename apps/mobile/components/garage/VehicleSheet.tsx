@@ -37,7 +37,7 @@ function MountedVehicleSheet({
     onDrafted?.(draft);
     sheetProps.onClose();
   }
-  const form = useVehicleForm(undefined, closeWithVehicle, {
+  const form = useVehicleForm(undefined, {
     initialCurrency: currency,
     onDrafted: onDrafted && closeWithDraft,
   });
@@ -47,7 +47,7 @@ function MountedVehicleSheet({
       {...sheetProps}
       title="New car"
       isDirty={form.isDirty}
-      footer={<SaveVehicleButton form={form} />}
+      footer={<SaveVehicleButton form={form} onSaved={closeWithVehicle} />}
     >
       {children}
       <VehicleFields form={form} hasPrice={hasPrice} />

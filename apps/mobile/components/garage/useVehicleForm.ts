@@ -27,7 +27,6 @@ interface VehicleFormOptions {
 /** The form that edits `vehicle`, or adds a vehicle without it. */
 export function useVehicleForm(
   vehicle: Vehicle | undefined,
-  onSaved: (saved: Vehicle) => void,
   { initialCurrency, onDrafted }: VehicleFormOptions = {},
 ) {
   const account = useAccount();
@@ -43,7 +42,7 @@ export function useVehicleForm(
   const fuelType = useWatch({ control: methods.control, name: 'fuelType' });
   useElectricTheme(fuelType === 'electric');
 
-  async function saveDraft(draft: VehicleDraft) {
+  async function saveDraft(draft: VehicleDraft, onSaved: (saved: Vehicle) => void) {
     try {
       const savedVehicle = await saveVehicle(account, draft, vehicle);
       playSuccessHaptic();
@@ -65,6 +64,7 @@ export function useVehicleForm(
     isSaving,
     isAtLimit: !vehicle && !onDrafted && !isSaving && vehicles.length >= LIMITS.vehicles,
     saveError: errors.root?.message,
-    submit: methods.handleSubmit(onDrafted ?? saveDraft, playErrorHaptic),
+    submit: (onSaved: (saved: Vehicle) => void) =>
+      methods.handleSubmit(onDrafted ?? ((draft) => saveDraft(draft, onSaved)), playErrorHaptic)(),
   };
 }

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { ACE, buildGroupReplies, buildStoredTrip, CAL } from '@/test/fixtures';
+import { ACE, buildGroupReplies, buildParticipant, buildStoredTrip, CAL } from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
 import {
   advanceTime,
@@ -93,7 +93,7 @@ it('keeps another member’s new vehicle out of the garage', async () => {
   await user.press(getButton('Save car'));
   await advanceTime(500);
 
-  expect(screen.getByRole('radio', { name: /Small car.*Bea’s car/s })).toBeChecked();
+  expect(screen.getByRole('radio', { name: /Bea’s car/ })).toBeChecked();
   expect(listWrites(account)).toEqual([]);
 });
 
@@ -107,6 +107,18 @@ it('adds a new guest to the group and the trip', async () => {
   await advanceTime(500);
 
   expect(getCheckbox('Dev')).toBeChecked();
+});
+
+it('notices a trip of the group that the user was not on', async () => {
+  const trip = buildGroupTrip({ participants: [buildParticipant(CAL, { isDriver: true })] });
+  const participants = [{ userId: CAL.id, isDriver: true, isOneWay: false }];
+
+  await renderInGroup({
+    draft: { step: 'review', groupId: CARPOOL.id, tripAt: trip.tripAt, participants },
+    replies: buildGroupReplies(CARPOOL, { items: [{ type: 'trip', trip }] }),
+  });
+
+  expect(screen.getByText(/logged by Cal/)).toBeOnTheScreen();
 });
 
 it('converts a trip in another currency by a typed rate', async () => {

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import type { Trip } from '@/lib/api/generated';
 import { useAccount } from '@/lib/session/AccountContext';
 import { createTrip } from '@/lib/sync/resources/trips';
-import type { TripFormContext } from '@/lib/tripForm/context';
+import { findGroupDefaults, type TripFormContext } from '@/lib/tripForm/context';
 import { useDuplicateTrip } from '@/lib/tripForm/duplicateTrip';
 import { createEmptyValues, isFormStarted } from '@/lib/tripForm/initialValues';
 import { useParticipantRequest } from '@/lib/tripForm/useParticipantRequest';
@@ -32,7 +32,8 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
   const [loggedTrip, setLoggedTrip] = useState<Trip | null>(null);
   const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
   const reviewedTrip = form.step === 'review' ? form.parsed.trip : undefined;
-  const duplicate = useDuplicateTrip(reviewedTrip, form.values.tripAt);
+  const groupTrips = findGroupDefaults(form.values, form.context)?.recentTrips;
+  const duplicate = useDuplicateTrip(reviewedTrip, form.values.tripAt, groupTrips);
   const { participantId, groupId } = useLocalSearchParams<{
     participantId?: string;
     groupId?: string;

@@ -1,4 +1,4 @@
-import { formatDistance } from '@pitsplit/shared';
+import { formatDistance, listParticipantIds } from '@pitsplit/shared';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -21,6 +21,7 @@ import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import type { Trip } from '@/lib/api/generated';
 import { useLedger } from '@/lib/queries/ledger';
 import { usePreferences } from '@/lib/queries/profile';
+import { useAccount } from '@/lib/session/AccountContext';
 import { setTripCompleteVisible } from '@/lib/trips/tripCompleteStore';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { spacing } from '@/lib/theme/tokens';
@@ -61,7 +62,13 @@ function TripCompleteScene({ trip, onSkip }: { trip: Trip; onSkip: () => void })
   const isShortWindow = useIsShortWindow();
   const insets = useSafeAreaInsets();
   const { distanceUnit } = usePreferences();
-  const tripCount = useLedger().ledger?.totals.tripCount ?? 1;
+  const { userId } = useAccount();
+  const { ledger } = useLedger();
+  // A trip that the user logged for others is counted by its group only.
+  const totals = listParticipantIds(trip).includes(userId)
+    ? ledger?.totals
+    : ledger?.groups.find(({ id }) => id === trip.groupId);
+  const tripCount = totals?.tripCount ?? 1;
 
   return (
     <SunsetScene

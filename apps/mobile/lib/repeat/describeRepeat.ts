@@ -74,8 +74,10 @@ export function describeRepeat(
     userId,
     (user) => userLabels.get(user.id) ?? user.displayName,
   );
+  const hasCost = trip.totalCost > 0 || trip.price !== null;
+  const cost = hasCost ? formatAmount(trip.totalCost, trip.currency) : 'fuel by receipt';
   return [
-    `${formatDistance(trip.totalKm, distanceUnit)} · ${formatAmount(trip.totalCost, trip.currency)}`,
+    `${formatDistance(trip.totalKm, distanceUnit)} · ${cost}`,
     ...describeGroupAndPrice(trip, context),
     ...describeParticipants(trip, userId),
     ...describeExtraCosts(trip, formatAmount),

@@ -11,7 +11,7 @@ export function listPointNames(values: TripFormValues): string[] {
 
 export function describeShareCount(shareCount: number): string {
   if (shareCount === 0) return 'Rides free';
-  return shareCount === 1 ? '1 share' : `${shareCount} shares`;
+  return shareCount === 1 ? '1 share' : `${shareCount}\u00a0shares`;
 }
 
 function describePartialRide({ isOneWay, partialRide }: FormParticipant, values: TripFormValues) {

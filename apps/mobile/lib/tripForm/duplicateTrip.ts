@@ -8,10 +8,14 @@ export function findDuplicateTrip(trip: ComparableTrip, trips: readonly Trip[] =
 }
 
 /**
- * A trip of the user's that looks like `trip`. With `chosenTripAt` it also asks the server for the
- * trips around that time, which may be older than the recent ones.
+ * A trip of the user's, or among `groupTrips`, that looks like `trip`. With `chosenTripAt` it also
+ * asks the server for the user's trips around that time, which may be older than the recent ones.
  */
-export function useDuplicateTrip(trip: ComparableTrip | undefined, chosenTripAt: string | null) {
+export function useDuplicateTrip(
+  trip: ComparableTrip | undefined,
+  chosenTripAt: string | null,
+  groupTrips: readonly Trip[] = [],
+) {
   const filter = useMemo(() => {
     if (chosenTripAt === null) return {};
     const tripAtMs = Date.parse(chosenTripAt);
@@ -22,5 +26,5 @@ export function useDuplicateTrip(trip: ComparableTrip | undefined, chosenTripAt:
   }, [chosenTripAt]);
   const { trips: recentTrips } = useRecentTrips();
   const { trips } = useTripHistory(filter);
-  return trip && findDuplicateTrip(trip, trips ?? recentTrips);
+  return trip && findDuplicateTrip(trip, [...(trips ?? recentTrips ?? []), ...groupTrips]);
 }

@@ -67,9 +67,18 @@ describe('choosing a group', () => {
   });
 
   it('takes off a friend who is no member, and says so', () => {
-    const values = reconcileValues(selectGroup(buildValues(), CARPOOL.id, context), context);
+    const values = selectGroup(buildValues(), CARPOOL.id, context);
 
     expect([listUserIds(values), values.removedUserIds]).toEqual([[ACE.id], [BEA.id]]);
+  });
+
+  it('gives a trip without amounts the currency of a group that counts receipts', () => {
+    const group = { ...CARPOOL, currency: 'EUR', fuelSource: 'receipts' };
+    const receiptsContext = buildGroupContext({ group });
+
+    const values = selectGroup(buildValues(), group.id, receiptsContext);
+
+    expect(parseValues(values, receiptsContext).trip.currency).toBe('EUR');
   });
 
   it('suggests the group that has every participant', () => {
@@ -165,6 +174,12 @@ describe('a trip in a group', () => {
     const { trip } = parseValues({ ...GROUP_VALUES, priceText: 'x', receiptText: '9' }, context);
 
     expect(trip).toMatchObject({ price: null, fuelCostOverrideCents: null, totalCost: 0 });
+  });
+
+  it('needs no fuel payer where receipts count the fuel', () => {
+    const context = buildGroupContext({ group: { ...CARPOOL, fuelSource: 'receipts' } });
+
+    expect(parseValues({ ...GROUP_VALUES, payerIds: [] }, context).trip.payerIds).toBeNull();
   });
 
   it('may have one participant who is not the user', () => {

@@ -1,10 +1,15 @@
 import { hasDeclined, LIMITS } from '@pitsplit/shared';
 import { EMPTY_CONVERSION } from '@/lib/conversion/conversion';
 import type { StoredGroup } from '@/lib/sync/records';
-import { findCandidateId, listActiveMembers } from './candidates';
-import { findGroup, findGroupDefaults, type TripFormContext } from './context';
-import { addParticipant, createParticipant, replaceParticipant } from './participantChanges';
-import { clearRemoval, type FormParticipant, type TripFormValues } from './values';
+import { findCandidateId, listActiveMembers, listCandidates } from './candidates';
+import { findGroup, findGroupDefaults, isFuelByReceipts, type TripFormContext } from './context';
+import {
+  addParticipant,
+  createParticipant,
+  removeParticipant,
+  replaceParticipant,
+} from './participantChanges';
+import { addRemoval, clearRemoval, type FormParticipant, type TripFormValues } from './values';
 
 /** A group is suggested once this fraction of its members is on the trip. */
 const MIN_SUGGESTED_MEMBER_FRACTION = 0.5;
@@ -20,9 +25,23 @@ export function listExcludedUserIds(
     .filter((userId) => findCandidateId(userId, { groupId }, context) === undefined);
 }
 
+/** Takes off whoever is not a candidate, and records that for the notice. */
+export function removeExcludedParticipants(values: TripFormValues, context: TripFormContext) {
+  const candidates = listCandidates(values, context);
+  const userIds = values.participants
+    .map(({ userId }) => userId)
+    .filter((userId) => !candidates.some((candidate) => candidate.userId === userId));
+  if (userIds.length === 0) return values;
+  const removedUserIds = [...values.removedUserIds, ...userIds];
+  return addRemoval(
+    { ...userIds.reduce(removeParticipant, values), removedUserIds },
+    'participant',
+  );
+}
+
 /**
  * Moves the form into `groupId`, or out of its group for null. Guests take the id that they have
- * there. `reconcileValues` then takes off whoever is not allowed.
+ * there, and whoever is not allowed there is taken off.
  */
 export function selectGroup(
   values: TripFormValues,
@@ -36,12 +55,20 @@ export function selectGroup(
       replaceParticipant(next, userId, findCandidateId(userId, { groupId }, context) ?? userId),
     clearRemoval(clearRemoval(values, 'group'), 'participant'),
   );
-  return {
-    ...(groupId === null ? addParticipant(moved, context.userId) : moved),
+  // Null follows the group's currency, which suits a trip that has no amount there.
+  const hasNoAmounts =
+    isFuelByReceipts({ groupId }, context) &&
+    values.extraCosts.length === 0 &&
+    values.receiptText === '';
+  const next = {
+    ...moved,
+    currency: hasNoAmounts ? null : moved.currency,
     groupId,
     conversion: EMPTY_CONVERSION,
     awaitsUsualParticipants: groupId !== null && isOnlyUser && !context.editedTrip,
   };
+  const allowed = removeExcludedParticipants(next, context);
+  return groupId === null ? addParticipant(allowed, context.userId) : allowed;
 }
 
 /** The smallest group that has every participant, if they make up enough of it. */

@@ -10,7 +10,7 @@ import {
 } from '@pitsplit/shared';
 import type { DraftParticipant } from '@/lib/trips/buildTrip';
 import { listCandidates, listParticipants } from './candidates';
-import { getCandidateName, type TripFormContext } from './context';
+import { getCandidateName, isFuelByReceipts, type TripFormContext } from './context';
 import { getLegDistancesKm } from './parseRoute';
 import { listFuelPayerIds } from './participantChanges';
 import type { ProblemCollector } from './problems';
@@ -61,7 +61,7 @@ function checkRoles(
     addProblem('participants', 'Tag a driver', 'Tag at least one driver.');
   } else if (participants.every(({ shareCount }) => shareCount === 0)) {
     addProblem('participants', 'Check the shares', 'Not everyone can ride free.');
-  } else if (listFuelPayerIds(values).length === 0) {
+  } else if (listFuelPayerIds(values).length === 0 && !isFuelByReceipts(values, context)) {
     addProblem('payerIds', 'Pick who paid', 'Pick at least one player who paid.');
   }
 }

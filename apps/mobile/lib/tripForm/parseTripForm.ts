@@ -11,7 +11,13 @@ import type { Trip } from '@/lib/api/generated';
 import { parseConversion, type ConversionContext } from '@/lib/conversion/conversion';
 import { buildTrip, type TripDraft } from '@/lib/trips/buildTrip';
 import { checkFormerUsers } from './checkFormerUsers';
-import { findGroup, findGroupDefaults, getCurrency, type TripFormContext } from './context';
+import {
+  findGroup,
+  findGroupDefaults,
+  getCurrency,
+  isFuelByReceipts,
+  type TripFormContext,
+} from './context';
 import { parseExtraCosts, parseFuelCost } from './parseCosts';
 import { parseParticipants } from './parseParticipants';
 import { getRoutePath, parseOneWayKm } from './parseRoute';
@@ -115,7 +121,7 @@ export function parseTripForm(
     vehicleOwnerId: values.vehicleOwnerId,
     currency,
     participants,
-    payerIds: values.payerIds,
+    payerIds: isFuelByReceipts(values, context) ? null : values.payerIds,
     extraCosts,
     tripAt: values.tripAt ?? currentTripAt,
   };

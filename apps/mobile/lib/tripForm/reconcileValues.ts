@@ -1,8 +1,8 @@
 import { isSameName, parseDistanceKm } from '@pitsplit/shared';
 import { listCandidates } from './candidates';
 import { findGroup, findSnapshot, type KnownUser, type TripFormContext } from './context';
-import { fillUsualParticipants, selectGroup } from './groupChanges';
-import { hasParticipant, removeParticipant, replaceParticipant } from './participantChanges';
+import { fillUsualParticipants, removeExcludedParticipants, selectGroup } from './groupChanges';
+import { hasParticipant, replaceParticipant } from './participantChanges';
 import { fillPriceText } from './priceChanges';
 import { fillDistanceText, formatDistanceText, parseManualDistanceKm } from './routeChanges';
 import { addRemoval, type TripFormValues } from './values';
@@ -54,19 +54,6 @@ function reconcileGuests(values: TripFormValues, context: TripFormContext) {
   }, values);
 }
 
-function reconcileParticipants(values: TripFormValues, context: TripFormContext) {
-  const candidates = listCandidates(values, context);
-  const userIds = values.participants
-    .map(({ userId }) => userId)
-    .filter((userId) => !candidates.some((candidate) => candidate.userId === userId));
-  if (userIds.length === 0) return values;
-  const removedUserIds = [...values.removedUserIds, ...userIds];
-  return addRemoval(
-    { ...userIds.reduce(removeParticipant, values), removedUserIds },
-    'participant',
-  );
-}
-
 const RECONCILERS = [
   reconcileDistanceUnit,
   reconcileGroup,
@@ -75,7 +62,7 @@ const RECONCILERS = [
   reconcileVehicle,
   fillPriceText,
   reconcileGuests,
-  reconcileParticipants,
+  removeExcludedParticipants,
 ];
 
 /** Applies the changes to the account since `values` were entered. Returns `values` if none apply. */

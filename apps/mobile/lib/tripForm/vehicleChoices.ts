@@ -1,6 +1,12 @@
 import type { Vehicle, VehicleSnapshot } from '@/lib/api/generated';
 import { findCandidateId } from './candidates';
-import { findGroupDefaults, findSnapshot, findUserName, type TripFormContext } from './context';
+import {
+  findGroupDefaults,
+  findSnapshot,
+  findUserName,
+  getCurrency,
+  type TripFormContext,
+} from './context';
 import { listDriverIds, setOnlyDriver } from './participantChanges';
 import type { TripFormValues } from './values';
 import {
@@ -75,16 +81,16 @@ function listGarageChoices(values: TripFormValues, context: TripFormContext): Ve
 
 /** The vehicles that were driven in the group, newest first, and the form's kept one. */
 function listUsedChoices(values: TripFormValues, context: TripFormContext): VehicleChoice[] {
-  const { keptSnapshot, currency } = values;
+  const { keptSnapshot } = values;
+  const currency = getCurrency(values, context);
   const driven = (findGroupDefaults(values, context)?.drivers ?? [])
     .filter(({ vehicleOwnerId }) => vehicleOwnerId !== context.userId)
     .filter(({ vehicleOwnerId }) => findCandidateId(vehicleOwnerId, values, context))
     .sort((a, b) => Date.parse(b.tripAt) - Date.parse(a.tripAt));
   const vehicleOwnerId = getVehicleOwnerId(values, context);
-  const kept =
-    keptSnapshot && currency
-      ? [{ vehicleOwnerId, vehicleSnapshot: keptSnapshot, price: null, currency }]
-      : [];
+  const kept = keptSnapshot
+    ? [{ vehicleOwnerId, vehicleSnapshot: keptSnapshot, price: null, currency }]
+    : [];
   return [...driven, ...kept].map((used) => ({
     key: getVehicleKey(used),
     snapshot: used.vehicleSnapshot,

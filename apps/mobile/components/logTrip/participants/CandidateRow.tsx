@@ -28,7 +28,8 @@ export function CandidateRow({ form, candidate }: { form: TripForm; candidate: C
   const isInGroup = values.groupId !== null;
   const details = [
     describeCandidate(candidate, isInGroup),
-    ...(participant ? listPortionDetails(participant, values) : []),
+    participant?.partialRide && 'Part way',
+    ...(participant ? listPortionDetails({ ...participant, partialRide: null }, values) : []),
   ];
 
   function setIncluded(isIncluded: boolean) {

@@ -7,7 +7,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { Trip } from '@/lib/api/generated';
 import { listDroppedParticipants } from '@/lib/tripForm/candidates';
-import { isFuelByReceipts } from '@/lib/tripForm/context';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { GroupSuggestion } from '../group/GroupSuggestion';
 import { RemovalNotice } from '../RemovalNotice';
@@ -38,7 +37,7 @@ export function ReviewStep({ form, trip }: { form: TripForm; trip: Trip }) {
       )}
       <GroupSuggestion form={form} />
       <VehicleOffer form={form} />
-      <TotalCard trip={trip} isFuelByReceipts={isFuelByReceipts(trip, form.context)} />
+      <TotalCard trip={trip} context={form.context} />
       {conversionContext && (
         <ConversionField
           values={form.values.conversion}

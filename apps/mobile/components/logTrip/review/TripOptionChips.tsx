@@ -82,13 +82,13 @@ export function TripOptionChips({ form, trip }: { form: TripForm; trip: Trip }) 
           'receiptText',
           fuelCostOverrideCents === null ? null : formatAmount(fuelCostOverrideCents, currency),
         )}
-      {renderChip('note', trip.note)}
       <Chip
         icon="cash-multiple"
         label={currency}
         accessibilityLabel={`Currency: ${CURRENCIES[currency].name}`}
         onPress={() => setOpenSheet('currency')}
       />
+      {renderChip('note', trip.note)}
       {openSheet && openSheet !== 'currency' && (
         <FieldSheet {...SHEETS[openSheet]} form={form} field={openSheet} onDismissed={closeSheet} />
       )}

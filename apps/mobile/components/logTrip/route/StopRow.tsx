@@ -15,6 +15,7 @@ interface StopRowProps {
 
 export function StopRow({ form, stop, stopIndex }: StopRowProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const stopCount = form.values.stops.length;
   const label = shortenLocationLabel(stop.label);
   const swapStops = (index: number) =>
     form.updateValues((values) => swapWithNextStop(values, index));
@@ -26,21 +27,23 @@ export function StopRow({ form, stop, stopIndex }: StopRowProps) {
       label={label}
       onPress={() => setIsSheetOpen(true)}
     >
-      {stopIndex > 0 && (
-        <IconButton
-          plain
-          icon="arrow-up"
-          label={`Move ${label} earlier`}
-          onPress={() => swapStops(stopIndex - 1)}
-        />
-      )}
-      {stopIndex < form.values.stops.length - 1 && (
-        <IconButton
-          plain
-          icon="arrow-down"
-          label={`Move ${label} later`}
-          onPress={() => swapStops(stopIndex)}
-        />
+      {stopCount > 1 && (
+        <>
+          <IconButton
+            plain
+            icon="arrow-up"
+            label={`Move ${label} earlier`}
+            disabled={stopIndex === 0}
+            onPress={() => swapStops(stopIndex - 1)}
+          />
+          <IconButton
+            plain
+            icon="arrow-down"
+            label={`Move ${label} later`}
+            disabled={stopIndex === stopCount - 1}
+            onPress={() => swapStops(stopIndex)}
+          />
+        </>
       )}
       <IconButton
         plain
