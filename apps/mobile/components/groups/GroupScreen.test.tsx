@@ -51,8 +51,13 @@ describe('Balances', () => {
   });
 
   it('says when everyone is all square', async () => {
-    await renderGroup(buildGroupWithNets([0, 0, 0]));
+    await renderGroup(buildGroupWithNets([0, 0, 0], { totalCents: 900 }));
     expect(await screen.findByText('Everyone is all square')).toBeOnTheScreen();
+  });
+
+  it('asks for costs while a road trip has only trips', async () => {
+    await renderGroup(buildGroupWithNets([0, 0, 0], { tripCount: 1 }));
+    expect(await screen.findByText('No costs yet')).toBeOnTheScreen();
   });
 
   it('counts a queued expense', async () => {

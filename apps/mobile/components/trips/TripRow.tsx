@@ -10,7 +10,6 @@ import { getBalanceTone } from '@/lib/ledger/balances';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { getTripNetCents, isTripCounted } from '@/lib/trips/balanceEffects';
-import { getTripTitle } from '@/lib/trips/describeTrip';
 import { describeDrivers } from '@/lib/users/describeDrivers';
 import { TripTags } from './TripTags';
 
@@ -33,14 +32,14 @@ export const TripRow = memo(function TripRow(props: TripRowProps) {
   const isCounted = isTripCounted(trip) && !isOtherUserRemoved;
   const netCents = getTripNetCents(trip, viewerId, otherUserId);
   const details = [
-    getTripTitle(trip),
+    format.getTripTitle(trip),
     isOtherUserRemoved
       ? 'an edit took them off this lap'
       : formatDistance(trip.totalKm, distanceUnit),
   ];
-  const groupCaption = trip.groupId ? 'in a group' : undefined;
+  const countedCaption = caption ?? (trip.groupId ? 'in a group' : undefined);
   // A trip in a group that counts fuel by receipts usually has no cost of its own.
-  const hasAmount = !groupCaption || trip.totalCost > 0 || !isCounted;
+  const hasAmount = !trip.groupId || trip.totalCost > 0 || !isCounted;
 
   return (
     <ListRow
@@ -54,12 +53,12 @@ export const TripRow = memo(function TripRow(props: TripRowProps) {
         hasAmount ? (
           <RowAmount
             value={formatAmount(netCents, trip.currency, { showSign: true })}
-            caption={isCounted ? (caption ?? groupCaption) : 'not counted'}
+            caption={isCounted ? countedCaption : 'not counted'}
             tone={getBalanceTone(netCents)}
             isStruck={!isCounted}
           />
         ) : (
-          groupCaption
+          countedCaption
         )
       }
       onPress={() => router.push(`/trips/${trip.id}`)}

@@ -1,10 +1,9 @@
-import { convertFromKm, formatDistance } from '@pitsplit/shared';
+import { convertFromKm, createUserLabeler, formatDistance } from '@pitsplit/shared';
 import type { GroupMember } from '@/lib/api/generated';
 import { formatDateRange, parseTripAt } from '@/lib/dates';
 import { buildReminder } from '@/lib/ledger/reminder';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
-import { createUserLabeler } from '@/lib/users/userLabels';
 import { formatCount, formatMemberCount } from './describeGroup';
 import { listSuggestedPayments } from './payments';
 

@@ -1,7 +1,7 @@
+import { createLedgerLabeler, type UserLabeler } from '@pitsplit/shared';
 import { useMemo } from 'react';
 import { useLedger } from '@/lib/queries/ledger';
 import { useAccount } from '@/lib/session/AccountContext';
-import { createLedgerLabeler, type UserLabeler } from './userLabels';
 
 type LabelerArguments = Parameters<typeof createLedgerLabeler>;
 

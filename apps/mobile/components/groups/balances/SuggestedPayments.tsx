@@ -17,6 +17,17 @@ import { PaymentAvatars } from './PaymentAvatars';
 /** The characters of a description and an amount that fit beside the avatars on a narrow phone. */
 const NARROW_ROW_LENGTH = 26;
 
+const NO_COSTS_ROW = {
+  icon: 'gas-station',
+  title: 'No costs yet',
+  subtitle: 'Add each fill-up, toll or ferry as you pay it.',
+} as const;
+const SETTLED_ROW = {
+  icon: 'flag-checkered',
+  title: 'Everyone is all square',
+  subtitle: 'Done with this group? Archive it from the menu.',
+} as const;
+
 function describePaymentCount(count: number): string {
   if (count === 0) return 'Nothing to settle';
   return count === 1 ? '1 payment settles it' : `${count} payments settle it`;
@@ -63,10 +74,8 @@ export function SuggestedPayments({ group, format }: SuggestedPaymentsProps) {
             ))}
             {payments.length === 0 && (
               <ListRow
-                icon="flag-checkered"
                 iconTone="highlight"
-                title="Everyone is all square"
-                subtitle="Done with this group? Archive it from the menu."
+                {...(group.totalCents === 0 ? NO_COSTS_ROW : SETTLED_ROW)}
               />
             )}
           </ListGroup>

@@ -10,7 +10,6 @@ import type { TimelineTrip } from '@/lib/groups/timeline';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 import { isTripCounted } from '@/lib/trips/balanceEffects';
-import { getTripTitle } from '@/lib/trips/describeTrip';
 
 interface GroupTripRowProps {
   trip: TimelineTrip;
@@ -29,7 +28,7 @@ export function GroupTripRow({ trip, group, format, trailing }: GroupTripRowProp
     <ListRow
       testID="trip-row"
       leading={<RouteThumbnail trip={trip} isMuted={!isCounted} />}
-      title={getTripTitle(trip)}
+      title={format.getTripTitle(trip)}
       titleTone={isCounted ? 'text' : 'muted'}
       tag={<TripTags trip={trip} />}
       subtitle={subtitle}

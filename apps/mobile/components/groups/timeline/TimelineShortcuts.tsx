@@ -6,7 +6,7 @@ import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 import type { ProjectedGroupEntry } from '@/lib/sync/projection/projectLists';
 import { spacing } from '@/lib/theme/tokens';
-import { getTripTitle, shortenLocationLabel } from '@/lib/trips/describeTrip';
+import { shortenLocationLabel } from '@/lib/trips/describeTrip';
 import { describeDrivers } from '@/lib/users/describeDrivers';
 import { CatchUpRow } from '../CatchUpRow';
 import { openTripForm } from '../navigation';
@@ -31,6 +31,7 @@ interface TimelineShortcutsProps {
 /** The next leg of each car on a road trip, or a carpool's recent trips to repeat. */
 export function TimelineShortcuts({ group, entries, format }: TimelineShortcutsProps) {
   const { id: groupId } = group;
+  const { getTripTitle } = format;
   const isRoadTrip = group.fuelSource === 'receipts';
   const getKey = isRoadTrip ? getVehicleKey : getTripTitle;
   const trips = listLatestTrips(entries, getKey).slice(0, MAX_TRIP_COUNT);
