@@ -1,7 +1,6 @@
 import {
   formatDistance,
   getUserAmounts,
-  hasDeclined,
   listExpenseAmounts,
   type CurrencyCode,
   type DistanceUnit,
@@ -63,7 +62,6 @@ export function describeViewerShare(
   groupCurrency: CurrencyCode,
   { viewerId, formatAmount }: LedgerFormat,
 ): string {
-  if (hasDeclined(expense, viewerId)) return 'you declined';
   const { shareCents } = getUserAmounts(listExpenseAmounts(expense), viewerId);
   return shareCents === 0 ? 'not your cost' : `you\u00a0${formatAmount(shareCents, groupCurrency)}`;
 }

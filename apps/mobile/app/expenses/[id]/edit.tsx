@@ -1,0 +1,1 @@
+export { EditExpenseScreen as default } from '@/components/expenses/form/EditExpenseScreen';

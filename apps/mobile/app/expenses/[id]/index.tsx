@@ -1,0 +1,1 @@
+export { ExpenseDetailScreen as default } from '@/components/expenses/detail/ExpenseDetailScreen';

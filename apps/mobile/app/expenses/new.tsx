@@ -1,0 +1,1 @@
+export { NewExpenseScreen as default } from '@/components/expenses/form/NewExpenseScreen';
