@@ -8,7 +8,7 @@ import { createFriends, expectRefusal, expectSuccess } from './support/users';
 
 const app = await useTestApp();
 
-const NO_RECORDS = { trips: [], settlements: [] };
+const NO_RECORDS = { trips: [], expenses: [], settlements: [] };
 
 const getChangeSequence = async (user) => (await user.getBody('/ledger')).changeSequence;
 const getChanges = async (user, since) => (await user.getBody(`/ledger?since=${since}`)).changes;
@@ -152,7 +152,7 @@ describe('records', () => {
     const settlement = await createSettlement(rider, driver, 100);
     const edited = expectSuccess(await editTrip(driver, trip, { price: 2 }));
     const { records } = await driver.getBody(`/ledger?recordIds=${trip.id},${settlement.id}`);
-    expect(records).toEqual({ trips: [edited], settlements: [settlement] });
+    expect(records).toEqual({ trips: [edited], expenses: [], settlements: [settlement] });
   });
 
   test('omit the ids that the caller cannot read', async () => {

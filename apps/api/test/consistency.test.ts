@@ -1,8 +1,9 @@
-import { CURRENCIES, splitTrip } from '@pitsplit/shared';
+import { CURRENCIES, sumNumbers } from '@pitsplit/shared';
 import { parse } from 'csv-parse/sync';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { useTestApp } from './support/app';
 import { getBalances, getLedgerEntry, readAllPages } from './support/fixtures';
+import { createFriendGroup } from './support/groups';
 import { connectUser, useSecondInstance } from './support/instances';
 import { createOperationRunner } from './support/random-operations';
 import {
@@ -10,37 +11,83 @@ import {
   omitZeros,
   recomputeBadgeProgress,
   recomputeBalances,
+  recomputeGroup,
   recomputeLeaderboardEntry,
+  toExpenseEntry,
 } from './support/recomputation';
-import { createFriends, createGuest } from './support/users';
 
 const app = await useTestApp();
 const secondInstance = await useSecondInstance(app);
 
-const EXPECTED_REFUSALS = ['overpayment', 'newer_settlement', 'trip_deleted'];
+/** What a write can meet after an earlier or a concurrent one. */
+const EXPECTED_REFUSALS = [
+  ...['overpayment', 'trip_deleted', 'expense_deleted', 'not_found', 'unknown_invite_code'],
+  ...['not_group_member', 'former_member_net_change', 'open_balance', 'void_unavailable'],
+];
 const listUnexpected = (responses) =>
   responses.filter(({ status, body }) => status >= 300 && !EXPECTED_REFUSALS.includes(body.code));
 
-async function createGroup() {
-  const users = await createFriends(app, 5);
-  for (const user of users) user.guest = await createGuest(user);
+async function createScenario() {
+  const { users, group } = await createFriendGroup(app);
   const everyone = [...users, ...users.map(({ guest }) => guest)];
   const pairs = users.flatMap((user) =>
     everyone.filter((other) => other !== user).map((other) => [user, other]),
   );
-  return { users, pairs };
+  return { users, group, pairs };
 }
 
-/** The rows of a pair's activity that count. Two users with no history answer 404. */
-async function readActivity(user, other) {
-  const url = `/ledger/${other.id}/activity?limit=25`;
-  const items = (await user.get(url)).status === 404 ? [] : await readAllPages(user, url, 'items');
+/** The records among `items` that count. */
+function listActiveRecords(items) {
   return {
     trips: items.flatMap(({ trip }) => (trip?.status === 'active' ? [trip] : [])),
+    expenses: items.flatMap(({ expense }) =>
+      expense?.status === 'active' ? [toExpenseEntry(expense)] : [],
+    ),
     settlements: items.flatMap(({ settlement }) =>
       settlement?.voidedAt === null ? [settlement] : [],
     ),
   };
+}
+
+/** Two users with no history answer 404. */
+async function readActivity(user, other) {
+  const url = `/ledger/${other.id}/activity?limit=25`;
+  return listActiveRecords(
+    (await user.get(url)).status === 404 ? [] : await readAllPages(user, url, 'items'),
+  );
+}
+
+async function readTimeline(member, group) {
+  return listActiveRecords(
+    await readAllPages(member, `/groups/${group.id}/entries?limit=25`, 'items'),
+  );
+}
+
+/** The listed nets sum to zero, so no unlisted member has one. */
+async function expectGroupToMatch(member, { id }, records) {
+  const group = await member.getBody(`/groups/${id}`);
+  const memberIds = group.members.map(({ user }) => user.id);
+  expect(group).toMatchObject(recomputeGroup(records, id, memberIds));
+  expect(sumNumbers(group.members.map(({ netCents }) => netCents))).toBe(0);
+}
+
+/** Polls as the app does, and keeps each record at the newest version that the feed has given. */
+function createFeedReader(member, group) {
+  const itemsById = new Map();
+  let since = 0;
+  async function readChanges() {
+    const { changeSequence, changes } = await member.getBody(`/ledger?since=${since}`);
+    expect(changeSequence).toBeGreaterThanOrEqual(since);
+    since = changeSequence;
+    if (!changes) itemsById.clear();
+    const items = changes
+      ? ['trip', 'expense', 'settlement'].flatMap((type) =>
+          changes[`${type}s`].map((record) => ({ type, [type]: record })),
+        )
+      : await readAllPages(member, `/groups/${group.id}/entries?limit=100`, 'items');
+    for (const item of items) itemsById.set(item[item.type].id, item);
+  }
+  return { readChanges, listRecords: () => listActiveRecords([...itemsById.values()]) };
 }
 
 async function expectActivityToMatchBalances(pairs) {
@@ -52,21 +99,45 @@ async function expectActivityToMatchBalances(pairs) {
 }
 
 describe('after 400 seeded random writes', () => {
-  let users, pairs, trips, settlements;
+  let users, group, pairs, trips, expenses, settlements, claimantIds, feedReader;
 
   beforeAll(async () => {
-    ({ users, pairs } = await createGroup());
-    const { history, runOperation } = createOperationRunner(users, 1984);
-    for (let index = 0; index < 400; index++)
+    ({ users, group, pairs } = await createScenario());
+    const { history, runOperation } = createOperationRunner(users, 1984, group);
+    feedReader = createFeedReader(users[0], group);
+    for (let index = 1; index <= 400; index++) {
       expect(listUnexpected([await runOperation()])).toEqual([]);
-    trips = [...history.trips.values()].map((input) => ({ ...input, ...splitTrip(input) }));
-    settlements = [...history.settlements.values()];
+      if (index % 5 === 0) await feedReader.readChanges();
+    }
+    [trips, expenses, settlements] = [history.trips, history.expenses, history.settlements].map(
+      (records) => [...records.values()],
+    );
+    claimantIds = history.claimantIds;
   }, 120_000);
 
-  test('the run has left both trips and settlements', () => {
-    expect(trips.length).toBeGreaterThan(30);
-    expect(settlements.length).toBeGreaterThan(5);
+  test('the run has left every kind of record, in the group and outside it', () => {
+    for (const isInGroup of [true, false]) {
+      const countRecords = (records) =>
+        records.filter(({ groupId }) => Boolean(groupId) === isInGroup).length;
+      expect(countRecords(trips)).toBeGreaterThan(20);
+      expect(
+        countRecords(trips.filter(({ declinedUserIds }) => declinedUserIds.length > 0)),
+      ).toBeGreaterThan(3);
+      expect(countRecords(settlements)).toBeGreaterThan(5);
+      const guests = isInGroup ? group.guests : users.map(({ guest }) => guest);
+      expect(guests.some(({ id }) => claimantIds.has(id))).toBe(true);
+    }
+    expect(expenses.length).toBeGreaterThan(20);
   });
+
+  test("the group's figures equal a recomputation", () =>
+    expectGroupToMatch(users[0], group, { trips, expenses, settlements }));
+
+  test("the timeline adds up to the group's figures", async () =>
+    expectGroupToMatch(users[0], group, await readTimeline(users[0], group)));
+
+  test("the changes that a member was sent add up to the group's figures", () =>
+    expectGroupToMatch(users[0], group, feedReader.listRecords()));
 
   test('balances and pair trip counts equal a recomputation', async () => {
     for (const [user, other] of pairs) {
@@ -74,7 +145,8 @@ describe('after 400 seeded random writes', () => {
         recomputeBalances({ trips, settlements }, user.id, other.id),
       );
       const entry = await getLedgerEntry(user, other);
-      if (entry) expect(entry.tripCount).toBe(filterTrips(trips, user.id, other.id).length);
+      const sharedTrips = filterTrips(trips, user.id, other.id).filter(({ groupId }) => !groupId);
+      if (entry) expect(entry.tripCount).toBe(sharedTrips.length);
     }
   });
 
@@ -84,10 +156,13 @@ describe('after 400 seeded random writes', () => {
       const { entries } = await users[0].getBody(
         month ? `/leaderboard?month=${month}` : '/leaderboard',
       );
-      const countedTrips = trips.filter(({ tripAt }) => tripAt.startsWith(month));
+      const records = {
+        trips: trips.filter(({ tripAt }) => tripAt.startsWith(month)),
+        expenses: expenses.filter(({ spentAt }) => spentAt.startsWith(month)),
+      };
       expect(entries).toHaveLength(users.length);
       for (const { user, ...totals } of entries)
-        expect(totals).toEqual(recomputeLeaderboardEntry(countedTrips, user.id));
+        expect(totals).toEqual(recomputeLeaderboardEntry(records, user.id));
     },
   );
 
@@ -121,21 +196,28 @@ describe('after 400 seeded random writes', () => {
 });
 
 test('concurrent writes on two instances neither deadlock nor lose an update', async () => {
-  const { users, pairs } = await createGroup();
+  const { users, group, pairs } = await createScenario();
   const { runOperation } = createOperationRunner(
     users.map((user, index) => (index % 2 ? connectUser(secondInstance, user) : user)),
     1986,
+    group,
   );
+  const feedReader = createFeedReader(users[0], group);
   for (let round = 0; round < 12; round++) {
-    expect(listUnexpected(await Promise.all(Array.from({ length: 24 }, runOperation)))).toEqual([]);
+    const responses = Promise.all(Array.from({ length: 24 }, runOperation));
+    await feedReader.readChanges();
+    expect(listUnexpected(await responses)).toEqual([]);
   }
+  await feedReader.readChanges();
 
+  await expectGroupToMatch(users[0], group, await readTimeline(users[0], group));
+  await expectGroupToMatch(users[0], group, feedReader.listRecords());
   await expectActivityToMatchBalances(pairs);
   for (const user of users) {
     const trips = (await readAllPages(user, '/trips?limit=100', 'trips')).filter(
       ({ status }) => status === 'active',
     );
-    const { tripCount, totalKm } = recomputeLeaderboardEntry(trips, user.id);
+    const { tripCount, totalKm } = recomputeLeaderboardEntry({ trips }, user.id);
     expect((await user.getBody('/ledger')).totals).toEqual({ tripCount, totalKm });
   }
 });

@@ -172,6 +172,17 @@ describe('leaving and removal', () => {
     expect(await getMember(a, group, b)).toMatchObject({ isFormer: false });
   });
 
+  test('a write that is replayed after a removal is reported as applied', async () => {
+    const {
+      group,
+      members: [a, b],
+    } = await createGroupOfStrangers(app, 2);
+    const [input, header] = [buildExpense(group, b, [b], 100), createIdempotencyHeader()];
+    expectSuccess(await b.post('/expenses', input, header));
+    expectSuccess(await removeMember(a, group, b));
+    expectRefusal(await b.post('/expenses', input, header), 409, 'already_applied');
+  });
+
   test('ownership passes to the earliest remaining account', async () => {
     const {
       group,

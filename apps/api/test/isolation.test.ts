@@ -201,9 +201,8 @@ describe.each([
     '%s returns no data as a replay (%#)',
     async (_operationId, method, url, body) => {
       const before = await dumpDatabase(app);
-      expect((await outsider.sendRequest(method, url, body, usedKeyHeader)).status).toBeOneOf([
-        204, 404,
-      ]);
+      const reply = await outsider.sendRequest(method, url, body, usedKeyHeader);
+      expect(reply.body.code ?? reply.status).toBeOneOf([204, 'not_found', 'already_applied']);
       expect(await dumpDatabase(app)).toBe(before);
     },
   );

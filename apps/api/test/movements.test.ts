@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { useTestApp } from './support/app';
 import { createSettlement, createTrip, editTrip } from './support/fixtures';
-import { listBalanceSums, listEvents } from './support/movements';
+import { createFriendGroup } from './support/groups';
+import { listBalanceSums, listEvents, listNetSums } from './support/movements';
 import { createOperationRunner } from './support/random-operations';
-import { createFriends, createGuest, expectSuccess } from './support/users';
+import { createFriends, expectSuccess } from './support/users';
 
 const app = await useTestApp();
 
@@ -58,14 +59,13 @@ test('a settlement and its void each record their own actor', async () => {
   ]);
 });
 
-test('movements sum to each balance after random writes and an account deletion', async () => {
-  const users = await createFriends(app, 5);
-  for (const user of users) user.guest = await createGuest(user);
-  const { runOperation } = createOperationRunner(users, 7);
+test('movements sum to each balance and net after random writes and an account deletion', async () => {
+  const { users, group } = await createFriendGroup(app);
+  const { runOperation } = createOperationRunner(users, 7, group);
   for (let index = 0; index < 120; index++) await runOperation();
   expectSuccess(await users[0].delete('/me'));
 
-  const sums = await listBalanceSums(app);
+  const sums = [...(await listBalanceSums(app)), ...(await listNetSums(app))];
   expect(sums.length).toBeGreaterThan(30);
   expect(sums.filter(({ netCents, movedCents }) => netCents !== movedCents)).toEqual([]);
 });

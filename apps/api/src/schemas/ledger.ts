@@ -100,13 +100,6 @@ export const activityPageSchema = defineComponent(
   }),
 );
 
-export const exportQuerySchema = z.object({ userId: idSchema.optional() });
-
-/** Fastify sends a stream as it is, so this schema only documents the reply. */
-export const csvStreamSchema = z
-  .unknown()
-  .meta({ type: 'string', description: 'UTF-8 with a byte order mark' });
-
 export type LedgerQuery = z.output<typeof ledgerQuerySchema>;
 export type LedgerRecords = z.output<typeof ledgerRecordsSchema>;
 export type Ledger = z.output<typeof ledgerSchema>;

@@ -148,6 +148,12 @@ async function commitWrite<Result>(
   }
 }
 
+/** A replay is refused only when the writer can no longer read the result of the applied write. */
+function rethrowReplayError(error: unknown): never {
+  if (!isRefusal(error)) throw error;
+  throw new ApiError('already_applied', 'The write with this Idempotency-Key has been applied');
+}
+
 /**
  * Runs `apply` in a transaction that affects the writer, `otherUserIds` and the claimants of any
  * guests among them, and publishes `ledger.changed` to them on commit.
@@ -167,8 +173,8 @@ export async function runWrite<Result>(
     if (!isRefusal(error)) throw error;
     // The refusal is stored before it is sent. If a copy was applied first, this is its replay.
     const { isReplay } = await recordOutcome(db, writer, error);
-    if (isReplay) return commitWrite(db, writer, otherUserIds, apply);
-    throw error;
+    if (!isReplay) throw error;
+    return commitWrite(db, writer, otherUserIds, apply).catch(rethrowReplayError);
   }
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildSettlement, buildTrip } from './fixtures';
-import { createUser, expectSuccess } from './users';
+import { createFriends, createGuest, createUser, expectSuccess } from './users';
 
 export function buildGroup(overrides = {}) {
   return { id: randomUUID(), name: 'Alps', currency: 'USD', fuelSource: 'distance', ...overrides };
@@ -102,4 +102,14 @@ export async function getMember(viewer, group, member) {
 export async function getNets(viewer, group, members) {
   const listedMembers = (await getGroup(viewer, group)).members;
   return members.map(({ id }) => listedMembers.find(({ user }) => user.id === id)?.netCents);
+}
+
+/** Five friends, each with a `guest`, in one group that has three `guests` of its own. */
+export async function createFriendGroup(app) {
+  const users = await createFriends(app, 5);
+  for (const user of users) user.guest = await createGuest(user);
+  const group = { ...(await createGroup(users[0], users.slice(1))), guests: [] };
+  for (const name of ['Gran', 'Nan', 'Pop'])
+    group.guests.push(await createGroupGuest(users[0], group, name));
+  return { users, group };
 }

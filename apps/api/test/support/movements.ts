@@ -21,3 +21,13 @@ export function listEvents(app, recordId: string) {
     [recordId],
   );
 }
+
+/** Each group member's net, with the sum of its movements. */
+export function listNetSums(app) {
+  return queryRows(
+    app,
+    `select g.net_cents::float8 as "netCents", coalesce(sum(m.net_cents), 0)::float8 as "movedCents"
+     from group_members g left join group_movements m using (group_id, user_id)
+     group by g.group_id, g.user_id`,
+  );
+}
