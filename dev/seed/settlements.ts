@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as api from '@/lib/api/generated';
 import type { User } from '../resilience/users';
-import type { Group } from './group';
+import type { DemoUsers } from './users';
 
 /** Records the payment of `fraction` of the pair's USD balance, by whichever of the two owes it. */
 async function settleBalance({ client, userId }: User, otherUser: User, fraction: number) {
@@ -19,7 +19,9 @@ async function settleBalance({ client, userId }: User, otherUser: User, fraction
 }
 
 /** A full payment, a partial one and a voided one. */
-export async function recordSettlements({ users: { ace, bea, cal, zoe } }: Group): Promise<void> {
+export async function recordSettlements({
+  users: { ace, bea, cal, zoe },
+}: DemoUsers): Promise<void> {
   await settleBalance(zoe, ace, 1);
   await settleBalance(ace, bea, 0.5);
   const { id } = await settleBalance(cal, ace, 0.25);

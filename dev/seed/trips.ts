@@ -5,8 +5,8 @@ import * as api from '@/lib/api/generated';
 import { toTripInput } from '@/lib/trips/buildTrip';
 import { pickRoutePath } from '@/lib/trips/routePath';
 import { createRandom } from '../simulation/random';
-import type { Carpool } from './carpools';
-import type { Group } from './group';
+import type { DrivingSetup } from './drivingSetups';
+import type { DemoUsers } from './users';
 
 const RANDOM_SEED = 1986;
 const HISTORY_DAY_COUNT = 150;
@@ -17,12 +17,12 @@ interface TripPlan extends Partial<api.TripInput> {
   riders: { userId: string; isDriver?: boolean; isOneWay?: boolean }[];
 }
 
-function formatPastTripAt(daysAgo: number, hour: number): string {
+export function formatPastTripAt(daysAgo: number, hour: number): string {
   return dayjs().subtract(daysAgo, 'day').hour(hour).minute(15).second(0).format();
 }
 
-async function logTrip(
-  { driver, vehicle, route }: Carpool,
+export async function logTrip(
+  { driver, vehicle, route }: DrivingSetup,
   { daysAgo, hour, riders, ...options }: TripPlan,
 ): Promise<api.Trip> {
   const { id: vehicleId, lastPrice, ...vehicleSnapshot } = vehicle;
@@ -47,24 +47,24 @@ async function logTrip(
   return (await api.createTrip({ client: driver.client, body })).data;
 }
 
-/** Weekly carpools with varying riders and prices. Returns the number of trips. */
-export async function logRegularTrips({ users, carpools }: Group): Promise<number> {
+/** Weekly trips with varying riders and prices. Returns the number of trips. */
+export async function logRegularTrips({ users, setups }: DemoUsers): Promise<number> {
   const { ace, bea, cal, max, zoe } = users;
-  const { commute, practice, hike, lake } = carpools;
+  const { commute, practice, hike, lake } = setups;
   const schedule = [
-    { carpool: commute, intervalDays: 4, hour: 8, rider: bea, occasionalRiders: [cal, max] },
-    { carpool: practice, intervalDays: 7, hour: 19, rider: ace, occasionalRiders: [zoe, cal] },
-    { carpool: hike, intervalDays: 11, hour: 9, rider: ace, occasionalRiders: [bea, max] },
-    { carpool: lake, intervalDays: 23, hour: 10, rider: zoe, occasionalRiders: [bea, cal] },
+    { setup: commute, intervalDays: 4, hour: 8, rider: bea, occasionalRiders: [cal, max] },
+    { setup: practice, intervalDays: 7, hour: 19, rider: ace, occasionalRiders: [zoe, cal] },
+    { setup: hike, intervalDays: 11, hour: 9, rider: ace, occasionalRiders: [bea, max] },
+    { setup: lake, intervalDays: 23, hour: 10, rider: zoe, occasionalRiders: [bea, cal] },
   ];
   const random = createRandom(RANDOM_SEED);
   let tripCount = 0;
-  for (const { carpool, intervalDays, hour, rider, occasionalRiders } of schedule) {
+  for (const { setup, intervalDays, hour, rider, occasionalRiders } of schedule) {
     for (let daysAgo = intervalDays; daysAgo <= HISTORY_DAY_COUNT; daysAgo += intervalDays) {
       const priceFactor = random.drawInteger(94, 106) / 100;
-      const price = roundToDecimals(carpool.vehicle.lastPrice * priceFactor, RATE_DECIMALS);
+      const price = roundToDecimals(setup.vehicle.lastPrice * priceFactor, RATE_DECIMALS);
       const riders = [rider, ...occasionalRiders.filter(() => random.drawBoolean(0.5))];
-      await logTrip(carpool, { daysAgo, hour, price, riders });
+      await logTrip(setup, { daysAgo, hour, price, riders });
       tripCount++;
     }
   }
@@ -72,9 +72,9 @@ export async function logRegularTrips({ users, carpools }: Group): Promise<numbe
 }
 
 /** Trips with each option, one from which an edit removes a rider, and one that is deleted. */
-export async function logSpecialTrips({ users, guest, carpools }: Group) {
+export async function logSpecialTrips({ users, guest, setups }: DemoUsers) {
   const { ace, bea, cal, max, zoe } = users;
-  const { airport, coast, hike, lake, practice } = carpools;
+  const { airport, coast, hike, lake, practice } = setups;
   const trips = {
     extraCosts: await logTrip(coast, {
       daysAgo: 9,

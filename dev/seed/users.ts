@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import * as api from '@/lib/api/generated';
 import { addFriendship, createUser } from '../resilience/users';
-import { addRoute, addVehicle } from './carpools';
+import { addRoute, addVehicle } from './drivingSetups';
 import { ROUTES, VEHICLES } from './demoData';
 
 /** Five accounts, a guest, vehicles and routes. Cal and Zoë share trips but are not friends. */
-export async function createGroup(apiUrl: string) {
+export async function createDemoUsers(apiUrl: string) {
   const ace = await createUser(apiUrl, 'Ace');
   const bea = await createUser(apiUrl, 'Bea');
   const cal = await createUser(apiUrl, 'Cal');
@@ -23,7 +23,7 @@ export async function createGroup(apiUrl: string) {
   const electricCar = await addVehicle(ace, VEHICLES.electric);
   const dieselVan = await addVehicle(cal, VEHICLES.diesel);
   const hybridCar = await addVehicle(bea, VEHICLES.hybrid);
-  const carpools = {
+  const setups = {
     commute: { driver: ace, vehicle: gasolineCar, route: await addRoute(ace, ROUTES.commute) },
     airport: { driver: ace, vehicle: electricCar, route: await addRoute(ace, ROUTES.airport) },
     lake: { driver: ace, vehicle: electricCar, route: await addRoute(ace, ROUTES.lake) },
@@ -31,7 +31,7 @@ export async function createGroup(apiUrl: string) {
     coast: { driver: bea, vehicle: hybridCar, route: await addRoute(bea, ROUTES.coast) },
     hike: { driver: cal, vehicle: dieselVan, route: await addRoute(cal, ROUTES.hike) },
   };
-  return { users: { ace, bea, cal, max, zoe }, guest, carpools };
+  return { users: { ace, bea, cal, max, zoe }, guest, setups };
 }
 
-export type Group = Awaited<ReturnType<typeof createGroup>>;
+export type DemoUsers = Awaited<ReturnType<typeof createDemoUsers>>;

@@ -7,7 +7,7 @@ import type { DemoRoute, DemoVehicle } from './demoData';
 const GEO_ERROR_CODES = ['geo_unavailable', 'geo_upstream_error', 'no_route'];
 
 /** A driver with one of their vehicles and one of their saved routes. */
-export interface Carpool {
+export interface DrivingSetup {
   driver: User;
   vehicle: DemoVehicle & { id: string };
   route: api.SavedRoute;

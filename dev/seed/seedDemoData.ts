@@ -1,9 +1,10 @@
 import { BADGE_KEYS } from '@pitsplit/shared';
 import * as api from '@/lib/api/generated';
 import type { User } from '../resilience/users';
-import { createGroup } from './group';
+import { seedCarpool, seedRoadTrip } from './groups';
 import { recordSettlements } from './settlements';
 import { logRegularTrips, logSpecialTrips } from './trips';
+import { createDemoUsers } from './users';
 
 /** Marks the badges as celebrated, so that the first screen after a login is the ledger. */
 async function createLogin({ client, userId, ...user }: User) {
@@ -12,14 +13,16 @@ async function createLogin({ client, userId, ...user }: User) {
   return { id: userId, ...user, recoveryCode: data.recoveryCode };
 }
 
-/** Creates a new group through the API at `apiUrl`. Existing accounts are never changed. */
-export async function seedDemoGroup(apiUrl: string) {
-  const group = await createGroup(apiUrl);
-  const regularTripCount = await logRegularTrips(group);
-  const specialTrips = await logSpecialTrips(group);
-  await recordSettlements(group);
+/** Creates new users and their history through the API at `apiUrl`. Existing accounts are never changed. */
+export async function seedDemoData(apiUrl: string) {
+  const demoUsers = await createDemoUsers(apiUrl);
+  const regularTripCount = await logRegularTrips(demoUsers);
+  const specialTrips = await logSpecialTrips(demoUsers);
+  await recordSettlements(demoUsers);
+  await seedRoadTrip(demoUsers);
+  await seedCarpool(demoUsers);
 
-  const { ace, bea, cal, max, zoe } = group.users;
+  const { ace, bea, cal, max, zoe } = demoUsers.users;
   return {
     logins: {
       ace: await createLogin(ace),
@@ -28,9 +31,9 @@ export async function seedDemoGroup(apiUrl: string) {
       max: await createLogin(max),
       zoe: await createLogin(zoe),
     },
-    guest: group.guest,
+    guest: demoUsers.guest,
     specialTrips,
     tripCount: regularTripCount + Object.keys(specialTrips).length,
-    hasPolylines: Object.values(group.carpools).every(({ route }) => route.polyline !== null),
+    hasPolylines: Object.values(demoUsers.setups).every(({ route }) => route.polyline !== null),
   };
 }
