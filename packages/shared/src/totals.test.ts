@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getParticipantTotals, rankEntries } from './totals';
+import { EMPTY_TRIP_TOTALS, getParticipantTotals, rankEntries } from './totals';
 
 describe('getParticipantTotals', () => {
   const trip = {
@@ -21,6 +21,17 @@ describe('getParticipantTotals', () => {
       totalKm: 50,
       driverKm: 0,
     });
+  });
+
+  it('credits a rider the distance that they rode', () => {
+    expect(getParticipantTotals(trip, { isDriver: false, riddenKm: 12.5 }).totalKm).toBe(12.5);
+  });
+
+  it('credits a participant who declined nothing', () => {
+    const declinedTrip = { ...trip, declinedUserIds: ['A'] };
+    expect(getParticipantTotals(declinedTrip, { userId: 'A', isDriver: true })).toEqual(
+      EMPTY_TRIP_TOTALS,
+    );
   });
 });
 

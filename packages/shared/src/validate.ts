@@ -89,7 +89,7 @@ function validateParticipants({ participants, groupId }: TripRoles): string | nu
 }
 
 /** Everyone who drives or pays for something. */
-export function listDriverAndPayerIds(trip: TripRoles): string[] {
+function listDriverAndPayerIds(trip: TripRoles): string[] {
   return [
     ...trip.participants.filter(({ isDriver }) => isDriver).map(({ userId }) => userId),
     ...(trip.payerIds ?? []),
@@ -114,7 +114,7 @@ export function validateRoles(trip: TripRoles): string | null {
 }
 
 /** Checks each `riddenKm` against the trip's distance. A driver covers all of it. */
-export function validateRiddenDistances(
+function validateRiddenDistances(
   trip: Pick<SplitInput, 'oneWayKm' | 'isReturn' | 'participants'>,
 ): string | null {
   const totalKm = getTotalKm(trip.oneWayKm, trip.isReturn);

@@ -35,7 +35,7 @@ const extraCostInputSchema = extraCostSchema.extend({
   payerId: idSchema,
 });
 
-export const participantInputSchema = z.object({
+const participantInputSchema = z.object({
   userId: idSchema,
   isDriver: z.boolean(),
   isOneWay: z.boolean().default(false),

@@ -49,7 +49,7 @@ const useStyles = createStyles(({ colors }) => ({
   endMarker: { width: END_MARKER_SIZE, height: END_MARKER_SIZE, marginTop: 5 },
   originMarker: { borderWidth: 3, borderColor: colors.secondary },
   destinationMarker: { backgroundColor: colors.primary },
-  connector: { flex: 1, width: 2, marginVertical: spacing.xs, backgroundColor: colors.inputBorder },
+  connector: { flex: 1, width: 2, marginTop: spacing.xs, backgroundColor: colors.inputBorder },
   text: { flex: 1 },
-  spacedText: { paddingBottom: spacing.md },
+  spacedText: { paddingBottom: spacing.lg },
 }));

@@ -132,14 +132,16 @@ describe('the revisions', () => {
   it('show what an edit changed', async () => {
     await renderRevisions(() => ({ revisions: [revision] }));
     expect(await screen.findByTestId('trip-revision')).toHaveTextContent(
-      /Edited by Bea\d Jan 2025.*Return trip: yes → no/,
+      /Edited by BeaJan \d, 2025.*Return trip: yes → no/,
     );
   });
 
   it('show when the viewer was added, below later edits', async () => {
     await renderRevisions(() => ({ revisions: [revision], additions: [addition] }));
     const [, additionCard] = await screen.findAllByTestId('trip-revision');
-    expect(additionCard).toHaveTextContent(/^Bea added you to this lap\d Jan 2025, \d+:\d\d$/);
+    expect(additionCard).toHaveTextContent(
+      /^Bea added you to this lapJan \d, 2025, \d+:\d\d\s[AP]M$/,
+    );
   });
 
   it('load the next page on request', async () => {

@@ -1,4 +1,4 @@
-import { formatDistance } from '@pitsplit/shared';
+import { formatDistance, formatNumber, listCountedParticipants } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { TripTags } from '@/components/trips/TripTags';
 import { BodyText } from '@/components/ui/BodyText';
@@ -13,7 +13,7 @@ import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
 import { isTripCounted } from '@/lib/trips/balanceEffects';
-import { isFuelCountedByReceipts, type TripFormat } from '@/lib/trips/costLines';
+import { isDistanceOnly, isFuelCountedByReceipts, type TripFormat } from '@/lib/trips/costLines';
 import { getParticipantName } from '@/lib/trips/describeTrip';
 import { useTripTitler } from '@/lib/trips/useTripTitler';
 import { RoutePreview } from './RoutePreview';
@@ -32,12 +32,18 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
   const { group } = useGroup(trip.groupId);
   const hasPlaces = trip.originLabel !== '' || trip.destLabel !== '' || trip.stops.length > 0;
 
-  function describeTotal(): string {
-    if (group && trip.convertedTotalCents !== null) {
-      return `Counted as ${formatAmount(trip.convertedTotalCents, group.currency)}`;
+  function getHeadline() {
+    const { currency, totalCost, convertedTotalCents } = trip;
+    if (isDistanceOnly(trip)) {
+      return { value: formatNumber(listCountedParticipants(trip).length), caption: 'On board' };
     }
-    return isFuelCountedByReceipts(trip) ? 'Cost without fuel' : 'Total cost';
+    const value = formatAmount(totalCost, currency);
+    if (group && convertedTotalCents !== null) {
+      return { value, caption: `Counted as ${formatAmount(convertedTotalCents, group.currency)}` };
+    }
+    return { value, caption: isFuelCountedByReceipts(trip) ? 'Cost without fuel' : 'Total cost' };
   }
+  const headline = getHeadline();
 
   function renderFigure(value: string, caption: string, tone: Tone, align: 'left' | 'right') {
     return (
@@ -77,12 +83,7 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
             'secondary',
             'left',
           )}
-          {renderFigure(
-            formatAmount(trip.totalCost, trip.currency),
-            describeTotal(),
-            'highlight',
-            'right',
-          )}
+          {renderFigure(headline.value, headline.caption, 'highlight', 'right')}
         </View>
       </View>
     </Card>

@@ -58,6 +58,11 @@ export function isFuelCountedByReceipts({ price, fuelCostOverrideCents }: Trip):
   return price === null && fuelCostOverrideCents === null;
 }
 
+/** True when such a trip has no extra cost either, so that it only records a distance. */
+export function isDistanceOnly(trip: Trip): boolean {
+  return isFuelCountedByReceipts(trip) && trip.totalCost === 0;
+}
+
 function describeFuel(trip: Trip, format: TripFormat): string[] {
   if (isFuelCountedByReceipts(trip)) return ['Counted from the group’s fill-ups, not here'];
   const calculation =

@@ -14,7 +14,7 @@ import { getBalanceTone } from '@/lib/ledger/balances';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Tone } from '@/lib/theme/themes';
 import { isTripCounted } from './balanceEffects';
-import { isFuelCountedByReceipts } from './costLines';
+import { isDistanceOnly } from './costLines';
 import {
   findParticipantSpan,
   getParticipantName,
@@ -101,7 +101,7 @@ function describeShare(userId: string, context: ParticipantRowContext): Particip
   const { trip, viewerId, formatAmount } = context;
   const { shareCents, paidCents, currency, notes } = getFigures(userId, context);
   const ownDebts = listOwnDebts(trip, userId);
-  const payment = paidCents > 0 ? ` · paid ${formatAmount(paidCents, currency)}` : '';
+  const payment = paidCents > 0 ? ` · paid\u00a0${formatAmount(paidCents, currency)}` : '';
   const advances = ownDebts.length > 1 ? [`Fronted: ${joinDebts(ownDebts, 'by', context)}`] : [];
   const row = {
     subtitle: [describeRole(userId, context) + payment, ...advances, ...notes].join('\n'),
@@ -182,7 +182,7 @@ export function describeParticipant(
   const { trip, figure } = context;
   const participant = trip.participants.find((item) => item.userId === userId);
   if (participant && hasDeclined(trip, userId)) return describeDecliner(participant, context);
-  if (participant && isFuelCountedByReceipts(trip) && trip.totalCost === 0) {
+  if (participant && isDistanceOnly(trip)) {
     return describeDistance(participant, context);
   }
   return figure === 'net' ? describeNet(userId, context) : describeShare(userId, context);
