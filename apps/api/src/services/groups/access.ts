@@ -19,13 +19,18 @@ export function matchMember(groupId: string | Column | SQL, userId: UserId) {
   return and(eq(groupMembers.groupId, groupId), eq(groupMembers.userId, userId));
 }
 
-/** The condition that `groupIdColumn` holds a group of which the user is an active member. */
-export function matchMemberGroups(groupIdColumn: Column | SQL, userId: UserId): SQL {
+/** An SQL array of the groups of which the user is an active member. */
+export function selectMemberGroupIds(userId: UserId): SQL {
   const groupIds = new QueryBuilder({ casing: 'snake_case' })
     .select({ id: groupMembers.groupId })
     .from(groupMembers)
     .where(and(eq(groupMembers.userId, userId), IS_ACTIVE_MEMBER));
-  return sql`${groupIdColumn} = any(array${groupIds})`;
+  return sql`array${groupIds}`;
+}
+
+/** The condition that `groupIdColumn` holds a group of which the user is an active member. */
+export function matchMemberGroups(groupIdColumn: Column | SQL, userId: UserId): SQL {
+  return sql`${groupIdColumn} = any(${selectMemberGroupIds(userId)})`;
 }
 
 const selectGroup = defineQuery((db) => {

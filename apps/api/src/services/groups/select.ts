@@ -40,7 +40,9 @@ function selectGroups(db: Queryable, isListedMembership: SQL | undefined) {
 function selectMembers(db: Queryable, isListedMembership: SQL | undefined) {
   const { groupId, userId, isFormer, netCents, driverTripCount } = groupMembers;
   const { paidCents, shareCents, sentCents, receivedCents } = groupMembers;
-  const { id, displayName, kind, sourceGuestId, paymentDetails } = users;
+  // The limit keeps this a lookup for each member. A plain join could scan all users.
+  const user = db.select().from(users).where(eq(users.id, userId)).limit(1).as('member');
+  const { id, displayName, kind, sourceGuestId, paymentDetails } = user;
   const fields = {
     ...{ groupId, id, displayName, kind, sourceGuestId, paymentDetails, isFormer },
     ...{ paidCents, shareCents, sentCents, receivedCents, netCents, driverTripCount },
@@ -51,7 +53,7 @@ function selectMembers(db: Queryable, isListedMembership: SQL | undefined) {
     db
       .select(selection)
       .from(groupMembers)
-      .innerJoin(users, eq(id, userId))
+      .crossJoinLateral(user)
       .where(and(eq(groupId, sql`any(array${groupIds})`), isListed))
       .orderBy(groupId, userId),
   );

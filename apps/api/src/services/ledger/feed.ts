@@ -1,19 +1,14 @@
-import { and, gt, sql, eq, type Column, type SQL } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
-import {
-  defineQuery,
-  runInTransaction,
-  type Database,
-  type Queryable,
-  type Transaction,
-} from '../../db/client';
+import { defineQuery, runInTransaction, type Database, type Transaction } from '../../db/client';
 import { expenses, settlements, tripParticipants, trips } from '../../db/schema';
 import type { Ledger, LedgerQuery, LedgerRecords } from '../../schemas/ledger';
-import { matchMemberGroups } from '../groups/access';
+import { selectMemberGroupIds } from '../groups/access';
 import { ENTRY_TABLES } from '../groups/entries';
+import { selectNewestInScopes, type Scope } from '../queries/scopes';
 import { listClaims } from './claimed-guests';
 import { loadRecords, type RecordKey } from './records';
-import { matchVisibleSettlements } from './settlements';
+import { listSettlementScopes } from './settlements';
 import { loadSummary, type LedgerSummary } from './summary';
 
 /** With more changed records than this, the app reloads its lists instead. */
@@ -23,28 +18,38 @@ const NO_RECORDS: LedgerRecords = { trips: [], expenses: [], settlements: [] };
 
 const USER_ID = sql.placeholder('userId');
 
-function selectChangedKeysOf(
-  db: Queryable,
-  type: RecordKey['type'],
-  { id, changeSequence }: { id: PgColumn; changeSequence: Column },
-  isVisible: SQL | undefined,
-) {
-  return db
-    .select({ type: sql<RecordKey['type']>`${type}::text`, id: sql<string>`${id}` })
-    .from(id.table)
-    .where(and(isVisible, gt(changeSequence, sql.placeholder('since'))))
-    .orderBy(sql`${changeSequence}`)
-    .limit(MAX_CHANGE_COUNT + 1);
-}
-
 /** A group's trip that the user is on is listed twice. */
 const selectChangedKeys = defineQuery((db) => {
-  const { tripId, userId, changeSequence } = tripParticipants;
+  function selectChangedOf(
+    type: RecordKey['type'],
+    field: PgColumn,
+    changeSequence: PgColumn,
+    scopes: Scope[],
+  ) {
+    const ids = selectNewestInScopes(db, scopes, {
+      field,
+      orderColumn: changeSequence,
+      limit: MAX_CHANGE_COUNT + 1,
+      condition: gt(changeSequence, sql.placeholder('since')),
+    });
+    return db
+      .select({ type: sql<RecordKey['type']>`${type}::text`, id: sql<string>`value` })
+      .from(sql`${ids} as changed`);
+  }
+  const ownTrips = { column: tripParticipants.userId, ids: sql`array[${USER_ID}::uuid]` };
+  const ids = selectMemberGroupIds(USER_ID);
   return unionAll(
-    selectChangedKeysOf(db, 'trip', { id: tripId, changeSequence }, eq(userId, USER_ID)),
-    selectChangedKeysOf(db, 'trip', trips, matchMemberGroups(trips.groupId, USER_ID)),
-    selectChangedKeysOf(db, 'expense', expenses, matchMemberGroups(expenses.groupId, USER_ID)),
-    selectChangedKeysOf(db, 'settlement', settlements, matchVisibleSettlements(db, USER_ID)),
+    selectChangedOf('trip', tripParticipants.tripId, tripParticipants.changeSequence, [ownTrips]),
+    selectChangedOf('trip', trips.id, trips.changeSequence, [{ column: trips.groupId, ids }]),
+    selectChangedOf('expense', expenses.id, expenses.changeSequence, [
+      { column: expenses.groupId, ids },
+    ]),
+    selectChangedOf(
+      'settlement',
+      settlements.id,
+      settlements.changeSequence,
+      listSettlementScopes(db, USER_ID),
+    ),
   ).prepare('select_changed_keys');
 });
 

@@ -1,10 +1,11 @@
-import { and, eq, getTableColumns, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
 import { settlements, users } from '../../db/schema';
 import type { KnownUser } from '../../schemas/common';
 import type { Settlement } from '../../schemas/settlements';
-import { matchMemberGroups } from '../groups/access';
+import { selectMemberGroupIds } from '../groups/access';
 import type { UserId } from '../pairs';
+import type { Scope } from '../queries/scopes';
 import { selectKnownUsers } from '../users';
 
 export type SettlementRow = typeof settlements.$inferSelect;
@@ -28,24 +29,23 @@ export function toSettlement(settlementRow: SettlementRow & { users: KnownUser[]
   };
 }
 
-/** An array of the user and their own guests: the parties whose settlements the user reads. */
-export function selectOwnPartyIds(db: Queryable, userId: UserId): SQL {
+/** The settlements that the user reads: their own, their own guests' and their groups'. */
+export function listSettlementScopes(db: Queryable, userId: UserId): Scope[] {
   const guestIds = db.select({ id: users.id }).from(users).where(eq(users.guestOwnerId, userId));
-  return sql`array(select ${userId}::uuid union all ${guestIds})`;
-}
-
-/** The condition for the settlements of the user, of their own guests and of their groups. */
-export function matchVisibleSettlements(db: Queryable, userId: UserId) {
-  const anyOwnPartyId = sql`any(${selectOwnPartyIds(db, userId)})`;
-  return or(
-    and(IS_OUTSIDE_GROUPS, eq(settlements.userA, anyOwnPartyId)),
-    and(IS_OUTSIDE_GROUPS, eq(settlements.userB, anyOwnPartyId)),
-    matchMemberGroups(settlements.groupId, userId),
-  );
+  const partyIds = sql`array(select ${userId}::uuid union all ${guestIds})`;
+  return [
+    { column: settlements.userA, ids: partyIds, condition: IS_OUTSIDE_GROUPS },
+    { column: settlements.userB, ids: partyIds, condition: IS_OUTSIDE_GROUPS },
+    { column: settlements.groupId, ids: selectMemberGroupIds(userId) },
+  ];
 }
 
 const selectVisibleSettlements = defineQuery((db) => {
-  const isVisible = matchVisibleSettlements(db, sql.placeholder('viewerId'));
+  const isVisible = or(
+    ...listSettlementScopes(db, sql.placeholder('viewerId')).map(({ column, ids, condition }) =>
+      and(condition, eq(column, sql`any(${ids})`)),
+    ),
+  );
   // `is true` hides the condition from the indexes, so that this stays a lookup for each id.
   return db
     .select(getSettlementFields(db))

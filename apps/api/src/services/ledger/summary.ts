@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNull, max, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, max, ne, sql, type SQL } from 'drizzle-orm';
 import { defineQuery, getOnlyRow, type Queryable } from '../../db/client';
 import {
   ALL_TIME_PERIOD,
@@ -18,14 +18,14 @@ import { matchMemberGroups } from '../groups/access';
 import { getGroupFields, toGroups } from '../groups/select';
 import { matchPair } from '../pairs';
 import { nestRows } from '../queries/nested';
+import { selectNewestInScopes } from '../queries/scopes';
 import { sumOrZero } from '../statistics/totals';
 import { toUserSummary } from '../users';
 import { selectOwnGuestBalances, toGuestBalances } from './guest-balances';
 import {
   getSettlementFields,
   IS_OUTSIDE_GROUPS,
-  matchVisibleSettlements,
-  selectOwnPartyIds,
+  listSettlementScopes,
   toSettlement,
 } from './settlements';
 
@@ -135,34 +135,33 @@ function selectChangeSequence(db: Queryable) {
     .select({ sequence: max(groups.changeSequence) })
     .from(groups)
     .where(matchMemberGroups(groups.id, USER_ID));
-  const selectPartySequence = (party: Column) =>
-    db
-      .select({ sequence: max(settlements.changeSequence) })
-      .from(settlements)
-      .where(and(IS_OUTSIDE_GROUPS, eq(party, sql`party_id`)));
-  const settlementSequence = sql`(
-    select max(greatest(${selectPartySequence(settlements.userA)}, ${selectPartySequence(settlements.userB)}))
-    from unnest(${selectOwnPartyIds(db, USER_ID)}) as party_id
-  )`;
+  const settlementSequences = selectNewestInScopes(db, listSettlementScopes(db, USER_ID), {
+    field: settlements.changeSequence,
+    orderColumn: settlements.changeSequence,
+    limit: 1,
+  });
   return sql`greatest(
-    ${users.historyResetSequence}, ${tripSequence}, ${groupSequence}, ${settlementSequence}
+    ${users.historyResetSequence}, ${tripSequence}, ${groupSequence},
+    (select max(value) from ${settlementSequences} as sequences)
   )`.mapWith(Number);
 }
 
 function selectRecentSettlements(db: Queryable) {
-  const isRecent = gt(settlements.createdAt, sql`${sql.placeholder('recentAfter')}`);
+  const ids = selectNewestInScopes(db, listSettlementScopes(db, USER_ID), {
+    field: settlements.id,
+    orderColumn: settlements.createdAt,
+    limit: RECENT_SETTLEMENT_COUNT,
+    condition: and(
+      gt(settlements.createdAt, sql`${sql.placeholder('recentAfter')}`),
+      ne(settlements.createdBy, USER_ID),
+      isNull(settlements.voidedAt),
+    ),
+  });
   return nestRows(getSettlementFields(db), (selection) =>
     db
       .select(selection)
       .from(settlements)
-      .where(
-        and(
-          matchVisibleSettlements(db, USER_ID),
-          isRecent,
-          ne(settlements.createdBy, USER_ID),
-          isNull(settlements.voidedAt),
-        ),
-      )
+      .where(eq(settlements.id, sql`any(array${ids})`))
       .orderBy(desc(settlements.sequence))
       .limit(RECENT_SETTLEMENT_COUNT),
   );
