@@ -1,5 +1,5 @@
 import { clickButton } from '../support/account';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, getScreenshotPath } from '../support/captureScreen';
 import {
   addExpense,
   addGroup,
@@ -41,6 +41,9 @@ test('a road trip', async ({ createUser, openPhoneAs }) => {
   await getSuggestedPayments(page).filter({ hasText: 'pays Cara' }).last().click();
   await captureScreen(page, 'group-settle');
   await clickButton(page, 'Close');
+  await getSuggestedPayments(page).filter({ hasText: 'pays you' }).first().click();
+  await captureScreen(page, 'group-settle-own');
+  await clickButton(page, 'Close');
   await clickButton(page, 'Record a different payment');
   await clickButton(page, 'Mark paid');
   await captureScreen(page, 'group-other-payment');
@@ -56,11 +59,17 @@ test('a road trip', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'group-timeline', getTripRows(page).last());
   await clickButton(page, 'Share summary');
   await captureScreen(page, 'group-share');
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Share image');
+  await (await download).saveAs(getScreenshotPath('group-summary-image'));
   await clickButton(page, 'Close');
   await clickButton(page, 'Group menu');
   await captureScreen(page, 'group-menu');
   await clickButton(page, /^Members/);
   await captureScreen(page, 'group-members');
+  await clickButton(page, 'Add people');
+  await captureScreen(page, 'group-add-people');
+  await clickButton(page, 'Close');
   await clickButton(page, 'Back');
   await clickButton(page, 'Back');
 
@@ -102,12 +111,26 @@ test('a full group, and removal from it', async ({ createUser, openPhoneAs }) =>
     guests.push(await addGroupGuest(owner, group, `Wolfgang Amad ${index}`));
   }
   await addExpense(owner, group, guests, { kind: 'rental', amountCents: 98_765_400 });
+  for (let index = 1; index <= 70; index += 1) {
+    await addExpense(owner, group, guests, {
+      title: `Toll ${index}`,
+      spentAt: getPastTime(index / 4),
+    });
+  }
 
   const page = await openPhoneAs(viewer);
   await captureScreen(page, 'group-full-ledger');
   await openGroup(page, group.name);
   await captureScreen(page, 'group-full');
   await captureScreen(page, 'group-full-payments', getSuggestedPayments(page).first());
+  await selectGroupTab(page, 'Timeline');
+  await expect(async () => {
+    await page.getByTestId('group-list').evaluate((list) => {
+      list.scrollTop += list.clientHeight;
+    });
+    expect(await page.getByText('Toll 70', { exact: true }).count()).toBe(1);
+  }).toPass({ intervals: [50] });
+  await captureScreen(page, 'group-full-timeline');
   await owner.callApi('DELETE', `/groups/${group.id}/members/${viewer.id}`);
   await expect(page.getByText('Not in this group')).toBeVisible();
   await captureScreen(page, 'group-removed');

@@ -22,6 +22,9 @@ export function useGroupPaymentForm(group: ProjectedGroup, initialPayment: Parti
     typedText ?? (defaultCents > 0 ? formatPlainAmount(defaultCents, group.currency) : '');
   const amount = parseAmountCents(amountText, group.currency);
 
+  // An amount from the caller, such as a fill-up's, is not a payment of the suggestion.
+  const isSuggestionRelevant = suggestedCents > 0 && initialPayment.amountCents === undefined;
+
   // Choosing the other party's user swaps the two, so that they are never the same.
   function selectPayer(userId: string) {
     if (userId === toUser) setToUser(fromUser);
@@ -51,7 +54,7 @@ export function useGroupPaymentForm(group: ProjectedGroup, initialPayment: Parti
     isDirty: typedText !== null,
     suggestedCents,
     /** What stays of the suggestion, negative for an excess. Null without one, or a valid amount. */
-    remainingCents: amount.ok && suggestedCents > 0 ? suggestedCents - amount.value : null,
+    remainingCents: amount.ok && isSuggestionRelevant ? suggestedCents - amount.value : null,
     errors: {
       payer: areErrorsVisible && !payer ? 'Choose who paid.' : undefined,
       payee: areErrorsVisible && !payee ? 'Choose who was paid.' : undefined,

@@ -71,7 +71,7 @@ export function MemberBars({ group, format }: MemberBarsProps) {
         <BodyText
           bold
           numberOfLines={2}
-          style={isLargeText ? styles.wideName : { width: nameWidth, flexShrink: 1 }}
+          style={isLargeText ? styles.wideName : [styles.name, { width: nameWidth }]}
         >
           {name}
         </BodyText>
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   wrapped: { flexWrap: 'wrap', paddingVertical: spacing.xs },
+  name: { flexShrink: 1, minWidth: 0 },
   wideName: { width: '85%' },
-  bar: { flexGrow: 1, minWidth: 32, alignSelf: 'stretch' },
+  bar: { flexGrow: 1, minWidth: spacing.md, alignSelf: 'stretch' },
 });

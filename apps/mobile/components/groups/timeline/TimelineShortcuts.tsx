@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { getVehicleKey } from '@/lib/expenses/tripSelection';
 import { listLatestTrips, type TimelineTrip } from '@/lib/groups/timeline';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
@@ -12,10 +13,6 @@ import { CatchUpRow } from '../CatchUpRow';
 import { openTripForm } from '../navigation';
 
 const MAX_TRIP_COUNT = 2;
-
-function getVehicleKey({ vehicleOwnerId, creatorId, vehicleSnapshot }: TimelineTrip): string {
-  return `${vehicleOwnerId ?? creatorId} ${vehicleSnapshot.nickname}`;
-}
 
 function describeNextLeg({ isReturn, originLabel, destLabel }: TimelineTrip): string {
   const location = shortenLocationLabel(isReturn ? originLabel : destLabel);
