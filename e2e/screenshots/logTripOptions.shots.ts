@@ -35,7 +35,7 @@ test('stops, shares and the Review sheets', async ({ createUser, openPhoneAs }) 
   await captureScreen(page, 'form-crew');
 
   await clickButton(page, 'Next: Review');
-  await clickButton(page, 'Tolls, parking');
+  await clickButton(page, 'Tolls');
   await clickButton(page, 'Add toll');
   await fillFields(page, { Toll: '12.50+3.20' });
   await captureScreen(page, 'form-tolls');

@@ -44,7 +44,7 @@ describe('Review', () => {
 
   it('keeps an unreadable toll in its sheet, beside the cause', async () => {
     const { user } = await renderLogTrip({ draft });
-    await user.press(getButton('Tolls, parking'));
+    await user.press(getButton('Tolls'));
     await user.press(getButton('Add toll'));
 
     await user.paste(screen.getByLabelText('Toll'), '1.2.3');
@@ -76,6 +76,27 @@ describe('a typed price far from the vehicle’s last', () => {
     await advanceTime(500);
 
     expect(screen.getByLabelText('Price per litre')).toHaveDisplayValue('15');
+  });
+});
+
+describe('stops', () => {
+  const renderWithStops = (labels) =>
+    renderLogTrip({ draft: { stops: [...labels].map((label) => ({ label, coordinates: null })) } });
+
+  it('can be reordered and removed', async () => {
+    const { user } = await renderWithStops('ABC');
+
+    await user.press(getButton('Move C earlier'));
+    await user.press(getButton('Remove A'));
+
+    const stops = screen.getAllByRole('button', { name: /^Stop \d/ });
+    expect(stops.map(({ props }) => props.accessibilityLabel)).toEqual(['Stop 1: C', 'Stop 2: B']);
+  });
+
+  it('state their limit in place of the add button', async () => {
+    await renderWithStops('ABCDEFGH');
+
+    expect(getButton('8 stops at most')).toBeDisabled();
   });
 });
 

@@ -86,6 +86,7 @@ export function TripFormSteps({
     if (field === 'road') return form.startTypingDistance();
     if (field === 'vehicleId' && hasNoVehicle) return setOpenSheet('vehicle');
     if (field === 'participants' && step === 'review') return form.openStep('participants');
+    if (field === 'participants' && firstGuest.isAsked) return form.focusField('guestName');
     if (field === 'participants' || field === 'conversion') scrollToTop();
     playErrorHaptic();
     form.showErrors();

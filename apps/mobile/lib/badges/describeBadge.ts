@@ -18,7 +18,7 @@ export function describeBadgeCondition(badgeKey: BadgeKey, unit: DistanceUnit): 
     driving_hero: 'Drive further than any of your friends. It’s yours while you lead or tie.',
     road_warrior: `Drive ${formatDistance(BADGE_TARGETS.road_warrior, unit)} in total.`,
     iron_butt: `Finish one lap of more than ${formatDistance(BADGE_TARGETS.iron_butt, unit)}.`,
-    electron_jockey: `Drive ${formatDistance(BADGE_TARGETS.electron_jockey, unit)} in electric rides.`,
+    electron_jockey: `Drive ${formatDistance(BADGE_TARGETS.electron_jockey, unit)} in electric cars.`,
     ghost_rider: 'Be on a lap between 3 and 5 in the morning.',
     true_north: `Travel ${formatDistance(BADGE_TARGETS.true_north, unit)}, driving or riding.`,
     free_rider: `Ride along on ${BADGE_TARGETS.free_rider} laps without ever driving.`,

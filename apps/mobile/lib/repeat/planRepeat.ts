@@ -3,7 +3,7 @@ import type { StoredRoute } from '@/lib/sync/resources/routes';
 import { listParticipants } from '@/lib/tripForm/candidates';
 import type { TripFormContext } from '@/lib/tripForm/context';
 import { createRepeatValues } from '@/lib/tripForm/followUpValues';
-import { createRouteValues } from '@/lib/tripForm/initialValues';
+import { createRouteValues } from '@/lib/tripForm/savedRouteValues';
 import { parseTripForm } from '@/lib/tripForm/parseTripForm';
 import {
   addParticipant,

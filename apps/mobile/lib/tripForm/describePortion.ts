@@ -1,4 +1,5 @@
 import { shortenLocationLabel } from '@/lib/trips/describeTrip';
+import { formatShareCount } from '@/lib/trips/splitLines';
 import { listRoutePoints } from './routeChanges';
 import type { FormParticipant, TripFormValues } from './values';
 
@@ -10,8 +11,7 @@ export function listPointNames(values: TripFormValues): string[] {
 }
 
 export function describeShareCount(shareCount: number): string {
-  if (shareCount === 0) return 'Rides free';
-  return shareCount === 1 ? '1 share' : `${shareCount}\u00a0shares`;
+  return shareCount === 0 ? 'Rides free' : formatShareCount(shareCount);
 }
 
 function describePartialRide({ isOneWay, partialRide }: FormParticipant, values: TripFormValues) {

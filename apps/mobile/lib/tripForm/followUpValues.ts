@@ -1,13 +1,8 @@
 import { hasDeclined, listParticipantIds } from '@pitsplit/shared';
 import type { Trip } from '@/lib/api/generated';
 import { findGroup, isFuelByReceipts, type TripFormContext } from './context';
-import {
-  applyOptions,
-  applyPath,
-  createEmptyValues,
-  findIncompleteStep,
-  toEndpoint,
-} from './initialValues';
+import { applyOptions, applyPath, toEndpoint } from './applyStoredFields';
+import { createEmptyValues, findIncompleteStep } from './initialValues';
 import { removeParticipant } from './participantChanges';
 import { reconcileValues } from './reconcileValues';
 import { setRoutePoints } from './routeChanges';

@@ -6,12 +6,8 @@ import {
   buildValues,
   VEHICLE,
 } from '@/test/tripFormFixtures';
-import {
-  applySavedRoute,
-  createEmptyValues,
-  createRouteValues,
-  wouldReplaceEntries,
-} from './initialValues';
+import { createEmptyValues } from './initialValues';
+import { applySavedRoute, createRouteValues, wouldReplaceEntries } from './savedRouteValues';
 import { parseTripForm } from './parseTripForm';
 import { addParticipant } from './participantChanges';
 import { markDistanceTyped, setRoutePoints, swapEndpoints } from './routeChanges';

@@ -1,6 +1,7 @@
 import { ACE, BEA, buildParticipant, buildSavedRoute, CAL } from '@/test/fixtures';
 import { buildContext, buildUsedRoute, buildValues, parseValues } from '@/test/tripFormFixtures';
-import { applyRoutePath, createEditValues, createRouteValues } from './initialValues';
+import { createEditValues } from './initialValues';
+import { applyRoutePath, createRouteValues } from './savedRouteValues';
 import { addParticipant, setDriver, setPartialRide, setShareCount } from './participantChanges';
 import { reconcileValues } from './reconcileValues';
 import { swapEndpoints } from './routeChanges';

@@ -41,7 +41,7 @@ export function isVehicleSelected(
 }
 
 /** The vehicle that `driverId` last drove in the form's group. */
-export function findLastDrivenVehicle(
+function findLastDrivenVehicle(
   values: TripFormValues,
   driverId: string,
   context: TripFormContext,

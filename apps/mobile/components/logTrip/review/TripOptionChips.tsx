@@ -18,7 +18,7 @@ import { FieldSheet, type SheetField } from './FieldSheet';
 
 const SHEETS = {
   extraCosts: {
-    title: 'Tolls, parking',
+    title: 'Tolls',
     renderField: (draft: TripForm) => <ExtraCostList form={draft} />,
   },
   receiptText: {

@@ -7,7 +7,11 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { StoredRoute } from '@/lib/sync/resources/routes';
-import { applyRoutePath, applySavedRoute, wouldReplaceEntries } from '@/lib/tripForm/initialValues';
+import {
+  applyRoutePath,
+  applySavedRoute,
+  wouldReplaceEntries,
+} from '@/lib/tripForm/savedRouteValues';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { getTripTitle } from '@/lib/trips/describeTrip';
 
