@@ -16,7 +16,7 @@ const MISSING_MESSAGES = {
   conversion: 'Check the rate first',
 };
 
-function describeExtraCosts(
+export function describeExtraCosts(
   { extraCosts, currency }: Trip,
   formatAmount: MoneyFormatter,
 ): string[] {
