@@ -1,8 +1,8 @@
 import {
-  calculateDebts,
   convertPaymentToDebt,
   CURRENCY_CODES,
   getNetCents,
+  listTripDebts,
   type CurrencyCode,
 } from '@pitsplit/shared';
 import type { Settlement } from '@/lib/api/generated';
@@ -25,7 +25,7 @@ export function listBalances(store: Store, userId: string, otherUserId: string) 
   return SORTED_CURRENCY_CODES.map((currency) => {
     const hasCurrency = (item: { currency: CurrencyCode }) => item.currency === currency;
     const debts = [
-      ...trips.filter(hasCurrency).flatMap(({ participants }) => calculateDebts(participants)),
+      ...trips.filter(hasCurrency).flatMap(listTripDebts),
       ...payments.filter(hasCurrency).map(convertPaymentToDebt),
     ];
     return { currency, netCents: getNetCents(debts, userId, otherUserId) };

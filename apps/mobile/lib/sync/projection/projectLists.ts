@@ -1,4 +1,4 @@
-import { normalizeSearchText, splitSearchWords } from '@pitsplit/shared';
+import { getTripSearchText, normalizeSearchText, splitSearchWords } from '@pitsplit/shared';
 import {
   getItemRecord,
   hasParticipant,
@@ -24,7 +24,7 @@ import type { TrackedWrite } from './trackWrites';
 export interface TripFilter {
   userId?: string;
   role?: 'driver' | 'rider';
-  /** Each word matches either location label or the saved route's name, ignoring case and accents. */
+  /** Each word matches a location label, the note or the saved route's name, ignoring case and accents. */
   q?: string;
   /** Inclusive bounds of `tripAt`, in ISO 8601. */
   from?: string;
@@ -46,9 +46,9 @@ export function createTripMatcher(
 ) {
   const words = splitSearchWords(q);
 
-  function containsEveryWord({ originLabel, destLabel, routeId }: StoredTrip): boolean {
-    const routeName = routes.find(({ id }) => id === routeId)?.name ?? '';
-    const text = normalizeSearchText([originLabel, destLabel, routeName].join('\n'));
+  function containsEveryWord(trip: StoredTrip): boolean {
+    const routeName = routes.find(({ id }) => id === trip.routeId)?.name ?? '';
+    const text = `${getTripSearchText(trip)}\n${normalizeSearchText(routeName)}`;
     return words.every((word) => text.includes(word));
   }
 
