@@ -56,7 +56,11 @@ test('a friend’s trip costs at most 3 requests with Ledger open', async ({ ope
   await addTrip(bea, [ace]);
   await expect(getTripRows(phone)).toHaveCount(2);
 
-  expect((await waitUntilIdle()).sort()).toEqual(['/api/badges', '/api/ledger']);
+  expect((await waitUntilIdle()).sort()).toEqual([
+    '/api/badges',
+    '/api/ledger',
+    '/api/notifications',
+  ]);
 });
 
 test('a friend’s back-dated trip opens offline in their ledger', async ({ openPhoneAs }) => {

@@ -8,7 +8,7 @@ export function UpdateNotice() {
     <Notice
       kind="warning"
       title="Update PitSplit"
-      message="Some laps, balances or rides need a newer version, and aren’t shown or counted here."
+      message="Some laps, balances or cars need a newer version, and aren’t shown or counted here."
     />
   );
 }
