@@ -63,7 +63,7 @@ export function describeViewerShare(
   { viewerId, formatAmount }: LedgerFormat,
 ): string {
   const { shareCents } = getUserAmounts(listExpenseAmounts(expense), viewerId);
-  return shareCents === 0 ? 'not your cost' : `you\u00a0${formatAmount(shareCents, groupCurrency)}`;
+  return shareCents === 0 ? 'not your cost' : `you ${formatAmount(shareCents, groupCurrency)}`;
 }
 
 export function formatMetres(metres: number, distanceUnit: DistanceUnit): string {

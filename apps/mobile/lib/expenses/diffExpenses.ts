@@ -1,7 +1,7 @@
 import { formatMoney, type CurrencyCode } from '@pitsplit/shared';
 import type { Expense } from '@/lib/api/generated';
 import { formatDayAndTime, parseTripAt } from '@/lib/dates';
-import { getSubjectName } from '@/lib/groups/members';
+import { getSubjectName, sortUsersByName } from '@/lib/groups/members';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { FieldChange } from '@/lib/trips/diffTrips';
 import { describeSplit, EXPENSE_KIND_LABELS, getExpenseUser } from './describeExpense';
@@ -28,7 +28,7 @@ export function diffExpenses(
     [`In ${groupCurrency}`, (expense) => formatAmount(expense.convertedTotalCents, groupCurrency)],
     ['Paid by', (expense) => getSubjectName(getExpenseUser(expense, expense.payerId), format)],
     ['Split', (expense) => describeSplit(expense, format)],
-    ...users.map((user): (typeof fields)[number] => [
+    ...sortUsersByName(users, format.viewerId).map((user): (typeof fields)[number] => [
       user.id === format.viewerId ? 'Your share' : `${format.getUserLabel(user)}’s share`,
       ({ shares, currency }) =>
         formatAmount(shares.find(({ userId }) => userId === user.id)?.shareCents, currency),

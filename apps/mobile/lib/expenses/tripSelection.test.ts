@@ -49,6 +49,30 @@ describe('findTripsSinceFillUp', () => {
     expect(findDistances(items, { vehicleKey })).toEqual([[20, 10], 'fillUp']);
   });
 
+  describe('straight after another fill-up', () => {
+    const otherTrip = buildTripItem(11, 99, [BEA]);
+    const buildItems = (coveredItems) => [
+      buildFillUpItem(13, { tripIds: coveredItems.map(({ trip }) => trip.id) }),
+      trip20,
+      otherTrip,
+      buildFillUpItem(10),
+      trip10,
+    ];
+
+    it('takes the trips that it left uncovered', () => {
+      expect(findDistances(buildItems([trip20]))).toEqual([[99], 'fillUp']);
+    });
+
+    it('takes its trips again when it covered them all', () => {
+      expect(findDistances(buildItems([trip20, otherTrip]))).toEqual([[20, 99], 'fillUp']);
+    });
+
+    it("takes one vehicle's trips although it covered them", () => {
+      const scope = { vehicleKey: getVehicleKey(otherTrip.trip) };
+      expect(findDistances(buildItems([trip20, otherTrip]), scope)).toEqual([[99], 'fillUp']);
+    });
+  });
+
   it('stops at the most trips that an expense can name', () => {
     const [distances, boundary] = findDistances(Array(LIMITS.expenseTripIds + 1).fill(trip10));
     expect([distances.length, boundary]).toEqual([LIMITS.expenseTripIds, 'limit']);

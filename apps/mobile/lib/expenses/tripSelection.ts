@@ -1,6 +1,6 @@
 import { getParticipantKm, LIMITS, listCountedParticipants } from '@pitsplit/shared';
 import type { Expense, Trip } from '@/lib/api/generated';
-import { getItemTimeMs } from '@/lib/sync/listItems';
+import { getItemRecord, getItemTimeMs } from '@/lib/sync/listItems';
 import type { ProjectedGroupEntry } from '@/lib/sync/projection/projectLists';
 
 // Each function takes a group's loaded timeline, newest first.
@@ -26,6 +26,8 @@ export interface TripSearchResult {
   trips: Trip[];
   /** What ended the search. At `timelineEnd`, a later page may hold more trips. */
   boundary: 'fillUp' | 'limit' | 'timelineEnd';
+  /** No trip follows the previous fill-up, so `trips` are those that led up to it. */
+  isBeforeFillUp: boolean;
 }
 
 export function getVehicleOwnerId(trip: Trip): string {
@@ -53,31 +55,56 @@ export function listActiveTrips(items: readonly ProjectedGroupEntry[]): Trip[] {
   return items.flatMap((item) => toActiveTrip(item) ?? []);
 }
 
+function isTripOfVehicle(item: ProjectedGroupEntry, vehicleKey: string | undefined): boolean {
+  const trip = toActiveTrip(item);
+  return trip !== undefined && (!vehicleKey || getVehicleKey(trip) === vehicleKey);
+}
+
+/** For one vehicle, it stops only at a fill-up that covered one of its trips, or that names none. */
+function takeTripsUntilFillUp(items: readonly ProjectedGroupEntry[], vehicleKey?: string) {
+  const trips: Trip[] = [];
+  const coveredTripIds = new Set<string>();
+  for (const item of items) {
+    const fillUp = toFillUp(item);
+    if (fillUp && (!vehicleKey || fillUp.tripIds.length === 0)) {
+      return { trips, boundary: 'fillUp' as const };
+    }
+    for (const tripId of fillUp?.tripIds ?? []) coveredTripIds.add(tripId);
+    if (item.type !== 'trip' || !isTripOfVehicle(item, vehicleKey)) continue;
+    if (coveredTripIds.has(item.trip.id)) return { trips, boundary: 'fillUp' as const };
+    if (trips.length === LIMITS.expenseTripIds) return { trips, boundary: 'limit' as const };
+    trips.push(item.trip);
+  }
+  return { trips, boundary: 'timelineEnd' as const };
+}
+
 /**
- * The trips between the previous fill-up and `spentAt`. For one vehicle, that is the last fill-up
- * that covered one of its trips, or that names no trips.
+ * The trips between the previous fill-up and `spentAt`. With none, as for a second vehicle at the
+ * same station, the trips before that fill-up: those that it left uncovered, or else all of them.
  */
 export function findTripsSinceFillUp(
-  items: readonly ProjectedGroupEntry[],
+  allItems: readonly ProjectedGroupEntry[],
   { expenseId, spentAt, vehicleKey }: TripSearchScope,
 ): TripSearchResult {
   const spentAtMs = spentAt === null ? Date.now() : Date.parse(spentAt);
-  const trips: Trip[] = [];
-  const coveredTripIds = new Set<string>();
-
-  for (const item of items.filter((candidate) => getItemTimeMs(candidate) <= spentAtMs)) {
-    const fillUp = toFillUp(item);
-    if (fillUp && fillUp.id !== expenseId) {
-      if (!vehicleKey || fillUp.tripIds.length === 0) return { trips, boundary: 'fillUp' };
-      for (const tripId of fillUp.tripIds) coveredTripIds.add(tripId);
-    }
-    const trip = toActiveTrip(item);
-    if (!trip || (vehicleKey && getVehicleKey(trip) !== vehicleKey)) continue;
-    if (coveredTripIds.has(trip.id)) return { trips, boundary: 'fillUp' };
-    if (trips.length === LIMITS.expenseTripIds) return { trips, boundary: 'limit' };
-    trips.push(trip);
+  const items = allItems.filter(
+    (item) => getItemTimeMs(item) <= spentAtMs && getItemRecord(item).id !== expenseId,
+  );
+  const result = takeTripsUntilFillUp(items, vehicleKey);
+  if (result.trips.length > 0 || result.boundary !== 'fillUp') {
+    return { ...result, isBeforeFillUp: false };
   }
-  return { trips, boundary: 'timelineEnd' };
+
+  const tripIndex = items.findIndex((item) => isTripOfVehicle(item, vehicleKey));
+  if (tripIndex === -1) return { trips: [], boundary: 'timelineEnd', isBeforeFillUp: false };
+  const { trips, boundary } = takeTripsUntilFillUp(items.slice(tripIndex), vehicleKey);
+  const coveredIds = items.slice(0, tripIndex).flatMap((item) => toFillUp(item)?.tripIds ?? []);
+  const uncoveredTrips = trips.filter(({ id }) => !coveredIds.includes(id));
+  return {
+    trips: uncoveredTrips.length > 0 ? uncoveredTrips : trips,
+    boundary,
+    isBeforeFillUp: true,
+  };
 }
 
 /** Sums what each user rode. As on the trip itself, their share count multiplies the distance. */

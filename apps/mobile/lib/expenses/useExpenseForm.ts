@@ -71,11 +71,10 @@ export function useExpenseForm(group: ProjectedGroup, initialExpense?: Expense) 
     timeline,
     searchScope,
     tripSelection,
-    /** What ended the default trips. Null when the user has chosen others. */
-    defaultTripBoundary: usesDefaultTrips ? defaultTrips.boundary : null,
+    /** Null when the user has chosen other trips. */
+    defaultTrips: usesDefaultTrips ? defaultTrips : null,
     tripStatus: usesDefaultTrips ? timelineStatus : 'complete',
     errors: areErrorsShown ? parsed.errors : NO_ERRORS,
-    areErrorsShown,
     isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
     setValues: (changes: Partial<ExpenseFormValues>) =>
       setAllValues((current) => ({ ...current, ...changes })),

@@ -1,23 +1,32 @@
 import { reassignExpense, type ExpenseVersion } from '@pitsplit/shared';
-import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { expenses } from '../../db/schema';
 import { requireFound } from '../../errors';
 import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
 import { findGroup } from '../groups/access';
-import { getExcluded, mapColumns } from '../queries/batch';
 import type { Write } from '../writes';
-import { toExpenseRow, toExpenseVersion } from './rows';
+import { toExpenseVersion } from './rows';
 import { moveExpenseSpend } from './spend';
 
 const isActive = ({ status }: ExpenseVersion) => status === 'active';
 
+/** Writes the fields that `reassignExpense` changes. */
 async function saveReassignedVersions(write: Write, versions: ExpenseVersion[]): Promise<void> {
-  const changeSequence = await write.getChangeSequence();
-  const { id, createHash, ...columns } = getTableColumns(expenses);
   await write.tx
-    .insert(expenses)
-    .values(versions.map((version) => toExpenseRow(version, changeSequence)))
-    .onConflictDoUpdate({ target: id, set: mapColumns(columns, getExcluded) });
+    .update(expenses)
+    .set({
+      payerId: sql`version."payerId"`,
+      shares: sql`version.shares`,
+      splitMode: sql`version."splitMode"`,
+      declinedUserIds: sql`version."declinedUserIds"`,
+      changeSequence: await write.getChangeSequence(),
+    })
+    .from(
+      sql`jsonb_to_recordset(${JSON.stringify(versions)}::jsonb) as version(
+        id uuid, "payerId" uuid, shares jsonb, "splitMode" split_mode, "declinedUserIds" uuid[]
+      )`,
+    )
+    .where(eq(expenses.id, sql`version.id`));
 }
 
 /**

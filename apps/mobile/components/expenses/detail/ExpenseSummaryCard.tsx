@@ -22,8 +22,6 @@ import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { spacing } from '@/lib/theme/tokens';
 import { getExpenseIcon } from '../kindIcons';
 
-const SCENE_HEIGHT = 96;
-
 interface ExpenseSummaryCardProps {
   expense: Projected<Expense>;
   groupCurrency: CurrencyCode;
@@ -43,7 +41,7 @@ export function ExpenseSummaryCard({ expense, groupCurrency, format }: ExpenseSu
 
   return (
     <Card flush glow={isCounted}>
-      <PixelScene name="fuelStation" height={SCENE_HEIGHT} />
+      <PixelScene name="fuelStation" />
       <View style={styles.body}>
         <View style={styles.heading}>
           <IconTile icon={getExpenseIcon(expense)} tone={tone} />

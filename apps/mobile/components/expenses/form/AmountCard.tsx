@@ -25,8 +25,6 @@ import { spacing } from '@/lib/theme/tokens';
 import { DateAndRefundRow } from './DateAndRefundRow';
 import { HeadlineInput } from './HeadlineInput';
 
-const SCENE_HEIGHT = 96;
-
 interface AmountCardProps {
   form: ExpenseForm;
   autoFocus: boolean;
@@ -37,6 +35,7 @@ interface AmountCardProps {
 export function AmountCard({ form, autoFocus, inputRef }: AmountCardProps) {
   const { amountText, currency, isRefund } = form.values;
   const { amount } = form.parsed;
+  const { symbol } = CURRENCIES[currency];
   const isShortWindow = useIsShortWindow();
   const [isFocused, setIsFocused] = useState(false);
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
@@ -50,7 +49,7 @@ export function AmountCard({ form, autoFocus, inputRef }: AmountCardProps) {
 
   return (
     <Card flush glow>
-      {!isShortWindow && <PixelScene name="fuelStation" height={SCENE_HEIGHT} />}
+      {!isShortWindow && <PixelScene name="fuelStation" />}
       <View ref={fieldRef} collapsable={false} style={styles.field}>
         <View style={styles.row}>
           <HeadlineInput
@@ -58,7 +57,7 @@ export function AmountCard({ form, autoFocus, inputRef }: AmountCardProps) {
             aria-label="Amount"
             accessibilityHint={form.errors.amount}
             autoFocus={autoFocus}
-            prefix={CURRENCIES[currency].symbol}
+            prefix={symbol === currency ? '' : symbol}
             placeholder={formatPlainAmount(0, currency)}
             tone={isRefund ? 'secondary' : 'highlight'}
             value={amountText}

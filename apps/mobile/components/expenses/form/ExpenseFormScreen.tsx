@@ -47,6 +47,7 @@ export function ExpenseFormScreen(props: ExpenseFormScreenProps) {
   const titleRef = useRef<TextInput>(null);
 
   const isPayment = isCarpoolFillUp(values, group);
+  // The preview supplies only amounts and users, so it needs no id or times.
   const identity = { id: '', creatorId: format.viewerId, updatedAt: '', changedAt: null };
   const preview =
     parsed.draft && buildExpense({ ...parsed.draft, spentAt: '' }, identity, savedExpense);

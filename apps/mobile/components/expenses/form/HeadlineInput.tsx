@@ -9,8 +9,10 @@ import { getToneColor, type Tone } from '@/lib/theme/themes';
 import { fonts, spacing } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 
-/** Largest first. A text that is too long for the last one scrolls. */
-const FONT_SIZES = [32, 24, 20, 16] as const;
+/** Largest first. */
+const FONT_SIZES = [32, 24, 20, 16, 14] as const;
+/** A text that is too long for this size scrolls. */
+const MIN_FONT_SIZE = 12;
 
 interface HeadlineInputProps extends Omit<TextInputProps, 'style'> {
   prefix: string;
@@ -26,12 +28,13 @@ export function HeadlineInput({ prefix, tone, ...inputProps }: HeadlineInputProp
   const [rowSize, handleLayout] = useLayoutSize();
   // Each glyph of the pixel font is 1 em wide, and the caret needs a little more.
   const widthEm = prefix.length + (inputProps.value || inputProps.placeholder).length + 0.5;
-  const fontSize = FONT_SIZES.find((size) => !rowSize || size * widthEm <= rowSize.width) ?? 16;
+  const fontSize =
+    FONT_SIZES.find((size) => !rowSize || size * widthEm <= rowSize.width) ?? MIN_FONT_SIZE;
   const color = getToneColor(theme, tone);
 
   return (
     <View onLayout={handleLayout} style={styles.row}>
-      <PixelText aria-hidden preserveCase allowFontScaling={false} size={fontSize} tone={tone}>
+      <PixelText glow aria-hidden preserveCase allowFontScaling={false} size={fontSize} tone={tone}>
         {prefix}
       </PixelText>
       <TextInput
@@ -42,7 +45,7 @@ export function HeadlineInput({ prefix, tone, ...inputProps }: HeadlineInputProp
         placeholderTextColor={applyAlpha(color, 0.6)}
         {...getSelectionColors(theme.colors.primary)}
         {...inputProps}
-        style={[styles.input, { color, fontSize }]}
+        style={[styles.input, { color, fontSize, textShadowColor: applyAlpha(color, 0.5) }]}
       />
     </View>
   );
@@ -58,6 +61,8 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: fonts.pixel,
     includeFontPadding: false,
+    textShadowRadius: spacing.sm,
+    textShadowOffset: { width: 0, height: 0 },
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -120,7 +120,7 @@ function ExactRow(props: SplitRowProps) {
   const { form, user } = props;
   const { exactTexts, currency } = form.values;
   const { name, avatar, convertedAmount } = describeRow(props);
-  const error = form.areErrorsShown ? form.parsed.split.exactErrors[user.id] : undefined;
+  const error = form.parsed.split.exactErrors[user.id];
   return (
     <View>
       <ListRow
@@ -134,7 +134,6 @@ function ExactRow(props: SplitRowProps) {
             label={`Amount for ${name}`}
             keyboardType="decimal-pad"
             placeholder={formatPlainAmount(0, currency)}
-            textAlign="right"
             value={exactTexts[user.id] ?? ''}
             onChangeText={(text) =>
               form.setValues({ exactTexts: { ...exactTexts, [user.id]: text } })

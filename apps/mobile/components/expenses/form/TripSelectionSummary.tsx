@@ -1,15 +1,20 @@
 import { BodyText } from '@/components/ui/BodyText';
 import { Notice } from '@/components/ui/Notice';
 import { describeTripCount } from '@/lib/expenses/describeExpense';
-import { listActiveTrips } from '@/lib/expenses/tripSelection';
+import { getVehicleKey, listActiveTrips } from '@/lib/expenses/tripSelection';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
+import { useConnectionState } from '@/lib/queries/useSyncStatus';
 
-function describeSelection({ tripSelection, defaultTripBoundary }: ExpenseForm): string {
+function describeSelection({ tripSelection, defaultTrips }: ExpenseForm): string {
   const tripCount = tripSelection.tripIds.length;
-  const tripsText = describeTripCount(tripCount);
-  switch (defaultTripBoundary) {
-    case null:
-      return tripCount === 0 ? 'The distances saved with this cost.' : `${tripsText} chosen.`;
+  const tripsText = tripCount === 0 ? 'No laps' : describeTripCount(tripCount);
+  if (!defaultTrips) {
+    return tripCount === 0 ? 'The distances saved with this cost.' : `${tripsText} chosen.`;
+  }
+  if (defaultTrips.isBeforeFillUp) {
+    return `No laps since the last fill-up, so this uses ${tripsText} from before it.`;
+  }
+  switch (defaultTrips.boundary) {
     case 'fillUp':
       return `${tripsText} since the last fill-up.`;
     case 'limit':
@@ -19,28 +24,34 @@ function describeSelection({ tripSelection, defaultTripBoundary }: ExpenseForm):
   }
 }
 
-function listCaveats({ tripSelection, timeline, users }: ExpenseForm): string[] {
-  const hasShareCounts = listActiveTrips(timeline.knownItems).some(
-    ({ id, participants }) =>
-      tripSelection.tripIds.includes(id) && participants.some(({ shareCount }) => shareCount !== 1),
+function listCaveats(form: ExpenseForm, isOffline: boolean): string[] {
+  const { tripIds, metresByUserId } = form.tripSelection;
+  const trips = listActiveTrips(form.timeline.knownItems).filter(({ id }) => tripIds.includes(id));
+  const isDefault = form.defaultTrips !== null;
+  const hasSeveralVehicles = new Set(trips.map(getVehicleKey)).size > 1;
+  const hasShareCounts = trips.some(({ participants }) =>
+    participants.some(({ shareCount }) => shareCount !== 1),
   );
-  const hasFormerRider = Object.keys(tripSelection.metresByUserId).some(
-    (userId) => !users.some(({ id }) => id === userId),
+  const hasFormerRider = Object.keys(metresByUserId).some(
+    (userId) => !form.users.some(({ id }) => id === userId),
   );
   return [
-    ...(hasShareCounts ? ['Riding free or paying for more than one counts here too.'] : []),
-    ...(hasFormerRider ? ['Riders who have left the group are left out.'] : []),
-  ];
+    isDefault && hasSeveralVehicles && 'For one car only, use Choose laps.',
+    isDefault && isOffline && 'You’re offline, so laps that others just logged may be missing.',
+    hasShareCounts && 'Riding free or paying for more than one counts here too.',
+    hasFormerRider && 'Riders who have left the group are left out.',
+  ].filter((caveat) => caveat !== false);
 }
 
 /** Says which trips a split by distance covers, and when some may be missing. */
 export function TripSelectionSummary({ form }: { form: ExpenseForm }) {
+  const isOffline = useConnectionState() !== 'online';
   if (form.tripStatus === 'failed') {
     return (
       <Notice
         kind="warning"
         title="Some laps may be missing"
-        message={`Older laps couldn’t be loaded. Laps found on this phone: ${form.tripSelection.tripIds.length}. Check them under Choose laps, or wait for a signal.`}
+        message={`Older laps couldn’t be loaded, so this covers the ${describeTripCount(form.tripSelection.tripIds.length)} on this phone. Check under Choose laps, or wait for a signal.`}
       />
     );
   }
@@ -48,7 +59,7 @@ export function TripSelectionSummary({ form }: { form: ExpenseForm }) {
     <BodyText size={13} tone="muted">
       {form.tripStatus === 'loading'
         ? 'Finding the laps since the last fill-up…'
-        : [describeSelection(form), ...listCaveats(form)].join(' ')}
+        : [describeSelection(form), ...listCaveats(form, isOffline)].join(' ')}
     </BodyText>
   );
 }
