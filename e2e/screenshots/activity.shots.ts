@@ -17,9 +17,16 @@ const LONG_NAME = 'Maximiliana Wolf';
 const PAYMENT_DETAILS = { paymentDetails: 'Bank app, tag jo-drives' };
 
 test('activity', async ({ createUser, openPhoneAs }) => {
-  const [ana, ben, cara, dan, jo, mika] = await Promise.all(
-    ['Ana', 'Ben', 'Cara', 'Dan', 'Jo', 'Mika'].map((name) => createUser(name)),
-  );
+  const [ana, ben, cara] = [
+    await createUser('Ana'),
+    await createUser('Ben'),
+    await createUser('Cara'),
+  ];
+  const [dan, jo, mika] = [
+    await createUser('Dan'),
+    await createUser('Jo'),
+    await createUser('Mika'),
+  ];
   await addFriends(ana, cara, dan, jo, mika);
   const group = await addGroup(ana, [ben, cara], { currency: 'USD' });
   await addTrip(ana, [mika], { fuelCostOverrideCents: 6480 });

@@ -41,7 +41,7 @@ export function CounterpartyMenu({
   const { shareText } = useTextSharing();
   const writes = usePendingWrites();
   const paymentDetails = useProfile().data?.paymentDetails;
-  const { exportLedger, isExporting } = useLedgerExport(user.id);
+  const { exportLedger, isExporting } = useLedgerExport({ userId: user.id, name: userLabel });
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
   const closeOverlay = () => setOverlay(null);
 

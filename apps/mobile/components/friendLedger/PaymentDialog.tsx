@@ -29,6 +29,11 @@ export function PaymentDialog({
   const { entry, currency, amountCents, possibleDuplicate } = request;
   const netCents = getBalanceCents(entry, currency);
   const remainingCents = Math.abs(netCents) - amountCents;
+  // A guest's payment is recorded by their owner.
+  const recorder =
+    possibleDuplicate?.users.find(
+      ({ id }) => id === possibleDuplicate.createdBy && id !== otherUser.id,
+    ) ?? otherUser;
   const labels = possibleDuplicate
     ? {
         title: 'A second payment?',
@@ -49,7 +54,7 @@ export function PaymentDialog({
       {possibleDuplicate && (
         <Notice
           kind="warning"
-          message={describePossibleDuplicate(possibleDuplicate, otherUser, formatAmount)}
+          message={describePossibleDuplicate(possibleDuplicate, recorder, formatAmount)}
         />
       )}
       <AmountHeadline

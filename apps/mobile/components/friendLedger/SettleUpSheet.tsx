@@ -72,7 +72,13 @@ export function SettleUpSheet({ initialEntry, format, onDismissed }: SettleUpShe
 
   function requestConfirmation(amountCents: number) {
     const recentSettlements = ledger?.recentSettlements ?? [];
-    const context = { initialEntry, entry, recentSettlements, nowMs: account.getNowMs() };
+    const context = {
+      viewerId: account.userId,
+      initialEntry,
+      entry,
+      recentSettlements,
+      nowMs: account.getNowMs(),
+    };
     setRequest(buildPaymentRequest(currency, amountCents, context));
     setIsConfirming(true);
   }

@@ -15,6 +15,9 @@ import {
 } from '@/lib/notifications/describeNotification';
 import type { StoredNotification } from '@/lib/notifications/notificationSchema';
 
+/** A title is a sentence, whose verb follows a name that may be long. */
+const MAX_TITLE_LINE_COUNT = 5;
+
 interface NotificationRowProps {
   item: StoredNotification;
   format: LedgerFormat;
@@ -50,6 +53,7 @@ export function NotificationRow(props: NotificationRowProps) {
       testID="notification-row"
       leading={<UserAvatar userId={item.actor.id} kind={item.actor.kind} size={36} />}
       title={getNotificationTitle(item, format)}
+      titleLineCount={MAX_TITLE_LINE_COUNT}
       subtitle={getNotificationDetail(item, format, nowMs)}
       trailing={!isEditOffered && <NotificationAmounts {...props} />}
       control={

@@ -1,7 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTrip } from '@/lib/sync/resources/trips';
 import { FakeResponse } from '@/test/fakeApi';
-import { BEA, buildLedger, buildLedgerEntry, buildProfile, buildTripDraft } from '@/test/fixtures';
+import {
+  ACE,
+  BEA,
+  buildGroup,
+  buildGroupMember,
+  buildLedger,
+  buildLedgerEntry,
+  buildProfile,
+  buildTripDraft,
+} from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
 import { ProfileScreen } from './ProfileScreen';
 
@@ -104,6 +113,15 @@ test('lists open balances before deleting the account', async () => {
   await press(/Delete account/);
   expect(await screen.findByText('$7.25')).toBeOnTheScreen();
   expect(screen.getByText('you owe')).toBeOnTheScreen();
+});
+
+test('lists an open net in a group before deleting the account', async () => {
+  const group = buildGroup({ members: [buildGroupMember(ACE, { netCents: 1250 })] });
+  const replies = { 'GET /ledger': buildLedger([], { groups: [group] }) };
+  const { press } = await renderProfile({ replies });
+  await press(/Delete account/);
+  expect(await screen.findByText('$12.50')).toBeOnTheScreen();
+  expect(screen.getByText('Alps')).toBeOnTheScreen();
 });
 
 test('warns about unsent writes before deleting the account', async () => {

@@ -1,4 +1,4 @@
-import { ACE, BEA, buildLedgerEntry, buildSettlement, CAL } from '@/test/fixtures';
+import { ACE, BEA, buildLedgerEntry, buildSettlement, CAL, GROUP_ID } from '@/test/fixtures';
 import { buildPaymentRequest } from './paymentRequest';
 
 const CREATED_AT = '2027-01-01T00:00:00.000Z';
@@ -11,7 +11,13 @@ function buildRecentSettlement(overrides = {}) {
 
 /** A request for 10.00 from BEA. */
 function buildRequest(recentSettlements, overrides = {}) {
-  const context = { initialEntry: ENTRY, entry: ENTRY, nowMs: WINDOW_END_MS, recentSettlements };
+  const context = {
+    viewerId: ACE.id,
+    initialEntry: ENTRY,
+    entry: ENTRY,
+    nowMs: WINDOW_END_MS,
+    recentSettlements,
+  };
   return buildPaymentRequest('USD', 1000, { ...context, ...overrides });
 }
 
@@ -20,11 +26,18 @@ it('finds an equal settlement that is 24 hours old', () => {
   expect(buildRequest([settlement]).possibleDuplicate).toBe(settlement);
 });
 
+it('finds an equal settlement that a guest’s owner recorded', () => {
+  const settlement = buildRecentSettlement({ createdBy: CAL.id });
+  expect(buildRequest([settlement]).possibleDuplicate).toBe(settlement);
+});
+
 it.each([
   ['another amount', { amountCents: 999 }],
   ['another currency', { currency: 'EUR' }],
   ['the opposite direction', { fromUser: ACE.id, toUser: BEA.id }],
   ['another user', { fromUser: CAL.id, createdBy: CAL.id }],
+  ['a group', { groupId: GROUP_ID }],
+  ['the user to the viewer’s guest', { toUser: CAL.id }],
   ['more than 24 hours ago', { createdAt: '2026-12-31T23:59:59.999Z' }],
 ])('ignores a settlement of %s', (_title, overrides) => {
   expect(buildRequest([buildRecentSettlement(overrides)]).possibleDuplicate).toBeUndefined();

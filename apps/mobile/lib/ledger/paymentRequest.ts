@@ -3,6 +3,7 @@ import type { LedgerEntry, Settlement } from '@/lib/api/generated';
 import { getLastSettlementId } from '@/lib/sync/resources/settlementConflicts';
 import type { SettlementBasis } from '@/lib/sync/resources/settlements';
 import { getBalanceCents } from './balances';
+import { isSettlementParty } from './settlements';
 
 /** A payment that awaits the user's confirmation. */
 export interface PaymentRequest {
@@ -10,11 +11,12 @@ export interface PaymentRequest {
   entry: SettlementBasis;
   currency: CurrencyCode;
   amountCents: number;
-  /** The other user's settlement that may be this same payment. The confirmation asks about it. */
+  /** Someone else's settlement that may be this same payment. The confirmation asks about it. */
   possibleDuplicate: Settlement | undefined;
 }
 
 interface PaymentContext {
+  viewerId: string;
   /** The entry when Settle Up opened. */
   initialEntry: SettlementBasis;
   entry: SettlementBasis;
@@ -33,12 +35,15 @@ const DUPLICATE_WINDOW_MS = 24 * 60 * 60 * 1000;
 export function buildPaymentRequest(
   currency: CurrencyCode,
   amountCents: number,
-  { initialEntry, entry, recentSettlements, nowMs }: PaymentContext,
+  { viewerId, initialEntry, entry, recentSettlements, nowMs }: PaymentContext,
 ): PaymentRequest {
   const otherUserId = entry.user.id;
   const isOtherUserPayer = getBalanceCents(entry, currency) > 0;
   const candidates = recentSettlements.filter(
-    (settlement) => settlement.createdBy === otherUserId && settlement.currency === currency,
+    (settlement) =>
+      settlement.groupId === null &&
+      settlement.currency === currency &&
+      [viewerId, otherUserId].every((userId) => isSettlementParty(settlement, userId)),
   );
   const lastSettlementId = getLastSettlementId(entry, currency);
   const arrivedSettlement = candidates.find(

@@ -1,10 +1,10 @@
 import { inArray } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
-import { settlements, users, type notifications } from '../../db/schema';
+import { settlements, type notifications } from '../../db/schema';
 import type { KnownUser } from '../../schemas/common';
 import type { Notification } from '../../schemas/notifications';
 import { loadVisibleExpenses } from '../expenses/select';
-import { loadVisibleTrips } from '../trips/select';
+import { loadUsersById, loadVisibleTrips } from '../trips/select';
 import { toUserSummary } from '../users';
 
 type NotificationRow = typeof notifications.$inferSelect & {
@@ -30,16 +30,6 @@ async function loadSettlements(db: Queryable, ids: string[]) {
     .where(inArray(id, ids));
 }
 
-async function loadUsers(db: Queryable, ids: string[]): Promise<KnownUser[]> {
-  if (ids.length === 0) return [];
-  const { id, displayName, kind } = users;
-  const rows = await db
-    .select({ id, displayName, kind })
-    .from(users)
-    .where(inArray(id, [...new Set(ids)]));
-  return rows.map((row) => ({ ...toUserSummary(row), kind: row.kind }));
-}
-
 /** Adds the current names and titles, as far as `readerId` may read them now. */
 export async function presentNotifications(
   db: Queryable,
@@ -57,18 +47,16 @@ export async function presentNotifications(
   );
   const settlementRows = await loadSettlements(db, listSubjectIds('settlement_'));
   const settlementsById = indexById(settlementRows);
-  const usersById = indexById(
-    await loadUsers(db, [
-      ...rows.map(({ actorId }) => actorId),
-      ...settlementRows.flatMap(({ fromUser, toUser }) => [fromUser, toUser]),
-      ...listSubjectIds('friend_', 'member_', 'guest_'),
-    ]),
-  );
+  const usersById = await loadUsersById(db, [
+    ...rows.map(({ actorId }) => actorId),
+    ...settlementRows.flatMap(({ fromUser, toUser }) => [fromUser, toUser]),
+    ...listSubjectIds('friend_', 'member_', 'guest_'),
+  ]);
 
   function getUser(id: string): KnownUser {
     const user = usersById.get(id);
     if (!user) throw new Error(`User ${id} is missing from users`);
-    return user;
+    return { ...toUserSummary({ ...user, id }), kind: user.kind };
   }
 
   return rows.map((row) => {
@@ -103,7 +91,7 @@ export async function presentNotifications(
             toUser: getUser(settlement.toUser),
           }
         : null,
-      user: usersById.get(subjectId) ?? null,
+      user: subjectId !== null && usersById.has(subjectId) ? getUser(subjectId) : null,
     };
   });
 }
