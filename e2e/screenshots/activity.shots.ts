@@ -69,7 +69,7 @@ test('activity with long names and large amounts', async ({ createUser, openPhon
 for (const [name, url, resource, emptyTitle] of [
   ['activity', '/notifications', 'notifications', 'All quiet'],
   ['blocked-users', '/blocked-users', 'blocks', 'No one blocked'],
-]) {
+] as const) {
   test(`${name} when empty, loading and failed`, async ({ createUser, openPhoneAs }) => {
     const page = await openPhoneAs(await createUser('Ace'), REDUCED_MOTION);
     await page.goto(url);
