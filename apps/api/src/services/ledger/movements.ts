@@ -6,8 +6,6 @@ import { orderPair, type Pair } from '../pairs';
 import type { Write } from '../writes';
 import { createEventInsert, getEventValues, type MovementCause } from './events';
 
-export type { MovementCause };
-
 export interface CurrencyDebt extends Debt {
   currency: CurrencyCode;
 }
