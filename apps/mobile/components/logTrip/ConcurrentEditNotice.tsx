@@ -1,5 +1,6 @@
 import { Notice } from '@/components/ui/Notice';
 import type { Trip } from '@/lib/api/generated';
+import { useLedger } from '@/lib/queries/ledger';
 import { diffTrips } from '@/lib/trips/diffTrips';
 import { useTripFormat } from '@/lib/trips/useTripFormat';
 
@@ -16,7 +17,8 @@ export function ConcurrentEditNotice({
   currentTrip,
   onRestart,
 }: ConcurrentEditNoticeProps) {
-  const changes = diffTrips(baseTrip, currentTrip, useTripFormat(currentTrip.currency));
+  const format = useTripFormat(currentTrip.currency);
+  const changes = diffTrips(baseTrip, currentTrip, format, useLedger().ledger?.groups);
   if (changes.length === 0) return null;
   const labels = changes.map(({ label }) => label.toLowerCase()).join(', ');
   return (

@@ -5,6 +5,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import type { Trip } from '@/lib/api/generated';
+import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useAccount } from '@/lib/session/AccountContext';
 import { createTrip } from '@/lib/sync/resources/trips';
 import { findGroupDefaults, type TripFormContext } from '@/lib/tripForm/context';
@@ -28,6 +29,7 @@ interface NewTripFormProps {
 
 export function NewTripForm({ title, context, draft }: NewTripFormProps) {
   const account = useAccount();
+  const format = useLedgerFormat();
   const form = useTripForm(draft ?? createEmptyValues(context), context);
   const [loggedTrip, setLoggedTrip] = useState<Trip | null>(null);
   const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
@@ -71,7 +73,7 @@ export function NewTripForm({ title, context, draft }: NewTripFormProps) {
     <Notice
       kind="warning"
       title={DUPLICATE_TITLE}
-      message={describeDuplicate(duplicate, context.userId, context.distanceUnit)}
+      message={describeDuplicate(duplicate, format)}
       actions={[{ label: 'Open it', onPress: () => router.push(`/trips/${duplicate.id}`) }]}
     />
   );

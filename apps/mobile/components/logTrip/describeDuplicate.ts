@@ -1,14 +1,14 @@
-import { formatDistance, type DistanceUnit } from '@pitsplit/shared';
+import { formatDistance } from '@pitsplit/shared';
 import type { Trip } from '@/lib/api/generated';
 import { formatDayAndTime, parseTripAt } from '@/lib/dates';
-import { getParticipantName, getTripTitle } from '@/lib/trips/describeTrip';
+import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
+import { getParticipantName } from '@/lib/trips/describeTrip';
 
 export const DUPLICATE_TITLE = 'Already logged?';
 
 export function describeDuplicate(
   trip: Trip,
-  viewerId: string,
-  distanceUnit: DistanceUnit,
+  { viewerId, distanceUnit, getTripTitle }: LedgerFormat,
 ): string {
   const creatorName = getParticipantName(trip, trip.creatorId, viewerId);
   const details = [

@@ -5,7 +5,7 @@ import { TripCompleteOverlay } from '@/components/logTrip/TripCompleteOverlay';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Section } from '@/components/ui/Section';
-import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { StoredRoute } from '@/lib/sync/resources/routes';
 import { spacing } from '@/lib/theme/tokens';
 import type { TripFormContext } from '@/lib/tripForm/context';
@@ -16,7 +16,7 @@ import { useRepeatTrip } from './useRepeatTrip';
 const MAX_CARD_COUNT = 8;
 
 function RepeatTripList({ routes, context }: { routes: StoredRoute[]; context: TripFormContext }) {
-  const formatAmount = useMoneyFormatter();
+  const format = useLedgerFormat();
   const { repeatRoute, logTrip, duplicate, dismissDuplicate, loggedTrip, closeCelebration } =
     useRepeatTrip();
 
@@ -38,7 +38,7 @@ function RepeatTripList({ routes, context }: { routes: StoredRoute[]; context: T
             key={route.id}
             route={route}
             context={context}
-            formatAmount={formatAmount}
+            formatAmount={format.formatAmount}
             onPress={(plan) => repeatRoute(route, plan)}
           />
         ))}
@@ -46,11 +46,7 @@ function RepeatTripList({ routes, context }: { routes: StoredRoute[]; context: T
       <ConfirmDialog
         visible={duplicate !== null}
         title={DUPLICATE_TITLE}
-        message={
-          duplicate
-            ? describeDuplicate(duplicate.trip, context.userId, context.distanceUnit)
-            : undefined
-        }
+        message={duplicate ? describeDuplicate(duplicate.trip, format) : undefined}
         confirmLabel="Log anyway"
         onConfirm={() => duplicate && logTrip(duplicate.plannedTrip)}
         onCancel={dismissDuplicate}

@@ -1,10 +1,19 @@
-import { DUPLICATE_WINDOW_MS, isLikelyDuplicate, type ComparableTrip } from '@pitsplit/shared';
+import { DUPLICATE_WINDOW_MS, isLikelyDuplicate } from '@pitsplit/shared';
 import { useMemo } from 'react';
 import type { Trip } from '@/lib/api/generated';
 import { useRecentTrips, useTripHistory } from '@/lib/queries/trips';
 
-export function findDuplicateTrip(trip: ComparableTrip, trips: readonly Trip[] = []) {
-  return trips.find((other) => other.status === 'active' && isLikelyDuplicate(trip, other));
+/** The legs of a journey can be alike in time, distance and participants. */
+function isNextLeg(trip: Trip, earlier: Trip): boolean {
+  const { originLabel, destLabel } = trip;
+  return originLabel !== '' && originLabel === earlier.destLabel && destLabel !== earlier.destLabel;
+}
+
+export function findDuplicateTrip(trip: Trip, trips: readonly Trip[] = []) {
+  return trips.find(
+    (other) =>
+      other.status === 'active' && isLikelyDuplicate(trip, other) && !isNextLeg(trip, other),
+  );
 }
 
 /**
@@ -12,7 +21,7 @@ export function findDuplicateTrip(trip: ComparableTrip, trips: readonly Trip[] =
  * asks the server for the user's trips around that time, which may be older than the recent ones.
  */
 export function useDuplicateTrip(
-  trip: ComparableTrip | undefined,
+  trip: Trip | undefined,
   chosenTripAt: string | null,
   groupTrips: readonly Trip[] = [],
 ) {

@@ -1,3 +1,4 @@
+import { getUserAmounts, listParticipantIds, listTripAmounts } from '@pitsplit/shared';
 import { View } from 'react-native';
 import { UserAvatar } from '@/components/trips/UserAvatar';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -17,17 +18,16 @@ interface ShareChangeListProps {
 /** The share of each participant of `before`, and what it becomes in `after`. */
 export function ShareChangeList({ before, after, context }: ShareChangeListProps) {
   const formatAmount = useMoneyFormatter();
+  const formatShare = (trip: Trip, userId: string) =>
+    formatAmount(getUserAmounts(listTripAmounts(trip), userId).shareCents, trip.currency);
 
   const participants = [...before.participants].sort(
     (a, b) => Number(b.userId === context.userId) - Number(a.userId === context.userId),
   );
 
   function renderNewShare(userId: string) {
-    const participant = after.participants.find((other) => other.userId === userId);
-    if (!participant) return 'Taken off';
-    return (
-      <RowAmount value={formatAmount(participant.shareCents, after.currency)} tone="highlight" />
-    );
+    if (!listParticipantIds(after).includes(userId)) return 'Taken off';
+    return <RowAmount value={formatShare(after, userId)} tone="highlight" />;
   }
 
   return (
@@ -39,7 +39,7 @@ export function ShareChangeList({ before, after, context }: ShareChangeListProps
               key={participant.userId}
               leading={<UserAvatar userId={participant.userId} kind={participant.kind} />}
               title={getCandidateName(participant, context)}
-              subtitle={`Was ${formatAmount(participant.shareCents, before.currency)}`}
+              subtitle={`Was ${formatShare(before, participant.userId)}`}
               trailing={renderNewShare(participant.userId)}
             />
           ))}

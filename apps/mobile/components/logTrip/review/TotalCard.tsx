@@ -5,10 +5,9 @@ import { Divider } from '@/components/ui/Divider';
 import { PixelNumber } from '@/components/ui/PixelNumber';
 import { PixelText } from '@/components/ui/PixelText';
 import type { Trip } from '@/lib/api/generated';
-import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { isFuelByReceipts, type TripFormContext } from '@/lib/tripForm/context';
 import { describeTripPrice, type TripFormat } from '@/lib/trips/costLines';
-import { getTripTitle } from '@/lib/trips/describeTrip';
 import { useTripFormat } from '@/lib/trips/useTripFormat';
 import { describeShareRange } from './describeShareRange';
 
@@ -31,10 +30,9 @@ function summarizeCost(trip: Trip, format: TripFormat): string {
 
 /** The headline is the cost, or the distance where the group's fill-ups will be split by it. */
 export function TotalCard({ trip, context }: { trip: Trip; context: TripFormContext }) {
-  const formatAmount = useMoneyFormatter();
+  const { formatAmount, getTripTitle } = useLedgerFormat();
   const format = useTripFormat(trip.currency);
   const hasCost = trip.totalCost > 0 || !isFuelByReceipts(trip, context);
-  const routeName = context.routes.find(({ id }) => id === trip.routeId)?.name;
   const summary = hasCost ? summarizeCost(trip, format) : 'Counts when the next fill-up is split';
 
   return (
@@ -48,7 +46,7 @@ export function TotalCard({ trip, context }: { trip: Trip; context: TripFormCont
           : formatDistance(trip.totalKm, format.distanceUnit)}
       </PixelNumber>
       <BodyText size={13} tone="muted" align="center">
-        {`${getTripTitle(trip, routeName)}\n${summary}`}
+        {`${getTripTitle(trip)}\n${summary}`}
       </BodyText>
       {hasCost && (
         <>
