@@ -34,7 +34,7 @@ export function HeadlineInput({ prefix, tone, ...inputProps }: HeadlineInputProp
 
   return (
     <View onLayout={handleLayout} style={styles.row}>
-      <PixelText glow aria-hidden preserveCase allowFontScaling={false} size={fontSize} tone={tone}>
+      <PixelText aria-hidden preserveCase allowFontScaling={false} size={fontSize} tone={tone}>
         {prefix}
       </PixelText>
       <TextInput
@@ -45,7 +45,7 @@ export function HeadlineInput({ prefix, tone, ...inputProps }: HeadlineInputProp
         placeholderTextColor={applyAlpha(color, 0.6)}
         {...getSelectionColors(theme.colors.primary)}
         {...inputProps}
-        style={[styles.input, { color, fontSize, textShadowColor: applyAlpha(color, 0.5) }]}
+        style={[styles.input, { color, fontSize }]}
       />
     </View>
   );
@@ -61,8 +61,6 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: fonts.pixel,
     includeFontPadding: false,
-    textShadowRadius: spacing.sm,
-    textShadowOffset: { width: 0, height: 0 },
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
