@@ -22,6 +22,7 @@ function buildDefaultReplies() {
     'GET /notifications': { items: [], unreadCount: 0, readId: 0, nextCursor: null },
     'GET /blocks': { users: [] },
     'GET /badges': { badges: buildBadges() },
+    'GET /months': { months: [] },
     'GET /leaderboard': { currency: 'USD', entries: [] },
   };
 }

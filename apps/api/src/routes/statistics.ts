@@ -5,9 +5,13 @@ import {
   celebrationInputSchema,
   leaderboardQuerySchema,
   leaderboardSchema,
+  monthListSchema,
+  monthParamsSchema,
+  monthSchema,
 } from '../schemas/statistics';
 import { listBadges, markBadgesCelebrated } from '../services/statistics/badges';
 import { getLeaderboard } from '../services/statistics/leaderboard';
+import { getMonth, listMonths } from '../services/statistics/months';
 
 export const statisticsRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
@@ -20,6 +24,24 @@ export const statisticsRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     ({ userId, query }) => getLeaderboard(app.db, userId, query.month),
+  );
+
+  app.get(
+    '/months',
+    { schema: { operationId: 'listMonths', response: { 200: monthListSchema } } },
+    async ({ userId }) => ({ months: await listMonths(app.db, userId) }),
+  );
+
+  app.get(
+    '/months/:month',
+    {
+      schema: {
+        operationId: 'getMonth',
+        params: monthParamsSchema,
+        response: { 200: monthSchema },
+      },
+    },
+    ({ userId, params }) => getMonth(app.db, userId, params.month),
   );
 
   app.get(

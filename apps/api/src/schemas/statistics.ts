@@ -2,12 +2,10 @@ import { BADGE_KEYS } from '@pitsplit/shared';
 import { z } from 'zod';
 import { currencySchema, defineComponent, integerSchema, userSummarySchema } from './common';
 
-export const leaderboardQuerySchema = z.object({
-  month: z
-    .string()
-    .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Expected YYYY-MM')
-    .optional(),
-});
+const calendarMonthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Expected YYYY-MM');
+
+export const leaderboardQuerySchema = z.object({ month: calendarMonthSchema.optional() });
+export const monthParamsSchema = z.object({ month: calendarMonthSchema });
 
 const leaderboardEntrySchema = defineComponent(
   'LeaderboardEntry',
@@ -24,6 +22,49 @@ const leaderboardEntrySchema = defineComponent(
 export const leaderboardSchema = defineComponent(
   'Leaderboard',
   z.object({ currency: currencySchema, entries: z.array(leaderboardEntrySchema) }),
+);
+
+const monthCategorySchema = defineComponent(
+  'MonthCategory',
+  z.object({
+    /** `other` sums the categories that are too small to list. */
+    type: z.enum(['group', 'route', 'companions', 'other']),
+    /** Of the group or the saved route. */
+    id: z.string().nullable(),
+    /** Null also for a group of which the caller is no longer a member. */
+    name: z.string().nullable(),
+    companions: z.array(userSummarySchema),
+    tripCount: integerSchema,
+    expenseCount: integerSchema,
+    shareCents: integerSchema,
+  }),
+);
+
+const monthAmountSchema = defineComponent(
+  'MonthAmount',
+  z.object({
+    currency: currencySchema,
+    shareCents: integerSchema,
+    savedCents: integerSchema,
+    /** Largest first. In a list of months, null for all but the newest. */
+    categories: z.array(monthCategorySchema).nullable(),
+  }),
+);
+
+export const monthSchema = defineComponent(
+  'Month',
+  z.object({
+    month: z.string(),
+    tripCount: integerSchema,
+    driverTripCount: integerSchema,
+    totalKm: z.number(),
+    amounts: z.array(monthAmountSchema),
+  }),
+);
+
+export const monthListSchema = defineComponent(
+  'MonthList',
+  z.object({ months: z.array(monthSchema) }),
 );
 
 const badgeKeySchema = defineComponent('BadgeKey', z.enum(BADGE_KEYS));
@@ -49,4 +90,6 @@ export const celebrationInputSchema = defineComponent(
 );
 
 export type Leaderboard = z.output<typeof leaderboardSchema>;
+export type Month = z.output<typeof monthSchema>;
+export type MonthCategory = z.output<typeof monthCategorySchema>;
 export type Badge = z.output<typeof badgeSchema>;

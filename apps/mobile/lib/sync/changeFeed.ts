@@ -158,7 +158,7 @@ export function restartQueries(queryClient: QueryClient, names: readonly QueryNa
 
 /** For when the server cannot list the changes, or a name or a location has changed or been erased. */
 export function resetLists(queryClient: QueryClient): void {
-  const names: QueryName[] = [...LIST_QUERIES, 'leaderboard'];
+  const names: QueryName[] = [...LIST_QUERIES, 'leaderboard', 'months', 'month'];
   queryClient.removeQueries({ ...matchQueries(names), type: 'inactive' });
   restartQueries(queryClient, [...names, 'vehicles', 'routes']);
   for (const query of queryClient.getQueryCache().findAll(matchQueries(names))) {

@@ -1,6 +1,7 @@
 import { LIMITS } from '@pitsplit/shared';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
+import { createMonthSchema } from '@/lib/months/monthSchema';
 import { createNotificationPageSchema } from '@/lib/notifications/notificationSchema';
 import { hasCurrentData } from './changeFeed';
 import { getAccountKeyPrefix, type KeyValueStorage } from './keyValueStorage';
@@ -46,6 +47,7 @@ const STORED_QUERY_NAMES = [
   'notifications',
   'blocks',
   'badges',
+  'months',
   'leaderboard',
 ] as const;
 
@@ -67,6 +69,7 @@ function createDataSchemas(schemas: DocumentSchemas): Record<StoredQueryName, z.
     routes: schemas.listOf(routeSchema),
     trips: createFirstPageSchema(schemas.tripPage),
     badges: schemas.listOf(badgeSchema),
+    months: schemas.listOf(createMonthSchema(schemas.listOf)),
     leaderboard: schemas.leaderboard,
     notifications: createFirstPageSchema(createNotificationPageSchema(schemas.listOf)),
     blocks: schemas.listOf(userSummarySchema),

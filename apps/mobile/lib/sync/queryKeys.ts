@@ -22,6 +22,8 @@ export type QueryName =
   | 'contacts'
   | 'badges'
   | 'leaderboard'
+  | 'months'
+  | 'month'
   | 'support';
 
 /** Holds the number of rows in replies that only a newer release can read. It has no request. */

@@ -1,6 +1,7 @@
 import type { ChangedResource } from '@pitsplit/shared';
 import type { QueryKey } from '@tanstack/react-query';
 import { toLocalTime } from '@/lib/dates';
+import { getMonthsQuery } from '@/lib/months/monthQueries';
 import { hasCurrentData, LIST_QUERIES, restartQueries } from './changeFeed';
 import * as queries from './queries';
 import { matchQueries, SKIPPED_ROW_COUNT_KEY, type QueryName } from './queryKeys';
@@ -10,12 +11,12 @@ export type RefreshScope = ChangedResource | 'leaderboard' | 'all';
 
 /** Trips, expenses and settlements need no entry: the ledger's reply carries their changes. */
 const OUTDATED_QUERIES: Record<RefreshScope, readonly QueryName[]> = {
-  ledger: ['badges', 'leaderboard', 'notifications', 'blocks'],
+  ledger: ['badges', 'leaderboard', 'months', 'month', 'notifications', 'blocks'],
   leaderboard: ['badges', 'leaderboard'],
   vehicles: ['vehicles'],
-  routes: ['routes'],
+  routes: ['routes', 'months', 'month'],
   profile: ['profile', 'leaderboard', 'notifications'],
-  all: ['profile', 'vehicles', 'routes', 'badges', 'leaderboard', 'support'],
+  all: ['profile', 'vehicles', 'routes', 'badges', 'leaderboard', 'months', 'month', 'support'],
 };
 
 /** The ledger's reply also reports a change of the user's own name. */
@@ -70,6 +71,7 @@ export async function refreshQueries(
     queryClient.fetchQuery(queries.getRoutesQuery(source)),
     queryClient.fetchInfiniteQuery(queries.getTripsQuery(source)),
     queryClient.refetchQueries(staleOnScreen, { cancelRefetch: false }),
+    queryClient.prefetchQuery(getMonthsQuery(source)),
     prefetchStatistics(source, isFullRefresh),
   ]);
   if (isFullRefresh) {

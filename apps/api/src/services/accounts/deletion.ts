@@ -6,6 +6,7 @@ import {
   friendships,
   groupMembers,
   idempotencyKeys,
+  monthCategories,
   pairTripCounts,
   savedRoutes,
   settlements,
@@ -51,7 +52,7 @@ async function passOrEraseGroups(write: Write): Promise<void> {
 }
 
 async function deleteOwnRows(tx: Transaction, userId: string): Promise<void> {
-  for (const table of [userTotals, badges, idempotencyKeys]) {
+  for (const table of [userTotals, monthCategories, badges, idempotencyKeys]) {
     await tx.delete(table).where(eq(table.userId, userId));
   }
   for (const table of [vehicles, savedRoutes]) {

@@ -1,24 +1,13 @@
-import {
-  EMPTY_TRIP_TOTALS,
-  getLocalMonth,
-  getParticipantTotals,
-  isGhostRiderHour,
-  listCountedParticipants,
-  listGroupTripAmounts,
-  type CurrencyCode,
-} from '@pitsplit/shared';
+import { listCountedParticipants } from '@pitsplit/shared';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { defineQuery } from '../../db/client';
-import { ALL_TIME_PERIOD, pairTripCounts, savedRoutes, type TripVersion } from '../../db/schema';
-import { splitIntoBatches } from '../batches';
+import { pairTripCounts, savedRoutes, type TripVersion } from '../../db/schema';
 import { hasLedger } from '../ledger/movements';
 import type { Pair } from '../pairs';
-import { addUserTotals } from '../statistics/totals';
+import { listTripFigures } from '../statistics/entry-figures';
+import { addToTotals } from '../statistics/totals';
 import type { Write } from '../writes';
 import type { GetCountedCurrency } from './currency';
-
-/** Each row count is a prepared statement of its own. A new trip's rows fit in one. */
-const TOTAL_ROWS_PER_STATEMENT = 40;
 
 /** A version that starts to count (1) or stops counting (-1). */
 export interface SignedVersion {
@@ -75,38 +64,6 @@ async function updatePairTripCounts(write: Write, versions: SignedVersion[]): Pr
   });
 }
 
-/**
- * Guests and deleted accounts are not ranked, so they have no totals. A creator who is not on the
- * trip spends the shares of those who declined it.
- */
-function listTotalRows(
-  { lockedUsers }: Write,
-  { version, sign }: SignedVersion,
-  currency: CurrencyCode,
-) {
-  const periods = [ALL_TIME_PERIOD, getLocalMonth(version.tripAt)];
-  return listGroupTripAmounts(version)
-    .filter(({ userId }) => lockedUsers.get(userId)?.kind === 'account')
-    .flatMap(({ userId, shareCents }) => {
-      const participant = version.participants.find((candidate) => candidate.userId === userId);
-      const totals = participant ? getParticipantTotals(version, participant) : EMPTY_TRIP_TOTALS;
-      const isGhostRide = isGhostRiderHour(version.tripAtLocalHour);
-      return periods.map((period) => ({
-        userId,
-        period,
-        currency,
-        tripCount: sign * totals.tripCount,
-        driverTripCount: sign * totals.driverTripCount,
-        multiDriverTripCount: sign * totals.multiDriverTripCount,
-        ghostRiderTripCount: isGhostRide ? sign * totals.tripCount : 0,
-        totalKm: sign * totals.totalKm,
-        driverKm: sign * totals.driverKm,
-        electricDriverKm: sign * totals.electricDriverKm,
-        spendCents: sign * shareCents,
-      }));
-    });
-}
-
 const addRouteTripCount = defineQuery((db) =>
   db
     .update(savedRoutes)
@@ -114,22 +71,6 @@ const addRouteTripCount = defineQuery((db) =>
     .where(and(eq(savedRoutes.id, sql.placeholder('routeId')), isNull(savedRoutes.deletedAt)))
     .prepare('add_route_trip_count'),
 );
-
-type TotalRow = ReturnType<typeof listTotalRows>[number];
-
-/** One row for each user, period and currency, because an upsert may touch a row only once. */
-function sumTotalRows(rows: TotalRow[]): TotalRow[] {
-  const sumsByKey = new Map<string, TotalRow>();
-  for (const row of rows) {
-    const { userId, period, currency, ...counters } = row;
-    const key = [userId, period, currency].join();
-    const sum = sumsByKey.get(key);
-    if (!sum) sumsByKey.set(key, row);
-    else
-      for (const name of Object.keys(counters) as (keyof typeof counters)[]) sum[name] += row[name];
-  }
-  return [...sumsByKey.values()];
-}
 
 async function updateRouteTripCounts({ tx }: Write, versions: SignedVersion[]): Promise<void> {
   const countsByRoute = new Map<string, number>();
@@ -151,11 +92,9 @@ export async function updateAggregates(
   getCurrency: GetCountedCurrency,
 ): Promise<void> {
   await updatePairTripCounts(write, versions);
-  const totalRows = sumTotalRows(
-    versions.flatMap((signed) => listTotalRows(write, signed, getCurrency(signed.version))),
+  await addToTotals(
+    write,
+    versions.flatMap(({ version, sign }) => listTripFigures(version, getCurrency(version), sign)),
   );
-  for (const rows of splitIntoBatches(totalRows, TOTAL_ROWS_PER_STATEMENT)) {
-    await addUserTotals(write.tx, rows);
-  }
   await updateRouteTripCounts(write, versions);
 }

@@ -1,0 +1,24 @@
+import type { CurrencyCode } from '@pitsplit/shared';
+import { useQuery } from '@tanstack/react-query';
+import { getMonthQuery, getMonthsQuery } from '@/lib/months/monthQueries';
+import type { MonthFigures } from '@/lib/months/monthSchema';
+import { useAccount } from '@/lib/session/AccountContext';
+
+/** Each month with a trip or a share, newest first. Queued writes count once they have synced. */
+export function useMonths() {
+  return useQuery(getMonthsQuery(useAccount()));
+}
+
+/** The trip count and the shares by currency of `month`, as YYYY-MM. Undefined when it has none. */
+export function useMonthFigures(month: string): MonthFigures | undefined {
+  return useMonths().data?.find((figures) => figures.month === month);
+}
+
+/** Requests the categories of a month that the list has without them. */
+export function useMonthCategories({ month, amounts }: MonthFigures, currency: CurrencyCode) {
+  const isListed = amounts.every(({ categories }) => categories !== null);
+  const { data, error } = useQuery({ ...getMonthQuery(useAccount(), month), enabled: !isListed });
+  const knownAmounts = isListed ? amounts : data?.amounts;
+  const amount = knownAmounts?.find((candidate) => candidate.currency === currency);
+  return { categories: knownAmounts && (amount?.categories ?? []), error };
+}
