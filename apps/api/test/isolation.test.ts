@@ -104,6 +104,7 @@ function listRequests(outsider) {
       buildSettlement(outsider, owner, 100, { id: groupPayment.id }),
     ],
     ['listActivity', 'GET', `/ledger/${rider.id}/activity`],
+    ['getMonth', 'GET', `/months/${trip.id}`, undefined, [400]],
     [
       'createVehicle',
       'POST',
@@ -182,6 +183,7 @@ const LIST_URLS = [
   `/ledger/${owner.id}/activity`,
   `/trips?userId=${owner.id}`,
   '/trips?q=private',
+  '/months/2025-06',
 ];
 
 describe.each([
