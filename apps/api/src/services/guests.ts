@@ -28,7 +28,10 @@ export async function findManagedGuest(
   userId: string,
   guestId: string,
 ): Promise<GuestRow | undefined> {
-  const isManaged = or(eq(users.guestOwnerId, userId), matchMemberGroups(users.guestGroupId, userId));
+  const isManaged = or(
+    eq(users.guestOwnerId, userId),
+    matchMemberGroups(users.guestGroupId, userId),
+  );
   const [guest] = await db
     .select()
     .from(users)

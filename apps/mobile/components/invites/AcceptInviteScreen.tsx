@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonCard } from '@/components/ui/Skeleton';
+import { SkeletonCard, SkeletonRows } from '@/components/ui/Skeleton';
 import { describeInviteError, isCodeRefused } from '@/lib/invite/describeInviteError';
 import { usePreviewInvite } from '@/lib/queries/invites';
 import { GuestQuestionSheet } from './GuestQuestionSheet';
@@ -41,7 +41,10 @@ function InviteLanding({ code }: { code: string }) {
         {error ? (
           <ErrorState message={describeInviteError(error, code)} onRetry={() => lookUpCode(code)} />
         ) : (
-          <SkeletonCard height={240} />
+          <>
+            <SkeletonCard height={240} />
+            <SkeletonRows />
+          </>
         )}
       </Screen>
     );

@@ -43,7 +43,7 @@ const FRIEND_FACTS: InviteFact[] = [
   {
     icon: 'flag-checkered',
     title: 'Share laps',
-    subtitle: 'Either of you logs a drive, and its cost is split.',
+    subtitle: 'Either of you can put the other on a lap.',
   },
   { icon: 'scale-balance', title: 'One balance', subtitle: 'Both phones show who owes what.' },
   { icon: 'trophy', title: 'Race each other', subtitle: 'Your distances meet on the leaderboard.' },
@@ -73,7 +73,7 @@ function FriendInviteDetails({ invite: { inviter, isFriend } }: { invite: Friend
       >
         <InviteHeadline
           title={isFriend ? 'Ready to race' : 'Be player 2'}
-          caption="Split the cost of every drive."
+          caption="Split the cost of every lap."
         />
       </InviteCard>
       <InviteFacts facts={FRIEND_FACTS} />

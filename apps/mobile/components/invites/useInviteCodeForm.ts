@@ -21,7 +21,7 @@ const codeSchema = z.object({ code: createParsedField(parseAnyInviteCode) });
  * itself. A friend's code can be submitted without a lookup.
  */
 export function useInviteCodeForm() {
-  const { control, handleSubmit, setError, reset } = useForm({
+  const { control, handleSubmit, setError, reset, formState } = useForm({
     resolver: zodResolver(codeSchema),
     defaultValues: { code: '' },
   });
@@ -71,6 +71,8 @@ export function useInviteCodeForm() {
     acceptance.clearAddedFriend();
   }
 
+  const hasError = formState.errors.code !== undefined;
+  const canRequestLookup = isFriendCode && !lookup && !isPasted && !hasError;
   const isLookingUp = lookup?.isPending ?? false;
   return {
     control,
@@ -81,7 +83,7 @@ export function useInviteCodeForm() {
     isLookingUp,
     lookupError: getLookupError(),
     /** Defined while the field holds a friend's code that will not be looked up by itself. */
-    requestLookup: isFriendCode && !lookup && !isPasted ? () => lookUpCode(code) : undefined,
+    requestLookup: canRequestLookup ? () => lookUpCode(code) : undefined,
     submit: () => void submit(),
     submitLabel: getSubmitLabel(),
     isSubmitting: acceptance.isPending || (isLookingUp && !isFriendCode),

@@ -1,4 +1,10 @@
-import { CLAIM_CODE_LENGTH, INVITE_CODE_LENGTH, JOIN_CODE_LENGTH, LIMITS, type ErrorCode } from '@pitsplit/shared';
+import {
+  CLAIM_CODE_LENGTH,
+  INVITE_CODE_LENGTH,
+  JOIN_CODE_LENGTH,
+  LIMITS,
+  type ErrorCode,
+} from '@pitsplit/shared';
 import { getErrorCode } from '@/lib/api/apiError';
 import { describeRequestError } from '@/lib/api/errorMessages';
 

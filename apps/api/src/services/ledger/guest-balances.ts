@@ -12,14 +12,18 @@ const guests = alias(users, 'guests');
 /** A field: the open balances of the guests that match `isGuest`, except those with `viewerId`. */
 function selectGuestBalances(db: Queryable, isGuest: SQL, viewerId: UserId) {
   const { userId: guestId, otherUserId, currency, netCents } = userBalances;
-  const { id, displayName, kind } = users;
+  // The limit keeps this a lookup for each balance. A plain join could scan all users.
+  const other = db.select().from(users).where(eq(users.id, otherUserId)).limit(1).as('other');
+  const { id, displayName, kind } = other;
   const guestIds = db.select({ id: guests.id }).from(guests).where(isGuest);
   return nestRows({ guestId, id, displayName, kind, currency, netCents }, (selection) =>
     db
       .select(selection)
       .from(userBalances)
-      .innerJoin(users, eq(id, otherUserId))
-      .where(and(eq(guestId, sql`any(array${guestIds})`), ne(id, viewerId), ne(netCents, 0)))
+      .crossJoinLateral(other)
+      .where(
+        and(eq(guestId, sql`any(array${guestIds})`), ne(otherUserId, viewerId), ne(netCents, 0)),
+      )
       .orderBy(displayName, id, currency),
   );
 }
