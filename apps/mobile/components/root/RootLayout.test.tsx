@@ -20,7 +20,7 @@ const UNNAMED_USER = {
   'POST /auth/anonymous': { token: 'token' },
   'GET /me': buildProfile({ displayName: null, inviteCode: null }),
 };
-const UNGUARDED_ROUTES = /_layout|name-entry|recovery|invite|not-found/;
+const UNGUARDED_ROUTES = /_layout|name-entry|recovery|invite\/|not-found/;
 const GUARDED_URLS = readdirSync(APP_DIRECTORY, { recursive: true })
   .filter((file) => file.endsWith('.tsx') && !UNGUARDED_ROUTES.test(file))
   .map((file) => `/${file.replace(/\(tabs\)\/|\/?index|\.tsx$/g, '').replace('[id]', ACE.id)}`);
@@ -102,7 +102,8 @@ test('keeps an invite link that arrives during Name Entry', async () => {
   api.replies['GET /me'] = api.replies['PATCH /me'] = buildProfile();
   fireEvent.changeText(screen.getByLabelText('Player name'), 'Ace');
   fireEvent.press(screen.getByRole('button', { name: 'Start' }));
-  expect(await screen.findByLabelText('Friend’s code')).toHaveDisplayValue('K7QM2Y');
+  await screen.findByRole('heading', { name: 'Invite' });
+  expect(screen).toHavePathnameWithParams('/accept-invite?code=K7QM2Y');
 });
 
 test('opens an invite link on top of the current screen', async () => {
@@ -110,7 +111,8 @@ test('opens an invite link on top of the current screen', async () => {
   await advanceTime(2000);
   act(() => router.push('/sync'));
   act(() => router.navigate('/invite/K7QM2Y'));
-  expect(await screen.findByLabelText('Friend’s code')).toHaveDisplayValue('K7QM2Y');
+  await screen.findByRole('heading', { name: 'Invite' });
+  expect(screen).toHavePathnameWithParams('/accept-invite?code=K7QM2Y');
 
   act(() => router.back());
   expect(screen).toHavePathname('/sync');

@@ -1,22 +1,30 @@
 import { advanceTime, emitNativeEvent, launchNativeApp } from './launchNativeApp';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { FRIEND_INVITE } from '../inviteFixtures';
 
 const INVITE_URL = 'pitsplit://invite/K7QM2Y';
+
+const replies = {
+  'POST /invites/preview': ({ body }) => (body.code === 'K7QM2Y' ? FRIEND_INVITE : undefined),
+};
 
 const openLink = (url) => emitNativeEvent(Linking.addEventListener, { url }, 'url');
 
 async function openNameSheet() {
-  const { user } = await launchNativeApp({ url: 'pitsplit://profile' });
+  const { user } = await launchNativeApp({ url: 'pitsplit://profile', replies });
   await user.press(screen.getByRole('button', { name: 'Change name' }));
   await user.type(screen.getByLabelText('Player name'), ' II');
   return user;
 }
 
-test('an invite link opens Add Friend on a cold start', async () => {
-  await launchNativeApp({ url: INVITE_URL });
-  expect(screen.getByLabelText('Friend’s code')).toHaveDisplayValue('K7QM2Y');
-});
+test.each([INVITE_URL, 'https://api.example.com/invite/K7QM2Y'])(
+  '%s opens its landing on a cold start',
+  async (url) => {
+    await launchNativeApp({ url, replies });
+    expect(await screen.findByText('Bea invites you')).toBeOnTheScreen();
+  },
+);
 
 test('Back leads Home after a cold start from a link', async () => {
   const { user } = await launchNativeApp({ url: INVITE_URL });
@@ -34,7 +42,7 @@ describe('on a warm start with a sheet open', () => {
   test('the linked screen is usable', async () => {
     await openNameSheet();
     await openLink(INVITE_URL);
-    expect(screen.getByLabelText('Friend’s code')).toHaveDisplayValue('K7QM2Y');
+    expect(await screen.findByText('Bea invites you')).toBeOnTheScreen();
   });
 
   test('the sheet is hidden', async () => {

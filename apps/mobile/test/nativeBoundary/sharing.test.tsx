@@ -31,7 +31,7 @@ test('the invite reaches the share sheet as text with its link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await pressShareButton('profile', 'Share invite code');
   expect(share).toHaveBeenCalledWith({
-    message: expect.stringContaining('pitsplit://invite/K7QM2X'),
+    message: expect.stringContaining('http://api.test/invite/K7QM2X'),
   });
 });
 
