@@ -4,7 +4,7 @@ import { clickButton } from './account';
 import type { TestUser } from './users';
 
 /** Longer than the hold that `HoldToConfirmButton` requires. */
-const HOLD_DURATION_MS = 1600;
+export const HOLD_DURATION_MS = 1600;
 
 /** Screens below the top of the stack stay in the DOM, hidden. */
 export function getVisibleByTestId(page: Page, testId: string) {

@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { getVehicleKey } from '@/lib/expenses/tripSelection';
 import { listLatestTrips, type TimelineTrip } from '@/lib/groups/timeline';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
+import { hasParticipant } from '@/lib/sync/listItems';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 import type { ProjectedGroupEntry } from '@/lib/sync/projection/projectLists';
 import { spacing } from '@/lib/theme/tokens';
@@ -25,13 +26,15 @@ interface TimelineShortcutsProps {
   format: LedgerFormat;
 }
 
-/** The next leg of each car on a road trip, or a carpool's recent trips to repeat. */
+/** The next leg of each car on a road trip, or a carpool's recent trips. The viewer's come first. */
 export function TimelineShortcuts({ group, entries, format }: TimelineShortcutsProps) {
   const { id: groupId } = group;
-  const { getTripTitle } = format;
+  const { viewerId, getTripTitle } = format;
   const isRoadTrip = group.fuelSource === 'receipts';
   const getKey = isRoadTrip ? getVehicleKey : getTripTitle;
-  const trips = listLatestTrips(entries, getKey).slice(0, MAX_TRIP_COUNT);
+  const trips = listLatestTrips(entries, getKey)
+    .sort((a, b) => Number(hasParticipant(b, viewerId)) - Number(hasParticipant(a, viewerId)))
+    .slice(0, MAX_TRIP_COUNT);
   if (trips.length === 0) return null;
 
   const renderNextLeg = (trip: TimelineTrip) => (
