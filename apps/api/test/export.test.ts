@@ -40,9 +40,9 @@ test('a voided settlement has a row for each event', async () => {
   await createTrip(a, [b]);
   await a.post(`/settlements/${(await createSettlement(b, a, 250)).id}/void`);
   expect((await exportRows(a)).map((row) => [row.Type, row['Owed to you']])).toEqual([
-    ['Trip', '6.00'],
-    ['They paid', '-2.50'],
-    ['Payment voided', '2.50'],
+    ['Trip', '6'],
+    ['They paid', '-2.5'],
+    ['Payment voided', '2.5'],
   ]);
 });
 
@@ -60,7 +60,7 @@ test('a settlement is listed under its paidAt, in the given time zone', async ()
 test('a deleted trip has no amount owed', async () => {
   const [a, b] = await createFriends(app, 2);
   await a.delete(`/trips/${(await createTrip(a, [b])).id}`);
-  expect(await exportRows(a)).toMatchObject([{ Type: 'Deleted trip', 'Owed to you': '0.00' }]);
+  expect(await exportRows(a)).toMatchObject([{ Type: 'Deleted trip', 'Owed to you': '0' }]);
 });
 
 test('userId limits the rows to one counterparty', async () => {
@@ -121,8 +121,8 @@ describe('a trip of three, a deleted one and a payment', async () => {
 
   test('a decimal comma comes with semicolons', async () => {
     const csv = await a.getBody('/export?decimalMark=,');
-    expect(csv).toContain(';100;12,00;12,00;4,00;4,00;"USD"\r\n');
-    expect(csv).toContain(';-1,50;"USD"\r\n');
+    expect(csv).toContain(';100;12;12;4;4;"USD"\r\n');
+    expect(csv).toContain(';-1,5;"USD"\r\n');
   });
 });
 

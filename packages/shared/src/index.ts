@@ -29,7 +29,6 @@ export * from './stops';
 export * from './text';
 export * from './totals';
 export * from './tripAt';
-export * from './tripFigures';
 export * from './units';
 export * from './userLabels';
 export * from './usualTrip';

@@ -1,8 +1,5 @@
 import type { ParseResult } from '@pitsplit/shared';
-import { StyleSheet, View } from 'react-native';
-import { BodyText } from '@/components/ui/BodyText';
-import { Chip } from '@/components/ui/Chip';
-import { spacing } from '@/lib/theme/tokens';
+import { Notice } from '@/components/ui/Notice';
 
 interface InputChoicesProps {
   result: ParseResult<unknown>;
@@ -13,18 +10,11 @@ interface InputChoicesProps {
 /** The readings of an unclear input, one tap each. Renders nothing for any other result. */
 export function InputChoices({ result, onChoose }: InputChoicesProps) {
   if (result.ok || !result.choices?.length) return null;
+  const actions = result.choices.map(({ label, text }) => ({
+    label,
+    onPress: () => onChoose(text),
+  }));
   return (
-    <View aria-live="polite" style={styles.row}>
-      <BodyText size={13} bold tone="highlight">
-        Did you mean
-      </BodyText>
-      {result.choices.map(({ label, text }) => (
-        <Chip key={label} label={label} onPress={() => onChoose(text)} />
-      ))}
-    </View>
+    <Notice kind="warning" icon="help-circle-outline" message="Did you mean…" actions={actions} />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-});

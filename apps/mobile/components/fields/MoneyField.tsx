@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { spacing } from '@/lib/theme/tokens';
 import { InputChoices } from './InputChoices';
 
 interface MoneyFieldProps extends TextFieldProps {
@@ -36,7 +37,7 @@ export function MoneyField({
     amount.ok && isSum(value) ? `= ${formatMoney(amount.value, currency, { showCode })}` : null;
 
   return (
-    <View style={style}>
+    <View style={[styles.field, style]}>
       <TextField
         font="pixel"
         keyboardType="decimal-pad"
@@ -62,4 +63,7 @@ export function MoneyField({
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,13 +1,7 @@
-import {
-  EFFICIENCY_RULES,
-  parseEfficiency,
-  rejectInput,
-  type EfficiencyUnit,
-} from '@pitsplit/shared';
+import { EFFICIENCY_RULES, parseEfficiency, type EfficiencyUnit } from '@pitsplit/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormInputChoices } from '@/components/fields/FormInputChoices';
-import { InputChoices } from '@/components/fields/InputChoices';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { RadioChips } from '@/components/ui/RadioChips';
@@ -35,12 +29,11 @@ function EfficiencyHint() {
     label: `Use ${EFFICIENCY_RULES[suggestedUnit].label}`,
     onPress: () => setEfficiencyUnit(suggestedUnit),
   };
-  return (
-    <>
-      <Notice kind="warning" message={message} actions={switchAction ? [switchAction] : []} />
-      <InputChoices result={rejectInput(message, choices)} onChoose={setText} />
-    </>
-  );
+  const actions = [
+    ...(switchAction ? [switchAction] : []),
+    ...choices.map(({ label, text }) => ({ label, onPress: () => setText(text) })),
+  ];
+  return <Notice kind="warning" message={message} actions={actions} />;
 }
 
 interface EfficiencyFieldProps {

@@ -31,7 +31,7 @@ export function PriceField({ hint, vehicle }: PriceFieldProps) {
   }
 
   return (
-    <View>
+    <View style={styles.field}>
       <FormTextField
         control={control}
         name="price"
@@ -65,5 +65,6 @@ export function PriceField({ hint, vehicle }: PriceFieldProps) {
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
   currencyButton: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
 });

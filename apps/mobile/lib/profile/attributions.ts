@@ -1,6 +1,7 @@
 import APACHE_LICENSE from '@/assets/licenses/apache-2.0.json';
 import LIBRARY_LICENSES from '@/assets/licenses/libraries.json';
 import OPEN_FONT_LICENSE from '@/assets/licenses/ofl-1.1.json';
+import UNICODE_LICENSE from '@/assets/licenses/unicode-3.0.json';
 
 interface Attribution {
   name: string;
@@ -60,5 +61,8 @@ export const BUNDLED_FONTS: LicenseNotice[] = [
   },
 ];
 
-/** Generated from the modules of both bundles by `npm run licenses`. */
-export const BUNDLED_LIBRARIES: LicenseNotice[] = LIBRARY_LICENSES;
+export const BUNDLED_LIBRARIES: LicenseNotice[] = [
+  // Generated from the modules of both bundles by `npm run licenses`.
+  ...LIBRARY_LICENSES,
+  { name: 'Unicode CLDR', licenseName: 'Unicode License v3', paragraphs: UNICODE_LICENSE },
+];

@@ -8,13 +8,8 @@ import {
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { ExportQuery } from '../../schemas/export';
 
-/** A number or a date, which a spreadsheet must read as one. */
-interface ValueCell {
-  value: string;
-}
-
-/** A string is written so that a spreadsheet keeps it as text. */
-export type Cell = string | ValueCell | undefined;
+/** A string is written so that a spreadsheet keeps it as text. A date or a time is not quoted. */
+type Cell = string | number | { isoText: string } | undefined;
 
 export interface CsvRow {
   /** Orders the rows. */
@@ -31,6 +26,14 @@ const DISTANCE_CELL_DECIMALS = 3;
 /** Text that a spreadsheet turns into a number or a date, even in quotes: 007, 1/2. */
 const NUMERIC_TEXT = /^[(.,$€£]?\d[\d\s.,:/%)eE-]*$/;
 
+function createAmount(cents: number, currency: CurrencyCode): number {
+  return cents / 10 ** CURRENCIES[currency].minorDigits;
+}
+
+function formatDecimal(value: number, decimalMark: string): string {
+  return String(value).replace('.', decimalMark);
+}
+
 export type CellFactory = ReturnType<typeof createCellFactory>;
 
 export function createCellFactory({ decimalMark, timeZone, distanceUnit }: CsvFormat) {
@@ -40,22 +43,18 @@ export function createCellFactory({ decimalMark, timeZone, distanceUnit }: CsvFo
     dateStyle: 'short',
     timeStyle: 'short',
   });
-  const createNumber = (text: string) => ({ value: text.replace('.', decimalMark) });
   const splitLocalTime = (text: string) => ({
-    date: { value: text.slice(0, 10) },
-    time: { value: text.slice(11, 16) },
+    date: { isoText: text.slice(0, 10) },
+    time: { isoText: text.slice(11, 16) },
   });
 
   return {
     distanceHeader: `Distance (${distanceUnit})`,
-    createAmount: (cents: number, currency: CurrencyCode): ValueCell => {
-      const { minorDigits } = CURRENCIES[currency];
-      return createNumber((cents / 10 ** minorDigits).toFixed(minorDigits));
-    },
-    createDistance: (distanceKm: number): ValueCell => {
-      const distance = convertFromKm(distanceKm, distanceUnit);
-      return createNumber(String(roundToDecimals(distance, DISTANCE_CELL_DECIMALS)));
-    },
+    createAmount,
+    describeAmount: (cents: number, currency: CurrencyCode) =>
+      `${formatDecimal(createAmount(cents, currency), decimalMark)} ${currency}`,
+    createDistance: (distanceKm: number) =>
+      roundToDecimals(convertFromKm(distanceKm, distanceUnit), DISTANCE_CELL_DECIMALS),
     /** For a trip or an expense, which keeps the clock time of its creator's phone. */
     createClockTime: splitLocalTime,
     /** For a settlement, which has only an instant. */
@@ -73,7 +72,8 @@ function getOptions(headersByKey: Record<string, string>, { decimalMark }: CsvFo
     quoted_string: true,
     cast: {
       string: (text) => (NUMERIC_TEXT.test(text) ? `'${text}` : text),
-      object: ({ value }) => ({ value: String(value), escape_formulas: false }),
+      number: (value) => formatDecimal(value, decimalMark),
+      object: ({ isoText }) => String(isoText),
     },
   };
 }

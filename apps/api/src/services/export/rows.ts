@@ -65,9 +65,9 @@ function describeAdjustments(
 ): string {
   const { currency, declinedUserIds } = entry;
   const original =
-    originalCents !== null && context.cellFactory.createAmount(originalCents, currency);
+    originalCents !== null && context.cellFactory.describeAmount(originalCents, currency);
   return [
-    original && `Converted from ${original.value} ${currency}`,
+    original && `Converted from ${original}`,
     declinedUserIds.length > 0 && `Declined by ${labelUsers(users, declinedUserIds, context)}`,
   ]
     .filter(Boolean)

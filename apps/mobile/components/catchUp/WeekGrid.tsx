@@ -1,0 +1,141 @@
+import { listCountedParticipants } from '@pitsplit/shared';
+import type { Dayjs } from 'dayjs';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { UserAvatar } from '@/components/trips/UserAvatar';
+import { BodyText } from '@/components/ui/BodyText';
+import { Card } from '@/components/ui/Card';
+import { useLayoutSize } from '@/components/ui/useLayoutSize';
+import type { DayPlan, DaySelection } from '@/lib/catchUp/planDays';
+import {
+  assignDriver,
+  createSeats,
+  cycleSeat,
+  getSeatRole,
+  type DaySeats,
+} from '@/lib/catchUp/seats';
+import { listSeatUsers, type CatchUpSource } from '@/lib/catchUp/sources';
+import { useLoggedTrips } from '@/lib/catchUp/useLoggedTrips';
+import { listPastDays, toDateKey } from '@/lib/catchUp/weeks';
+import { formatWeekdayDate, toLocalTime } from '@/lib/dates';
+import { playSelectionHaptic } from '@/lib/haptics';
+import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/lib/theme/tokens';
+import { getCandidateName, type TripFormContext } from '@/lib/tripForm/context';
+import { DayCheckbox } from './DayCheckbox';
+import { Seat } from './Seat';
+
+const ROW_HEIGHT = 52;
+const MAX_SEAT_WIDTH = 64;
+
+interface WeekGridProps {
+  source: CatchUpSource;
+  context: TripFormContext;
+  weekStart: Dayjs;
+  selection: DaySelection;
+  plans: DayPlan[];
+  /** `null` unticks the day. */
+  onChangeDay: (dateKey: string, seats: DaySeats | null) => void;
+}
+
+/** The seats fill `width`. When they do not fit, half of one shows that they scroll. */
+function getSeatWidth(width: number, userCount: number): number {
+  if (userCount * MIN_TARGET_SIZE <= width) return Math.min(width / userCount, MAX_SEAT_WIDTH);
+  return Math.max(width / (Math.floor(width / MIN_TARGET_SIZE - 0.5) + 0.5), MIN_TARGET_SIZE);
+}
+
+/** A row for each day and a column for each user. The days stay in view while the seats scroll. */
+export function WeekGrid(props: WeekGridProps) {
+  const { source, context, weekStart, selection, plans, onChangeDay } = props;
+  const formatAmount = useMoneyFormatter();
+  const { findLoggedTrip, isComplete } = useLoggedTrips(source, weekStart);
+  const [seatAreaSize, handleSeatAreaLayout] = useLayoutSize();
+  const height =
+    ROW_HEIGHT * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+
+  const users = listSeatUsers(source, context);
+  const width = getSeatWidth(seatAreaSize?.width ?? 0, users.length);
+  const rows = listPastDays(weekStart, toLocalTime()).map((day) => {
+    const dateKey = toDateKey(day);
+    const loggedTrip = findLoggedTrip(dateKey);
+    const loggedSeats = loggedTrip && createSeats(listCountedParticipants(loggedTrip));
+    return { day, dateKey, seats: selection[dateKey], loggedSeats };
+  });
+
+  function changeDay(dateKey: string, seats: DaySeats | null) {
+    playSelectionHaptic();
+    onChangeDay(dateKey, seats);
+  }
+
+  /** On a day that is not ticked, one press ticks it with that driver. */
+  function getNextSeats(seats: DaySeats | undefined, userId: string): DaySeats {
+    const canBeAbsent = source.groupId !== null || userId !== context.userId;
+    return seats ? cycleSeat(seats, userId, canBeAbsent) : assignDriver(source.usualSeats, userId);
+  }
+
+  return (
+    <Card glow style={styles.card}>
+      <View style={styles.columns}>
+        <View style={[styles.days, { paddingTop: height }]}>
+          {rows.map(({ day, dateKey, seats, loggedSeats }) => (
+            <DayCheckbox
+              key={dateKey}
+              day={day}
+              plan={plans.find((plan) => plan.dateKey === dateKey)}
+              isLogged={loggedSeats !== undefined}
+              height={height}
+              formatAmount={formatAmount}
+              onPress={() => changeDay(dateKey, seats ? null : source.usualSeats)}
+            />
+          ))}
+        </View>
+        <ScrollView
+          horizontal
+          onLayout={handleSeatAreaLayout}
+          style={styles.seatArea}
+          contentContainerStyle={styles.seatContent}
+        >
+          <View>
+            <View aria-hidden style={[styles.columns, { height }]}>
+              {users.map((user) => (
+                <View key={user.userId} style={[styles.user, { width }]}>
+                  <UserAvatar userId={user.userId} kind={user.kind} size={24} />
+                  <BodyText size={13} tone="muted" numberOfLines={1} style={styles.name}>
+                    {getCandidateName(user, context)}
+                  </BodyText>
+                </View>
+              ))}
+            </View>
+            {rows.map(({ day, dateKey, seats, loggedSeats }) => (
+              <View key={dateKey} style={[styles.columns, { height }]}>
+                {users.map((user) => (
+                  <Seat
+                    key={user.userId}
+                    label={`${formatWeekdayDate(day)}, ${getCandidateName(user, context)}`}
+                    role={getSeatRole(seats ?? loggedSeats, user.userId)}
+                    width={width}
+                    disabled={!seats && loggedSeats !== undefined}
+                    onPress={() => changeDay(dateKey, getNextSeats(seats, user.userId))}
+                  />
+                ))}
+              </View>
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+      <BodyText size={13} tone="muted" align="center">
+        {plans.length === 0 ? 'Tap who drove each day' : 'Tap a seat: rode, drove or off'}
+        {!isComplete && '\nSome logged days may not be marked yet'}
+      </BodyText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md, gap: spacing.xs },
+  columns: { flexDirection: 'row' },
+  days: { minWidth: 96, maxWidth: '50%', paddingLeft: spacing.xs },
+  seatArea: { flex: 1 },
+  seatContent: { flexGrow: 1, justifyContent: 'flex-end' },
+  user: { alignItems: 'center', gap: 2, paddingHorizontal: 1 },
+  name: { maxWidth: '100%' },
+});
