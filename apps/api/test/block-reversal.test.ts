@@ -11,7 +11,17 @@ import {
   editTrip,
   getBalances,
 } from './support/fixtures';
-import { buildGroup, createGroup, createGroupTrip, getNets } from './support/groups';
+import {
+  buildGroup,
+  createExpense,
+  createGroup,
+  createGroupGuest,
+  createGroupPayment,
+  createGroupTrip,
+  getNets,
+  leaveGroup,
+  sendGroupPayment,
+} from './support/groups';
 import { blockUser, listNotifications } from './support/notifications';
 import {
   addFriend,
@@ -59,7 +69,13 @@ describe('the preview', () => {
   test('counts the entries and gives their effect', async () => {
     const { user, stranger } = await createImposedDebt();
     const { changes, ...reversal } = await previewReversal(user, stranger);
-    expect(reversal).toEqual({ tripCount: 3, settlementCount: 2, remainingBalances: [] });
+    expect(reversal).toEqual({
+      tripCount: 3,
+      expenseCount: 0,
+      settlementCount: 2,
+      groupCount: 0,
+      remainingBalances: [],
+    });
     expect(changes.toSorted((a, b) => a.netCents - b.netCents)).toEqual([
       { currency: 'EUR', netCents: 600 },
       { currency: 'USD', netCents: 5900 },
@@ -128,13 +144,68 @@ describe('a block with reverseEntries', () => {
     await app.db.update(settlements).set({ createdAt }).where(eq(settlements.id, id));
     expect((await previewReversal(a, b)).settlementCount).toBe(0);
   });
+});
 
-  test('keeps the trips of a group', async () => {
+describe('in a group', () => {
+  /** The stranger puts `user` in their group, and logs a trip, an expense and an advance there. */
+  async function createImposedGroupDebt() {
+    const [user, stranger] = await createFriends(app, 2);
+    const group = await createGroup(stranger, [], { memberIds: [user.id] });
+    await createGroupTrip(group, stranger, [user]);
+    await createExpense(group, stranger, [user], 5000);
+    await createGroupPayment(group, stranger, user, 700);
+    return { user, stranger, group };
+  }
+
+  test('the preview counts the entries and gives their effect', async () => {
+    const { user, stranger } = await createImposedGroupDebt();
+    expect(await previewReversal(user, stranger)).toMatchObject({
+      tripCount: 1,
+      expenseCount: 1,
+      settlementCount: 1,
+      groupCount: 1,
+      changes: [{ currency: 'USD', netCents: 6300 }],
+    });
+  });
+
+  test('the user leaves the stranger’s group at zero', async () => {
+    const { user, stranger } = await createImposedGroupDebt();
+    await blockAndReverse(user, stranger);
+    expect(await listOpenBalances(user)).toEqual([]);
+  });
+
+  test('a stranger who has blocked the user first cannot prevent it', async () => {
+    const { user, stranger } = await createImposedGroupDebt();
+    await blockUser(stranger, user);
+    await blockAndReverse(user, stranger);
+    expect(await listOpenBalances(user)).toEqual([]);
+  });
+
+  test('a stranger who has left the group cannot prevent it', async () => {
+    const { user, stranger, group } = await createImposedGroupDebt();
+    const guest = await createGroupGuest(stranger, group);
+    expectSuccess(await sendGroupPayment(stranger, group, guest, stranger, 6300));
+    await leaveGroup(stranger, group);
+    await blockAndReverse(user, stranger);
+    expect(await getNets(user, group, [user])).toEqual([0]);
+  });
+
+  test('the user stays in their own group, with the entries of others', async () => {
+    const [a, b, c] = await createFriends(app, 3);
+    const group = await createGroup(a, [b, c]);
+    await createGroupTrip(group, b, [a]);
+    await createExpense(group, c, [a], 250);
+    await blockAndReverse(a, b);
+    expect(await getNets(a, group, [a, b, c])).toEqual([-250, 0, 250]);
+  });
+
+  test('the repayment of a real debt stays', async () => {
     const [a, b] = await createFriends(app, 2);
     const group = await createGroup(a, [b]);
-    await createGroupTrip(group, b, [a]);
+    await createGroupTrip(group, a, [b]);
+    await createGroupPayment(group, b, a, 600);
     await blockAndReverse(a, b);
-    expect(await getNets(a, group, [a])).toEqual([-600]);
+    expect(await getNets(a, group, [a, b])).toEqual([0, 0]);
   });
 });
 

@@ -6,7 +6,7 @@ export const blockInputSchema = defineComponent(
   'BlockInput',
   z.object({
     userId: idSchema,
-    /** Also declines the trips and voids the settlements that `BlockReversal` counts. */
+    /** Also declines the entries, voids the settlements and leaves the groups that `BlockReversal` counts. */
     reverseEntries: z.boolean().default(false),
   }),
 );
@@ -20,8 +20,11 @@ export const blockReversalSchema = defineComponent(
   'BlockReversal',
   z.object({
     tripCount: integerSchema,
+    expenseCount: integerSchema,
     settlementCount: integerSchema,
-    /** The change to the caller's balances with everyone. */
+    /** The user's groups that the caller would leave. */
+    groupCount: integerSchema,
+    /** The change to the caller's balances with everyone, and to their groups' nets. */
     changes: z.array(balanceChangeSchema),
     /** What the user would then owe the caller. */
     remainingBalances: z.array(balanceChangeSchema),

@@ -44,7 +44,9 @@ export function ReversalOption({ user, formatAmount, isSelected, onChange }: Rev
         </ListGroup>
       )}
       <BodyText size={13} tone="muted" align="center">
-        {label && isSelected ? 'Groups stay as they are.' : 'Any balance stays in your Ledger.'}
+        {label && isSelected
+          ? 'What anyone else logged stays.'
+          : 'Any balance stays in your Ledger.'}
       </BodyText>
     </>
   );

@@ -7,10 +7,13 @@ function formatCount(count: number, noun: string): string {
 }
 
 /** Null when there is nothing to reverse. */
-export function describeReversal({ tripCount, settlementCount }: BlockReversal): string | null {
+export function describeReversal(reversal: BlockReversal): string | null {
+  const { tripCount, expenseCount, settlementCount, groupCount } = reversal;
   const actions = [
     tripCount > 0 && `decline their ${formatCount(tripCount, 'lap')}`,
+    expenseCount > 0 && `decline their ${formatCount(expenseCount, 'cost')}`,
     settlementCount > 0 && `void their ${formatCount(settlementCount, 'payment')}`,
+    groupCount > 0 && `leave their ${formatCount(groupCount, 'group')}`,
   ].filter((action) => action !== false);
   return actions.length > 0 ? `Also ${joinNames(actions)}` : null;
 }

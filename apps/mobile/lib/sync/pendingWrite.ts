@@ -29,7 +29,6 @@ export type WriteOperation = z.output<typeof writeOperationSchema>;
 export type WriteProgress = z.output<typeof writeProgressSchema>;
 export type PendingWrite = z.output<typeof pendingWriteSchema>;
 export type TripWrite = Extract<PendingWrite, { kind: `trip.${string}` }>;
-export type ExpenseWrite = Extract<PendingWrite, { kind: `expense.${string}` }>;
 
 const DEFINITIONS_BY_KIND = new Map(
   RESOURCES.flatMap((resource) =>

@@ -97,6 +97,19 @@ export function deleteExpense(db: Database, writer: Writer, expenseId: string): 
 }
 
 /** A decline is not an edit: it leaves `updatedAt` alone, so the creator's queued edit still applies. */
+export async function applyExpenseDecline(
+  write: Write,
+  group: LockedGroup,
+  before: ExpenseVersion,
+  isDeclined: boolean,
+): Promise<void> {
+  const declinedUserIds = updateDeclinedUserIds(before.declinedUserIds, write.userId, isDeclined);
+  const after = { ...before, declinedUserIds };
+  await saveVersion(write, after);
+  const action = isDeclined ? 'declined' : 'undeclined';
+  await applyExpenseEffects(write, group, { action, before, after });
+}
+
 export function setExpenseDeclined(
   db: Database,
   writer: Writer,
@@ -111,11 +124,7 @@ export function setExpenseDeclined(
       return getExpense(tx, userId, expenseId);
     }
 
-    const declinedUserIds = updateDeclinedUserIds(before.declinedUserIds, userId, isDeclined);
-    const after = { ...before, declinedUserIds };
-    await saveVersion(write, after);
-    const action = isDeclined ? 'declined' : 'undeclined';
-    await applyExpenseEffects(write, group, { action, before, after });
+    await applyExpenseDecline(write, group, before, isDeclined);
     return getExpense(tx, userId, expenseId);
   });
 }

@@ -9,7 +9,14 @@ import { isFriendPair } from '../friends';
 import { resetHistories } from '../history-reset';
 import { recordNotifications } from '../notifications/record';
 import { assertWriterHasName, runWrite, type Write, type Writer } from '../writes';
-import { assertGroupOwner, findGroup, listGroupUserIds, matchMember, requireGroup } from './access';
+import {
+  assertGroupOwner,
+  findGroup,
+  listGroupUserIds,
+  matchMember,
+  requireGroup,
+  type LockedGroup,
+} from './access';
 import { getGroup } from './detail';
 import { passOrEraseGroup } from './erasure';
 import { addMember, endMembership } from './membership';
@@ -115,10 +122,30 @@ export async function assertZeroNet(
 }
 
 /** With the former members, whose histories change if the removal erases the group. */
-async function listPastAndPresentIds(db: Queryable, groupId: string, callerId: string) {
+export async function listPastAndPresentIds(db: Queryable, groupId: string, callerId: string) {
   const members = await db.select().from(groupMembers).where(eq(groupMembers.groupId, groupId));
   const isMember = members.some(({ userId, isFormer }) => userId === callerId && !isFormer);
   return isMember ? members.map(({ userId }) => userId) : [];
+}
+
+/** The users of `listPastAndPresentIds` must be locked. */
+export async function applyRemoval(
+  write: Write,
+  group: LockedGroup,
+  memberId: string,
+): Promise<void> {
+  const groupId = group.id;
+  await assertZeroNet(write.tx, groupId, memberId);
+
+  await endMembership(write, groupId, memberId);
+  await resetHistories(write, [memberId]);
+  await recordNotifications(write, {
+    type: memberId === write.userId ? 'member_left' : 'member_removed',
+    subjectId: memberId,
+    groupId,
+    recipientIds: group.memberIds,
+  });
+  await passOrEraseGroup(write, groupId);
 }
 
 /** The writer leaves, or as the owner removes someone else. */
@@ -136,16 +163,6 @@ export function removeGroupMember(
     const group = await requireGroup(write, groupId);
     if (!isLeaving) assertGroupOwner(write, group);
     if (!group.memberIds.includes(memberId)) throw new ApiError('not_found', 'No such member');
-    await assertZeroNet(write.tx, groupId, memberId);
-
-    await endMembership(write, groupId, memberId);
-    await resetHistories(write, [memberId]);
-    await recordNotifications(write, {
-      type: isLeaving ? 'member_left' : 'member_removed',
-      subjectId: memberId,
-      groupId,
-      recipientIds: group.memberIds,
-    });
-    await passOrEraseGroup(write, groupId);
+    await applyRemoval(write, group, memberId);
   });
 }

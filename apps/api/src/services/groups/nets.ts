@@ -79,8 +79,9 @@ export function markGroupChanged(write: Write, groupId: string): Promise<void> {
 }
 
 /** A user may always disown an entry or claim a guest, whatever that does to the other nets. */
-function isUnrestricted({ reason }: MovementCause): boolean {
-  return reason.endsWith('declined') || reason === 'guest_claimed';
+function isUnrestricted(cause: MovementCause): boolean {
+  if (cause.reason === 'settlement_voided') return cause.isReversal;
+  return cause.reason.endsWith('declined') || cause.reason === 'guest_claimed';
 }
 
 /** Only a payment may move a former member's net, and only toward 0. */

@@ -8,7 +8,12 @@ type EntryAction = 'created' | 'edited' | 'deleted' | 'declined' | 'undeclined';
 export type MovementCause =
   | { reason: `trip_${EntryAction}`; tripId: string }
   | { reason: `expense_${EntryAction}`; expenseId: string }
-  | { reason: 'settlement_recorded' | 'settlement_voided'; settlementId: string }
+  /** `isReversal` marks a void that is part of blocking the user who recorded the settlement. */
+  | {
+      reason: 'settlement_recorded' | 'settlement_voided';
+      settlementId: string;
+      isReversal: boolean;
+    }
   | { reason: 'guest_claimed'; guestId: string };
 
 /** A common table expression that inserts an event. `getEventValues` fills its placeholders. */

@@ -9,13 +9,14 @@ import type { Write } from '../writes';
 export async function applySettlementEffects(
   write: Write,
   settlement: SettlementRow,
+  { isReversal = false } = {},
 ): Promise<void> {
   const { id: settlementId, groupId, amountCents, currency } = settlement;
   const isVoided = settlement.voidedAt !== null;
   const reason = isVoided ? 'settlement_voided' : 'settlement_recorded';
   const payment = { ...settlement, amountCents: isVoided ? -amountCents : amountCents };
 
-  const cause = { reason, settlementId } as const;
+  const cause = { reason, settlementId, isReversal } as const;
   if (groupId) await moveGroupNets(write, cause, groupId, [], [getPaymentContribution(payment)]);
   else await moveBalances(write, cause, [{ ...convertPaymentToDebt(payment), currency }]);
   await recordSettlementNotifications(write, reason, settlement);

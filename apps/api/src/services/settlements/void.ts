@@ -62,7 +62,11 @@ async function assertVoidable(write: Write, settlement: SettlementRow): Promise<
 }
 
 /** Voids without any check. The users of `listSettlementUserIds` must be locked. */
-export async function applyVoid(write: Write, id: string): Promise<Settlement> {
+export async function applyVoid(
+  write: Write,
+  id: string,
+  { isReversal = false } = {},
+): Promise<Settlement> {
   const { tx, userId } = write;
   const changeSequence = await write.getChangeSequence();
   const rows = await tx
@@ -71,7 +75,7 @@ export async function applyVoid(write: Write, id: string): Promise<Settlement> {
     .where(eq(settlements.id, id))
     .returning(getSettlementFields(tx));
   const settlement = getOnlyRow(rows);
-  await applySettlementEffects(write, settlement);
+  await applySettlementEffects(write, settlement, { isReversal });
   return toSettlement(settlement);
 }
 
