@@ -2,23 +2,17 @@ import { LIMITS } from '@pitsplit/shared';
 import { isSamePayment } from '@pitsplit/shared/server';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import { getOnlyRow, type Database, type Queryable, type Transaction } from '../../db/client';
-import { pairTripCounts, settlements } from '../../db/schema';
+import { settlements } from '../../db/schema';
 import { ApiError, requireFound } from '../../errors';
 import type { Settlement, SettlementInput } from '../../schemas/settlements';
-import { requireGroup, type LockedGroup } from '../groups/access';
+import { requireGroup } from '../groups/access';
 import { getSettlementFields, IS_OUTSIDE_GROUPS, toSettlement } from '../ledger/settlements';
 import { matchPair } from '../pairs';
-import { getClaimantIds, runWrite, type Write, type Writer } from '../writes';
+import { runWrite, type Write, type Writer } from '../writes';
+import { requireRecordableInput } from './access';
 import { applySettlementEffects } from './effects';
 import { assertGroupPaymentAllowed, requireOverpaidCents } from './overpayment';
-import {
-  canActInGroup,
-  isOwnParty,
-  isOwnPartyOrFriend,
-  listPartyIds,
-  listSettlementUserIds,
-  type Parties,
-} from './parties';
+import { listSettlementUserIds } from './parties';
 
 /** Stops one payment from counting twice when two users record it. */
 async function assertNoNewerSettlement(tx: Transaction, input: SettlementInput): Promise<void> {
@@ -49,36 +43,6 @@ async function assertNoNewerSettlement(tx: Transaction, input: SettlementInput):
   if (newer) {
     throw new ApiError('newer_settlement', `Settlement ${newer.id} is newer than lastSettlementId`);
   }
-}
-
-/** An owner acts for a guest with the users whom the guest can have met on the owner's trips. */
-async function canActOutsideGroups(write: Write, parties: Parties): Promise<boolean> {
-  const partyIds = listPartyIds(parties);
-  if (partyIds.includes(write.userId)) return true;
-  const [otherId, ...furtherIds] = partyIds.filter((id) => !isOwnParty(write, id));
-  if (furtherIds.length > 0) return false;
-  if (otherId === undefined || (await isOwnPartyOrFriend(write, otherId))) return true;
-  const sharedTrips = matchPair(pairTripCounts, write.userId, otherId);
-  return (await write.tx.$count(pairTripCounts, sharedTrips)) > 0;
-}
-
-/** Takes the parties as the request names them, because it may have been queued before a claim. */
-async function assertCanRecord(write: Write, group: LockedGroup | null, parties: Parties) {
-  const canRecord = group
-    ? canActInGroup(write, group, parties)
-    : await canActOutsideGroups(write, parties);
-  if (!canRecord)
-    throw new ApiError('not_found', 'The caller acts for neither fromUser nor toUser');
-}
-
-function replaceClaimedParties(write: Write, input: SettlementInput): SettlementInput {
-  const claimantIds = getClaimantIds(write);
-  const fromUser = claimantIds.get(input.fromUser) ?? input.fromUser;
-  const toUser = claimantIds.get(input.toUser) ?? input.toUser;
-  if (fromUser === toUser) {
-    throw new ApiError('not_found', 'fromUser and toUser are one user since a guest was claimed');
-  }
-  return { ...input, fromUser, toUser };
 }
 
 /** A wrong clock does not refuse a payment. A time outside the range of trips becomes `now`. */
@@ -120,8 +84,7 @@ export function createSettlement(
   return runWrite(db, writer, listUserIds, async (write) => {
     const { tx } = write;
     const group = groupId ? await requireGroup(write, groupId) : null;
-    await assertCanRecord(write, group, request);
-    const input = replaceClaimedParties(write, request);
+    const input = await requireRecordableInput(write, group, request);
     const [existing] = await tx
       .select(getSettlementFields(tx))
       .from(settlements)

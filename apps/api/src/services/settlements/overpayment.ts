@@ -21,6 +21,8 @@ async function isOverpaymentPermitted(write: Write, parties: Parties): Promise<b
   const { tx, userId, lockedUsers } = write;
   const { fromUser, toUser } = parties;
   const partyIds = listPartyIds(parties);
+  // Neither party is the writer's own after the claim of a guest whom the request names.
+  if (!partyIds.some((id) => isOwnParty(write, id))) return false;
   if (partyIds.some((id) => lockedUsers.get(id)?.guestRemovedAt !== null)) return false;
   if ((await listBlockerIds(tx, userId, partyIds)).length > 0) return false;
   if (!(await isOwnPartyOrFriend(write, toUser))) return false;

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
 import { users } from '../../db/schema';
 import { isFriendPair } from '../friends';
-import { listGroupUserIds, type LockedGroup } from '../groups/access';
+import { listGroupUserIds } from '../groups/access';
 import type { Write } from '../writes';
 
 export type Parties = Pick<Payment, 'fromUser' | 'toUser'>;
@@ -41,20 +41,4 @@ export function isOwnParty({ userId, lockedUsers }: Write, partyId: string): boo
 
 export async function isOwnPartyOrFriend(write: Write, partyId: string): Promise<boolean> {
   return isOwnParty(write, partyId) || isFriendPair(write.tx, write.userId, partyId);
-}
-
-/** Either party may record or void a payment. Any member may for a guest, or if neither can. */
-export function canActInGroup(
-  { userId, lockedUsers }: Write,
-  group: LockedGroup,
-  parties: Parties,
-): boolean {
-  const partyIds = listPartyIds(parties);
-  const getKind = (id: string) => lockedUsers.get(id)?.kind;
-  const isActiveAccount = (id: string) => getKind(id) === 'account' && group.memberIds.includes(id);
-  return (
-    partyIds.includes(userId) ||
-    partyIds.some((id) => getKind(id) === 'guest') ||
-    !partyIds.some(isActiveAccount)
-  );
 }

@@ -14,14 +14,9 @@ import {
   type SettlementRow,
 } from '../ledger/settlements';
 import { runWrite, type Write, type Writer } from '../writes';
+import { canActInGroup, createNoPartyError } from './access';
 import { applySettlementEffects } from './effects';
-import {
-  canActInGroup,
-  isOwnParty,
-  isOwnPartyOrFriend,
-  listPartyIds,
-  listSettlementUserIds,
-} from './parties';
+import { isOwnParty, isOwnPartyOrFriend, listPartyIds, listSettlementUserIds } from './parties';
 
 async function getVisibleSettlement(db: Queryable, userId: string, id: string) {
   const [row] = await loadVisibleSettlements(db, userId, [id]);
@@ -42,7 +37,7 @@ async function isVoidImposingDebt(write: Write, settlement: SettlementRow): Prom
 async function assertVoidable(write: Write, settlement: SettlementRow): Promise<void> {
   const { groupId } = settlement;
   if (groupId && !canActInGroup(write, await requireGroup(write, groupId), settlement)) {
-    throw new ApiError('not_found', 'The caller acts for neither fromUser nor toUser');
+    throw createNoPartyError();
   }
   if (!isWithinVoidPeriod(settlement.createdAt.getTime(), Date.now())) {
     throw new ApiError(
