@@ -3,6 +3,7 @@ import { useTestApp } from './support/app';
 import { dumpDatabase } from './support/database';
 import { buildParticipants } from './support/fixtures';
 import {
+  buildExpense,
   createExpense,
   createGroupGuest,
   createGroupOfStrangers,
@@ -13,7 +14,7 @@ import {
   getNets,
   leaveGroup,
 } from './support/groups';
-import { expectSuccess } from './support/users';
+import { expectRefusal, expectSuccess } from './support/users';
 
 const app = await useTestApp();
 
@@ -98,4 +99,12 @@ test("its rows go with the last former member's account", async () => {
   await leaveGroup(b, group);
   for (const user of [a, b]) await deleteAccount(user);
   expect(await dumpDatabase(app)).not.toContain(group.id);
+});
+
+test('a deleted member cannot be put on a new expense', async () => {
+  const { group, members } = await createGroupOfStrangers(app, 2);
+  const [a, b] = members;
+  expectSuccess(await b.delete('/me'));
+  const input = buildExpense(group, a, members, 1000);
+  expectRefusal(await a.post('/expenses', input), 409, 'not_group_member');
 });

@@ -6,6 +6,7 @@ import {
   createTrip,
   editTrip,
   getBalances,
+  VEHICLE_SNAPSHOT,
 } from '../support/fixtures';
 import {
   createGroup,
@@ -263,6 +264,12 @@ describe('once a participant has settled and left', () => {
     expectRefusal(await a.delete(`/trips/${input.id}`), 409, 'former_member_net_change');
   });
 
+  test('an edit that keeps their net but adds to their distance is refused', async () => {
+    const { a, input } = await createSettledTrip();
+    const changes = { oneWayKm: 5000, fuelCostOverrideCents: 1200 };
+    expectRefusal(await editTrip(a, input, changes), 409, 'former_friend_debt_increase');
+  });
+
   test('they cannot be put on a new trip', async () => {
     const { group, a, b } = await createSettledTrip();
     expectRefusal(await sendGroupTrip(a, group, a, [b]), 409, 'not_group_member');
@@ -313,6 +320,17 @@ describe('deleting an account', () => {
     expectSuccess(await c.delete('/me'));
     const replies = [await getTrip(a, input), await a.getBody(`/trips/${input.id}/revisions`)];
     expect(JSON.stringify(replies)).not.toContain(input.vehicleSnapshot.nickname);
+  });
+
+  test('erases that nickname from the revisions of a trip that now has another vehicle', async () => {
+    const { group, a, b, c } = await createStrangers();
+    const vehicleSnapshot = { ...VEHICLE_SNAPSHOT, nickname: 'Lent van' };
+    const input = await createGroupTrip(group, a, [b], { vehicleOwnerId: c.id, vehicleSnapshot });
+    const ownVehicle = { vehicleOwnerId: null, vehicleSnapshot: VEHICLE_SNAPSHOT };
+    expectSuccess(await editTrip(a, input, ownVehicle));
+    expectSuccess(await c.delete('/me'));
+    const revisions = await a.getBody(`/trips/${input.id}/revisions`);
+    expect(JSON.stringify(revisions)).not.toContain(vehicleSnapshot.nickname);
   });
 
   test('keeps a trip on which no account remains', async () => {

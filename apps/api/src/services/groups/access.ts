@@ -3,6 +3,7 @@ import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { defineQuery, type Queryable } from '../../db/client';
 import { groupMembers, groups } from '../../db/schema';
 import { ApiError, requireFound } from '../../errors';
+import { listBlockerIds } from '../blocks/queries';
 import type { UserId } from '../pairs';
 import type { Write } from '../writes';
 
@@ -72,6 +73,17 @@ export async function requireGroup(
   groupId: string,
 ): Promise<LockedGroup> {
   return requireFound(await findMemberGroup(tx, groupId, userId), 'group');
+}
+
+/** The members whom the writer can put on a trip or an expense. */
+export async function listTaggableMemberIds(
+  write: Write,
+  { memberIds }: LockedGroup,
+): Promise<string[]> {
+  const blockerIds = await listBlockerIds(write.tx, write.userId, memberIds);
+  return memberIds.filter(
+    (id) => !blockerIds.includes(id) && write.lockedUsers.get(id)?.kind !== 'deleted',
+  );
 }
 
 export function createNotMemberError(userId: string): ApiError {

@@ -24,8 +24,8 @@ import { listBlockerIds } from '../blocks/queries';
 import {
   createNotMemberError,
   listGroupUserIds,
+  listTaggableMemberIds,
   requireGroup,
-  type LockedGroup,
 } from '../groups/access';
 import { isActiveGuestOf } from '../guests';
 import { getClaimantIds, type Write } from '../writes';
@@ -94,13 +94,6 @@ function listOwnGuestIds({ userId, lockedUsers }: Write): string[] {
     .map(({ id }) => id);
 }
 
-async function listTaggableMemberIds(write: Write, { memberIds }: LockedGroup): Promise<string[]> {
-  const blockerIds = await listBlockerIds(write.tx, write.userId, memberIds);
-  return memberIds.filter(
-    (id) => !blockerIds.includes(id) && write.lockedUsers.get(id)?.kind !== 'deleted',
-  );
-}
-
 /**
  * The version that `input` stores, once it has passed the rules that depend on the clock or on
  * stored data. `previous` is the version being edited.
@@ -132,25 +125,30 @@ export async function buildCheckedVersion(
   return version;
 }
 
+/** The users for whom membership of the trip's group stands in for friendship with its creator. */
+async function listFellowMemberIds(write: Write, before: TripVersion, after: TripVersion) {
+  if (before.groupId !== null) return listGroupUserIds(write.tx, before.groupId, write.userId);
+  return after.groupId === null ? [] : listParticipantIds(after);
+}
+
 /**
- * The rule that edits and deletions share: a change may not harm a former friend of the creator,
- * or a member who has blocked them. `moveGroupNets` applies it to the nets of a group.
+ * The rule that edits and deletions share: a change may not harm a participant who is no longer the
+ * creator's friend or fellow member, or who has blocked them. `moveGroupNets` protects their nets.
  */
 export async function assertChangeAllowed(
-  { tx, userId: creatorId, lockedUsers }: Write,
+  write: Write,
   { friendIds }: TripContext,
   before: TripVersion,
   after: TripVersion,
 ): Promise<void> {
+  const { tx, userId: creatorId, lockedUsers } = write;
   const accountIds = listParticipantIds(before).filter(
     (id) => id !== creatorId && lockedUsers.get(id)?.kind === 'account',
   );
   if (before.groupId !== null) {
     assertBlockersProtected(await listBlockerIds(tx, creatorId, accountIds), before, after);
-    return;
   }
-  // Whoever moves into a group with the trip is a fellow member, and needs no friendship.
-  const memberIds = after.groupId === null ? [] : listParticipantIds(after);
-  const formerFriendIds = accountIds.filter((id) => ![...friendIds, ...memberIds].includes(id));
+  const relatedIds = [...friendIds, ...(await listFellowMemberIds(write, before, after))];
+  const formerFriendIds = accountIds.filter((id) => !relatedIds.includes(id));
   assertFormerFriendsProtected(formerFriendIds, before, after);
 }

@@ -2,7 +2,7 @@ import { ERASED_PATH } from '@pitsplit/shared/server';
 import { and, eq, inArray, isNotNull, isNull, notExists, sql, type Column } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../../db/client';
-import { tripParticipants, tripRevisions, trips, users } from '../../db/schema';
+import { groupMembers, tripParticipants, tripRevisions, trips, users } from '../../db/schema';
 import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
 
 const SNAPSHOT_WITHOUT_NICKNAME = sql`vehicle_snapshot || '{"nickname": ""}'`;
@@ -10,6 +10,10 @@ const SNAPSHOT_WITHOUT_NICKNAME = sql`vehicle_snapshot || '{"nickname": ""}'`;
 /** The trip version in `column`, without the nickname of its vehicle. */
 function eraseNickname(column: Column) {
   return sql`jsonb_set(${column}, '{vehicleSnapshot,nickname}', '""')`;
+}
+
+function matchVehicleOwner(version: Column, userId: string) {
+  return sql`${version} ->> 'vehicleOwnerId' = ${userId}`;
 }
 
 /** A group's trips stay for as long as the group, whose nets include them. */
@@ -54,7 +58,6 @@ async function eraseLentVehicles(
   userId: string,
   tripIds: string[],
 ): Promise<void> {
-  const hasOwnVehicle = (version: Column) => sql`${version} ->> 'vehicleOwnerId' = ${userId}`;
   await tx
     .update(trips)
     .set({ vehicleSnapshot: SNAPSHOT_WITHOUT_NICKNAME })
@@ -64,12 +67,17 @@ async function eraseLentVehicles(
   await tx
     .update(tripParticipants)
     .set({ removedVersion: eraseNickname(removedVersion) })
-    .where(and(inArray(tripId, tripIds), hasOwnVehicle(removedVersion)));
+    .where(and(inArray(tripId, tripIds), matchVehicleOwner(removedVersion, userId)));
   for (const field of ['before', 'after'] as const) {
     await tx
       .update(tripRevisions)
       .set({ [field]: eraseNickname(tripRevisions[field]) })
-      .where(and(inArray(tripRevisions.tripId, tripIds), hasOwnVehicle(tripRevisions[field])));
+      .where(
+        and(
+          inArray(tripRevisions.tripId, tripIds),
+          matchVehicleOwner(tripRevisions[field], userId),
+        ),
+      );
   }
 }
 
@@ -85,6 +93,13 @@ export async function eraseTrips(tx: Transaction, userId: string): Promise<void>
       .from(trips)
       .where(and(eq(trips.creatorId, userId), isNotNull(trips.groupId))),
     tx.select({ id: trips.id }).from(trips).where(eq(trips.vehicleOwnerId, userId)),
+    // Only an earlier version has the user's vehicle, and they were never on the trip.
+    tx
+      .select({ id: trips.id })
+      .from(groupMembers)
+      .innerJoin(trips, eq(trips.groupId, groupMembers.groupId))
+      .innerJoin(tripRevisions, eq(tripRevisions.tripId, trips.id))
+      .where(and(eq(groupMembers.userId, userId), matchVehicleOwner(tripRevisions.before, userId))),
   );
   const allTripIds = rows.map(({ id }) => id);
   for (const tripIds of splitIntoBatches(allTripIds, ROWS_PER_STATEMENT)) {
