@@ -8,8 +8,8 @@ import { pageQuerySchema } from '../../schemas/pagination';
 import { listGroupEntries } from '../groups/timeline';
 import { getSettlementFields, IS_OUTSIDE_GROUPS, toSettlement } from '../ledger/settlements';
 import { matchAnyPair, matchPair } from '../pairs';
-import { loadTripPage } from '../trips/pages';
-import { toTrip } from '../trips/select';
+import { listTripKeys } from '../trips/pages';
+import { loadVisibleTrips, toTrip } from '../trips/select';
 
 const TRIP_BATCH_SIZE = 50;
 
@@ -45,8 +45,10 @@ export async function* readOwnEntries(
   let cursor: Cursor | undefined;
   do {
     const query = { userId: otherUserId, cursor, limit: TRIP_BATCH_SIZE };
-    const trips = await loadTripPage(tx, userId, query);
+    const keys = await listTripKeys(tx, userId, query);
+    const tripIds = keys.map(({ id }) => id);
+    const trips = await loadVisibleTrips(tx, userId, tripIds);
     yield trips.map((trip) => ({ type: 'trip', trip: toTrip(trip) }));
-    cursor = trips.at(-1);
+    cursor = keys.at(-1);
   } while (cursor);
 }

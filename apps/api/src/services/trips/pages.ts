@@ -6,7 +6,6 @@ import type { PageQuery } from '../../schemas/pagination';
 import type { TripQuery } from '../../schemas/trips';
 import { selectOwnKeys, selectPairKeys, toKeyFilter, type KeyFilter } from './keys';
 import { searchTripKeys } from './search';
-import { loadVisibleTrips, type VisibleTrip } from './select';
 import { isTripOfPair } from './shared-trips';
 
 const selectOwnPage = defineQuery((db) => selectOwnKeys(db, 'limit').prepare('select_own_page'));
@@ -45,18 +44,4 @@ export function listPairTripKeys(
   query: PageQuery,
 ): Promise<Cursor[]> {
   return listPairKeys(db, toKeyFilter(userId, { ...query, userId: otherUserId }, false));
-}
-
-/** The trips of `listTripKeys`. */
-export async function loadTripPage(
-  db: Queryable,
-  userId: string,
-  query: TripQuery,
-): Promise<VisibleTrip[]> {
-  const keys = await listTripKeys(db, userId, query);
-  return loadVisibleTrips(
-    db,
-    userId,
-    keys.map(({ id }) => id),
-  );
 }

@@ -1,5 +1,5 @@
 import { getLocalHour, getTotalKm, listParticipantIds, toParticipantSplit } from '@pitsplit/shared';
-import { eraseCoordinates, presentTrip, type Cursor } from '@pitsplit/shared/server';
+import { eraseCoordinates, presentTrip } from '@pitsplit/shared/server';
 import { and, eq, getTableColumns, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
 import { groupMembers, tripParticipants, trips, users, type TripVersion } from '../../db/schema';
@@ -9,7 +9,8 @@ import { nestRows } from '../queries/nested';
 
 type UsersById = ReadonlyMap<string, Pick<typeof users.$inferSelect, 'displayName' | 'kind'>>;
 
-export interface VisibleTrip extends Cursor {
+export interface VisibleTrip {
+  id: string;
   viewerId: string;
   /** The current version, or the last one that the viewer was on, without its coordinates. */
   version: TripVersion;
@@ -169,8 +170,7 @@ export async function loadVisibleTrips(
     const version =
       removedVersion && !isGroupMember ? eraseCoordinates(removedVersion) : toCurrentVersion(row);
     const changeSequence = isGroupMember ? row.changeSequence : (row.viewerChangeSequence ?? 0);
-    const instant = new Date(version.tripAt);
-    return { id, instant, viewerId, version, changeSequence, isGroupMember };
+    return { id, viewerId, version, changeSequence, isGroupMember };
   });
 
   const participants = rows.flatMap((row) => row.participants);
