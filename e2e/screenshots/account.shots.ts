@@ -95,7 +95,7 @@ test('profile without a cache', async ({ createUser, openPhoneAs }) => {
   await blockApi(page);
   await eraseCache(page);
   await page.goto('/profile');
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Try again', exact: true })).toBeVisible();
   await captureScreen(page, 'profile-error');
 });
 

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { createScenePalette } from '@/lib/theme/sceneColors';
-import { createSpritePalette } from '@/lib/theme/spriteColors';
+import { createSpritePalette, getGhostColor } from '@/lib/theme/spriteColors';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import scenes from './scenes.json';
@@ -18,11 +18,18 @@ interface PixelSceneProps {
   name: SceneName;
   /** In points. The scene is cropped at the top or at both sides. Defaults to the whole scene. */
   height?: number;
+  /** Replaces the colours of the sprites, by index. A sprite without one is drawn as a ghost. */
+  spriteColors?: readonly (string | null)[];
   style?: StyleProp<ViewStyle>;
 }
 
 /** A decorative picture that fills its parent's width. */
-export const PixelScene = memo(function PixelScene({ name, height, style }: PixelSceneProps) {
+export const PixelScene = memo(function PixelScene({
+  name,
+  height,
+  spriteColors,
+  style,
+}: PixelSceneProps) {
   const theme = useTheme();
   const palette = createScenePalette(theme);
   const { layers, sprites } = scenes[name];
@@ -38,12 +45,17 @@ export const PixelScene = memo(function PixelScene({ name, height, style }: Pixe
         {layers.map(({ color, path }) => (
           <Path key={color} d={path} fill={palette[color]} />
         ))}
-        {sprites.map((sprite) => {
-          const spritePalette = createSpritePalette(palette[sprite.color] ?? theme.colors.primary);
+        {sprites.map((sprite, index) => {
+          const color = spriteColors ? spriteColors[index] : palette[sprite.color];
+          const spritePalette = color ? createSpritePalette(color) : undefined;
           return (
             <G key={sprite.x} transform={`translate(${sprite.x} ${sprite.y})`}>
               {getSpriteShape(sprite.name as SpriteName).layers.map(({ character, path }) => (
-                <Path key={character} d={path} fill={spritePalette[character]} />
+                <Path
+                  key={character}
+                  d={path}
+                  fill={spritePalette?.[character] ?? getGhostColor(theme, character)}
+                />
               ))}
             </G>
           );

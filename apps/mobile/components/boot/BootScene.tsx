@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SunsetScene } from '@/components/arcade/SunsetScene';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { Wordmark } from '@/components/arcade/Wordmark';
-import { PixelNumber } from '@/components/ui/PixelNumber';
+import { PixelText } from '@/components/ui/PixelText';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -19,6 +20,7 @@ interface BootSceneProps {
 export function BootScene({ isSunRising, isDriving, children }: BootSceneProps) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const vehicleSize = useIsShortWindow() ? 108 : 180;
 
   return (
@@ -26,9 +28,9 @@ export function BootScene({ isSunRising, isDriving, children }: BootSceneProps) 
       <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
         <View style={[styles.title, { paddingTop: height * 0.18 }]}>
           <Wordmark size={40} align="center" />
-          <PixelNumber size={10} align="center">
-            Share the ride. Split the fuel.
-          </PixelNumber>
+          <PixelText size={10} align="center" maxFontSizeMultiplier={1.5}>
+            {`Share the ride.${isNarrow ? '\n' : ' '}Split the fuel.`}
+          </PixelText>
         </View>
         <View style={styles.bottom}>
           {isDriving && <VehicleSprite size={vehicleSize} />}

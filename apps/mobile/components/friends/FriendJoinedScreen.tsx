@@ -1,3 +1,4 @@
+import { SunsetBanner } from '@/components/arcade/SunsetBanner';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { AvatarSprite } from '@/components/arcade/AvatarSprite';
 import { Button } from '@/components/ui/Button';
@@ -36,9 +37,13 @@ export function FriendJoinedScreen({ friend, onAddAnother }: FriendJoinedScreenP
       <EmptyState
         title="PLAYER 2 HAS JOINED"
         message="Tag them on a lap, and it splits on both phones."
-        vehicle={[userId, friend.id].map((id) => (
-          <VehicleSprite key={id} size={72} color={getUserColor(id)} />
-        ))}
+        picture={
+          <SunsetBanner>
+            {[userId, friend.id].map((id) => (
+              <VehicleSprite key={id} size={72} color={getUserColor(id)} />
+            ))}
+          </SunsetBanner>
+        }
       >
         <ListGroup>
           <ListRow

@@ -14,6 +14,7 @@ function MissingVehicleState() {
   if (!vehicles) return error ? <LoadError error={error} /> : <SkeletonRows />;
   return (
     <EmptyState
+      scene="garage"
       title="Car not found"
       message="This car is no longer in your garage."
       action={{ label: 'Open garage', onPress: () => router.dismissTo('/garage') }}

@@ -10,25 +10,31 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { SkeletonCard, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useHasRoomForScene } from '@/components/ui/useHasRoomForScene';
 import type { Vehicle } from '@/lib/api/generated';
 import { usePreferences } from '@/lib/queries/profile';
 import { useVehicles } from '@/lib/queries/vehicles';
 import { useAccount } from '@/lib/session/AccountContext';
 import { listPrices } from '@/lib/vehicles/fuelFields';
 import { describePrice } from '@/lib/vehicles/labels';
+import { VEHICLE_COLORS } from '@/lib/vehicles/vehicleColor';
 import { VehicleLimitNotice } from './VehicleLimitNotice';
 import { VehicleRow } from './VehicleRow';
 
-const SCENE_HEIGHT = 130;
-
 function VehicleList({ vehicles }: { vehicles: Vehicle[] }) {
   const { currency } = usePreferences();
+  const hasScene = useHasRoomForScene();
   return (
     <>
-      <Card glow flush>
-        <PixelScene name="garage" height={SCENE_HEIGHT} />
-      </Card>
+      {hasScene && (
+        <Card glow flush>
+          <PixelScene
+            name="garage"
+            spriteColors={vehicles.map(({ fuelType }) => VEHICLE_COLORS[fuelType])}
+          />
+        </Card>
+      )}
       <Section title="Your cars" detail={String(vehicles.length)}>
         {vehicles.map((vehicle) => (
           <Fragment key={vehicle.id}>
@@ -48,14 +54,7 @@ function VehicleList({ vehicles }: { vehicles: Vehicle[] }) {
 function GarageContent() {
   const { vehicles, error } = useVehicles();
   if (!vehicles && error) return <LoadError error={error} />;
-  if (!vehicles) {
-    return (
-      <>
-        <SkeletonCard height={SCENE_HEIGHT} />
-        <SkeletonRows />
-      </>
-    );
-  }
+  if (!vehicles) return <SkeletonRows />;
   return (
     <>
       <ConnectionNotice />
@@ -63,6 +62,7 @@ function GarageContent() {
         <VehicleList vehicles={vehicles} />
       ) : (
         <EmptyState
+          picture={<PixelScene name="garage" spriteColors={[]} />}
           title={'EMPTY GARAGE —\nADD A RIDE'}
           message="Save your car once, and every lap works out its own fuel cost."
         />

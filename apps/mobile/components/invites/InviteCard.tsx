@@ -5,7 +5,7 @@ import { PixelScene, type SceneName } from '@/components/arcade/PixelScene';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
+import { useHasRoomForScene } from '@/components/ui/useHasRoomForScene';
 import type { UserSummary } from '@/lib/api/generated';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -19,10 +19,11 @@ interface InviteCardProps {
 }
 
 export function InviteCard({ scene, inviter, invitation, children }: InviteCardProps) {
+  const hasRoom = useHasRoomForScene();
   useAnnouncement(invitation);
   return (
     <Card glow flush testID="invite-card">
-      <PixelScene name={scene} height={useIsShortWindow() ? 64 : undefined} />
+      <PixelScene name={scene} height={hasRoom ? undefined : 64} />
       <View style={styles.content}>
         <View style={styles.inviter}>
           <AvatarSprite userId={inviter.id} />

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { SunsetBanner } from '@/components/arcade/SunsetBanner';
 import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { InviteCodePanel } from '@/components/friends/InviteCodePanel';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -22,11 +23,11 @@ export function EmptyLedger() {
     <EmptyState
       title="No player 2 yet"
       message="Swap codes with a friend, then every lap you share splits itself."
-      vehicle={
-        <>
+      picture={
+        <SunsetBanner>
           <LabelledVehicle label="1P" />
           <LabelledVehicle label="2P" ghost />
-        </>
+        </SunsetBanner>
       }
     >
       <InviteCodePanel />

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PixelText } from '@/components/ui/PixelText';
 import { Screen } from '@/components/ui/Screen';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { describeRequestError } from '@/lib/api/errorMessages';
 import { useUpdateProfile } from '@/lib/queries/profile';
@@ -19,7 +20,9 @@ import { useDisplayNameForm } from './useDisplayNameForm';
 export function NameEntryScreen() {
   const { regionCode } = usePlatform();
   const { signOutNotice } = useSession();
-  const isPreviewVisible = !useIsShortWindow() || signOutNotice === null;
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
+  const isPreviewVisible = !isShortWindow || (signOutNotice === null && !isLargeText);
   const updateProfile = useUpdateProfile();
   const { control, submit, isSubmitting } = useDisplayNameForm({
     saveName: (displayName) =>

@@ -1,4 +1,3 @@
-import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -14,9 +13,9 @@ export function RecoveryScreen() {
     >
       <EmptyState
         compact
+        scene="garage"
         title="Load your game"
         message="Your friends, laps and balances come back on this phone."
-        vehicle={<VehicleSprite size={72} />}
       />
       <RecoveryCodeField form={form} />
     </Screen>

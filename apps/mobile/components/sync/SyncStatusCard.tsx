@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { SunsetScene } from '@/components/arcade/SunsetScene';
-import { VehicleSprite } from '@/components/arcade/VehicleSprite';
+import { PixelScene } from '@/components/arcade/PixelScene';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { PixelNumber } from '@/components/ui/PixelNumber';
+import { useHasRoomForScene } from '@/components/ui/useHasRoomForScene';
 import { useLastSyncedAt } from '@/lib/queries/ledger';
 import { formatDayAndTime, toLocalTime } from '@/lib/dates';
 import type { SyncSummary } from '@/lib/sync/summarizeSync';
@@ -21,13 +21,12 @@ const SUMMARY_TONES: Record<SyncSummary['kind'], Tone> = {
 export function SyncStatusCard({ hasScene }: { hasScene: boolean }) {
   const { kind, label, message } = useSyncSummary();
   const lastSyncedAt = useLastSyncedAt();
+  const hasRoom = useHasRoomForScene();
   const tone = SUMMARY_TONES[kind];
 
   return (
     <Card glow flush tone={tone}>
-      {hasScene && (
-        <SunsetScene height={150} vehicle={<VehicleSprite size={72} ghost={kind !== 'synced'} />} />
-      )}
+      {hasScene && hasRoom && <PixelScene name="city" />}
       <View accessible style={styles.body}>
         <PixelNumber size={20} tone={tone} glow align="center">
           {label}

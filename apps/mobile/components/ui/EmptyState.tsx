@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PixelScene, type SceneName } from '@/components/arcade/PixelScene';
-import { SunsetScene } from '@/components/arcade/SunsetScene';
-import { VehicleSprite } from '@/components/arcade/VehicleSprite';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -12,16 +10,15 @@ import { BodyText } from './BodyText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { PixelText } from './PixelText';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsLargeText } from './useIsLargeText';
 
 interface EmptyStateProps {
   title: string;
   message: string;
   tone?: Tone;
-  /** Replaces the sunset. */
   scene?: SceneName;
-  /** Replaces the ghost vehicle on the road. */
-  vehicle?: ReactNode;
+  /** Replaces `scene`. */
+  picture?: ReactNode;
   action?: Action & { loading?: boolean };
   /** A small, non-glowing variant for use below other content. */
   compact?: boolean;
@@ -33,28 +30,20 @@ export function EmptyState({
   title,
   message,
   tone = 'highlight',
-  scene,
-  vehicle,
+  scene = 'mountains',
+  picture = <PixelScene name={scene} />,
   action,
   compact = false,
   children,
 }: EmptyStateProps) {
-  const isShortWindow = useIsShortWindow();
-  const isSmall = compact || isShortWindow;
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <Card flush glow={!compact}>
-        {scene ? (
-          <PixelScene name={scene} />
-        ) : (
-          <SunsetScene
-            height={isSmall ? 130 : 220}
-            horizon={0.58}
-            hasPalms={!isSmall}
-            vehicle={vehicle ?? <VehicleSprite ghost size={isSmall ? 72 : 108} />}
-          />
-        )}
-      </Card>
+      {!isLargeText && (
+        <Card flush glow={!compact}>
+          {picture}
+        </Card>
+      )}
       <View style={styles.text}>
         <PixelText
           role="heading"

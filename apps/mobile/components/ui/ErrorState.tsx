@@ -20,6 +20,7 @@ export function ErrorState({
   useAnnouncement(message);
   return (
     <EmptyState
+      scene="fuelStation"
       title={title}
       message={message}
       tone="danger"

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { measureLongestWordEm } from '@/lib/theme/bodyFont';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
 
 import { BodyText } from './BodyText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
 import { useIsLargeText } from './useIsLargeText';
+
+const TITLE_SIZE = 15;
 
 export interface ListRowProps {
   title: string;
@@ -49,12 +53,14 @@ function ListRowContent({
   chevron,
 }: ListRowProps) {
   const isStacked = useIsLargeText();
+  const wordWidth = measureLongestWordEm(title) * TITLE_SIZE * useFontScale();
   const iconElement = icon && <Icon name={icon} size={24} tone={iconTone} />;
   const chevronElement = chevron && <Icon name="chevron-right" size={20} tone="muted" />;
   const titleElement = (
-    <View style={[styles.titleLine, isStacked && styles.fill]}>
+    <View style={[styles.titleLine, isStacked && [styles.stackedTitle, { flexBasis: wordWidth }]]}>
       <BodyText
         bold
+        size={TITLE_SIZE}
         tone={titleTone}
         numberOfLines={isStacked ? undefined : titleLineCount}
         style={styles.title}
@@ -81,14 +87,18 @@ function ListRowContent({
     </View>
   ) : null;
 
-  // The subtitle gets the row's full width, so that an amount in it fits on one line.
+  // The subtitle gets the row's full width, so that an amount in it fits on one line. The title
+  // moves below the icon when its longest word does not fit beside it.
   if (isStacked) {
     return (
       <View style={styles.stack}>
         <View style={styles.stackedHeader}>
-          {leading}
-          {iconElement}
-          {titleElement}
+          <View style={styles.stackedLead}>
+            {' '}
+            {leading}
+            {iconElement}
+            {titleElement}
+          </View>
           {chevronElement}
         </View>
         {subtitleElement}
@@ -156,6 +166,14 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stack: { flex: 1, gap: spacing.xs },
   stackedHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedLead: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  stackedTitle: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   titleLine: {
     flexDirection: 'row',

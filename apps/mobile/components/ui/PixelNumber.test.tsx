@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 
+import { fonts } from '@/lib/theme/tokens';
+
 import { PixelNumber } from './PixelNumber';
 
 function getFittedFontSize(text, { size = 20, availableWidth, fontScale = 1 }) {
@@ -18,6 +20,15 @@ test('keeps its size when the text fits', () => {
 
 test('shrinks to the available width', () => {
   expect(getFittedFontSize('$12,345.67', { availableWidth: 120 })).toBe(12);
+});
+
+test('uses the body font where the pixel font would be under 10 points', () => {
+  expect(getFittedFontSize('$12,345.67', { availableWidth: 90 })).toBe(14);
+  expect(screen.getByText('$12,345.67')).toHaveStyle({ fontFamily: fonts.bodyBold });
+});
+
+test('is never under 10 points', () => {
+  expect(getFittedFontSize('$12,345.67', { availableWidth: 30 })).toBe(10);
 });
 
 test('measures the upper-case text', () => {

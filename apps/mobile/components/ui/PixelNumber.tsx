@@ -13,7 +13,9 @@ import {
   PIXEL_LINE_HEIGHT_RATIO,
   selectDisplayFont,
 } from '@/lib/theme/pixelFont';
+import { MIN_FONT_SIZE } from '@/lib/theme/tokens';
 
+import { CompactText } from './CompactText';
 import { getGlowRadius, PixelText, type PixelTextProps } from './PixelText';
 import { useLayoutSize } from './useLayoutSize';
 
@@ -22,11 +24,14 @@ export interface PixelNumberProps extends Omit<PixelTextProps, 'children' | 'sty
   style?: StyleProp<ViewStyle>;
 }
 
+/** The most that layout's rounding to device pixels takes from a width, in points. */
+const LAYOUT_ROUNDING = 0.5;
 const JUSTIFY_CONTENT = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 /**
  * One line of pixel text that shrinks to the available width and is never truncated. The inner
  * box requests the text's natural width, and the width that flexbox grants sets the font size.
+ * Below `MIN_FONT_SIZE`, the text is set in the narrower body font.
  */
 export function PixelNumber({
   children,
@@ -47,7 +52,9 @@ export function PixelNumber({
   const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
   const preferredFontSize = size * font.sizeRatio * scale;
   const naturalWidth = Math.ceil(widthEm * preferredFontSize);
-  const fontSize = Math.min(preferredFontSize, (boxSize?.width ?? naturalWidth) / widthEm);
+  // A fractional size would be rounded up for each glyph, which adds up to an overflow.
+  const fittedSize = Math.floor(((boxSize?.width ?? naturalWidth) + LAYOUT_ROUNDING) / widthEm);
+  const fontSize = Math.min(preferredFontSize, fittedSize);
   const lineHeight = Math.round(preferredFontSize * PIXEL_LINE_HEIGHT_RATIO);
   // Android rounds font sizes up to whole pixels; half a point per glyph prevents wrapping.
   const glowWidth = textProps.glow ? 2 * getGlowRadius(size) : 0;
@@ -57,15 +64,21 @@ export function PixelNumber({
   return (
     <View style={[styles.row, styles.container, { justifyContent, minHeight: lineHeight }, style]}>
       <View onLayout={handleLayout} style={[styles.row, { justifyContent, width: naturalWidth }]}>
-        <PixelText
-          {...textProps}
-          size={size}
-          align={align}
-          allowFontScaling={false}
-          style={[styles.text, { fontSize, lineHeight, width: textWidth }]}
-        >
-          {text}
-        </PixelText>
+        {boxSize && fontSize < MIN_FONT_SIZE ? (
+          <CompactText {...textProps} align={align} width={boxSize.width}>
+            {text}
+          </CompactText>
+        ) : (
+          <PixelText
+            {...textProps}
+            size={size}
+            align={align}
+            allowFontScaling={false}
+            style={[styles.text, { fontSize, lineHeight, width: textWidth }]}
+          >
+            {text}
+          </PixelText>
+        )}
       </View>
     </View>
   );

@@ -22,8 +22,15 @@ export function Section({ title, action, detail, children }: SectionProps) {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.section}>
-      <View style={[styles.header, action && !isLargeText && styles.headerWithAction]}>
-        <PixelText role="heading" size={10} tone="muted" style={styles.title}>
+      <View
+        style={[styles.header, isLargeText ? styles.wrapped : action && styles.headerWithAction]}
+      >
+        <PixelText
+          role="heading"
+          size={10}
+          tone="muted"
+          style={isLargeText ? styles.wideTitle : styles.title}
+        >
           {title}
         </PixelText>
         {detail ? (
@@ -53,6 +60,8 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // The action's 44-point target extends into the surrounding gaps.
   headerWithAction: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
+  wideTitle: { flexGrow: 1, maxWidth: '100%' },
   title: { flex: 1 },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -55,6 +55,7 @@ export function SegmentedControl<Value extends string>({
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <PixelNumber
                 size={10}
+                maxFontSizeMultiplier={1.5}
                 align="center"
                 tone={isSelected ? selectedTone : 'muted'}
                 preserveCase={preserveCase}
@@ -72,6 +73,7 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({ colors }) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
     borderRadius: RADIUS,
     borderWidth: 1,

@@ -10,7 +10,7 @@ export function Tag({ label, tone = 'highlight' }: { label: string; tone?: Tone 
   const theme = useTheme();
   return (
     <View style={[styles.tag, { borderColor: getToneColor(theme, tone) }]}>
-      <PixelText size={8} tone={tone}>
+      <PixelText size={10} tone={tone} maxFontSizeMultiplier={1.5}>
         {label}
       </PixelText>
     </View>

@@ -11,7 +11,8 @@ export const fonts = {
   bodyBold: 'PlusJakartaSans_700Bold',
 } as const;
 
-export type PixelSize = 8 | 10 | 12 | 14 | 16 | 20 | 24 | 32 | 40;
+export type PixelSize = 10 | 12 | 14 | 16 | 20 | 24 | 32 | 40;
 export type BodySize = 13 | 15 | 17;
 
+export const MIN_FONT_SIZE = 10;
 export const MAX_FONT_SCALE = 2;

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/IconTile';
 import { PixelNumber } from '@/components/ui/PixelNumber';
+import { useHasRoomForScene } from '@/components/ui/useHasRoomForScene';
 import type { Expense } from '@/lib/api/generated';
 import { describeRate } from '@/lib/conversion/conversion';
 import { formatDayAndTime, parseTripAt } from '@/lib/dates';
@@ -38,10 +39,11 @@ export function ExpenseSummaryCard({ expense, groupCurrency, format }: ExpenseSu
     convertedTotalCents === null
       ? payerText
       : `${payerText} ${formatMoney(Math.abs(amountCents), currency, { showCode: true })}\n${describeRate({ totalCents: amountCents, convertedTotalCents }, { currency, groupCurrency })}`;
+  const hasScene = useHasRoomForScene();
 
   return (
     <Card flush glow={isCounted}>
-      <PixelScene name="fuelStation" />
+      {hasScene && <PixelScene name="fuelStation" />}
       <View style={styles.body}>
         <View style={styles.heading}>
           <IconTile icon={getExpenseIcon(expense)} tone={tone} />

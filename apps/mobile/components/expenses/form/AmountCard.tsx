@@ -18,7 +18,7 @@ import { useRevealOnFocus } from '@/components/ui/FormScrollView';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
+import { useHasRoomForScene } from '@/components/ui/useHasRoomForScene';
 import { EMPTY_CONVERSION } from '@/lib/conversion/conversion';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
 import { spacing } from '@/lib/theme/tokens';
@@ -36,7 +36,7 @@ export function AmountCard({ form, autoFocus, inputRef }: AmountCardProps) {
   const { amountText, currency, isRefund } = form.values;
   const { amount } = form.parsed;
   const { symbol } = CURRENCIES[currency];
-  const isShortWindow = useIsShortWindow();
+  const hasScene = useHasRoomForScene();
   const [isFocused, setIsFocused] = useState(false);
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
   const fieldRef = useRevealOnFocus(isFocused, form.errors.amount);
@@ -49,7 +49,7 @@ export function AmountCard({ form, autoFocus, inputRef }: AmountCardProps) {
 
   return (
     <Card flush glow>
-      {!isShortWindow && <PixelScene name="fuelStation" />}
+      {hasScene && <PixelScene name="fuelStation" />}
       <View ref={fieldRef} collapsable={false} style={styles.field}>
         <View style={styles.row}>
           <HeadlineInput

@@ -4,7 +4,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
+import { useHasRoomForScene } from '@/components/ui/useHasRoomForScene';
 import { listCandidates } from '@/lib/tripForm/candidates';
 import { isTripFull } from '@/lib/tripForm/participantChanges';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
@@ -16,18 +16,22 @@ import { ParticipantOptions } from './ParticipantOptions';
 import { ParticipantScene } from './ParticipantScene';
 import type { FirstGuest } from './useFirstGuest';
 
+/** With more rows, the scene would push a candidate out of view. */
+const MAX_CANDIDATE_COUNT_WITH_SCENE = 4;
+
 export function ParticipantsStep({ form, firstGuest }: { form: TripForm; firstGuest: FirstGuest }) {
   const { values, context } = form;
-  const isShortWindow = useIsShortWindow();
+  const candidates = listCandidates(values, context);
+  const hasScene = useHasRoomForScene() && candidates.length <= MAX_CANDIDATE_COUNT_WITH_SCENE;
   return (
     <>
       <RemovalNotice form={form} removal="participant" />
       <RemovalNotice form={form} removal="span" />
-      {!isShortWindow && <ParticipantScene form={form} />}
+      {hasScene && <ParticipantScene form={form} />}
       <Section title="Who rode?">
         <FieldError message={form.getError('participants')} />
         <ListGroup>
-          {listCandidates(values, context).map((candidate) => (
+          {candidates.map((candidate) => (
             <CandidateRow key={candidate.userId} form={form} candidate={candidate} />
           ))}
         </ListGroup>

@@ -24,6 +24,7 @@ export function SavedRouteList({ form, onSelected }: { form: TripForm; onSelecte
     return context.editedTrip ? null : (
       <EmptyState
         compact
+        scene="city"
         title="No saved routes"
         message="Tick “Save route” on Review, and the next lap takes one tap."
       />

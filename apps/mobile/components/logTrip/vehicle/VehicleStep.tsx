@@ -1,7 +1,7 @@
+import { PixelScene } from '@/components/arcade/PixelScene';
 import { VehiclePreview } from '@/components/garage/VehiclePreview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { findSnapshot, isFuelByReceipts } from '@/lib/tripForm/context';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { listVehicleChoices } from '@/lib/tripForm/vehicleChoices';
@@ -40,13 +40,14 @@ function FuelCostFields({ form }: { form: TripForm }) {
 export function VehicleStep({ form, onAddVehicle }: { form: TripForm; onAddVehicle: () => void }) {
   const { values, context } = form;
   const choices = listVehicleChoices(values, context);
-  const hasScene = !useIsShortWindow() && choices.length <= MAX_CHOICE_COUNT_WITH_SCENE;
+  const hasScene = choices.length <= MAX_CHOICE_COUNT_WITH_SCENE;
 
   return (
     <>
       <RemovalNotice form={form} removal="vehicle" />
       {choices.length === 0 ? (
         <EmptyState
+          picture={<PixelScene name="garage" spriteColors={[]} />}
           title="Empty garage"
           message="Add the car you took. Your lap stays as you left it."
         />
