@@ -2,7 +2,10 @@ import currencyData from 'cldr-core/supplemental/currencyData.json';
 import territoryInfo from 'cldr-core/supplemental/territoryInfo.json';
 import { code as findIsoCurrency } from 'currency-codes';
 
-type CurrencyPeriods = Record<string, { _to?: string; _tender?: string } | undefined>[];
+type CurrencyPeriods = Record<
+  string,
+  { _from?: string; _to?: string; _tender?: string } | undefined
+>[];
 type Languages = Record<string, { _populationPercent: string; _officialStatus?: string }>;
 
 const PERIODS_BY_REGION: Record<string, CurrencyPeriods> =

@@ -7,7 +7,7 @@ type CreateUser = (displayName: string, profile?: object) => Promise<TestUser>;
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** 08:00 UTC on a day, counted from the Monday of the week before that of yesterday. */
-export function getMissedWeekTime(dayIndex: number): string {
+function getMissedWeekTime(dayIndex: number): string {
   const yesterday = new Date(Date.now() - MS_PER_DAY);
   const dayCount = ((yesterday.getUTCDay() + 6) % 7) + 7 - dayIndex;
   return `${new Date(yesterday.getTime() - dayCount * MS_PER_DAY).toISOString().slice(0, 10)}T08:00:00Z`;

@@ -89,7 +89,7 @@ export function formatDateRange(from: Dayjs, to: Dayjs): string {
 }
 
 /** 15:05 or 3:05 PM */
-export function formatTime(date: Dayjs): string {
+function formatTime(date: Dayjs): string {
   return formatUnbroken(date, getRegionalFormat().uses24HourClock ? 'H:mm' : 'h:mm A');
 }
 

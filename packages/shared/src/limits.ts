@@ -26,8 +26,6 @@ export const LIMITS = {
   savedRoutes: 100,
   minDistanceKm: 0.1,
   maxDistanceKm: 5000,
-  /** Upper bound of one extra cost or one receipt total, in minor units. */
-  maxCostCents: 1_000_000_000,
   earliestTripYear: 2000,
   /** How far `tripAt` may be ahead of the clock that checks it. */
   maxTripFutureHours: 48,
