@@ -1,19 +1,18 @@
-import {
-  convertPaymentToDebt,
-  getPaymentContribution,
-  type CurrencyCode,
-  type Payment,
-} from '@pitsplit/shared';
+import type { CurrencyCode, Payment } from '@pitsplit/shared';
 import { z } from 'zod';
 import * as api from '@/lib/api/generated';
 import type { ProjectedGroup } from '../projection/GroupDraft';
-import type { LedgerDraft, ProjectedLedgerEntry } from '../projection/LedgerDraft';
+import type { ProjectedLedgerEntry } from '../projection/LedgerDraft';
 import { overlayWrites, type Projected } from '../projection/overlayWrites';
+import {
+  addSettlementToLedger,
+  markSettlementPending,
+  resolveSettlementClaims,
+} from '../projection/settlementEffect';
 import type { TrackedWrite } from '../projection/trackWrites';
 import {
   counterpartySchema,
   settlementSchema,
-  type CachedLedger,
   type Counterparty,
   type StoredSettlement,
 } from '../records';
@@ -70,42 +69,6 @@ function applyOperation(current: StoredSettlement, operation: SettlementOperatio
 
 function listParties({ entity, counterparty }: SettlementOperation['payload']): api.KnownUser[] {
   return counterparty ? [{ ...counterparty.user, kind: counterparty.kind }] : entity.users;
-}
-
-/** The payment with each claimed guest replaced by their claimant, as the server stores it. */
-function resolveClaims(payload: SettlementOperation['payload'], claims: CachedLedger['claims']) {
-  const findClaimant = (id: string) => claims.find(({ guestId }) => guestId === id)?.claimant;
-  const { fromUser, toUser } = payload.entity;
-  return {
-    ...payload.entity,
-    fromUser: findClaimant(fromUser)?.id ?? fromUser,
-    toUser: findClaimant(toUser)?.id ?? toUser,
-    users: listParties(payload).map((user) => findClaimant(user.id) ?? user),
-  };
-}
-
-/** Marks what the payment concerns as pending, and makes it the last that the phone knows. */
-function markPending(draft: LedgerDraft, settlement: StoredSettlement, isCreate: boolean) {
-  const { id, groupId, currency, fromUser, toUser, users } = settlement;
-  const createdSettlements = isCreate ? [settlement] : [];
-  if (groupId !== null) {
-    draft.getPendingGroup(groupId)?.pendingSettlements.push(...createdSettlements);
-    return;
-  }
-  const isOwnPayment = fromUser === draft.userId || toUser === draft.userId;
-  const otherParties = users.filter(
-    (user) => user.id !== draft.userId && [fromUser, toUser].includes(user.id),
-  );
-  for (const user of otherParties) {
-    if (isOwnPayment) {
-      const entry = draft.getPendingEntry(user);
-      const otherCurrencies = entry.lastSettlements.filter((item) => item.currency !== currency);
-      if (isCreate) entry.lastSettlements = [...otherCurrencies, { currency, settlementId: id }];
-    } else if (draft.entriesByUserId.get(user.id)?.isOwnGuest) {
-      const entry = draft.getPendingEntry(user);
-      entry.pendingSettlements = [...(entry.pendingSettlements ?? []), ...createdSettlements];
-    }
-  }
 }
 
 export const settlementResource: Resource<SettlementOperation> = {
@@ -183,23 +146,19 @@ export const settlementResource: Resource<SettlementOperation> = {
   },
 
   projectLedger(draft, operation, isApplied) {
-    const settlement = resolveClaims(operation.payload, draft.claims);
+    const { payload } = operation;
+    const settlement = resolveSettlementClaims(
+      { ...payload.entity, users: listParties(payload) },
+      draft.claims,
+    );
     const isCreate = operation.kind === 'settlement.create';
     const current = draft.settlementsById.get(settlement.id);
     const isCounted = isApplied || (current && applyOperation(current, operation) === current);
-    markPending(draft, settlement, isCreate && !isCounted);
+    markSettlementPending(draft, settlement, isCreate && !isCounted);
     if (isCounted) return;
 
     draft.settlementsById.set(settlement.id, settlement);
-    const sign = isCreate ? 1 : -1;
-    if (settlement.groupId === null) {
-      draft.addDebts([convertPaymentToDebt(settlement)], settlement, sign);
-    } else {
-      const contribution = getPaymentContribution(settlement);
-      draft
-        .getPendingGroup(settlement.groupId)
-        ?.addContribution(contribution, settlement.users, sign);
-    }
+    addSettlementToLedger(draft, settlement, isCreate ? 1 : -1);
   },
 };
 
