@@ -96,8 +96,8 @@ test.each([
   `/trips/${'x'.repeat(200)}`,
   '/ledger?writeIds=x',
   '/leaderboard?month=2025-13',
-  '/months/2025-13',
-  '/months/all',
+  '/months?month=2025-13',
+  '/months?month=all',
 ])('GET %s', (url) => expectRefusalWithoutWrite(() => a.get(url)));
 
 test('an unknown path has the same error body', async () => {

@@ -1,6 +1,7 @@
 import { CURRENCIES, sumNumbers } from '@pitsplit/shared';
 import { parse } from 'csv-parse/sync';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { readStoredMonths, recomputeMonths, rerunMonthBackfill } from './months/recomputation';
 import { useTestApp } from './support/app';
 import { getBalances, getLedgerEntry, readAllPages } from './support/fixtures';
 import { createFriendGroup } from './support/groups';
@@ -165,6 +166,29 @@ describe('after 400 seeded random writes', () => {
         expect(totals).toEqual(recomputeLeaderboardEntry(records, user.id));
     },
   );
+
+  test("each month's categories and savings equal a recomputation", async () => {
+    for (const { id } of users) {
+      expect(await readStoredMonths(app, id)).toEqual(recomputeMonths({ trips, expenses }, id));
+    }
+  });
+
+  test('the backfill of the months gives the rows that the writes have left', async () => {
+    const readRows = () => Promise.all(users.map(({ id }) => readStoredMonths(app, id)));
+    const expectedRows = await readRows();
+    await rerunMonthBackfill(app);
+    expect(await readRows()).toEqual(expectedRows);
+  });
+
+  test("the listed categories add up to each month's share", async () => {
+    for (const user of users) {
+      const { months } = await user.getBody('/months');
+      expect(months).toHaveLength(2);
+      for (const { shareCents, categories } of months.flatMap(({ amounts }) => amounts)) {
+        expect(sumNumbers(categories.map((category) => category.shareCents))).toBe(shareCents);
+      }
+    }
+  });
 
   test('badge progress equals a recomputation', async () => {
     for (const user of users) {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { hasAmbiguousSymbol } from './currencies';
-import { formatDistance, formatMoney, formatPrice } from './format';
+import { formatDistance, formatMoney, formatPrice, formatRoundedMoney } from './format';
 
 describe('formatMoney', () => {
   it.each([
@@ -13,6 +13,17 @@ describe('formatMoney', () => {
     [0, 'USD', { showSign: true }, '$0.00'],
   ])('writes %d %s with %j as %s', (cents, currency, options, expected) => {
     expect(formatMoney(cents, currency, options)).toBe(expected);
+  });
+});
+
+describe('formatRoundedMoney', () => {
+  it.each([
+    [123_450, 'USD', '$1,235'],
+    [-250, 'USD', '-$3'],
+    [-49, 'USD', '$0'],
+    [1138, 'JPY', '¥1,138'],
+  ] as const)('formats %i %s as %s', (cents, currency, expected) => {
+    expect(formatRoundedMoney(cents, currency)).toBe(expected);
   });
 });
 

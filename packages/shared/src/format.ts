@@ -71,6 +71,12 @@ export function formatMoney(
   return `${cents < 0 ? '-' : positiveSign}${addCurrencyLabel(numberText, currency, showCode)}`;
 }
 
+/** Rounded to whole units, for the label of a chart: $1,235. */
+export function formatRoundedMoney(cents: number, currency: CurrencyCode): string {
+  const units = Math.round(Math.abs(cents) / 10 ** CURRENCIES[currency].minorDigits);
+  return `${cents < 0 && units > 0 ? '-' : ''}${addCurrencyLabel(formatNumber(units), currency)}`;
+}
+
 /** A price with at least the currency's minor digits: $1.50, €1.659. */
 export function formatPrice(
   price: number,

@@ -3,15 +3,13 @@ import { NO_CONTENT } from '../schemas/common';
 import {
   badgeListSchema,
   celebrationInputSchema,
-  leaderboardQuerySchema,
   leaderboardSchema,
   monthListSchema,
-  monthParamsSchema,
-  monthSchema,
+  monthQuerySchema,
 } from '../schemas/statistics';
 import { listBadges, markBadgesCelebrated } from '../services/statistics/badges';
 import { getLeaderboard } from '../services/statistics/leaderboard';
-import { getMonth, listMonths } from '../services/statistics/months';
+import { listMonths } from '../services/statistics/months';
 
 export const statisticsRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
@@ -19,7 +17,7 @@ export const statisticsRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       schema: {
         operationId: 'getLeaderboard',
-        querystring: leaderboardQuerySchema,
+        querystring: monthQuerySchema,
         response: { 200: leaderboardSchema },
       },
     },
@@ -28,20 +26,14 @@ export const statisticsRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/months',
-    { schema: { operationId: 'listMonths', response: { 200: monthListSchema } } },
-    async ({ userId }) => ({ months: await listMonths(app.db, userId) }),
-  );
-
-  app.get(
-    '/months/:month',
     {
       schema: {
-        operationId: 'getMonth',
-        params: monthParamsSchema,
-        response: { 200: monthSchema },
+        operationId: 'listMonths',
+        querystring: monthQuerySchema,
+        response: { 200: monthListSchema },
       },
     },
-    ({ userId, params }) => getMonth(app.db, userId, params.month),
+    async ({ userId, query }) => ({ months: await listMonths(app.db, userId, query.month) }),
   );
 
   app.get(

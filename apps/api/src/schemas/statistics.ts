@@ -1,11 +1,19 @@
 import { BADGE_KEYS } from '@pitsplit/shared';
 import { z } from 'zod';
-import { currencySchema, defineComponent, integerSchema, userSummarySchema } from './common';
+import {
+  currencySchema,
+  defineComponent,
+  integerSchema,
+  knownUserSchema,
+  userSummarySchema,
+} from './common';
 
-const calendarMonthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Expected YYYY-MM');
-
-export const leaderboardQuerySchema = z.object({ month: calendarMonthSchema.optional() });
-export const monthParamsSchema = z.object({ month: calendarMonthSchema });
+export const monthQuerySchema = z.object({
+  month: z
+    .string()
+    .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Expected YYYY-MM')
+    .optional(),
+});
 
 const leaderboardEntrySchema = defineComponent(
   'LeaderboardEntry',
@@ -33,7 +41,7 @@ const monthCategorySchema = defineComponent(
     id: z.string().nullable(),
     /** Null also for a group of which the caller is no longer a member. */
     name: z.string().nullable(),
-    companions: z.array(userSummarySchema),
+    companions: z.array(knownUserSchema),
     tripCount: integerSchema,
     expenseCount: integerSchema,
     shareCents: integerSchema,
@@ -46,12 +54,12 @@ const monthAmountSchema = defineComponent(
     currency: currencySchema,
     shareCents: integerSchema,
     savedCents: integerSchema,
-    /** Largest first. In a list of months, null for all but the newest. */
+    /** Largest first. Null for all but the newest months of a reply. */
     categories: z.array(monthCategorySchema).nullable(),
   }),
 );
 
-export const monthSchema = defineComponent(
+const monthSchema = defineComponent(
   'Month',
   z.object({
     month: z.string(),

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { addMonths, formatMonth, getCurrentMonth } from '@/lib/months/calendarMonths';
 import { createTrip } from '@/lib/sync/resources/trips';
 import { ACE, BEA, buildBadges, buildLeaderboardEntry, buildTripDraft, CAL } from '@/test/fixtures';
 import { renderScreen } from '@/test/renderScreen';
@@ -48,7 +49,7 @@ function buildLargeGroup() {
 describe('rankings', () => {
   test.each([
     ['Distance', ['1st, You, 640 km, 600 km driven', '2nd, Bea, 300 km, 0 km driven']],
-    ['Trips', ['1st, Bea, 5 laps, 1 driven', '2nd, You, 2 laps, 0 driven']],
+    ['Laps', ['1st, Bea, 5 laps, 1 driven', '2nd, You, 2 laps, 0 driven']],
     ['Spend', ['1st, Bea, €12.50', '2nd, You, €9.00']],
   ])('the %s tab ranks by its own figure', async (name, expectedLabels) => {
     const { user } = await renderLeaderboard();
@@ -76,8 +77,25 @@ describe('rankings', () => {
   test('this month opens offline from the cache', async () => {
     const { user, api } = await renderLeaderboard();
     api.isOffline = true;
-    await user.press(screen.getByRole('radio', { name: 'This month' }));
+    await user.press(screen.getByRole('radio', { name: 'By month' }));
     expect(listRowLabels()).toEqual(['1st, Bea, 12 km, 0 km driven', 'You, 0 km']);
+  });
+
+  test('stepping back requests the month before, and names it', async () => {
+    const { user, api } = await renderLeaderboard();
+    const previousMonth = addMonths(getCurrentMonth(), -1);
+    await user.press(screen.getByRole('radio', { name: 'By month' }));
+    await user.press(screen.getByRole('button', { name: 'Previous month' }));
+    expect(api.listRequests('GET /leaderboard').at(-1).query).toEqual({ month: previousMonth });
+    expect(
+      await screen.findByText(`Nobody logged a lap in ${formatMonth(previousMonth)}.`),
+    ).toBeOnTheScreen();
+  });
+
+  test('the stepper stops at the current month', async () => {
+    const { user } = await renderLeaderboard();
+    await user.press(screen.getByRole('radio', { name: 'By month' }));
+    expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
   });
 
   test('a group of 50 shows the top five and the viewer', async () => {
@@ -117,7 +135,7 @@ describe('badges', () => {
   test('an unlocked badge shows its date', async () => {
     const { user } = await renderLeaderboard();
     await user.press(screen.getByRole('button', { name: 'Iron Butt, unlocked' }));
-    expect(screen.getByText(/Earned on 1[56] Mar 2026/)).toBeOnTheScreen();
+    expect(screen.getByText(/Earned on Mar.1[56],.2026/)).toBeOnTheScreen();
   });
 });
 
@@ -135,8 +153,8 @@ describe('share card', () => {
 
   test('the card follows the tab', async () => {
     const { user } = await renderLeaderboard();
-    await user.press(screen.getByRole('tab', { name: 'Trips' }));
-    expect(getCardText('Top trips')).toBeOnTheScreen();
+    await user.press(screen.getByRole('tab', { name: 'Laps' }));
+    expect(getCardText('Top laps')).toBeOnTheScreen();
   });
 
   test('the card names the viewer', async () => {

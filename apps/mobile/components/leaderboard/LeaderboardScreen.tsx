@@ -1,14 +1,17 @@
+import { LIMITS } from '@pitsplit/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BadgeSection } from '@/components/badges/BadgeSection';
+import { MonthStepper } from '@/components/months/MonthStepper';
 import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
 import { LoadError } from '@/components/sync/LoadError';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import type { Metric, Period } from '@/lib/leaderboard/buildRankedEntries';
+import type { Metric } from '@/lib/leaderboard/buildRankedEntries';
 import { useRankings } from '@/lib/leaderboard/useRankings';
+import { getCurrentMonth } from '@/lib/months/calendarMonths';
 import { useAccount } from '@/lib/session/AccountContext';
 import { spacing } from '@/lib/theme/tokens';
 import { FunFactCard } from './FunFactCard';
@@ -18,20 +21,23 @@ import { RankingsNotice } from './RankingsNotice';
 
 const METRIC_OPTIONS = [
   { value: 'distance', label: 'Distance' },
-  { value: 'trips', label: 'Trips' },
+  { value: 'trips', label: 'Laps' },
   { value: 'spend', label: 'Spend' },
 ] as const;
 
 const PERIOD_OPTIONS = [
   { value: 'allTime', label: 'All time' },
-  { value: 'month', label: 'This month' },
+  { value: 'month', label: 'By month' },
 ] as const;
+
+/** Friends can have trips in months before the viewer's first. */
+const FIRST_MONTH = `${LIMITS.earliestTripYear}-01`;
 
 export function LeaderboardScreen() {
   const { engine } = useAccount();
   const [metric, setMetric] = useState<Metric>('distance');
-  const [period, setPeriod] = useState<Period>('allTime');
-  const { rankings, error } = useRankings(metric, period);
+  const [month, setMonth] = useState<string>();
+  const { rankings, error } = useRankings(metric, month);
 
   return (
     <Screen
@@ -48,7 +54,19 @@ export function LeaderboardScreen() {
           value={metric}
           onChange={setMetric}
         />
-        <RadioChips label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+        <RadioChips
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={month ? 'month' : 'allTime'}
+          onChange={(period) => setMonth(period === 'month' ? getCurrentMonth() : undefined)}
+        />
+        {month && (
+          <MonthStepper
+            month={month}
+            range={{ firstMonth: FIRST_MONTH, lastMonth: getCurrentMonth() }}
+            onChange={setMonth}
+          />
+        )}
         {rankings && (
           <View style={styles.results}>
             <RankingsNotice rankings={rankings} />

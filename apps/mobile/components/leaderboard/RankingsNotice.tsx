@@ -6,7 +6,7 @@ import { usePendingWrites } from '@/lib/queries/usePendingWrites';
 
 /** Explains rankings that exclude queued trips, or that have one entry or no score. */
 export function RankingsNotice({ rankings }: { rankings: Rankings }) {
-  const { metric, currency, entries, hasTrips } = rankings;
+  const { metric, currency, entries, hasTrips, hasEnded, periodLabel } = rankings;
   const hasPendingTrip = usePendingWrites().some(
     (write) => isTripWrite(write) && write.state === 'pending',
   );
@@ -18,7 +18,7 @@ export function RankingsNotice({ rankings }: { rankings: Rankings }) {
     return (
       <Notice
         icon="cash-multiple"
-        message={`No spend in ${currency} yet. Laps in other currencies count only under Distance and Trips.`}
+        message={`No spend in ${currency} yet. Laps in other currencies count only under Distance and Laps.`}
         actions={[{ label: 'Change my currency', onPress: () => router.navigate('/profile') }]}
       />
     );
@@ -31,6 +31,9 @@ export function RankingsNotice({ rankings }: { rankings: Rankings }) {
         actions={[{ label: 'Add a friend', onPress: () => router.push('/add-friend') }]}
       />
     );
+  }
+  if (!hasTrips && hasEnded) {
+    return <Notice icon="flag-checkered" message={`Nobody logged a lap in ${periodLabel}.`} />;
   }
   if (!hasTrips) {
     return (

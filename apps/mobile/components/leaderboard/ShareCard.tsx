@@ -77,7 +77,7 @@ export function ShareCard({ rankings, ref, onLayout }: ShareCardProps) {
         <View style={styles.body}>
           <View>
             <PixelNumber size={16} tone="highlight" glow align="center" allowFontScaling={false}>
-              {`Top ${metric}`}
+              {`Top ${metric === 'trips' ? 'laps' : metric}`}
             </PixelNumber>
             <BodyText size={13} tone="muted" align="center" allowFontScaling={false}>
               {metric === 'spend' ? `${periodLabel} · own shares in ${currency}` : periodLabel}

@@ -18,6 +18,7 @@ const NAMED_USER_ROUTES = [
   'groups/[id]/members/index',
   'groups/new',
   'history',
+  'months',
   'notifications',
   'saved-routes',
   'sync',

@@ -11,7 +11,6 @@ import { createUserLabeler } from '@/lib/users/userLabels';
 import { getDisplayedDistance } from './displayedDistance';
 
 export type Metric = 'distance' | 'trips' | 'spend';
-export type Period = 'allTime' | 'month';
 
 export interface RankedEntry {
   userId: string;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currencySchema, userSummarySchema, type ListSchemaFactory } from '@/lib/sync/records';
+import { currencySchema, knownUserSchema, type ListSchemaFactory } from '@/lib/sync/records';
 
 // These schemas are a stored format, as those of records.ts are.
 
@@ -7,7 +7,7 @@ const categorySchema = z.object({
   type: z.enum(['group', 'route', 'companions', 'other']).catch('other'),
   id: z.string().nullable(),
   name: z.string().nullable(),
-  companions: z.array(userSummarySchema),
+  companions: z.array(knownUserSchema),
   tripCount: z.number(),
   expenseCount: z.number(),
   shareCents: z.number(),

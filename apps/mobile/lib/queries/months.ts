@@ -1,6 +1,6 @@
 import type { CurrencyCode } from '@pitsplit/shared';
 import { useQuery } from '@tanstack/react-query';
-import { getMonthQuery, getMonthsQuery } from '@/lib/months/monthQueries';
+import { getMonthsQuery } from '@/lib/months/monthQueries';
 import type { MonthFigures } from '@/lib/months/monthSchema';
 import { useAccount } from '@/lib/session/AccountContext';
 
@@ -17,8 +17,11 @@ export function useMonthFigures(month: string): MonthFigures | undefined {
 /** Requests the categories of a month that the list has without them. */
 export function useMonthCategories({ month, amounts }: MonthFigures, currency: CurrencyCode) {
   const isListed = amounts.every(({ categories }) => categories !== null);
-  const { data, error } = useQuery({ ...getMonthQuery(useAccount(), month), enabled: !isListed });
-  const knownAmounts = isListed ? amounts : data?.amounts;
+  const { data, error, refetch } = useQuery({
+    ...getMonthsQuery(useAccount(), month),
+    enabled: !isListed,
+  });
+  const knownAmounts = isListed ? amounts : data?.flatMap((figures) => figures.amounts);
   const amount = knownAmounts?.find((candidate) => candidate.currency === currency);
-  return { categories: knownAmounts && (amount?.categories ?? []), error };
+  return { categories: knownAmounts && (amount?.categories ?? []), error, refetch };
 }

@@ -1,6 +1,6 @@
 import type { ChangedResource } from '@pitsplit/shared';
 import type { QueryKey } from '@tanstack/react-query';
-import { toLocalTime } from '@/lib/dates';
+import { getCurrentMonth } from '@/lib/months/calendarMonths';
 import { getMonthsQuery } from '@/lib/months/monthQueries';
 import { hasCurrentData, LIST_QUERIES, restartQueries } from './changeFeed';
 import * as queries from './queries';
@@ -22,16 +22,19 @@ const OUTDATED_QUERIES: Record<RefreshScope, readonly QueryName[]> = {
 /** The ledger's reply also reports a change of the user's own name. */
 const LEDGER_SCOPES: RefreshScope[] = ['ledger', 'profile', 'all'];
 
-/** The badges and boards open offline. Off screen, only a full refresh replaces stale ones. */
+/** The badges, months and boards open offline. Off screen, only a full refresh replaces stale ones. */
 async function prefetchStatistics(source: queries.DataSource, isFullRefresh: boolean) {
   const { queryClient } = source;
   const isNeeded = ({ queryKey }: { queryKey: QueryKey }) =>
     isFullRefresh || !hasCurrentData(queryClient, queryKey);
-  const months = [undefined, toLocalTime().format('YYYY-MM')];
-  const boards = months.map((month) => queries.getLeaderboardQuery(source, month));
+  const boards = [undefined, getCurrentMonth()].map((month) =>
+    queries.getLeaderboardQuery(source, month),
+  );
   const badges = queries.getBadgesQuery(source);
+  const months = getMonthsQuery(source);
   await Promise.all([
     isNeeded(badges) && queryClient.prefetchQuery(badges),
+    isNeeded(months) && queryClient.prefetchQuery(months),
     ...boards.filter(isNeeded).map((board) => queryClient.prefetchQuery(board)),
   ]);
 }
@@ -71,7 +74,6 @@ export async function refreshQueries(
     queryClient.fetchQuery(queries.getRoutesQuery(source)),
     queryClient.fetchInfiniteQuery(queries.getTripsQuery(source)),
     queryClient.refetchQueries(staleOnScreen, { cancelRefetch: false }),
-    queryClient.prefetchQuery(getMonthsQuery(source)),
     prefetchStatistics(source, isFullRefresh),
   ]);
   if (isFullRefresh) {

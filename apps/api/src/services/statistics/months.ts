@@ -105,12 +105,13 @@ function limitCategories(categories: MonthCategory[]): MonthCategory[] {
   return [...categories.slice(0, MAX_CATEGORY_COUNT - 1), other];
 }
 
-/** The months within `range` in which the user has a trip or a share, newest first. */
+/** The months in which the user has a trip or a share, newest first, or `onlyMonth` among them. */
 export async function listMonths(
   db: Queryable,
   userId: string,
-  range = ALL_MONTHS,
+  onlyMonth?: string,
 ): Promise<Month[]> {
+  const range = onlyMonth ? { firstMonth: onlyMonth, lastMonth: onlyMonth } : ALL_MONTHS;
   const { totals, categories } = getOnlyRow(
     await selectMonthRows(db).execute({ userId, ...range }),
   );
@@ -133,9 +134,4 @@ export async function listMonths(
       categories: index < DETAILED_MONTH_COUNT ? listCategories(month, currency) : null,
     })),
   }));
-}
-
-export async function getMonth(db: Queryable, userId: string, month: string): Promise<Month> {
-  const [figures] = await listMonths(db, userId, { firstMonth: month, lastMonth: month });
-  return figures ?? { month, tripCount: 0, driverTripCount: 0, totalKm: 0, amounts: [] };
 }

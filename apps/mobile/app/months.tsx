@@ -1,0 +1,1 @@
+export { MonthsScreen as default } from '@/components/months/MonthsScreen';
