@@ -3,6 +3,11 @@ import { isAppliedBefore, type Model, type ModelWrite } from './model';
 import type { RunReport } from './runReport';
 import { applyIntent, listCountedDebts } from './version';
 
+/** The parties as the user chose them, before any claim. */
+function getPairKey({ version }: ModelWrite): string | undefined {
+  return version?.userIds.toSorted().join();
+}
+
 /** Checks each answer of the API to a write against the model, and records it there. */
 export class ServerAuditor {
   constructor(
@@ -74,9 +79,12 @@ export class ServerAuditor {
       case 'void_unavailable':
         return this.isVoidOfRepaidOverpayment(write);
       case 'newer_settlement':
-        // Payments to a guest and to their duplicate were made against separate balances.
+        // Payments to a guest and to their duplicate or claimant were made against separate balances.
         return this.listLaterPayments(write, baseSeenCount).some(
-          (other) => other.phoneName !== phoneName || other.isMovedToGuest !== isMovedToGuest,
+          (other) =>
+            other.phoneName !== phoneName ||
+            other.isMovedToGuest !== isMovedToGuest ||
+            getPairKey(other) !== getPairKey(write),
         );
       default:
         return true;
