@@ -3,6 +3,7 @@ import { validateAmountCents, type CurrencyCode } from './currencies';
 import { passDeclinedAmounts } from './entryAmounts';
 import type { GroupContribution } from './groups';
 import { sortByUserId } from './split';
+import { normalizeSearchText } from './text';
 
 export const EXPENSE_KINDS = ['fuel', 'toll', 'parking', 'ferry', 'rental', 'other'] as const;
 export type ExpenseKind = (typeof EXPENSE_KINDS)[number];
@@ -102,6 +103,17 @@ export function listExpenseParticipantIds(expense: {
   shares: readonly { userId: string }[];
 }): string[] {
   return [...new Set([expense.payerId, ...expense.shares.map(({ userId }) => userId)])].sort();
+}
+
+/** The text of an expense that History searches: its title and the names of its kind, normalised. */
+export function getExpenseSearchText({
+  title,
+  kind,
+}: {
+  title: string;
+  kind: ExpenseKind;
+}): string {
+  return normalizeSearchText(`${title}\n${kind === 'fuel' ? 'fuel fill-up' : kind}`);
 }
 
 /** The active version that `request` gives. `previous` is the version that it edits. */

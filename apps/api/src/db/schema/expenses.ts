@@ -24,6 +24,9 @@ export const expenseKind = pgEnum('expense_kind', EXPENSE_KINDS);
 export const splitMode = pgEnum('split_mode', SPLIT_MODES);
 export const expenseStatus = pgEnum('expense_status', ['active', 'deleted']);
 
+/** The payer and the users with a share, as a JSON array. A query must match the indexed expression. */
+export const EXPENSE_PARTICIPANT_IDS = sql`(jsonb_path_query_array(shares, '$[*].userId') || ('"' || payer_id::text || '"')::jsonb)`;
+
 export const expenses = pgTable(
   'expenses',
   {
@@ -34,6 +37,7 @@ export const expenses = pgTable(
     creatorId: userReference().notNull(),
     kind: expenseKind().notNull(),
     title: text().notNull(),
+    searchText: text().notNull(),
     amountCents: cents().notNull(),
     currency: currencyCode().notNull(),
     convertedTotalCents: cents(),
@@ -60,6 +64,9 @@ export const expenses = pgTable(
     index('expenses_rate_index')
       .on(table.groupId, table.currency, table.spentInstant)
       .where(sql`converted_total_cents is not null and status = 'active'`),
+    index('expenses_search_index')
+      .using('gin', EXPENSE_PARTICIPANT_IDS, table.searchText.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 64 }),
     check('expenses_nonzero_amount', sql`amount_cents <> 0`),
     check('expenses_converted_sign', sql`sign(converted_total_cents) = sign(amount_cents)`),
     check('expenses_have_shares', sql`jsonb_array_length(shares) > 0`),

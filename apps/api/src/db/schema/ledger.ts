@@ -50,6 +50,9 @@ export const userBalances = pgView('user_balances', {
 const IS_OUTSIDE_GROUPS = sql`group_id is null`;
 const IS_IN_GROUP = sql`group_id is not null`;
 
+/** The group, or the nil uuid outside groups, so that one index and one `=` serve both. */
+export const SETTLEMENT_LEDGER_ID = sql`coalesce(group_id, '00000000-0000-0000-0000-000000000000')`;
+
 export const settlements = pgTable(
   'settlements',
   {
@@ -89,6 +92,25 @@ export const settlements = pgTable(
     index().on(table.groupId, table.paidAt, table.id).where(IS_IN_GROUP),
     index().on(table.groupId, table.createdAt).where(IS_IN_GROUP),
     index().on(table.groupId, table.changeSequence).where(IS_IN_GROUP),
+    index('settlements_user_a_history_index').on(
+      table.userA,
+      SETTLEMENT_LEDGER_ID,
+      table.paidAt,
+      table.id,
+    ),
+    index('settlements_user_b_history_index').on(
+      table.userB,
+      SETTLEMENT_LEDGER_ID,
+      table.paidAt,
+      table.id,
+    ),
+    index('settlements_pair_history_index').on(
+      table.userA,
+      table.userB,
+      SETTLEMENT_LEDGER_ID,
+      table.paidAt,
+      table.id,
+    ),
     check('settlements_positive_amount', sql`amount_cents > 0`),
     check('settlements_two_users', sql`from_user <> to_user`),
     check('settlements_void_complete', sql`(voided_at is null) = (voided_by is null)`),

@@ -145,6 +145,9 @@ export const tripParticipants = pgTable(
       table.tripInstant,
       table.tripId,
     ),
+    index('trip_participants_group_page_index')
+      .on(table.groupId, table.userId, table.isDriver, table.tripInstant, table.tripId)
+      .where(IS_IN_GROUP),
     index().on(table.userId, table.changeSequence),
     index()
       .on(table.userId, table.changedAt)

@@ -1,4 +1,4 @@
-import type { ExpenseVersion } from '@pitsplit/shared';
+import { getExpenseSearchText, type ExpenseVersion } from '@pitsplit/shared';
 import type { expenses } from '../../db/schema';
 
 export type ExpenseRow = typeof expenses.$inferSelect;
@@ -9,6 +9,7 @@ export function toExpenseRow(
 ): Omit<ExpenseRow, 'createHash'> {
   return {
     ...version,
+    searchText: getExpenseSearchText(version),
     spentInstant: new Date(version.spentAt),
     updatedAt: new Date(version.updatedAt),
     changedAt: version.changedAt === null ? null : new Date(version.changedAt),
@@ -17,7 +18,7 @@ export function toExpenseRow(
 }
 
 export function toExpenseVersion(row: ExpenseRow): ExpenseVersion {
-  const { spentInstant, createHash, changeSequence, ...columns } = row;
+  const { searchText, spentInstant, createHash, changeSequence, ...columns } = row;
   return {
     ...columns,
     updatedAt: row.updatedAt.toISOString(),

@@ -1,8 +1,9 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
-import { expenseRevisions, expenses, groupMembers, groups, users } from '../../db/schema';
+import { expenses, groupMembers, groups, users } from '../../db/schema';
 import { eraseUsers } from '../accounts/erased-users';
 import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
+import { eraseExpenseText } from '../expenses/erasure';
 import { resetHistories } from '../history-reset';
 import type { Write } from '../writes';
 import { findGroup } from './access';
@@ -27,8 +28,7 @@ async function eraseGroupText(tx: Transaction, groupId: string): Promise<void> {
     .where(eq(groups.id, groupId));
   await tx.update(groupMembers).set({ isFormer: true }).where(eq(groupMembers.groupId, groupId));
   for (const ids of await listIdBatches(tx, expenses, groupId)) {
-    await tx.update(expenses).set({ title: '', createHash: null }).where(inArray(expenses.id, ids));
-    await tx.delete(expenseRevisions).where(inArray(expenseRevisions.expenseId, ids));
+    await eraseExpenseText(tx, ids);
   }
 }
 

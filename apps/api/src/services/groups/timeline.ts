@@ -1,9 +1,8 @@
-import { compareNewestFirst, takePage, type Cursor } from '@pitsplit/shared/server';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
 import type { GroupEntry, GroupEntryPage } from '../../schemas/groups';
 import type { PageQuery } from '../../schemas/pagination';
-import { loadRecords } from '../ledger/records';
+import { loadEntryPage, type EntryKey } from '../ledger/records';
 import { createCursorAfter } from '../pagination';
 import { requireGroup } from './access';
 import { ENTRY_TABLES } from './entries';
@@ -35,22 +34,13 @@ export async function listGroupEntries(
   { cursor = createCursorAfter(), limit }: PageQuery,
 ): Promise<GroupEntryPage> {
   await requireGroup({ tx: db, userId }, groupId);
-  const candidates: (Cursor & Pick<GroupEntry, 'type'>)[] = [];
+  const candidates: EntryKey[] = [];
   for (const { type, selectKeys } of KEY_QUERIES) {
     const rows = await selectKeys(db).execute({ groupId, ...cursor, limit: limit + 1 });
     candidates.push(...rows.map((row) => ({ ...row, type })));
   }
-  const { keys, nextCursor } = takePage(candidates.sort(compareNewestFirst), limit);
-
-  const records = await loadRecords(db, userId, keys);
-  const items = keys.flatMap(({ type, id }): GroupEntry[] => {
-    // A trip may have been moved out of the group since its key was read.
-    const isEntry = (record: { id: string; groupId: string | null }) =>
-      record.id === id && record.groupId === groupId;
-    if (type === 'trip') return records.trips.filter(isEntry).map((trip) => ({ type, trip }));
-    if (type === 'expense')
-      return records.expenses.filter(isEntry).map((expense) => ({ type, expense }));
-    return records.settlements.filter(isEntry).map((settlement) => ({ type, settlement }));
-  });
-  return { items, nextCursor };
+  const { items, nextCursor } = await loadEntryPage(db, userId, candidates, limit);
+  // A trip may have been moved out of the group since its key was read.
+  const isInGroup = (item: GroupEntry) => item.type !== 'trip' || item.trip.groupId === groupId;
+  return { items: items.filter(isInGroup), nextCursor };
 }

@@ -4,26 +4,29 @@ import { and, desc, eq, isNull, like, or, sql, type Column } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
 import { savedRoutes, tripParticipants, trips } from '../../db/schema';
 import { defineSizedQuery } from '../queries/batch';
-import { isInKeyRange, selectOwnKeys, selectPairKeys, type KeyFilter } from './keys';
+import {
+  HAS_NO_GROUP_FILTER,
+  IS_IN_FILTERED_GROUP,
+  isInKeyRange,
+  isOwnRowOf,
+  selectGroupKeys,
+  selectOwnKeys,
+  selectPairKeys,
+  type KeyFilter,
+} from './keys';
 import { isTripOfPair } from './shared-trips';
 
-const ALL_PATTERNS = sql`all(${sql.placeholder('patterns')}::text[])`;
+export const ALL_PATTERNS = sql`all(${sql.placeholder('patterns')}::text[])`;
 
-function toLikePattern(word: string): string {
+export function toLikePattern(word: string): string {
   return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-function isOwnRowOf(tripId: Column) {
-  return and(
-    eq(tripParticipants.tripId, tripId),
-    eq(tripParticipants.userId, sql.placeholder('userId')),
-  );
-}
-
-/** The role and pair conditions of `KeyFilter`, for one row of `tripParticipants`. */
-function matchRoleAndPair(db: Queryable) {
+/** The role, group and pair conditions of `KeyFilter`, for one row of `tripParticipants`. */
+function matchTripFilter(db: Queryable) {
   return and(
     eq(tripParticipants.isDriver, sql`any(${sql.placeholder('isDriverValues')})`),
+    or(HAS_NO_GROUP_FILTER, IS_IN_FILTERED_GROUP),
     or(
       sql`${sql.placeholder('otherUserId')}::uuid is null`,
       isTripOfPair(db, tripParticipants.tripId),
@@ -49,23 +52,29 @@ function defineScan(name: string, selectKeys: typeof selectOwnKeys | typeof sele
 }
 
 const scanOwnTrips = defineScan('scan_own_trips', selectOwnKeys);
+const scanGroupTrips = defineScan('scan_group_trips', selectGroupKeys);
 const scanPairTrips = defineScan('scan_pair_trips', selectPairKeys);
 
-/** The trigram index serves `like` but not `like all`, so each word is a condition. */
+/** A trigram index serves `like` but not `like all`, so each word is a condition. */
+export function matchEachPattern(searchText: Column, wordCount: number) {
+  return and(
+    ...Array.from({ length: wordCount }, (_, index) =>
+      like(searchText, sql`(${sql.placeholder('patterns')}::text[])[${index + 1}]`),
+    ),
+  );
+}
+
 const selectIndexedMatches = defineSizedQuery((db, wordCount) => {
   const { userId, searchText, tripInstant, tripId } = tripParticipants;
-  const wordConditions = Array.from({ length: wordCount }, (_, index) =>
-    like(searchText, sql`(${sql.placeholder('patterns')}::text[])[${index + 1}]`),
-  );
   return db
     .select({ instant: tripInstant, id: tripId })
     .from(tripParticipants)
     .where(
       and(
         sql`array[${userId}] @> array[${sql.placeholder('userId')}::uuid]`,
-        ...wordConditions,
+        matchEachPattern(searchText, wordCount),
         isInKeyRange(tripInstant, tripId),
-        matchRoleAndPair(db),
+        matchTripFilter(db),
       ),
     )
     .orderBy(desc(tripInstant), desc(tripId))
@@ -75,7 +84,8 @@ const selectIndexedMatches = defineSizedQuery((db, wordCount) => {
 
 /** Frequent words fill a page from the newest trips. The index costs a lookup for every match. */
 async function searchLocations(db: Queryable, filter: KeyFilter, patterns: string[]) {
-  const scanTrips = filter.otherUserId ? scanPairTrips : scanOwnTrips;
+  const scanUnpairedTrips = filter.groupId ? scanGroupTrips : scanOwnTrips;
+  const scanTrips = filter.otherUserId ? scanPairTrips : scanUnpairedTrips;
   const newestMatches = await scanTrips(db).execute({ ...filter, patterns });
   if (newestMatches.length === filter.limit) return newestMatches;
   return selectIndexedMatches(db, patterns.length).execute({ ...filter, patterns });
@@ -94,7 +104,7 @@ const selectRouteMatches = defineQuery((db) => {
     .select({
       isMatch: sql`${and(
         like(sql`${tripParticipants.searchText} || ' ' || route.name`, ALL_PATTERNS),
-        matchRoleAndPair(db),
+        matchTripFilter(db),
       )}`,
     })
     .from(tripParticipants)
