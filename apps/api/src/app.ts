@@ -25,6 +25,7 @@ import { geoRoutes } from './routes/geo';
 import { groupRoutes } from './routes/groups';
 import { guestRoutes } from './routes/guests';
 import { healthRoutes } from './routes/health';
+import { historyRoutes } from './routes/history';
 import { inviteRoutes } from './routes/invites';
 import { ledgerRoutes } from './routes/ledger';
 import { meRoutes } from './routes/me';
@@ -64,6 +65,7 @@ const ROUTE_PLUGINS = [
   blockRoutes,
   notificationRoutes,
   ledgerRoutes,
+  historyRoutes,
   exportRoutes,
   statisticsRoutes,
   geoRoutes,

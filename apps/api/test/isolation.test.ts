@@ -183,6 +183,9 @@ const LIST_URLS = [
   `/ledger/${owner.id}/activity`,
   `/trips?userId=${owner.id}`,
   '/trips?q=private',
+  `/history?userId=${owner.id}`,
+  `/history?groupId=${group.id}`,
+  '/history?q=private',
   '/months/2025-06',
 ];
 

@@ -24,6 +24,13 @@ const PATH_FIELDS = {
 };
 const STOP_FIELDS = { stops: [{ label: 'Schaan', lat: 47.2, lng: 9.5 }], legDistancesKm: [20, 30] };
 const PAGE_QUERY = { cursor: `2026-01-01T00:00:00.000Z_${randomUUID()}`, limit: 5 };
+const TRIP_QUERY = {
+  ...PAGE_QUERY,
+  role: 'driver',
+  q: 'vaduz',
+  from: '2025-01-01T00:00:00Z',
+  to: '2026-01-01T00:00:00Z',
+};
 
 /** Two friends with a group, and one trip outside it for which `friend` owes `user` more than any test settles. */
 export async function createScenario(app) {
@@ -209,15 +216,9 @@ const REQUEST_BUILDERS = {
   setUsualTrip: (scenario) => ({ ...selectRow(scenario.route), body: buildUsualTrip(scenario) }),
   deleteRoute: async ({ user }) => selectRow(await createRoute(user)),
 
-  listTrips: ({ friend }) => ({
-    query: {
-      ...PAGE_QUERY,
-      userId: friend.id,
-      role: 'driver',
-      q: 'vaduz',
-      from: '2025-01-01T00:00:00Z',
-      to: '2026-01-01T00:00:00Z',
-    },
+  listTrips: ({ friend }) => ({ query: { ...TRIP_QUERY, userId: friend.id } }),
+  listHistory: ({ friend, group }) => ({
+    query: { ...TRIP_QUERY, userId: friend.id, groupId: group.id },
   }),
   createTrip: (scenario) => ({ body: buildFullTrip(scenario) }),
   getTrip: ({ trip }) => selectRow(trip),
