@@ -26,6 +26,15 @@ test.each([
   expect(listIds(page.trips)).toEqual(indexes.map((index) => trips[index].id));
 });
 
+test("the mixed history lists the caller's own settlements and trips newest first", async () => {
+  const listHistoryIds = async ({ api }, query?) =>
+    (await api.listHistory({ query })).items.map((item) => item[item.type].id);
+  expect(await listHistoryIds(ace, { userId: bea.userId })).toEqual(
+    listIds([settlement, trips[0], trips[2]]),
+  );
+  expect(await listHistoryIds(cal)).toEqual([trips[1].id]);
+});
+
 test("a pair's activity lists its settlements and trips newest first", async () => {
   expect((await bea.api.listActivity({ path: { userId: ace.userId } })).items).toMatchObject([
     { type: 'settlement', settlement: { id: settlement.id } },

@@ -1,5 +1,6 @@
 import { presentTrip } from '@pitsplit/shared/server';
-import type { ActivityItem, Trip } from '@/lib/api/generated';
+import type { ActivityItem, Settlement, Trip } from '@/lib/api/generated';
+import { sortNewestFirst, toTripItem } from '@/lib/sync/listItems';
 import { listPairSettlements } from './balances';
 import type { Context } from './context';
 import { listSharedTrips } from './store';
@@ -11,15 +12,16 @@ export function listVisibleTrips({ store, user }: Context, otherUserId = user.id
     .map((version) => presentTrip(version, user.id, store.users));
 }
 
-function getItemTimeMs(item: ActivityItem): number {
-  return Date.parse(item.type === 'trip' ? item.trip.tripAt : item.settlement.paidAt);
+/** The trips and `settlements` as one list, newest first. */
+export function mergeItems(trips: Trip[], settlements: Settlement[]): ActivityItem[] {
+  return sortNewestFirst([
+    ...trips.map(toTripItem),
+    ...settlements.map((settlement) => ({ type: 'settlement' as const, settlement })),
+  ]);
 }
 
 /** The trips and settlements of the caller and `otherUserId`, newest first. */
 export function listPairActivity(context: Context, otherUserId: string): ActivityItem[] {
   const settlements = listPairSettlements(context.store, context.user.id, otherUserId);
-  return [
-    ...listVisibleTrips(context, otherUserId).map((trip) => ({ type: 'trip' as const, trip })),
-    ...settlements.map((settlement) => ({ type: 'settlement' as const, settlement })),
-  ].sort((a, b) => getItemTimeMs(b) - getItemTimeMs(a));
+  return mergeItems(listVisibleTrips(context, otherUserId), settlements);
 }

@@ -74,6 +74,8 @@ export const tripFilterSchema = z
   })
   .partial();
 
+export const historyFilterSchema = tripFilterSchema.extend({ groupId: idSchema.optional() });
+
 const idListSchema = z
   .string()
   .transform((ids) => (ids === '' ? [] : ids.split(',')))

@@ -68,12 +68,20 @@ function formatShortDate(date: Dayjs): string {
     : formatDate(date);
 }
 
-/** Today, Yesterday, 8 Jan, or 8 Jan 2025 for another year. */
-export function formatDay(date: Dayjs): string {
+function findRelativeDay(date: Dayjs): string | undefined {
   const today = toLocalTime();
   if (date.isSame(today, 'day')) return 'Today';
-  if (date.isSame(today.subtract(1, 'day'), 'day')) return 'Yesterday';
-  return formatShortDate(date);
+  return date.isSame(today.subtract(1, 'day'), 'day') ? 'Yesterday' : undefined;
+}
+
+/** Today, Yesterday, 8 Jan, or 8 Jan 2025 for another year. */
+export function formatDay(date: Dayjs): string {
+  return findRelativeDay(date) ?? formatShortDate(date);
+}
+
+/** Today, Yesterday or Fri 8, below a heading that names the month. */
+export function formatDayInMonth(date: Dayjs): string {
+  return findRelativeDay(date) ?? formatUnbroken(date, 'ddd D');
 }
 
 /** Fri 8 Jan */

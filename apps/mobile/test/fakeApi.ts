@@ -19,6 +19,7 @@ function buildDefaultReplies() {
     'GET /vehicles': { vehicles: [] },
     'GET /routes': { routes: [] },
     'GET /trips': { trips: [], nextCursor: null },
+    'GET /history': { items: [], nextCursor: null },
     'GET /notifications': { items: [], unreadCount: 0, readId: 0, nextCursor: null },
     'GET /blocks': { users: [] },
     'GET /badges': { badges: buildBadges() },

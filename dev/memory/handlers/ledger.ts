@@ -1,9 +1,17 @@
 import { requireFound } from '@pitsplit/shared/server';
-import type { ActivityPage, Ledger, LedgerEntry, NotificationPage } from '@/lib/api/generated';
+import type {
+  ActivityPage,
+  GroupEntryPage,
+  Ledger,
+  LedgerEntry,
+  NotificationPage,
+} from '@/lib/api/generated';
+import { createHistoryMatcher } from '@/lib/sync/projection/projectLists';
 import { listBalances, listPairSettlements, SORTED_CURRENCY_CODES } from '../balances';
 import type { Context } from '../context';
-import { listPairActivity, listVisibleTrips } from '../history';
-import { ledgerQuerySchema } from '../schemas';
+import { listPairActivity, listVisibleTrips, mergeItems } from '../history';
+import { listOwnedValues } from '../ownedRows';
+import { historyFilterSchema, ledgerQuerySchema } from '../schemas';
 import { calculateTotals } from '../stats';
 import { listActiveTrips, toUserSummary, type User } from '../store';
 
@@ -66,6 +74,15 @@ export function listActivity(context: Context): ActivityPage {
     items,
     nextCursor: null,
   };
+}
+
+/** The caller's whole history as one page. This server has no groups, and so no expenses. */
+export function listHistory(context: Context): GroupEntryPage {
+  const { store, user, query } = context;
+  const routes = listOwnedValues(store.routes, user.id);
+  const isMatch = createHistoryMatcher(historyFilterSchema.parse(query), user.id, routes);
+  const items = mergeItems(listVisibleTrips(context), [...store.settlements.values()]);
+  return { items: items.filter(isMatch), nextCursor: null };
 }
 
 /** This server records no notifications. */

@@ -20,19 +20,25 @@ interface FigureColumn {
 interface FigureColumnsProps {
   columns: readonly FigureColumn[];
   formatAmount: MoneyFormatter;
+  /** Gives each column the full width, one below the other. */
+  isStacked?: boolean;
 }
 
 /** Labelled amounts side by side, below the scene of a flush card. */
-export function FigureColumns({ columns, formatAmount }: FigureColumnsProps) {
+export function FigureColumns({ columns, formatAmount, isStacked }: FigureColumnsProps) {
   const styles = useStyles();
   return (
-    <View style={styles.columns}>
+    <View style={!isStacked && styles.columns}>
       {columns.map(({ label, tone, amounts, testID }, index) => (
         <View
           key={testID}
           accessible
           testID={testID}
-          style={[styles.column, index > 0 && styles.divided]}
+          style={[
+            styles.column,
+            !isStacked && styles.fill,
+            index > 0 && (isStacked ? styles.dividedRow : styles.dividedColumn),
+          ]}
         >
           <PixelNumber size={10} tone="muted">
             {label}
@@ -42,7 +48,7 @@ export function FigureColumns({ columns, formatAmount }: FigureColumnsProps) {
               key={currency}
               value={cents}
               format={(value) => formatAmount(value, currency)}
-              size={amounts.length > 1 ? 12 : 20}
+              size={20}
               tone={cents === 0 ? 'muted' : tone}
               glow={cents !== 0}
             />
@@ -55,6 +61,8 @@ export function FigureColumns({ columns, formatAmount }: FigureColumnsProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   columns: { flexDirection: 'row' },
-  column: { flex: 1, gap: spacing.xs, padding: spacing.md },
-  divided: { borderLeftWidth: 1, borderColor: colors.border },
+  fill: { flex: 1 },
+  column: { gap: spacing.xs, padding: spacing.md },
+  dividedColumn: { borderLeftWidth: 1, borderColor: colors.border },
+  dividedRow: { borderTopWidth: 1, borderColor: colors.border },
 }));

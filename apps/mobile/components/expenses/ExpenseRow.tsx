@@ -13,6 +13,7 @@ import {
   getExpenseTitle,
   isExpenseCounted,
 } from '@/lib/expenses/describeExpense';
+import { joinDetails } from '@/lib/ledger/joinDetails';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
 import { getExpenseIcon } from './kindIcons';
@@ -21,12 +22,15 @@ interface ExpenseRowProps {
   expense: Projected<Expense>;
   group: Pick<Group, 'currency'>;
   format: LedgerFormat;
+  /** Leads the title, in a list whose headings do not give the day. */
+  day?: string;
+  groupName?: string;
   /** Replaces the total and the viewer's share. */
   trailing?: ReactNode;
 }
 
 export const ExpenseRow = memo(function ExpenseRow(props: ExpenseRowProps) {
-  const { expense, group, format, trailing } = props;
+  const { expense, group, format, day, groupName, trailing } = props;
   const isCounted = isExpenseCounted(expense);
   const payerText = describePayer(expense, format);
   const subtitle =
@@ -38,10 +42,10 @@ export const ExpenseRow = memo(function ExpenseRow(props: ExpenseRowProps) {
     <ListRow
       testID="expense-row"
       leading={<IconTile icon={getExpenseIcon(expense)} tone={isCounted ? 'highlight' : 'muted'} />}
-      title={getExpenseTitle(expense)}
+      title={joinDetails(day, getExpenseTitle(expense))}
       titleTone={isCounted ? 'text' : 'muted'}
       tag={<TripTags trip={expense} />}
-      subtitle={subtitle}
+      subtitle={joinDetails(subtitle, groupName)}
       trailing={
         trailing ?? (
           <RowAmount

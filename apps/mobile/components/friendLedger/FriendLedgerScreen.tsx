@@ -5,36 +5,24 @@ import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
 import { FailedWriteNotice } from '@/components/sync/FailedWriteNotice';
 import { LoadError } from '@/components/sync/LoadError';
 import { MissingRecordScreen } from '@/components/trips/MissingRecordScreen';
-import { MonthList } from '@/components/trips/MonthList';
-import { TripRow } from '@/components/trips/TripRow';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { LedgerEntry } from '@/lib/api/generated';
-import { parseTripAt, toLocalTime } from '@/lib/dates';
 import { findPairVoidRestriction, includeCounterparty } from '@/lib/ledger/settlements';
 import { useCounterpartyLedger } from '@/lib/ledger/useCounterpartyLedger';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useLedger } from '@/lib/queries/ledger';
 import { getItemRecord } from '@/lib/sync/listItems';
-import type { ProjectedActivityItem } from '@/lib/sync/projection/projectLists';
+import { ActivityList } from './ActivityList';
 import { AddAsFriendButton } from './AddAsFriendButton';
 import { BalanceCard } from './BalanceCard';
 import { CounterpartyMenu } from './CounterpartyMenu';
-import { SettlementRow } from './SettlementRow';
 import { SettlementSheet } from './SettlementSheet';
 import { SettleUpSheet } from './SettleUpSheet';
 import { SharedGroups } from './SharedGroups';
-
-function getItemKey(item: ProjectedActivityItem): string {
-  return getItemRecord(item).id;
-}
-
-function getItemDate(item: ProjectedActivityItem) {
-  return item.type === 'trip' ? parseTripAt(item.trip.tripAt) : toLocalTime(item.settlement.paidAt);
-}
 
 export function FriendLedgerScreen() {
   const { id: userId, settlementId } = useLocalSearchParams<{
@@ -65,23 +53,10 @@ export function FriendLedgerScreen() {
   const { user, kind } = counterparty;
   const userLabel = format.getUserLabel(user);
   const isAddable = kind === 'account' && !entry?.isFriend && !isBlocked;
-  const selectedItem = items.find((item) => getItemKey(item) === selectedKey);
+  const selectedItem = items.find((item) => getItemRecord(item).id === selectedKey);
   const selectedSettlement =
     selectedItem?.type === 'settlement' &&
     includeCounterparty(selectedItem.settlement, counterparty);
-
-  const renderRow = (item: ProjectedActivityItem) => {
-    if (item.type === 'trip')
-      return <TripRow trip={item.trip} format={format} otherUserId={userId} />;
-    const onPress = () => setSelectedKey(getItemKey(item));
-    return (
-      <SettlementRow
-        settlement={includeCounterparty(item.settlement, counterparty)}
-        format={format}
-        onPress={onPress}
-      />
-    );
-  };
 
   function renderStatus() {
     if (!isHistoryComplete) return error ? <LoadError compact error={error} /> : <SkeletonRows />;
@@ -122,11 +97,13 @@ export function FriendLedgerScreen() {
         )
       }
     >
-      <MonthList
+      <ActivityList
         items={items}
-        getKey={getItemKey}
-        getDate={getItemDate}
-        renderRow={renderRow}
+        counterparty={counterparty}
+        entry={entry}
+        isLoaded={isHistoryComplete}
+        format={format}
+        onOpenSettlement={setSelectedKey}
         pagination={pagination}
         status={renderStatus()}
         header={

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import { ConnectionNotice } from '@/components/sync/ConnectionNotice';
 import { LoadError } from '@/components/sync/LoadError';
-import { MonthList } from '@/components/trips/MonthList';
-import { TripRow } from '@/components/trips/TripRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -10,12 +9,12 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
-import type { Trip } from '@/lib/api/generated';
-import { useLedger } from '@/lib/queries/ledger';
-import { useTripHistory } from '@/lib/queries/trips';
-import { parseTripAt } from '@/lib/dates';
-import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
-import { useHistoryFilter, type RoleChoice } from '@/lib/trips/useHistoryFilter';
+import { useHistoryFilter, type RoleChoice } from '@/lib/history/useHistoryFilter';
+import { useHistory } from '@/lib/queries/history';
+import { spacing } from '@/lib/theme/tokens';
+import { DateFilter } from './DateFilter';
+import { GroupFilter } from './GroupFilter';
+import { HistoryList } from './HistoryList';
 import { UserFilter } from './UserFilter';
 
 const ROLE_OPTIONS: { value: RoleChoice; label: string }[] = [
@@ -24,40 +23,31 @@ const ROLE_OPTIONS: { value: RoleChoice; label: string }[] = [
   { value: 'rider', label: 'Rider' },
 ];
 
-function getTripDate(trip: Trip) {
-  return parseTripAt(trip.tripAt);
-}
-
 export function HistoryScreen() {
-  const {
+  const { month } = useLocalSearchParams<{ month?: string }>();
+  const { choices, setChoices, filter, isFiltered, clearFilter, searchError } =
+    useHistoryFilter(month);
+  const { items, lastIncompleteDay, isPartial, error, pagination } = useHistory(
     filter,
-    isFiltered,
-    clearFilter,
-    searchText,
-    searchError,
-    setSearchText,
-    role,
-    setRole,
-    setUserId,
-  } = useHistoryFilter();
-  const { trips, isPartial, error, pagination } = useTripHistory(filter);
-  const format = useLedgerFormat();
-  const { ledger } = useLedger();
+    choices.dayRange,
+  );
+  const { searchText } = choices;
+  const setSearchText = (text: string) => setChoices({ searchText: text });
 
   function renderStatus() {
-    if (!trips) return error ? <LoadError error={error} /> : <SkeletonRows rowCount={6} />;
-    if (trips.length > 0) return null;
+    if (!items) return error ? <LoadError error={error} /> : <SkeletonRows rowCount={6} />;
+    if (items.length > 0 || pagination.hasNextPage) return null;
     return isFiltered ? (
       <EmptyState
         compact
-        title="No laps match"
-        message="Try another place, role or player."
+        title="Nothing matches"
+        message="Try other words, dates or players."
         action={{ label: 'Clear filters', onPress: clearFilter }}
       />
     ) : (
       <EmptyState
         title="No laps yet"
-        message="Every lap you drive or ride shows up here."
+        message="Your laps, costs and payments show up here."
         action={{ label: 'Log a lap', onPress: () => router.dismissTo('/log') }}
       />
     );
@@ -70,8 +60,8 @@ export function HistoryScreen() {
       subheader={
         <TextField
           hideLabel
-          label="Search by place"
-          placeholder="Search by place"
+          label="Search by place or cost"
+          placeholder="Search by place or cost"
           icon="magnify"
           value={searchText}
           onChangeText={setSearchText}
@@ -92,17 +82,10 @@ export function HistoryScreen() {
         />
       }
     >
-      <MonthList
-        items={trips ?? []}
-        getKey={(trip) => trip.id}
-        getDate={getTripDate}
-        renderRow={(trip) => (
-          <TripRow
-            trip={trip}
-            format={format}
-            caption={ledger?.groups.find(({ id }) => id === trip.groupId)?.name}
-          />
-        )}
+      <HistoryList
+        items={items}
+        lastIncompleteDay={lastIncompleteDay}
+        isFiltered={isFiltered}
         pagination={pagination}
         status={renderStatus()}
         header={
@@ -110,18 +93,30 @@ export function HistoryScreen() {
             <SegmentedControl
               label="Your role"
               options={ROLE_OPTIONS}
-              value={role}
-              onChange={setRole}
+              value={choices.role}
+              onChange={(role) => setChoices({ role })}
             />
-            <UserFilter userId={filter.userId} onChange={setUserId} />
+            <View>
+              <View style={styles.chips}>
+                <DateFilter
+                  dayRange={choices.dayRange}
+                  onChange={(dayRange) => setChoices({ dayRange })}
+                />
+                <GroupFilter
+                  groupId={choices.groupId}
+                  onChange={(groupId) => setChoices({ groupId })}
+                />
+              </View>
+              <UserFilter userId={choices.userId} onChange={(userId) => setChoices({ userId })} />
+            </View>
             {isPartial ? (
               <Notice
                 kind="warning"
                 icon="cloud-off-outline"
-                message="Only the recent laps saved on this phone were searched. Older ones need a connection."
+                message="Only the recent entries saved on this phone are shown. The rest need a connection."
               />
             ) : (
-              trips && <ConnectionNotice />
+              items && <ConnectionNotice />
             )}
           </>
         }
@@ -129,3 +124,8 @@ export function HistoryScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips' 44-point targets supply part of the gap.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.sm },
+});

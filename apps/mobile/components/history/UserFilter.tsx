@@ -39,6 +39,6 @@ export function UserFilter({ userId, onChange }: UserFilterProps) {
 
 const styles = StyleSheet.create({
   // The row scrolls to the screen's edges, and the chips' 44-point targets supply the gap.
-  list: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm, marginBottom: -spacing.xs },
+  list: { marginHorizontal: -spacing.lg, marginBottom: -spacing.xs },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -28,6 +28,13 @@ export function LedgerHero({ ledger, formatAmount }: LedgerHeroProps) {
   const styles = useStyles();
   const { currency: defaultCurrency, distanceUnit } = usePreferences();
   const totals = sumBalancesByCurrency(listOpenBalances(ledger), defaultCurrency);
+  const hasSeveralCurrencies = totals.length > 1;
+  const columns = COLUMNS.map(({ field, ...column }) => ({
+    ...column,
+    amounts: totals
+      .map((total) => ({ currency: total.currency, cents: total[field] }))
+      .filter(({ cents }) => cents !== 0 || !hasSeveralCurrencies),
+  })).filter(({ amounts }) => amounts.length > 0);
 
   return (
     <Card glow flush>
@@ -48,10 +55,8 @@ export function LedgerHero({ ledger, formatAmount }: LedgerHeroProps) {
       </SunsetScene>
       <FigureColumns
         formatAmount={formatAmount}
-        columns={COLUMNS.map(({ field, ...column }) => ({
-          ...column,
-          amounts: totals.map((total) => ({ currency: total.currency, cents: total[field] })),
-        }))}
+        columns={columns}
+        isStacked={hasSeveralCurrencies}
       />
     </Card>
   );

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import { OwnTripRow } from '@/components/history/OwnTripRow';
 import { LoadError } from '@/components/sync/LoadError';
-import { TripRow } from '@/components/trips/TripRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { formatDay, parseTripAt } from '@/lib/dates';
+import { useLedger } from '@/lib/queries/ledger';
 import { useRecentTrips } from '@/lib/queries/trips';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { FirstTripRow } from './FirstTripRow';
@@ -19,15 +21,24 @@ interface RecentTripsProps {
 
 export function RecentTrips({ format, canLogTrip }: RecentTripsProps) {
   const { trips, error } = useRecentTrips();
+  const groups = useLedger().ledger?.groups ?? [];
   const hasTrips = trips !== undefined && trips.length > 0;
-  if (!hasTrips && !canLogTrip) return null;
+  // A group's expenses and settlements are in History even without a trip.
+  const hasHistory = hasTrips || groups.some(({ lastEntryAt }) => lastEntryAt !== null);
+  if (!hasHistory && !canLogTrip) return null;
 
   function renderContent() {
     if (!trips) return error ? <LoadError compact error={error} /> : <SkeletonRows rowCount={2} />;
     return (
       <ListGroup>
         {trips.slice(0, RECENT_TRIP_COUNT).map((trip) => (
-          <TripRow key={trip.id} trip={trip} format={format} />
+          <OwnTripRow
+            key={trip.id}
+            trip={trip}
+            day={formatDay(parseTripAt(trip.tripAt))}
+            group={groups.find(({ id }) => id === trip.groupId)}
+            format={format}
+          />
         ))}
         {!hasTrips && <FirstTripRow />}
       </ListGroup>
@@ -35,7 +46,7 @@ export function RecentTrips({ format, canLogTrip }: RecentTripsProps) {
   }
 
   return (
-    <Section title="Recent laps" action={hasTrips ? HISTORY_ACTION : undefined}>
+    <Section title="Recent laps" action={hasHistory ? HISTORY_ACTION : undefined}>
       {renderContent()}
     </Section>
   );

@@ -13,6 +13,7 @@ export function DateTimeSheet({
   value,
   minimumDate,
   maximumDate,
+  isDateOnly,
   onConfirm,
   onCancel,
   renderInput,
@@ -23,7 +24,7 @@ export function DateTimeSheet({
   return (
     <Sheet
       visible
-      title="PICK A TIME"
+      title={isDateOnly ? 'PICK A DAY' : 'PICK A TIME'}
       onClose={onCancel}
       footer={<Button label="DONE" onPress={confirmDate} />}
     >

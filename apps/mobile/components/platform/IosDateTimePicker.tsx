@@ -13,7 +13,7 @@ export function IosDateTimePicker(props: DateTimePickerProps) {
       renderInput={(selectedDate, selectDate) => (
         <DateTimePicker
           testID="date-time-spinner"
-          mode="datetime"
+          mode={props.isDateOnly ? 'date' : 'datetime'}
           display="spinner"
           themeVariant="dark"
           textColor={colors.text}

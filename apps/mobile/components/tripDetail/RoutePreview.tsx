@@ -6,7 +6,7 @@ import { usePlatform } from '@/lib/platform/PlatformProvider';
 import { createStyles } from '@/lib/theme/createStyles';
 import { spacing } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
-import { decodeRoute, projectCoordinates, SCHEMATIC_TRACK } from '@/lib/trips/routeGeometry';
+import { decodeRoute, projectCoordinates } from '@/lib/trips/routeGeometry';
 import { NeonRoute } from './NeonRoute';
 
 interface RoutePreviewProps {
@@ -14,7 +14,7 @@ interface RoutePreviewProps {
   stops?: readonly Stop[];
 }
 
-/** The platform's map, or the drawn route where there is none, or a schematic without a route. */
+/** The platform's map, or the drawn route where there is none. Nothing without a route. */
 export function RoutePreview({ polyline, stops = [] }: RoutePreviewProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -24,8 +24,9 @@ export function RoutePreview({ polyline, stops = [] }: RoutePreviewProps) {
     lat === null || lng === null ? [] : { lat, lng },
   );
 
-  function renderRoute() {
-    if (!coordinates) return <NeonRoute points={SCHEMATIC_TRACK} stops={[]} />;
+  if (!coordinates) return null;
+
+  const renderRoute = () => {
     if (RouteMap) {
       return (
         <RouteMap
@@ -43,20 +44,15 @@ export function RoutePreview({ polyline, stops = [] }: RoutePreviewProps) {
         stops={points.slice(coordinates.length)}
       />
     );
-  }
+  };
 
   return (
     <View>
-      <View
-        accessible
-        role="img"
-        aria-label={coordinates ? 'Map of the route' : 'Sketch of a track'}
-        style={coordinates ? styles.map : styles.schematic}
-      >
+      <View accessible role="img" aria-label="Map of the route" style={styles.map}>
         {renderRoute()}
       </View>
       <BodyText size={13} tone="muted" align="right" style={styles.caption}>
-        {coordinates ? '© OpenStreetMap contributors' : 'Distance typed in, so no map'}
+        © OpenStreetMap contributors
       </BodyText>
     </View>
   );
@@ -64,6 +60,5 @@ export function RoutePreview({ polyline, stops = [] }: RoutePreviewProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   map: { height: 180, pointerEvents: 'none' },
-  schematic: { height: 120 },
   caption: { paddingHorizontal: spacing.sm, backgroundColor: colors.background },
 }));

@@ -1,4 +1,5 @@
 import { formatDistance, formatNumber, listCountedParticipants } from '@pitsplit/shared';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TripTags } from '@/components/trips/TripTags';
 import { BodyText } from '@/components/ui/BodyText';
@@ -15,9 +16,18 @@ import { spacing } from '@/lib/theme/tokens';
 import { isTripCounted } from '@/lib/trips/balanceEffects';
 import { isDistanceOnly, isFuelCountedByReceipts, type TripFormat } from '@/lib/trips/costLines';
 import { getParticipantName } from '@/lib/trips/describeTrip';
+import { decodeRoute } from '@/lib/trips/routeGeometry';
 import { useTripTitler } from '@/lib/trips/useTripTitler';
 import { RoutePreview } from './RoutePreview';
 import { StopTimeline } from './StopTimeline';
+
+type Alignment = 'left' | 'center' | 'right';
+
+interface Figure {
+  value: string;
+  caption: string;
+  tone: Tone;
+}
 
 interface TripSummaryCardProps {
   trip: Projected<Trip>;
@@ -30,7 +40,8 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
   const title = useTripTitler()(trip);
   const formatAmount = useMoneyFormatter();
   const { group } = useGroup(trip.groupId);
-  const hasPlaces = trip.originLabel !== '' || trip.destLabel !== '' || trip.stops.length > 0;
+  const hasTimeline = (trip.originLabel !== '' && trip.destLabel !== '') || trip.stops.length > 0;
+  const hasRoute = useMemo(() => decodeRoute(trip.polyline) !== null, [trip.polyline]);
 
   function getHeadline() {
     const { currency, totalCost, convertedTotalCents } = trip;
@@ -43,12 +54,18 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
     }
     return { value, caption: isFuelCountedByReceipts(trip) ? 'Cost without fuel' : 'Total cost' };
   }
-  const headline = getHeadline();
+  const cost: Figure = { ...getHeadline(), tone: 'highlight' };
+  const distance: Figure = {
+    value: formatDistance(trip.totalKm, distanceUnit),
+    caption: trip.isReturn ? `${formatDistance(trip.oneWayKm, distanceUnit)} each way` : 'One way',
+    tone: 'secondary',
+  };
+  const [primary, secondary] = isDistanceOnly(trip) ? [distance, cost] : [cost, distance];
 
-  function renderFigure(value: string, caption: string, tone: Tone, align: 'left' | 'right') {
+  function renderFigure({ value, caption, tone }: Figure, size: 14 | 20 | 32, align: Alignment) {
     return (
-      <View accessible style={styles.figure}>
-        <PixelNumber size={20} tone={isCounted ? tone : 'muted'} glow={isCounted} align={align}>
+      <View accessible style={hasRoute && styles.figure}>
+        <PixelNumber size={size} tone={isCounted ? tone : 'muted'} glow={isCounted} align={align}>
           {value}
         </PixelNumber>
         <BodyText size={13} tone="muted" align={align}>
@@ -62,6 +79,15 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
     <Card flush glow={isCounted}>
       <RoutePreview polyline={trip.polyline} stops={trip.stops} />
       <View style={styles.body}>
+        {!hasRoute && (
+          <>
+            <View style={styles.headline}>
+              {renderFigure(primary, 32, 'center')}
+              {renderFigure(secondary, 14, 'center')}
+            </View>
+            <Divider />
+          </>
+        )}
         <View style={styles.heading}>
           <BodyText size={13} tone="muted">
             {formatDayAndTime(parseTripAt(trip.tripAt))} · logged by{' '}
@@ -69,22 +95,21 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
           </BodyText>
           <TripTags trip={trip} />
         </View>
-        {hasPlaces ? (
+        {hasTimeline ? (
           <StopTimeline trip={trip} format={format} />
         ) : (
           <BodyText bold>{title}</BodyText>
         )}
         {trip.note !== null && trip.note !== title && <BodyText>{trip.note}</BodyText>}
-        <Divider />
-        <View style={styles.figures}>
-          {renderFigure(
-            formatDistance(trip.totalKm, distanceUnit),
-            trip.isReturn ? `${formatDistance(trip.oneWayKm, distanceUnit)} each way` : 'One way',
-            'secondary',
-            'left',
-          )}
-          {renderFigure(headline.value, headline.caption, 'highlight', 'right')}
-        </View>
+        {hasRoute && (
+          <>
+            <Divider />
+            <View style={styles.figures}>
+              {renderFigure(distance, 20, 'left')}
+              {renderFigure(cost, 20, 'right')}
+            </View>
+          </>
+        )}
       </View>
     </Card>
   );
@@ -92,6 +117,7 @@ export function TripSummaryCard({ trip, format }: TripSummaryCardProps) {
 
 const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  headline: { gap: spacing.md, paddingTop: spacing.md },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   figures: { flexDirection: 'row', gap: spacing.xl },
   figure: { flex: 1 },

@@ -1,15 +1,61 @@
-import type { Dayjs } from 'dayjs';
-import { useMemo } from 'react';
-import { groupByMonth } from '@/lib/ledger/groupByMonth';
-import { SectionedList, type SectionedListProps } from './SectionedList';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { BodyText } from '@/components/ui/BodyText';
+import { Icon } from '@/components/ui/Icon';
+import { PixelText } from '@/components/ui/PixelText';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/lib/theme/tokens';
+import { SectionedList, type ListSection, type SectionedListProps } from './SectionedList';
 
-interface MonthListProps<Item> extends Omit<SectionedListProps<Item>, 'sections' | 'testID'> {
-  items: readonly Item[];
-  getDate: (item: Item) => Dayjs;
+/** What the screen around a month list supplies. */
+export type MonthListFrameProps = Pick<
+  SectionedListProps<unknown>,
+  'pagination' | 'header' | 'status'
+>;
+
+function renderMonthHeading({ key: month, title, detail }: ListSection<unknown>) {
+  return (
+    <Touchable
+      testID="month-heading"
+      accessibilityHint="Opens this month in Your months"
+      onPress={() => router.push({ pathname: '/months', params: { month } })}
+      style={styles.heading}
+    >
+      <View style={styles.text}>
+        <PixelText role="heading" size={10} tone="muted">
+          {title}
+        </PixelText>
+        {detail ? (
+          <BodyText size={13} bold tone="muted" style={styles.detail}>
+            {detail}
+          </BodyText>
+        ) : null}
+      </View>
+      <Icon name="chevron-right" size={20} tone="secondary" />
+    </Touchable>
+  );
 }
 
-/** A `SectionedList` with a section for each month. */
-export function MonthList<Item>({ items, getDate, ...listProps }: MonthListProps<Item>) {
-  const sections = useMemo(() => groupByMonth(items, getDate), [items, getDate]);
-  return <SectionedList {...listProps} sections={sections} testID="month-list" />;
+/** A `SectionedList` whose section keys are months, as YYYY-MM. A heading opens its month's figures. */
+export function MonthList<Item>(props: Omit<SectionedListProps<Item>, 'renderHeading' | 'testID'>) {
+  return <SectionedList {...props} renderHeading={renderMonthHeading} testID="month-list" />;
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  detail: { maxWidth: '100%' },
+});

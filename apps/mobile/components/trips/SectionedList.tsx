@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { ListGroupItem } from '@/components/ui/ListGroupItem';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
@@ -13,7 +13,7 @@ const INITIAL_ROW_COUNT = 14;
 /** In screen heights, the visible one included. */
 const RENDER_WINDOW_SIZE = 7;
 
-interface ListSection<Item> {
+export interface ListSection<Item> {
   key: string;
   title: string;
   detail?: string;
@@ -25,6 +25,8 @@ export interface SectionedListProps<Item> {
   sections: readonly ListSection<Item>[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
+  /** Replaces the plain heading. */
+  renderHeading?: (section: ListSection<Item>) => ReactElement;
   pagination: Pagination;
   header: ReactNode;
   /** A loading, empty or error state, shown below any rows. */
@@ -32,9 +34,18 @@ export interface SectionedListProps<Item> {
   testID: string;
 }
 
+function renderPlainHeading({ title, detail }: ListSection<unknown>) {
+  return (
+    <View style={styles.sectionHeader}>
+      <Section title={title} detail={detail} />
+    </View>
+  );
+}
+
 /** A virtualised list of titled sections that loads its next page near the end. */
 export function SectionedList<Item>(props: SectionedListProps<Item>) {
   const { sections, getKey, renderRow, pagination, header, status, testID } = props;
+  const { renderHeading = renderPlainHeading } = props;
   const refreshControl = useRefreshControl(useAccount().engine.requestSync);
 
   return (
@@ -42,11 +53,7 @@ export function SectionedList<Item>(props: SectionedListProps<Item>) {
       testID={testID}
       sections={sections}
       keyExtractor={getKey}
-      renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <Section title={section.title} detail={section.detail} />
-        </View>
-      )}
+      renderSectionHeader={({ section }) => renderHeading(section)}
       renderItem={({ item, index, section }) => (
         <ListGroupItem
           isFirst={index === 0}

@@ -3,17 +3,13 @@ import { View } from 'react-native';
 import Svg, { Path, Polyline, Rect } from 'react-native-svg';
 
 import type { Trip } from '@/lib/api/generated';
+import type { Coordinates } from '@/lib/platform/adapters';
 import { createStyles } from '@/lib/theme/createStyles';
 import { RADIUS } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
-import {
-  decodeRoute,
-  fitPoints,
-  projectCoordinates,
-  SCHEMATIC_TRACK,
-} from '@/lib/trips/routeGeometry';
+import { decodeRoute, fitPoints, projectCoordinates } from '@/lib/trips/routeGeometry';
 
-import { TILE_SIZE } from './IconTile';
+import { IconTile, TILE_SIZE } from './IconTile';
 
 const SIZE = TILE_SIZE - 2;
 const PADDING = 7;
@@ -23,16 +19,15 @@ const GRID_PATH = [1, 2, 3]
   .map((index) => `M${(index * SIZE) / 4} 0V${SIZE}M0 ${(index * SIZE) / 4}H${SIZE}`)
   .join('');
 
-function listThumbnailPoints(polyline: string | null) {
-  const route = decodeRoute(polyline);
-  const points = route ? projectCoordinates(route) : SCHEMATIC_TRACK;
+function listThumbnailPoints(route: Coordinates[]) {
+  const points = projectCoordinates(route);
   const step = Math.ceil(points.length / MAX_POINT_COUNT);
   const sample = points.filter((_, index) => index % step === 0 || index === points.length - 1);
   return fitPoints(sample, { width: SIZE, height: SIZE }, PADDING);
 }
 
 interface RouteThumbnailProps {
-  /** A trip or a saved route. Without a polyline, the thumbnail shows a schematic track. */
+  /** A trip or a saved route. Without a polyline, the thumbnail shows an icon for a distance. */
   trip: Pick<Trip, 'polyline'>;
   isMuted?: boolean;
 }
@@ -41,7 +36,9 @@ interface RouteThumbnailProps {
 export const RouteThumbnail = memo(function RouteThumbnail({ trip, isMuted }: RouteThumbnailProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const points = listThumbnailPoints(trip.polyline);
+  const route = decodeRoute(trip.polyline);
+  if (!route) return <IconTile icon="map-marker-distance" tone={isMuted ? 'muted' : 'secondary'} />;
+  const points = listThumbnailPoints(route);
   const destination = points.at(-1);
 
   return (

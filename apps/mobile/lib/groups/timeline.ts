@@ -1,14 +1,14 @@
-import { listExpenseAmounts, listGroupTripAmounts, sumNumbers } from '@pitsplit/shared';
+import { sumNumbers } from '@pitsplit/shared';
 import type { Dayjs } from 'dayjs';
-import { parseTripAt, toLocalTime } from '@/lib/dates';
-import { isSettlementCounted } from '@/lib/ledger/settlements';
-import { getItemRecord, getItemTime, getItemTimeMs } from '@/lib/sync/listItems';
+import {
+  DAY_KEY_FORMAT,
+  findLastIncompleteDay,
+  getEntryDate,
+  isEntryCounted,
+  listEntryAmounts,
+} from '@/lib/ledger/entries';
+import { getItemRecord } from '@/lib/sync/listItems';
 import type { ProjectedGroupEntry } from '@/lib/sync/projection/projectLists';
-import { isTripCounted } from '@/lib/trips/balanceEffects';
-
-/** The largest UTC offset of any time zone. */
-const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
-const DAY_KEY_FORMAT = 'YYYY-MM-DD';
 
 export interface TimelineDay {
   key: string;
@@ -16,28 +16,6 @@ export interface TimelineDay {
   entries: ProjectedGroupEntry[];
   /** In the group's currency. Null while a page that is not loaded may hold more of the day. */
   totals: { distanceKm: number; costCents: number } | null;
-}
-
-function getEntryDate(entry: ProjectedGroupEntry): Dayjs {
-  const time = getItemTime(entry);
-  return entry.type === 'settlement' ? toLocalTime(time) : parseTripAt(time);
-}
-
-function isEntrySynced(entry: ProjectedGroupEntry): boolean {
-  if (entry.type === 'trip') return entry.trip.syncState === 'synced';
-  return (entry.type === 'expense' ? entry.expense : entry.settlement).syncState === 'synced';
-}
-
-function isEntryCounted(entry: ProjectedGroupEntry): boolean {
-  if (entry.type === 'trip') return isTripCounted(entry.trip);
-  if (entry.type === 'settlement') return isSettlementCounted(entry.settlement);
-  return entry.expense.status === 'active' && !entry.expense.isUnsaved;
-}
-
-/** Each member's share and payment in the group's currency. A settlement has none. */
-function listEntryAmounts(entry: ProjectedGroupEntry) {
-  if (entry.type === 'trip') return listGroupTripAmounts(entry.trip);
-  return entry.type === 'expense' ? listExpenseAmounts(entry.expense) : [];
 }
 
 /** How `entry` moves the net of `userId`, or null if it is not counted or has no amount of theirs. */
@@ -68,17 +46,6 @@ function sumEntries(entries: readonly ProjectedGroupEntry[]) {
   };
 }
 
-/**
- * The latest day on which an entry of the next page can fall. Pages are ordered by instant, and an
- * entry is dated in its own time zone. A queued entry says nothing about the page boundary.
- */
-function getLastIncompleteDayKey(entries: readonly ProjectedGroupEntry[]): string | undefined {
-  const oldestEntry = entries.filter(isEntrySynced).at(-1);
-  if (!oldestEntry) return undefined;
-  const latestClockTime = new Date(getItemTimeMs(oldestEntry) + MAX_UTC_OFFSET_MS);
-  return latestClockTime.toISOString().slice(0, DAY_KEY_FORMAT.length);
-}
-
 /** One item per day, newest first. `entries` are newest first, and `isComplete` if none is missing. */
 export function groupEntriesByDay(
   entries: readonly ProjectedGroupEntry[],
@@ -93,12 +60,13 @@ export function groupEntriesByDay(
     daysByKey.set(key, day);
   }
 
-  const lastIncompleteKey = getLastIncompleteDayKey(entries);
-  const isDayComplete = (key: string) =>
-    isComplete || (lastIncompleteKey !== undefined && key > lastIncompleteKey);
+  const lastIncompleteDay = findLastIncompleteDay(entries, isComplete);
   return [...daysByKey.values()]
     .sort((a, b) => (a.key < b.key ? 1 : -1))
-    .map((day) => ({ ...day, totals: isDayComplete(day.key) ? sumEntries(day.entries) : null }));
+    .map((day) => ({
+      ...day,
+      totals: day.key > lastIncompleteDay ? sumEntries(day.entries) : null,
+    }));
 }
 
 /** The newest counted trip for each distinct value of `getKey`, newest first. */

@@ -29,6 +29,15 @@ export function describeBalance(netCents: number, { displayName }: UserSummary):
   return netCents > 0 ? `${displayName} owes you` : `You owe ${displayName}`;
 }
 
+/** The caption of a row after which the pair's balance was `netCents`. */
+export function describeRunningBalance(
+  { currency, netCents }: Balance,
+  formatAmount: MoneyFormatter,
+): string {
+  const direction = describeBalanceDirection(netCents);
+  return netCents === 0 ? direction : `${direction} ${formatAmount(Math.abs(netCents), currency)}`;
+}
+
 /** The notice for a balance that no longer equals `previous`, its value when Settle Up opened. */
 export function describeBalanceChange(
   previous: Balance,

@@ -56,6 +56,10 @@ export function describeSettlement(settlement: Settlement, format: NameFormat): 
   return `${payer} paid ${getUserName(settlement, toUser, format)}`;
 }
 
+export function describeRecorder(settlement: Settlement, format: NameFormat): string {
+  return `Marked by ${getUserName(settlement, settlement.createdBy, format)}`;
+}
+
 /** The recording of a settlement and, if it was voided, that event too. */
 export function listSettlementEvents(
   settlement: Settlement,

@@ -47,6 +47,8 @@ export interface DateTimePickerProps {
   value: Date;
   minimumDate: Date;
   maximumDate: Date;
+  /** Asks for no time of day. */
+  isDateOnly?: boolean;
   /** Receives a date within `minimumDate` and `maximumDate`. */
   onConfirm: (date: Date) => void;
   onCancel: () => void;

@@ -7,7 +7,14 @@ import type { GroupEntryPage, RecordSet, TripPage } from '@/lib/sync/records';
 export function findListedRecords(queryClient: QueryClient, id: string): RecordSet {
   const items = queryClient
     .getQueriesData<InfiniteData<TripPage | GroupEntryPage>>(
-      matchQueries(['trips', 'activity', 'groupEntries', 'filteredTrips']),
+      matchQueries([
+        'trips',
+        'activity',
+        'groupEntries',
+        'filteredTrips',
+        'history',
+        'filteredHistory',
+      ]),
     )
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) => ('trips' in page ? page.trips.map(toTripItem) : page.items));

@@ -4,6 +4,7 @@ import {
   getItemTimeMs,
   hasParticipant,
   isActivityItem,
+  isItemOfUser,
   sortNewestFirst,
   toItems,
   toRecordSet,
@@ -19,6 +20,8 @@ import type { CachedLedger, GroupEntry, GroupEntryPage, RecordSet, TripPage } fr
 export const LIST_QUERIES: QueryName[] = [
   'trips',
   'filteredTrips',
+  'history',
+  'filteredHistory',
   'trip',
   'tripRevisions',
   'activity',
@@ -114,7 +117,8 @@ function updateQueries<Data>(
 
 /** The queries that the server derives from the records, and that the phone cannot update itself. */
 function listDerivedQueries({ trips, expenses }: RecordSet, userId: string): QueryName[] {
-  const names: QueryName[] = trips.length > 0 ? ['filteredTrips', 'contacts'] : [];
+  const names: QueryName[] = ['filteredHistory'];
+  if (trips.length > 0) names.push('filteredTrips', 'contacts');
   if (trips.some((trip) => trip.creatorId === userId)) names.push('vehicles', 'routes');
   const isEditedInGroup = [...trips, ...expenses].some((item) => item.groupId && item.changedAt);
   if (isEditedInGroup) names.push('groupDefaults');
@@ -132,6 +136,9 @@ export function applyChanges(
 
   updateQueries(queryClient, 'trips', (data: InfiniteData<TripPage>) =>
     mergeIntoTrips(data, items, viewerId),
+  );
+  updateQueries(queryClient, 'history', (data: InfiniteData<GroupEntryPage>) =>
+    mergeIntoItems(data, items, (item) => isItemOfUser(item, viewerId)),
   );
   updateQueries(queryClient, 'activity', (data: InfiniteData<GroupEntryPage>, userId) => {
     const isOwnGuest = entries.some((entry) => entry.user.id === userId && entry.isOwnGuest);

@@ -1,3 +1,4 @@
+import { listExpenseParticipantIds } from '@pitsplit/shared';
 import type { GroupEntry, RecordSet, StoredExpense, StoredSettlement, StoredTrip } from './records';
 
 export function toTripItem<Trip extends StoredTrip>(trip: Trip) {
@@ -47,6 +48,13 @@ export function hasParticipant(trip: StoredTrip, userId: string): boolean {
   return trip.participants.some((participant) => participant.userId === userId);
 }
 
+/** Whether the user is on the trip, paid or shares the expense, or sent or received the settlement. */
+export function isItemOfUser(item: GroupEntry, userId: string): boolean {
+  if (item.type === 'trip') return hasParticipant(item.trip, userId);
+  if (item.type === 'expense') return listExpenseParticipantIds(item.expense).includes(userId);
+  return [item.settlement.fromUser, item.settlement.toUser].includes(userId);
+}
+
 /** Whose activity a list holds. An own guest's also has their payments with third parties. */
 export interface ActivityScope {
   viewerId: string;
@@ -56,7 +64,8 @@ export interface ActivityScope {
 
 export function isActivityItem(item: GroupEntry, scope: ActivityScope): boolean {
   if (item.type === 'expense' || getItemRecord(item).groupId !== null) return false;
-  if (item.type === 'trip') return hasParticipant(item.trip, scope.userId);
-  const partyIds = [item.settlement.fromUser, item.settlement.toUser];
-  return partyIds.includes(scope.userId) && (scope.isOwnGuest || partyIds.includes(scope.viewerId));
+  const isViewerRequired = item.type === 'settlement' && !scope.isOwnGuest;
+  return (
+    isItemOfUser(item, scope.userId) && (!isViewerRequired || isItemOfUser(item, scope.viewerId))
+  );
 }

@@ -16,6 +16,12 @@ function listOfflineEntries(entries: readonly LedgerEntry[]): LedgerEntry[] {
     .slice(0, MAX_OFFLINE_ACTIVITY_COUNT);
 }
 
+async function prefetchHistory(source: queries.DataSource) {
+  const query = queries.getHistoryQuery(source);
+  if (hasCurrentData(source.queryClient, query.queryKey)) return;
+  await source.queryClient.prefetchInfiniteQuery(query);
+}
+
 async function prefetchActivity(source: queries.DataSource, userId: string) {
   const query = queries.getActivityQuery(source, userId);
   if (hasCurrentData(source.queryClient, query.queryKey)) return;
@@ -34,17 +40,18 @@ export async function prefetchLists(source: queries.DataSource, signal: AbortSig
   const ledger = source.queryClient.getQueryData(queries.getLedgerQuery(source).queryKey);
   if (!ledger) return;
   const limitConcurrency = pLimit(PREFETCH_CONCURRENCY);
-  const schedulePrefetch = (prefetch: typeof prefetchGroup, id: string) =>
+  const schedulePrefetch = (prefetch: () => Promise<void>) =>
     limitConcurrency(async () => {
-      if (!signal.aborted) await prefetch(source, id);
+      if (!signal.aborted) await prefetch();
     });
 
   await Promise.all([
+    schedulePrefetch(() => prefetchHistory(source)),
     ...ledger.groups
       .filter(({ isArchived }) => !isArchived)
-      .map(({ id }) => schedulePrefetch(prefetchGroup, id)),
+      .map(({ id }) => schedulePrefetch(() => prefetchGroup(source, id))),
     ...listOfflineEntries(ledger.entries).map(({ user }) =>
-      schedulePrefetch(prefetchActivity, user.id),
+      schedulePrefetch(() => prefetchActivity(source, user.id)),
     ),
   ]);
 }

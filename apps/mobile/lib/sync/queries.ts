@@ -3,7 +3,7 @@ import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/
 import * as api from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
 import { getItemRecord } from './listItems';
-import type { TripFilter } from './projection/projectLists';
+import type { HistoryFilter, TripFilter } from './projection/projectLists';
 import { getQueryKey } from './queryKeys';
 import {
   badgeSchema,
@@ -151,6 +151,22 @@ export function getTripsQuery(source: DataSource, filter: TripFilter = {}) {
       const { data } = await api.listTrips({ ...getRequestOptions(source), query });
       const page = source.schemas.tripPage.parse(data);
       await waitForLedger(source, page.trips);
+      return page;
+    },
+  });
+}
+
+export function getHistoryQuery(source: DataSource, filter: HistoryFilter = {}) {
+  const isFiltered = Object.values(filter).some(Boolean);
+  return infiniteQueryOptions({
+    ...CURSOR_PAGINATION,
+    queryKey: isFiltered ? getQueryKey('filteredHistory', filter) : getQueryKey('history'),
+    gcTime: isFiltered ? 0 : Infinity,
+    queryFn: async ({ pageParam: cursor }) => {
+      const query = { ...filter, ...getPageParameters(cursor) };
+      const { data } = await api.listHistory({ ...getRequestOptions(source), query });
+      const page = source.schemas.groupEntryPage.parse(data);
+      await waitForLedger(source, page.items.map(getItemRecord));
       return page;
     },
   });

@@ -10,6 +10,8 @@ export type QueryName =
   | 'routes'
   | 'trips'
   | 'filteredTrips'
+  | 'history'
+  | 'filteredHistory'
   | 'trip'
   | 'tripRevisions'
   | 'activity'

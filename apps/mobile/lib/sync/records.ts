@@ -362,7 +362,7 @@ export type ActivityPage = z.output<DocumentSchemas['activityPage']>;
 export type ActivityItem = z.output<typeof activityItemSchema>;
 export type GroupEntryPage = z.output<DocumentSchemas['groupEntryPage']>;
 export type GroupDefaults = z.output<DocumentSchemas['groupDefaults']>;
-/** A row of a group's timeline. Every `ActivityItem` is one too. */
+/** A row of History or of a group's timeline. Every `ActivityItem` is one too. */
 export type GroupEntry = z.output<typeof groupEntrySchema>;
 export type StoredGroup = z.output<typeof groupSchema>;
 export type StoredExpense = z.output<typeof expenseSchema>;

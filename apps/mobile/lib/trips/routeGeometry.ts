@@ -14,18 +14,6 @@ export interface Size {
   height: number;
 }
 
-/** A start-to-finish track for a trip with no route, in arbitrary units. */
-export const SCHEMATIC_TRACK: Point[] = [
-  { x: 0, y: 6 },
-  { x: 5, y: 6 },
-  { x: 8, y: 1 },
-  { x: 12, y: 1 },
-  { x: 14, y: 5 },
-  { x: 18, y: 5 },
-  { x: 21, y: 0 },
-  { x: 25, y: 0 },
-];
-
 /** The points of a road route, or null if `encodedPolyline` holds no usable one. */
 export function decodeRoute(encodedPolyline: string | null): Coordinates[] | null {
   const points = polyline

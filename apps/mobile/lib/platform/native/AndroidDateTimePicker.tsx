@@ -8,6 +8,7 @@ export function AndroidDateTimePicker({
   value,
   minimumDate,
   maximumDate,
+  isDateOnly = false,
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
@@ -45,14 +46,14 @@ export function AndroidDateTimePicker({
     }
 
     openDialog('date', getDateOptions(), (date) =>
-      openDialog('time', { value: date }, confirmDate),
+      isDateOnly ? confirmDate(date) : openDialog('time', { value: date }, confirmDate),
     );
 
     return () => {
       if (openMode !== null) void DateTimePickerAndroid.dismiss(openMode);
       openMode = null;
     };
-  }, []);
+  }, [isDateOnly]);
 
   return null;
 }

@@ -1,11 +1,18 @@
-import { getTripSearchText, normalizeSearchText, splitSearchWords } from '@pitsplit/shared';
+import {
+  getExpenseSearchText,
+  getTripSearchText,
+  normalizeSearchText,
+  splitSearchWords,
+} from '@pitsplit/shared';
 import {
   getItemRecord,
-  hasParticipant,
+  getItemTimeMs,
   isActivityItem,
+  isItemOfUser,
   sortNewestFirst,
   toItems,
   toRecordSet,
+  toTripItem,
   type ActivityScope,
 } from '../listItems';
 import type {
@@ -31,6 +38,11 @@ export interface TripFilter {
   to?: string;
 }
 
+/** `role` leaves only trips, and `q` only trips and expenses. The bounds apply to each item's time. */
+export interface HistoryFilter extends TripFilter {
+  groupId?: string;
+}
+
 export type ProjectedActivityItem =
   | { type: 'trip'; trip: Projected<StoredTrip> }
   | { type: 'settlement'; settlement: Projected<StoredSettlement> };
@@ -38,31 +50,40 @@ export type ProjectedActivityItem =
 export type ProjectedGroupEntry =
   ProjectedActivityItem | { type: 'expense'; expense: Projected<StoredExpense> };
 
-/** The server's filter, for the trips that it has not filtered. `routes` are the viewer's own. */
-export function createTripMatcher(
-  { userId, role, q = '', from, to }: TripFilter,
+/** The server's filter, for the items that it has not filtered. `routes` are the viewer's own. */
+export function createHistoryMatcher(
+  { userId, groupId, role, q = '', from, to }: HistoryFilter,
   viewerId: string,
   routes: readonly { id: string; name: string }[] = [],
 ) {
   const words = splitSearchWords(q);
 
-  function containsEveryWord(trip: StoredTrip): boolean {
-    const routeName = routes.find(({ id }) => id === trip.routeId)?.name ?? '';
-    const text = `${getTripSearchText(trip)}\n${normalizeSearchText(routeName)}`;
-    return words.every((word) => text.includes(word));
+  function getSearchText(item: GroupEntry): string {
+    if (item.type === 'settlement') return '';
+    if (item.type === 'expense') return getExpenseSearchText(item.expense);
+    const routeName = routes.find(({ id }) => id === item.trip.routeId)?.name ?? '';
+    return `${getTripSearchText(item.trip)}\n${normalizeSearchText(routeName)}`;
   }
 
-  return (trip: StoredTrip): boolean => {
-    const isDriver = trip.participants.some((item) => item.userId === viewerId && item.isDriver);
-    return (
-      hasParticipant(trip, viewerId) &&
-      (!userId || hasParticipant(trip, userId)) &&
-      (!role || isDriver === (role === 'driver')) &&
-      (words.length === 0 || containsEveryWord(trip)) &&
-      (!from || Date.parse(trip.tripAt) >= Date.parse(from)) &&
-      (!to || Date.parse(trip.tripAt) <= Date.parse(to))
-    );
-  };
+  function getRole(item: GroupEntry): TripFilter['role'] {
+    if (item.type !== 'trip') return undefined;
+    const viewer = item.trip.participants.find((participant) => participant.userId === viewerId);
+    return viewer?.isDriver ? 'driver' : 'rider';
+  }
+
+  return (item: GroupEntry): boolean =>
+    isItemOfUser(item, viewerId) &&
+    (!userId || isItemOfUser(item, userId)) &&
+    (!groupId || getItemRecord(item).groupId === groupId) &&
+    (!role || getRole(item) === role) &&
+    words.every((word) => getSearchText(item).includes(word)) &&
+    (!from || getItemTimeMs(item) >= Date.parse(from)) &&
+    (!to || getItemTimeMs(item) <= Date.parse(to));
+}
+
+export function createTripMatcher(...parameters: Parameters<typeof createHistoryMatcher>) {
+  const isMatch = createHistoryMatcher(...parameters);
+  return (trip: StoredTrip) => isMatch(toTripItem(trip));
 }
 
 /** The trips that the server listed, plus the queued ones that `isMatch` accepts. Newest first. */
@@ -88,6 +109,20 @@ function projectItems(
     settlements: projectSettlements(settlements, writes),
   });
   return sortNewestFirst(projectedItems);
+}
+
+/**
+ * The items that the server listed, plus the queued ones that `isMatch` accepts. Newest first. The
+ * server also lists a trip from which an edit has removed a user, but never such an expense.
+ */
+export function projectHistory(
+  items: readonly GroupEntry[],
+  writes: readonly TrackedWrite[],
+  isMatch: (item: GroupEntry) => boolean,
+): ProjectedGroupEntry[] {
+  const isListedTrip = (item: ProjectedGroupEntry) =>
+    item.type === 'trip' && item.trip.syncState === 'synced';
+  return projectItems(items, writes).filter((item) => isListedTrip(item) || isMatch(item));
 }
 
 /** The trips and settlements with one user, queued ones included. Newest first. */
