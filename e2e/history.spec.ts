@@ -50,8 +50,10 @@ test('scrolling through 2,000 trips unmounts the off-screen rows', async ({
   }));
   const phone = await openPhoneAs(ace);
   await clickButton(phone, 'See all');
-  await phone.route('**/api/trips?*role=driver*', (route) =>
-    route.fulfill({ json: { trips, nextCursor: null } }),
+  await phone.route('**/api/history?*role=driver*', (route) =>
+    route.fulfill({
+      json: { items: trips.map((trip) => ({ type: 'trip', trip })), nextCursor: null },
+    }),
   );
   await phone.getByRole('radio', { name: 'Driver' }).click();
   await expect(getTripRows(phone).first()).toContainText('Stop 0');

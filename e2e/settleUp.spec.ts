@@ -75,7 +75,7 @@ test('a payment is listed under paidAt', async ({ ace, bea, openPhoneAs }) => {
   const phone = await openPhoneAs(ace);
   await openFriendLedger(phone, 'Bea');
   await expect(phone.getByTestId('month-list')).toContainText(
-    /December 2025.*Dec\s15,\s2025 · marked by Bea/,
+    /December 2025.*Mon\s15 · Bea paid you/,
   );
 });
 

@@ -41,7 +41,7 @@ describe('a settlement', () => {
     const { pressButtons } = await renderFriendLedger({}, { page: { items } });
     await pressButtons(/Bea paid you/, 'Void payment', 'Void it');
     expect(await screen.findByTestId('settlement-row')).toHaveTextContent(
-      /marked by Bea.*voided by you.*not counted/,
+      /Marked by Bea.*voided by you.*not counted/,
     );
   });
 
@@ -49,7 +49,7 @@ describe('a settlement', () => {
     const settlement = buildSettlement({ paidAt: '2024-12-30T12:00:00.000Z' });
     await renderFriendLedger({}, { page: { items: [{ type: 'settlement', settlement }] } });
     expect(await screen.findByTestId('month-list')).toHaveTextContent(
-      /December 2024.*Dec 3[01], 2024 · marked by Bea/,
+      /December 2024.*(Mon 30|Tue 31) · Bea paid you/,
     );
   });
 

@@ -56,6 +56,18 @@ it('totals two dollar currencies separately, by their codes', async () => {
   expect(total.getByLabelText('CAD 5.00')).toBeOnTheScreen();
 });
 
+it('omits the zero totals when there are two currencies', async () => {
+  await renderLedger([
+    buildLedgerEntry(BEA, { netCents: 1000 }),
+    buildLedgerEntry(CAL, { balances: [{ currency: 'EUR', netCents: -500 }] }),
+  ]);
+  expect(
+    within(await screen.findByTestId('total-owed')).getByLabelText('$10.00'),
+  ).toBeOnTheScreen();
+  expect(within(screen.getByTestId('total-owing')).getByLabelText('€5.00')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^[$€]0\.00$/)).toBeNull();
+});
+
 it('shows a queued trip as a pending balance', async () => {
   await renderLedger([buildLedgerEntry(BEA)], {
     prepareAccount: (account) => createTrip(account, buildTripDraft()),

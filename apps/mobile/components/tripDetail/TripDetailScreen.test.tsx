@@ -64,8 +64,21 @@ describe('the route preview', () => {
   it('mounts no map for a manual distance', async () => {
     const RouteMap = jest.fn(() => null);
     await renderTrip(buildStoredTrip(), { adapters: { RouteMap } });
-    expect(await screen.findByRole('img', { name: 'Sketch of a track' })).toBeOnTheScreen();
+    await screen.findByText('Total cost');
+    expect(screen.queryByRole('img', { name: 'Map of the route' })).toBeNull();
     expect(RouteMap).not.toHaveBeenCalled();
+  });
+
+  it('leads with the cost for a manual distance', async () => {
+    await renderTrip(buildStoredTrip());
+    await screen.findByText('Total cost');
+    expect(screen.getAllByText(/Total cost|each way|logged by/)[0]).toHaveTextContent('Total cost');
+  });
+
+  it('invents no end point for a trip with one location', async () => {
+    await renderTrip(buildStoredTrip({ originLabel: '' }));
+    expect(await screen.findByText('Lake')).toBeOnTheScreen();
+    expect(screen.queryByText('Start')).toBeNull();
   });
 });
 

@@ -7,7 +7,10 @@ import {
   type TripFilter,
 } from '@/lib/sync/projection/projectLists';
 import { getTripsQuery } from '@/lib/sync/queries';
+import { keepFirstPage } from '@/lib/sync/queryCache';
 import type { StoredTrip, TripPage } from '@/lib/sync/records';
+import { usePagination, useTrimPagesOnUnmount } from './pagination';
+import { useRoutes } from './routes';
 import { usePendingWrites } from './usePendingWrites';
 
 function useProjectedTrips(pages: TripPage[] | undefined, isMatch: (trip: StoredTrip) => boolean) {
@@ -21,18 +24,35 @@ function useProjectedTrips(pages: TripPage[] | undefined, isMatch: (trip: Stored
 /** The newest trips, pending ones included. They open offline. */
 export function useRecentTrips() {
   const account = useAccount();
-  const { data, error } = useInfiniteQuery(getTripsQuery(account));
+  // `useTripHistory` shares this query. Selecting the first page keeps its later pages from causing renders.
+  const { data, error } = useInfiniteQuery({ ...getTripsQuery(account), select: keepFirstPage });
   const isOwnTrip = useMemo(() => createTripMatcher({}, account.userId), [account.userId]);
   return { trips: useProjectedTrips(data?.pages, isOwnTrip), error };
 }
 
-/** The first page of the trips within the bounds, pending ones included. Pass a memoized `filter`. */
-export function useTripsBetween(filter: Pick<TripFilter, 'from' | 'to'>) {
+/**
+ * Every trip that matches `filter`, a page at a time. Pass a memoized `filter`. When the server
+ * cannot answer, `trips` holds the matches among the recent trips and `isPartial` is true.
+ */
+export function useTripHistory(filter: TripFilter) {
   const account = useAccount();
-  const { data } = useInfiniteQuery(getTripsQuery(account, filter));
+  const query = useInfiniteQuery(getTripsQuery(account, filter));
+  const { routes } = useRoutes();
   const isMatch = useMemo(
-    () => createTripMatcher(filter, account.userId),
-    [filter, account.userId],
+    () => createTripMatcher(filter, account.userId, routes),
+    [filter, account.userId, routes],
   );
-  return useProjectedTrips(data?.pages, isMatch);
+  const trips = useProjectedTrips(query.data?.pages, isMatch);
+  const pagination = usePagination(query);
+  const { trips: recentTrips } = useRecentTrips();
+  useTrimPagesOnUnmount(getTripsQuery(account).queryKey);
+
+  // `error` is null again during each retry, whereas `errorUpdateCount` stays.
+  const isPartial = !trips && query.errorUpdateCount > 0 && recentTrips !== undefined;
+  return {
+    trips: isPartial ? recentTrips.filter(isMatch) : trips,
+    isPartial,
+    error: query.error,
+    pagination,
+  };
 }

@@ -1,7 +1,7 @@
 import { DUPLICATE_WINDOW_MS, isLikelyDuplicate } from '@pitsplit/shared';
 import { useMemo } from 'react';
 import type { Trip } from '@/lib/api/generated';
-import { useRecentTrips, useTripsBetween } from '@/lib/queries/trips';
+import { useRecentTrips, useTripHistory } from '@/lib/queries/trips';
 
 /** The legs of a journey can be alike in time, distance and participants. */
 function isNextLeg(trip: Trip, earlier: Trip): boolean {
@@ -34,6 +34,6 @@ export function useDuplicateTrip(
     };
   }, [chosenTripAt]);
   const { trips: recentTrips } = useRecentTrips();
-  const trips = useTripsBetween(filter);
+  const { trips } = useTripHistory(filter);
   return trip && findDuplicateTrip(trip, [...(trips ?? recentTrips ?? []), ...groupTrips]);
 }
