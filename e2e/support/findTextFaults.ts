@@ -5,6 +5,7 @@
 export function findTextFaults(): string[] {
   const MIN_FONT_SIZE = 10;
   const TOLERANCE = 1.5;
+  const ELLIPSIS_TOLERANCE = 0.05;
   /** A line may break at a space, after a hyphen between letters, and after a dash. */
   const WORD_PATTERN = /\S[^ \n]*?(?:(?<=\p{L})-(?=\p{L})|[–—]|(?=[ \n]|$))/gu;
   /** Links, paths and package names, which phones also break at a slash, and rules of dashes. */
@@ -17,16 +18,19 @@ export function findTextFaults(): string[] {
     return [...range.getClientRects()].filter(({ width }) => width > 0);
   }
 
-  function isOutside(rect: DOMRect, box: DOMRect): boolean {
-    return rect.left < box.left - TOLERANCE || rect.right > box.right + TOLERANCE;
+  function isOutside(rect: DOMRect, box: DOMRect, tolerance: number): boolean {
+    return rect.left < box.left - tolerance || rect.right > box.right + tolerance;
   }
 
   /** Checks `element` and its ancestors, up to one that scrolls sideways or is out of flow. */
   function isOverflowing(rect: DOMRect, element: Element | null): boolean {
     if (!element) return false;
-    const { overflowX, position, display } = getComputedStyle(element);
+    const { overflowX, position, display, textOverflow } = getComputedStyle(element);
     if (overflowX === 'auto' || overflowX === 'scroll') return false;
-    if (display !== 'contents' && isOutside(rect, element.getBoundingClientRect())) return true;
+    // The slightest overflow replaces characters with an ellipsis.
+    const tolerance = textOverflow === 'ellipsis' ? ELLIPSIS_TOLERANCE : TOLERANCE;
+    if (display !== 'contents' && isOutside(rect, element.getBoundingClientRect(), tolerance))
+      return true;
     return position !== 'absolute' && isOverflowing(rect, element.parentElement);
   }
 

@@ -7,9 +7,11 @@ type ScaledTextProps = ComponentPropsWithRef<typeof Text>;
 const FONT_SIZE_STEP = 0.5;
 
 function shrinkToFit(element: HTMLElement, maxFontSize: number) {
+  const textRange = document.createRange();
+  textRange.selectNodeContents(element);
   for (let fontSize = maxFontSize; fontSize > 0; fontSize -= FONT_SIZE_STEP) {
     element.style.fontSize = `${fontSize}px`;
-    if (element.scrollWidth <= element.clientWidth) return;
+    if (textRange.getBoundingClientRect().width <= element.getBoundingClientRect().width) return;
   }
 }
 

@@ -36,7 +36,7 @@ export function CountUp({ value, format, ...numberProps }: CountUpProps) {
   }, [animatedValue, value]);
 
   return (
-    <PixelNumber aria-label={format(value)} {...numberProps}>
+    <PixelNumber preserveCase aria-label={format(value)} {...numberProps}>
       {format(isMotionReduced ? value : displayedValue)}
     </PixelNumber>
   );

@@ -28,7 +28,7 @@ export function BootScene({ isSunRising, isDriving, children }: BootSceneProps) 
       <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
         <View style={[styles.title, { paddingTop: height * 0.18 }]}>
           <Wordmark size={40} align="center" />
-          <PixelText size={10} align="center" maxFontSizeMultiplier={1.5}>
+          <PixelText size={10} align="center" allowFontScaling={false}>
             {`Share the ride.${isNarrow ? '\n' : ' '}Split the fuel.`}
           </PixelText>
         </View>

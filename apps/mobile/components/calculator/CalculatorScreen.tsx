@@ -12,6 +12,7 @@ import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { Vehicle } from '@/lib/api/generated';
 import { usePreferences } from '@/lib/queries/profile';
 import {
@@ -32,7 +33,9 @@ const MIN_HEIGHT_FOR_SCENE = 820;
 
 export function CalculatorScreen() {
   const { top, bottom } = useSafeAreaInsets();
-  const hasScene = useWindowDimensions().height - top - bottom >= MIN_HEIGHT_FOR_SCENE;
+  const isLargeText = useIsLargeText();
+  const hasScene =
+    useWindowDimensions().height - top - bottom >= MIN_HEIGHT_FOR_SCENE && !isLargeText;
   const { regionCode } = usePlatform();
   const { currency, distanceUnit } = usePreferences();
   const [personCount, setPersonCount] = useState(2);

@@ -3,6 +3,7 @@ import { useTextSharing } from '@/components/sharing/useTextSharing';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/lib/theme/tokens';
 
 /** A longer text takes the full width, below the label and the button. */
@@ -16,13 +17,14 @@ interface PaymentDetailsRowProps {
 /** How to pay a user, with Copy. Renders nothing when they have given no details. */
 export function PaymentDetailsRow({ userLabel, paymentDetails }: PaymentDetailsRowProps) {
   const { copyText } = useTextSharing();
+  const isLargeText = useIsLargeText();
   if (!paymentDetails) return null;
   const isLong = paymentDetails.length > MAX_INLINE_LENGTH;
   return (
     <View>
-      <View style={styles.row}>
-        <Icon name="bank-outline" size={24} />
-        <View accessible style={styles.text}>
+      <View style={isLargeText ? styles.stack : styles.row}>
+        {!isLargeText && <Icon name="bank-outline" size={24} />}
+        <View accessible style={!isLargeText && styles.text}>
           <BodyText size={13} tone="muted">
             How to pay {userLabel}
           </BodyText>
@@ -42,5 +44,6 @@ export function PaymentDetailsRow({ userLabel, paymentDetails }: PaymentDetailsR
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { alignItems: 'flex-start' },
   text: { flex: 1 },
 });

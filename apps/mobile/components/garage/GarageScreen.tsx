@@ -62,7 +62,8 @@ function GarageContent() {
         <VehicleList vehicles={vehicles} />
       ) : (
         <EmptyState
-          picture={<PixelScene name="garage" spriteColors={[]} />}
+          scene="garage"
+          spriteColors={[]}
           title={'EMPTY GARAGE —\nADD A RIDE'}
           message="Save your car once, and every lap works out its own fuel cost."
         />

@@ -75,7 +75,7 @@ export function VehicleFields({
         control={form.methods.control}
         name="nickname"
         label="Nickname"
-        placeholder="What do you call it?"
+        placeholder="Red Baron…"
         autoCapitalize="words"
         autoCorrect={false}
       />

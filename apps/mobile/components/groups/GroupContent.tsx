@@ -108,6 +108,6 @@ export function GroupContent({ group }: { group: ProjectedGroup }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { gap: spacing.lg, paddingBottom: spacing.sm },
-  tabs: { paddingVertical: spacing.xs, backgroundColor: colors.background },
+  header: { gap: spacing.lg, paddingBottom: spacing.xs },
+  tabs: { paddingVertical: spacing.sm, backgroundColor: colors.background },
 }));

@@ -4,6 +4,7 @@ import { PixelScene } from '@/components/arcade/PixelScene';
 import { SyncTag } from '@/components/sync/SyncTag';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { describeOwnNet, getGroupSyncState } from '@/lib/groups/describeGroup';
 import { GROUP_KINDS } from '@/lib/groups/groupKinds';
@@ -22,16 +23,19 @@ interface GroupHeroProps {
 
 export function GroupHero({ group, formatAmount }: GroupHeroProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isShortWindow = useIsShortWindow();
   const { currency, totalCents, netCents } = group;
 
   return (
     <Card glow flush>
-      <PixelScene
-        name={GROUP_KINDS[group.fuelSource].scene}
-        height={isShortWindow ? SHORT_SCENE_HEIGHT : undefined}
-      />
-      <View style={styles.tags}>
+      {!isLargeText && (
+        <PixelScene
+          name={GROUP_KINDS[group.fuelSource].scene}
+          height={isShortWindow ? SHORT_SCENE_HEIGHT : undefined}
+        />
+      )}
+      <View style={[styles.tags, !isLargeText && styles.overScene]}>
         {group.isArchived && <Tag label="ARCHIVED" tone="muted" />}
         <SyncTag state={getGroupSyncState(group)} />
       </View>
@@ -57,11 +61,6 @@ export function GroupHero({ group, formatAmount }: GroupHeroProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tags: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.md,
-    flexDirection: 'row',
-    backgroundColor: colors.background,
-  },
+  tags: { top: spacing.sm, left: spacing.md, flexDirection: 'row' },
+  overScene: { position: 'absolute', backgroundColor: colors.background },
 }));

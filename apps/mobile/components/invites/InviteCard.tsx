@@ -19,11 +19,11 @@ interface InviteCardProps {
 }
 
 export function InviteCard({ scene, inviter, invitation, children }: InviteCardProps) {
-  const hasRoom = useHasRoomForScene();
+  const hasScene = useHasRoomForScene();
   useAnnouncement(invitation);
   return (
     <Card glow flush testID="invite-card">
-      <PixelScene name={scene} height={hasRoom ? undefined : 64} />
+      {hasScene && <PixelScene name={scene} />}
       <View style={styles.content}>
         <View style={styles.inviter}>
           <AvatarSprite userId={inviter.id} />

@@ -30,7 +30,7 @@ function CurrencyList({ value, regionCurrency, onSelect }: CurrencyListProps) {
       <TextField
         hideLabel
         label="Search currencies"
-        placeholder="Name, country or code"
+        placeholder="Country or code"
         icon="magnify"
         autoCorrect={false}
         value={query}

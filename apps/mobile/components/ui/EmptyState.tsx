@@ -11,12 +11,17 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { PixelText } from './PixelText';
 import { useIsLargeText } from './useIsLargeText';
+import { useIsShortWindow } from './useIsShortWindow';
+
+const TALL_SCENE_HEIGHT = 168;
 
 interface EmptyStateProps {
   title: string;
   message: string;
   tone?: Tone;
   scene?: SceneName;
+  /** Passed to `PixelScene`. */
+  spriteColors?: readonly (string | null)[];
   /** Replaces `scene`. */
   picture?: ReactNode;
   action?: Action & { loading?: boolean };
@@ -31,17 +36,20 @@ export function EmptyState({
   message,
   tone = 'highlight',
   scene = 'mountains',
-  picture = <PixelScene name={scene} />,
+  spriteColors,
+  picture,
   action,
   compact = false,
   children,
 }: EmptyStateProps) {
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
+  const sceneHeight = compact || isShortWindow ? undefined : TALL_SCENE_HEIGHT;
   return (
     <View style={styles.container}>
       {!isLargeText && (
         <Card flush glow={!compact}>
-          {picture}
+          {picture ?? <PixelScene name={scene} spriteColors={spriteColors} height={sceneHeight} />}
         </Card>
       )}
       <View style={styles.text}>

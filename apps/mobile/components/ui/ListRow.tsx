@@ -54,10 +54,12 @@ function ListRowContent({
 }: ListRowProps) {
   const isStacked = useIsLargeText();
   const wordWidth = measureLongestWordEm(title) * TITLE_SIZE * useFontScale();
+  // What shares the title's line wraps before a word of the title would break.
+  const wrappingStyle = [styles.wrapping, { flexBasis: wordWidth }];
   const iconElement = icon && <Icon name={icon} size={24} tone={iconTone} />;
   const chevronElement = chevron && <Icon name="chevron-right" size={20} tone="muted" />;
   const titleElement = (
-    <View style={[styles.titleLine, isStacked && [styles.stackedTitle, { flexBasis: wordWidth }]]}>
+    <View style={[styles.titleLine, isStacked && wrappingStyle]}>
       <BodyText
         bold
         size={TITLE_SIZE}
@@ -87,8 +89,7 @@ function ListRowContent({
     </View>
   ) : null;
 
-  // The subtitle gets the row's full width, so that an amount in it fits on one line. The title
-  // moves below the icon when its longest word does not fit beside it.
+  // The subtitle gets the row's full width, so that an amount in it fits on one line.
   if (isStacked) {
     return (
       <View style={styles.stack}>
@@ -111,7 +112,7 @@ function ListRowContent({
       {leading}
       {iconElement}
       <View style={styles.columns}>
-        <View style={styles.fill}>
+        <View style={wrappingStyle}>
           {titleElement}
           {subtitleElement}
         </View>
@@ -163,7 +164,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   stack: { flex: 1, gap: spacing.xs },
   stackedHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stackedLead: {
@@ -173,7 +182,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  stackedTitle: { flexGrow: 1, flexShrink: 1 },
+  wrapping: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   titleLine: {
     flexDirection: 'row',

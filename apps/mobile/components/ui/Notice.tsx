@@ -58,7 +58,7 @@ export function Notice({
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="text" {...action} />
+              <Button key={action.label} variant="text" {...action} style={styles.action} />
             ))}
           </View>
         )}
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.xl,
     marginBottom: -spacing.md,
   },
+  action: { maxWidth: '100%' },
   dismiss: { margin: -spacing.md, marginLeft: -spacing.sm },
 });

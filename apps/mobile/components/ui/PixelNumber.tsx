@@ -65,7 +65,12 @@ export function PixelNumber({
     <View style={[styles.row, styles.container, { justifyContent, minHeight: lineHeight }, style]}>
       <View onLayout={handleLayout} style={[styles.row, { justifyContent, width: naturalWidth }]}>
         {boxSize && fontSize < MIN_FONT_SIZE ? (
-          <CompactText {...textProps} align={align} width={boxSize.width}>
+          <CompactText
+            {...textProps}
+            align={align}
+            allowFontScaling={allowFontScaling}
+            width={boxSize.width}
+          >
             {text}
           </CompactText>
         ) : (

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { PixelRatio, Platform } from 'react-native';
+import { Dimensions, PixelRatio, Platform } from 'react-native';
 
 import { fonts } from '@/lib/theme/tokens';
 
@@ -18,6 +18,12 @@ test('the glow radius is in points on iOS and in pixels on Android', () => {
   expect(screen.getByText('$6.00')).toHaveStyle({
     textShadowRadius: Platform.select({ ios: 12, android: 36 }),
   });
+});
+
+test('stops scaling where its longest word would break on a 320-point screen', () => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } });
+  render(<PixelText size={12}>Remove Maximilianovich</PixelText>);
+  expect(screen.getByText('Remove Maximilianovich').props.maxFontSizeMultiplier).toBe(16 / 12);
 });
 
 describe.each([

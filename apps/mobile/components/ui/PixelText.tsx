@@ -1,9 +1,17 @@
 import { Children, type Ref } from 'react';
-import { PixelRatio, Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text,
+  useWindowDimensions,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { applyAlpha } from '@/lib/theme/color';
 import {
   getMaxPixelFontScale,
+  getUnbrokenFontSize,
   normalizePixelText,
   PIXEL_LINE_HEIGHT_RATIO,
   selectDisplayFont,
@@ -12,6 +20,9 @@ import { preventLocaleCasing } from '@/lib/theme/textCase';
 import { getToneColor, type Tone } from '@/lib/theme/themes';
 import { fonts, type PixelSize } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
+
+/** The part of the window's width that the screen's and a card's padding take, in points. */
+const CARD_INSETS = 68;
 
 export interface PixelTextProps extends TextProps {
   size?: PixelSize;
@@ -42,7 +53,10 @@ function createGlowStyle(color: string, radius: number): TextStyle {
   };
 }
 
-/** Wrapping text in the pixel font. Use `PixelNumber` for text that must stay on one line. */
+/**
+ * Wrapping text in the pixel font, at a size where its longest word fits a card. Use `PixelNumber`
+ * for text that must stay on one line.
+ */
 export function PixelText({
   size = 12,
   tone = 'text',
@@ -57,14 +71,17 @@ export function PixelText({
   const theme = useTheme();
   const textColor = color ?? getToneColor(theme, tone);
   const strings = Children.toArray(children).filter((child) => typeof child === 'string');
-  const { fontFamily, sizeRatio, isUpperCase } = selectDisplayFont(strings.join(''), preserveCase);
-  const fontSize = size * sizeRatio;
+  const font = selectDisplayFont(strings.join(''), preserveCase);
+  const { fontFamily, sizeRatio, isUpperCase } = font;
+  const lineWidth = useWindowDimensions().width - CARD_INSETS;
+  const maxFontSize = getUnbrokenFontSize(strings.join(''), font, lineWidth);
+  const fontSize = Math.min(size * sizeRatio, maxFontSize);
   const prepareText = (text: string) =>
     normalizePixelText(isUpperCase ? preventLocaleCasing(text) : text);
 
   return (
     <Text
-      maxFontSizeMultiplier={getMaxPixelFontScale(size)}
+      maxFontSizeMultiplier={Math.min(getMaxPixelFontScale(size), maxFontSize / fontSize)}
       {...textProps}
       style={[
         {

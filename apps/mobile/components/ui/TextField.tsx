@@ -19,6 +19,13 @@ import { useRevealOnFocus } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
 import { PixelText } from './PixelText';
 
+/** A larger prefix and suffix would leave no room for the value. */
+export const MAX_AFFIX_SCALE = 1.3;
+
+const MAX_PIXEL_INPUT_SCALE = 1.5;
+/** The unscaled pixel glyphs that fit between a prefix and a suffix on the narrowest phone. */
+const PIXEL_INPUT_LENGTH = 10;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Keeps `label` for screen readers only. */
@@ -39,6 +46,11 @@ export function getSelectionColors(color: string): TextInputProps {
   return Platform.OS === 'android'
     ? { selectionColor: applyAlpha(color, 0.35), cursorColor: color, selectionHandleColor: color }
     : { selectionColor: color };
+}
+
+/** Lowers the text scale as `value` grows, so that a whole amount stays in view. */
+function getPixelInputScale(value = ''): number {
+  return Math.max(1, Math.min(MAX_PIXEL_INPUT_SCALE, PIXEL_INPUT_LENGTH / value.length));
 }
 
 export function TextField({
@@ -73,12 +85,12 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} size={20} tone="muted" />}
         {prefix && isPixel ? (
-          <PixelText size={16} tone="muted" preserveCase>
+          <PixelText size={16} tone="muted" preserveCase maxFontSizeMultiplier={MAX_AFFIX_SCALE}>
             {prefix}
           </PixelText>
         ) : null}
         {prefix && !isPixel ? (
-          <BodyText size={17} tone="muted">
+          <BodyText size={17} tone="muted" maxFontSizeMultiplier={MAX_AFFIX_SCALE}>
             {prefix}
           </BodyText>
         ) : null}
@@ -86,7 +98,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={isPixel ? 1.5 : MAX_FONT_SCALE}
+          maxFontSizeMultiplier={isPixel ? getPixelInputScale(inputProps.value) : MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           returnKeyType={returnKeyType}
           {...getSelectionColors(colors.primary)}
@@ -102,7 +114,13 @@ export function TextField({
           style={[styles.input, styles[font]]}
         />
         {typeof suffix === 'string' ? (
-          <BodyText size={13} tone="muted" align="right" style={styles.suffixText}>
+          <BodyText
+            size={13}
+            tone="muted"
+            align="right"
+            maxFontSizeMultiplier={MAX_AFFIX_SCALE}
+            style={styles.suffixText}
+          >
             {suffix}
           </BodyText>
         ) : (

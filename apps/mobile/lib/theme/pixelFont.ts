@@ -1,4 +1,4 @@
-import { fonts, MAX_FONT_SCALE } from './tokens';
+import { fonts, MAX_FONT_SCALE, MIN_FONT_SIZE } from './tokens';
 
 // Every glyph of Press Start 2P is 1 em wide. Other characters use another font, whose widest
 // glyphs (emoji) are about 1.4 em.
@@ -56,6 +56,12 @@ export function measureTextEm(text: string, font: DisplayFont): number {
     (widthEm, character) => widthEm + getGlyphWidthEm(character, isPixelFont),
     0,
   );
+}
+
+/** The largest font size at which every word of `text` in `font` fits `lineWidth`. */
+export function getUnbrokenFontSize(text: string, font: DisplayFont, lineWidth: number): number {
+  const wordWidthsEm = text.split(/[ \n]/).map((word) => measureTextEm(word, font));
+  return Math.max(MIN_FONT_SIZE, Math.floor(lineWidth / Math.max(1, ...wordWidthsEm)));
 }
 
 /** Small text follows the system setting up to 200%; display sizes are already large. */

@@ -8,6 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/IconTile';
 import { PixelNumber } from '@/components/ui/PixelNumber';
 import { useHasRoomForScene } from '@/components/ui/useHasRoomForScene';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { Expense } from '@/lib/api/generated';
 import { describeRate } from '@/lib/conversion/conversion';
 import { formatDayAndTime, parseTripAt } from '@/lib/dates';
@@ -39,6 +40,7 @@ export function ExpenseSummaryCard({ expense, groupCurrency, format }: ExpenseSu
     convertedTotalCents === null
       ? payerText
       : `${payerText} ${formatMoney(Math.abs(amountCents), currency, { showCode: true })}\n${describeRate({ totalCents: amountCents, convertedTotalCents }, { currency, groupCurrency })}`;
+  const isLargeText = useIsLargeText();
   const hasScene = useHasRoomForScene();
 
   return (
@@ -46,7 +48,7 @@ export function ExpenseSummaryCard({ expense, groupCurrency, format }: ExpenseSu
       {hasScene && <PixelScene name="fuelStation" />}
       <View style={styles.body}>
         <View style={styles.heading}>
-          <IconTile icon={getExpenseIcon(expense)} tone={tone} />
+          {!isLargeText && <IconTile icon={getExpenseIcon(expense)} tone={tone} />}
           <View style={styles.text}>
             <View style={styles.titleLine}>
               <BodyText bold size={17} style={styles.title}>

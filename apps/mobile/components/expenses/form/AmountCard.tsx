@@ -17,6 +17,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { useRevealOnFocus } from '@/components/ui/FormScrollView';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { MAX_AFFIX_SCALE } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHasRoomForScene } from '@/components/ui/useHasRoomForScene';
 import { EMPTY_CONVERSION } from '@/lib/conversion/conversion';
@@ -78,7 +79,7 @@ export function AmountCard({ form, autoFocus, inputRef }: AmountCardProps) {
             onPress={() => setIsChoosingCurrency(true)}
             style={styles.row}
           >
-            <BodyText size={13} bold tone="secondary">
+            <BodyText size={13} bold tone="secondary" maxFontSizeMultiplier={MAX_AFFIX_SCALE}>
               {currency}
             </BodyText>
             <Icon name="chevron-down" size={18} tone="secondary" />

@@ -25,7 +25,7 @@ export function GroupNameField({ control }: GroupFieldProps) {
       control={control}
       name="name"
       label="Group name"
-      placeholder="Alps holiday, Office run…"
+      placeholder="Alps holiday…"
       hint={`Up to ${LIMITS.groupNameLength} characters.`}
       autoCapitalize="sentences"
       returnKeyType="done"

@@ -70,4 +70,4 @@ export function TimelineShortcuts({ group, entries, format }: TimelineShortcutsP
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ container: { paddingTop: spacing.xs } });

@@ -1,4 +1,3 @@
-import { PixelScene } from '@/components/arcade/PixelScene';
 import { VehiclePreview } from '@/components/garage/VehiclePreview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -47,7 +46,8 @@ export function VehicleStep({ form, onAddVehicle }: { form: TripForm; onAddVehic
       <RemovalNotice form={form} removal="vehicle" />
       {choices.length === 0 ? (
         <EmptyState
-          picture={<PixelScene name="garage" spriteColors={[]} />}
+          scene="garage"
+          spriteColors={[]}
           title="Empty garage"
           message="Add the car you took. Your lap stays as you left it."
         />
