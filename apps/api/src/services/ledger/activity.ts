@@ -4,6 +4,7 @@ import { defineQuery, type Database, type Queryable } from '../../db/client';
 import {
   friendships,
   groupMembers,
+  notifications,
   pairTripCounts,
   settlements,
   userBalances,
@@ -39,12 +40,24 @@ const selectCounterparty = defineQuery((db) => {
     .where(
       and(eq(groupMembers.userId, OTHER_USER_ID), matchMemberGroups(groupMembers.groupId, USER_ID)),
     );
+  const friendAdditions = db
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, USER_ID),
+        eq(notifications.type, 'friend_added'),
+        eq(notifications.actorId, OTHER_USER_ID),
+      ),
+    );
   const isRelated = or(
     eq(guestOwnerId, USER_ID),
     hasPairRow(friendships),
     hasPairRow(pairTripCounts),
     exists(sharedGroups),
     matchBlock(db, USER_ID, OTHER_USER_ID),
+    // Last, because it scans the user's items.
+    exists(friendAdditions),
   );
   return db
     .select({ id, displayName, kind, guestOwnerId, guestRemovedAt })
@@ -55,7 +68,7 @@ const selectCounterparty = defineQuery((db) => {
 
 /**
  * A friend, an own guest, a fellow member, a user whom `userId` has blocked, or someone who has been
- * on a trip with them. Otherwise 404, as for a claimed guest.
+ * on a trip with them or once added them as a friend. Otherwise 404, as for a claimed guest.
  */
 export async function getCounterparty(
   db: Queryable,
