@@ -6,3 +6,9 @@ export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[]
     items.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
+
+/** The ids of `rows`, in one batch for each statement. */
+export function splitIntoIdBatches(rows: { id: string }[]): string[][] {
+  const ids = rows.map(({ id }) => id);
+  return splitIntoBatches(ids, ROWS_PER_STATEMENT);
+}

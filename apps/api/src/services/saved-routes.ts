@@ -1,4 +1,5 @@
 import { LIMITS, toLastTrip, toUsualTrip, type UsualTrip } from '@pitsplit/shared';
+import { omitDefaultShareCount } from '@pitsplit/shared/server';
 import { desc, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { defineQuery, type Database, type Queryable } from '../db/client';
 import { savedRoutes, trips } from '../db/schema';
@@ -43,12 +44,10 @@ function toSavedRoute(row: Awaited<ReturnType<typeof selectRouteRows>>[number]):
   return { ...row, lastUsedAt, usualTrip, lastTrip: toLastTrip(usualTrip) };
 }
 
-/** Omits the default `shareCount`, so that the hash of a request without that field is unchanged. */
+/** What a repeated create must equal. */
 function getRouteContent(input: SavedRouteInput): object {
   if (!input.usualTrip) return input;
-  const participants = input.usualTrip.participants.map((participant) =>
-    participant.shareCount === 1 ? { ...participant, shareCount: undefined } : participant,
-  );
+  const participants = input.usualTrip.participants.map(omitDefaultShareCount);
   return { ...input, usualTrip: { ...input.usualTrip, participants } };
 }
 

@@ -10,14 +10,15 @@ import { LIMITS } from '../limits';
 import { sortByUserId } from '../split';
 import { isTripAtInRange } from '../tripAt';
 import { ApiError } from './apiError';
-import { assertEditable } from './tripRules';
+import { assertEditable, createNotMemberError } from './tripRules';
+import { capUpdatedAt } from './tripVersion';
 
 // The rules of an expense that depend on the clock or on stored data.
 
 interface ExpenseContext {
   creatorId: string;
   group: { currency: CurrencyCode; fuelSource: string };
-  /** The group's active members, without those who have blocked the creator. */
+  /** The group's active members, without deleted accounts and those who blocked the creator. */
   taggableIds: readonly string[];
   /** The claimed guests among the users that the request names. */
   claimantIds: ClaimantIds;
@@ -38,9 +39,7 @@ function assertParticipantsTaggable(
 ): void {
   const allowedIds = [...taggableIds, ...(previous ? listExpenseParticipantIds(previous) : [])];
   const userId = listExpenseParticipantIds(version).find((id) => !allowedIds.includes(id));
-  if (userId !== undefined) {
-    throw new ApiError('not_group_member', `User ${userId} is not a member of the group`);
-  }
+  if (userId !== undefined) throw createNotMemberError(userId);
 }
 
 function assertRequestAllowed(request: ExpenseRequest, { group, now }: ExpenseContext): void {
@@ -84,8 +83,7 @@ export function buildAllowedExpense(
   const storedRequest = {
     ...request,
     convertedTotalCents: request.currency === group.currency ? null : request.convertedTotalCents,
-    // Capped, so that a fast clock cannot block later edits.
-    updatedAt: new Date(Math.min(Date.parse(request.updatedAt), now.getTime())).toISOString(),
+    updatedAt: capUpdatedAt(request.updatedAt, now),
   };
   const split = buildExpenseVersion(storedRequest, creatorId, previous);
   // Declines are carried over last, so that a claimant's also survives an edit that names the guest.

@@ -8,7 +8,7 @@ import { ApiError } from './apiError';
 
 // The rules of a trip that depend on the clock or on stored data.
 
-function createNotMemberError(userId: string): ApiError {
+export function createNotMemberError(userId: string): ApiError {
   return new ApiError('not_group_member', `User ${userId} is not a member of the group`);
 }
 

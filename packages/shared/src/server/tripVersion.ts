@@ -27,13 +27,24 @@ interface TripRequest extends SplitInput {
 
 type Version = ServerTripFields & { participants: ParticipantSplit[] };
 
+/** Keeps the create hash of a request that predates `shareCount`. */
+export function omitDefaultShareCount<Participant extends { shareCount?: number }>(
+  participant: Participant,
+) {
+  return participant.shareCount === 1 ? { ...participant, shareCount: undefined } : participant;
+}
+
 /** What a repeated create must equal. The participants' order and the edit times are not content. */
 export function getTripContent({ updatedAt, priceTypedAt, ...content }: TripRequest): object {
-  // A default is not content either, so that the hash of a request without the field is unchanged.
-  const participants = sortByUserId(content.participants).map((participant) =>
-    participant.shareCount === 1 ? { ...participant, shareCount: undefined } : participant,
-  );
-  return { ...content, participants };
+  return {
+    ...content,
+    participants: sortByUserId(content.participants).map(omitDefaultShareCount),
+  };
+}
+
+/** The earlier of `updatedAt` and `now`, so that a fast clock cannot block later edits. */
+export function capUpdatedAt(updatedAt: string, now: Date): string {
+  return new Date(Math.min(Date.parse(updatedAt), now.getTime())).toISOString();
 }
 
 /** A decline outlives an edit while its user stays on the trip. */
@@ -46,10 +57,7 @@ function listRetainedDeclines(
     .sort();
 }
 
-/**
- * `previous` is the version being edited.
- * `updatedAt` is capped at `now`, so that a fast clock cannot block later edits.
- */
+/** `previous` is the version being edited. */
 export function buildVersion<Input extends TripRequest>(
   { participants, priceTypedAt, ...input }: Input,
   fields: ServerTripFields,
@@ -63,7 +71,7 @@ export function buildVersion<Input extends TripRequest>(
     declinedUserIds: listRetainedDeclines({ participants }, previous),
     tripAtLocalHour: getLocalHour(input.tripAt),
     status: 'active' as const,
-    updatedAt: new Date(Math.min(Date.parse(input.updatedAt), now.getTime())).toISOString(),
+    updatedAt: capUpdatedAt(input.updatedAt, now),
   };
 }
 

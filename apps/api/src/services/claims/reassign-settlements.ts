@@ -1,7 +1,7 @@
 import { sumNumbers } from '@pitsplit/shared';
 import { and, eq, inArray, isNull, sql, type Column } from 'drizzle-orm';
 import { ledgerEvents, settlements } from '../../db/schema';
-import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
+import { splitIntoIdBatches } from '../batches';
 import type { GuestRow } from '../guests';
 import { matchAnyPair } from '../pairs';
 import type { Write } from '../writes';
@@ -39,13 +39,8 @@ export async function reassignSettlements(write: Write, guest: GuestRow): Promis
     row.fromUser === write.userId || row.toUser === write.userId;
   const mutualRows = rows.filter(isMutual);
   const otherRows = rows.filter((row) => !isMutual(row));
-  const listIdBatches = (batchRows: typeof rows) =>
-    splitIntoBatches(
-      batchRows.map((row) => row.id),
-      ROWS_PER_STATEMENT,
-    );
 
-  for (const ids of listIdBatches(mutualRows)) await deleteSettlements(write, ids, guest.id);
-  for (const ids of listIdBatches(otherRows)) await replaceParty(write, ids, guest.id);
+  for (const ids of splitIntoIdBatches(mutualRows)) await deleteSettlements(write, ids, guest.id);
+  for (const ids of splitIntoIdBatches(otherRows)) await replaceParty(write, ids, guest.id);
   return sumNumbers(mutualRows.filter((row) => !row.voidedAt).map((row) => row.amountCents));
 }

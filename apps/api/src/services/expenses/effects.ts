@@ -3,12 +3,13 @@ import { listExpenseUserIds } from '@pitsplit/shared/server';
 import { publishToFriends } from '../events/publish';
 import type { LockedGroup } from '../groups/access';
 import { moveGroupNets } from '../groups/nets';
+import type { EntryWriteAction } from '../ledger/events';
 import { recordEntryNotifications } from '../notifications/record';
 import type { Write } from '../writes';
 import { moveExpenseSpend } from './spend';
 
 interface ExpenseChange {
-  action: 'created' | 'edited' | 'deleted' | 'declined' | 'undeclined';
+  action: EntryWriteAction;
   before?: ExpenseVersion;
   after: ExpenseVersion;
 }

@@ -2,7 +2,7 @@ import { reassignExpense, type ExpenseVersion } from '@pitsplit/shared';
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { expenses } from '../../db/schema';
 import { requireFound } from '../../errors';
-import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
+import { splitIntoIdBatches } from '../batches';
 import { findGroup } from '../groups/access';
 import type { Write } from '../writes';
 import { toExpenseVersion } from './rows';
@@ -46,9 +46,8 @@ export async function reassignGuestExpenses(
     .select({ id: expenses.id })
     .from(expenses)
     .where(and(eq(expenses.groupId, groupId), or(eq(expenses.payerId, guestId), hasShare)));
-  const allIds = idRows.map(({ id }) => id);
 
-  for (const ids of splitIntoBatches(allIds, ROWS_PER_STATEMENT)) {
+  for (const ids of splitIntoIdBatches(idRows)) {
     const rows = await tx.select().from(expenses).where(inArray(expenses.id, ids));
     const before = rows.map(toExpenseVersion);
     const after = before.map((version) =>

@@ -2,10 +2,11 @@ import type { ExpenseVersion } from '@pitsplit/shared';
 import { listExpenseUserIds, presentExpense } from '@pitsplit/shared/server';
 import { and, eq, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
-import { expenses, users } from '../../db/schema';
+import { expenses } from '../../db/schema';
 import { requireFound } from '../../errors';
 import type { Expense } from '../../schemas/expenses';
 import { matchMemberGroups } from '../groups/access';
+import { loadUsersById } from '../users';
 import { toExpenseVersion, type ExpenseRow } from './rows';
 
 /** The only query that reads expenses for a user, so that it alone decides who sees them. */
@@ -23,18 +24,8 @@ const selectVisibleExpenses = defineQuery((db) =>
     .prepare('select_visible_expenses'),
 );
 
-const selectUsers = defineQuery((db) =>
-  db
-    .select({ id: users.id, displayName: users.displayName, kind: users.kind })
-    .from(users)
-    .where(eq(users.id, sql`any(${sql.placeholder('userIds')})`))
-    .prepare('select_expense_users'),
-);
-
-export async function loadExpenseUsers(db: Queryable, versions: ExpenseVersion[]) {
-  const userIds = [...new Set(versions.flatMap(listExpenseUserIds))];
-  const rows = await selectUsers(db).execute({ userIds });
-  return new Map(rows.map((user) => [user.id, user]));
+export function loadExpenseUsers(db: Queryable, versions: ExpenseVersion[]) {
+  return loadUsersById(db, versions.flatMap(listExpenseUserIds));
 }
 
 export async function getVisibleExpenseRow(

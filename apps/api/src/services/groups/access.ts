@@ -86,10 +86,6 @@ export async function listTaggableMemberIds(
   );
 }
 
-export function createNotMemberError(userId: string): ApiError {
-  return new ApiError('not_group_member', `User ${userId} is not a member of the group`);
-}
-
 export function assertGroupOwner({ userId }: Write, group: LockedGroup): void {
   if (group.ownerId !== userId) {
     throw new ApiError('not_group_owner', 'The caller is not the owner of the group');

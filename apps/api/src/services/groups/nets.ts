@@ -4,6 +4,7 @@ import {
   type GroupChange,
   type GroupContribution,
 } from '@pitsplit/shared';
+import { createNotMemberError } from '@pitsplit/shared/server';
 import { and, eq, sql, type Column } from 'drizzle-orm';
 import { defineQuery } from '../../db/client';
 import { groupMembers, groupMovements, groups } from '../../db/schema';
@@ -11,7 +12,6 @@ import { ApiError } from '../../errors';
 import { listBlockerIds } from '../blocks/queries';
 import { createEventInsert, getEventValues, type MovementCause } from '../ledger/events';
 import type { Write } from '../writes';
-import { createNotMemberError } from './access';
 
 interface NetChange {
   userId: string;

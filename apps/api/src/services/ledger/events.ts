@@ -1,13 +1,15 @@
+import type { EntryAction } from '@pitsplit/shared';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { ledgerEvents } from '../../db/schema';
 import type { Write } from '../writes';
 
-type EntryAction = 'created' | 'edited' | 'deleted' | 'declined' | 'undeclined';
+/** What a write did to a trip or an expense, whoever reads of it. */
+export type EntryWriteAction = Exclude<EntryAction, 'user_added' | 'user_removed'>;
 
 export type MovementCause =
-  | { reason: `trip_${EntryAction}`; tripId: string }
-  | { reason: `expense_${EntryAction}`; expenseId: string }
+  | { reason: `trip_${EntryWriteAction}`; tripId: string }
+  | { reason: `expense_${EntryWriteAction}`; expenseId: string }
   /** `isReversal` marks a void that is part of blocking the user who recorded the settlement. */
   | {
       reason: 'settlement_recorded' | 'settlement_voided';

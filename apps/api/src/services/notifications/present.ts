@@ -4,8 +4,8 @@ import { settlements, type notifications } from '../../db/schema';
 import type { KnownUser } from '../../schemas/common';
 import type { Notification } from '../../schemas/notifications';
 import { loadVisibleExpenses } from '../expenses/select';
-import { loadUsersById, loadVisibleTrips } from '../trips/select';
-import { toUserSummary } from '../users';
+import { loadVisibleTrips } from '../trips/select';
+import { loadUsersById, toUserSummary } from '../users';
 
 type NotificationRow = typeof notifications.$inferSelect & {
   /** Null unless the reader is an active member of the item's group. */

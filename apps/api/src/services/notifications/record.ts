@@ -10,6 +10,7 @@ import { eq, not, sql } from 'drizzle-orm';
 import { defineQuery, type Transaction } from '../../db/client';
 import { notifications } from '../../db/schema';
 import { matchBlock } from '../blocks/queries';
+import type { EntryWriteAction } from '../ledger/events';
 import type { Write } from '../writes';
 import { selectLastNotificationId } from './read-position';
 
@@ -79,7 +80,7 @@ export interface EntrySnapshot {
 
 interface EntryEvent {
   entryType: 'trip' | 'expense';
-  action: Exclude<EntryAction, 'user_added' | 'user_removed'>;
+  action: EntryWriteAction;
   subjectId: string;
   /** Undefined for a creation. */
   before?: EntrySnapshot;

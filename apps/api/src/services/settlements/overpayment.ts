@@ -1,10 +1,11 @@
 import { CURRENCIES } from '@pitsplit/shared';
+import { createNotMemberError } from '@pitsplit/shared/server';
 import { and, eq, inArray } from 'drizzle-orm';
 import { groupMembers, pairTripCounts } from '../../db/schema';
 import { ApiError } from '../../errors';
 import type { SettlementInput } from '../../schemas/settlements';
 import { listBlockerIds } from '../blocks/queries';
-import { createNotMemberError, type LockedGroup } from '../groups/access';
+import type { LockedGroup } from '../groups/access';
 import { getOwedCents } from '../ledger/balances';
 import { matchPair, orderPair } from '../pairs';
 import type { Write } from '../writes';

@@ -7,6 +7,7 @@ import {
   assertParticipantsAllowed,
   assertTripAtInRange,
   buildVersion,
+  createNotMemberError,
   reassignVersion,
 } from '@pitsplit/shared/server';
 import { and, eq, sql } from 'drizzle-orm';
@@ -21,12 +22,7 @@ import {
 } from '../../db/schema';
 import type { TripInput } from '../../schemas/trips';
 import { listBlockerIds } from '../blocks/queries';
-import {
-  createNotMemberError,
-  listGroupUserIds,
-  listTaggableMemberIds,
-  requireGroup,
-} from '../groups/access';
+import { listGroupUserIds, listTaggableMemberIds, requireGroup } from '../groups/access';
 import { isActiveGuestOf } from '../guests';
 import { getClaimantIds, type Write } from '../writes';
 import type { VisibleTrip } from './select';

@@ -3,7 +3,7 @@ import type { TripVersion } from '../../db/schema';
 import { publishToFriends } from '../events/publish';
 import { moveGroupNets } from '../groups/nets';
 import { resetHistories } from '../history-reset';
-import type { MovementCause } from '../ledger/events';
+import type { EntryWriteAction, MovementCause } from '../ledger/events';
 import { moveBalances } from '../ledger/movements';
 import { recordEntryNotifications } from '../notifications/record';
 import { awardBadges } from '../statistics/badges';
@@ -13,7 +13,7 @@ import { loadCountedCurrencies, type GetCountedCurrency } from './currency';
 import { listTripUserIds } from './select';
 
 interface TripChange {
-  action: 'created' | 'edited' | 'deleted' | 'declined' | 'undeclined';
+  action: EntryWriteAction;
   before: TripVersion | undefined;
   after: TripVersion;
 }

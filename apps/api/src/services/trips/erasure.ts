@@ -3,7 +3,7 @@ import { and, eq, inArray, isNotNull, isNull, notExists, sql, type Column } from
 import { union } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../../db/client';
 import { groupMembers, tripParticipants, tripRevisions, trips, users } from '../../db/schema';
-import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
+import { splitIntoIdBatches } from '../batches';
 
 const SNAPSHOT_WITHOUT_NICKNAME = sql`vehicle_snapshot || '{"nickname": ""}'`;
 
@@ -101,8 +101,7 @@ export async function eraseTrips(tx: Transaction, userId: string): Promise<void>
       .innerJoin(tripRevisions, eq(tripRevisions.tripId, trips.id))
       .where(and(eq(groupMembers.userId, userId), matchVehicleOwner(tripRevisions.before, userId))),
   );
-  const allTripIds = rows.map(({ id }) => id);
-  for (const tripIds of splitIntoBatches(allTripIds, ROWS_PER_STATEMENT)) {
+  for (const tripIds of splitIntoIdBatches(rows)) {
     await deleteTripsWithoutAccounts(tx, tripIds);
     await eraseCreatedTrips(tx, userId, tripIds);
     await eraseLentVehicles(tx, userId, tripIds);

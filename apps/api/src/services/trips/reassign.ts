@@ -2,7 +2,7 @@ import { reassignTrip, type ClaimantIds } from '@pitsplit/shared';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { sharedTrips, tripParticipants, trips, type TripVersion } from '../../db/schema';
-import { ROWS_PER_STATEMENT, splitIntoBatches } from '../batches';
+import { splitIntoIdBatches } from '../batches';
 import { createJsonRelation } from '../queries/json-rows';
 import { awardAllTimeBadges } from '../statistics/badges';
 import type { Write } from '../writes';
@@ -86,8 +86,7 @@ export async function reassignGuestTrips(
       .where(eq(tripParticipants.userId, guestId)),
     tx.select({ id: trips.id }).from(trips).where(eq(trips.vehicleOwnerId, guestId)),
   );
-  const allTripIds = rows.map(({ id }) => id);
-  for (const tripIds of splitIntoBatches(allTripIds, ROWS_PER_STATEMENT)) {
+  for (const tripIds of splitIntoIdBatches(rows)) {
     await reassignTripBatch(write, tripIds, guestId, claimantId);
   }
   await awardAllTimeBadges(write, claimantId);

@@ -4,8 +4,9 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { defineQuery, type Database } from '../../db/client';
 import { tripRevisions, type TripVersion } from '../../db/schema';
 import type { TripRevisionPage, TripRevisionQuery } from '../../schemas/trip-revisions';
+import { loadUsersById } from '../users';
 import { getVisibleTrip } from './read';
-import { listTripUserIds, loadUsersById } from './select';
+import { listTripUserIds } from './select';
 
 /** The revisions whose `after` contains one of the JSON `versionPatterns`. */
 const selectRevisions = defineQuery((db) =>

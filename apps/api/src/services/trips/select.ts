@@ -6,8 +6,7 @@ import { groupMembers, tripParticipants, trips, users, type TripVersion } from '
 import type { Trip } from '../../schemas/trips';
 import { IS_ACTIVE_MEMBER, matchMember } from '../groups/access';
 import { nestRows } from '../queries/nested';
-
-type UsersById = ReadonlyMap<string, Pick<typeof users.$inferSelect, 'displayName' | 'kind'>>;
+import { loadUsersById, type UsersById } from '../users';
 
 export interface VisibleTrip {
   id: string;
@@ -80,14 +79,6 @@ const selectVisibleTrips = defineQuery((db) => {
     .prepare('select_visible_trips');
 });
 
-const selectUsers = defineQuery((db) =>
-  db
-    .select({ userId: users.id, displayName: users.displayName, kind: users.kind })
-    .from(users)
-    .where(eq(users.id, sql`any(${sql.placeholder('userIds')})`))
-    .prepare('select_trip_users'),
-);
-
 type TripRow = Awaited<ReturnType<ReturnType<typeof selectCurrentTrips>['execute']>>[number];
 
 function toCurrentVersion(row: TripRow): TripVersion {
@@ -134,12 +125,6 @@ function toCurrentVersion(row: TripRow): TripVersion {
 /** The creator and the participants. */
 export function listTripUserIds(version: TripVersion): string[] {
   return [version.creatorId, ...listParticipantIds(version)];
-}
-
-export async function loadUsersById(db: Queryable, userIds: string[]): Promise<UsersById> {
-  if (userIds.length === 0) return new Map();
-  const rows = await selectUsers(db).execute({ userIds: [...new Set(userIds)] });
-  return new Map(rows.map((user) => [user.userId, user]));
 }
 
 /** Checks no access. For a write that changes trips on behalf of no particular reader. */
