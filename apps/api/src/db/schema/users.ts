@@ -79,6 +79,9 @@ export const users = pgTable(
     index()
       .on(table.sourceGuestId)
       .where(sql`source_guest_id is not null`),
+    index()
+      .on(table.claimantId)
+      .where(sql`claimant_id is not null`),
     uniqueIndex()
       .on(table.claimCodeHash)
       .where(sql`claim_code_hash is not null`),

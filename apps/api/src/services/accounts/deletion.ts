@@ -63,12 +63,12 @@ async function deleteOwnRows(tx: Transaction, userId: string): Promise<void> {
     .where(or(eq(friendships.userA, userId), eq(friendships.userB, userId)));
 }
 
-/** The account and its guests. */
+/** The account, its guests, and the guests that it claimed, whose names are its holder's. */
 async function listErasedIds(db: Queryable, userId: string): Promise<string[]> {
   const guests = await db
     .select({ id: users.id })
     .from(users)
-    .where(eq(users.guestOwnerId, userId));
+    .where(or(eq(users.guestOwnerId, userId), eq(users.claimantId, userId)));
   return [userId, ...guests.map(({ id }) => id)];
 }
 

@@ -1,0 +1,1 @@
+CREATE INDEX "users_claimant_id_index" ON "users" USING btree ("claimant_id") WHERE claimant_id is not null;
