@@ -77,7 +77,7 @@ export class ServerAuditor {
       case 'overpayment':
         return this.isOverpayment(write);
       case 'void_unavailable':
-        return this.isVoidOfRepaidOverpayment(write);
+        return this.isVoidOfRepaidOverpayment(write) || this.isVoidForClaimedGuest(write);
       case 'newer_settlement':
         // Payments to a guest and to their duplicate or claimant were made against separate balances.
         return this.listLaterPayments(write, baseSeenCount).some(
@@ -106,6 +106,7 @@ export class ServerAuditor {
     const { intent, entityId, userId } = write;
     const current = this.model.getVersion(entityId);
     if (!current || this.model.isPaymentToSelf(entityId)) return false;
+    if (current.groupId === null && this.isVoidForClaimedGuest(write)) return false;
     if (intent.type === 'decline' && !current.userIds.includes(userId)) return false;
     return this.listGroupIds(write).every((groupId) => this.model.isMember(groupId, userId));
   }
@@ -151,6 +152,16 @@ export class ServerAuditor {
 
   private isOverpayment(write: ModelWrite): boolean {
     return this.model.getOverpaidCents(write) > 0;
+  }
+
+  /** True when a user voids a payment that they could void only for a guest who is now claimed. */
+  private isVoidForClaimedGuest({ entityId, userId }: ModelWrite): boolean {
+    const { intent, version } = this.model.listChanges(entityId)[0] ?? {};
+    if (intent?.type !== 'payment') return false;
+    const { fromUser, toUser } = this.model.resolvePayment(intent.payment);
+    const isClaimed = version?.userIds.some((id) => this.model.current.claims.has(id)) ?? false;
+    const isGuest = (id: string) => this.model.getVersion(id) !== undefined;
+    return isClaimed && [fromUser, toUser].every((id) => id !== userId && !isGuest(id));
   }
 
   /** True when the payee voids an overpayment and no longer owes the excess. */
