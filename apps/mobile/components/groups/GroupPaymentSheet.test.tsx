@@ -135,3 +135,31 @@ describe('when the other party has recorded a payment', () => {
     expect(screen.queryByRole('button', { name: 'Mark paid' })).toBeNull();
   });
 });
+
+it('records a payment between two members who can no longer record it themselves', async () => {
+  const { pressButtons, listPayments } = await openSuggestion(
+    /Cal pays Bea/,
+    buildGroupWithNets([0, { netCents: 500, isFormer: true }, { netCents: -500, kind: 'deleted' }]),
+  );
+  await pressButtons('Mark paid');
+  expect(listPayments()).toMatchObject([{ fromUser: CAL.id, toUser: BEA.id }]);
+});
+
+describe('with a former member who owes 5.00', () => {
+  const group = buildGroupWithNets([500, { netCents: -500, isFormer: true }, 0]);
+
+  it('refuses more than they owe', async () => {
+    const { pressButtons, enterText, listPayments } = await openSuggestion(/Bea pays you/, group);
+    await enterText('Amount paid', '5.01');
+    await pressButtons('Mark paid');
+    expect(screen.getByRole('alert')).toHaveTextContent(/Bea has left.*up to \$5\.00/);
+    expect(listPayments()).toEqual([]);
+  });
+
+  it('refuses a payment to them', async () => {
+    const { user } = await openSuggestion('Record a different payment', group);
+    await user.press(screen.getAllByRole('radio', { name: 'Bea' })[1]);
+    expect(screen.getByText(/Bea has left the group/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Mark paid' })).toBeDisabled();
+  });
+});

@@ -12,7 +12,7 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { Notice } from '@/components/ui/Notice';
 import { buildGroupReminderText } from '@/lib/groups/groupSummary';
 import { describeDuePayment, getSuggestedCents } from '@/lib/groups/payments';
-import { findPartyRestriction } from '@/lib/groups/restrictions';
+import { findPaymentRestriction } from '@/lib/groups/restrictions';
 import { useGroupPaymentForm } from '@/lib/groups/useGroupPaymentForm';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
@@ -52,7 +52,7 @@ export function GroupPaymentSheet(props: GroupPaymentSheetProps) {
   const form = useGroupPaymentForm(group, initialPayment);
   const { payer, payee, suggestedCents } = form;
   const formatCents = (cents: number) => format.formatAmount(cents, group.currency);
-  const restriction = payer && payee ? findPartyRestriction([payer, payee], format) : null;
+  const restriction = payer && payee ? findPaymentRestriction(payer, payee, format) : null;
   const isCleared = isSuggestion && suggestedCents === 0;
   const canRecord = !restriction && !isCleared;
   const canRemind = isSuggestion && !isCleared && payer?.user.id !== format.viewerId;

@@ -52,14 +52,29 @@ export function findRemovalRestriction(member: GroupMember, context: Restriction
     : findOwnerRestriction(context);
 }
 
-/** Either party records or voids a payment, and any member does for a guest. */
-export function findPartyRestriction(parties: readonly GroupMember[], format: LedgerFormat) {
-  const isAllowed = parties.some(
-    ({ user, kind }) => user.id === format.viewerId || kind === 'guest',
-  );
+/** Either party records or voids a payment. Any member does for a guest, or when neither party can. */
+function findPartyRestriction(parties: readonly GroupMember[], format: LedgerFormat) {
+  const isAllowed =
+    parties.some(({ user, kind }) => user.id === format.viewerId || kind === 'guest') ||
+    parties.every(({ kind, isFormer }) => kind === 'deleted' || isFormer);
   if (isAllowed) return null;
   const names = parties.map(({ user }) => format.getUserLabel(user));
   return `Only ${names.join(' or ')} can record or void a payment between them.`;
+}
+
+/** A payment may move a former member's net only toward 0. */
+export function findPaymentRestriction(
+  payer: GroupMember,
+  payee: GroupMember,
+  format: LedgerFormat,
+) {
+  if (payer.isFormer && payer.netCents >= 0) {
+    return `${format.getUserLabel(payer.user)} has left the group, and owes it nothing.`;
+  }
+  if (payee.isFormer && payee.netCents <= 0) {
+    return `${format.getUserLabel(payee.user)} has left the group, and gets nothing back from it.`;
+  }
+  return findPartyRestriction([payer, payee], format);
 }
 
 /** The group's own conditions, beyond those of `findVoidRestriction`. */

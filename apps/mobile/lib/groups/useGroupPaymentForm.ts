@@ -1,8 +1,34 @@
-import { formatPlainAmount, parseAmountCents, type Payment } from '@pitsplit/shared';
+import {
+  formatMoney,
+  formatPlainAmount,
+  parseAmountCents,
+  rejectInput,
+  type CurrencyCode,
+  type ParseResult,
+  type Payment,
+} from '@pitsplit/shared';
 import { useState } from 'react';
+import type { GroupMember } from '@/lib/api/generated';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 import { findMember } from './members';
 import { getSuggestedCents } from './payments';
+
+/** A payment may not take the net of a former member past 0. */
+function parsePaymentCents(
+  text: string,
+  currency: CurrencyCode,
+  parties: readonly (GroupMember | undefined)[],
+): ParseResult<number> {
+  const amount = parseAmountCents(text, currency);
+  const formerMember = parties.find(
+    (member) => amount.ok && member?.isFormer && amount.value > Math.abs(member.netCents),
+  );
+  if (!formerMember) return amount;
+  const maxAmount = formatMoney(Math.abs(formerMember.netCents), currency);
+  return rejectInput(
+    `${formerMember.user.displayName} has left the group, so enter up to ${maxAmount}.`,
+  );
+}
 
 /**
  * A payment between two members of `group`, which may change while the form is open. Until the
@@ -20,7 +46,7 @@ export function useGroupPaymentForm(group: ProjectedGroup, initialPayment: Parti
   const defaultCents = initialPayment.amountCents ?? suggestedCents;
   const amountText =
     typedText ?? (defaultCents > 0 ? formatPlainAmount(defaultCents, group.currency) : '');
-  const amount = parseAmountCents(amountText, group.currency);
+  const amount = parsePaymentCents(amountText, group.currency, [payer, payee]);
 
   // An amount from the caller, such as a fill-up's, is not a payment of the suggestion.
   const isSuggestionRelevant = suggestedCents > 0 && initialPayment.amountCents === undefined;
