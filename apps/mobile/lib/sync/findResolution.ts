@@ -2,7 +2,7 @@ import type { ErrorCode } from '@pitsplit/shared';
 import { describeErrorCode } from '@/lib/api/errorMessages';
 import { getResource, type PendingWrite } from './pendingWrite';
 import type { ProjectedLedger } from './projection/projectLedger';
-import type { AmountFormatter, Resolution } from './resources/resource';
+import { buildNavigationFix, type AmountFormatter, type Resolution } from './resources/resource';
 
 /** Refusals of a record that is gone or closed. Neither an edit nor a retry can succeed. */
 const FINAL_CODES: (ErrorCode | null)[] = [
@@ -13,12 +13,37 @@ const FINAL_CODES: (ErrorCode | null)[] = [
   'id_conflict',
 ];
 
+/** The server answers a new entry with `not_found` only when the user is not in its group. */
+function findNonMemberResolution(
+  { kind, failureCode, payload }: PendingWrite,
+  ledger: ProjectedLedger | undefined,
+): Resolution | undefined {
+  if (failureCode !== 'not_found' || (kind !== 'trip.create' && kind !== 'expense.create'))
+    return undefined;
+  const { id, groupId } = payload.entity;
+  if (groupId === null) return undefined;
+
+  if (ledger?.groups.some((group) => group.id === groupId)) {
+    return { reason: 'You weren’t in the group when this was sent.', fixes: [], canRetry: true };
+  }
+  const isTrip = kind === 'trip.create';
+  return {
+    reason: 'You’re no longer in this group.',
+    advice: `${isTrip ? 'Log it outside the group, or join' : 'Join'} again to send it.`,
+    fixes: isTrip ? [buildNavigationFix(`/trips/${id}/edit`)] : [],
+    canRetry: false,
+  };
+}
+
 /** `ledger` is the projected ledger, once loaded. It does not count the failed `write`. */
 export function findResolution(
   write: PendingWrite,
   ledger: ProjectedLedger | undefined,
   formatAmount: AmountFormatter,
 ): Resolution {
+  const nonMemberResolution = findNonMemberResolution(write, ledger);
+  if (nonMemberResolution) return nonMemberResolution;
+
   const code = write.failureCode;
   const {
     reason = describeErrorCode(code),
