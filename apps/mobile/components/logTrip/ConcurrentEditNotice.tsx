@@ -18,7 +18,14 @@ export function ConcurrentEditNotice({
   onRestart,
 }: ConcurrentEditNoticeProps) {
   const format = useTripFormat(currentTrip.currency);
-  const changes = diffTrips(baseTrip, currentTrip, format, useLedger().ledger?.groups);
+  // Saving keeps a decline, so that is no newer version.
+  const { declinedUserIds } = currentTrip;
+  const changes = diffTrips(
+    { ...baseTrip, declinedUserIds },
+    currentTrip,
+    format,
+    useLedger().ledger?.groups,
+  );
   if (changes.length === 0) return null;
   const labels = changes.map(({ label }) => label.toLowerCase()).join(', ');
   return (

@@ -2,7 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createTrip, updateTrip } from '@/lib/sync/resources/trips';
 import { buildErrorResponse } from '@/test/fakeApi';
-import { ACE, BEA, buildLedger, buildLedgerEntry, buildStoredTrip, CAL } from '@/test/fixtures';
+import {
+  ACE,
+  BEA,
+  buildLedger,
+  buildLedgerEntry,
+  buildParticipant,
+  buildStoredTrip,
+  CAL,
+  GROUP_ID,
+} from '@/test/fixtures';
 import { listWrites } from '@/test/openTestAccount';
 import { advanceTime, getButton, openReview, renderWithGarage } from '@/test/renderTripForm';
 import { buildPricedVehicle, PRICE_TYPED_AT, VEHICLE } from '@/test/tripFormFixtures';
@@ -224,4 +233,55 @@ describe('when another phone changes the trip while the form is open', () => {
 
     expect(screen.getByLabelText('Price per litre')).toHaveDisplayValue('2.00');
   });
+});
+
+describe('a trip of 12.00 that the third participant declines', () => {
+  const participants = [
+    buildParticipant(ACE, { isDriver: true }),
+    buildParticipant(BEA),
+    buildParticipant(CAL),
+  ];
+  const trip = buildStoredTrip({ oneWayKm: 50, participants });
+  const declinedTrip = { ...trip, declinedUserIds: [CAL.id] };
+
+  it('shows the range of the shares that count', async () => {
+    await openEditor({ trip: declinedTrip });
+
+    expect(screen.getByTestId('trip-total')).toHaveTextContent(/\$4\.00-\$8\.00 EACH/);
+  });
+
+  it('marks the participant who declined', async () => {
+    const { user } = await openEditor({ trip: declinedTrip });
+
+    await user.press(getButton('Step 3 of 4: Crew'));
+
+    expect(screen.getByText('Declined')).toBeOnTheScreen();
+  });
+
+  it('does not report the decline as a newer version', async () => {
+    const { api, account } = await openEditor({ trip });
+
+    const changes = { trips: [{ ...declinedTrip, changeSequence: 1 }], settlements: [] };
+    api.replies['GET /ledger'] = { ...api.replies['GET /ledger'], changeSequence: 1, changes };
+    await act(() => account.engine.requestPartialSync('ledger'));
+    await advanceTime(10);
+
+    expect(screen.getByText(/^Says they weren’t on this lap/)).toBeOnTheScreen();
+    expect(screen.queryByText('Changed on another phone')).toBeNull();
+  });
+});
+
+it('moves a refused create out of a group that the user is no longer in', async () => {
+  const { user, account, api } = await openEditor({
+    replies: { 'POST /trips': buildErrorResponse(404, 'not_found') },
+    prepareAccount: (account) => createTrip(account, { ...TRIP, groupId: GROUP_ID }),
+  });
+  api.isOffline = true;
+
+  await advanceTime(1000);
+  await user.press(getButton('Save changes'));
+
+  expect(listWrites(account)).toMatchObject([
+    { kind: 'trip.create', failureCode: null, payload: { entity: { groupId: null } } },
+  ]);
 });

@@ -1,3 +1,4 @@
+import { hasDeclined } from '@pitsplit/shared';
 import { UserAvatar } from '@/components/trips/UserAvatar';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Chip } from '@/components/ui/Chip';
@@ -28,6 +29,7 @@ export function CandidateRow({ form, candidate }: { form: TripForm; candidate: C
   const isInGroup = values.groupId !== null;
   const details = [
     describeCandidate(candidate, isInGroup),
+    context.previousTrip && hasDeclined(context.previousTrip, userId) && 'Declined',
     participant?.partialRide && 'Part way',
     ...(participant ? listPortionDetails({ ...participant, partialRide: null }, values) : []),
   ];

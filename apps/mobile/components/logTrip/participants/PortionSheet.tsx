@@ -1,4 +1,10 @@
-import { formatDistance, getParticipantKm, LIMITS } from '@pitsplit/shared';
+import {
+  formatDistance,
+  getParticipantKm,
+  getUserAmounts,
+  LIMITS,
+  listTripAmounts,
+} from '@pitsplit/shared';
 import { useState } from 'react';
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
@@ -32,7 +38,8 @@ function PortionSummary({ form, userId }: { form: TripForm; userId: string }) {
   const split = trip?.participants.find((participant) => participant.userId === userId);
   if (!trip || !split) return null;
   const distance = formatDistance(getParticipantKm(trip, split), form.context.distanceUnit);
-  const amount = trip.totalCost > 0 ? ` · ${formatAmount(split.shareCents, trip.currency)}` : '';
+  const { shareCents } = getUserAmounts(listTripAmounts(trip), userId);
+  const amount = trip.totalCost > 0 ? ` · ${formatAmount(shareCents, trip.currency)}` : '';
   return (
     <BodyText bold align="center" tone="highlight" aria-live="polite">
       {`${distance} · ${describeShareCount(split.shareCount)}${amount}`}
