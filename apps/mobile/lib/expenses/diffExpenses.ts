@@ -5,6 +5,7 @@ import { getSubjectName, sortUsersByName } from '@/lib/groups/members';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { FieldChange } from '@/lib/trips/diffTrips';
 import { describeSplit, EXPENSE_KIND_LABELS, getExpenseUser } from './describeExpense';
+import { listShareAmounts } from './shares';
 
 /** The fields that differ between two versions of an expense, in the user's wording. */
 export function diffExpenses(
@@ -30,8 +31,11 @@ export function diffExpenses(
     ['Split', (expense) => describeSplit(expense, format)],
     ...sortUsersByName(users, format.viewerId).map((user): (typeof fields)[number] => [
       user.id === format.viewerId ? 'Your share' : `${format.getUserLabel(user)}’s share`,
-      ({ shares, currency }) =>
-        formatAmount(shares.find(({ userId }) => userId === user.id)?.shareCents, currency),
+      (expense) => {
+        const shares = listShareAmounts(expense.shares, expense);
+        const share = shares.find(({ userId }) => userId === user.id);
+        return formatAmount(share?.shareCents, expense.currency);
+      },
     ]),
   ];
   return fields

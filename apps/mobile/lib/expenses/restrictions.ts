@@ -24,7 +24,8 @@ export function findFormerMemberRestriction(
   const memberIds = listActiveMembers(group).map(({ user }) => user.id);
   const users = [...(before?.users ?? []), ...(after?.users ?? [])];
   for (const user of users.filter(({ id }) => !memberIds.includes(id))) {
-    const reason = `${getUserLabel(user)} has left the group`;
+    const event = user.kind === 'guest' ? 'was removed or taken over' : 'has left the group';
+    const reason = `${getUserLabel(user)} ${event}`;
     if (hasParticipant(after, user.id) && !hasParticipant(before, user.id)) {
       return `${reason}. Take them off this cost.`;
     }

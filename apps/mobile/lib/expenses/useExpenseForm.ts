@@ -11,6 +11,7 @@ import {
   type ExpenseFormValues,
 } from './formValues';
 import { parseExpenseForm, type ExpenseFormErrors } from './parseExpenseForm';
+import { listShareAmounts } from './shares';
 import { buildTripSelection, findTripsSinceFillUp } from './tripSelection';
 import { useTimelineLoading } from './useTimelineLoading';
 
@@ -18,17 +19,31 @@ export type ExpenseForm = ReturnType<typeof useExpenseForm>;
 
 const NO_ERRORS: ExpenseFormErrors = {};
 
-/** The viewer first, then by name. A deleted account is listed only if `expense` names it. */
-function listUsers(group: ProjectedGroup, viewerId: string, expense?: Expense): KnownUser[] {
+/**
+ * The viewer first, then by name. A member who goes while the form is open stays listed, so that
+ * their part never moves unseen. A deleted account is listed only if `expense` names it.
+ */
+function useListedUsers(group: ProjectedGroup, viewerId: string, expense?: Expense): KnownUser[] {
   const members = listActiveMembers(group)
     .filter(({ kind }) => kind !== 'deleted')
     .map(({ user, kind }) => ({ ...user, kind }));
-  const otherUsers = expense?.users.filter(({ id }) => !members.some((user) => user.id === id));
-  return sortUsersByName([...members, ...(otherUsers ?? [])], viewerId);
+  const [seenMembers, setSeenMembers] = useState(members);
+  const newMembers = members.filter(({ id }) => !seenMembers.some((user) => user.id === id));
+  if (newMembers.length > 0) setSeenMembers([...seenMembers, ...newMembers]);
+
+  const users = [...seenMembers, ...(expense?.users ?? []), ...members];
+  return sortUsersByName([...new Map(users.map((user) => [user.id, user])).values()], viewerId);
 }
 
-/** The state of the form. It starts from `initialExpense`, or empty without it. */
-export function useExpenseForm(group: ProjectedGroup, initialExpense?: Expense) {
+/**
+ * The state of the form. It starts from `initialExpense`, or empty without it. `declinedUserIds`
+ * are the expense's current ones, which outlive an edit.
+ */
+export function useExpenseForm(
+  group: ProjectedGroup,
+  initialExpense?: Expense,
+  declinedUserIds: readonly string[] = [],
+) {
   const { userId: viewerId } = useAccount();
   const createValues = (expense?: Expense) =>
     expense ? createEditValues(expense, group) : createNewValues(group, viewerId);
@@ -48,7 +63,7 @@ export function useExpenseForm(group: ProjectedGroup, initialExpense?: Expense) 
   );
 
   const { rates, drivers } = useGroupDefaults(group.id);
-  const users = listUsers(group, viewerId, baseExpense);
+  const users = useListedUsers(group, viewerId, baseExpense);
   const tripSelection = values.tripSelection ?? buildTripSelection(defaultTrips.trips);
   const context = { group, users, rates, tripSelection, previous: baseExpense };
   const parsed = parseExpenseForm(values, context);
@@ -68,6 +83,8 @@ export function useExpenseForm(group: ProjectedGroup, initialExpense?: Expense) 
     values,
     splitMode,
     parsed,
+    declinedUserIds,
+    shareAmounts: listShareAmounts(parsed.shares, { creatorId: viewerId, declinedUserIds }),
     timeline,
     searchScope,
     tripSelection,

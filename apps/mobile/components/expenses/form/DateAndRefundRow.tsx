@@ -6,14 +6,18 @@ import { Icon } from '@/components/ui/Icon';
 import { ToggleIndicator } from '@/components/ui/ToggleIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDayAndTime, parseTripAt } from '@/lib/dates';
+import { isCarpoolFillUp } from '@/lib/expenses/formValues';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { spacing } from '@/lib/theme/tokens';
 
+/** Renders nothing for a fill-up that becomes a payment, which has neither field. */
 export function DateAndRefundRow({ form }: { form: ExpenseForm }) {
   const { spentAt, isRefund } = form.values;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dateText = spentAt ? formatDayAndTime(parseTripAt(spentAt)) : 'Right now';
+
+  if (isCarpoolFillUp(form.values, form.group)) return null;
 
   function toggleRefund() {
     playSelectionHaptic();

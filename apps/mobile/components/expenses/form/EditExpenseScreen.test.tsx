@@ -106,3 +106,24 @@ it('reopens a refused create with its content, and replaces it', async () => {
     { kind: 'expense.create', payload: { entity: { title: 'Tunnel', shares } } },
   ]);
 });
+
+it('shows the shares after a decline', async () => {
+  await openEditor(buildStoredExpense({ declinedUserIds: [CAL.id] }));
+
+  expect(screen.getByRole('checkbox', { name: 'You, $6.00' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Cal (declined), $0.00' })).toBeChecked();
+});
+
+it('does not report a decline as a newer version', async () => {
+  const expense = buildStoredExpense();
+  const { api, account, flushUpdates } = await openEditor(expense);
+
+  const declined = { ...expense, declinedUserIds: [CAL.id], changeSequence: 1 };
+  const changes = { trips: [], expenses: [declined], settlements: [] };
+  api.replies['GET /ledger'] = { ...api.replies['GET /ledger'], changeSequence: 1, changes };
+  await act(() => account.engine.requestPartialSync('ledger'));
+  await flushUpdates();
+
+  expect(screen.getByRole('checkbox', { name: /^Cal \(declined\)/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Changed on another phone')).toBeNull();
+});

@@ -38,9 +38,12 @@ function EditExpenseForm({ expense, group }: EditExpenseFormProps) {
   const account = useAccount();
   const format = useLedgerFormat();
   const stoppedWrite = useStoppedWrite(isExpenseWrite, expense.id);
-  const form = useExpenseForm(group, stoppedWrite?.payload.entity ?? expense);
+  const { declinedUserIds } = expense;
+  const form = useExpenseForm(group, stoppedWrite?.payload.entity ?? expense, declinedUserIds);
   const [openedExpense, setOpenedExpense] = useState<Expense>(expense);
-  const hasNewerVersion = diffExpenses(openedExpense, expense, group.currency, format).length > 0;
+  // Saving keeps a decline, so that is no newer version.
+  const hasNewerVersion =
+    diffExpenses({ ...openedExpense, declinedUserIds }, expense, group.currency, format).length > 0;
 
   async function saveChanges(draft: ExpenseDraft) {
     if (!form.isDirty && !stoppedWrite) return;

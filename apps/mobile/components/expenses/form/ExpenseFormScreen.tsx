@@ -143,7 +143,7 @@ export function ExpenseFormScreen(props: ExpenseFormScreenProps) {
         />
       )}
       <PayerField
-        label={values.isRefund ? 'Refunded to' : 'Paid by'}
+        label={values.isRefund && !isPayment ? 'Refunded to' : 'Paid by'}
         users={form.users}
         value={values.payerId}
         format={format}

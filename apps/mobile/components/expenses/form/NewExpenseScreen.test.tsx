@@ -1,6 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildFillUpItem, buildTripItem } from '@/test/expenseFixtures';
-import { ACE, BEA, buildGroup, buildGroupMember, CAL, GROUP_ID } from '@/test/fixtures';
+import {
+  ACE,
+  BEA,
+  buildGroup,
+  buildGroupMember,
+  buildLedger,
+  CAL,
+  GROUP_ID,
+} from '@/test/fixtures';
 import { renderExpenseScreen } from '@/test/renderExpenseScreen';
 import { GUS } from '@/test/renderGroup';
 
@@ -260,4 +268,58 @@ it("records a carpool's fill-up as a payment to the vehicle's owner", async () =
     { groupId: GROUP_ID, fromUser: ACE.id, toUser: BEA.id, amountCents: 6000 },
   ]);
   expect(screen).toHavePathname('/');
+});
+
+it("offers no date or refund for a carpool's fill-up, because its payment has neither", async () => {
+  const form = await openForm({ fuelSource: 'distance' });
+
+  await form.pressControl('switch', 'Refund');
+  await form.pressControl('radio', 'Fill-up');
+
+  expect(screen.queryByRole('button', { name: /^When/ })).toBeNull();
+  expect(screen.queryByText(/refund/i)).toBeNull();
+});
+
+describe('when a member goes while the form is open', () => {
+  async function removeMember({ api, account, flushUpdates }, userId) {
+    const members = MEMBERS.filter(({ user }) => user.id !== userId);
+    api.replies['GET /ledger'] = buildLedger([], { groups: [buildGroup({ members })] });
+    await act(() => account.engine.requestPartialSync('ledger'));
+    await flushUpdates();
+  }
+
+  it('does not save a cost that they paid', async () => {
+    const form = await openForm({ members: MEMBERS });
+    await form.enterText('Amount', '12');
+    await form.pressControl('radio', 'Cal');
+    await form.pressControl('checkbox', /^Cal/);
+
+    await removeMember(form, CAL.id);
+    await form.pressButton('Save cost');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Cal has left the group/);
+    expect(form.listPayloads()).toEqual([]);
+  });
+
+  it("does not move a claimed guest's share to the others unasked", async () => {
+    const form = await openForm({ members: MEMBERS });
+    await form.enterText('Amount', '12');
+
+    await removeMember(form, GUS.id);
+    await form.pressButton('Save cost');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Gus was removed or taken over/);
+    expect(form.listPayloads()).toEqual([]);
+  });
+
+  it('saves once they are taken off', async () => {
+    const form = await openForm({ members: MEMBERS });
+    await form.enterText('Amount', '12');
+
+    await removeMember(form, GUS.id);
+    await form.pressControl('checkbox', /^Gus/);
+    await form.pressButton('Save cost');
+
+    expect(listShareCents(form.listPayloads()[0])).toEqual([400, 400, 400]);
+  });
 });

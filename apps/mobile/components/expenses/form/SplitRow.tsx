@@ -1,4 +1,4 @@
-import { formatPlainAmount } from '@pitsplit/shared';
+import { formatPlainAmount, hasDeclined } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { Stepper } from '@/components/forms/Stepper';
 import { UserAvatar } from '@/components/trips/UserAvatar';
@@ -27,10 +27,10 @@ interface SplitRowProps {
 
 /** The user's name and avatar, and their share once the form can compute it. */
 function describeRow({ form, user, format }: SplitRowProps) {
-  const share = form.parsed.shares.find(({ userId }) => userId === user.id);
+  const share = form.shareAmounts.find(({ userId }) => userId === user.id);
   const convertedCents = share?.convertedShareCents ?? null;
   return {
-    name: getSubjectName(user, format),
+    name: getSubjectName(user, format) + (hasDeclined(form, user.id) ? ' (declined)' : ''),
     avatar: <UserAvatar userId={user.id} kind={user.kind} size={AVATAR_SIZE} />,
     amount: share && format.formatAmount(share.shareCents, form.values.currency),
     convertedAmount:

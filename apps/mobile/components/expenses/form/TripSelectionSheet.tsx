@@ -20,7 +20,6 @@ import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
 import { useTripPicker } from '@/lib/expenses/useTripPicker';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { spacing } from '@/lib/theme/tokens';
-import { getTripTitle } from '@/lib/trips/describeTrip';
 
 interface TripSelectionSheetProps {
   form: ExpenseForm;
@@ -106,7 +105,7 @@ export function TripSelectionSheet({ form, format, onDismissed }: TripSelectionS
               {trips.map((trip) => (
                 <CheckboxRow
                   key={trip.id}
-                  label={getTripTitle(trip)}
+                  label={format.getTripTitle(trip)}
                   subtitle={`${formatDay(parseTripAt(trip.tripAt))} · ${getVehicleName(trip)}`}
                   trailing={formatDistance(trip.totalKm, format.distanceUnit)}
                   value={selectedTrips.includes(trip)}
