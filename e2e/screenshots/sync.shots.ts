@@ -62,8 +62,9 @@ test('discard with a held write', async ({ createUser, openPhoneAs }) => {
   await goOfflineAfterSync(page, 'Bea');
   await getTripRows(page).click();
   await clickButton(page, 'Edit lap');
+  await clickButton(page, 'Step 1 of 4: Route');
   await page.getByRole('switch', { name: 'Return trip' }).click();
-  for (const step of ['Ride', 'Crew', 'Review']) await clickButton(page, `Next: ${step}`);
+  await clickButton(page, 'Step 4 of 4: Review');
   await clickButton(page, 'Save changes');
   await clickButton(page, 'Delete lap');
   await confirmTripDeletion(page);
@@ -84,7 +85,7 @@ test('a trip that changes while its form is open', async ({ createUser, openPhon
   const page = await openPhoneAs(ace);
   await getTripRows(page).click();
   await clickButton(page, 'Edit lap');
-  await expect(page.getByRole('switch', { name: 'Return trip' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save changes' })).toBeVisible();
   await editTrip(ace, trip, { price: 2 });
   await expect(page.getByText('Changed on another phone')).toBeVisible();
   await captureScreen(page, 'edit-changed-elsewhere');

@@ -6,10 +6,11 @@ export function findTextFaults(): string[] {
   const MIN_FONT_SIZE = 10;
   const TOLERANCE = 1.5;
   const ELLIPSIS_TOLERANCE = 0.05;
-  /** A line may break at a space, after a hyphen between letters, and after a dash. */
-  const WORD_PATTERN = /\S[^ \n]*?(?:(?<=\p{L})-(?=\p{L})|[–—]|(?=[ \n]|$))/gu;
+  /** A line may break at a space, after a hyphen before a letter, and after a dash. */
+  const WORD_PATTERN = /\S[^ \n]*?(?:(?<=[\p{L}\d])-(?=\p{L})|[–—]|(?=[ \n]|$))/gu;
   /** Links, paths and package names, which phones also break at a slash, and rules of dashes. */
   const BREAKABLE_PATTERN = /\/\p{L}|^-+$|\S{21}/u;
+  const AMOUNT_PATTERN = /\p{Sc}|\d[.,]\d/u;
 
   function listLineRects(node: Node, start: number, length: number): DOMRect[] {
     const range = document.createRange();
@@ -36,7 +37,7 @@ export function findTextFaults(): string[] {
 
   function listNodeFaults(node: Node, element: Element): string[] {
     const text = node.textContent ?? '';
-    const { fontSize, textOverflow } = getComputedStyle(element);
+    const { fontSize, textOverflow, webkitLineClamp } = getComputedStyle(element);
     const faults = parseFloat(fontSize) < MIN_FONT_SIZE ? [`${fontSize} text`] : [];
 
     for (const { 0: word, index } of text.matchAll(WORD_PATTERN)) {
@@ -46,10 +47,12 @@ export function findTextFaults(): string[] {
         faults.push(`"${word}" breaks`);
       }
       // An ellipsis may shorten a name, but not its first word, nor an amount.
-      const isTruncatable =
-        textOverflow === 'ellipsis' && index > 0 && !/\p{Sc}|\d[.,]\d/u.test(word);
+      const isTruncatable = textOverflow === 'ellipsis' && index > 0 && !AMOUNT_PATTERN.test(word);
       if (!isTruncatable && isOverflowing(firstRect, element)) faults.push(`"${word}" overflows`);
     }
+    const isClamped =
+      webkitLineClamp !== 'none' && element.scrollHeight > element.clientHeight + TOLERANCE;
+    if (isClamped && AMOUNT_PATTERN.test(text)) faults.push('an ellipsis may hide an amount');
     return faults.map((fault) => `${fault} in "${text.slice(0, 60)}"`);
   }
 

@@ -6,7 +6,7 @@ import type { TripForm } from '@/lib/tripForm/useTripForm';
 
 interface AmountFieldProps extends Pick<
   ComponentProps<typeof MoneyField>,
-  'label' | 'hint' | 'suffix' | 'autoFocus'
+  'label' | 'hint' | 'autoFocus'
 > {
   form: TripForm;
   name: 'receiptText' | `extraCosts.${number}.amountText`;

@@ -39,7 +39,7 @@ export function RepeatTripCard({
     >
       <Icon name={'trip' in plan ? 'replay' : 'pencil-outline'} tone="highlight" />
       <View style={styles.text}>
-        <BodyText bold numberOfLines={1}>
+        <BodyText bold numberOfLines={isLargeText ? undefined : 1}>
           {route.name}
         </BodyText>
         {details.map((detail) => (

@@ -10,7 +10,9 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
+const ICON_SIZE = 20;
 const APPEARANCES = {
   info: { tone: 'secondary', icon: 'information-outline' },
   success: { tone: 'success', icon: 'check-circle-outline' },
@@ -36,6 +38,7 @@ export function Notice({
   onDismiss,
 }: NoticeProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const appearance = APPEARANCES[kind];
   const color = colors[appearance.tone];
   useAnnouncement(kind === 'error' ? message : undefined);
@@ -47,7 +50,7 @@ export function Notice({
         { borderColor: applyAlpha(color, 0.4), backgroundColor: applyAlpha(color, 0.07) },
       ]}
     >
-      <Icon name={icon ?? appearance.icon} size={20} tone={appearance.tone} />
+      <Icon name={icon ?? appearance.icon} size={ICON_SIZE} tone={appearance.tone} />
       <View style={styles.body}>
         <View accessible role={kind === 'error' ? 'alert' : undefined}>
           {title ? <BodyText bold>{title}</BodyText> : null}
@@ -56,7 +59,7 @@ export function Notice({
           </BodyText>
         </View>
         {actions.length > 0 && (
-          <View style={styles.actions}>
+          <View style={[styles.actions, isLargeText && styles.fullWidthActions]}>
             {actions.map((action) => (
               <Button key={action.label} variant="text" {...action} style={styles.action} />
             ))}
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.xl,
     marginBottom: -spacing.md,
   },
+  fullWidthActions: { marginLeft: -(ICON_SIZE + spacing.sm) },
   action: { maxWidth: '100%' },
   dismiss: { margin: -spacing.md, marginLeft: -spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { EXTRA_COST_KINDS, LIMITS, type ExtraCostKind } from '@pitsplit/shared';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -39,19 +39,20 @@ export function ExtraCostList({ form }: { form: TripForm }) {
             form={form}
             name={`extraCosts.${index}.amountText`}
             label={EXTRA_COST_LABELS[kind]}
-            suffix={
-              <IconButton
-                plain
-                icon="trash-can-outline"
-                tone="muted"
-                label={`Remove ${EXTRA_COST_LABELS[kind].toLowerCase()}`}
-                onPress={() => form.updateValues((current) => removeExtraCost(current, index))}
-              />
-            }
           />
-          <BodyText size={13} tone="muted">
-            Paid by
-          </BodyText>
+          <View style={styles.payerHeading}>
+            {' '}
+            <BodyText size={13} tone="muted">
+              Paid by
+            </BodyText>
+            <IconButton
+              plain
+              icon="trash-can-outline"
+              tone="muted"
+              label={`Remove ${EXTRA_COST_LABELS[kind].toLowerCase()}`}
+              onPress={() => form.updateValues((current) => removeExtraCost(current, index))}
+            />
+          </View>
           <ParticipantChips
             context={context}
             candidates={payers}
@@ -85,3 +86,7 @@ export function ExtraCostList({ form }: { form: TripForm }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  payerHeading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

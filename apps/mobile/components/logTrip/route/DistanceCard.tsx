@@ -9,6 +9,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { PixelNumber } from '@/components/ui/PixelNumber';
 import { PixelText } from '@/components/ui/PixelText';
 import { Toggle } from '@/components/ui/Toggle';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/lib/theme/tokens';
 import {
   hasCoordinates,
@@ -35,6 +36,7 @@ function describeDistance({ values, parsed }: TripForm, isLookingUp: boolean): s
 }
 
 export function DistanceCard({ form, isLookingUp }: DistanceCardProps) {
+  const isLargeText = useIsLargeText();
   const { isManualDistance, isReturn, distanceUnit, road } = form.values;
   const { oneWayKm } = form.parsed;
   const totalDistance = oneWayKm && convertFromKm(getTotalKm(oneWayKm, isReturn), distanceUnit);
@@ -52,8 +54,13 @@ export function DistanceCard({ form, isLookingUp }: DistanceCardProps) {
         </PixelNumber>
         <PixelText tone="muted">{distanceUnit}</PixelText>
       </View>
-      <View style={styles.caption}>
-        <BodyText size={13} tone="muted" aria-live="polite" style={styles.captionText}>
+      <View style={isLargeText ? styles.stackedCaption : styles.caption}>
+        <BodyText
+          size={13}
+          tone="muted"
+          aria-live="polite"
+          style={!isLargeText && styles.captionText}
+        >
           {describeDistance(form, isLookingUp)}
         </BodyText>
         {!isManualDistance && (
@@ -112,6 +119,7 @@ const styles = StyleSheet.create({
   figure: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   number: { flexShrink: 1 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedCaption: { alignItems: 'flex-start', gap: spacing.md },
   captionText: { flex: 1 },
   link: { marginVertical: -spacing.md },
   field: { paddingVertical: spacing.sm },

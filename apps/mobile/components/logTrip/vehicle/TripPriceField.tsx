@@ -2,6 +2,7 @@ import { CURRENCIES, getPriceUnit } from '@pitsplit/shared';
 import { View } from 'react-native';
 import { InputChoices } from '@/components/fields/InputChoices';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { VehicleSnapshot } from '@/lib/api/generated';
 import { formatDay, toLocalTime } from '@/lib/dates';
 import { useAccount } from '@/lib/session/AccountContext';
@@ -20,6 +21,9 @@ function describePriceSource({ values, context }: TripForm): string | undefined 
 export function TripPriceField({ form, snapshot }: { form: TripForm; snapshot: VehicleSnapshot }) {
   const { values, context } = form;
   const { getNowMs } = useAccount();
+  const isLargeText = useIsLargeText();
+  const source = describePriceSource(form);
+  const sourceHint = isLargeText ? source : undefined;
   const currency = getCurrency(values, context);
 
   function setTypedPrice(priceText: string) {
@@ -34,8 +38,10 @@ export function TripPriceField({ form, snapshot }: { form: TripForm; snapshot: V
         name="priceText"
         label={`Price ${PRICE_UNIT_LABELS[getPriceUnit(snapshot.efficiencyUnit)]}`}
         prefix={currency === context.defaultCurrency ? CURRENCIES[currency].symbol : currency}
-        suffix={describePriceSource(form)}
-        hint={values.receiptText.trim() ? 'Optional: the receipt sets this lap’s cost.' : undefined}
+        suffix={isLargeText ? undefined : source}
+        hint={
+          values.receiptText.trim() ? 'Optional: the receipt sets this lap’s cost.' : sourceHint
+        }
         error={form.getError('priceText')}
         font="pixel"
         keyboardType="decimal-pad"
