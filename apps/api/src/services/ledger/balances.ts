@@ -1,8 +1,22 @@
 import type { CurrencyCode } from '@pitsplit/shared';
-import { and, eq, ne } from 'drizzle-orm';
-import type { Transaction } from '../../db/client';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { defineQuery, type Transaction } from '../../db/client';
 import { userBalances } from '../../db/schema';
 import { ApiError } from '../../errors';
+
+const selectBalance = defineQuery((db) =>
+  db
+    .select({ netCents: userBalances.netCents })
+    .from(userBalances)
+    .where(
+      and(
+        eq(userBalances.userId, sql.placeholder('creditorId')),
+        eq(userBalances.otherUserId, sql.placeholder('debtorId')),
+        eq(userBalances.currency, sql.placeholder('currency')),
+      ),
+    )
+    .prepare('select_balance'),
+);
 
 /** What `debtorId` owes `creditorId`. Negative when the debt runs the other way. */
 export async function getOwedCents(
@@ -11,16 +25,7 @@ export async function getOwedCents(
   creditorId: string,
   currency: CurrencyCode,
 ): Promise<number> {
-  const [balance] = await tx
-    .select({ netCents: userBalances.netCents })
-    .from(userBalances)
-    .where(
-      and(
-        eq(userBalances.userId, creditorId),
-        eq(userBalances.otherUserId, debtorId),
-        eq(userBalances.currency, currency),
-      ),
-    );
+  const [balance] = await selectBalance(tx).execute({ debtorId, creditorId, currency });
   return balance?.netCents ?? 0;
 }
 
