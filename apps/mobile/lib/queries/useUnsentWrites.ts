@@ -2,11 +2,11 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/lib/session/AccountContext';
 import { countUnsentWrites, type UnreadableWrite } from '@/lib/sync/writeQueue';
 import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
-import { usePendingWrites } from './usePendingWrites';
+import { useWritesWithStatus } from './usePendingWrites';
 
 /** The writes that the server has not confirmed, in queue order. */
 export function useUnsentWrites(): TrackedWrite[] {
-  return usePendingWrites().filter((write) => write.status !== 'acknowledged');
+  return useWritesWithStatus().filter((write) => write.status !== 'acknowledged');
 }
 
 export function useUnsentWriteCount(): number {
