@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { UserAvatar } from '@/components/trips/UserAvatar';
 import { BodyText } from '@/components/ui/BodyText';
@@ -43,7 +44,7 @@ function NotificationAmounts({ item, format, caption }: Omit<NotificationRowProp
   ));
 }
 
-export function NotificationRow(props: NotificationRowProps) {
+export const NotificationRow = memo(function NotificationRow(props: NotificationRowProps) {
   const { item, format, nowMs } = props;
   const path = getNotificationPath(item, format.viewerId);
   const isEditOffered = isOwnEntryDeclined(item, format.viewerId);
@@ -69,7 +70,7 @@ export function NotificationRow(props: NotificationRowProps) {
       onPress={path ? () => router.push(path) : undefined}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   editAction: { alignItems: 'flex-end', justifyContent: 'center' },

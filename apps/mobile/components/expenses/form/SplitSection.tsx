@@ -1,17 +1,26 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { Action } from '@/components/ui/action';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useDeferredItems } from '@/components/ui/useDeferredItems';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { SplitRow } from './SplitRow';
 import { TripSelectionSheet } from './TripSelectionSheet';
 import { TripSelectionSummary } from './TripSelectionSummary';
 
-export function SplitSection({ form, format }: { form: ExpenseForm; format: LedgerFormat }) {
+const INITIAL_ROW_COUNT = 6;
+
+interface SplitSectionProps {
+  form: ExpenseForm;
+  format: LedgerFormat;
+}
+
+export const SplitSection = memo(function SplitSection({ form, format }: SplitSectionProps) {
   const { users, values, splitMode } = form;
+  const visibleUsers = useDeferredItems(users, INITIAL_ROW_COUNT);
   const [isChoosingTrips, setIsChoosingTrips] = useState(false);
   const modeOptions = [
     { value: 'equal', label: 'Equal' },
@@ -46,7 +55,7 @@ export function SplitSection({ form, format }: { form: ExpenseForm; format: Ledg
         <SkeletonRows />
       ) : (
         <ListGroup>
-          {users.map((user) => (
+          {visibleUsers.map((user) => (
             <SplitRow key={user.id} form={form} user={user} format={format} />
           ))}
         </ListGroup>
@@ -60,4 +69,4 @@ export function SplitSection({ form, format }: { form: ExpenseForm; format: Ledg
       )}
     </Section>
   );
-}
+});

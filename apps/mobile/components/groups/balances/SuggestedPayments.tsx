@@ -17,6 +17,9 @@ import { PaymentAvatars } from './PaymentAvatars';
 /** The characters of a description and an amount that fit beside the avatars on a narrow phone. */
 const NARROW_ROW_LENGTH = 26;
 
+/** Beyond this many payments, the rest are behind "Show all". The viewer's come first. */
+const COLLAPSED_ROW_COUNT = 8;
+
 const NO_COSTS_ROW = {
   icon: 'gas-station',
   title: 'No costs yet',
@@ -41,12 +44,14 @@ interface SuggestedPaymentsProps {
 export function SuggestedPayments({ group, format }: SuggestedPaymentsProps) {
   const isNarrow = useIsNarrowWindow();
   const [isExplaining, setIsExplaining] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const [parties, setParties] = useState<Partial<Payment>>();
   const payments = listSuggestedPayments(group, format.viewerId).map((payment) => ({
     ...payment,
     title: describeDuePayment(payment.payer.user, payment.payee.user, format),
     amount: format.formatAmount(payment.amountCents, group.currency),
   }));
+  const visiblePayments = isExpanded ? payments : payments.slice(0, COLLAPSED_ROW_COUNT);
   const hasAvatars =
     !isNarrow ||
     payments.every(({ title, amount }) => title.length + amount.length <= NARROW_ROW_LENGTH);
@@ -60,7 +65,7 @@ export function SuggestedPayments({ group, format }: SuggestedPaymentsProps) {
       {hasEntries(group) && (
         <Section title={describePaymentCount(payments.length)} action={explainAction}>
           <ListGroup>
-            {payments.map(({ fromUser, toUser, payer, payee, title, amount }) => (
+            {visiblePayments.map(({ fromUser, toUser, payer, payee, title, amount }) => (
               <ListRow
                 key={`${fromUser} ${toUser}`}
                 testID="suggested-payment"
@@ -72,6 +77,13 @@ export function SuggestedPayments({ group, format }: SuggestedPaymentsProps) {
                 onPress={() => setParties({ fromUser, toUser })}
               />
             ))}
+            {visiblePayments.length < payments.length && (
+              <Button
+                variant="text"
+                label={`Show all ${payments.length} payments`}
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
             {payments.length === 0 && (
               <ListRow
                 iconTone="highlight"

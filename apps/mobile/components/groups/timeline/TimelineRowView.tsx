@@ -1,4 +1,5 @@
 import { formatDistance } from '@pitsplit/shared';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ExpenseRow } from '@/components/expenses/ExpenseRow';
 import { SettlementRow } from '@/components/friendLedger/SettlementRow';
@@ -38,7 +39,7 @@ interface TimelineRowViewProps extends RowContext {
   onOpenSettlement: (settlementId: string) => void;
 }
 
-export function TimelineRowView(props: TimelineRowViewProps) {
+export const TimelineRowView = memo(function TimelineRowView(props: TimelineRowViewProps) {
   const { row, group, format, memberId, onOpenSettlement } = props;
   if (row.type === 'day') return <DayHeading day={row.day} group={group} format={format} />;
 
@@ -67,7 +68,7 @@ export function TimelineRowView(props: TimelineRowViewProps) {
       )}
     </ListGroupItem>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
