@@ -35,6 +35,8 @@ export function RankingRow({ entry, isOnShareCard }: RankingRowProps) {
             bold
             tone={isViewer && isOnScreen ? 'secondary' : 'text'}
             allowFontScaling={isOnScreen}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles.name}
           >
             {name}
