@@ -2,6 +2,7 @@ import { DISTANCE_DECIMALS, roundToDecimals, sumNumbers } from '@pitsplit/shared
 import { and, between, desc, eq, ne, or, sql } from 'drizzle-orm';
 import { defineQuery, getOnlyRow, type Queryable } from '../../db/client';
 import { groups, monthCategories, savedRoutes, users, userTotals } from '../../db/schema';
+import type { KnownUser } from '../../schemas/common';
 import type { Month, MonthCategory } from '../../schemas/statistics';
 import { matchMemberGroups } from '../groups/access';
 import { nestRows } from '../queries/nested';
@@ -49,6 +50,8 @@ function selectCategories(db: Queryable) {
     .select({ name: savedRoutes.name })
     .from(savedRoutes)
     .where(and(eq(savedRoutes.id, subjectId), eq(savedRoutes.ownerId, USER_ID)));
+  const order = [desc(spendCents), desc(tripCount), type, subjectIds];
+  const rank = sql`row_number() over (partition by ${month}, ${currency} order by ${sql.join(order, sql`, `)})`;
   const fields = {
     month,
     currency,
@@ -56,7 +59,11 @@ function selectCategories(db: Queryable) {
     id: sql<string | null>`case when ${type} <> 'companions' then ${subjectId} end`,
     name: sql<string | null>`case ${type} when 'group' then ${groupName}
       when 'route' then ${routeName} end`,
-    companions: selectKnownUsers(db, sql`case when ${type} = 'companions' then ${subjectIds} end`),
+    // The lookups are most of the statement's cost, and `limitCategories` discards later names.
+    companions: sql<
+      KnownUser[]
+    >`case when ${type} = 'companions' and ${rank} <= ${MAX_CATEGORY_COUNT}
+      then ${selectKnownUsers(db, sql`${subjectIds}`)} else '[]' end`,
     tripCount,
     expenseCount,
     shareCents: spendCents,
@@ -72,7 +79,7 @@ function selectCategories(db: Queryable) {
           or(ne(tripCount, 0), ne(spendCents, 0)),
         ),
       )
-      .orderBy(desc(spendCents), desc(tripCount), type, subjectIds),
+      .orderBy(month, currency, ...order),
   );
 }
 
