@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { MonthList, type MonthListFrameProps } from '@/components/trips/MonthList';
+import { useCaptionSeparator } from '@/components/ui/useCaptionSeparator';
 import type { LedgerEntry } from '@/lib/api/generated';
 import { formatDayInMonth } from '@/lib/dates';
 import { describeRunningBalance } from '@/lib/ledger/balances';
@@ -44,6 +45,7 @@ function getRowKey(row: ActivityRow): string {
 export function ActivityList(props: ActivityListProps) {
   const { items, counterparty, entry, isLoaded, format, onOpenSettlement, ...frameProps } = props;
   const { viewerId, formatAmount } = format;
+  const separator = useCaptionSeparator();
   const userId = counterparty.user.id;
   const pair = useMemo(() => ({ viewerId, userId }), [viewerId, userId]);
   const isComplete = isLoaded && !frameProps.pagination.hasNextPage;
@@ -85,7 +87,7 @@ export function ActivityList(props: ActivityListProps) {
     const balance = balancesById.get(getRowKey(row));
     const rowProps = {
       day: formatDayInMonth(getEntryDate(row)),
-      caption: balance && describeRunningBalance(balance, formatAmount),
+      caption: balance && describeRunningBalance(balance, formatAmount, separator),
       format,
     };
     if (row.type === 'trip')

@@ -61,7 +61,7 @@ export function HistoryScreen() {
         <TextField
           hideLabel
           label="Search by place or cost"
-          placeholder="Search by place or cost"
+          placeholder="Place or cost"
           icon="magnify"
           value={searchText}
           onChangeText={setSearchText}

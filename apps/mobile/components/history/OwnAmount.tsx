@@ -1,4 +1,5 @@
 import { RowAmount } from '@/components/ui/RowAmount';
+import { useCaptionSeparator } from '@/components/ui/useCaptionSeparator';
 import { getOwnAmounts, type CostEntry, type HistoryGroup } from '@/lib/history/ownAmounts';
 import { getBalanceTone } from '@/lib/ledger/balances';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
@@ -13,8 +14,10 @@ interface OwnAmountProps {
 /** How a trip or an expense moves the viewer's balance, above their share of it. */
 export function OwnAmount({ entry, group, isCounted, format }: OwnAmountProps) {
   const { viewerId, formatAmount } = format;
+  const separator = useCaptionSeparator();
   const { currency, shareCents, netCents } = getOwnAmounts(entry, viewerId, group?.currency);
-  const shareCaption = shareCents === 0 ? undefined : `share ${formatAmount(shareCents, currency)}`;
+  const shareCaption =
+    shareCents === 0 ? undefined : `share${separator}${formatAmount(shareCents, currency)}`;
   return (
     <RowAmount
       value={formatAmount(netCents, currency, { showSign: true })}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SyncTag } from '@/components/sync/SyncTag';
 import { UserAvatar } from '@/components/trips/UserAvatar';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -17,6 +18,7 @@ import {
 import { describeRelation, describeSharedTrips } from '@/lib/ledger/counterparties';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedLedgerEntry } from '@/lib/sync/projection/projectLedger';
+import { spacing } from '@/lib/theme/tokens';
 
 /** Beyond this many rows, entries with no open balance are behind "Show all". */
 const COLLAPSED_ROW_COUNT = 8;
@@ -54,7 +56,7 @@ export function EntryList({ entries, format }: EntryListProps) {
           .filter(Boolean)
           .join(' · ')}
         trailing={
-          <>
+          <View style={styles.amounts}>
             {balances.map(({ currency, netCents }) => (
               <RowAmount
                 key={currency}
@@ -70,7 +72,7 @@ export function EntryList({ entries, format }: EntryListProps) {
                 caption={caption}
               />
             ))}
-          </>
+          </View>
         }
         onPress={() => router.push(`/users/${user.id}`)}
       />
@@ -86,3 +88,8 @@ export function EntryList({ entries, format }: EntryListProps) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // The gap keeps each direction with its own amount.
+  amounts: { maxWidth: '100%', alignItems: 'flex-end', gap: spacing.sm },
+});

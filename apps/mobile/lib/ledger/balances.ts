@@ -33,9 +33,12 @@ export function describeBalance(netCents: number, { displayName }: UserSummary):
 export function describeRunningBalance(
   { currency, netCents }: Balance,
   formatAmount: MoneyFormatter,
+  separator: string,
 ): string {
   const direction = describeBalanceDirection(netCents);
-  return netCents === 0 ? direction : `${direction} ${formatAmount(Math.abs(netCents), currency)}`;
+  return netCents === 0
+    ? direction
+    : `${direction}${separator}${formatAmount(Math.abs(netCents), currency)}`;
 }
 
 /** The notice for a balance that no longer equals `previous`, its value when Settle Up opened. */
