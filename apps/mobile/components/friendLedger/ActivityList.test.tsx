@@ -124,7 +124,7 @@ it('collapses the trips with nothing between the two, until asked', async () => 
 });
 
 it.each([
-  [null, /3 laps · \+\$12\.00/],
+  [null, /3 laps · \$12\.00 to you/],
   ['next', /^March 2025\W*$/i],
 ])('totals a month only when all of it is loaded (nextCursor %s)', async (nextCursor, expected) => {
   const trips = [buildTripOn(12, CAL_DRIVES), buildTripOn(11), buildTripOn(10)];

@@ -77,7 +77,7 @@ export function listMonthRows(
   ];
 }
 
-/** "5 laps · −€4.32": the trips among all of a month's items, and how they moved the balance. */
+/** "5 laps · €4.32 to you": the trips among all of a month's items, and how they moved the balance. */
 export function describePairMonth(
   items: readonly ProjectedActivityItem[],
   pair: Pair,
@@ -92,6 +92,9 @@ export function describePairMonth(
   );
   return joinDetails(
     trips.length > 0 && formatCount(trips.length, 'lap'),
-    ...changes.map(({ cents, currency }) => formatAmount(cents, currency, { showSign: true })),
+    ...changes.map(
+      ({ cents, currency }) =>
+        `${formatAmount(Math.abs(cents), currency)} ${cents > 0 ? 'to' : 'from'} you`,
+    ),
   );
 }

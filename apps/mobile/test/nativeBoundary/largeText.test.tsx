@@ -25,6 +25,7 @@ const VOIDED_SETTLEMENT = buildSettlement({
 const REPLIES = {
   'GET /ledger': buildLedger([buildLedgerEntry(BEA, { netCents: 1_234_567, tripCount: 1 })]),
   'GET /trips': { trips: [TRIP], nextCursor: null },
+  'GET /history': { items: [{ type: 'trip', trip: TRIP }], nextCursor: null },
   [`GET /trips/${TRIP.id}`]: TRIP,
   [`GET /ledger/${BEA.id}/activity`]: {
     user: BEA,
