@@ -216,7 +216,7 @@ test('the rows of a friend ledger add up to its headline', async ({ ace, bea, op
   const rows = getTripRows(phone).or(getSettlementRows(phone));
   await expect(rows).toHaveCount(7);
   const totalCents = (await rows.filter({ hasNotText: 'not counted' }).allTextContents())
-    .map((text) => Number(/[+-]\$[\d.]+$/.exec(text)?.[0].replace(/[$.]/g, '')))
+    .map((text) => Number(/[+-]\$[\d.]+/.exec(text)?.[0].replace(/[$.]/g, '')))
     .reduce((sum, cents) => sum + cents, 0);
 
   expect(totalCents).toBe(430);

@@ -86,7 +86,7 @@ describe('a guest who owes only someone else', () => {
       page: { items: [{ type: 'settlement', settlement }] },
     });
     expect(await screen.findByTestId('settlement-row')).toHaveTextContent(
-      /Bea paid Cal.*Marked by Cal\$6\.00/,
+      /Bea paid Cal.*marked by Cal\$6\.00/,
     );
   });
 });

@@ -41,7 +41,7 @@ describe('a settlement', () => {
     const { pressButtons } = await renderFriendLedger({}, { page: { items } });
     await pressButtons(/Bea paid you/, 'Void payment', 'Void it');
     expect(await screen.findByTestId('settlement-row')).toHaveTextContent(
-      /Marked by Bea.*voided by you.*not counted/,
+      /marked by Bea.*voided by you.*not counted/,
     );
   });
 

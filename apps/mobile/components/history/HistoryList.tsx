@@ -60,7 +60,6 @@ export function HistoryList({
           {...rowProps}
           settlement={item.settlement}
           groupName={group?.name}
-          caption="payment"
           onPress={() => setSettlementId(item.settlement.id)}
         />
       );

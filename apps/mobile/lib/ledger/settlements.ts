@@ -57,7 +57,7 @@ export function describeSettlement(settlement: Settlement, format: NameFormat): 
 }
 
 export function describeRecorder(settlement: Settlement, format: NameFormat): string {
-  return `Marked by ${getUserName(settlement, settlement.createdBy, format)}`;
+  return `Payment marked by ${getUserName(settlement, settlement.createdBy, format)}`;
 }
 
 /** The recording of a settlement and, if it was voided, that event too. */
