@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Wordmark } from '@/components/arcade/Wordmark';
 import { GuestSheet } from '@/components/friends/GuestSheet';
-import { MonthSummaryRow } from '@/components/months/MonthSummaryRow';
+import { MonthsLinkRow } from '@/components/months/MonthsLinkRow';
 import { NewActivityRow } from '@/components/notifications/NewActivityRow';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { RecoveryReminder } from '@/components/recovery/RecoveryReminder';
@@ -59,7 +59,7 @@ function LedgerContent({ ledger }: { ledger: ProjectedLedger }) {
       {groups.length > 0 && <GroupList groups={groups} format={format} onAdd={openGroupSheet} />}
       {entries.length > 0 && <EntryList entries={entries} format={format} />}
       <RecoveryReminder hasBalance={listOpenBalances(ledger).length > 0} />
-      <MonthSummaryRow formatAmount={format.formatAmount} />
+      {(ledger.totals.tripCount > 0 || groups.length > 0) && <MonthsLinkRow />}
       <RecentTrips format={format} canLogTrip={entries.length > 0} />
       {groups.length === 0 && (
         <ListGroup>
