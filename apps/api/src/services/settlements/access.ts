@@ -8,7 +8,7 @@ import { matchPair } from '../pairs';
 import { getClaimantIds, type Write } from '../writes';
 import { isOwnParty, isOwnPartyOrFriend, listPartyIds, type Parties } from './parties';
 
-export function createNoPartyError(): ApiError {
+function createNoPartyError(): ApiError {
   return new ApiError('not_found', 'The caller acts for neither fromUser nor toUser');
 }
 

@@ -14,7 +14,7 @@ import {
   type SettlementRow,
 } from '../ledger/settlements';
 import { runWrite, type Write, type Writer } from '../writes';
-import { canActInGroup, createNoPartyError } from './access';
+import { canActInGroup } from './access';
 import { applySettlementEffects } from './effects';
 import { isOwnParty, isOwnPartyOrFriend, listPartyIds, listSettlementUserIds } from './parties';
 
@@ -37,7 +37,7 @@ async function isVoidImposingDebt(write: Write, settlement: SettlementRow): Prom
 async function assertVoidable(write: Write, settlement: SettlementRow): Promise<void> {
   const { groupId } = settlement;
   if (groupId && !canActInGroup(write, await requireGroup(write, groupId), settlement)) {
-    throw createNoPartyError();
+    throw new ApiError('void_unavailable', 'The caller acts for neither fromUser nor toUser');
   }
   if (!isWithinVoidPeriod(settlement.createdAt.getTime(), Date.now())) {
     throw new ApiError(
