@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { UserAvatar } from '@/components/trips/UserAvatar';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
+import { useDeferredItems } from '@/components/ui/useDeferredItems';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import type { DayPlan, DaySelection } from '@/lib/catchUp/planDays';
 import {
@@ -26,6 +27,7 @@ import { Seat } from './Seat';
 
 const ROW_HEIGHT = 52;
 const MAX_SEAT_WIDTH = 64;
+const INITIAL_COLUMN_COUNT = 7;
 
 interface WeekGridProps {
   source: CatchUpSource;
@@ -52,13 +54,20 @@ export function WeekGrid(props: WeekGridProps) {
   const height =
     ROW_HEIGHT * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
 
-  const users = listSeatUsers(source, context);
-  const width = getSeatWidth(seatAreaSize?.width ?? 0, users.length);
+  const allUsers = listSeatUsers(source, context);
+  const users = useDeferredItems(allUsers, INITIAL_COLUMN_COUNT);
+  const width = getSeatWidth(seatAreaSize?.width ?? 0, allUsers.length);
   const rows = listPastDays(weekStart, toLocalTime()).map((day) => {
     const dateKey = toDateKey(day);
     const loggedTrip = findLoggedTrip(dateKey);
     const loggedSeats = loggedTrip && createSeats(listCountedParticipants(loggedTrip));
-    return { day, dateKey, seats: selection[dateKey], loggedSeats };
+    return {
+      day,
+      dayLabel: formatWeekdayDate(day),
+      dateKey,
+      seats: selection[dateKey],
+      loggedSeats,
+    };
   });
 
   function changeDay(dateKey: string, seats: DaySeats | null) {
@@ -105,12 +114,12 @@ export function WeekGrid(props: WeekGridProps) {
                 </View>
               ))}
             </View>
-            {rows.map(({ day, dateKey, seats, loggedSeats }) => (
+            {rows.map(({ dayLabel, dateKey, seats, loggedSeats }) => (
               <View key={dateKey} style={[styles.columns, { height }]}>
                 {users.map((user) => (
                   <Seat
                     key={user.userId}
-                    label={`${formatWeekdayDate(day)}, ${getCandidateName(user, context)}`}
+                    label={`${dayLabel}, ${getCandidateName(user, context)}`}
                     role={getSeatRole(seats ?? loggedSeats, user.userId)}
                     width={width}
                     disabled={!seats && loggedSeats !== undefined}
