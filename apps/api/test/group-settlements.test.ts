@@ -162,8 +162,8 @@ describe('voiding', () => {
     const guest = await createGroupGuest(a, group);
     expectRefusal(
       await voidPayment(c, await createGroupPayment(group, b, a, 100)),
-      404,
-      'not_found',
+      409,
+      'void_unavailable',
     );
     expectSuccess(await voidPayment(c, await createGroupPayment(group, b, guest, 100)));
   });
