@@ -34,7 +34,7 @@ export interface OverlayProps {
 
 /**
  * Renders `children` in the `OverlayHost`, so they see only the contexts above `ThemeRoot`. They
- * receive new props one commit late: the state of a text input must live inside `children`.
+ * receive new props one commit late, which `TextField` allows for.
  */
 export function Overlay({
   visible,

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { startTransition, useOptimistic, useState, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   TextInput,
@@ -63,6 +63,8 @@ export function TextField({
   suffix,
   font = 'body',
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -70,6 +72,9 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // In an overlay, `value` arrives one commit after the keystroke. React Native would write the old
+  // text back meanwhile, which moves the caret to the end.
+  const [text, showTypedText] = useOptimistic(value);
   const fieldRef = useRevealOnFocus(isFocused, error);
   const isPixel = font === 'pixel';
   // A decimal pad on iOS has no return key. With this type it gets a toolbar that closes it.
@@ -98,11 +103,16 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={isPixel ? getPixelInputScale(inputProps.value) : MAX_FONT_SCALE}
+          maxFontSizeMultiplier={isPixel ? getPixelInputScale(text) : MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           returnKeyType={returnKeyType}
           {...getSelectionColors(colors.primary)}
           {...inputProps}
+          value={text}
+          onChangeText={(typedText) => {
+            startTransition(() => showTypedText(typedText));
+            onChangeText?.(typedText);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
