@@ -2,12 +2,15 @@ import { formatMoney } from '@pitsplit/shared';
 import {
   ACE,
   BEA,
+  buildGroup,
   buildLedgerEntry,
   buildParticipant,
   buildSettlement,
+  buildStoredExpense,
   buildStoredTrip,
   buildVehicle,
   CAL,
+  GROUP_ID,
 } from '@/test/fixtures';
 import { findResolution } from './findResolution';
 
@@ -130,5 +133,34 @@ test('offers only discarding for an edit of a vehicle that another phone deleted
     reason: 'This car was deleted on another phone.',
     fixes: [],
     canRetry: false,
+  });
+});
+
+describe('an entry that was refused because the user was not in its group', () => {
+  const trip = buildStoredTrip({ id: 'id', groupId: GROUP_ID });
+  const expense = buildStoredExpense({ id: 'id' });
+
+  function findGroupResolution(kind, entity, groups) {
+    const write = { kind, failureCode: 'not_found', payload: { entity } };
+    return findResolution(write, { entries: [], groups }, formatMoney);
+  }
+
+  test('can be moved out of the group, if it is a trip', () => {
+    expect(findGroupResolution('trip.create', trip, [])).toMatchObject({
+      reason: 'You’re no longer in this group.',
+      fixes: [{ href: '/trips/id/edit' }],
+      canRetry: false,
+    });
+  });
+
+  test('has no fix, if it is an expense', () => {
+    expect(findGroupResolution('expense.create', expense, [])).toMatchObject({ fixes: [] });
+  });
+
+  test.each([
+    ['trip.create', trip],
+    ['expense.create', expense],
+  ])('can be sent again as %s once the user has rejoined', (kind, entity) => {
+    expect(findGroupResolution(kind, entity, [buildGroup()]).canRetry).toBe(true);
   });
 });
