@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowAmount } from '@/components/ui/RowAmount';
 import { Sheet } from '@/components/ui/Sheet';
 import type { GroupInvite, UserSummary } from '@/lib/api/generated';
+import { describeOtherNet } from '@/lib/groups/describeGroup';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { getBalanceTone } from '@/lib/ledger/balances';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
@@ -19,11 +20,6 @@ interface GuestQuestionSheetProps {
   code: string;
   invite: GroupInvite;
   acceptance: InviteAcceptance;
-}
-
-function describeGuestNet(netCents: number): string {
-  if (netCents === 0) return 'all square';
-  return netCents > 0 ? 'gets back' : 'owes';
 }
 
 /** Joins the group as a new member, or as one of its guests. */
@@ -84,7 +80,7 @@ export function GuestQuestionSheet({ code, invite, acceptance }: GuestQuestionSh
               trailing={
                 <RowAmount
                   value={formatAmount(Math.abs(netCents), invite.group.currency)}
-                  caption={describeGuestNet(netCents)}
+                  caption={describeOtherNet(netCents)}
                   tone={getBalanceTone(netCents)}
                 />
               }

@@ -1,9 +1,8 @@
-import { EXCHANGE_RATE_DECIMALS, formatNumber, type CurrencyCode } from '@pitsplit/shared';
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Divider } from '@/components/ui/Divider';
 import type { Trip } from '@/lib/api/generated';
-import { inferRate } from '@/lib/conversion/exchangeRate';
+import { describeRate } from '@/lib/conversion/conversion';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { useGroup } from '@/lib/queries/groups';
 import { spacing } from '@/lib/theme/tokens';
@@ -28,12 +27,6 @@ function CostItem({ label, details, amount }: Omit<CostLine, 'amountCents'> & { 
   );
 }
 
-function describeRate(trip: Trip, convertedTotalCents: number, groupCurrency: CurrencyCode) {
-  const { currency, totalCost: totalCents } = trip;
-  const rate = inferRate({ totalCents, convertedTotalCents }, { currency, groupCurrency });
-  return `1 ${currency} = ${formatNumber(rate, EXCHANGE_RATE_DECIMALS)} ${groupCurrency}`;
-}
-
 /** The itemised arithmetic of a trip's cost, for use inside a card. */
 export function CostBreakdown({ trip }: { trip: Trip }) {
   const format = useTripFormat(trip.currency);
@@ -56,7 +49,12 @@ export function CostBreakdown({ trip }: { trip: Trip }) {
       {group && convertedTotalCents !== null && totalCost > 0 && (
         <CostItem
           label={`In ${group.currency}`}
-          details={[describeRate(trip, convertedTotalCents, group.currency)]}
+          details={[
+            describeRate(
+              { totalCents: totalCost, convertedTotalCents },
+              { currency, groupCurrency: group.currency },
+            ),
+          ]}
           amount={formatAmount(convertedTotalCents, group.currency)}
         />
       )}

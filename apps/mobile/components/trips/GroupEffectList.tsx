@@ -4,6 +4,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import type { Group, GroupMember } from '@/lib/api/generated';
+import { describeMemberNet } from '@/lib/groups/describeGroup';
 import { getSubjectName, sortMembersByName } from '@/lib/groups/members';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { getAmountsNetCents } from '@/lib/trips/balanceEffects';
@@ -28,12 +29,13 @@ export function GroupEffectList({ group, before, after }: GroupEffectListProps) 
   function renderMember(member: GroupMember) {
     const { user, kind, netCents } = member;
     const nextCents = netCents + getChangeCents(member);
-    const [creditVerb, debtVerb] =
-      user.id === format.viewerId ? ['you get back', 'you owe'] : ['gets back', 'owes'];
-    const describeNet = (cents: number) =>
-      cents === 0
-        ? 'all square'
-        : `${cents > 0 ? creditVerb : debtVerb} ${format.formatAmount(Math.abs(cents), group.currency)}`;
+
+    function describeNet(cents: number): string {
+      const caption = describeMemberNet({ ...member, netCents: cents }, format.viewerId);
+      return cents === 0
+        ? caption
+        : `${caption} ${format.formatAmount(Math.abs(cents), group.currency)}`;
+    }
     return (
       <ListRow
         key={user.id}

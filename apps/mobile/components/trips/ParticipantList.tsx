@@ -6,7 +6,7 @@ import { Tag } from '@/components/ui/Tag';
 import type { Trip } from '@/lib/api/generated';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useGroup } from '@/lib/queries/groups';
-import { getSubjectName, sortViewerFirst } from '@/lib/trips/describeTrip';
+import { getParticipantSubjectName, sortViewerFirst } from '@/lib/trips/describeTrip';
 import { describeParticipant, type ParticipantRowContext } from '@/lib/trips/describeParticipant';
 import { labelParticipants } from '@/lib/users/userLabels';
 import { UserAvatar } from './UserAvatar';
@@ -36,7 +36,7 @@ export function ParticipantList({ trip, figure = 'net', onSelectUser }: Particip
         key={userId}
         testID="participant-row"
         leading={<UserAvatar userId={userId} kind={kind} />}
-        title={getSubjectName(labeledTrip, userId, viewerId)}
+        title={getParticipantSubjectName(labeledTrip, userId, viewerId)}
         titleTone={hasDeclined(trip, userId) ? 'muted' : 'text'}
         tag={kind === 'guest' ? <Tag label="GUEST" tone="muted" /> : undefined}
         subtitle={subtitle}

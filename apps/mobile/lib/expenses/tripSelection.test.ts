@@ -1,7 +1,8 @@
 import { LIMITS } from '@pitsplit/shared';
+import { getVehicleKey } from '@/lib/trips/tripVehicle';
 import { buildFillUpItem, buildTripItem, getTimeAtHour } from '@/test/expenseFixtures';
 import { ACE, BEA, CAL } from '@/test/fixtures';
-import { buildTripSelection, findTripsSinceFillUp, getVehicleKey } from './tripSelection';
+import { buildTripSelection, findTripsSinceFillUp } from './tripSelection';
 
 function findDistances(items, scope = {}) {
   const { trips, boundary } = findTripsSinceFillUp(items, { spentAt: getTimeAtHour(23), ...scope });

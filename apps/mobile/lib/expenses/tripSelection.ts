@@ -2,6 +2,7 @@ import { getParticipantKm, LIMITS, listCountedParticipants } from '@pitsplit/sha
 import type { Expense, Trip } from '@/lib/api/generated';
 import { getItemRecord, getItemTimeMs } from '@/lib/sync/listItems';
 import type { ProjectedGroupEntry } from '@/lib/sync/projection/projectLists';
+import { getVehicleKey } from '@/lib/trips/tripVehicle';
 
 // Each function takes a group's loaded timeline, newest first.
 
@@ -28,15 +29,6 @@ export interface TripSearchResult {
   boundary: 'fillUp' | 'limit' | 'timelineEnd';
   /** No trip follows the previous fill-up, so `trips` are those that led up to it. */
   isBeforeFillUp: boolean;
-}
-
-export function getVehicleOwnerId(trip: Trip): string {
-  return trip.vehicleOwnerId ?? trip.creatorId;
-}
-
-/** Only its owner sees a vehicle's id, so members tell vehicles apart by owner and nickname. */
-export function getVehicleKey(trip: Trip): string {
-  return `${getVehicleOwnerId(trip)}/${trip.vehicleSnapshot.nickname}`;
 }
 
 function toActiveTrip(item: ProjectedGroupEntry): Trip | undefined {

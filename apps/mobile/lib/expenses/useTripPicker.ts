@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import type { Trip } from '@/lib/api/generated';
+import { getVehicleKey } from '@/lib/trips/tripVehicle';
 import { toggleId } from './formValues';
-import { findTripsSinceFillUp, getVehicleKey, listActiveTrips } from './tripSelection';
+import { findTripsSinceFillUp, listActiveTrips } from './tripSelection';
 import type { ExpenseForm } from './useExpenseForm';
 import { useTimelineLoading } from './useTimelineLoading';
 

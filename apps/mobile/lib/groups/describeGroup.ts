@@ -23,10 +23,15 @@ export function describeOwnNet(netCents: number): string {
   return netCents > 0 ? 'you get back' : 'you owe';
 }
 
+/** The caption of another member's net. */
+export function describeOtherNet(netCents: number): string {
+  if (netCents === 0) return 'all square';
+  return netCents > 0 ? 'gets back' : 'owes';
+}
+
 /** The caption of any member's net. */
 export function describeMemberNet({ user, netCents }: GroupMember, viewerId: string): string {
-  if (user.id === viewerId || netCents === 0) return describeOwnNet(netCents);
-  return netCents > 0 ? 'gets back' : 'owes';
+  return user.id === viewerId ? describeOwnNet(netCents) : describeOtherNet(netCents);
 }
 
 export function findNextDriver(group: ProjectedGroup): GroupMember | undefined {

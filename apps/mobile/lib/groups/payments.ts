@@ -1,11 +1,10 @@
 import type { Payment } from '@pitsplit/shared';
 import type { GroupMember, UserSummary } from '@/lib/api/generated';
+import { DUPLICATE_PAYMENT_WINDOW_MS } from '@/lib/ledger/paymentRequest';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 import type { StoredSettlement } from '@/lib/sync/records';
 import { findMember, getObjectName, getSubjectName } from './members';
-
-const DUPLICATE_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 export interface MemberPayment extends Payment {
   payer: GroupMember;
@@ -72,7 +71,7 @@ export function findPossibleDuplicate(
       (settlement) =>
         settlement.fromUser === fromUser &&
         settlement.amountCents === amountCents &&
-        nowMs - Date.parse(settlement.createdAt) <= DUPLICATE_WINDOW_MS,
+        nowMs - Date.parse(settlement.createdAt) <= DUPLICATE_PAYMENT_WINDOW_MS,
     )
   );
 }

@@ -25,7 +25,7 @@ interface PaymentContext {
   nowMs: number;
 }
 
-const DUPLICATE_WINDOW_MS = 24 * 60 * 60 * 1000;
+export const DUPLICATE_PAYMENT_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 /**
  * The possible duplicate is a recent settlement of the same amount and direction, or else one that
@@ -53,7 +53,7 @@ export function buildPaymentRequest(
     (settlement) =>
       settlement.amountCents === amountCents &&
       (settlement.fromUser === otherUserId) === isOtherUserPayer &&
-      nowMs - Date.parse(settlement.createdAt) <= DUPLICATE_WINDOW_MS,
+      nowMs - Date.parse(settlement.createdAt) <= DUPLICATE_PAYMENT_WINDOW_MS,
   );
 
   const possibleDuplicate = equalSettlement ?? arrivedSettlement;

@@ -1,15 +1,15 @@
 import type { LedgerEntry } from '@/lib/api/generated';
 import type { StoredGroup } from '@/lib/sync/records';
-import { findGroup, type GroupChoice, type KnownUser, type TripFormContext } from './context';
+import { findGroup, type GroupChoice, type FormUser, type TripFormContext } from './context';
 import type { TripFormValues } from './values';
 
 /** A user who can be put on the trip. */
-export interface Candidate extends KnownUser {
+export interface Candidate extends FormUser {
   /** On the trip being edited, but no longer in its group, or a friend or guest of its creator. */
   isFormer: boolean;
 }
 
-function listByName(entries: readonly Pick<LedgerEntry, 'user' | 'kind'>[]): KnownUser[] {
+function listByName(entries: readonly Pick<LedgerEntry, 'user' | 'kind'>[]): FormUser[] {
   return entries
     .map(({ user, kind }) => ({ userId: user.id, displayName: user.displayName, kind }))
     .sort((a, b) => a.displayName.localeCompare(b.displayName));
@@ -17,15 +17,15 @@ function listByName(entries: readonly Pick<LedgerEntry, 'user' | 'kind'>[]): Kno
 
 /** The user, then their friends and guests by name. */
 export function listContacts(
-  self: Pick<KnownUser, 'userId' | 'displayName'>,
+  self: Pick<FormUser, 'userId' | 'displayName'>,
   entries: readonly LedgerEntry[],
-): KnownUser[] {
+): FormUser[] {
   const others = listByName(entries.filter((entry) => entry.isFriend || entry.isOwnGuest));
   return [{ ...self, kind: 'account' }, ...others];
 }
 
 /** The members who can be on a new trip: `viewerId`, then the others by name. */
-export function listActiveMembers({ members }: StoredGroup, viewerId: string): KnownUser[] {
+export function listTaggableMembers({ members }: StoredGroup, viewerId: string): FormUser[] {
   return listByName(members.filter(({ isFormer, kind }) => !isFormer && kind !== 'deleted')).sort(
     (a, b) => Number(b.userId === viewerId) - Number(a.userId === viewerId),
   );
@@ -35,7 +35,7 @@ export function listActiveMembers({ members }: StoredGroup, viewerId: string): K
 export function listCandidates(choice: GroupChoice, context: TripFormContext): Candidate[] {
   const { previousTrip } = context;
   const group = findGroup(choice, context);
-  const current = group ? listActiveMembers(group, context.userId) : context.contacts;
+  const current = group ? listTaggableMembers(group, context.userId) : context.contacts;
   const former = (previousTrip?.groupId === choice.groupId ? previousTrip.participants : [])
     .filter(({ userId }) => !current.some((candidate) => candidate.userId === userId))
     .map(({ userId, displayName, kind }) => ({ userId, displayName, kind, isFormer: true }));

@@ -5,7 +5,7 @@ import type { StoredRoute } from '@/lib/sync/resources/routes';
 import { labelParticipants, type UserLabeler } from '@/lib/users/userLabels';
 import type { TripFormValues } from './values';
 
-export interface KnownUser {
+export interface FormUser {
   userId: string;
   displayName: string;
   kind: UserKind;
@@ -29,9 +29,9 @@ export interface TripFormContext {
   /** Those of one group at a time. `useGroupContext` adds them. */
   groupDefaults: GroupHistory | null;
   /** The user, then their friends and guests by name. */
-  contacts: KnownUser[];
+  contacts: FormUser[];
   /** The users whom the phone has seen, in the ledger or on recent trips. */
-  knownUsers: KnownUser[];
+  knownUsers: FormUser[];
   /** The display name of each user of the ledger, the groups and the edited trip, by id. */
   userLabels: ReadonlyMap<string, string>;
   /** The version that an edit replaces in the balances. */
@@ -67,7 +67,7 @@ export function findUserName(userId: string, context: TripFormContext): string |
 }
 
 export function getCandidateName(
-  { userId, displayName }: Pick<KnownUser, 'userId' | 'displayName'>,
+  { userId, displayName }: Pick<FormUser, 'userId' | 'displayName'>,
   context: TripFormContext,
 ): string {
   return findUserName(userId, context) ?? displayName;

@@ -1,7 +1,7 @@
 import { hasDeclined, LIMITS } from '@pitsplit/shared';
 import { EMPTY_CONVERSION } from '@/lib/conversion/conversion';
 import type { StoredGroup } from '@/lib/sync/records';
-import { findCandidateId, listActiveMembers, listCandidates } from './candidates';
+import { findCandidateId, listTaggableMembers, listCandidates } from './candidates';
 import { findGroup, findGroupDefaults, isFuelByReceipts, type TripFormContext } from './context';
 import {
   addParticipant,
@@ -78,7 +78,7 @@ export function findSuggestedGroup(
 ): StoredGroup | undefined {
   const participantCount = values.participants.length;
   if (values.groupId !== null || context.editedTrip || participantCount < 2) return undefined;
-  const countMembers = (group: StoredGroup) => listActiveMembers(group, context.userId).length;
+  const countMembers = (group: StoredGroup) => listTaggableMembers(group, context.userId).length;
   return context.groups
     .filter((group) => participantCount >= countMembers(group) * MIN_SUGGESTED_MEMBER_FRACTION)
     .filter(({ id, isArchived }) => !isArchived && !listExcludedUserIds(values, id, context).length)
@@ -100,7 +100,7 @@ function listUsualParticipants(
     .map((item) => item.participants.filter(({ userId }) => !hasDeclined(item, userId)))
     .find((participants) => participants.some(({ userId }) => userId === viewerId));
 
-  const participants = listActiveMembers(group, viewerId)
+  const participants = listTaggableMembers(group, viewerId)
     .flatMap(({ userId }) => {
       const previous = trip?.find((participant) => participant.userId === userId);
       if (!previous) return trip ? [] : [createParticipant(userId)];

@@ -1,6 +1,6 @@
 import { isSameName, parseDistanceKm } from '@pitsplit/shared';
 import { listCandidates } from './candidates';
-import { findGroup, findSnapshot, type KnownUser, type TripFormContext } from './context';
+import { findGroup, findSnapshot, type FormUser, type TripFormContext } from './context';
 import { fillUsualParticipants, removeExcludedParticipants, selectGroup } from './groupChanges';
 import { hasParticipant, replaceParticipant } from './participantChanges';
 import { fillPriceText } from './priceChanges';
@@ -42,7 +42,7 @@ function reconcileVehicle(values: TripFormValues, context: TripFormContext) {
 function reconcileGuests(values: TripFormValues, context: TripFormContext) {
   const candidates = listCandidates(values, context);
   return values.participants.reduce((next, participant) => {
-    const isParticipant = ({ userId }: KnownUser) => userId === participant.userId;
+    const isParticipant = ({ userId }: FormUser) => userId === participant.userId;
     const known = context.knownUsers.find(isParticipant);
     if (known?.kind !== 'guest' || candidates.some(isParticipant)) return next;
     const guest = candidates.find(

@@ -1,6 +1,7 @@
 import type { CurrencyCode } from '@pitsplit/shared';
 import type { Trip, Vehicle, VehicleSnapshot } from '@/lib/api/generated';
 import { EMPTY_CONVERSION } from '@/lib/conversion/conversion';
+import { getVehicleOwnerId } from '@/lib/trips/tripVehicle';
 import {
   findGroupDefaults,
   findSnapshot,
@@ -21,10 +22,10 @@ export interface UsedVehicle {
 }
 
 export function toUsedVehicle(trip: Trip): UsedVehicle {
-  return { ...trip, vehicleOwnerId: trip.vehicleOwnerId ?? trip.creatorId };
+  return { ...trip, vehicleOwnerId: getVehicleOwnerId(trip) };
 }
 
-export function getVehicleOwnerId(values: TripFormValues, context: TripFormContext): string {
+export function getSelectedOwnerId(values: TripFormValues, context: TripFormContext): string {
   return values.vehicleOwnerId ?? context.userId;
 }
 
@@ -35,7 +36,7 @@ export function isVehicleSelected(
   context: TripFormContext,
 ): boolean {
   return (
-    getVehicleOwnerId(values, context) === used.vehicleOwnerId &&
+    getSelectedOwnerId(values, context) === used.vehicleOwnerId &&
     findSnapshot(values, context)?.nickname === used.vehicleSnapshot.nickname
   );
 }
@@ -119,7 +120,7 @@ export function selectDefaultVehicle(
 /** The vehicle that a driver last drove in the group, while the form has that of no driver. */
 export function findVehicleOffer(values: TripFormValues, context: TripFormContext) {
   const driverIds = listDriverIds(values);
-  if (driverIds.includes(getVehicleOwnerId(values, context))) return undefined;
+  if (driverIds.includes(getSelectedOwnerId(values, context))) return undefined;
   const offers = driverIds.flatMap((driverId) => {
     const used = findLastDrivenVehicle(values, driverId, context);
     return used ? [{ driverId, used }] : [];

@@ -1,4 +1,5 @@
 import type { Vehicle, VehicleSnapshot } from '@/lib/api/generated';
+import { buildVehicleKey } from '@/lib/trips/tripVehicle';
 import { findCandidateId } from './candidates';
 import {
   findGroupDefaults,
@@ -10,13 +11,12 @@ import {
 import { listDriverIds, setOnlyDriver } from './participantChanges';
 import type { TripFormValues } from './values';
 import {
-  getVehicleOwnerId,
+  getSelectedOwnerId,
   isVehicleSelected,
   selectLoggedVehicle,
   selectUsedVehicle,
   selectVehicle,
   toUsedVehicle,
-  type UsedVehicle,
 } from './vehicleChanges';
 
 const SNAPSHOT_FIELDS = ['nickname', 'fuelType', 'efficiency', 'efficiencyUnit'] as const;
@@ -40,17 +40,13 @@ function isSameSnapshot(a: VehicleSnapshot, b: VehicleSnapshot): boolean {
   return SNAPSHOT_FIELDS.every((field) => a[field] === b[field]);
 }
 
-function getVehicleKey({ vehicleOwnerId, vehicleSnapshot }: UsedVehicle): string {
-  return `${vehicleOwnerId}/${vehicleSnapshot.nickname}`;
-}
-
 function listLoggedChoices(values: TripFormValues, context: TripFormContext): VehicleChoice[] {
   const trip = context.editedTrip;
   if (!trip) return [];
   const used = toUsedVehicle(trip);
   return [
     {
-      key: getVehicleKey(used),
+      key: buildVehicleKey(used.vehicleOwnerId, used.vehicleSnapshot),
       snapshot: trip.vehicleSnapshot,
       caption: `${describeVehicleOwner(used.vehicleOwnerId, context)}, as logged on this lap`,
       isSelected: values.keptSnapshot !== null && isVehicleSelected(values, used, context),
@@ -87,12 +83,12 @@ function listUsedChoices(values: TripFormValues, context: TripFormContext): Vehi
     .filter(({ vehicleOwnerId }) => vehicleOwnerId !== context.userId)
     .filter(({ vehicleOwnerId }) => findCandidateId(vehicleOwnerId, values, context))
     .sort((a, b) => Date.parse(b.tripAt) - Date.parse(a.tripAt));
-  const vehicleOwnerId = getVehicleOwnerId(values, context);
+  const vehicleOwnerId = getSelectedOwnerId(values, context);
   const kept = keptSnapshot
     ? [{ vehicleOwnerId, vehicleSnapshot: keptSnapshot, price: null, currency }]
     : [];
   return [...driven, ...kept].map((used) => ({
-    key: getVehicleKey(used),
+    key: buildVehicleKey(used.vehicleOwnerId, used.vehicleSnapshot),
     snapshot: used.vehicleSnapshot,
     caption: describeVehicleOwner(used.vehicleOwnerId, context),
     isSelected: keptSnapshot !== null && isVehicleSelected(values, used, context),
@@ -125,10 +121,10 @@ export function chooseVehicle(
 ): TripFormValues {
   const next = select(values);
   const [driverId, ...otherDriverIds] = listDriverIds(values);
-  const ownerId = getVehicleOwnerId(next, context);
+  const ownerId = getSelectedOwnerId(next, context);
   const isDriverImplied =
     otherDriverIds.length === 0 &&
-    (!findSnapshot(values, context) || driverId === getVehicleOwnerId(values, context));
+    (!findSnapshot(values, context) || driverId === getSelectedOwnerId(values, context));
   const isNewGroupTrip = values.groupId !== null && !context.editedTrip;
   return isNewGroupTrip && isDriverImplied && findCandidateId(ownerId, values, context)
     ? setOnlyDriver(next, ownerId)

@@ -5,6 +5,7 @@ import {
   type RiddenSpan,
 } from '@pitsplit/shared';
 import type { Group, Trip, TripParticipant } from '@/lib/api/generated';
+import { getVehicleOwnerId } from './tripVehicle';
 
 const COORDINATES_PATTERN = /^-?\d+\.\d+,\s*-?\d+\.\d+$/;
 
@@ -73,7 +74,7 @@ export function getParticipantName(trip: Trip, userId: string, viewerId: string)
 }
 
 /** For the start of a sentence or a line, where the viewer is "You". */
-export function getSubjectName(trip: Trip, userId: string, viewerId: string): string {
+export function getParticipantSubjectName(trip: Trip, userId: string, viewerId: string): string {
   return userId === viewerId ? 'You' : getParticipantName(trip, userId, viewerId);
 }
 
@@ -83,7 +84,7 @@ export function describeVehicleOwner(
   viewerId: string,
   group: Pick<Group, 'members'> | undefined,
 ): string {
-  const ownerId = trip.vehicleOwnerId ?? trip.creatorId;
+  const ownerId = getVehicleOwnerId(trip);
   if (ownerId === viewerId) return 'Your car';
   const isNamedByTrip = ownerId === trip.creatorId || listParticipantIds(trip).includes(ownerId);
   const name = isNamedByTrip

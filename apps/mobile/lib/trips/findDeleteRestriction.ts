@@ -4,7 +4,7 @@ import { listActiveMembers } from '@/lib/groups/members';
 import { isTripCounted } from './balanceEffects';
 import { getParticipantName, joinNames } from './describeTrip';
 
-function findFormerMemberRestriction(trip: Trip, group: Pick<Group, 'members'>): string | null {
+function findGroupDeleteRestriction(trip: Trip, group: Pick<Group, 'members'>): string | null {
   const memberIds = listActiveMembers(group).map(({ user }) => user.id);
   const names = listGroupTripAmounts(trip)
     .filter(
@@ -38,6 +38,6 @@ export function findDeleteRestriction(
   if (!isTripCounted(trip)) return null;
   const group = groups.find(({ id }) => id === trip.groupId);
   return group
-    ? findFormerMemberRestriction(trip, group)
+    ? findGroupDeleteRestriction(trip, group)
     : findFormerFriendRestriction(trip, entries);
 }

@@ -1,7 +1,7 @@
 import { formatDistance, formatMoney, getParticipantKm, sumNumbers } from '@pitsplit/shared';
 import type { Trip, TripParticipant } from '@/lib/api/generated';
 import type { TripFormat } from './costLines';
-import { getSubjectName, sortViewerFirst } from './describeTrip';
+import { getParticipantSubjectName, sortViewerFirst } from './describeTrip';
 
 export function formatShareCount(shareCount: number): string {
   return `${shareCount}\u00a0${shareCount === 1 ? 'share' : 'shares'}`;
@@ -52,7 +52,7 @@ export function listSplitLines(trip: Trip, format: TripFormat): string[] {
 
   const { heading, describeWeight } = describeWeights(trip, format);
   const lines = sortViewerFirst(trip.participants, format.viewerId).map((participant) => {
-    const name = getSubjectName(trip, participant.userId, format.viewerId);
+    const name = getParticipantSubjectName(trip, participant.userId, format.viewerId);
     if (participant.shareCount === 0) return `${name}: no share`;
     const share = formatMoney(participant.shareCents, trip.currency, format);
     return `${name}: ${describeWeight(participant)} =\u00a0${share}`;

@@ -15,11 +15,12 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { Trip } from '@/lib/api/generated';
 import { formatDay, parseTripAt } from '@/lib/dates';
 import { describeTripCount } from '@/lib/expenses/describeExpense';
-import { buildTripSelection, getVehicleKey, getVehicleOwnerId } from '@/lib/expenses/tripSelection';
+import { buildTripSelection } from '@/lib/expenses/tripSelection';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
 import { useTripPicker } from '@/lib/expenses/useTripPicker';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { spacing } from '@/lib/theme/tokens';
+import { getVehicleKey, getVehicleOwnerId } from '@/lib/trips/tripVehicle';
 
 interface TripSelectionSheetProps {
   form: ExpenseForm;

@@ -1,9 +1,10 @@
 import { BodyText } from '@/components/ui/BodyText';
 import { Notice } from '@/components/ui/Notice';
 import { describeTripCount } from '@/lib/expenses/describeExpense';
-import { getVehicleKey, listActiveTrips } from '@/lib/expenses/tripSelection';
+import { listActiveTrips } from '@/lib/expenses/tripSelection';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
 import { useConnectionState } from '@/lib/queries/useSyncStatus';
+import { getVehicleKey } from '@/lib/trips/tripVehicle';
 
 function describeSelection({ tripSelection, defaultTrips }: ExpenseForm): string {
   const tripCount = tripSelection.tripIds.length;

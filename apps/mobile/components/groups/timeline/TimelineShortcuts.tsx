@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { getVehicleKey } from '@/lib/expenses/tripSelection';
 import { listLatestTrips, type TimelineTrip } from '@/lib/groups/timeline';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { hasParticipant } from '@/lib/sync/listItems';
@@ -9,6 +8,7 @@ import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 import type { ProjectedGroupEntry } from '@/lib/sync/projection/projectLists';
 import { spacing } from '@/lib/theme/tokens';
 import { shortenLocationLabel } from '@/lib/trips/describeTrip';
+import { getVehicleKey } from '@/lib/trips/tripVehicle';
 import { describeDrivers } from '@/lib/users/describeDrivers';
 import { CatchUpRow } from '../CatchUpRow';
 import { openTripForm } from '../navigation';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { spacing } from '@/lib/theme/tokens';
-import { getCandidateName, type KnownUser, type TripFormContext } from '@/lib/tripForm/context';
+import { getCandidateName, type FormUser, type TripFormContext } from '@/lib/tripForm/context';
 
 interface ParticipantChipsProps {
   context: TripFormContext;
-  candidates: KnownUser[];
+  candidates: FormUser[];
   selectedIds: (string | null)[];
   role: 'checkbox' | 'radio';
   /** Follows the name in each chip's accessibility label, such as "paid for the fuel". */

@@ -1,3 +1,4 @@
+import { getVehicleOwnerId } from '@/lib/trips/tripVehicle';
 import { getItemTime, toRecordSet } from '../listItems';
 import type { GroupDefaults, StoredTrip } from '../records';
 import type { ProjectedGroupEntry } from './projectLists';
@@ -10,7 +11,7 @@ function isCounted(item: ProjectedGroupEntry): boolean {
 
 function listDrivers(trip: StoredTrip): GroupDefaults['drivers'] {
   const { vehicleSnapshot, price, currency, tripAt } = trip;
-  const vehicleOwnerId = trip.vehicleOwnerId ?? trip.creatorId;
+  const vehicleOwnerId = getVehicleOwnerId(trip);
   return trip.participants
     .filter(({ userId, isDriver }) => isDriver && !trip.declinedUserIds.includes(userId))
     .map(({ userId }) => ({ userId, vehicleOwnerId, vehicleSnapshot, price, currency, tripAt }));
