@@ -1,10 +1,7 @@
 import type { BlockReversal, UserSummary } from '@/lib/api/generated';
+import { formatCount } from '@/lib/groups/describeGroup';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { joinNames } from '@/lib/trips/describeTrip';
-
-function formatCount(count: number, noun: string): string {
-  return `${count}\u00a0${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** Null when there is nothing to reverse. */
 export function describeReversal(reversal: BlockReversal): string | null {

@@ -7,6 +7,7 @@ import {
   type ExpenseKind,
 } from '@pitsplit/shared';
 import type { Expense } from '@/lib/api/generated';
+import { formatCount } from '@/lib/groups/describeGroup';
 import { getObjectName, getSubjectName } from '@/lib/groups/members';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';
@@ -70,17 +71,9 @@ export function formatMetres(metres: number, distanceUnit: DistanceUnit): string
   return formatDistance(metres / METRES_PER_KM, distanceUnit);
 }
 
-export function describeShareCount(count: number): string {
-  return count === 1 ? '1 share' : `${count} shares`;
-}
-
-export function describeTripCount(count: number): string {
-  return count === 1 ? '1 lap' : `${count} laps`;
-}
-
 /** What a user's weight stands for. Undefined where the amount says it all. */
 export function describeWeight(expense: Expense, weight: number, distanceUnit: DistanceUnit) {
-  if (expense.splitMode === 'shares') return describeShareCount(weight);
+  if (expense.splitMode === 'shares') return formatCount(weight, 'share');
   // The weights are metres only when the expense names its trips.
   return expense.tripIds.length > 0 ? formatMetres(weight, distanceUnit) : undefined;
 }

@@ -1,4 +1,5 @@
 import type { LedgerEntry, UserKind } from '@/lib/api/generated';
+import { formatCount } from '@/lib/groups/describeGroup';
 import { getEntityId, listAffectedUserIds, type PendingWrite } from '@/lib/sync/pendingWrite';
 
 /** Null for a friend, and for a deleted account, whose name already says what it is. */
@@ -14,7 +15,7 @@ export function describeRelation(
 
 export function describeSharedTrips(tripCount: number): string {
   if (tripCount === 0) return 'No laps together yet';
-  return `${tripCount}\u00a0${tripCount === 1 ? 'lap' : 'laps'} together`;
+  return `${formatCount(tripCount, 'lap')} together`;
 }
 
 function isRefusedPayment({ kind, status }: PendingWrite): boolean {

@@ -1,5 +1,5 @@
+import { formatCount } from '@/lib/groups/describeGroup';
 import { shortenLocationLabel } from '@/lib/trips/describeTrip';
-import { formatShareCount } from '@/lib/trips/splitLines';
 import { listRoutePoints } from './routeChanges';
 import type { FormParticipant, TripFormValues } from './values';
 
@@ -11,7 +11,7 @@ export function listPointNames(values: TripFormValues): string[] {
 }
 
 export function describeShareCount(shareCount: number): string {
-  return shareCount === 0 ? 'Rides free' : formatShareCount(shareCount);
+  return shareCount === 0 ? 'Rides free' : formatCount(shareCount, 'share');
 }
 
 function describePartialRide({ isOneWay, partialRide }: FormParticipant, values: TripFormValues) {

@@ -10,6 +10,7 @@ import {
   type Debt,
 } from '@pitsplit/shared';
 import type { Trip, TripParticipant } from '@/lib/api/generated';
+import { formatCount } from '@/lib/groups/describeGroup';
 import { getBalanceTone } from '@/lib/ledger/balances';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Tone } from '@/lib/theme/themes';
@@ -23,7 +24,6 @@ import {
   listPointLabels,
   shortenLocationLabel,
 } from './describeTrip';
-import { formatShareCount } from './splitLines';
 
 export interface ParticipantRowContext extends LedgerFormat {
   trip: Trip;
@@ -52,7 +52,7 @@ function describeRiddenPart(participant: TripParticipant, context: ParticipantRo
 
 function describeShareCount({ shareCount }: TripParticipant): string | undefined {
   if (shareCount === 1) return undefined;
-  return shareCount === 0 ? 'rides\u00a0free' : formatShareCount(shareCount);
+  return shareCount === 0 ? 'rides\u00a0free' : formatCount(shareCount, 'share');
 }
 
 /** A creator who is not on the trip has a row only for the shares that were declined. */

@@ -1,11 +1,8 @@
 import { formatDistance, formatMoney, getParticipantKm, sumNumbers } from '@pitsplit/shared';
 import type { Trip, TripParticipant } from '@/lib/api/generated';
+import { formatCount } from '@/lib/groups/describeGroup';
 import type { TripFormat } from './costLines';
 import { getParticipantSubjectName, sortViewerFirst } from './describeTrip';
-
-export function formatShareCount(shareCount: number): string {
-  return `${shareCount}\u00a0${shareCount === 1 ? 'share' : 'shares'}`;
-}
 
 function describeEqualSplit({ participants }: Trip): string {
   if (participants.length === 1) return 'Not split: the crew is one player';
@@ -24,7 +21,10 @@ function describeWeights(trip: Trip, { distanceUnit }: TripFormat) {
   const payers = trip.participants.filter(({ shareCount }) => shareCount > 0);
 
   if (new Set(payers.map(getDistanceKm)).size === 1) {
-    const totalShares = formatShareCount(sumNumbers(payers.map(({ shareCount }) => shareCount)));
+    const totalShares = formatCount(
+      sumNumbers(payers.map(({ shareCount }) => shareCount)),
+      'share',
+    );
     return {
       heading: `Split into ${totalShares}`,
       describeWeight: ({ shareCount }: TripParticipant) => `${shareCount} of ${totalShares}`,
@@ -36,7 +36,7 @@ function describeWeights(trip: Trip, { distanceUnit }: TripFormat) {
     heading: `Split by the distance each rode, ${formatKm(totalKm)} in all`,
     describeWeight(participant: TripParticipant) {
       const { shareCount } = participant;
-      const multiplier = shareCount > 1 ? ` × ${formatShareCount(shareCount)}` : '';
+      const multiplier = shareCount > 1 ? ` × ${formatCount(shareCount, 'share')}` : '';
       return `${formatKm(getDistanceKm(participant))}${multiplier} of ${formatKm(totalKm)}`;
     },
   };

@@ -9,7 +9,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
 import type { Expense } from '@/lib/api/generated';
-import { describeSplit, describeTripCount } from '@/lib/expenses/describeExpense';
+import { describeSplit } from '@/lib/expenses/describeExpense';
+import { formatCount } from '@/lib/groups/describeGroup';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useExpense } from '@/lib/queries/expenses';
 import { useAccount } from '@/lib/session/AccountContext';
@@ -31,7 +32,7 @@ function ExpenseDetail({ expense, group }: { expense: Projected<Expense>; group:
   const canDecline = isActive && !isCreator && listExpenseParticipantIds(expense).includes(userId);
   const contentProps = { expense, groupCurrency: group.currency, format };
   const tripsText =
-    expense.tripIds.length > 0 ? ` · ${describeTripCount(expense.tripIds.length)}` : '';
+    expense.tripIds.length > 0 ? ` · ${formatCount(expense.tripIds.length, 'lap')}` : '';
 
   return (
     <Screen

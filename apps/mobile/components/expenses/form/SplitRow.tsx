@@ -9,9 +9,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowAmount } from '@/components/ui/RowAmount';
 import { TextField } from '@/components/ui/TextField';
 import type { KnownUser } from '@/lib/api/generated';
-import { describeShareCount, formatMetres } from '@/lib/expenses/describeExpense';
+import { formatMetres } from '@/lib/expenses/describeExpense';
 import { getShareCount, toggleId } from '@/lib/expenses/formValues';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
+import { formatCount } from '@/lib/groups/describeGroup';
 import { getSubjectName } from '@/lib/groups/members';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { spacing } from '@/lib/theme/tokens';
@@ -106,7 +107,7 @@ function SharesRow(props: SplitRowProps) {
           max={MAX_SHARE_COUNT}
           decrementLabel={`One share fewer for ${name}`}
           incrementLabel={`One share more for ${name}`}
-          describeValue={describeShareCount}
+          describeValue={(count) => formatCount(count, 'share')}
           onChange={(count) =>
             form.setValues({ shareCounts: { ...form.values.shareCounts, [user.id]: count } })
           }

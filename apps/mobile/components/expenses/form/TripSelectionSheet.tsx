@@ -14,10 +14,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { Trip } from '@/lib/api/generated';
 import { formatDay, parseTripAt } from '@/lib/dates';
-import { describeTripCount } from '@/lib/expenses/describeExpense';
 import { buildTripSelection } from '@/lib/expenses/tripSelection';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
 import { useTripPicker } from '@/lib/expenses/useTripPicker';
+import { formatCount } from '@/lib/groups/describeGroup';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { spacing } from '@/lib/theme/tokens';
 import { getVehicleKey, getVehicleOwnerId } from '@/lib/trips/tripVehicle';
@@ -62,7 +62,7 @@ export function TripSelectionSheet({ form, format, onDismissed }: TripSelectionS
           <Button
             label={
               selectedTrips.length > 0
-                ? `Use ${describeTripCount(selectedTrips.length)}`
+                ? `Use ${formatCount(selectedTrips.length, 'lap')}`
                 : 'No laps chosen'
             }
             loading={status === 'loading'}

@@ -1,14 +1,14 @@
 import { BodyText } from '@/components/ui/BodyText';
 import { Notice } from '@/components/ui/Notice';
-import { describeTripCount } from '@/lib/expenses/describeExpense';
 import { listActiveTrips } from '@/lib/expenses/tripSelection';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
+import { formatCount } from '@/lib/groups/describeGroup';
 import { useConnectionState } from '@/lib/queries/useSyncStatus';
 import { getVehicleKey } from '@/lib/trips/tripVehicle';
 
 function describeSelection({ tripSelection, defaultTrips }: ExpenseForm): string {
   const tripCount = tripSelection.tripIds.length;
-  const tripsText = tripCount === 0 ? 'No laps' : describeTripCount(tripCount);
+  const tripsText = tripCount === 0 ? 'No laps' : formatCount(tripCount, 'lap');
   if (!defaultTrips) {
     return tripCount === 0 ? 'The distances saved with this cost.' : `${tripsText} chosen.`;
   }
@@ -52,7 +52,7 @@ export function TripSelectionSummary({ form }: { form: ExpenseForm }) {
       <Notice
         kind="warning"
         title="Some laps may be missing"
-        message={`Older laps couldn’t be loaded, so this covers the ${describeTripCount(form.tripSelection.tripIds.length)} on this phone. Check under Choose laps, or wait for a signal.`}
+        message={`Older laps couldn’t be loaded, so this covers the ${formatCount(form.tripSelection.tripIds.length, 'lap')} on this phone. Check under Choose laps, or wait for a signal.`}
       />
     );
   }
