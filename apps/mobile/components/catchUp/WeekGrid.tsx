@@ -1,10 +1,11 @@
 import { listCountedParticipants } from '@pitsplit/shared';
 import type { Dayjs } from 'dayjs';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { UserAvatar } from '@/components/trips/UserAvatar';
 import { BodyText } from '@/components/ui/BodyText';
 import { Card } from '@/components/ui/Card';
 import { useDeferredItems } from '@/components/ui/useDeferredItems';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import type { DayPlan, DaySelection } from '@/lib/catchUp/planDays';
 import {
@@ -20,12 +21,14 @@ import { listPastDays, toDateKey } from '@/lib/catchUp/weeks';
 import { formatWeekdayDate, toLocalTime } from '@/lib/dates';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
-import { MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/lib/theme/tokens';
+import { measureLongestWordEm } from '@/lib/theme/bodyFont';
+import { MIN_TARGET_SIZE, spacing } from '@/lib/theme/tokens';
 import { getCandidateName, type TripFormContext } from '@/lib/tripForm/context';
 import { DayCheckbox } from './DayCheckbox';
 import { Seat } from './Seat';
 
 const ROW_HEIGHT = 52;
+const NAME_SIZE = 13;
 const MAX_SEAT_WIDTH = 64;
 const INITIAL_COLUMN_COUNT = 7;
 
@@ -45,18 +48,29 @@ function getSeatWidth(width: number, userCount: number): number {
   return Math.max(width / (Math.floor(width / MIN_TARGET_SIZE - 0.5) + 0.5), MIN_TARGET_SIZE);
 }
 
+/** The first word of `name`, joined to the "#12" that tells equal names apart. */
+function shortenName(name: string): string {
+  return name.replace(/ [^# ]+/g, '').replace(' ', '\u00a0');
+}
+
 /** A row for each day and a column for each user. The days stay in view while the seats scroll. */
 export function WeekGrid(props: WeekGridProps) {
   const { source, context, weekStart, selection, plans, onChangeDay } = props;
   const formatAmount = useMoneyFormatter();
   const { findLoggedTrip, isComplete } = useLoggedTrips(source, weekStart);
   const [seatAreaSize, handleSeatAreaLayout] = useLayoutSize();
-  const height =
-    ROW_HEIGHT * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const fontScale = Math.max(useFontScale(), 1);
+  const height = ROW_HEIGHT * fontScale;
 
   const allUsers = listSeatUsers(source, context);
   const users = useDeferredItems(allUsers, INITIAL_COLUMN_COUNT);
-  const width = getSeatWidth(seatAreaSize?.width ?? 0, allUsers.length);
+  const seatWidth = getSeatWidth(seatAreaSize?.width ?? 0, allUsers.length);
+  const columns = users.map((user) => {
+    const name = getCandidateName(user, context);
+    const heading = shortenName(name);
+    const headingWidth = measureLongestWordEm(heading) * NAME_SIZE * fontScale + spacing.xs;
+    return { ...user, name, heading, width: Math.max(seatWidth, headingWidth) };
+  });
   const rows = listPastDays(weekStart, toLocalTime()).map((day) => {
     const dateKey = toDateKey(day);
     const loggedTrip = findLoggedTrip(dateKey);
@@ -105,23 +119,29 @@ export function WeekGrid(props: WeekGridProps) {
         >
           <View>
             <View aria-hidden style={[styles.columns, { height }]}>
-              {users.map((user) => (
-                <View key={user.userId} style={[styles.user, { width }]}>
+              {columns.map((user) => (
+                <View key={user.userId} style={[styles.user, { width: user.width }]}>
                   <UserAvatar userId={user.userId} kind={user.kind} size={24} />
-                  <BodyText size={13} tone="muted" numberOfLines={1} style={styles.name}>
-                    {getCandidateName(user, context)}
+                  <BodyText
+                    size={NAME_SIZE}
+                    tone="muted"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    style={styles.name}
+                  >
+                    {user.heading}
                   </BodyText>
                 </View>
               ))}
             </View>
             {rows.map(({ dayLabel, dateKey, seats, loggedSeats }) => (
               <View key={dateKey} style={[styles.columns, { height }]}>
-                {users.map((user) => (
+                {columns.map((user) => (
                   <Seat
                     key={user.userId}
-                    label={`${dayLabel}, ${getCandidateName(user, context)}`}
+                    label={`${dayLabel}, ${user.name}`}
                     role={getSeatRole(seats ?? loggedSeats, user.userId)}
-                    width={width}
+                    width={user.width}
                     disabled={!seats && loggedSeats !== undefined}
                     onPress={() => changeDay(dateKey, getNextSeats(seats, user.userId))}
                   />
