@@ -5,16 +5,13 @@ import {
   parseAmountCents,
   type CurrencyCode,
 } from '@pitsplit/shared';
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { spacing } from '@/lib/theme/tokens';
 import { InputChoices } from './InputChoices';
 
-interface MoneyFieldProps extends TextFieldProps {
-  /** A control after the + key. */
-  suffix?: ReactElement;
+interface MoneyFieldProps extends Omit<TextFieldProps, 'suffix'> {
   value: string;
   onChangeText: (text: string) => void;
   currency: CurrencyCode;
@@ -23,14 +20,7 @@ interface MoneyFieldProps extends TextFieldProps {
 }
 
 /** An amount, or a sum of amounts with its result. It has a + key, which a decimal pad lacks. */
-export function MoneyField({
-  currency,
-  showCode,
-  hint,
-  suffix,
-  style,
-  ...fieldProps
-}: MoneyFieldProps) {
+export function MoneyField({ currency, showCode, hint, style, ...fieldProps }: MoneyFieldProps) {
   const { value, onChangeText } = fieldProps;
   const amount = parseAmountCents(value, currency, { minCents: 0, allowNegative: true });
   const sumHint =
@@ -45,17 +35,9 @@ export function MoneyField({
         {...fieldProps}
         hint={sumHint ?? hint}
         suffix={
-          <View style={styles.controls}>
-            {amount.ok && (
-              <IconButton
-                plain
-                icon="plus"
-                label="Plus"
-                onPress={() => onChangeText(`${value}+`)}
-              />
-            )}
-            {suffix}
-          </View>
+          amount.ok && (
+            <IconButton plain icon="plus" label="Plus" onPress={() => onChangeText(`${value}+`)} />
+          )
         }
       />
       <InputChoices result={amount} onChoose={onChangeText} />
@@ -65,5 +47,4 @@ export function MoneyField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  controls: { flexDirection: 'row', alignItems: 'center' },
 });
