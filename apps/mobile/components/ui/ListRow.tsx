@@ -95,7 +95,6 @@ function ListRowContent({
       <View style={styles.stack}>
         <View style={styles.stackedHeader}>
           <View style={styles.stackedLead}>
-            {' '}
             {leading}
             {iconElement}
             {titleElement}

@@ -41,7 +41,6 @@ export function ExtraCostList({ form }: { form: TripForm }) {
             label={EXTRA_COST_LABELS[kind]}
           />
           <View style={styles.payerHeading}>
-            {' '}
             <BodyText size={13} tone="muted">
               Paid by
             </BodyText>
