@@ -253,7 +253,7 @@ const REQUEST_BUILDERS = {
   listActivity: ({ friend }) => ({ path: { userId: friend.id }, query: PAGE_QUERY }),
   exportLedger: ({ friend }) => ({ query: { userId: friend.id } }),
   getLeaderboard: () => ({ query: { month: '2025-06' } }),
-  getMonth: () => ({ path: { month: '2025-06' } }),
+  listMonths: () => ({ query: { month: '2025-06' } }),
   markBadgesCelebrated: () => ({ body: { badgeKeys: ['driving_hero'] } }),
 
   searchLocations: () => ({ query: { q: 'Vaduz', lat: 47.1, lng: 9.5 } }),

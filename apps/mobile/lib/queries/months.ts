@@ -9,11 +9,6 @@ export function useMonths() {
   return useQuery(getMonthsQuery(useAccount()));
 }
 
-/** The trip count and the shares by currency of `month`, as YYYY-MM. Undefined when it has none. */
-export function useMonthFigures(month: string): MonthFigures | undefined {
-  return useMonths().data?.find((figures) => figures.month === month);
-}
-
 /** Requests the categories of a month that the list has without them. */
 export function useMonthCategories({ month, amounts }: MonthFigures, currency: CurrencyCode) {
   const isListed = amounts.every(({ categories }) => categories !== null);
