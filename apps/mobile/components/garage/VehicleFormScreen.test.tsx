@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 import { saveVehicle } from '@/lib/sync/resources/vehicles';
 import { electricTheme } from '@/lib/theme/themes';
 import { buildErrorResponse } from '@/test/fakeApi';
@@ -77,6 +78,9 @@ test('electric switches to the kWh units', async () => {
 });
 
 test('electric switches to the green preview', async () => {
+  // Jest's default font scale of 2 leaves no room for the preview.
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, fontScale: 1 } });
   const { user } = await openForm('new');
   await user.press(getRadio('Electric'));
 

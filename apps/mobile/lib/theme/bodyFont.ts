@@ -3,6 +3,6 @@ const GLYPH_WIDTH_EM = 0.62;
 
 /** Estimates the width, in em, that `text` needs to wrap without breaking a word. */
 export function measureLongestWordEm(text: string): number {
-  const words = text.replace(/(\w-)/g, '$1 ').split(/[ \n]/);
+  const words = text.replace(/-(?=[a-z])/gi, '- ').split(/[ \n]/);
   return Math.max(...words.map((word) => word.length)) * GLYPH_WIDTH_EM;
 }

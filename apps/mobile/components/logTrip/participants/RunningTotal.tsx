@@ -1,28 +1,39 @@
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { PixelNumber } from '@/components/ui/PixelNumber';
-import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
+import { measureLongestWordEm } from '@/lib/theme/bodyFont';
 import { spacing } from '@/lib/theme/tokens';
 import { getCurrency, isFuelByReceipts } from '@/lib/tripForm/context';
 import type { TripForm } from '@/lib/tripForm/useTripForm';
 import { describeShareRange } from '../review/describeShareRange';
 
+const CAPTION_SIZE = 13;
+/** A taller footer would leave no room for the list above it. */
+const MAX_CAPTION_SCALE = 1.3;
+
 /** The participants and the total so far. It belongs in the footer, where no list can hide it. */
 export function RunningTotal({ form }: { form: TripForm }) {
   const formatAmount = useMoneyFormatter();
-  const isLargeText = useIsLargeText();
+  const fontScale = Math.min(useFontScale(), MAX_CAPTION_SCALE);
   const { values, context } = form;
   const { totalCents = 0, trip } = form.parsed;
   const hasCost = totalCents > 0 || !isFuelByReceipts(values, context);
-  // At large text the shares would leave the footer no room for the list; Review shows them.
-  const shareText =
-    trip && hasCost && !isLargeText ? ` · ${describeShareRange(trip, formatAmount)} each` : '';
+  const shareText = trip && hasCost ? ` · ${describeShareRange(trip, formatAmount)} each` : '';
+  const caption = `${values.participants.length} aboard${hasCost ? shareText : ' · fuel by receipt'}`;
+  // The total wraps below the caption before a range of shares would break.
+  const rangeWidth = measureLongestWordEm(caption) * CAPTION_SIZE * fontScale;
 
   return (
     <View accessible testID="running-total" style={styles.row}>
-      <BodyText size={13} tone="muted" style={styles.caption}>
-        {`${values.participants.length} aboard${hasCost ? shareText : ' · fuel by receipt'}`}
+      <BodyText
+        size={CAPTION_SIZE}
+        tone="muted"
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+        style={[styles.caption, { flexBasis: rangeWidth }]}
+      >
+        {caption}
       </BodyText>
       {hasCost && (
         <PixelNumber size={16} tone="highlight" preserveCase style={styles.total}>
@@ -34,7 +45,13 @@ export function RunningTotal({ form }: { form: TripForm }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  caption: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  caption: { flexGrow: 1, flexShrink: 1 },
   total: { maxWidth: '50%' },
 });
