@@ -50,25 +50,25 @@ export function Notice({
         { borderColor: applyAlpha(color, 0.4), backgroundColor: applyAlpha(color, 0.07) },
       ]}
     >
-      <Icon name={icon ?? appearance.icon} size={ICON_SIZE} tone={appearance.tone} />
-      <View style={styles.body}>
-        <View accessible role={kind === 'error' ? 'alert' : undefined}>
+      <View style={styles.row}>
+        <Icon name={icon ?? appearance.icon} size={ICON_SIZE} tone={appearance.tone} />
+        <View style={styles.body} accessible role={kind === 'error' ? 'alert' : undefined}>
           {title ? <BodyText bold>{title}</BodyText> : null}
           <BodyText size={13} tone={title ? 'muted' : 'text'}>
             {message}
           </BodyText>
         </View>
-        {actions.length > 0 && (
-          <View style={[styles.actions, isLargeText && styles.fullWidthActions]}>
-            {actions.map((action) => (
-              <Button key={action.label} variant="text" {...action} style={styles.action} />
-            ))}
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton plain icon="close" tone="muted" label="Dismiss" onPress={onDismiss} />
           </View>
         )}
       </View>
-      {onDismiss && (
-        <View style={styles.dismiss}>
-          <IconButton plain icon="close" tone="muted" label="Dismiss" onPress={onDismiss} />
+      {actions.length > 0 && (
+        <View style={[styles.actions, !isLargeText && styles.indented]}>
+          {actions.map((action) => (
+            <Button key={action.label} variant="text" {...action} style={styles.action} />
+          ))}
         </View>
       )}
     </View>
@@ -77,13 +77,11 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
     padding: spacing.md,
     borderRadius: RADIUS,
     borderWidth: 1,
   },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   body: { flex: 1, alignSelf: 'center' },
   actions: {
     flexDirection: 'row',
@@ -91,7 +89,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.xl,
     marginBottom: -spacing.md,
   },
-  fullWidthActions: { marginLeft: -(ICON_SIZE + spacing.sm) },
+  indented: { marginLeft: ICON_SIZE + spacing.sm },
   action: { maxWidth: '100%' },
   dismiss: { margin: -spacing.md, marginLeft: -spacing.sm },
 });
