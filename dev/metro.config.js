@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../apps/mobile/metro.config');
 
 const APP_DIRECTORY = path.join(__dirname, '../apps/mobile');
 // The keys are the imports that babel-preset-expo emits for these exports of `react-native`.
@@ -10,6 +11,7 @@ const FONT_SCALE_STAND_INS = {
 };
 
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 // react-native-web has no font scale. Only the screenshots need one, and it would skew timings.
 if (process.env.E2E_FONT_SCALING) {
