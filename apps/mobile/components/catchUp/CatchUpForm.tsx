@@ -10,7 +10,7 @@ import type { DaySeats } from '@/lib/catchUp/seats';
 import type { CatchUpSource } from '@/lib/catchUp/sources';
 import { getInitialWeekStart } from '@/lib/catchUp/weeks';
 import { toLocalTime } from '@/lib/dates';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import type { TripFormContext } from '@/lib/tripForm/context';
 import { CatchUpSummary } from './CatchUpSummary';
 import { SourcePicker } from './SourcePicker';

@@ -10,7 +10,7 @@ import {
   type DayPlan,
 } from '@/lib/catchUp/planDays';
 import { formatWeekdayDate, parseTripAt } from '@/lib/dates';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { useMoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { describeExtraCosts } from '@/lib/repeat/describeRepeat';
 import type { TripFormContext } from '@/lib/tripForm/context';

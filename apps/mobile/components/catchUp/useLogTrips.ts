@@ -1,7 +1,7 @@
 import { useQueuedWrite } from '@/components/logTrip/useQueuedWrite';
 import { showToast } from '@/components/ui/toast';
 import type { Trip } from '@/lib/api/generated';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useAccount } from '@/lib/session/AccountContext';
 import { createTrips, deleteTrip } from '@/lib/sync/resources/trips';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { BodyText } from '@/components/ui/BodyText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { spacing } from '@/lib/theme/tokens';
 
 interface CollapsedTripsRowProps {

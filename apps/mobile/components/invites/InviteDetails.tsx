@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { PixelText } from '@/components/ui/PixelText';
 import type { FriendInvite, GroupInvite, InvitePreview } from '@/lib/api/generated';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { GROUP_KINDS } from '@/lib/groups/groupKinds';
 import { ClaimInviteDetails } from './ClaimInviteDetails';
 import { InviteCard } from './InviteCard';

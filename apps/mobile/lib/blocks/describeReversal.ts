@@ -1,5 +1,5 @@
 import type { BlockReversal, UserSummary } from '@/lib/api/generated';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { joinNames } from '@/lib/trips/describeTrip';
 

@@ -7,7 +7,7 @@ import {
   type ExpenseKind,
 } from '@pitsplit/shared';
 import type { Expense } from '@/lib/api/generated';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { getObjectName, getSubjectName } from '@/lib/groups/members';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Projected } from '@/lib/sync/projection/overlayWrites';

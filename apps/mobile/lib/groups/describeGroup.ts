@@ -1,13 +1,10 @@
-import { findNextDriverId, formatNumber } from '@pitsplit/shared';
+import { findNextDriverId } from '@pitsplit/shared';
 import type { GroupMember } from '@/lib/api/generated';
+import { formatCount } from '@/lib/formatCount';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { SyncState } from '@/lib/sync/projection/overlayWrites';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 import { findMember, getObjectName, listActiveMembers } from './members';
-
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)}\u00a0${count === 1 ? singular : plural}`;
-}
 
 export function formatMemberCount(group: ProjectedGroup): string {
   return formatCount(listActiveMembers(group).length, 'person', 'people');

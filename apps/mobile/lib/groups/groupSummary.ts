@@ -1,10 +1,11 @@
 import { convertFromKm, createUserLabeler, formatDistance } from '@pitsplit/shared';
 import type { GroupMember } from '@/lib/api/generated';
 import { formatDateRange, parseTripAt } from '@/lib/dates';
+import { formatCount } from '@/lib/formatCount';
 import { buildReminder } from '@/lib/ledger/reminder';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
-import { formatCount, formatMemberCount } from './describeGroup';
+import { formatMemberCount } from './describeGroup';
 import { listSuggestedPayments } from './payments';
 
 /** A group's figures for other people to read, so the viewer appears by name. */

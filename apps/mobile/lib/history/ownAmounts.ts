@@ -7,7 +7,7 @@ import {
   type CurrencyCode,
 } from '@pitsplit/shared';
 import type { Group } from '@/lib/api/generated';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { isEntryCounted, isEntrySynced } from '@/lib/ledger/entries';
 import { joinDetails } from '@/lib/ledger/joinDetails';
 import { sumByCurrency, type Amount } from '@/lib/ledger/sumByCurrency';

@@ -1,5 +1,5 @@
 import type { LedgerEntry, UserKind } from '@/lib/api/generated';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { getEntityId, listAffectedUserIds, type PendingWrite } from '@/lib/sync/pendingWrite';
 
 /** Null for a friend, and for a deleted account, whose name already says what it is. */

@@ -1,5 +1,5 @@
 import { hasDeclined } from '@pitsplit/shared';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { getItemRecord, isItemOfUser } from '@/lib/sync/listItems';
 import type { ProjectedActivityItem } from '@/lib/sync/projection/projectLists';
 import { getTripNetCents } from '@/lib/trips/balanceEffects';

@@ -1,5 +1,5 @@
 import { convertFromKm, formatNumber, type DistanceUnit } from '@pitsplit/shared';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { joinNames } from '@/lib/trips/describeTrip';
 import type { UserLabeler } from '@/lib/users/userLabels';

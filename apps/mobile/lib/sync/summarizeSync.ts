@@ -1,4 +1,5 @@
 import { parseApiError } from '@/lib/api/apiError';
+import { formatCount } from '@/lib/formatCount';
 import type { SyncStatus } from './syncEngine';
 
 /**
@@ -33,7 +34,7 @@ export function getConnectionState({ error, hasNetwork }: SyncStatus): Connectio
 }
 
 export function formatChangeCount(count: number): string {
-  return `${count}\u00a0${count === 1 ? 'change' : 'changes'}`;
+  return formatCount(count, 'change');
 }
 
 /** `failedCount` writes wait for the user, and `pendingCount` writes are on their way. */

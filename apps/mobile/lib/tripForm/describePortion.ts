@@ -1,4 +1,4 @@
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { shortenLocationLabel } from '@/lib/trips/describeTrip';
 import { listRoutePoints } from './routeChanges';
 import type { FormParticipant, TripFormValues } from './values';

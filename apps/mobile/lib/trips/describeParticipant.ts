@@ -10,7 +10,7 @@ import {
   type Debt,
 } from '@pitsplit/shared';
 import type { Trip, TripParticipant } from '@/lib/api/generated';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { getBalanceTone } from '@/lib/ledger/balances';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import type { Tone } from '@/lib/theme/themes';

@@ -1,6 +1,6 @@
 import { formatDistance, formatMoney, getParticipantKm, sumNumbers } from '@pitsplit/shared';
 import type { Trip, TripParticipant } from '@/lib/api/generated';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import type { TripFormat } from './costLines';
 import { getParticipantSubjectName, sortViewerFirst } from './describeTrip';
 

@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
 import type { Expense } from '@/lib/api/generated';
 import { describeSplit } from '@/lib/expenses/describeExpense';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { useLedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useExpense } from '@/lib/queries/expenses';
 import { useAccount } from '@/lib/session/AccountContext';

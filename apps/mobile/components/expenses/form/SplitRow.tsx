@@ -12,7 +12,7 @@ import type { KnownUser } from '@/lib/api/generated';
 import { formatMetres } from '@/lib/expenses/describeExpense';
 import { getShareCount, toggleId } from '@/lib/expenses/formValues';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { getSubjectName } from '@/lib/groups/members';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { spacing } from '@/lib/theme/tokens';

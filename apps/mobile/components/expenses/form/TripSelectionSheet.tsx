@@ -17,7 +17,7 @@ import { formatDay, parseTripAt } from '@/lib/dates';
 import { buildTripSelection } from '@/lib/expenses/tripSelection';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
 import { useTripPicker } from '@/lib/expenses/useTripPicker';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { spacing } from '@/lib/theme/tokens';
 import { getVehicleKey, getVehicleOwnerId } from '@/lib/trips/tripVehicle';

@@ -2,7 +2,7 @@ import { BodyText } from '@/components/ui/BodyText';
 import { Notice } from '@/components/ui/Notice';
 import { listActiveTrips } from '@/lib/expenses/tripSelection';
 import type { ExpenseForm } from '@/lib/expenses/useExpenseForm';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { useConnectionState } from '@/lib/queries/useSyncStatus';
 import { getVehicleKey } from '@/lib/trips/tripVehicle';
 

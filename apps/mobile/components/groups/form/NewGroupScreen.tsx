@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/toast';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { groupFormSchema, type GroupFormValues } from '@/lib/groups/groupForm';
 import { createGroupGuest, type MemberCandidate } from '@/lib/groups/memberSelection';
 import { findCreationRestriction } from '@/lib/groups/restrictions';

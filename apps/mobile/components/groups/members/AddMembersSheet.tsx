@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Notice } from '@/components/ui/Notice';
 import { describeRequestError, STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
-import { formatCount } from '@/lib/groups/describeGroup';
+import { formatCount } from '@/lib/formatCount';
 import { listActiveMembers } from '@/lib/groups/members';
 import { createGroupGuest, type MemberCandidate } from '@/lib/groups/memberSelection';
 import { findRequestRestriction } from '@/lib/groups/restrictions';
