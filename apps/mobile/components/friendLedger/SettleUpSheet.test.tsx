@@ -40,6 +40,14 @@ it('leaves the remainder of a partial payment open', async () => {
   expect(await screen.findByLabelText('$3.50')).toBeOnTheScreen();
 });
 
+it('asks before it discards a typed amount', async () => {
+  const { pressButtons, enterAmount } = await renderFriendLedger({ netCents: 600 });
+  await pressButtons('Settle up');
+  await enterAmount('2,50');
+  await pressButtons('Close');
+  expect(screen.getByRole('header', { name: 'Discard changes?' })).toBeOnTheScreen();
+});
+
 describe('an overpayment', () => {
   beforeEach(async () => {
     const { pressButtons, enterAmount } = await renderFriendLedger({ netCents: 600 });

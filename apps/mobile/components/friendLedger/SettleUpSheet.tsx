@@ -4,7 +4,7 @@ import { showWriteOutcome } from '@/components/trips/showWriteOutcome';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RadioChips } from '@/components/ui/RadioChips';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { STORAGE_ERROR_MESSAGE } from '@/lib/api/errorMessages';
 import type { LedgerEntry } from '@/lib/api/generated';
 import { playSuccessHaptic } from '@/lib/haptics';
@@ -94,7 +94,8 @@ export function SettleUpSheet({ initialEntry, format, onDismissed }: SettleUpShe
 
   return (
     <>
-      <Sheet
+      <FormSheet
+        isDirty={form.isDirty}
         visible={isOpen}
         title="Settle up"
         onClose={() => setIsOpen(false)}
@@ -145,7 +146,7 @@ export function SettleUpSheet({ initialEntry, format, onDismissed }: SettleUpShe
             paymentDetails={entry.paymentDetails}
           />
         )}
-      </Sheet>
+      </FormSheet>
       {request && (
         <PaymentDialog
           visible={isOpen && isConfirming}

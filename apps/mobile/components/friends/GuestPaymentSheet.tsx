@@ -7,7 +7,7 @@ import { usePaymentRecording } from '@/components/settlements/usePaymentRecordin
 import { BodyText } from '@/components/ui/BodyText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import type { UserSummary } from '@/lib/api/generated';
 import type { LedgerFormat } from '@/lib/ledger/useLedgerFormat';
 import { useSettlementForm } from '@/lib/ledger/useSettlementForm';
@@ -53,7 +53,8 @@ export function GuestPaymentSheet(props: GuestPaymentSheetProps) {
 
   return (
     <>
-      <Sheet
+      <FormSheet
+        isDirty={form.isDirty}
         visible={isOpen}
         title="Settle up"
         onClose={closeSheet}
@@ -89,7 +90,7 @@ export function GuestPaymentSheet(props: GuestPaymentSheetProps) {
           </>
         )}
         {recording.error && <Notice kind="error" message={recording.error} />}
-      </Sheet>
+      </FormSheet>
       {recording.possibleDuplicate && (
         <SecondPaymentDialog
           visible={isOpen && recording.isConfirming && netCents !== 0}

@@ -4,6 +4,7 @@ import { MissingRecordScreen } from '@/components/trips/MissingRecordScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useGroup } from '@/lib/queries/groups';
+import { useSyncError } from '@/lib/queries/useSyncStatus';
 import type { ProjectedGroup } from '@/lib/sync/projection/projectLedger';
 
 interface GroupLoaderProps {
@@ -17,7 +18,10 @@ interface GroupLoaderProps {
 /** Renders `children` for a group, or else a loading, error or absent state. */
 export function GroupLoader({ groupId, title = 'Group', children }: GroupLoaderProps) {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { group, isLoading, error } = useGroup(groupId ?? id ?? null);
+  const { group, isLoading, error: ledgerError } = useGroup(groupId ?? id ?? null);
+  // After a failed sync, the cached ledger can lack a group that the user has just joined.
+  const syncError = useSyncError();
+  const error = ledgerError ?? syncError;
   if (group) return children(group);
   if (isLoading || error) {
     return <MissingRecordScreen title={title} notFoundTitle="Group not found" error={error} />;

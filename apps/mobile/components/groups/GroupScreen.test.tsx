@@ -161,6 +161,14 @@ it('says so when the user is removed from the open group', async () => {
   expect(screen.getByText('Not in this group')).toBeOnTheScreen();
 });
 
+it('does not deny membership of a group that a failed sync may have missed', async () => {
+  const { api, syncGroups } = await renderGroup(buildGroup());
+  await syncGroups([]);
+  api.isOffline = true;
+  await syncGroups([buildGroup()]);
+  expect(screen.queryByText('Not in this group')).toBeNull();
+});
+
 describe('sharing', () => {
   const GROUP = buildGroupWithNets([-500, { netCents: 800, paymentDetails: 'IBAN 42' }, -300]);
 

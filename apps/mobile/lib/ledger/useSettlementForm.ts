@@ -39,6 +39,7 @@ export function useSettlementForm(entry: Pick<LedgerEntry, 'balances'>) {
     selectCurrency,
     netCents,
     amountText,
+    isDirty: typedText !== null && netCents !== 0,
     setAmountText: setTypedText,
     amountError: isErrorVisible && !amount.ok ? amount.message : undefined,
     validateAmount,

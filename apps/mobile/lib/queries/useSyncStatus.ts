@@ -8,6 +8,11 @@ export function useConnectionState(): ConnectionState {
   return useStore(useAccount().engine.status, getConnectionState);
 }
 
+/** Why the latest sync did not finish, or null if it did. */
+export function useSyncError(): unknown {
+  return useStore(useAccount().engine.status, (status) => status.error);
+}
+
 export function useIsSyncing(): boolean {
   return useStore(useAccount().engine.status, (status) => status.isSyncing);
 }
