@@ -21,7 +21,12 @@ function createTextSchema(maxLength: number) {
 }
 
 const labelSchema = createTextSchema(LIMITS.locationLabelLength);
-const labelShape = { originLabel: labelSchema, destLabel: labelSchema };
+const pathShape = {
+  originLabel: labelSchema,
+  destLabel: labelSchema,
+  // The generator drops the default of an array of objects.
+  stops: generated.zTripInput.shape.stops.default([]),
+};
 const nicknameShape = { nickname: createNameSchema(LIMITS.nicknameLength) };
 const distanceKmSchema = generated.zTripInput.shape.oneWayKm.overwrite((distanceKm) =>
   convertToKm(distanceKm, 'km'),
@@ -48,13 +53,13 @@ export const routeNameInputSchema = generated.zRouteNameInput.extend({
 
 export const routeInputSchema = generated.zSavedRouteInput.extend({
   ...routeNameInputSchema.shape,
-  ...labelShape,
+  ...pathShape,
   distanceKm: distanceKmSchema,
 });
 
 export const tripInputSchema = generated.zTripInput.extend({
   ...noGroupShape,
-  ...labelShape,
+  ...pathShape,
   note: createTextSchema(LIMITS.noteLength).nullable().default(null),
   oneWayKm: distanceKmSchema,
   vehicleSnapshot: generated.zVehicleSnapshot.extend(nicknameShape),
