@@ -35,6 +35,10 @@ describe('creating', () => {
       kind: 'account',
       isDriver: false,
       isOneWay: false,
+      riddenKm: null,
+      shareCount: 1,
+      convertedShareCents: null,
+      convertedPaidCents: null,
       shareCents: 600,
       paidCents: 0,
     });
