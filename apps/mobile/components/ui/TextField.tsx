@@ -90,7 +90,7 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} size={20} tone="muted" />}
         {prefix && isPixel ? (
-          <PixelText size={16} tone="muted" preserveCase maxFontSizeMultiplier={MAX_AFFIX_SCALE}>
+          <PixelText size={16} tone="muted" preserveCase maxFontSizeMultiplier={1}>
             {prefix}
           </PixelText>
         ) : null}
