@@ -2,12 +2,16 @@ import type { CurrencyCode } from '@pitsplit/shared';
 import { View } from 'react-native';
 
 import { PixelNumber } from '@/components/ui/PixelNumber';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { MoneyFormatter } from '@/lib/ledger/useMoneyFormatter';
 import { createStyles } from '@/lib/theme/createStyles';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
 
 import { CountUp } from './CountUp';
+
+/** The most characters of an amount that half of the narrowest card shows in the pixel font. */
+const MAX_COLUMN_LENGTH = 11;
 
 interface FigureColumn {
   label: string;
@@ -25,7 +29,12 @@ interface FigureColumnsProps {
 }
 
 /** Labelled amounts side by side, below the scene of a flush card. */
-export function FigureColumns({ columns, formatAmount, isStacked }: FigureColumnsProps) {
+export function FigureColumns(props: FigureColumnsProps) {
+  const { columns, formatAmount } = props;
+  const hasLongAmount = columns.some(({ amounts }) =>
+    amounts.some(({ cents, currency }) => formatAmount(cents, currency).length > MAX_COLUMN_LENGTH),
+  );
+  const isStacked = useIsLargeText() || hasLongAmount || props.isStacked;
   const styles = useStyles();
   return (
     <View style={!isStacked && styles.columns}>
@@ -62,7 +71,7 @@ export function FigureColumns({ columns, formatAmount, isStacked }: FigureColumn
 const useStyles = createStyles(({ colors }) => ({
   columns: { flexDirection: 'row' },
   fill: { flex: 1 },
-  column: { gap: spacing.xs, padding: spacing.md },
+  column: { gap: spacing.xs, paddingVertical: spacing.md, paddingHorizontal: 10 },
   dividedColumn: { borderLeftWidth: 1, borderColor: colors.border },
   dividedRow: { borderTopWidth: 1, borderColor: colors.border },
 }));
