@@ -1,4 +1,4 @@
-import { addCarpool, getSeat } from './support/catchUp';
+import { addCarpool, getRole } from './support/catchUp';
 import { getGroupRow, getGroupTotal } from './support/groups';
 import { expect, test } from './support/test';
 
@@ -17,11 +17,11 @@ test('a missed week with rotating drivers takes at most 12 taps, and one Undo', 
     getGroupRow(page, group.name),
     page.getByRole('button', { name: /^Catch up/ }),
     page.getByRole('button', { name: 'Previous week' }),
-    getSeat(page, 'Mon', 'You'),
-    getSeat(page, 'Tue', 'Hana'),
-    getSeat(page, 'Wed', 'Ivo'),
-    getSeat(page, 'Thu', 'Hana'),
-    getSeat(page, 'Fri', 'You'),
+    getRole(page, 'Mon', 'You'),
+    getRole(page, 'Tue', 'Hana'),
+    getRole(page, 'Wed', 'Ivo'),
+    getRole(page, 'Thu', 'Hana'),
+    getRole(page, 'Fri', 'You'),
     page.getByRole('button', { name: 'Log 5 laps' }),
   ];
   for (const target of targets) await target.click();

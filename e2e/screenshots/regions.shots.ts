@@ -1,6 +1,6 @@
 import { clickButton, openProfile } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
-import { addCarpool, getSeat } from '../support/catchUp';
+import { addCarpool, getRole } from '../support/catchUp';
 import { fillFields } from '../support/garage';
 import { addGroup, addSampleRoadTrip, openGroup } from '../support/groups';
 import { addSavedRoute } from '../support/savedRoutes';
@@ -15,16 +15,16 @@ test('catch up in a carpool', async ({ createUser, openPhoneAs }) => {
   await captureScreen(page, 'catch-up-initial');
 
   const drivers = { Mon: 'You', Tue: 'Hana', Wed: 'Ivo', Fri: 'You' };
-  for (const [weekday, name] of Object.entries(drivers)) await getSeat(page, weekday, name).click();
-  await getSeat(page, 'Wed', 'Gus').dblclick();
+  for (const [weekday, name] of Object.entries(drivers)) await getRole(page, weekday, name).click();
+  await getRole(page, 'Wed', 'Gus').dblclick();
   await captureScreen(page, 'catch-up');
 
   await clickButton(page, 'Previous week');
-  await getSeat(page, 'Mon', 'Gus').click();
+  await getRole(page, 'Mon', 'Gus').click();
   await page.context().setOffline(true);
   await captureScreen(page, 'catch-up-logged-offline', page.getByText(/are priced on/));
 
-  await getSeat(page, 'Tue', 'You').dblclick();
+  await getRole(page, 'Tue', 'You').dblclick();
   await captureScreen(page, 'catch-up-problem', page.getByText(/needs a driver/));
 });
 
@@ -46,7 +46,7 @@ test('catch up with many riders, large amounts and no usual trip', async ({
 
   const page = await openPhoneAs(ace, { locale: 'id-ID' });
   await page.goto(`/catch-up?routeId=${route.id}`);
-  await getSeat(page, 'Mon', 'You').click();
+  await getRole(page, 'Mon', 'You').click();
   await captureScreen(page, 'catch-up-large');
   await clickButton(page, 'Route: Office run');
   await captureScreen(page, 'catch-up-routes');

@@ -47,6 +47,6 @@ export async function addCarpool(createUser: CreateUser, otherNames = ['Gus']) {
   return { group, ace, hana, ivo };
 }
 
-export function getSeat(page: Page, weekday: string, name: string) {
+export function getRole(page: Page, weekday: string, name: string) {
   return page.getByRole('button', { name: new RegExp(`^${weekday}.*, ${name}: `) });
 }

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, type ComponentPropsWithRef } from 'react';
 import { Text, useWindowDimensions } from 'react-native';
-import { useScaledFont } from './fontScale';
+import { useScaledFont } from './useScaledFont';
 
 type ScaledTextProps = ComponentPropsWithRef<typeof Text>;
 
@@ -28,7 +28,7 @@ function FittedText(props: ScaledTextProps) {
   return <Text {...props} ref={textRef} onLayout={fitText} style={[props.style, font]} />;
 }
 
-export default function ScaledText(props: ScaledTextProps) {
+export function ScaledText(props: ScaledTextProps) {
   const font = useScaledFont(props);
   if (props.adjustsFontSizeToFit) return <FittedText {...props} />;
   return <Text {...props} style={[props.style, font]} />;

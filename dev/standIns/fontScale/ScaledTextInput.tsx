@@ -1,7 +1,7 @@
 import type { ComponentPropsWithRef } from 'react';
 import { TextInput } from 'react-native';
-import { useScaledFont } from './fontScale';
+import { useScaledFont } from './useScaledFont';
 
-export default function ScaledTextInput(props: ComponentPropsWithRef<typeof TextInput>) {
+export function ScaledTextInput(props: ComponentPropsWithRef<typeof TextInput>) {
   return <TextInput {...props} style={[props.style, useScaledFont(props)]} />;
 }

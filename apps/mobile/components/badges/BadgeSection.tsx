@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonCard } from '@/components/ui/Skeleton';
+import { useSystemFontScale } from '@/components/ui/textPrimitives';
 import { useBadges } from '@/lib/queries/badges';
 import type { Badge } from '@/lib/api/generated';
 import { BADGE_NAMES } from '@/lib/badges/describeBadge';
@@ -17,7 +18,8 @@ const MAX_COLUMN_COUNT = 5;
 const MIN_TILE_WIDTH = 64;
 
 function BadgeGrid({ badges }: { badges: Badge[] }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useSystemFontScale();
   const [selectedKey, setSelectedKey] = useState<BadgeKey | null>(null);
   const selectedBadge = badges.find(({ badgeKey }) => badgeKey === selectedKey);
 

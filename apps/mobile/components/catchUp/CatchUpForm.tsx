@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { Screen } from '@/components/ui/Screen';
 import { planDays, type DaySelection } from '@/lib/catchUp/planDays';
-import type { DaySeats } from '@/lib/catchUp/seats';
+import type { DayRoles } from '@/lib/catchUp/dayRoles';
 import type { CatchUpSource } from '@/lib/catchUp/sources';
 import { getInitialWeekStart } from '@/lib/catchUp/weeks';
 import { toLocalTime } from '@/lib/dates';
@@ -40,16 +40,16 @@ export function CatchUpForm({ sources, initialSource, context }: CatchUpFormProp
     leaveScreen();
   });
 
-  /** The days stay ticked, and take the new source's usual seats. */
-  function selectSource({ key, usualSeats }: CatchUpSource) {
+  /** The days stay ticked, and take the new source's usual roles. */
+  function selectSource({ key, usualRoles }: CatchUpSource) {
     if (key === source.key) return;
     setSourceKey(key);
-    setSelection(Object.fromEntries(plans.map(({ dateKey }) => [dateKey, usualSeats])));
+    setSelection(Object.fromEntries(plans.map(({ dateKey }) => [dateKey, usualRoles])));
   }
 
-  function changeDay(dateKey: string, seats: DaySeats | null) {
-    setSelection(({ [dateKey]: _previousSeats, ...otherDays }) =>
-      seats ? { ...otherDays, [dateKey]: seats } : otherDays,
+  function changeDay(dateKey: string, roles: DayRoles | null) {
+    setSelection(({ [dateKey]: _previousRoles, ...otherDays }) =>
+      roles ? { ...otherDays, [dateKey]: roles } : otherDays,
     );
   }
 

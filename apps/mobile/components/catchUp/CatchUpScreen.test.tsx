@@ -32,7 +32,7 @@ async function renderCatchUp(query: string, replies) {
     ...context,
     press,
     pressDay: (weekday: string) => press(new RegExp(`^${weekday}`), 'checkbox'),
-    pressSeat: (weekday: string, name: string) => press(new RegExp(`^${weekday}.*, ${name}:`)),
+    pressRole: (weekday: string, name: string) => press(new RegExp(`^${weekday}.*, ${name}:`)),
     listQueuedTrips: () => listWrites(context.account).map(({ payload }) => payload.entity),
   };
 }
@@ -59,25 +59,25 @@ describe('from a saved route', () => {
   });
 
   test("the summary adds up the days and the user's part", async () => {
-    const { pressDay, pressSeat } = await renderRoute();
+    const { pressDay, pressRole } = await renderRoute();
     await pressDay('Mon');
     await pressDay('Tue');
-    await pressSeat('Wed', 'Bea');
+    await pressRole('Wed', 'Bea');
     expect(screen.getByTestId('catch-up-summary')).toHaveTextContent(
       '3 laps · $36.00Your share $18.00+$6.00you get back',
     );
   });
 
   test("another driver's days say whose vehicle prices them", async () => {
-    const { pressSeat } = await renderRoute();
-    await pressSeat('Mon', 'Bea');
+    const { pressRole } = await renderRoute();
+    await pressRole('Mon', 'Bea');
     expect(screen.getByText('Bea’s laps are priced on your car, Red Baron.')).toBeOnTheScreen();
   });
 
   test('a day without a rider cannot be logged, and says why', async () => {
-    const { pressSeat } = await renderRoute();
-    await pressSeat('Mon', 'Bea');
-    await pressSeat('Mon', 'Bea');
+    const { pressRole } = await renderRoute();
+    await pressRole('Mon', 'Bea');
+    await pressRole('Mon', 'Bea');
     expect(screen.getByText(/Jan.4 needs someone besides the driver/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Log 1/ })).toBeDisabled();
   });
@@ -107,7 +107,7 @@ describe('from a saved route', () => {
       return { 'GET /trips': { trips: [trip], nextCursor: null } };
     };
 
-    test('the day is marked, and its seats take no press', async () => {
+    test('the day is marked, and its roles take no press', async () => {
       await renderRoute(buildReplies({ routeId: ROUTE.id }));
       expect(screen.getByRole('checkbox', { name: /^Tue.*: Logged/ })).not.toBeChecked();
       expect(screen.getByRole('button', { name: /^Tue.*, You: drove/ })).toBeDisabled();
@@ -150,9 +150,9 @@ describe('from a carpool', () => {
     });
 
   test("each day is priced on its driver's own vehicle and price", async () => {
-    const { press, pressSeat, listQueuedTrips } = await renderCarpool();
-    await pressSeat('Tue', 'Bea');
-    await pressSeat('Wed', 'You');
+    const { press, pressRole, listQueuedTrips } = await renderCarpool();
+    await pressRole('Tue', 'Bea');
+    await pressRole('Wed', 'You');
     await press(/^Log 2.laps/);
     expect(listQueuedTrips()).toMatchObject([
       { groupId: GROUP_ID, vehicleOwnerId: BEA.id, totalCost: 2400 },
@@ -161,8 +161,8 @@ describe('from a carpool', () => {
   });
 
   test('a member who was off is not on the trip', async () => {
-    const { press, pressSeat, listQueuedTrips } = await renderCarpool();
-    for (const name of ['You', 'Cal', 'Cal']) await pressSeat('Tue', name);
+    const { press, pressRole, listQueuedTrips } = await renderCarpool();
+    for (const name of ['You', 'Cal', 'Cal']) await pressRole('Tue', name);
     await press(/^Log 1.lap/);
     expect(listQueuedTrips()[0].participants).toMatchObject([
       { userId: ACE.id, isDriver: true },

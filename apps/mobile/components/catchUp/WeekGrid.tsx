@@ -10,12 +10,12 @@ import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import type { DayPlan, DaySelection } from '@/lib/catchUp/planDays';
 import {
   assignDriver,
-  createSeats,
-  cycleSeat,
-  getSeatRole,
-  type DaySeats,
-} from '@/lib/catchUp/seats';
-import { listSeatUsers, type CatchUpSource } from '@/lib/catchUp/sources';
+  createDayRoles,
+  cycleRole,
+  getDayRole,
+  type DayRoles,
+} from '@/lib/catchUp/dayRoles';
+import { listColumnUsers, type CatchUpSource } from '@/lib/catchUp/sources';
 import { useLoggedTrips } from '@/lib/catchUp/useLoggedTrips';
 import { listPastDays, toDateKey } from '@/lib/catchUp/weeks';
 import { formatWeekdayDate, toLocalTime } from '@/lib/dates';
@@ -25,11 +25,11 @@ import { measureLongestWordEm } from '@/lib/theme/bodyFont';
 import { MIN_TARGET_SIZE, spacing } from '@/lib/theme/tokens';
 import { getCandidateName, type TripFormContext } from '@/lib/tripForm/context';
 import { DayCheckbox } from './DayCheckbox';
-import { Seat } from './Seat';
+import { RoleButton } from './RoleButton';
 
 const ROW_HEIGHT = 52;
 const NAME_SIZE = 13;
-const MAX_SEAT_WIDTH = 64;
+const MAX_COLUMN_WIDTH = 64;
 const INITIAL_COLUMN_COUNT = 7;
 
 interface WeekGridProps {
@@ -39,12 +39,12 @@ interface WeekGridProps {
   selection: DaySelection;
   plans: DayPlan[];
   /** `null` unticks the day. */
-  onChangeDay: (dateKey: string, seats: DaySeats | null) => void;
+  onChangeDay: (dateKey: string, roles: DayRoles | null) => void;
 }
 
-/** The seats fill `width`. When they do not fit, half of one shows that they scroll. */
-function getSeatWidth(width: number, userCount: number): number {
-  if (userCount * MIN_TARGET_SIZE <= width) return Math.min(width / userCount, MAX_SEAT_WIDTH);
+/** The columns fill `width`. When they do not fit, half of one shows that they scroll. */
+function getColumnWidth(width: number, userCount: number): number {
+  if (userCount * MIN_TARGET_SIZE <= width) return Math.min(width / userCount, MAX_COLUMN_WIDTH);
   return Math.max(width / (Math.floor(width / MIN_TARGET_SIZE - 0.5) + 0.5), MIN_TARGET_SIZE);
 }
 
@@ -53,69 +53,69 @@ function shortenName(name: string): string {
   return name.replace(/ [^# ]+/g, '').replace(' ', '\u00a0');
 }
 
-/** A row for each day and a column for each user. The days stay in view while the seats scroll. */
+/** A row for each day and a column for each user. The days stay in view while the columns scroll. */
 export function WeekGrid(props: WeekGridProps) {
   const { source, context, weekStart, selection, plans, onChangeDay } = props;
   const formatAmount = useMoneyFormatter();
   const { findLoggedTrip, isComplete } = useLoggedTrips(source, weekStart);
-  const [seatAreaSize, handleSeatAreaLayout] = useLayoutSize();
+  const [columnAreaSize, handleColumnAreaLayout] = useLayoutSize();
   const fontScale = Math.max(useFontScale(), 1);
   const height = ROW_HEIGHT * fontScale;
 
-  const allUsers = listSeatUsers(source, context);
+  const allUsers = listColumnUsers(source, context);
   const users = useDeferredItems(allUsers, INITIAL_COLUMN_COUNT);
-  const seatWidth = getSeatWidth(seatAreaSize?.width ?? 0, allUsers.length);
+  const columnWidth = getColumnWidth(columnAreaSize?.width ?? 0, allUsers.length);
   const columns = users.map((user) => {
     const name = getCandidateName(user, context);
     const heading = shortenName(name);
     const headingWidth = measureLongestWordEm(heading) * NAME_SIZE * fontScale + spacing.xs;
-    return { ...user, name, heading, width: Math.max(seatWidth, headingWidth) };
+    return { ...user, name, heading, width: Math.max(columnWidth, headingWidth) };
   });
   const rows = listPastDays(weekStart, toLocalTime()).map((day) => {
     const dateKey = toDateKey(day);
     const loggedTrip = findLoggedTrip(dateKey);
-    const loggedSeats = loggedTrip && createSeats(listCountedParticipants(loggedTrip));
+    const loggedRoles = loggedTrip && createDayRoles(listCountedParticipants(loggedTrip));
     return {
       day,
       dayLabel: formatWeekdayDate(day),
       dateKey,
-      seats: selection[dateKey],
-      loggedSeats,
+      roles: selection[dateKey],
+      loggedRoles,
     };
   });
 
-  function changeDay(dateKey: string, seats: DaySeats | null) {
+  function changeDay(dateKey: string, roles: DayRoles | null) {
     playSelectionHaptic();
-    onChangeDay(dateKey, seats);
+    onChangeDay(dateKey, roles);
   }
 
   /** On a day that is not ticked, one press ticks it with that driver. */
-  function getNextSeats(seats: DaySeats | undefined, userId: string): DaySeats {
+  function getNextRoles(roles: DayRoles | undefined, userId: string): DayRoles {
     const canBeAbsent = source.groupId !== null || userId !== context.userId;
-    return seats ? cycleSeat(seats, userId, canBeAbsent) : assignDriver(source.usualSeats, userId);
+    return roles ? cycleRole(roles, userId, canBeAbsent) : assignDriver(source.usualRoles, userId);
   }
 
   return (
     <Card glow style={styles.card}>
       <View style={styles.columns}>
         <View style={[styles.days, { paddingTop: height }]}>
-          {rows.map(({ day, dateKey, seats, loggedSeats }) => (
+          {rows.map(({ day, dateKey, roles, loggedRoles }) => (
             <DayCheckbox
               key={dateKey}
               day={day}
               plan={plans.find((plan) => plan.dateKey === dateKey)}
-              isLogged={loggedSeats !== undefined}
+              isLogged={loggedRoles !== undefined}
               height={height}
               formatAmount={formatAmount}
-              onPress={() => changeDay(dateKey, seats ? null : source.usualSeats)}
+              onPress={() => changeDay(dateKey, roles ? null : source.usualRoles)}
             />
           ))}
         </View>
         <ScrollView
           horizontal
-          onLayout={handleSeatAreaLayout}
-          style={styles.seatArea}
-          contentContainerStyle={styles.seatContent}
+          onLayout={handleColumnAreaLayout}
+          style={styles.columnArea}
+          contentContainerStyle={styles.columnContent}
         >
           <View>
             <View aria-hidden style={[styles.columns, { height }]}>
@@ -134,16 +134,16 @@ export function WeekGrid(props: WeekGridProps) {
                 </View>
               ))}
             </View>
-            {rows.map(({ dayLabel, dateKey, seats, loggedSeats }) => (
+            {rows.map(({ dayLabel, dateKey, roles, loggedRoles }) => (
               <View key={dateKey} style={[styles.columns, { height }]}>
                 {columns.map((user) => (
-                  <Seat
+                  <RoleButton
                     key={user.userId}
                     label={`${dayLabel}, ${user.name}`}
-                    role={getSeatRole(seats ?? loggedSeats, user.userId)}
+                    role={getDayRole(roles ?? loggedRoles, user.userId)}
                     width={user.width}
-                    disabled={!seats && loggedSeats !== undefined}
-                    onPress={() => changeDay(dateKey, getNextSeats(seats, user.userId))}
+                    disabled={!roles && loggedRoles !== undefined}
+                    onPress={() => changeDay(dateKey, getNextRoles(roles, user.userId))}
                   />
                 ))}
               </View>
@@ -163,8 +163,8 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md, gap: spacing.xs },
   columns: { flexDirection: 'row' },
   days: { minWidth: 96, maxWidth: '50%', paddingLeft: spacing.xs },
-  seatArea: { flex: 1 },
-  seatContent: { flexGrow: 1, justifyContent: 'flex-end' },
+  columnArea: { flex: 1 },
+  columnContent: { flexGrow: 1, justifyContent: 'flex-end' },
   user: { alignItems: 'center', gap: 2, paddingHorizontal: 1 },
   name: { maxWidth: '100%' },
 });

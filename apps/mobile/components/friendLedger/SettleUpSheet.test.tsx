@@ -45,7 +45,7 @@ it('asks before it discards a typed amount', async () => {
   await pressButtons('Settle up');
   await enterAmount('2,50');
   await pressButtons('Close');
-  expect(screen.getByRole('header', { name: 'Discard changes?' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
 
 describe('an overpayment', () => {

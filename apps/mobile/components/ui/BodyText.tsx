@@ -1,8 +1,9 @@
-import { Text, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 
 import { getToneColor, type Tone } from '@/lib/theme/themes';
 import { fonts, MAX_FONT_SCALE, type BodySize } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
+import { useTextPrimitives } from './textPrimitives';
 
 /** A word that may be wider than its line, such as a name or an email address. */
 const LONG_WORD_PATTERN = /^[^\s-]{11,26}$/;
@@ -25,10 +26,11 @@ export function BodyText({
   ...textProps
 }: BodyTextProps) {
   const theme = useTheme();
+  const primitives = useTextPrimitives();
   const { children } = textProps;
   const isLongWord = typeof children === 'string' && LONG_WORD_PATTERN.test(children);
   return (
-    <Text
+    <primitives.Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       {...(isLongWord && FIT_TO_LINE)}

@@ -1,10 +1,4 @@
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
   getMaxPixelFontScale,
@@ -18,6 +12,7 @@ import { MIN_FONT_SIZE } from '@/lib/theme/tokens';
 import { CompactText } from './CompactText';
 import { getGlowRadius, PixelText, type PixelTextProps } from './PixelText';
 import { useLayoutSize } from './useLayoutSize';
+import { useSystemFontScale } from './textPrimitives';
 
 export interface PixelNumberProps extends Omit<PixelTextProps, 'children' | 'style'> {
   children: string;
@@ -42,7 +37,7 @@ export function PixelNumber({
   style,
   ...textProps
 }: PixelNumberProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useSystemFontScale();
   const [boxSize, handleLayout] = useLayoutSize();
 
   const text = normalizePixelText(children);

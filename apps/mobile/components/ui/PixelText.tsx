@@ -2,8 +2,8 @@ import { Children, type Ref } from 'react';
 import {
   PixelRatio,
   Platform,
-  Text,
   useWindowDimensions,
+  type Text,
   type TextProps,
   type TextStyle,
 } from 'react-native';
@@ -20,6 +20,7 @@ import { preventLocaleCasing } from '@/lib/theme/textCase';
 import { getToneColor, type Tone } from '@/lib/theme/themes';
 import { fonts, type PixelSize } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
+import { useTextPrimitives } from './textPrimitives';
 
 /** The part of the window's width that the screen's and a card's padding take, in points. */
 const CARD_INSETS = 68;
@@ -69,6 +70,7 @@ export function PixelText({
   ...textProps
 }: PixelTextProps) {
   const theme = useTheme();
+  const primitives = useTextPrimitives();
   const textColor = color ?? getToneColor(theme, tone);
   const strings = Children.toArray(children).filter((child) => typeof child === 'string');
   const font = selectDisplayFont(strings.join(''), preserveCase);
@@ -80,7 +82,7 @@ export function PixelText({
     normalizePixelText(isUpperCase ? preventLocaleCasing(text) : text);
 
   return (
-    <Text
+    <primitives.Text
       maxFontSizeMultiplier={Math.min(getMaxPixelFontScale(size), maxFontSize / fontSize)}
       {...textProps}
       style={[
@@ -100,6 +102,6 @@ export function PixelText({
       ]}
     >
       {Children.map(children, (child) => (typeof child === 'string' ? prepareText(child) : child))}
-    </Text>
+    </primitives.Text>
   );
 }

@@ -1,8 +1,8 @@
 import { startTransition, useOptimistic, useState, type ReactNode, type Ref } from 'react';
 import {
   Platform,
-  TextInput,
   View,
+  type TextInput,
   type StyleProp,
   type TextInputProps,
   type ViewStyle,
@@ -18,6 +18,7 @@ import { FieldError } from './FieldError';
 import { useRevealOnFocus } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
 import { PixelText } from './PixelText';
+import { useTextPrimitives } from './textPrimitives';
 
 /** A larger prefix and suffix would leave no room for the value. */
 export const MAX_AFFIX_SCALE = 1.3;
@@ -69,6 +70,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
+  const primitives = useTextPrimitives();
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -99,7 +101,7 @@ export function TextField({
             {prefix}
           </BodyText>
         ) : null}
-        <TextInput
+        <primitives.TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"

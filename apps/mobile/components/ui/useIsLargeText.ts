@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useSystemFontScale } from './textPrimitives';
 
 const LARGE_FONT_SCALE = 1.5;
 
 /** True when the system's text size leaves no room for two texts side by side. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  return useSystemFontScale() >= LARGE_FONT_SCALE;
 }

@@ -3,12 +3,12 @@ import type { Trip } from '@/lib/api/generated';
 import { planRepeat } from '@/lib/repeat/planRepeat';
 import { findUserName, type TripFormContext } from '@/lib/tripForm/context';
 import { describeVehicleOwner } from '@/lib/tripForm/vehicleChoices';
-import type { DaySeats } from './seats';
+import type { DayRoles } from './dayRoles';
 import type { CatchUpSource } from './sources';
 import { getTripAt } from './weeks';
 
 /** The ticked days, by their date key. */
-export type DaySelection = Record<string, DaySeats>;
+export type DaySelection = Record<string, DayRoles>;
 
 export type DayProblem = keyof typeof DAY_PROBLEMS;
 export type DayPlan = { dateKey: string } & ({ trip: Trip } | { problem: DayProblem });
@@ -26,7 +26,7 @@ export const DAY_PROBLEMS = {
 
 function planDay(
   dateKey: string,
-  { driverIds, riderIds }: DaySeats,
+  { driverIds, riderIds }: DayRoles,
   source: CatchUpSource,
   context: TripFormContext,
 ): DayPlan {
@@ -52,7 +52,7 @@ export function planDays(
 ): DayPlan[] {
   return Object.entries(selection)
     .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([dateKey, seats]) => planDay(dateKey, seats, source, context));
+    .map(([dateKey, roles]) => planDay(dateKey, roles, source, context));
 }
 
 /** The trips of one source share a currency. */

@@ -8,7 +8,7 @@ import { findGroup, findGroupDefaults, type TripFormContext } from '@/lib/tripFo
 import { createRepeatValues } from '@/lib/tripForm/followUpValues';
 import { createRouteValues } from '@/lib/tripForm/savedRouteValues';
 import { getTripTitle } from '@/lib/trips/describeTrip';
-import { createSeats, getSeatRole, type DaySeats } from './seats';
+import { createDayRoles, getDayRole, type DayRoles } from './dayRoles';
 
 const DEFAULT_CLOCK_TIME = '08:00';
 const MIN_DISTANCE_RATIO = 0.9;
@@ -25,7 +25,7 @@ export interface CatchUpSource {
   totalKm: number;
   /** HH:mm. The time of the last such trip. */
   clockTime: string;
-  usualSeats: DaySeats;
+  usualRoles: DayRoles;
   repeatSource: RepeatSource;
 }
 
@@ -42,7 +42,7 @@ function createRouteSource(route: StoredRoute, context: TripFormContext): CatchU
     clockTime: route.lastUsedAt
       ? toLocalTime(route.lastUsedAt).format('HH:mm')
       : DEFAULT_CLOCK_TIME,
-    usualSeats: createSeats(listParticipants(values, context)),
+    usualRoles: createDayRoles(listParticipants(values, context)),
     repeatSource: { route },
   };
 }
@@ -57,7 +57,7 @@ function createTripSource(trip: Trip, context: TripFormContext): CatchUpSource {
     key: getPathKey(trip),
     title: getTripTitle(trip),
     clockTime: parseTripAt(trip.tripAt).format('HH:mm'),
-    usualSeats: createSeats(listParticipants(createRepeatValues(trip, context), context)),
+    usualRoles: createDayRoles(listParticipants(createRepeatValues(trip, context), context)),
     repeatSource: { trip },
   };
 }
@@ -78,7 +78,7 @@ export function isTripOfSource(trip: Trip, source: CatchUpSource, viewerId: stri
   if (trip.routeId !== null && trip.routeId === source.routeId) return true;
   const distances = [trip.oneWayKm, source.oneWayKm];
   const hasUsualParticipant = trip.participants.some(
-    ({ userId }) => userId !== viewerId && getSeatRole(source.usualSeats, userId) !== 'absent',
+    ({ userId }) => userId !== viewerId && getDayRole(source.usualRoles, userId) !== 'absent',
   );
   return (
     trip.groupId === source.groupId &&
@@ -103,11 +103,10 @@ export function listSources(groupId: string | null, context: TripFormContext): C
 }
 
 /** The user and the usual participants, then in a group its other members. */
-export function listSeatUsers(source: CatchUpSource, context: TripFormContext) {
+export function listColumnUsers(source: CatchUpSource, context: TripFormContext) {
   const candidates = listCandidates(source, context);
   const usualUsers = candidates.filter(
-    ({ userId }) =>
-      userId === context.userId || getSeatRole(source.usualSeats, userId) !== 'absent',
+    ({ userId }) => userId === context.userId || getDayRole(source.usualRoles, userId) !== 'absent',
   );
   return source.groupId === null ? usualUsers : [...new Set([...usualUsers, ...candidates])];
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { currencySchema, knownUserSchema, type ListSchemaFactory } from '@/lib/sync/records';
+import type { ListSchemaFactory } from '@/lib/sync/documents';
+import { currencySchema, knownUserSchema } from '@/lib/sync/records';
 
 // These schemas are a stored format, as those of records.ts are.
 

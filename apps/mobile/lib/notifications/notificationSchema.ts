@@ -1,11 +1,7 @@
 import { NOTIFICATION_TYPES } from '@pitsplit/shared';
 import { z } from 'zod';
-import {
-  currencySchema,
-  expenseSchema,
-  knownUserSchema,
-  type ListSchemaFactory,
-} from '@/lib/sync/records';
+import type { ListSchemaFactory } from '@/lib/sync/documents';
+import { currencySchema, expenseSchema, knownUserSchema } from '@/lib/sync/records';
 
 // A stored format, as in lib/sync/records.ts. A value that only a newer release knows becomes
 // null, so that its item still shows who did something, and when.

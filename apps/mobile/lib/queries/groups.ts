@@ -4,7 +4,7 @@ import { useAccount } from '@/lib/session/AccountContext';
 import { projectGroupDefaults } from '@/lib/sync/projection/projectGroupDefaults';
 import { projectGroupEntries } from '@/lib/sync/projection/projectLists';
 import { getGroupDefaultsQuery, getGroupEntriesQuery, getLedgerQuery } from '@/lib/sync/queries';
-import type { GroupDefaults } from '@/lib/sync/records';
+import type { GroupDefaults } from '@/lib/sync/documents';
 import { useLedger } from './ledger';
 import { usePagination, useTrimPagesOnUnmount } from './pagination';
 import { usePendingWrites } from './usePendingWrites';

@@ -5,7 +5,7 @@ import { useAccount } from '@/lib/session/AccountContext';
 import { projectLedger } from '@/lib/sync/projection/projectLedger';
 import type { TrackedWrite } from '@/lib/sync/projection/trackWrites';
 import { getLedgerQuery } from '@/lib/sync/queries';
-import type { CachedLedger } from '@/lib/sync/records';
+import type { CachedLedger } from '@/lib/sync/documents';
 import { usePendingWrites } from './usePendingWrites';
 
 /** Dozens of mounted components read the ledger, and all of them share one projection. */

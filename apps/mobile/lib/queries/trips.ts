@@ -8,7 +8,8 @@ import {
 } from '@/lib/sync/projection/projectLists';
 import { getTripsQuery } from '@/lib/sync/queries';
 import { keepFirstPage } from '@/lib/sync/queryCache';
-import type { StoredTrip, TripPage } from '@/lib/sync/records';
+import type { TripPage } from '@/lib/sync/documents';
+import type { StoredTrip } from '@/lib/sync/records';
 import { usePagination, useTrimPagesOnUnmount } from './pagination';
 import { useRoutes } from './routes';
 import { usePendingWrites } from './usePendingWrites';

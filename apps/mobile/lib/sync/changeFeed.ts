@@ -11,7 +11,8 @@ import {
   toTripItem,
 } from './listItems';
 import { matchQueries, type QueryName } from './queryKeys';
-import type { CachedLedger, GroupEntry, GroupEntryPage, RecordSet, TripPage } from './records';
+import type { CachedLedger, GroupEntryPage, RecordSet, TripPage } from './documents';
+import type { GroupEntry } from './records';
 
 // A ledger reply lists the records that changed since the cached ledger. Applying them
 // keeps every cached list current with no request of its own.

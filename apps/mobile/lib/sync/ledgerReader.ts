@@ -11,7 +11,7 @@ import {
   type PendingWrite,
 } from './pendingWrite';
 import { getQueryKey } from './queryKeys';
-import type { CachedLedger, DocumentSchemas } from './records';
+import type { CachedLedger, DocumentSchemas } from './documents';
 import type { WriteQueue } from './writeQueue';
 
 interface LedgerReaderOptions {

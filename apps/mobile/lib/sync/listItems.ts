@@ -1,5 +1,6 @@
 import { listExpenseParticipantIds } from '@pitsplit/shared';
-import type { GroupEntry, RecordSet, StoredExpense, StoredSettlement, StoredTrip } from './records';
+import type { RecordSet } from './documents';
+import type { GroupEntry, StoredExpense, StoredSettlement, StoredTrip } from './records';
 
 export function toTripItem<Trip extends StoredTrip>(trip: Trip) {
   return { type: 'trip' as const, trip };

@@ -1,7 +1,7 @@
 import { isSameName } from '@pitsplit/shared';
 import type { UserSummary } from '@/lib/api/generated';
 import { getEntityId, getResource, listAffectedUserIds, type PendingWrite } from './pendingWrite';
-import type { CachedLedger } from './records';
+import type { CachedLedger } from './documents';
 import type { WriteQueue } from './writeQueue';
 
 type GuestSource = Pick<CachedLedger, 'entries' | 'groups'>;

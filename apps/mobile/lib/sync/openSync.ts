@@ -10,7 +10,7 @@ import { getLedgerQuery, getRequestOptions, type DataSource } from './queries';
 import { restoreQueryCache, saveQueryCache } from './queryCache';
 import { getQueryKey, SKIPPED_ROW_COUNT_KEY } from './queryKeys';
 import { createQueueActions, type QueueActions } from './queueActions';
-import { createDocumentSchemas, createListSchemaFactory } from './records';
+import { createDocumentSchemas, createListSchemaFactory } from './documents';
 import { prefetchLists } from './prefetchLists';
 import { refreshQueries, type RefreshScope } from './refreshQueries';
 import { createSyncEngine, type SyncEngine } from './syncEngine';

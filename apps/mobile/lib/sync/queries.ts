@@ -5,14 +5,8 @@ import type { Client } from '@/lib/api/generated/client';
 import { getItemRecord } from './listItems';
 import type { HistoryFilter, TripFilter } from './projection/projectLists';
 import { getQueryKey } from './queryKeys';
-import {
-  badgeSchema,
-  expenseSchema,
-  profileSchema,
-  tripSchema,
-  type CachedLedger,
-  type DocumentSchemas,
-} from './records';
+import type { CachedLedger, DocumentSchemas } from './documents';
+import { badgeSchema, expenseSchema, profileSchema, tripSchema } from './records';
 import { routeSchema } from './resources/routes';
 import { vehicleSchema } from './resources/vehicles';
 

@@ -7,15 +7,13 @@ import { hasCurrentData } from './changeFeed';
 import { getAccountKeyPrefix, type KeyValueStorage } from './keyValueStorage';
 import { FIRST_PAGE_SIZE, RESTART_CURSOR } from './queries';
 import { matchQueries } from './queryKeys';
+import type { DocumentSchemas, GroupEntryPage, TripPage } from './documents';
 import {
   badgeSchema,
   omitDefaults,
   profileSchema,
   supportSchema,
   userSummarySchema,
-  type DocumentSchemas,
-  type GroupEntryPage,
-  type TripPage,
 } from './records';
 import { routeSchema } from './resources/routes';
 import { vehicleSchema } from './resources/vehicles';

@@ -1,6 +1,7 @@
 import { isSameUsualTrip, type CurrencyCode, type DistanceUnit } from '@pitsplit/shared';
 import type { Trip, UserKind, UserSummary, Vehicle, VehicleSnapshot } from '@/lib/api/generated';
-import type { GroupDefaults, StoredGroup } from '@/lib/sync/records';
+import type { GroupDefaults } from '@/lib/sync/documents';
+import type { StoredGroup } from '@/lib/sync/records';
 import type { StoredRoute } from '@/lib/sync/resources/routes';
 import { labelParticipants, type UserLabeler } from '@/lib/users/userLabels';
 import type { TripFormValues } from './values';

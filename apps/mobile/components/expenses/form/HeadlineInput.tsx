@@ -1,8 +1,9 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { PixelText } from '@/components/ui/PixelText';
 import { getSelectionColors } from '@/components/ui/TextField';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
+import { useTextPrimitives } from '@/components/ui/textPrimitives';
 import { applyAlpha } from '@/lib/theme/color';
 import { PIXEL_LINE_HEIGHT_RATIO } from '@/lib/theme/pixelFont';
 import { getToneColor, type Tone } from '@/lib/theme/themes';
@@ -25,6 +26,7 @@ interface HeadlineInputProps extends Omit<TextInputProps, 'style'> {
 /** A borderless number input in the pixel font, which shrinks as its text grows. */
 export function HeadlineInput({ prefix, tone, ...inputProps }: HeadlineInputProps) {
   const theme = useTheme();
+  const primitives = useTextPrimitives();
   const [rowSize, handleLayout] = useLayoutSize();
   // Each glyph of the pixel font is 1 em wide, and the caret needs a little more.
   const widthEm = prefix.length + (inputProps.value || inputProps.placeholder).length + 0.5;
@@ -37,7 +39,7 @@ export function HeadlineInput({ prefix, tone, ...inputProps }: HeadlineInputProp
       <PixelText aria-hidden preserveCase allowFontScaling={false} size={fontSize} tone={tone}>
         {prefix}
       </PixelText>
-      <TextInput
+      <primitives.TextInput
         allowFontScaling={false}
         keyboardAppearance="dark"
         keyboardType="decimal-pad"

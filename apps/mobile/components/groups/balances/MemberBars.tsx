@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { UserAvatar } from '@/components/trips/UserAvatar';
 import { AmountText, getAmountSize } from '@/components/ui/AmountText';
 import { BodyText } from '@/components/ui/BodyText';
@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useSystemFontScale } from '@/components/ui/textPrimitives';
 import type { GroupMember } from '@/lib/api/generated';
 import { describeMemberNet } from '@/lib/groups/describeGroup';
 import { getSubjectName, sortMembersByNet } from '@/lib/groups/members';
@@ -35,7 +36,7 @@ interface MemberBarsProps {
 
 export function MemberBars({ group, format }: MemberBarsProps) {
   const isLargeText = useIsLargeText();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useSystemFontScale();
   const [isExpanded, setIsExpanded] = useState(false);
   const members = sortMembersByNet(group.members, format.viewerId);
   const visibleMembers = members.filter(

@@ -1,12 +1,7 @@
 import { getNetCents, type CurrencyCode, type Debt } from '@pitsplit/shared';
 import type { KnownUser, LedgerEntry } from '@/lib/api/generated';
-import type {
-  CachedLedger,
-  StoredExpense,
-  StoredGroup,
-  StoredSettlement,
-  StoredTrip,
-} from '../records';
+import type { CachedLedger } from '../documents';
+import type { StoredExpense, StoredGroup, StoredSettlement, StoredTrip } from '../records';
 import { GroupDraft } from './GroupDraft';
 import type { Projected } from './overlayWrites';
 

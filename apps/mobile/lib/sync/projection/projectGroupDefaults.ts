@@ -1,6 +1,7 @@
 import { getVehicleOwnerId } from '@/lib/trips/tripVehicle';
 import { getItemTime, toRecordSet } from '../listItems';
-import type { GroupDefaults, StoredTrip } from '../records';
+import type { GroupDefaults } from '../documents';
+import type { StoredTrip } from '../records';
 import type { ProjectedGroupEntry } from './projectLists';
 
 function isCounted(item: ProjectedGroupEntry): boolean {

@@ -1,5 +1,5 @@
 import { getResource, isBalanceWrite } from '../pendingWrite';
-import type { CachedLedger } from '../records';
+import type { CachedLedger } from '../documents';
 import { projectGroups } from '../resources/groups';
 import type { ProjectedGroup } from './GroupDraft';
 import { LedgerDraft, type ProjectedLedgerEntry } from './LedgerDraft';

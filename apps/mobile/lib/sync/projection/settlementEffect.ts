@@ -1,5 +1,6 @@
 import { convertPaymentToDebt, getPaymentContribution } from '@pitsplit/shared';
-import type { CachedLedger, StoredSettlement } from '../records';
+import type { CachedLedger } from '../documents';
+import type { StoredSettlement } from '../records';
 import type { LedgerDraft } from './LedgerDraft';
 
 /** The payment with each claimed guest replaced by their claimant, as the server stores it. */

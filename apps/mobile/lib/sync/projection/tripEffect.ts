@@ -5,7 +5,8 @@ import {
   reassignTrip,
 } from '@pitsplit/shared';
 import type { KnownUser } from '@/lib/api/generated';
-import type { CachedLedger, StoredTrip } from '../records';
+import type { CachedLedger } from '../documents';
+import type { StoredTrip } from '../records';
 import { toClaimantIds } from '../resources/entries';
 import type { LedgerDraft } from './LedgerDraft';
 

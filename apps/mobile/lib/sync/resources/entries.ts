@@ -1,6 +1,6 @@
 import { updateDeclinedUserIds } from '@pitsplit/shared';
 import type { KnownUser } from '@/lib/api/generated';
-import type { CachedLedger } from '../records';
+import type { CachedLedger } from '../documents';
 import type { WriteContext } from './resource';
 
 // What trips and expenses share: their creator edits and deletes them, and anyone else on them declines.

@@ -1,16 +1,16 @@
-import { cycleSeat, getSeatRole } from './seats';
+import { cycleRole, getDayRole } from './dayRoles';
 
 const USER_IDS = ['a', 'b', 'c'];
 
 /** The roles of a, b and c after `pressedIds`, starting with `driverIds` driving the others. */
 function listRolesAfter(pressedIds, { driverIds = ['a'], canBeAbsent = true } = {}) {
   const riderIds = USER_IDS.filter((id) => !driverIds.includes(id));
-  const seats = pressedIds.reduce((current, id) => cycleSeat(current, id, canBeAbsent), {
+  const roles = pressedIds.reduce((current, id) => cycleRole(current, id, canBeAbsent), {
     driverIds,
     riderIds,
     previousDriverIds: [],
   });
-  return USER_IDS.map((id) => getSeatRole(seats, id));
+  return USER_IDS.map((id) => getDayRole(roles, id));
 }
 
 test.each([

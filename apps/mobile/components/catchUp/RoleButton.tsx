@@ -1,22 +1,22 @@
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import type { SeatRole } from '@/lib/catchUp/seats';
+import type { DayRole } from '@/lib/catchUp/dayRoles';
 import { createStyles } from '@/lib/theme/createStyles';
 import { RADIUS } from '@/lib/theme/tokens';
 
-const ROLE_LABELS: Record<SeatRole, string> = { driver: 'drove', rider: 'rode', absent: 'off' };
+const ROLE_LABELS: Record<DayRole, string> = { driver: 'drove', rider: 'rode', absent: 'off' };
 
-interface SeatProps {
+interface RoleButtonProps {
   /** The day and the user, for screen readers. */
   label: string;
-  role: SeatRole;
+  role: DayRole;
   width: number;
   disabled: boolean;
   onPress: () => void;
 }
 
-export function Seat({ label, role, width, disabled, onPress }: SeatProps) {
+export function RoleButton({ label, role, width, disabled, onPress }: RoleButtonProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -25,7 +25,7 @@ export function Seat({ label, role, width, disabled, onPress }: SeatProps) {
       onPress={onPress}
       style={[styles.target, { width }]}
     >
-      <View style={[styles.seat, styles[role]]}>
+      <View style={[styles.button, styles[role]]}>
         {role === 'driver' && <Icon name="steering" size={24} tone="onPrimary" />}
         {role === 'rider' && <Icon name="seat-passenger" size={22} />}
       </View>
@@ -35,7 +35,7 @@ export function Seat({ label, role, width, disabled, onPress }: SeatProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   target: { justifyContent: 'center', paddingHorizontal: 3 },
-  seat: {
+  button: {
     height: 44,
     alignItems: 'center',
     justifyContent: 'center',

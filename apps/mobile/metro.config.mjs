@@ -1,10 +1,12 @@
-const { getDefaultConfig } = require('expo/metro-config');
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { getDefaultConfig } from 'expo/metro-config.js';
 
-const config = getDefaultConfig(__dirname);
+const config = getDefaultConfig(path.dirname(fileURLToPath(import.meta.url)));
 
 // Evaluates each module on first use, so that a launch skips the code of unopened screens and sheets.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-module.exports = config;
+export default config;
