@@ -80,8 +80,11 @@ test('a typed invite code makes both users friends', async () => {
     kind: 'account',
     isFriend: true,
     isOwnGuest: false,
+    isBlocked: false,
+    paymentDetails: null,
     tripCount: 0,
     balances: [],
+    guestBalances: [],
     lastSettlements: [],
   });
 });

@@ -144,6 +144,8 @@ test('a route without a usual trip takes that of its first trip', async () => {
     userId: ace.userId,
     isDriver: true,
     isOneWay: false,
+    riddenKm: null,
+    shareCount: 1,
   });
   expect(lastTrip).toMatchObject(usualTrip);
 });
