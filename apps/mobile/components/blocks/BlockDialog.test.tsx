@@ -12,7 +12,9 @@ jest.mock('expo-linking', () => ({
 const REVERSAL_ROUTE = `GET /blocks/${BEA.id}/reversal`;
 const REVERSAL = {
   tripCount: 3,
+  expenseCount: 0,
   settlementCount: 1,
+  groupCount: 0,
   changes: [{ currency: 'USD', netCents: 1800 }],
   remainingBalances: [],
 };
