@@ -4,7 +4,6 @@ import { desc, sql } from 'drizzle-orm';
 import { defineQuery, type Queryable } from '../../db/client';
 import type { HistoryQuery } from '../../schemas/history';
 import type { PageQuery } from '../../schemas/pagination';
-import type { TripQuery } from '../../schemas/trips';
 import {
   selectGroupKeys,
   selectOwnKeys,
