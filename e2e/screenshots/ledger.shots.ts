@@ -93,6 +93,7 @@ test('ledger and friend ledger', async ({ group, openPhoneAs }) => {
   await captureScreen(page, 'settle-up-confirm');
   await clickButton(page, 'Cancel');
   await clickButton(page, 'Close');
+  await clickButton(page, 'Discard');
   await getSettlementRows(page).first().click();
   await captureScreen(page, 'settlement');
   await clickButton(page, 'Close');
