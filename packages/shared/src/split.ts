@@ -170,10 +170,17 @@ function serializeSplitInput(input: SplitInput): string {
 
 /** Copies the stored fields of a participant, without the name and kind that a reply adds. */
 export function toParticipantSplit(participant: ParticipantSplit): ParticipantSplit {
-  const { userId, isDriver, isOneWay, riddenKm, shareCount, shareCents, paidCents } = participant;
-  const { convertedShareCents, convertedPaidCents } = participant;
-  const role = { userId, isDriver, isOneWay, riddenKm, shareCount };
-  return { ...role, shareCents, paidCents, convertedShareCents, convertedPaidCents };
+  return {
+    userId: participant.userId,
+    isDriver: participant.isDriver,
+    isOneWay: participant.isOneWay,
+    riddenKm: participant.riddenKm,
+    shareCount: participant.shareCount,
+    shareCents: participant.shareCents,
+    paidCents: participant.paidCents,
+    convertedShareCents: participant.convertedShareCents,
+    convertedPaidCents: participant.convertedPaidCents,
+  };
 }
 
 /**

@@ -110,10 +110,10 @@ export function presentTrip<TripVersion extends Version, Kind>(
     vehicleId: isCreator ? version.vehicleId : null,
     routeId: isCreator ? version.routeId : null,
     creatorName: getUser(version.creatorId).displayName,
-    participants: version.participants.map((participant) => ({
-      ...toParticipantSplit(participant),
-      ...getUser(participant.userId),
-    })),
+    // V8 is several times slower at adding fields to a spread copy, and this runs for each listed row.
+    participants: version.participants.map((participant) =>
+      Object.assign(toParticipantSplit(participant), getUser(participant.userId)),
+    ),
     changeSequence,
   };
 }
